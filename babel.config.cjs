@@ -1,0 +1,12 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod 4 uses `export * as`, which the React Native preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    [
+      'transform-inline-environment-variables',
+      { include: ['INSTEP_SERVER_URL'] },
+    ],
+    'react-native-worklets/plugin',
+  ],
+};

@@ -1,0 +1,29 @@
+const transformedPackages = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+];
+
+const createProject = platform => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  resolver: 'react-native-reanimated/jest/resolver',
+  // Tests that do not import react-native run in Vitest.
+  testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/native/**/*.test.ts'],
+  modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/server/dist/'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/phone/setup.ts'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${transformedPackages.join('|')})/)`,
+  ],
+});
+
+module.exports = {
+  testTimeout: 120000,
+  projects: ['ios', 'android'].map(createProject),
+};

@@ -1,0 +1,14 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  cacheDir: 'build/vitest',
+  test: {
+    globals: true,
+    include: [
+      '{bench,dev,domain,model,server,services,stores,test,theme,web}/**/*.test.ts',
+    ],
+    globalSetup: ['test/server/globalSetup.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
