@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { elevationPointSchema, MAX_RIDE_POINT_COUNT } from './ride';
+import { MAX_SEGMENT_COUNT, segmentSchema } from './segment';
+import { swingTempoSchema } from './swing';
+import { shapeSchema, targetBpmSchema } from './tempo';
+import { trackSchema } from './track';
+import { tuningSchema } from './tuning';
+
+export const MAX_TITLE_LENGTH = 120;
+export const MAX_TRACK_COUNT = 1000;
+
+export const modeSchema = z.enum(['tempo', 'run', 'golf', 'ride']);
+export type Mode = z.infer<typeof modeSchema>;
+
+export const playlistTitleSchema = z
+  .string()
+  .trim()
+  .min(1, 'Give the playlist a name.')
+  .max(MAX_TITLE_LENGTH, `Use at most ${MAX_TITLE_LENGTH} characters.`);
+
+/** What a playlist is built for. The fields that `mode` does not use are null. */
+export const playlistTargetSchema = z.object({
+  mode: modeSchema,
+  targetBpm: targetBpmSchema.nullable().default(null),
+  shape: shapeSchema.nullable().default(null),
+  /** The requested length of a tempo or golf playlist. */
+  durationS: z.int().positive().nullable().default(null),
+  goalTimeS: z.int().positive().nullable().default(null),
+  swing: swingTempoSchema.nullable().default(null),
+  /** The sections of a ride, or the phases of an interval run. */
+  segments: z
+    .array(segmentSchema)
+    .max(MAX_SEGMENT_COUNT)
+    .nullable()
+    .default(null),
+  elevation: z
+    .array(elevationPointSchema)
+    .max(MAX_RIDE_POINT_COUNT)
+    .nullable()
+    .default(null),
+});
+export type PlaylistTarget = z.infer<typeof playlistTargetSchema>;
+
+/** The part of a playlist that anyone with its share link can read. */
+export const publicPlaylistSchema = playlistTargetSchema.extend({
+  title: playlistTitleSchema,
+  tracks: z.array(trackSchema).max(MAX_TRACK_COUNT),
+  totalS: z.int().nonnegative(),
+});
+export type PublicPlaylist = z.infer<typeof publicPlaylistSchema>;
+
+export const playlistSchema = publicPlaylistSchema.extend({
+  id: z.uuid(),
+  tuning: tuningSchema,
+  updatedAt: z.iso.datetime({ offset: true }),
+  // The server sets the remaining fields and ignores the values that a client sends.
+  ownerId: z.string().nullable().default(null),
+  shareId: z.string().nullable().default(null),
+  /** 0 until the server has stored the playlist. */
+  revision: z.int().nonnegative().default(0),
+});
+export type Playlist = z.infer<typeof playlistSchema>;

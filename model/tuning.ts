@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { artistSchema } from './song';
+
+export const MIN_TOLERANCE_BPM = 1;
+export const MAX_TOLERANCE_BPM = 10;
+export const MAX_SEED_COUNT = 5;
+export const MAX_FAVOURED_ARTIST_COUNT = 10;
+
+export const favouredArtistSchema = artistSchema.extend({
+  name: artistSchema.shape.name.default(''),
+  weight: z.number().min(0).max(1),
+});
+export type FavouredArtist = z.infer<typeof favouredArtistSchema>;
+
+export const tuningSchema = z.object({
+  genres: z.array(z.string().max(50)).max(30).default([]),
+  artists: z
+    .array(favouredArtistSchema)
+    .max(MAX_FAVOURED_ARTIST_COUNT)
+    .default([]),
+  toleranceBpm: z
+    .int()
+    .min(MIN_TOLERANCE_BPM)
+    .max(MAX_TOLERANCE_BPM)
+    .default(2),
+  seedSongIds: z
+    .array(z.uuid())
+    .max(MAX_SEED_COUNT, `Maximum ${MAX_SEED_COUNT}`)
+    .default([]),
+  tastePct: z.int().min(0).max(100).default(60),
+  /** From -100 (obscure) to 100 (popular); 0 draws from both ends. */
+  popularity: z.int().min(-100).max(100).default(0),
+  hideExplicit: z.boolean().default(false),
+  allowHalfAndDouble: z.boolean().default(true),
+  /** Restricts generation to the user's own uploads. */
+  privateSongsOnly: z.boolean().default(false),
+});
+export type Tuning = z.infer<typeof tuningSchema>;
+
+export const DEFAULT_TUNING: Tuning = tuningSchema.parse({});

@@ -1,0 +1,48 @@
+export const DARK_COLORS = {
+  background: '#000000',
+  /** Cards, the tab bar and sheets. */
+  surface: '#1A1C1D',
+  /** Dividers, slider tracks and unselected borders. */
+  surfaceRaised: '#2A2D2F',
+  textPrimary: '#FFFFFF',
+  textSecondary: '#A2ABAD',
+  /** Button and selection borders. */
+  outline: '#5F9EA0',
+  /** The primary action, BPM, cruise and backswing. */
+  accent: '#7FD6D6',
+  onAccent: '#03201F',
+  /** Selections and the result card. */
+  accentSurface: '#12292A',
+  /** Peak, climb, downswing and impact. */
+  highlight: '#FF8A5C',
+  descent: '#9D8CFF',
+  /** Pending, offline and widened tolerance. */
+  warning: '#DAA520',
+  error: '#FF6B6B',
+  success: '#5FD08A',
+  /** Dims the screen behind a sheet, and artwork behind an icon. */
+  scrim: '#000000A6',
+  onScrim: '#FFFFFF',
+};
+
+export type Colors = typeof DARK_COLORS;
+export type ColorName = keyof Colors;
+
+export const LIGHT_COLORS: Colors = {
+  background: '#FFFFFF',
+  surface: '#EEF1F1',
+  surfaceRaised: '#DDE2E2',
+  textPrimary: '#0B1112',
+  textSecondary: '#566163',
+  outline: '#4D8B8D',
+  accent: '#1D6B6E',
+  onAccent: '#FFFFFF',
+  accentSurface: '#DCEFEF',
+  highlight: '#C2461A',
+  descent: '#573BD8',
+  warning: '#8A6500',
+  error: '#A01C28',
+  success: '#1C7442',
+  scrim: '#0000008C',
+  onScrim: '#FFFFFF',
+};
