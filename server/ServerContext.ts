@@ -1,0 +1,48 @@
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { IdentityProvider } from './auth/IdentityProvider';
+import type { Mailer } from './auth/Mailer';
+import type { Secrets } from './auth/secrets';
+import type { Database } from './database/Database';
+import type { MediaStore } from './media/MediaStore';
+
+/** A Fastify instance whose routes take their types from zod schemas. */
+export type Server = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+export interface ServerConfig {
+  /** The origin that users reach, without a trailing slash. */
+  publicUrl: string;
+  tokenSecret: string;
+  trustProxy?: string;
+  rateLimitMultiplier: number;
+  logLevel: string;
+  /** The built web client. Without it, the server serves only the API. */
+  webDirectory?: string;
+}
+
+/** What an entry point injects. */
+export interface ServerOptions {
+  config: ServerConfig;
+  database: Database;
+  mailer: Mailer;
+  mediaStore: MediaStore;
+  identityProviders: IdentityProvider[];
+}
+
+/** What routes and services receive. */
+export interface ServerContext extends ServerOptions {
+  secrets: Secrets;
+  logger: FastifyBaseLogger;
+}

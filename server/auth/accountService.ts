@@ -1,0 +1,54 @@
+import type { Session, VerifyRequest } from '../../model/auth';
+import type { ServerContext } from '../ServerContext';
+import { findIdentities } from './identityRepository';
+import { linkPendingIdentity } from './identityService';
+import { createSession } from './sessionService';
+import { verifySignInCode } from './signInCodeService';
+import { deleteUser, findOrCreateUser } from './userRepository';
+
+/** Signs in with an emailed code. The first sign-in of an address creates its account. */
+export async function signInWithCode(
+  context: ServerContext,
+  { email, code, identityToken }: VerifyRequest,
+): Promise<Session> {
+  await verifySignInCode(context, email, code);
+  return identityToken
+    ? linkPendingIdentity(context, identityToken, email)
+    : createSession(context, await findOrCreateUser(context.database, email));
+}
+
+export async function deleteAccount(
+  context: ServerContext,
+  userId: string,
+): Promise<void> {
+  await revokeIdentities(context, userId);
+  // If deleteUserFiles fails, the rollback keeps the account, so that the user can retry.
+  await context.database.transaction().execute(async transaction => {
+    await deleteUser(transaction, userId);
+    await context.mediaStore.deleteUserFiles(userId);
+  });
+}
+
+/** A provider that does not answer must not prevent the deletion. */
+async function revokeIdentities(
+  { database, identityProviders, logger, secrets }: ServerContext,
+  userId: string,
+): Promise<void> {
+  for (const { issuer, encryptedRevocationToken } of await findIdentities(
+    database,
+    userId,
+  )) {
+    const provider = identityProviders.find(
+      candidate => candidate.issuer === issuer,
+    );
+    if (provider && encryptedRevocationToken) {
+      try {
+        await provider.revokeToken(
+          await secrets.decryptValue<string>(encryptedRevocationToken),
+        );
+      } catch (error) {
+        logger.warn({ err: error, issuer }, 'revokeToken failed');
+      }
+    }
+  }
+}

@@ -1,0 +1,99 @@
+import type { Database } from '../database/Database';
+import { getExpiryTime, NOW } from '../database/timestamps';
+import type { AuthTables } from './AuthTables';
+
+const REFRESH_TOKEN_LIFETIME_S = 180 * 24 * 3600;
+
+type RefreshTokenRow = Omit<AuthTables['refreshTokens'], 'expiresAt'>;
+
+/** Creates a session with its first refresh token, and returns the session's id. */
+export function insertSession(
+  database: Database,
+  userId: string,
+  tokenHash: string,
+): Promise<string> {
+  return database.transaction().execute(async transaction => {
+    const { id } = await transaction
+      .insertInto('sessions')
+      .values({ userId })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    await insertRefreshToken(transaction, {
+      tokenHash,
+      sessionId: id,
+      generation: 0,
+    });
+    return id;
+  });
+}
+
+export async function findSessionUserId(
+  database: Database,
+  sessionId: string,
+): Promise<string | null> {
+  const row = await database
+    .selectFrom('sessions')
+    .select('userId')
+    .where('id', '=', sessionId)
+    .executeTakeFirst();
+  return row?.userId ?? null;
+}
+
+export function findRefreshToken(
+  database: Database,
+  tokenHash: string,
+): Promise<RefreshTokenRow | undefined> {
+  return database
+    .selectFrom('refreshTokens')
+    .select(['tokenHash', 'sessionId', 'generation'])
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', NOW)
+    .executeTakeFirst();
+}
+
+export async function insertRefreshToken(
+  database: Database,
+  row: RefreshTokenRow,
+): Promise<void> {
+  await database
+    .insertInto('refreshTokens')
+    .values({ ...row, expiresAt: getExpiryTime(REFRESH_TOKEN_LIFETIME_S) })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+}
+
+export async function deleteRefreshTokensBefore(
+  database: Database,
+  sessionId: string,
+  generation: number,
+): Promise<void> {
+  await database
+    .deleteFrom('refreshTokens')
+    .where('sessionId', '=', sessionId)
+    .where('generation', '<', generation)
+    .execute();
+}
+
+export function deleteSession(
+  database: Database,
+  sessionId: string,
+): Promise<void> {
+  return database.transaction().execute(async transaction => {
+    // A token that outlives its session means a deleted account. The lock keeps a concurrent
+    // refresh from inserting one between the two deletions.
+    await transaction
+      .selectFrom('sessions')
+      .select('id')
+      .where('id', '=', sessionId)
+      .forUpdate()
+      .execute();
+    await transaction
+      .deleteFrom('refreshTokens')
+      .where('sessionId', '=', sessionId)
+      .execute();
+    await transaction
+      .deleteFrom('sessions')
+      .where('id', '=', sessionId)
+      .execute();
+  });
+}

@@ -1,0 +1,47 @@
+import type { Selectable } from 'kysely';
+import type { User } from '../../model/user';
+import type { Database } from '../database/Database';
+import type { AuthTables } from './AuthTables';
+
+/** Returns the user with `email`, and creates one named `displayName` if there is none. */
+export async function findOrCreateUser(
+  database: Database,
+  email: string,
+  displayName = '',
+): Promise<User> {
+  const row = await database
+    .insertInto('users')
+    .values({ email, displayName })
+    // DO NOTHING would return no row for an existing user.
+    .onConflict(conflict => conflict.column('email').doUpdateSet({ email }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return convertToUser(row);
+}
+
+export async function findUserByIdentity(
+  database: Database,
+  issuer: string,
+  subject: string,
+): Promise<User | null> {
+  const row = await database
+    .selectFrom('identities')
+    .innerJoin('users', 'users.id', 'identities.userId')
+    .selectAll('users')
+    .where('issuer', '=', issuer)
+    .where('subject', '=', subject)
+    .executeTakeFirst();
+  return row ? convertToUser(row) : null;
+}
+
+/** Every table with user data references `users` with ON DELETE CASCADE. */
+export async function deleteUser(
+  database: Database,
+  userId: string,
+): Promise<void> {
+  await database.deleteFrom('users').where('id', '=', userId).execute();
+}
+
+function convertToUser(row: Selectable<AuthTables['users']>): User {
+  return { ...row, createdAt: row.createdAt.toISOString() };
+}

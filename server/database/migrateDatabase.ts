@@ -1,0 +1,26 @@
+import { Migrator, type Migration } from 'kysely';
+import type { Database } from './Database';
+import * as accounts from './migrations/001_accounts';
+import * as catalog from './migrations/002_catalog';
+import * as generation from './migrations/003_generation';
+import * as audio from './migrations/004_audio';
+
+/** Applied in key order. A released migration never changes; add a new one. */
+const MIGRATIONS: Record<string, Migration> = {
+  '001_accounts': accounts,
+  '002_catalog': catalog,
+  '003_generation': generation,
+  '004_audio': audio,
+};
+
+/** Applies the pending migrations in one transaction, under a lock that other instances wait for. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const migrator = new Migrator({
+    db: database,
+    provider: { getMigrations: async () => MIGRATIONS },
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) {
+    throw error;
+  }
+}

@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import pg from 'pg';
+import { createDatabase } from '../../server/database/Database';
+import { migrateDatabase } from '../../server/database/migrateDatabase';
+
+export interface TemporaryDatabase {
+  name: string;
+  url: string;
+  drop(): Promise<void>;
+}
+
+/** Creates a migrated database beside the one in DATABASE_URL, as a copy of `templateName` if given. */
+export async function createTemporaryDatabase(
+  templateName?: string,
+): Promise<TemporaryDatabase> {
+  const name = `instep_test_${randomUUID().replaceAll('-', '')}`;
+  const url = new URL(getDatabaseUrl());
+  url.pathname = name;
+
+  await executeStatement(
+    `CREATE DATABASE ${name} TEMPLATE ${templateName ?? 'template0'}`,
+  );
+  if (!templateName) {
+    const database = createDatabase(url.href);
+    await migrateDatabase(database).finally(() => database.destroy());
+  }
+  return {
+    name,
+    url: url.href,
+    drop: () => executeStatement(`DROP DATABASE ${name} WITH (FORCE)`),
+  };
+}
+
+function getDatabaseUrl(): string {
+  if (existsSync('.env')) {
+    process.loadEnvFile();
+  }
+  if (!process.env.DATABASE_URL) {
+    throw new Error(
+      'DATABASE_URL is not set. Set it, in the environment or .env, to a PostgreSQL role that can create databases.',
+    );
+  }
+  return process.env.DATABASE_URL;
+}
+
+async function executeStatement(statement: string): Promise<void> {
+  const client = new pg.Client(getDatabaseUrl());
+  await client.connect().catch(cause => {
+    throw new Error('Cannot connect to PostgreSQL at DATABASE_URL.', { cause });
+  });
+  await client.query(statement).finally(() => client.end());
+}
