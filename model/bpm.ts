@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { songSchema } from './song';
+
+export const MAX_AUDIO_FILE_BYTES = 50 * 1024 * 1024;
+/** A compressed file can hold hours of audio, so its size does not bound the work of decoding it. */
+export const MAX_AUDIO_DURATION_S = 15 * 60;
+
+/** The recording that `POST /bpm/identify` is calibrated for, sent as mono 16-bit WAV. */
+export const CLIP_DURATION_S = 10;
+export const CLIP_SAMPLE_RATE_HZ = 16_000;
+export const MAX_CLIP_BYTES = 10 * 1024 * 1024;
+
+/** For file pickers. The server detects the format from the content. */
+export const AUDIO_FILE_EXTENSIONS = [
+  'mp3',
+  'm4a',
+  'aac',
+  'flac',
+  'ogg',
+  'oga',
+  'opus',
+  'wav',
+  'aif',
+  'aiff',
+];
+
+export const AUDIO_TOO_LARGE_MESSAGE =
+  'That file is over 50 MB. Choose a smaller one.';
+export const AUDIO_TOO_LONG_MESSAGE =
+  'That track is over 15 minutes long. Choose a shorter one.';
+export const UNSUPPORTED_AUDIO_MESSAGE =
+  "That isn't audio that Instep can read. Choose an MP3, M4A, FLAC, Ogg, Opus, WAV or AIFF file.";
+export const DAMAGED_AUDIO_MESSAGE =
+  'That audio file is damaged or incomplete. Try another copy.';
+export const NO_STEADY_BEAT_MESSAGE = 'No steady beat found';
+
+export const tempoAnalysisSchema = z.object({
+  /** Unrounded. */
+  bpm: z.number().positive(),
+  /** Half or double `bpm`, whichever is more likely. */
+  alternateBpm: z.number().positive(),
+  confidence: z.number().min(0).max(1),
+  /** The offset of the first beat, less than one beat period. */
+  firstBeatS: z.number().nonnegative(),
+  durationS: z.number().positive(),
+});
+export type TempoAnalysis = z.infer<typeof tempoAnalysisSchema>;
+
+export const identificationSchema = z.object({
+  song: songSchema.nullable(),
+  /** The song's tempo, or the clip's when `song` is null. Null when the clip has no steady beat. */
+  bpm: z.number().positive().nullable(),
+});
+export type Identification = z.infer<typeof identificationSchema>;

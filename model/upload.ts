@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { songSchema } from './song';
+
+export const UPLOAD_QUOTA_BYTES = 1024 * 1024 * 1024;
+export const MAX_UPLOAD_COUNT = 200;
+export const UPLOAD_QUOTA_MESSAGE =
+  'Your uploads are full: the limit is 200 tracks or 1 GB. Delete one to make room.';
+
+export const MIN_UPLOAD_BPM = 30;
+export const MAX_UPLOAD_BPM = 300;
+const UPLOAD_BPM_MESSAGE = `Enter a tempo from ${MIN_UPLOAD_BPM} to ${MAX_UPLOAD_BPM} BPM.`;
+
+export const uploadBpmSchema = z
+  .number(UPLOAD_BPM_MESSAGE)
+  .min(MIN_UPLOAD_BPM, UPLOAD_BPM_MESSAGE)
+  .max(MAX_UPLOAD_BPM, UPLOAD_BPM_MESSAGE);
+
+/** A track that a user keeps as a private song. Its id is `song.id`. */
+export const uploadSchema = z.object({
+  song: songSchema,
+  sizeBytes: z.int().nonnegative(),
+  createdAt: z.iso.datetime(),
+});
+export type Upload = z.infer<typeof uploadSchema>;
+
+export const uploadListSchema = z.object({
+  /** Newest first. */
+  uploads: z.array(uploadSchema),
+  usedBytes: z.int().nonnegative(),
+  quotaBytes: z.int().positive(),
+  maxUploadCount: z.int().positive(),
+});
+export type UploadList = z.infer<typeof uploadListSchema>;
+
+export const createUploadQuerySchema = z.object({
+  /** Replaces the measured tempo, and admits a track that has no steady beat. */
+  bpm: z.coerce.number().pipe(uploadBpmSchema).optional(),
+});
+
+export const uploadParamsSchema = z.object({ songId: z.uuid() });
+
+export const updateUploadRequestSchema = z.object({ bpm: uploadBpmSchema });
