@@ -1,0 +1,166 @@
+import { z } from 'zod';
+import { MAX_TRACK_COUNT, playlistTargetSchema } from './playlist';
+import type { Segment } from './segment';
+import { trackSchema } from './track';
+import { tuningSchema } from './tuning';
+
+/** The length of a tempo or golf playlist. */
+export const MIN_DURATION_S = 10 * 60;
+export const MAX_DURATION_S = 180 * 60;
+export const DEFAULT_DURATION_S = 30 * 60;
+
+/** The longest run or ride. */
+export const MAX_ACTIVITY_DURATION_S = 24 * 3600;
+export const MAX_EXCLUDED_SONG_COUNT = 1000;
+export const MAX_FITTING_SONG_COUNT = 1000;
+
+const MAX_SWING_DURATION_S = 10;
+const DURATION_MESSAGE = 'Choose a length from 10 to 180 minutes.';
+const ACTIVITY_DURATION_MESSAGE = 'A playlist can cover up to 24 hours.';
+
+const targetFieldsSchema = playlistTargetSchema
+  .pick({ mode: true, targetBpm: true, shape: true, segments: true })
+  .extend({
+    durationS: z
+      .int()
+      .min(MIN_DURATION_S, DURATION_MESSAGE)
+      .max(MAX_DURATION_S, DURATION_MESSAGE)
+      .nullable()
+      .default(null),
+    goalTimeS: z
+      .int()
+      .positive()
+      .max(MAX_ACTIVITY_DURATION_S, ACTIVITY_DURATION_MESSAGE)
+      .nullable()
+      .default(null),
+    /** Backswing plus downswing. */
+    swingDurationS: z
+      .number()
+      .positive()
+      .max(MAX_SWING_DURATION_S)
+      .nullable()
+      .default(null),
+  });
+export type GenerationTarget = z.infer<typeof targetFieldsSchema>;
+
+/**
+ * The fields that each mode requires:
+ * - tempo: `durationS`, with `targetBpm` or `shape`
+ * - run: `targetBpm` and `goalTimeS`, or `segments` for intervals
+ * - golf: `targetBpm`, `swingDurationS` and `durationS`
+ * - ride: `segments`
+ */
+export const generationTargetSchema = targetFieldsSchema.superRefine(
+  (target, context) => {
+    const message = findTargetError(target);
+    if (message) {
+      context.addIssue({ code: 'custom', message });
+    }
+  },
+);
+
+export const generateRequestSchema = generationTargetSchema.safeExtend({
+  tuning: tuningSchema.prefault({}),
+  /** The same value gives the same playlist from the same catalogue. */
+  randomSeed: z.int(),
+});
+export type GenerateRequest = z.infer<typeof generateRequestSchema>;
+
+export const generateResponseSchema = z.object({
+  tracks: z.array(trackSchema),
+  totalS: z.int().nonnegative(),
+  /** The widest tolerance that a new track needed; at least `tuning.toleranceBpm`. */
+  appliedToleranceBpm: z.int(),
+  /** The required time that the tracks do not cover. */
+  shortfallS: z.int().nonnegative(),
+});
+export type GenerateResponse = z.infer<typeof generateResponseSchema>;
+
+const positionSchema = trackSchema.shape.position;
+
+export const playlistChangeSchema = z.discriminatedUnion('type', [
+  /** Adds songs at the end, or to each unfilled segment, until nothing is short. */
+  z.object({ type: z.literal('fill') }),
+  /** Replaces the track at `position`. */
+  z.object({ type: z.literal('swap'), position: positionSchema }),
+  /**
+   * Inserts songs that sound like the track at `position` after it. Segments have a fixed
+   * length, so there the new songs replace the tracks that follow.
+   */
+  z.object({ type: z.literal('moreLikeThis'), position: positionSchema }),
+]);
+export type PlaylistChange = z.infer<typeof playlistChangeSchema>;
+
+export const reviseRequestSchema = generateRequestSchema
+  .safeExtend({
+    tracks: z.array(trackSchema).max(MAX_TRACK_COUNT),
+    change: playlistChangeSchema,
+    /** Songs not to add in any version, such as those that the user removed. */
+    excludedSongIds: z.array(z.uuid()).max(MAX_EXCLUDED_SONG_COUNT).default([]),
+  })
+  .refine(
+    ({ change, tracks }) =>
+      change.type === 'fill' || change.position < tracks.length,
+    'That song is no longer in the playlist.',
+  );
+export type ReviseRequest = z.infer<typeof reviseRequestSchema>;
+
+export const songCountRequestSchema = z.object({
+  tuning: tuningSchema.prefault({}),
+  /** Null counts the songs of every tempo. */
+  target: generationTargetSchema.nullable().default(null),
+});
+export type SongCountRequest = z.infer<typeof songCountRequestSchema>;
+
+export const songCountResponseSchema = z.object({
+  songCount: z.int().min(0).max(MAX_FITTING_SONG_COUNT),
+  /** True when more than `songCount` songs fit. */
+  isCapped: z.boolean(),
+});
+export type SongCountResponse = z.infer<typeof songCountResponseSchema>;
+
+function findTargetError(target: GenerationTarget): string | null {
+  const { targetBpm, durationS, goalTimeS, swingDurationS, segments } = target;
+  switch (target.mode) {
+    case 'tempo':
+      return findTempoError(target);
+    case 'run':
+      if (segments) {
+        return findSegmentError(segments);
+      }
+      return targetBpm && goalTimeS ? null : 'Enter a tempo and a goal time.';
+    case 'golf':
+      return targetBpm && swingDurationS && durationS
+        ? null
+        : 'Choose a swing tempo and a length.';
+    case 'ride':
+      return segments ? findSegmentError(segments) : 'Import a ride first.';
+  }
+}
+
+function findTempoError(target: GenerationTarget): string | null {
+  const { targetBpm, shape, durationS } = target;
+  if (!durationS || !(targetBpm || shape)) {
+    return 'Choose a tempo and a length.';
+  }
+  if (shape?.curve === 'rise' && shape.endBpm < shape.startBpm) {
+    return 'A Rise has to end faster than it starts.';
+  }
+  if (shape?.curve === 'fade' && shape.endBpm > shape.startBpm) {
+    return 'A Fade has to end slower than it starts.';
+  }
+  return null;
+}
+
+function findSegmentError(segments: Segment[]): string | null {
+  const isContiguous = segments.every(
+    ({ startS, endS }, index) =>
+      startS === (segments[index - 1]?.endS ?? 0) && endS > startS,
+  );
+  if (segments.length === 0 || !isContiguous) {
+    return 'Sections have to follow each other from the start, without gaps.';
+  }
+  return segments[segments.length - 1].endS > MAX_ACTIVITY_DURATION_S
+    ? ACTIVITY_DURATION_MESSAGE
+    : null;
+}
