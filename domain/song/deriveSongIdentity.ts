@@ -1,0 +1,47 @@
+import { MAX_SONG_TEXT_LENGTH, type Artist, type Song } from '../../model/song';
+import { normalizeText } from './normalizeText';
+import { parseTitle, type SongVersion } from './parseTitle';
+import { splitArtistCredit } from './splitArtistCredit';
+
+export interface SongIdentity {
+  /** Every artist in the credit and the title, the main one first. */
+  artists: Artist[];
+  artistIds: string[];
+  baseTitle: string;
+  version: SongVersion;
+  /** Equal for all versions of one song by one main artist. */
+  workKey: string;
+  /** Equal for duplicates, remasters and "feat." spellings; differs for live versions and remixes. */
+  identityKey: string;
+}
+
+export function deriveSongIdentity({
+  title,
+  artist,
+}: Pick<Song, 'title' | 'artist'>): SongIdentity {
+  const { baseTitle, version, versionLabel, featuredArtists } =
+    parseTitle(title);
+  const artistsById = new Map<string, Artist>();
+  for (const name of [...splitArtistCredit(artist), ...featuredArtists]) {
+    const id = deriveArtistId(name);
+    if (!artistsById.has(id)) {
+      artistsById.set(id, { id, name });
+    }
+  }
+  const artistIds = [...artistsById.keys()];
+  const workKey = `${artistIds[0] ?? ''}|${baseTitle}`;
+  return {
+    artists: [...artistsById.values()],
+    artistIds,
+    baseTitle,
+    version,
+    workKey,
+    identityKey: `${workKey}|${versionLabel}`,
+  };
+}
+
+export function deriveArtistId(name: string): string {
+  return normalizeText(name)
+    .replace(/^the /, '')
+    .slice(0, MAX_SONG_TEXT_LENGTH);
+}
