@@ -1,0 +1,83 @@
+import { hash, randomUUID } from 'node:crypto';
+import { deriveSongIdentity } from '../../domain/song/deriveSongIdentity';
+import {
+  extractSearchWords,
+  truncateText,
+} from '../../domain/song/extractSearchWords';
+import { mapGenreLabels } from '../../domain/song/mapGenreLabels';
+import {
+  hasExcludedContent,
+  isPlaylistEligible,
+} from '../../domain/song/playlistEligibility';
+import { MAX_SEARCH_QUERY_LENGTH } from '../../model/catalog';
+import type { Artist, Song } from '../../model/song';
+import type { SongSource, SongsTable } from './CatalogTables';
+
+type DerivedField =
+  'artistIds' | 'workKey' | 'isPlaylistEligible' | 'isPrivate';
+
+/** A song as its source describes it. An omitted field is unknown. */
+export interface SongInput extends Partial<Omit<Song, DerivedField>> {
+  source: SongSource;
+  title: string;
+  /** Semicolons or "feat." separate several artists. */
+  artist: string;
+  bpm: number;
+  /** Makes the song private. */
+  ownerId?: string | null;
+  /** Genre ids or free-form labels. */
+  genres?: string[];
+  speechiness?: number | null;
+}
+
+/** A row with the names behind its `artistIds`, which the songs table does not store. */
+export interface CreditedSongRow {
+  row: SongsTable;
+  artists: Artist[];
+}
+
+export function createSongRow(input: SongInput): CreditedSongRow {
+  const { title, artist, speechiness } = input;
+  const { ownerId = null, durationS = null, genres: labels = [] } = input;
+  const identity = deriveSongIdentity(input);
+  const isExcluded = hasExcludedContent({ title, artist, labels, speechiness });
+  const row: SongsTable = {
+    id: input.id ?? randomUUID(),
+    ownerId,
+    identityHash: ownerId ? null : hash('sha1', identity.identityKey, 'base64'),
+    source: input.source,
+    recordingId: input.recordingId ?? null,
+    isrc: input.isrc ?? null,
+    title,
+    artist: formatArtistCredit(artist),
+    artistIds: identity.artistIds,
+    workKey: identity.workKey,
+    genres: mapGenreLabels(labels),
+    bpm: input.bpm,
+    verified: input.verified ?? false,
+    popularity: input.popularity ?? null,
+    durationS,
+    explicit: input.explicit ?? false,
+    energy: input.energy ?? null,
+    danceability: input.danceability ?? null,
+    valence: input.valence ?? null,
+    acousticness: input.acousticness ?? null,
+    hasExcludedContent: isExcluded,
+    isPlaylistEligible: isPlaylistEligible({
+      durationS,
+      hasExcludedContent: isExcluded,
+    }),
+    previewUrl: input.previewUrl ?? null,
+    audioUrl: input.audioUrl ?? null,
+    artUrl: input.artUrl ?? null,
+    firstBeatS: input.firstBeatS ?? null,
+    previewFirstBeatS: input.previewFirstBeatS ?? null,
+    searchName: truncateText(identity.baseTitle, MAX_SEARCH_QUERY_LENGTH),
+    searchWords: [...new Set([title, artist].flatMap(extractSearchWords))],
+  };
+  return { row, artists: identity.artists };
+}
+
+export function formatArtistCredit(artist: string): string {
+  return artist.replace(/\s*;\s*/g, ', ');
+}

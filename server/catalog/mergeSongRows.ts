@@ -1,0 +1,83 @@
+import { normalizeText } from '../../domain/song/normalizeText';
+import { isPlaylistEligible } from '../../domain/song/playlistEligibility';
+import type { SongSource, SongsTable } from './CatalogTables';
+
+/** From the least to the most reliable. */
+const SOURCE_ORDER: SongSource[] = ['seed', 'dump', 'import', 'ingest'];
+
+/** Combines two descriptions of one song. The result keeps the id of `stored` and loses no known field. */
+export function mergeSongRows(
+  stored: SongsTable,
+  incoming: SongsTable,
+): SongsTable {
+  const [preferred, other] = isLessReliable(incoming, stored)
+    ? [stored, incoming]
+    : [incoming, stored];
+  const tempoRow = [incoming, stored].find(row => row.verified) ?? preferred;
+  const durationS = preferred.durationS ?? other.durationS;
+  const hasExcludedContent =
+    stored.hasExcludedContent || incoming.hasExcludedContent;
+  return {
+    ...preferred,
+    id: stored.id,
+    title: selectPlainerTitle(preferred.title, other.title),
+    bpm: tempoRow.bpm,
+    verified: tempoRow.verified,
+    artistIds: mergeLists(stored.artistIds, incoming.artistIds),
+    genres: mergeLists(stored.genres, incoming.genres),
+    searchWords: mergeLists(stored.searchWords, incoming.searchWords),
+    popularity: getHigherPopularity(stored.popularity, incoming.popularity),
+    explicit: stored.explicit || incoming.explicit,
+    durationS,
+    hasExcludedContent,
+    isPlaylistEligible: isPlaylistEligible({ durationS, hasExcludedContent }),
+    recordingId: preferred.recordingId ?? other.recordingId,
+    isrc: preferred.isrc ?? other.isrc,
+    energy: preferred.energy ?? other.energy,
+    danceability: preferred.danceability ?? other.danceability,
+    valence: preferred.valence ?? other.valence,
+    acousticness: preferred.acousticness ?? other.acousticness,
+    previewUrl: preferred.previewUrl ?? other.previewUrl,
+    audioUrl: preferred.audioUrl ?? other.audioUrl,
+    artUrl: preferred.artUrl ?? other.artUrl,
+    firstBeatS: preferred.firstBeatS ?? other.firstBeatS,
+    previewFirstBeatS: preferred.previewFirstBeatS ?? other.previewFirstBeatS,
+  };
+}
+
+export function getHigherPopularity(
+  first: number | null,
+  second: number | null,
+): number | null {
+  return first === null || second === null
+    ? (first ?? second)
+    : Math.max(first, second);
+}
+
+/** Compares the source, then the presence of audio features, then the popularity of the release. */
+function isLessReliable(row: SongsTable, other: SongsTable): boolean {
+  if (row.source !== other.source) {
+    return (
+      SOURCE_ORDER.indexOf(row.source) < SOURCE_ORDER.indexOf(other.source)
+    );
+  }
+  if ((row.energy === null) !== (other.energy === null)) {
+    return row.energy === null;
+  }
+  return (
+    row.popularity !== null &&
+    other.popularity !== null &&
+    row.popularity < other.popularity
+  );
+}
+
+/** Selects "Help!" over "Help! - Remastered 2009". */
+function selectPlainerTitle(preferred: string, other: string): string {
+  return normalizeText(other).length < normalizeText(preferred).length
+    ? other
+    : preferred;
+}
+
+function mergeLists(first: string[], second: string[]): string[] {
+  return [...new Set([...first, ...second])];
+}

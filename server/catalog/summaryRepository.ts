@@ -1,0 +1,102 @@
+/** Maintains the tables that summarise the shared songs: artists, genre counts and vocabulary. */
+import { sql } from 'kysely';
+import { extractSearchWords } from '../../domain/song/extractSearchWords';
+import type { Database } from '../database/Database';
+import type { ArtistsTable, SongsTable } from './CatalogTables';
+import type { CreditedSongRow } from './createSongRow';
+import { getHigherPopularity } from './mergeSongRows';
+
+/** Records that `songs` were written in place of `replacedRows`. */
+export async function updateSummaries(
+  database: Database,
+  songs: CreditedSongRow[],
+  replacedRows: SongsTable[],
+): Promise<void> {
+  const rows = songs.map(song => song.row);
+  await upsertArtists(database, collectArtists(songs));
+  await updateGenreCounts(database, rows, replacedRows);
+  await insertVocabulary(database, rows);
+}
+
+export async function clearSummaries(database: Database): Promise<void> {
+  await database.deleteFrom('artists').execute();
+  await database.deleteFrom('genreCounts').execute();
+  await database.deleteFrom('vocabulary').execute();
+}
+
+export async function findGenreIdsWithSongs(
+  database: Database,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('genreCounts')
+    .select('genreId')
+    .where('songCount', '>', 0)
+    .execute();
+  return rows.map(row => row.genreId);
+}
+
+function collectArtists(songs: CreditedSongRow[]): ArtistsTable[] {
+  const artistsById = new Map<string, ArtistsTable>();
+  const eligibleSongs = songs.filter(song => song.row.isPlaylistEligible);
+  for (const { row, artists } of eligibleSongs) {
+    for (const { id, name } of artists) {
+      const artist = artistsById.get(id) ?? {
+        id,
+        name,
+        popularity: null,
+        searchWords: extractSearchWords(name),
+      };
+      artist.popularity = getHigherPopularity(
+        artist.popularity,
+        row.popularity,
+      );
+      artistsById.set(id, artist);
+    }
+  }
+  return [...artistsById.values()];
+}
+
+async function upsertArtists(
+  database: Database,
+  artists: ArtistsTable[],
+): Promise<void> {
+  await sql`
+    INSERT INTO artists (id, name, popularity, search_words)
+    SELECT * FROM json_to_recordset(${JSON.stringify(artists)})
+      AS (id text, name text, popularity smallint, "searchWords" text[])
+    ON CONFLICT (id) DO UPDATE
+      SET (name, popularity, search_words) = (excluded.name, excluded.popularity, excluded.search_words)
+      WHERE excluded.popularity > coalesce(artists.popularity, -1)
+  `.execute(database);
+}
+
+async function updateGenreCounts(
+  database: Database,
+  addedRows: SongsTable[],
+  removedRows: SongsTable[],
+): Promise<void> {
+  await sql`
+    INSERT INTO genre_counts (genre_id, song_count)
+    SELECT genre_id, sum(delta) FROM (
+      SELECT unnest(${listEligibleGenres(addedRows)}::text[]), 1
+      UNION ALL
+      SELECT unnest(${listEligibleGenres(removedRows)}::text[]), -1
+    ) AS changes (genre_id, delta)
+    GROUP BY genre_id
+    ON CONFLICT (genre_id) DO UPDATE SET song_count = genre_counts.song_count + excluded.song_count
+  `.execute(database);
+}
+
+function listEligibleGenres(rows: SongsTable[]): string[] {
+  return rows.filter(row => row.isPlaylistEligible).flatMap(row => row.genres);
+}
+
+async function insertVocabulary(
+  database: Database,
+  rows: SongsTable[],
+): Promise<void> {
+  const words = [...new Set(rows.flatMap(row => row.searchWords))];
+  await sql`
+    INSERT INTO vocabulary SELECT unnest(${words}::text[]) ON CONFLICT DO NOTHING
+  `.execute(database);
+}
