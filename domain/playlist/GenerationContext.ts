@@ -1,0 +1,40 @@
+import type { GenerateRequest } from '../../model/generation';
+import type { Song } from '../../model/song';
+import { CandidatePool } from './CandidatePool';
+import { CandidateRanker } from './CandidateRanker';
+import { createRandom } from './createRandom';
+import { getTempoDemands, planSampleSizes, planStrata } from './samplePlan';
+import type { SongSource } from './SongSource';
+import { createTempoRule, type TempoRule } from './tempoMatching';
+
+/** The songs that a request refers to by id. */
+export interface RequestSongs {
+  /** New tracks sound like these. */
+  seedSongs: Song[];
+  /** No version of these is added. */
+  excludedSongs: Song[];
+}
+
+/** What selection, scoring and scheduling share during one request. */
+export interface GenerationContext {
+  request: GenerateRequest;
+  tempoRule: TempoRule;
+  pool: CandidatePool;
+  ranker: CandidateRanker;
+}
+
+/** Reads the first sample of candidates, which is enough for most requests. */
+export async function createGenerationContext(
+  source: SongSource,
+  request: GenerateRequest,
+  { seedSongs, excludedSongs }: RequestSongs,
+): Promise<GenerationContext> {
+  const { tuning } = request;
+  const random = createRandom(request.randomSeed);
+  const tempoRule = createTempoRule(request, tuning);
+  const strata = planStrata(tuning, seedSongs, random);
+  const pool = new CandidatePool({ source, tuning, strata, excludedSongs });
+  await pool.loadBuckets(planSampleSizes(getTempoDemands(request), tempoRule));
+  const ranker = new CandidateRanker(request, seedSongs, random);
+  return { request, tempoRule, pool, ranker };
+}

@@ -1,0 +1,58 @@
+import type { Song } from '../../model/song';
+import type { Track } from '../../model/track';
+
+/** The number of other tracks between two by the same artist. */
+export const ARTIST_SPACING = 3;
+
+/** A track list under construction, with the counts that the rules and the ranking read. */
+export class PlaylistDraft {
+  readonly tracks: Track[] = [];
+  private readonly artistIdsByPosition: string[][] = [];
+  private readonly workKeys = new Set<string>();
+  private readonly trackCountByArtistId = new Map<string, number>();
+  private readonly trackCountByGenre = new Map<string, number>();
+
+  /** `songs` are those of `tracks`. A track whose song has left the catalogue constrains nothing. */
+  constructor(tracks: Track[], songs: Song[]) {
+    const songsById = new Map(songs.map(song => [song.id, song]));
+    tracks.forEach((track, position) =>
+      this.insertTrack(position, track, songsById.get(track.songId)),
+    );
+  }
+
+  insertTrack(position: number, track: Track, song: Song | undefined): void {
+    this.tracks.splice(position, 0, track);
+    this.artistIdsByPosition.splice(position, 0, song?.artistIds ?? []);
+    if (song) {
+      this.workKeys.add(song.workKey);
+      incrementCounts(this.trackCountByArtistId, song.artistIds);
+      incrementCounts(this.trackCountByGenre, song.genres);
+    }
+  }
+
+  hasVersionOf(song: Song): boolean {
+    return this.workKeys.has(song.workKey);
+  }
+
+  /** Returns the artists that a track inserted at `position` must not credit. */
+  getNearbyArtistIds(position: number): Set<string> {
+    const start = Math.max(position - ARTIST_SPACING, 0);
+    return new Set(
+      this.artistIdsByPosition.slice(start, position + ARTIST_SPACING).flat(),
+    );
+  }
+
+  countArtistTracks(artistId: string): number {
+    return this.trackCountByArtistId.get(artistId) ?? 0;
+  }
+
+  countGenreTracks(genre: string): number {
+    return this.trackCountByGenre.get(genre) ?? 0;
+  }
+}
+
+function incrementCounts(counts: Map<string, number>, keys: string[]): void {
+  for (const key of keys) {
+    counts.set(key, (counts.get(key) ?? 0) + 1);
+  }
+}

@@ -1,0 +1,37 @@
+import type { BpmRange } from './tempoMatching';
+import { getSegments, getTargetBpm, type TempoTarget } from './TempoTarget';
+
+/** The durations of playlist-eligible songs. */
+const MIN_SONG_DURATION_S = 60;
+const MAX_SONG_DURATION_S = 600;
+
+/** A position in a playlist that needs a track. */
+export interface Slot {
+  position: number;
+  segmentRef: number | null;
+  /** The total duration of the earlier tracks. */
+  startS: number;
+  /** The time until the next boundary: the end of the segment, the playlist or the replaced track. */
+  remainingS: number;
+}
+
+/** Returns the tempo that a song of `durationS` has to match: its segment's, or that at its midpoint. */
+export function getSlotBpm(
+  target: TempoTarget,
+  { segmentRef, startS }: Slot,
+  durationS: number,
+): number {
+  const segment =
+    segmentRef === null ? null : getSegments(target)?.[segmentRef];
+  return segment?.bpm ?? getTargetBpm(target, startS + durationS / 2);
+}
+
+/** Returns the range of `getSlotBpm` over all song durations. */
+export function getSlotBpmRange(target: TempoTarget, slot: Slot): BpmRange {
+  // A song of this duration has its midpoint at the middle of the playlist, where a bell peaks.
+  const centredDurationS = (target.durationS ?? 0) - 2 * slot.startS;
+  const bpms = [MIN_SONG_DURATION_S, centredDurationS, MAX_SONG_DURATION_S]
+    .filter(each => each >= MIN_SONG_DURATION_S && each <= MAX_SONG_DURATION_S)
+    .map(durationS => getSlotBpm(target, slot, durationS));
+  return { minBpm: Math.min(...bpms), maxBpm: Math.max(...bpms) };
+}

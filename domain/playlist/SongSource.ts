@@ -1,0 +1,37 @@
+import type { Song } from '../../model/song';
+
+/** The popularity of a song that has none. */
+export const NEUTRAL_POPULARITY = 50;
+const POPULARITY_BAND_WIDTH = 10;
+export const POPULARITY_BANDS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
+
+export function getBpmBucket(bpm: number): number {
+  return Math.floor(bpm);
+}
+
+export function getPopularityBand({ popularity }: Song): number {
+  return Math.floor((popularity ?? NEUTRAL_POPULARITY) / POPULARITY_BAND_WIDTH);
+}
+
+/**
+ * Asks for the first `limit` songs of each bucket, ordered by:
+ * 1. verified before unverified;
+ * 2. the position of the song's band in `popularityBands`;
+ * 3. id, from `startId` upwards and then from the lowest. Ids are random, so this is a random sample.
+ */
+export interface SampleQuery {
+  buckets: { bpmBucket: number; limit: number }[];
+  /** Null samples all songs. */
+  genre: string | null;
+  popularityBands: number[];
+  startId: string;
+}
+
+/** The songs that one user can reach: the shared catalogue and their own uploads. Results are unordered. */
+export interface SongSource {
+  findSongs(songIds: string[]): Promise<Song[]>;
+  /** Samples the playlist-eligible songs of the shared catalogue. */
+  sampleSongs(query: SampleQuery): Promise<Song[]>;
+  /** Returns the playlist-eligible songs in `bpmBuckets` that the user uploaded or that credit one of `artistIds`. */
+  findPersonalSongs(bpmBuckets: number[], artistIds: string[]): Promise<Song[]>;
+}

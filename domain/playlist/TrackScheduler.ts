@@ -1,0 +1,110 @@
+import type { GenerateResponse } from '../../model/generation';
+import { MAX_TRACK_COUNT } from '../../model/playlist';
+import type { Track } from '../../model/track';
+import { createTrack } from './createTrack';
+import type { GenerationContext } from './GenerationContext';
+import type { PlaylistDraft } from './PlaylistDraft';
+import { selectCandidates, type Candidate } from './selectCandidates';
+import type { Slot } from './Slot';
+import { getSegmentDurationsS, getSegments } from './TempoTarget';
+import {
+  getShortfallS,
+  getTotalS,
+  groupTracksBySegment,
+  layOutTracks,
+} from './trackLayout';
+
+export type CandidateFilter = (candidates: Candidate[]) => Candidate[];
+
+/** Scheduling: finds the slots of a draft and puts the best candidate into each. */
+export class TrackScheduler {
+  private readonly context: GenerationContext;
+  private readonly draft: PlaylistDraft;
+  private readonly filterCandidates: CandidateFilter;
+  private appliedToleranceBpm: number;
+
+  constructor(
+    context: GenerationContext,
+    draft: PlaylistDraft,
+    filterCandidates: CandidateFilter = candidates => candidates,
+  ) {
+    this.context = context;
+    this.draft = draft;
+    this.filterCandidates = filterCandidates;
+    this.appliedToleranceBpm = context.tempoRule.toleranceBpm;
+  }
+
+  /** Returns the inserted track, or null when no song fits or the playlist is at its limit. */
+  async fillSlot(location: Omit<Slot, 'startS'>): Promise<Track | null> {
+    const { context, draft } = this;
+    if (draft.tracks.length >= MAX_TRACK_COUNT) {
+      return null;
+    }
+    const startS = getTotalS(draft.tracks.slice(0, location.position));
+    const slot = { ...location, startS };
+    const candidate = context.ranker.findBestCandidate(
+      this.filterCandidates(await selectCandidates(context, draft, slot)),
+      draft,
+      slot,
+    );
+    if (!candidate) {
+      return null;
+    }
+    const scores = context.ranker.getTrackScores(candidate);
+    const track = createTrack(candidate, slot, scores);
+    draft.insertTrack(slot.position, track, candidate.song);
+    this.appliedToleranceBpm = Math.max(
+      this.appliedToleranceBpm,
+      Math.ceil(candidate.distanceBpm),
+    );
+    return track;
+  }
+
+  /** Adds tracks at the end of the playlist, or of each segment, until it is long enough. */
+  async fillPlaylist(): Promise<void> {
+    const { request } = this.context;
+    const { tracks } = this.draft;
+    if (!getSegments(request)) {
+      await this.fillGap(tracks.length, null, getShortfallS(request, tracks));
+      return;
+    }
+    const durationsS = getSegmentDurationsS(request);
+    const groups = groupTracksBySegment(tracks, durationsS.length);
+    let position = 0;
+    for (const [segmentRef, segmentTracks] of groups.entries()) {
+      position += segmentTracks.length;
+      const gapS = durationsS[segmentRef] - getTotalS(segmentTracks);
+      position += await this.fillGap(position, segmentRef, gapS);
+    }
+  }
+
+  getResponse(): GenerateResponse {
+    const { request } = this.context;
+    const tracks = layOutTracks(request, this.draft.tracks);
+    return {
+      tracks,
+      totalS: getTotalS(tracks),
+      appliedToleranceBpm: this.appliedToleranceBpm,
+      shortfallS: getShortfallS(request, tracks),
+    };
+  }
+
+  /** Returns the number of tracks inserted. */
+  private async fillGap(
+    firstPosition: number,
+    segmentRef: number | null,
+    gapS: number,
+  ): Promise<number> {
+    let position = firstPosition;
+    let remainingS = gapS;
+    while (remainingS > 0) {
+      const track = await this.fillSlot({ position, segmentRef, remainingS });
+      if (!track) {
+        break;
+      }
+      position += 1;
+      remainingS -= track.durationS;
+    }
+    return position - firstPosition;
+  }
+}

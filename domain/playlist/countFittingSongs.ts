@@ -1,0 +1,60 @@
+import {
+  MAX_FITTING_SONG_COUNT,
+  type SongCountRequest,
+  type SongCountResponse,
+} from '../../model/generation';
+import { MAX_BPM, MIN_BPM } from '../../model/tempo';
+import { CandidatePool } from './CandidatePool';
+import { createRandom } from './createRandom';
+import { getTempoDemands, planStrata } from './samplePlan';
+import type { SongSource } from './SongSource';
+import {
+  createTempoRule,
+  findMatchedBpm,
+  getMatchingBuckets,
+  type BpmRange,
+} from './tempoMatching';
+
+const FULL_RANGE: BpmRange = { minBpm: MIN_BPM, maxBpm: MAX_BPM };
+/** About half of the buckets are empty, and the songs of the outer ones may not match. */
+const FIRST_SAMPLE_SIZE = 3.5 * MAX_FITTING_SONG_COUNT;
+
+/** Counts the songs that generation could use at the requested tolerance. Versions of a song count once. */
+export async function countFittingSongs(
+  source: SongSource,
+  { tuning, target }: SongCountRequest,
+): Promise<SongCountResponse> {
+  const rule = createTempoRule(target, tuning);
+  const ranges = target ? getTempoDemands(target) : [FULL_RANGE];
+  const buckets = [
+    ...new Set(ranges.flatMap(range => getMatchingBuckets(range, rule))),
+  ];
+  const pool = new CandidatePool({
+    source,
+    tuning,
+    // The order of a sample does not change the count, so one end of the popularity scale is enough.
+    strata: planStrata({ ...tuning, popularity: -100 }, [], createRandom(0)),
+    excludedSongs: await source.findSongs(tuning.seedSongIds),
+  });
+
+  function countPooledSongs(): number {
+    const songs = buckets
+      .flatMap(bucket => pool.getSongs(bucket))
+      .filter(({ bpm }) =>
+        ranges.some(range => findMatchedBpm(bpm, range, rule) !== null),
+      );
+    return new Set(songs.map(song => song.workKey)).size;
+  }
+
+  const sampleSize = Math.ceil(FIRST_SAMPLE_SIZE / buckets.length);
+  await pool.loadBuckets(new Map(buckets.map(bucket => [bucket, sampleSize])));
+  let songCount = countPooledSongs();
+  while (songCount <= MAX_FITTING_SONG_COUNT && !pool.hasAllSongs(buckets)) {
+    await pool.expandBuckets(buckets);
+    songCount = countPooledSongs();
+  }
+  return {
+    songCount: Math.min(songCount, MAX_FITTING_SONG_COUNT),
+    isCapped: songCount > MAX_FITTING_SONG_COUNT,
+  };
+}

@@ -1,0 +1,55 @@
+import type { Song } from '../../model/song';
+import {
+  getBpmBucket,
+  getPopularityBand,
+  type SampleQuery,
+  type SongSource,
+} from './SongSource';
+
+/** The private songs among `songs` count as the user's own. */
+export function createMemorySongSource(songs: Song[]): SongSource {
+  const songsByBucket = new Map<number, Song[]>();
+  for (const song of songs.filter(each => each.isPlaylistEligible)) {
+    const bpmBucket = getBpmBucket(song.bpm);
+    const bucketSongs = songsByBucket.get(bpmBucket) ?? [];
+    bucketSongs.push(song);
+    songsByBucket.set(bpmBucket, bucketSongs);
+  }
+
+  return {
+    findSongs: async songIds => songs.filter(({ id }) => songIds.includes(id)),
+
+    sampleSongs: async query =>
+      query.buckets.flatMap(({ bpmBucket, limit }) =>
+        (songsByBucket.get(bpmBucket) ?? [])
+          .filter(song => !song.isPrivate)
+          .filter(
+            song => query.genre === null || song.genres.includes(query.genre),
+          )
+          .sort((first, second) => compareSampleOrder(query, first, second))
+          .slice(0, limit),
+      ),
+
+    findPersonalSongs: async (bpmBuckets, artistIds) =>
+      bpmBuckets
+        .flatMap(bpmBucket => songsByBucket.get(bpmBucket) ?? [])
+        .filter(
+          song =>
+            song.isPrivate || song.artistIds.some(id => artistIds.includes(id)),
+        ),
+  };
+}
+
+function compareSampleOrder(
+  { popularityBands, startId }: SampleQuery,
+  first: Song,
+  second: Song,
+): number {
+  return (
+    Number(second.verified) - Number(first.verified) ||
+    popularityBands.indexOf(getPopularityBand(first)) -
+      popularityBands.indexOf(getPopularityBand(second)) ||
+    Number(first.id < startId) - Number(second.id < startId) ||
+    (first.id < second.id ? -1 : 1)
+  );
+}

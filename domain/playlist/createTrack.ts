@@ -1,0 +1,31 @@
+import type { Track, TrackScores } from '../../model/track';
+import type { Candidate } from './selectCandidates';
+import type { Slot } from './Slot';
+
+/** `layOutTracks` sets `playDurationS` once the track's segment is complete. */
+export function createTrack(
+  { song, durationS, matchedBpm }: Candidate,
+  { position, segmentRef }: Slot,
+  scores: TrackScores,
+): Track {
+  return {
+    songId: song.id,
+    title: song.title,
+    artist: song.artist,
+    isrc: song.isrc,
+    bpm: song.bpm,
+    matchedBpm,
+    verified: song.verified,
+    isPrivate: song.isPrivate,
+    durationS,
+    playDurationS: null,
+    position,
+    segmentRef,
+    scores,
+    previewUrl: song.previewUrl,
+    audioUrl: song.audioUrl,
+    artUrl: song.artUrl,
+    firstBeatS: song.firstBeatS,
+    previewFirstBeatS: song.previewFirstBeatS,
+  };
+}

@@ -1,0 +1,122 @@
+/** Decides which songs to read, and how many, before any track is chosen. */
+import type { Song } from '../../model/song';
+import type { Tuning } from '../../model/tuning';
+import type { Random } from './createRandom';
+import { getPopularShare } from './popularity';
+import { POPULARITY_BANDS, type SampleQuery } from './SongSource';
+import {
+  getMatchingBuckets,
+  type BpmRange,
+  type TempoRule,
+} from './tempoMatching';
+import {
+  getRequiredDurationS,
+  getSegments,
+  getShape,
+  getTargetBpm,
+  type TempoTarget,
+} from './TempoTarget';
+
+const TYPICAL_SONG_DURATION_S = 210;
+const BASE_CANDIDATE_COUNT = 24;
+const CANDIDATES_PER_TRACK = 4;
+/** Half-time and double-time songs rank lower, so fewer of them are read. */
+const INDIRECT_SAMPLE_SHARE = 0.25;
+const MAX_SEED_GENRE_COUNT = 4;
+
+/** A part of the catalogue that gets an equal share of every bucket's sample. */
+export type Stratum = Omit<SampleQuery, 'buckets'>;
+
+export interface TempoDemand extends BpmRange {
+  /** The estimated number of tracks in the range. */
+  trackCount: number;
+}
+
+/** Each genre and each end of the popularity scale is sampled apart, so that none crowds out another. */
+export function planStrata(
+  tuning: Tuning,
+  seedSongs: Song[],
+  random: Random,
+): Stratum[] {
+  const popularShare = getPopularShare(tuning);
+  const bandOrders = [
+    ...(popularShare > 0 ? [[...POPULARITY_BANDS].reverse()] : []),
+    ...(popularShare < 1 ? [POPULARITY_BANDS] : []),
+  ];
+  const genres =
+    tuning.genres.length > 0
+      ? [...new Set(tuning.genres)]
+      : [null, ...getMainGenres(seedSongs)];
+  return genres.flatMap(genre =>
+    bandOrders.map(popularityBands => ({
+      genre,
+      popularityBands,
+      startId: createStartId(random),
+    })),
+  );
+}
+
+export function getTempoDemands(target: TempoTarget): TempoDemand[] {
+  const segments = getSegments(target);
+  if (segments) {
+    return [...new Set(segments.map(({ bpm }) => bpm))].map(bpm => ({
+      minBpm: bpm,
+      maxBpm: bpm,
+      trackCount: segments
+        .filter(segment => segment.bpm === bpm)
+        .map(({ startS, endS }) => estimateTrackCount(endS - startS))
+        .reduce((sum, count) => sum + count),
+    }));
+  }
+  const startBpm = getTargetBpm(target, 0);
+  const endBpm = getShape(target)?.endBpm ?? startBpm;
+  return [
+    {
+      minBpm: Math.min(startBpm, endBpm),
+      maxBpm: Math.max(startBpm, endBpm),
+      trackCount: estimateTrackCount(getRequiredDurationS(target)),
+    },
+  ];
+}
+
+/** Returns the number of songs to read from each bucket. */
+export function planSampleSizes(
+  demands: TempoDemand[],
+  rule: TempoRule,
+): Map<number, number> {
+  const sizeByBucket = new Map<number, number>();
+  const windowBpm = 2 * rule.toleranceBpm;
+  for (const demand of demands) {
+    const directBuckets = getMatchingBuckets(demand, { ...rule, factors: [1] });
+    const directSize =
+      BASE_CANDIDATE_COUNT / windowBpm +
+      (CANDIDATES_PER_TRACK * demand.trackCount) /
+        (demand.maxBpm - demand.minBpm + windowBpm);
+    for (const bucket of getMatchingBuckets(demand, rule)) {
+      const share = directBuckets.includes(bucket) ? 1 : INDIRECT_SAMPLE_SHARE;
+      const size = Math.ceil(directSize * share);
+      sizeByBucket.set(bucket, (sizeByBucket.get(bucket) ?? 0) + size);
+    }
+  }
+  return sizeByBucket;
+}
+
+function estimateTrackCount(durationS: number): number {
+  return Math.ceil(durationS / TYPICAL_SONG_DURATION_S);
+}
+
+/** Returns the most frequent genres of `songs`. */
+function getMainGenres(songs: Song[]): string[] {
+  const genres = songs.flatMap(song => song.genres).sort();
+  const countSongs = (genre: string): number =>
+    genres.filter(each => each === genre).length;
+  return [...new Set(genres)]
+    .sort((first, second) => countSongs(second) - countSongs(first))
+    .slice(0, MAX_SEED_GENRE_COUNT);
+}
+
+/** Returns a UUID whose first 32 bits are random. */
+function createStartId(random: Random): string {
+  const prefix = Math.floor(random() * 2 ** 32).toString(16);
+  return `${prefix.padStart(8, '0')}-0000-0000-0000-000000000000`;
+}

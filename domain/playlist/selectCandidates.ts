@@ -1,0 +1,105 @@
+/** Candidate selection: which songs the rules allow in a slot. */
+import type { Song } from '../../model/song';
+import { MAX_TOLERANCE_BPM } from '../../model/tuning';
+import type { GenerationContext } from './GenerationContext';
+import type { PlaylistDraft } from './PlaylistDraft';
+import { getSlotBpm, getSlotBpmRange, type Slot } from './Slot';
+import {
+  findMatchedBpm,
+  getMatchingBuckets,
+  type TempoRule,
+} from './tempoMatching';
+
+/** With fewer candidates than this, the pool expands so that the ranking has a choice. */
+const MIN_CANDIDATE_COUNT = 8;
+
+export interface Candidate {
+  song: Song;
+  durationS: number;
+  matchedBpm: number;
+  /** The distance of `matchedBpm` from the target. */
+  distanceBpm: number;
+}
+
+/** Returns the candidates at the narrowest tolerance that has any; none when even the widest has none. */
+export async function selectCandidates(
+  context: GenerationContext,
+  draft: PlaylistDraft,
+  slot: Slot,
+): Promise<Candidate[]> {
+  const { tempoRule } = context;
+  for (
+    let toleranceBpm = tempoRule.toleranceBpm;
+    toleranceBpm <= MAX_TOLERANCE_BPM;
+    toleranceBpm += 1
+  ) {
+    const rule = { ...tempoRule, toleranceBpm };
+    const candidates = await selectAtTolerance(context, draft, slot, rule);
+    if (candidates.length > 0) {
+      return candidates;
+    }
+  }
+  return [];
+}
+
+/** Returns unverified songs only when the source has no verified one that fits. */
+async function selectAtTolerance(
+  context: GenerationContext,
+  draft: PlaylistDraft,
+  slot: Slot,
+  rule: TempoRule,
+): Promise<Candidate[]> {
+  const { pool, request } = context;
+  const buckets = getMatchingBuckets(getSlotBpmRange(request, slot), rule);
+  const nearbyArtistIds = draft.getNearbyArtistIds(slot.position);
+  const verified: Candidate[] = [];
+  const unverified: Candidate[] = [];
+
+  for (const bucket of buckets) {
+    for (const song of pool.getSongs(bucket)) {
+      const candidate = matchSong(context, slot, rule, song);
+      if (
+        candidate &&
+        !draft.hasVersionOf(song) &&
+        !song.artistIds.some(id => nearbyArtistIds.has(id))
+      ) {
+        (song.verified ? verified : unverified).push(candidate);
+      }
+    }
+  }
+
+  const candidates =
+    verified.length === 0 && pool.hasAllVerifiedSongs(buckets)
+      ? unverified
+      : verified;
+  const isComplete =
+    candidates === verified
+      ? pool.hasAllVerifiedSongs(buckets)
+      : pool.hasAllSongs(buckets);
+  if (isComplete || candidates.length >= MIN_CANDIDATE_COUNT) {
+    return candidates;
+  }
+  await pool.expandBuckets(buckets);
+  return selectAtTolerance(context, draft, slot, rule);
+}
+
+function matchSong(
+  { request }: GenerationContext,
+  slot: Slot,
+  rule: TempoRule,
+  song: Song,
+): Candidate | null {
+  const { durationS } = song;
+  if (durationS === null) {
+    return null;
+  }
+  const bpm = getSlotBpm(request, slot, durationS);
+  const matchedBpm = findMatchedBpm(
+    song.bpm,
+    { minBpm: bpm, maxBpm: bpm },
+    rule,
+  );
+  return matchedBpm === null
+    ? null
+    : { song, durationS, matchedBpm, distanceBpm: Math.abs(matchedBpm - bpm) };
+}

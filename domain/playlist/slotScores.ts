@@ -1,0 +1,54 @@
+/** Scores from 0 to 1 that depend on a song's slot or on the other tracks. */
+import type { Song } from '../../model/song';
+import type { FavouredArtist } from '../../model/tuning';
+import { interpolateScore } from './interpolateScore';
+import { ARTIST_SPACING, type PlaylistDraft } from './PlaylistDraft';
+
+/** A song that overshoots its boundary by this much scores 0. */
+const MAX_OVERSHOOT_S = 180;
+/** A gap that is at least this long can hold a whole song. */
+const WHOLE_SONG_GAP_S = 180;
+/** A gap that is at most this long leaves the next song only a fragment. */
+const FRAGMENT_GAP_S = 60;
+
+/** Prefers a song that ends just past the boundary or leaves room for a whole song before it. */
+export function scoreBoundaryFit(
+  durationS: number,
+  remainingS: number,
+): number {
+  return durationS >= remainingS
+    ? interpolateScore(durationS - remainingS, MAX_OVERSHOOT_S, 0)
+    : interpolateScore(
+        remainingS - durationS,
+        FRAGMENT_GAP_S,
+        WHOLE_SONG_GAP_S,
+      );
+}
+
+/** Returns the selected genres that have the fewest tracks so far. */
+export function findUnderusedGenres(
+  genres: string[],
+  draft: PlaylistDraft,
+): string[] {
+  const counts = genres.map(genre => draft.countGenreTracks(genre));
+  const minCount = Math.min(...counts);
+  return genres.filter((_genre, index) => counts[index] === minCount);
+}
+
+/** Returns the favoured artists that are below their share. A weight of 1 is all that the spacing allows. */
+export function findUnderusedArtistIds(
+  artists: FavouredArtist[],
+  draft: PlaylistDraft,
+): string[] {
+  const maxTrackCount = (draft.tracks.length + 1) / (ARTIST_SPACING + 1);
+  return artists
+    .filter(
+      ({ id, weight }) => draft.countArtistTracks(id) < weight * maxTrackCount,
+    )
+    .map(({ id }) => id);
+}
+
+/** Returns 1 for a main artist that has no track yet, and less for each track that it has. */
+export function scoreArtistVariety(song: Song, draft: PlaylistDraft): number {
+  return 1 / (1 + draft.countArtistTracks(song.artistIds[0]));
+}

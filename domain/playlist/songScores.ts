@@ -1,0 +1,68 @@
+/** Scores from 0 to 1 that depend on a song alone, not on its slot. */
+import type { Song } from '../../model/song';
+import { interpolateScore } from './interpolateScore';
+
+const FEATURES = ['energy', 'danceability', 'valence', 'acousticness'] as const;
+const NEUTRAL_SCORE = 0.5;
+/** Features this far apart have nothing in common. Two random songs are about half as far. */
+const MAX_FEATURE_DISTANCE = 0.5;
+const GENRE_SIMILARITY_SHARE = 0.4;
+
+/** Returns the similarity to the nearest seed, so that unlike seeds each attract their own songs. */
+export function scoreSeedSimilarity(
+  song: Song,
+  seedSongs: Song[],
+): number | null {
+  return seedSongs.length === 0
+    ? null
+    : Math.max(...seedSongs.map(seed => scoreSimilarity(song, seed)));
+}
+
+/** Returns how well a song carries a run or a ride. A ballad scores near 0. */
+export function scoreWorkoutEnergy(song: Song): number {
+  // Energy saturates, or the harshest recordings would lead every run.
+  return (
+    0.7 * scoreFeature(song.energy, 0.35, 0.8) +
+    0.2 * scoreFeature(song.acousticness, 0.6, 0.1) +
+    0.1 * scoreFeature(song.valence, 0.1, 0.5)
+  );
+}
+
+/** Returns how easy the beat is to follow. */
+export function scoreBeatClarity(song: Song): number {
+  return scoreFeature(song.danceability, 0.25, 0.55);
+}
+
+function scoreFeature(
+  value: number | null,
+  zeroValue: number,
+  oneValue: number,
+): number {
+  return value === null
+    ? NEUTRAL_SCORE
+    : interpolateScore(value, zeroValue, oneValue);
+}
+
+function scoreSimilarity(song: Song, seed: Song): number {
+  let featureScoreSum = 0;
+  for (const feature of FEATURES) {
+    const value = song[feature];
+    const seedValue = seed[feature];
+    const distance =
+      value === null || seedValue === null ? null : Math.abs(value - seedValue);
+    featureScoreSum += scoreFeature(distance, MAX_FEATURE_DISTANCE, 0);
+  }
+  return (
+    GENRE_SIMILARITY_SHARE * scoreGenreOverlap(song.genres, seed.genres) +
+    (1 - GENRE_SIMILARITY_SHARE) * (featureScoreSum / FEATURES.length)
+  );
+}
+
+/** The cosine similarity of the two sets. */
+function scoreGenreOverlap(genres: string[], seedGenres: string[]): number {
+  if (genres.length === 0 || seedGenres.length === 0) {
+    return NEUTRAL_SCORE;
+  }
+  const sharedCount = genres.filter(each => seedGenres.includes(each)).length;
+  return sharedCount / Math.sqrt(genres.length * seedGenres.length);
+}

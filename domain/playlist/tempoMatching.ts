@@ -1,0 +1,73 @@
+import type { GenerationTarget } from '../../model/generation';
+import type { Tuning } from '../../model/tuning';
+import { getBpmBucket } from './SongSource';
+
+const DIRECT_FACTOR = 1;
+const HALF_TIME_FACTOR = 2;
+const DOUBLE_TIME_FACTOR = 0.5;
+
+/** Rounding a swing's BPM moves its beat count by less than this. */
+const BEAT_COUNT_TOLERANCE = 0.05;
+
+export interface BpmRange {
+  minBpm: number;
+  maxBpm: number;
+}
+
+export interface TempoRule {
+  toleranceBpm: number;
+  /** The numbers that a song's BPM may be multiplied by, the preferred one first. */
+  factors: number[];
+}
+
+export function createTempoRule(
+  target: GenerationTarget | null,
+  { toleranceBpm, allowHalfAndDouble }: Tuning,
+): TempoRule {
+  const factors = [DIRECT_FACTOR];
+  if (allowHalfAndDouble) {
+    factors.push(DOUBLE_TIME_FACTOR);
+    if (target?.mode !== 'golf' || spansWholeHalfTimeBeats(target)) {
+      factors.push(HALF_TIME_FACTOR);
+    }
+  }
+  return { toleranceBpm, factors };
+}
+
+/** Returns `songBpm`, its half or its double, whichever is within the tolerance of `range`, or null. */
+export function findMatchedBpm(
+  songBpm: number,
+  { minBpm, maxBpm }: BpmRange,
+  { toleranceBpm, factors }: TempoRule,
+): number | null {
+  for (const factor of factors) {
+    const bpm = songBpm * factor;
+    if (minBpm - bpm <= toleranceBpm && bpm - maxBpm <= toleranceBpm) {
+      return bpm;
+    }
+  }
+  return null;
+}
+
+/** Returns every bucket that can hold a song that matches `range`. */
+export function getMatchingBuckets(
+  { minBpm, maxBpm }: BpmRange,
+  { toleranceBpm, factors }: TempoRule,
+): number[] {
+  const buckets = new Set<number>();
+  for (const factor of factors) {
+    const firstBucket = getBpmBucket((minBpm - toleranceBpm) / factor);
+    const lastBucket = getBpmBucket((maxBpm + toleranceBpm) / factor);
+    for (let bucket = firstBucket; bucket <= lastBucket; bucket += 1) {
+      buckets.add(bucket);
+    }
+  }
+  return [...buckets];
+}
+
+/** Otherwise impact would fall between two beats of a half-time song. */
+function spansWholeHalfTimeBeats(target: GenerationTarget): boolean {
+  const halfTimeBpm = (target.targetBpm ?? 0) / HALF_TIME_FACTOR;
+  const beatCount = ((target.swingDurationS ?? 0) * halfTimeBpm) / 60;
+  return Math.abs(beatCount - Math.round(beatCount)) < BEAT_COUNT_TOLERANCE;
+}
