@@ -2,6 +2,11 @@ import { z } from 'zod';
 import { MAX_SEGMENT_COUNT, rideSegmentSchema } from './segment';
 
 export const MAX_RIDE_POINT_COUNT = 600;
+export const MAX_RIDE_NAME_LENGTH = 120;
+
+export const MIN_AVERAGE_SPEED_KMH = 5;
+export const MAX_AVERAGE_SPEED_KMH = 60;
+export const DEFAULT_AVERAGE_SPEED_KMH = 22;
 
 /** A sample of an elevation profile; `tS` is moving time. */
 export const elevationPointSchema = z.object({
@@ -20,8 +25,11 @@ export type RidePoint = z.infer<typeof ridePointSchema>;
 
 export const rideSchema = z.object({
   id: z.uuid(),
-  name: z.string().max(120),
+  name: z.string().max(MAX_RIDE_NAME_LENGTH),
   fileType: z.enum(['fit', 'gpx', 'tcx', 'zip']),
+  distanceM: z.number().nonnegative().nullable().default(null),
+  /** Null when the file has no usable elevation. */
+  ascentM: z.number().nonnegative().nullable().default(null),
   points: z.array(ridePointSchema).max(MAX_RIDE_POINT_COUNT),
   segments: z.array(rideSegmentSchema).min(1).max(MAX_SEGMENT_COUNT),
   createdAt: z.iso.datetime(),

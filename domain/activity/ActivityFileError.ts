@@ -1,0 +1,114 @@
+import { ApiError, type ErrorCode } from '../../model/errors';
+import {
+  MAX_ARCHIVE_ENTRY_COUNT,
+  MAX_EXPANDED_SIZE_MB,
+  MAX_FILE_SIZE_MB,
+  MAX_FIT_SIZE_MB,
+  MAX_XML_FRAGMENT_SIZE_MB,
+} from './importLimits';
+
+const MAX_QUOTED_LENGTH = 40;
+
+const FAILURES = {
+  unknownType: {
+    code: 'unsupported_media',
+    message:
+      'This type of file isn’t supported. Choose a .fit, .gpx or .tcx file, or a zip of them.',
+  },
+  utf16Text: {
+    code: 'unsupported_media',
+    message:
+      'This file was saved as UTF-16 text. Export it again, or save it as UTF-8.',
+  },
+  readFailed: {
+    code: 'invalid_request',
+    message:
+      'This file couldn’t be opened. Download it to this device and try again.',
+  },
+  emptyFile: {
+    code: 'unsupported_media',
+    message: 'This file is empty. Export it again.',
+  },
+  damagedFile: {
+    code: 'unsupported_media',
+    message: 'This file is damaged or incomplete. Export it again.',
+  },
+  invalidValue: {
+    code: 'unsupported_media',
+    message: 'This file has a number or time that can’t be read:',
+  },
+  noData: {
+    code: 'unsupported_media',
+    message:
+      'This file has no recorded distance or time. For an indoor workout, export the original .fit or a .tcx file.',
+  },
+  unreadableArchive: {
+    code: 'unsupported_media',
+    message:
+      'This archive is damaged or has a password. Download it again, or unpack it and choose one activity.',
+  },
+  noActivityInArchive: {
+    code: 'unsupported_media',
+    message: 'This archive has no .fit, .gpx or .tcx file in it.',
+  },
+  fileTooLarge: {
+    code: 'payload_too_large',
+    message: `This file is over ${MAX_FILE_SIZE_MB} MB. Export the activity as a .fit file, which is much smaller.`,
+  },
+  fitTooLarge: {
+    code: 'payload_too_large',
+    message: `This .fit file is over ${MAX_FIT_SIZE_MB} MB. Choose a shorter recording.`,
+  },
+  fragmentTooLarge: {
+    code: 'payload_too_large',
+    message: `This file has a block of over ${MAX_XML_FRAGMENT_SIZE_MB} MB that isn’t track data. Export only the track.`,
+  },
+  entryTooLarge: {
+    code: 'payload_too_large',
+    message: `A file in this archive unpacks to over ${MAX_FILE_SIZE_MB} MB. Export one activity as a .fit file.`,
+  },
+  archiveTooLarge: {
+    code: 'payload_too_large',
+    message: `This archive unpacks to over ${MAX_EXPANDED_SIZE_MB} MB. Unpack it and choose one activity.`,
+  },
+  tooManyEntries: {
+    code: 'payload_too_large',
+    message: `This archive has over ${MAX_ARCHIVE_ENTRY_COUNT} files. Unpack it and choose one activity.`,
+  },
+  archiveTooDeep: {
+    code: 'payload_too_large',
+    message:
+      'This file has too many archives inside one another. Unpack it and choose one activity.',
+  },
+  cancelled: { code: 'cancelled', message: 'Import cancelled.' },
+} satisfies Record<string, { code: ErrorCode; message: string }>;
+
+export type FailureReason = keyof typeof FAILURES;
+
+/** A file that cannot be imported. `message` is written for the user. */
+export class ActivityFileError extends ApiError {
+  readonly reason: FailureReason;
+
+  /** `invalidText` is content of the file, which the message quotes. */
+  constructor(reason: FailureReason, invalidText?: string) {
+    const { code, message } = FAILURES[reason];
+    super(
+      code,
+      invalidText === undefined
+        ? message
+        : `${message} “${invalidText.slice(0, MAX_QUOTED_LENGTH)}”. Export it again.`,
+    );
+    this.name = 'ActivityFileError';
+    this.reason = reason;
+  }
+}
+
+/** Returns `error` if it is an ActivityFileError, and otherwise a new one with `fallbackReason`. */
+export function toActivityFileError(
+  error: unknown,
+  fallbackReason: FailureReason,
+): ActivityFileError {
+  return error instanceof ActivityFileError
+    ? error
+    : new ActivityFileError(fallbackReason);
+}

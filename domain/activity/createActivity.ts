@@ -1,0 +1,109 @@
+import type { Activity, ActivityPoint } from '../../model/activity';
+import { calculateCadence } from './calculateCadence';
+import { type Interval, isMoving, measureIntervals } from './measureIntervals';
+import { hasPosition } from './position';
+import type { Recording } from './Recording';
+import { inferSport } from './sport';
+import { calculateSum } from './statistics';
+
+/** Samples that cover less of the device's total time than this ratio allows are not stretched to it. */
+const MAX_TIME_SCALE = 1.25;
+const DIRECTORY_AND_EXTENSIONS = /^.*[/\\]|(?:\.(?:fit|gpx|tcx|gz|xml))+$/gi;
+
+/** A total of 0 means that the value was not measured. */
+function keepPositive(value: number | null): number | null {
+  return value !== null && value > 0 ? value : null;
+}
+
+/**
+ * Returns the moving time of each interval. A device's total includes standing
+ * still unless it pauses automatically, so the closer of the two readings applies.
+ */
+function selectDurations(
+  intervals: Interval[],
+  { totalTimeS, hasTimerEvents }: Recording,
+): number[] {
+  const timerDurationsS = intervals.map(interval => interval.durationS);
+  const movingDurationsS = intervals.map(interval =>
+    isMoving(interval) ? interval.durationS : 0,
+  );
+  const movingTimeS = calculateSum(movingDurationsS);
+  if (!totalTimeS) {
+    // On a treadmill, the position stays the same throughout.
+    return hasTimerEvents || movingTimeS === 0
+      ? timerDurationsS
+      : movingDurationsS;
+  }
+  const timerErrorS = Math.abs(calculateSum(timerDurationsS) - totalTimeS);
+  return timerErrorS <= Math.abs(movingTimeS - totalTimeS)
+    ? timerDurationsS
+    : movingDurationsS;
+}
+
+function createPoints(
+  intervals: Interval[],
+  durationsS: number[],
+  timeScale: number,
+): ActivityPoint[] {
+  let distanceM = 0;
+  let tS = 0;
+  return intervals.map((interval, index) => {
+    const { sample } = interval;
+    const isPositioned = hasPosition(sample);
+    distanceM += interval.distanceM;
+    tS += durationsS[index] * timeScale;
+    return {
+      lat: isPositioned ? sample.lat : null,
+      lon: isPositioned ? sample.lon : null,
+      eleM: sample.eleM,
+      distanceM,
+      tS,
+      isAfterPause: interval.isPause,
+    };
+  });
+}
+
+/** Measures `recording`, preferring the device's totals. Returns null when it has neither distance nor time. */
+export function createActivity(
+  recording: Recording,
+  fileName: string,
+): Activity | null {
+  const intervals = measureIntervals(recording.samples);
+  const durationsS = selectDurations(intervals, recording);
+  const sampledTimeS = calculateSum(durationsS);
+  const totalTimeS = Math.round(
+    keepPositive(recording.totalTimeS) ?? sampledTimeS,
+  );
+  const timeScale =
+    totalTimeS < sampledTimeS * MAX_TIME_SCALE ? totalTimeS / sampledTimeS : 1;
+  const points = createPoints(intervals, durationsS, timeScale);
+
+  const movingTimeS = keepPositive(totalTimeS);
+  const distanceM =
+    keepPositive(recording.totalDistanceM) ??
+    keepPositive(points.at(-1)?.distanceM ?? null);
+  if (distanceM === null && movingTimeS === null) {
+    return null;
+  }
+
+  const recordedName = recording.name?.replace(/\s+/g, ' ').trim() ?? '';
+  const cadenceSpm = calculateCadence(intervals, recording.averageCadences);
+  const sport =
+    recording.declaredSport === 'unknown'
+      ? inferSport(recordedName, intervals, cadenceSpm)
+      : recording.declaredSport;
+  const startS = recording.samples.find(sample => sample.timeS !== null)?.timeS;
+  return {
+    name: recordedName || fileName.replace(DIRECTORY_AND_EXTENSIONS, ''),
+    fileType: recording.fileType,
+    isFromZip: false,
+    sport,
+    startedAt: startS ? new Date(startS * 1000).toISOString() : null,
+    distanceM,
+    movingTimeS,
+    cadenceSpm: sport === 'run' ? cadenceSpm : null,
+    deviceAscentM: keepPositive(recording.totalAscentM),
+    isTruncated: recording.isTruncated,
+    points,
+  };
+}

@@ -1,0 +1,91 @@
+import type { ParsedFit } from 'fit-file-parser';
+import type { Sport } from '../../../model/activity';
+import type { ReadableFile } from '../../../model/readableFile';
+import { ActivityFileError } from '../ActivityFileError';
+import { BYTES_PER_MB, MAX_FIT_SIZE_MB } from '../importLimits';
+import { readFileRange } from '../readFileChunks';
+import { createRecording, type Recording, type Sample } from '../Recording';
+import { parseSportName } from '../sport';
+import { type DecodedFit, decodeFitFiles } from './decodeFitFiles';
+import { readFitSamples, toEpochSeconds } from './readFitSamples';
+
+type FitSession = NonNullable<ParsedFit['sessions']>[number];
+
+const UNSPECIFIC_SPORTS = ['generic', 'all', 'multisport'];
+
+function readSport({
+  sport = 'generic',
+  sub_sport: subSport,
+}: Pick<FitSession, 'sport' | 'sub_sport'> = {}): Sport {
+  const parsedSport = parseSportName(`${sport} ${subSport ?? ''}`);
+  return parsedSport === 'unknown' && !UNSPECIFIC_SPORTS.includes(String(sport))
+    ? 'other'
+    : parsedSport;
+}
+
+function getStartS(session: FitSession): number {
+  return toEpochSeconds(session.start_time) ?? 0;
+}
+
+/** Selects by time, because session messages can precede or follow their records. */
+function selectSessionSamples(
+  samples: Sample[],
+  sessions: FitSession[],
+  index: number,
+): Sample[] {
+  const startS = index === 0 ? -Infinity : getStartS(sessions[index]);
+  const endS =
+    index === sessions.length - 1 ? Infinity : getStartS(sessions[index + 1]);
+  return samples.filter(sample => {
+    const timeS = sample.timeS ?? 0;
+    return timeS >= startS && timeS < endS;
+  });
+}
+
+function readRecordings({ messages, isTruncated }: DecodedFit): Recording[] {
+  const { records = [], events = [], sessions = [], course } = messages;
+  const timerEvents = events.filter(({ event }) => event === 'timer');
+  const recording: Recording = {
+    ...createRecording('fit'),
+    name: course?.name ?? null,
+    declaredSport: readSport(
+      course ?? messages.sports?.[0] ?? messages.laps?.[0],
+    ),
+    samples: readFitSamples(records, timerEvents),
+    hasTimerEvents: timerEvents.length > 0,
+    isTruncated,
+  };
+  if (sessions.length === 0) {
+    // A device writes the session when it saves the activity. A course has none.
+    return [
+      {
+        ...recording,
+        isTruncated: isTruncated || (records.length > 0 && !course),
+      },
+    ];
+  }
+  const sortedSessions = [...sessions].sort(
+    (first, second) => getStartS(first) - getStartS(second),
+  );
+  return sortedSessions.map((session, index) => ({
+    ...recording,
+    declaredSport:
+      session.sport === undefined
+        ? recording.declaredSport
+        : readSport(session),
+    samples: selectSessionSamples(recording.samples, sortedSessions, index),
+    totalDistanceM: session.total_distance ?? null,
+    totalTimeS: session.total_timer_time ?? null,
+    totalAscentM: session.total_ascent ?? null,
+    averageCadences: session.avg_cadence ? [session.avg_cadence] : [],
+  }));
+}
+
+/** Returns one recording for each session, or for each chained file that has no session. */
+export async function readFit(file: ReadableFile): Promise<Recording[]> {
+  if (file.sizeBytes > MAX_FIT_SIZE_MB * BYTES_PER_MB) {
+    throw new ActivityFileError('fitTooLarge');
+  }
+  const bytes = await readFileRange(file, 0, file.sizeBytes);
+  return (await decodeFitFiles(bytes)).flatMap(readRecordings);
+}

@@ -1,0 +1,164 @@
+import type { Activity } from '../../model/activity';
+import type { ReadableFile } from '../../model/readableFile';
+import {
+  ActivityFileError,
+  type FailureReason,
+  toActivityFileError,
+} from './ActivityFileError';
+import { ArchiveBudget } from './archive/ArchiveBudget';
+import { expandGzip } from './archive/expandGzip';
+import { openZip } from './archive/openZip';
+import { createActivity } from './createActivity';
+import { detectFileFormat } from './detectFileFormat';
+import { readFit } from './fit/readFit';
+import {
+  BYTES_PER_MB,
+  MAX_ARCHIVE_DEPTH,
+  MAX_FILE_SIZE_MB,
+} from './importLimits';
+import {
+  createProgressReporter,
+  type ImportOptions,
+  type ProgressReporter,
+  scaleProgress,
+} from './progressReporter';
+import type { Recording } from './Recording';
+import { readGpx } from './xml/readGpx';
+import { readTcx } from './xml/readTcx';
+
+/** The share of a compressed file's progress that expanding it takes. */
+const EXPANSION_PROGRESS = 0.3;
+
+/** The failures of zip entries that are not activity files, such as photos and tables. */
+const UNRELATED_ENTRY_REASONS: FailureReason[] = ['unknownType', 'emptyFile'];
+
+interface ImportContext {
+  budget: ArchiveBudget;
+  /** The number of archives around the current file. */
+  depth: number;
+  reportProgress: ProgressReporter;
+}
+
+function createActivities(
+  recordings: Recording[],
+  fileName: string,
+): Activity[] {
+  const activities = recordings.flatMap(
+    recording => createActivity(recording, fileName) ?? [],
+  );
+  if (activities.length === 0) {
+    throw new ActivityFileError(
+      recordings.some(recording => recording.isTruncated)
+        ? 'damagedFile'
+        : 'noData',
+    );
+  }
+  return activities;
+}
+
+async function readCompressedFile(
+  expand: (reportProgress: ProgressReporter) => Promise<ReadableFile>,
+  { budget, depth, reportProgress }: ImportContext,
+): Promise<Activity[]> {
+  if (depth === MAX_ARCHIVE_DEPTH) {
+    throw new ActivityFileError('archiveTooDeep');
+  }
+  const file = await expand(
+    scaleProgress(reportProgress, 0, EXPANSION_PROGRESS),
+  );
+  return readActivities(file, {
+    budget,
+    depth: depth + 1,
+    reportProgress: scaleProgress(reportProgress, EXPANSION_PROGRESS, 1),
+  });
+}
+
+/** Skips the entries that hold no readable activity, unless that leaves none. */
+async function readZip(
+  file: ReadableFile,
+  context: ImportContext,
+): Promise<Activity[]> {
+  const entries = await openZip(file, context.budget);
+  const activities: Activity[] = [];
+  let firstEntryError: ActivityFileError | undefined;
+  for (const [index, entry] of entries.entries()) {
+    const reportProgress = scaleProgress(
+      context.reportProgress,
+      index / entries.length,
+      (index + 1) / entries.length,
+    );
+    try {
+      activities.push(
+        ...(await readCompressedFile(entry.expand, {
+          ...context,
+          reportProgress,
+        })),
+      );
+    } catch (error) {
+      const entryError = toActivityFileError(error, 'damagedFile');
+      if (entryError.code !== 'unsupported_media') {
+        throw entryError;
+      }
+      if (!UNRELATED_ENTRY_REASONS.includes(entryError.reason)) {
+        firstEntryError ??= entryError;
+      }
+    }
+  }
+  if (activities.length === 0) {
+    throw firstEntryError ?? new ActivityFileError('noActivityInArchive');
+  }
+  return activities.map(activity => ({ ...activity, isFromZip: true }));
+}
+
+async function readActivities(
+  file: ReadableFile,
+  context: ImportContext,
+): Promise<Activity[]> {
+  switch (await detectFileFormat(file)) {
+    case 'fit':
+      return createActivities(await readFit(file), file.name);
+    case 'gpx':
+      return createActivities(
+        await readGpx(file, context.reportProgress),
+        file.name,
+      );
+    case 'tcx':
+      return createActivities(
+        await readTcx(file, context.reportProgress),
+        file.name,
+      );
+    case 'gzip':
+      return readCompressedFile(
+        reportProgress => expandGzip(file, context.budget, reportProgress),
+        context,
+      );
+    case 'zip':
+      return readZip(file, context);
+  }
+}
+
+/**
+ * Reads the activities of a FIT, GPX, TCX, zip or gzip file, in file order.
+ * Other sports, such as a triathlon's swim, are returned only when the file has
+ * nothing else. Returns at least one activity, or throws an ActivityFileError.
+ */
+export async function parseActivityFile(
+  file: ReadableFile,
+  options: ImportOptions = {},
+): Promise<Activity[]> {
+  if (file.sizeBytes > MAX_FILE_SIZE_MB * BYTES_PER_MB) {
+    throw new ActivityFileError('fileTooLarge');
+  }
+  const reportProgress = createProgressReporter(options);
+  await reportProgress(0);
+  const activities = await readActivities(file, {
+    budget: new ArchiveBudget(),
+    depth: 0,
+    reportProgress,
+  });
+  await reportProgress(1);
+  const runsAndRides = activities.filter(
+    activity => activity.sport !== 'other',
+  );
+  return runsAndRides.length > 0 ? runsAndRides : activities;
+}

@@ -1,0 +1,40 @@
+import { ActivityFileError } from './ActivityFileError';
+
+/** A timer can cost a frame in React Native, so the import does not yield after every chunk. */
+const YIELD_INTERVAL_MS = 25;
+
+export interface ImportOptions {
+  signal?: Pick<AbortSignal, 'aborted'>;
+  /** Receives a non-decreasing fraction from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
+/** Reports `fraction`, yields to the event loop when due, and rejects after cancellation. */
+export type ProgressReporter = (fraction: number) => Promise<void>;
+
+export function createProgressReporter({
+  signal,
+  onProgress,
+}: ImportOptions): ProgressReporter {
+  let lastYieldMs = Date.now();
+  return async fraction => {
+    onProgress?.(fraction);
+    if (Date.now() - lastYieldMs >= YIELD_INTERVAL_MS) {
+      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      lastYieldMs = Date.now();
+    }
+    if (signal?.aborted) {
+      throw new ActivityFileError('cancelled');
+    }
+  };
+}
+
+/** Returns a reporter for a subtask that spans `start` to `end` of its parent's progress. */
+export function scaleProgress(
+  reportProgress: ProgressReporter,
+  start: number,
+  end: number,
+): ProgressReporter {
+  return fraction =>
+    reportProgress(Math.min(end, start + (end - start) * fraction));
+}

@@ -1,0 +1,159 @@
+import type { ReadableFile } from '../../../model/readableFile';
+import type { ProgressReporter } from '../progressReporter';
+import { createRecording, type Recording, type Sample } from '../Recording';
+import { parseSportName } from '../sport';
+import { calculateSum } from '../statistics';
+import {
+  getChildText,
+  readXmlElements,
+  type XmlElement,
+  type XmlVocabulary,
+} from './readXmlElements';
+import { parseNumber, parseTime } from './xmlValues';
+
+const TCX_VOCABULARY: XmlVocabulary = {
+  valueNames: [
+    'Time',
+    'LatitudeDegrees',
+    'LongitudeDegrees',
+    'AltitudeMeters',
+    'DistanceMeters',
+    'Cadence',
+    'RunCadence',
+    'AvgRunCadence',
+    'TotalTimeSeconds',
+    'Name',
+  ],
+  wrapperNames: ['Position', 'Extensions', 'TPX', 'LX', 'HeartRateBpm'],
+};
+
+/** The elements on the path from the root to a trackpoint. */
+const CONTAINER_NAMES = [
+  'TrainingCenterDatabase',
+  'Activities',
+  'MultiSportSession',
+  'FirstSport',
+  'NextSport',
+  'Transition',
+  'Activity',
+  'Courses',
+  'Course',
+  'Lap',
+  'Track',
+];
+
+interface Lap {
+  timeS: number | null;
+  distanceM: number | null;
+  trackCount: number;
+}
+
+interface TcxActivity {
+  recording: Recording;
+  laps: Lap[];
+}
+
+function createLap(): Lap {
+  return { timeS: null, distanceM: null, trackCount: 0 };
+}
+
+function createTcxActivity(sportName: string): TcxActivity {
+  return {
+    recording: {
+      ...createRecording('tcx'),
+      declaredSport: parseSportName(sportName),
+    },
+    laps: [],
+  };
+}
+
+function readSample(point: XmlElement, isAfterPause: boolean): Sample {
+  return {
+    timeS: parseTime(getChildText(point, 'Time')),
+    lat: parseNumber(getChildText(point, 'LatitudeDegrees')),
+    lon: parseNumber(getChildText(point, 'LongitudeDegrees')),
+    eleM: parseNumber(getChildText(point, 'AltitudeMeters')),
+    distanceM: parseNumber(getChildText(point, 'DistanceMeters')),
+    cadence:
+      parseNumber(getChildText(point, 'RunCadence')) ||
+      parseNumber(getChildText(point, 'Cadence')),
+    isAfterPause,
+  };
+}
+
+/** Returns null unless every lap has a value. */
+function sumLapValues(values: (number | null)[]): number | null {
+  return values.every(value => value !== null) ? calculateSum(values) : null;
+}
+
+function addLapTotals({ recording, laps }: TcxActivity): Recording {
+  return {
+    ...recording,
+    totalTimeS: sumLapValues(laps.map(lap => lap.timeS)),
+    totalDistanceM: sumLapValues(laps.map(lap => lap.distanceM)),
+  };
+}
+
+/** Returns the activities and courses of a TCX file. */
+export async function readTcx(
+  file: ReadableFile,
+  reportProgress: ProgressReporter,
+): Promise<Recording[]> {
+  let activity = createTcxActivity('');
+  let lap = createLap();
+  let isAfterPause = false;
+  const activities = [activity];
+
+  function visitElement(element: XmlElement): void {
+    switch (element.name) {
+      case 'Trackpoint':
+        activity.recording.samples.push(readSample(element, isAfterPause));
+        isAfterPause = false;
+        return;
+      case 'Activity':
+      case 'Course':
+      case 'Transition':
+        activity = createTcxActivity(element.attributes.Sport ?? element.name);
+        activities.push(activity);
+        lap = createLap();
+        break;
+      case 'Lap':
+        lap = createLap();
+        activity.laps.push(lap);
+        break;
+      case 'Track':
+        // Within a lap, the device starts a new track after each pause.
+        isAfterPause = lap.trackCount > 0;
+        lap.trackCount += 1;
+        break;
+      case 'TotalTimeSeconds':
+        lap.timeS = parseNumber(element.text);
+        break;
+      case 'DistanceMeters':
+        lap.distanceM = parseNumber(element.text);
+        break;
+      case 'AvgRunCadence':
+        activity.recording.averageCadences.push(parseNumber(element.text) ?? 0);
+        break;
+      case 'Name':
+        activity.recording.name ??= element.text;
+        break;
+    }
+    if (CONTAINER_NAMES.includes(element.name)) {
+      element.children.forEach(visitElement);
+    }
+  }
+
+  const { isTruncated } = await readXmlElements(
+    file,
+    TCX_VOCABULARY,
+    visitElement,
+    reportProgress,
+  );
+  const recordings = activities.map(addLapTotals);
+  if (isTruncated) {
+    // A lap's totals precede its points, so they include the part that is cut off.
+    recordings[recordings.length - 1] = { ...activity.recording, isTruncated };
+  }
+  return recordings;
+}
