@@ -1,0 +1,74 @@
+import { type Segment, type Terrain, terrainSchema } from '../../model/segment';
+import { MAX_BPM, MIN_BPM } from '../../model/tempo';
+
+export const DEFAULT_BPM_BY_TERRAIN: Record<Terrain, number> = {
+  climb: 75,
+  cruise: 90,
+  descent: 100,
+};
+
+export interface TerrainSummary {
+  type: Terrain;
+  segmentCount: number;
+  durationS: number;
+  /** The BPM that covers the most time on this terrain. */
+  bpm: number;
+  /** True when a segment of this terrain has another BPM. */
+  hasMixedBpm: boolean;
+}
+
+function clampBpm(bpm: number): number {
+  return Math.min(MAX_BPM, Math.max(MIN_BPM, Math.round(bpm)));
+}
+
+function sumDurations(segments: Segment[]): number {
+  return segments.reduce((sum, { startS, endS }) => sum + endS - startS, 0);
+}
+
+function findPrevailingBpm(segments: Segment[]): number {
+  const getDurationS = (bpm: number): number =>
+    sumDurations(segments.filter(segment => segment.bpm === bpm));
+  return [...new Set(segments.map(segment => segment.bpm))].reduce(
+    (best, bpm) => (getDurationS(bpm) > getDurationS(best) ? bpm : best),
+  );
+}
+
+/** Sets the BPM of every segment of `type`. */
+export function setTerrainBpm<Item extends Segment>(
+  segments: Item[],
+  type: Item['type'],
+  bpm: number,
+): Item[] {
+  return segments.map(segment =>
+    segment.type === type ? { ...segment, bpm: clampBpm(bpm) } : segment,
+  );
+}
+
+/** Sets the BPM of the segment at `segmentIndex` only. */
+export function setSegmentBpm<Item extends Segment>(
+  segments: Item[],
+  segmentIndex: number,
+  bpm: number,
+): Item[] {
+  return segments.map((segment, index) =>
+    index === segmentIndex ? { ...segment, bpm: clampBpm(bpm) } : segment,
+  );
+}
+
+/** Returns a summary of each terrain that occurs in `segments`, in the order climb, cruise, descent. */
+export function summariseTerrain(segments: Segment[]): TerrainSummary[] {
+  return terrainSchema.options.flatMap(type => {
+    const matchingSegments = segments.filter(segment => segment.type === type);
+    if (matchingSegments.length === 0) {
+      return [];
+    }
+    const bpm = findPrevailingBpm(matchingSegments);
+    return {
+      type,
+      segmentCount: matchingSegments.length,
+      durationS: sumDurations(matchingSegments),
+      bpm,
+      hasMixedBpm: matchingSegments.some(segment => segment.bpm !== bpm),
+    };
+  });
+}
