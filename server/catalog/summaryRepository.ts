@@ -24,6 +24,13 @@ export async function clearSummaries(database: Database): Promise<void> {
   await database.deleteFrom('vocabulary').execute();
 }
 
+/** Refreshes the planner's statistics and flushes the GIN pending lists after a bulk write. */
+export async function vacuumCatalog(database: Database): Promise<void> {
+  await sql`VACUUM (ANALYZE) songs, artists, vocabulary, genre_counts`.execute(
+    database,
+  );
+}
+
 export async function findGenreIdsWithSongs(
   database: Database,
 ): Promise<string[]> {

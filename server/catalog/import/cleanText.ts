@@ -1,0 +1,30 @@
+import { isUtf8 } from 'node:buffer';
+
+/** The characters of Windows-1252 at the bytes 0x80 to 0x9F. Its other bytes equal their code points. */
+const WINDOWS_1252_HIGH_CHARACTERS =
+  '€\x81‚ƒ„…†‡ˆ‰Š‹Œ\x8dŽ\x8f\x90‘’“”•–—˜™š›œ\x9džŸ';
+const DOUBLE_ENCODING_MARKER = /[ÂÃÄÅ]|â€/;
+
+/** Returns a title or name in composed Unicode, on one line and without control characters. */
+export function cleanText(text: string): string {
+  return repairDoubleEncoding(text)
+    .normalize('NFC')
+    .replace(/[\u200b\ufeff]/g, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+}
+
+/** Published song tables contain "BeyoncÃ©", which would otherwise be a second artist. */
+function repairDoubleEncoding(text: string): string {
+  if (!DOUBLE_ENCODING_MARKER.test(text)) {
+    return text;
+  }
+  const codes = Array.from(text, character => {
+    const index = WINDOWS_1252_HIGH_CHARACTERS.indexOf(character);
+    return index === -1 ? character.charCodeAt(0) : 0x80 + index;
+  });
+  const bytes = Buffer.from(codes);
+  return codes.every(code => code <= 0xff) && isUtf8(bytes)
+    ? bytes.toString()
+    : text;
+}

@@ -1,0 +1,94 @@
+import { Command, InvalidArgumentError } from 'commander';
+import { listFiles } from '../listFiles';
+import { runCatalogUpdate } from '../runCatalogUpdate';
+import { importFile } from './importFile';
+import type { ImportReport } from './ImportReport';
+import { FIELDS, type ColumnOverrides } from './mapColumns';
+import { TABLE_FILE_PATTERN } from './openTables';
+import {
+  createProgressPrinter,
+  printMessage,
+  printReport,
+  printTotals,
+} from './printReport';
+
+interface CommandOptions {
+  verified?: boolean;
+  json?: boolean;
+  column?: ColumnOverrides;
+  separator?: string;
+  encoding: string;
+}
+
+export function createImportCommand(): Command {
+  return new Command('import')
+    .description('import song tables: CSV or TSV, plain, .gz or .zip')
+    .argument('<paths...>', 'files, or directories to search')
+    .option('--verified', 'mark every tempo as verified')
+    .option('--json', 'print the totals as JSON')
+    .option(
+      '--column <field=header>',
+      `read a field from this header; repeatable. Fields: ${FIELDS.join(', ')}`,
+      addColumnOverride,
+    )
+    .option(
+      '--separator <text>',
+      'the cell separator, or "tab" (default: detected)',
+      parseSeparator,
+    )
+    .option('--encoding <label>', 'the text encoding', parseEncoding, 'utf-8')
+    .action(importPaths);
+}
+
+/** A file that fails changes nothing and sets the exit code; the other files are still imported. */
+async function importPaths(
+  inputPaths: string[],
+  options: CommandOptions,
+): Promise<void> {
+  const filePaths = await listFiles(inputPaths, TABLE_FILE_PATTERN);
+  if (filePaths.length === 0) {
+    throw new Error(
+      `No .csv, .tsv, .csv.gz, .tsv.gz or .zip file in ${inputPaths.join(', ')}.`,
+    );
+  }
+  await runCatalogUpdate(async database => {
+    const reports: ImportReport[] = [];
+    for (const filePath of filePaths) {
+      try {
+        const report = await importFile(database, filePath, {
+          ...options,
+          columnOverrides: options.column,
+          onProgress: createProgressPrinter(filePath),
+        });
+        printReport(filePath, report);
+        reports.push(report);
+      } catch (error) {
+        printMessage(`${filePath}: not imported. ${(error as Error).message}`);
+        process.exitCode = 1;
+      }
+    }
+    printTotals(reports, options.json);
+  });
+}
+
+function addColumnOverride(
+  argument: string,
+  overrides: ColumnOverrides = {},
+): ColumnOverrides {
+  const [, name, header] = /^(\w+)=(.+)$/.exec(argument) ?? [];
+  const field = FIELDS.find(candidate => candidate === name);
+  if (!field) {
+    throw new InvalidArgumentError(
+      `Expected FIELD=HEADER, where FIELD is one of ${FIELDS.join(', ')}.`,
+    );
+  }
+  return { ...overrides, [field]: header };
+}
+
+function parseSeparator(argument: string): string {
+  return ['tab', '\\t'].includes(argument) ? '\t' : argument;
+}
+
+function parseEncoding(label: string): string {
+  return new TextDecoder(label).encoding;
+}

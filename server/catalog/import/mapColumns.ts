@@ -1,0 +1,66 @@
+/** The header spellings of each field, in order of preference, as `normalizeHeader` returns them. */
+const HEADERS_BY_FIELD = {
+  title: 'trackname tracktitle songname songtitle title song name track',
+  artist:
+    'artistnames artistname trackartist trackartists artists artist performer',
+  bpm: 'bpm tempo tempobpm tracktempo trackbpm beatsperminute beatsperminutebpm',
+  duration:
+    'durationms trackdurationms lengthms durations durationsec durationsecs durationseconds lengths lengthseconds durationmin durationmins durationminutes duration trackduration length tracklength lengthduration totaltime time dur',
+  genres: 'trackgenre genres genre topgenre artistgenres playlistgenre',
+  popularity: 'trackpopularity songpopularity popularity songhotttnesss pop',
+  explicit: 'explicit isexplicit',
+  energy: 'energy nrgy',
+  danceability: 'danceability dnce',
+  valence: 'valence val',
+  acousticness: 'acousticness acous',
+  speechiness: 'speechiness spch',
+  isrc: 'isrc',
+  recordingId: 'recordingmbid recordingid musicbrainzid mbid',
+  previewUrl: 'previewurl trackpreviewurl',
+  artUrl: 'arturl albumimageurl artworkurl coverurl imageurl',
+};
+
+export type Field = keyof typeof HEADERS_BY_FIELD;
+export const FIELDS = Object.keys(HEADERS_BY_FIELD) as Field[];
+export const REQUIRED_FIELDS: Field[] = ['title', 'artist', 'bpm'];
+
+/** The header that the operator names for a field. */
+export type ColumnOverrides = Partial<Record<Field, string>>;
+
+export interface Column {
+  index: number;
+  /** Normalised. */
+  header: string;
+}
+export type ColumnMap = Partial<Record<Field, Column>>;
+
+export function mapColumns(
+  headerRecord: string[],
+  overrides: ColumnOverrides = {},
+): ColumnMap {
+  const headers = headerRecord.map(normalizeHeader);
+  const columns: ColumnMap = {};
+  for (const field of FIELDS) {
+    const override = overrides[field];
+    const spellings = override
+      ? [normalizeHeader(override)]
+      : HEADERS_BY_FIELD[field].split(' ');
+    const header = spellings.find(spelling => headers.includes(spelling));
+    if (header !== undefined) {
+      columns[field] = { index: headers.indexOf(header), header };
+    }
+  }
+  return columns;
+}
+
+/** Returns the trimmed cell, or '' when the table or the record lacks the column. */
+export function getCell(record: string[], column: Column | undefined): string {
+  return column ? (record[column.index] ?? '').trim() : '';
+}
+
+function normalizeHeader(header: string): string {
+  return header
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
+}

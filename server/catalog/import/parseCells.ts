@@ -1,0 +1,51 @@
+const DECIMAL_NUMBER = /^[+-]?(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?$/i;
+const GROUPED_INTEGER = /^\d{1,3}(?:[\s,.'’]\d{3})+$/;
+const CLOCK_TIME = /^\d+(?::[0-5]\d){1,2}(?:\.\d+)?$/;
+const PYTHON_OR_JSON_LIST = /^\[(?:['"].*['"])?\]$/;
+const QUOTED_ITEM = /'((?:[^'\\]|\\.)*)'|"((?:[^"\\]|\\.)*)"/g;
+const ISRC = /^[A-Z]{2}[A-Z\d]{3}\d{7}$/;
+const MAX_URL_LENGTH = 2000;
+
+/** Accepts a decimal point or comma, and a trailing "%" or "BPM". */
+export function parseDecimal(cell: string): number | null {
+  const text = cell.replace(/\s*(?:%|bpm)$/i, '').replace(',', '.');
+  return DECIMAL_NUMBER.test(text) ? Number(text) : null;
+}
+
+/** Like `parseDecimal`, but reads "215,000" and "215.000" as 215000. */
+export function parseGroupedNumber(cell: string): number | null {
+  return GROUPED_INTEGER.test(cell)
+    ? Number(cell.replace(/\D/g, ''))
+    : parseDecimal(cell);
+}
+
+/** Returns the seconds in "m:ss" or "h:mm:ss". */
+export function parseClockTime(cell: string): number | null {
+  return CLOCK_TIME.test(cell)
+    ? cell.split(':').reduce((totalS, part) => totalS * 60 + Number(part), 0)
+    : null;
+}
+
+export function parseBoolean(cell: string): boolean {
+  return /^(?:true|t|yes|y|x|1|1\.0|explicit)$/i.test(cell);
+}
+
+/** Returns the items of "['a', 'b']", or null for any other syntax. */
+export function parseListLiteral(cell: string): string[] | null {
+  if (!PYTHON_OR_JSON_LIST.test(cell)) {
+    return null;
+  }
+  return [...cell.matchAll(QUOTED_ITEM)].map(match =>
+    (match[1] ?? match[2]).replace(/\\(['"\\])/g, '$1'),
+  );
+}
+
+export function parseIsrc(cell: string): string | null {
+  const isrc = cell.toUpperCase().replace(/[\s-]/g, '');
+  return ISRC.test(isrc) ? isrc : null;
+}
+
+export function parseHttpsUrl(cell: string): string | null {
+  const url = cell.startsWith('https://') ? URL.parse(cell)?.href : null;
+  return url && url.length <= MAX_URL_LENGTH ? url : null;
+}

@@ -1,0 +1,115 @@
+import type { SongInput } from '../createSongRow';
+import { cleanText } from './cleanText';
+import type { DurationUnit, Feature, Scales } from './detectScales';
+import { getCell, type ColumnMap } from './mapColumns';
+import {
+  parseBoolean,
+  parseClockTime,
+  parseDecimal,
+  parseGroupedNumber,
+  parseHttpsUrl,
+  parseIsrc,
+  parseListLiteral,
+} from './parseCells';
+
+const SECONDS_PER_UNIT = { milliseconds: 0.001, seconds: 1, minutes: 60 };
+const MAX_DURATION_S = 86_400;
+
+/**
+ * A `track_genre` column holds Spotify's recommendation seeds, several of which do not mean what
+ * they say. An empty label has no single genre.
+ */
+const LABEL_BY_SPOTIFY_SEED = new Map([
+  ['brazil', 'latin'],
+  ['dub', 'dubstep'],
+  ['garage', 'garage rock'],
+  ['happy', 'happy hardcore'],
+  ['indian', 'world'],
+  ['j-dance', 'dancehall'],
+  ['malay', 'world'],
+  ['pop-film', 'filmi'],
+  ['reggae', ''],
+  ['turkish', 'world'],
+  ['world-music', 'worship'],
+]);
+
+/** `bpm` is 0 when the cell is not a number. An unreadable optional cell is unknown. */
+export function parseSongRecord(
+  record: string[],
+  columns: ColumnMap,
+  scales: Scales,
+): SongInput {
+  const parseFeature = (feature: Feature): number | null =>
+    parseFraction(
+      getCell(record, columns[feature]),
+      scales.maxByFeature[feature],
+    );
+  const popularity = parseFraction(
+    getCell(record, columns.popularity),
+    scales.maxPopularity,
+  );
+  return {
+    source: 'import',
+    title: cleanName(getCell(record, columns.title)),
+    artist: parseArtistCredit(record, columns),
+    bpm: parseDecimal(getCell(record, columns.bpm)) ?? 0,
+    durationS: parseDuration(
+      getCell(record, columns.duration),
+      scales.durationUnit,
+    ),
+    genres: parseGenreLabels(record, columns),
+    popularity: popularity === null ? null : Math.round(popularity * 100),
+    explicit: parseBoolean(getCell(record, columns.explicit)),
+    energy: parseFeature('energy'),
+    danceability: parseFeature('danceability'),
+    valence: parseFeature('valence'),
+    acousticness: parseFeature('acousticness'),
+    speechiness: parseFeature('speechiness'),
+    isrc: parseIsrc(getCell(record, columns.isrc)),
+    recordingId: cleanText(getCell(record, columns.recordingId)) || null,
+    previewUrl: parseHttpsUrl(getCell(record, columns.previewUrl)),
+    artUrl: parseHttpsUrl(getCell(record, columns.artUrl)),
+  };
+}
+
+/** Million Song Dataset tables write a comma as an underscore: "Earth_ Wind & Fire". */
+function cleanName(cell: string): string {
+  return cleanText(cell).replace(/(?<=[\p{L}\d.])_ /gu, ', ');
+}
+
+/** Returns the credit with semicolons between artists. */
+function parseArtistCredit(record: string[], { artist }: ColumnMap): string {
+  const credit = cleanName(getCell(record, artist));
+  // Exportify's "Artist Name(s)" joins names with commas and escapes a comma inside a name.
+  if (artist?.header === 'artistnames' && !credit.includes(';')) {
+    return credit.replace(/(?<!\\),/g, ';').replaceAll('\\,', ',');
+  }
+  return parseListLiteral(credit)?.join(';') ?? credit;
+}
+
+function parseGenreLabels(record: string[], { genres }: ColumnMap): string[] {
+  const cell = getCell(record, genres);
+  const labels = parseListLiteral(cell) ?? cell.split(/[,;|/]/);
+  return genres?.header === 'trackgenre'
+    ? labels.map(label => LABEL_BY_SPOTIFY_SEED.get(label) ?? label)
+    : labels;
+}
+
+function parseDuration(cell: string, unit: DurationUnit): number | null {
+  const value =
+    unit === 'milliseconds' ? parseGroupedNumber(cell) : parseDecimal(cell);
+  const durationS = Math.round(
+    parseClockTime(cell) ?? (value ?? 0) * SECONDS_PER_UNIT[unit],
+  );
+  return durationS > 0 && durationS <= MAX_DURATION_S ? durationS : null;
+}
+
+/** Returns the cell's value as a fraction of `maxValue`, or null outside 0 to 1. */
+function parseFraction(cell: string, maxValue: number | null): number | null {
+  const value = parseDecimal(cell);
+  const divisor = cell.endsWith('%') ? 100 : maxValue;
+  if (value === null || divisor === null || value < 0 || value > divisor) {
+    return null;
+  }
+  return value / divisor;
+}

@@ -1,0 +1,15 @@
+import { program } from 'commander';
+import { createLoadDumpsCommand } from './catalog/dumps/loadDumpsCommand';
+import { createImportCommand } from './catalog/import/importCommand';
+
+program
+  .name('npm run catalog --')
+  .description('Adds songs to the catalogue in the database at DATABASE_URL.')
+  .addCommand(createImportCommand())
+  .addCommand(createLoadDumpsCommand())
+  .parseAsync()
+  .catch((error: Error) => {
+    // An AggregateError, such as a refused connection to localhost, has an empty message.
+    console.error(error.message || error);
+    process.exitCode = 1;
+  });
