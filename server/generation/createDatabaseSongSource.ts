@@ -1,0 +1,17 @@
+import type { SongSource } from '../../domain/playlist/SongSource';
+import { findSongsByIds } from '../catalog/songRepository';
+import type { Database } from '../database/Database';
+import { findPersonalSongs, sampleSongs } from './candidateRepository';
+
+/** Returns the shared catalogue and the private songs of `userId`, who is null when signed out. */
+export function createDatabaseSongSource(
+  database: Database,
+  userId: string | null,
+): SongSource {
+  return {
+    findSongs: songIds => findSongsByIds(database, songIds, userId),
+    sampleSongs: query => sampleSongs(database, query),
+    findPersonalSongs: (bpmBuckets, artistIds) =>
+      findPersonalSongs(database, bpmBuckets, artistIds, userId),
+  };
+}

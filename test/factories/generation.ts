@@ -1,0 +1,84 @@
+import type { z } from 'zod';
+import { createRandom } from '../../domain/playlist/createRandom';
+import { generateRequestSchema } from '../../model/generation';
+import type { Segment } from '../../model/segment';
+import type { Song } from '../../model/song';
+import { createSong, createUuid } from './song';
+
+export type GenerateInput = Partial<z.input<typeof generateRequestSchema>>;
+
+/** By default, 30 minutes at 160 BPM. */
+export function createRequest(overrides: GenerateInput = {}) {
+  return generateRequestSchema.parse({
+    mode: 'tempo',
+    targetBpm: 160,
+    durationS: 1800,
+    randomSeed: 1,
+    ...overrides,
+  });
+}
+
+export function createSongs(count: number, overrides: Partial<Song> = {}) {
+  return Array.from({ length: count }, () => createSong(overrides));
+}
+
+/** Returns contiguous segments from time 0. */
+export function createSegments(
+  spans: { durationS: number; bpm: number; type?: Segment['type'] }[],
+): Segment[] {
+  let endS = 0;
+  return spans.map(({ durationS, bpm, type = 'cruise' }) => {
+    endS += durationS;
+    return { startS: endS - durationS, endS, type, gradePct: 0, bpm };
+  });
+}
+
+export const CATALOG_GENRES = ['pop', 'rock', 'hip-hop', 'dance', 'jazz'];
+
+/** Returns varied songs, with featured artists, versions and missing values. The result depends only on the arguments. */
+export function createRandomCatalog({
+  songCount = 500,
+  artistCount = 100,
+  minBpm = 55,
+  maxBpm = 210,
+  seed = 1,
+}) {
+  const random = createRandom(seed);
+  const drawInteger = (limit: number) => Math.floor(random() * limit);
+  const drawFeature = () => (random() < 0.1 ? null : drawInteger(101) / 100);
+  const drawList = (maxLength: number, drawItem: () => string) => [
+    ...new Set(Array.from({ length: drawInteger(maxLength + 1) }, drawItem)),
+  ];
+
+  return Array.from({ length: songCount }, (_value, index) => {
+    const idPrefix = drawInteger(2 ** 32)
+      .toString(16)
+      .padStart(8, '0');
+    const workIndex = drawInteger(4 * songCount);
+    return createSong({
+      id: idPrefix + createUuid(index).slice(idPrefix.length),
+      title: `Song ${workIndex}`,
+      artist: `Artist ${workIndex % artistCount}`,
+      artistIds: [
+        `artist ${workIndex % artistCount}`,
+        ...drawList(1, () => `guest ${drawInteger(artistCount)}`),
+      ],
+      workKey: `work ${workIndex}`,
+      genres: drawList(
+        2,
+        () => CATALOG_GENRES[drawInteger(CATALOG_GENRES.length)],
+      ),
+      bpm: minBpm + drawInteger(4 * (maxBpm - minBpm)) / 4,
+      verified: random() < 0.7,
+      popularity: random() < 0.1 ? null : drawInteger(101),
+      durationS:
+        random() < 0.1 ? 60 + drawInteger(541) : 150 + drawInteger(150),
+      explicit: random() < 0.2,
+      energy: drawFeature(),
+      danceability: drawFeature(),
+      valence: drawFeature(),
+      acousticness: drawFeature(),
+      isPlaylistEligible: random() < 0.95,
+    });
+  });
+}
