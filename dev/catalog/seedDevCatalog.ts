@@ -1,0 +1,20 @@
+import { saveSongs } from '../../server/catalog/saveSongs';
+import type { Database } from '../../server/database/Database';
+import { DEV_SONGS } from './devSongs';
+
+/** Stores the dev songs if the database has no song. Returns whether it did. */
+export async function seedDevCatalog(database: Database): Promise<boolean> {
+  const storedSong = await database
+    .selectFrom('songs')
+    .select('id')
+    .limit(1)
+    .executeTakeFirst();
+  if (storedSong) {
+    return false;
+  }
+  await saveSongs(
+    database,
+    DEV_SONGS.map(song => ({ ...song, source: 'seed' })),
+  );
+  return true;
+}
