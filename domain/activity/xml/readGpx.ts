@@ -2,44 +2,36 @@ import type { ReadableFile } from '../../../model/readableFile';
 import type { ProgressReporter } from '../progressReporter';
 import { createRecording, type Recording, type Sample } from '../Recording';
 import { parseSportName } from '../sport';
+import type { XmlElement } from './parseXmlFragment';
 import {
-  getChildText,
-  readXmlElements,
-  type XmlElement,
-  type XmlVocabulary,
-} from './readXmlElements';
+  createAttributeReader,
+  createElementReader,
+  readXmlDocument,
+} from './readXmlDocument';
 import { parseNumber, parseTime } from './xmlValues';
-
-const CADENCE_NAMES = ['cad', 'cadence', 'Cadence', 'RunCadence'];
-const GPX_VOCABULARY: XmlVocabulary = {
-  valueNames: ['ele', 'time', 'name', 'type', ...CADENCE_NAMES],
-  wrapperNames: ['extensions', 'TrackPointExtension', 'TPX'],
-};
 
 /** A track that starts within this time of the previous one continues it. */
 const MAX_TRACK_GAP_S = 30 * 60;
 
-/** Searches all descendants, because each vendor nests cadence in its own extension. */
-function findCadenceText(element: XmlElement): string | undefined {
-  for (const child of element.children) {
-    const text = CADENCE_NAMES.includes(child.name)
-      ? child.text
-      : findCadenceText(child);
-    if (text) {
-      return text;
-    }
-  }
-  return undefined;
-}
+const readLat = createAttributeReader('lat');
+const readLon = createAttributeReader('lon');
+const readTime = createElementReader('time');
+const readElevation = createElementReader('ele');
+const readCadence = createElementReader(
+  'cad',
+  'cadence',
+  'Cadence',
+  'RunCadence',
+);
 
-function readSample(point: XmlElement, isAfterPause: boolean): Sample {
+function readSample(markup: string, isAfterPause: boolean): Sample {
   return {
-    timeS: parseTime(getChildText(point, 'time')),
-    lat: parseNumber(point.attributes.lat),
-    lon: parseNumber(point.attributes.lon),
-    eleM: parseNumber(getChildText(point, 'ele')),
+    timeS: parseTime(readTime(markup)),
+    lat: parseNumber(readLat(markup)),
+    lon: parseNumber(readLon(markup)),
+    eleM: parseNumber(readElevation(markup)),
     distanceM: null,
-    cadence: parseNumber(findCadenceText(point)),
+    cadence: parseNumber(readCadence(markup)),
     isAfterPause,
   };
 }
@@ -82,18 +74,21 @@ export async function readGpx(
   let current = header;
   let isSegmentStart = false;
 
+  function visitPoint(name: string, markup: string): void {
+    if (name === 'trkpt' || name === 'rtept') {
+      current.samples.push(readSample(markup, isSegmentStart));
+      isSegmentStart = false;
+    }
+  }
+
   function visitElement(element: XmlElement): void {
     switch (element.name) {
-      case 'trkpt':
-      case 'rtept':
-        current.samples.push(readSample(element, isSegmentStart));
-        isSegmentStart = false;
-        break;
       case 'gpx':
         element.children.forEach(visitElement);
         break;
       case 'metadata':
-        header.name = getChildText(element, 'name') ?? null;
+        header.name =
+          element.children.find(child => child.name === 'name')?.text ?? null;
         break;
       case 'trk':
       case 'rte':
@@ -114,10 +109,9 @@ export async function readGpx(
     }
   }
 
-  const { isTruncated } = await readXmlElements(
+  const { isTruncated } = await readXmlDocument(
     file,
-    GPX_VOCABULARY,
-    visitElement,
+    { visitElement, visitPoint },
     reportProgress,
   );
   const tracksWithPoints = tracks.filter(track => track.samples.length > 0);

@@ -3,31 +3,19 @@ import type { ProgressReporter } from '../progressReporter';
 import { createRecording, type Recording, type Sample } from '../Recording';
 import { parseSportName } from '../sport';
 import { calculateSum } from '../statistics';
-import {
-  getChildText,
-  readXmlElements,
-  type XmlElement,
-  type XmlVocabulary,
-} from './readXmlElements';
+import type { XmlElement } from './parseXmlFragment';
+import { createElementReader, readXmlDocument } from './readXmlDocument';
 import { parseNumber, parseTime } from './xmlValues';
 
-const TCX_VOCABULARY: XmlVocabulary = {
-  valueNames: [
-    'Time',
-    'LatitudeDegrees',
-    'LongitudeDegrees',
-    'AltitudeMeters',
-    'DistanceMeters',
-    'Cadence',
-    'RunCadence',
-    'AvgRunCadence',
-    'TotalTimeSeconds',
-    'Name',
-  ],
-  wrapperNames: ['Position', 'Extensions', 'TPX', 'LX', 'HeartRateBpm'],
-};
+const readTime = createElementReader('Time');
+const readLat = createElementReader('LatitudeDegrees');
+const readLon = createElementReader('LongitudeDegrees');
+const readElevation = createElementReader('AltitudeMeters');
+const readDistance = createElementReader('DistanceMeters');
+const readCadence = createElementReader('Cadence');
+const readRunCadence = createElementReader('RunCadence');
 
-/** The elements on the path from the root to a trackpoint. */
+/** The elements on the path from the root to a track or to a lap's totals. */
 const CONTAINER_NAMES = [
   'TrainingCenterDatabase',
   'Activities',
@@ -40,6 +28,8 @@ const CONTAINER_NAMES = [
   'Course',
   'Lap',
   'Track',
+  'Extensions',
+  'LX',
 ];
 
 interface Lap {
@@ -67,16 +57,15 @@ function createTcxActivity(sportName: string): TcxActivity {
   };
 }
 
-function readSample(point: XmlElement, isAfterPause: boolean): Sample {
+function readSample(markup: string, isAfterPause: boolean): Sample {
   return {
-    timeS: parseTime(getChildText(point, 'Time')),
-    lat: parseNumber(getChildText(point, 'LatitudeDegrees')),
-    lon: parseNumber(getChildText(point, 'LongitudeDegrees')),
-    eleM: parseNumber(getChildText(point, 'AltitudeMeters')),
-    distanceM: parseNumber(getChildText(point, 'DistanceMeters')),
+    timeS: parseTime(readTime(markup)),
+    lat: parseNumber(readLat(markup)),
+    lon: parseNumber(readLon(markup)),
+    eleM: parseNumber(readElevation(markup)),
+    distanceM: parseNumber(readDistance(markup)),
     cadence:
-      parseNumber(getChildText(point, 'RunCadence')) ||
-      parseNumber(getChildText(point, 'Cadence')),
+      parseNumber(readRunCadence(markup)) || parseNumber(readCadence(markup)),
     isAfterPause,
   };
 }
@@ -104,12 +93,15 @@ export async function readTcx(
   let isAfterPause = false;
   const activities = [activity];
 
+  function visitPoint(name: string, markup: string): void {
+    if (name === 'Trackpoint') {
+      activity.recording.samples.push(readSample(markup, isAfterPause));
+      isAfterPause = false;
+    }
+  }
+
   function visitElement(element: XmlElement): void {
     switch (element.name) {
-      case 'Trackpoint':
-        activity.recording.samples.push(readSample(element, isAfterPause));
-        isAfterPause = false;
-        return;
       case 'Activity':
       case 'Course':
       case 'Transition':
@@ -144,10 +136,9 @@ export async function readTcx(
     }
   }
 
-  const { isTruncated } = await readXmlElements(
+  const { isTruncated } = await readXmlDocument(
     file,
-    TCX_VOCABULARY,
-    visitElement,
+    { visitElement, visitPoint },
     reportProgress,
   );
   const recordings = activities.map(addLapTotals);
