@@ -74,28 +74,32 @@ function mergeSpan(spans: Span[], index: number): void {
   });
 }
 
-/** Merges the shortest spans first, until all are long enough and their count fits a ride. */
+function findShortestDurationS(spans: Span[]): number {
+  return spans.reduce(
+    (minimumS, span) => Math.min(minimumS, getDurationS(span)),
+    Infinity,
+  );
+}
+
+function needsMerge(spanCount: number, shortestS: number): boolean {
+  return (
+    spanCount > MAX_SEGMENT_COUNT ||
+    (spanCount > 1 && shortestS < MIN_SEGMENT_DURATION_S)
+  );
+}
+
+/** Each pass merges the spans that tie for the shortest duration. */
 function mergeShortSpans(spans: Span[]): void {
-  while (spans.length > 1) {
-    const shortestS = spans.reduce(
-      (minimum, span) => Math.min(minimum, getDurationS(span)),
-      Infinity,
-    );
-    if (
-      shortestS >= MIN_SEGMENT_DURATION_S &&
-      spans.length <= MAX_SEGMENT_COUNT
-    ) {
-      return;
-    }
-    for (
-      let index = spans.length - 1;
-      index >= 0 && spans.length > 1;
-      index -= 1
-    ) {
-      if (index < spans.length && getDurationS(spans[index]) === shortestS) {
+  let shortestS = findShortestDurationS(spans);
+  while (needsMerge(spans.length, shortestS)) {
+    for (let index = spans.length - 1; index >= 0; index -= 1) {
+      const isShortest =
+        index < spans.length && getDurationS(spans[index]) === shortestS;
+      if (isShortest && needsMerge(spans.length, shortestS)) {
         mergeSpan(spans, index);
       }
     }
+    shortestS = findShortestDurationS(spans);
   }
 }
 

@@ -1,0 +1,186 @@
+import { simulateTrack } from '../../dev/activities/simulateTrack';
+import { createActivity } from './createActivity';
+import { createRecording } from './Recording';
+
+const RUN_LEG = { durationS: 500, speedMps: 3, cadence: 85 };
+const STANDING_LEG = { durationS: 600, speedMps: 0, cadence: 20 };
+
+/** Returns GPS samples, 5 s apart, without a device distance. */
+function createSamples(legs = [RUN_LEG, RUN_LEG]) {
+  return simulateTrack(legs).map(point => ({
+    ...point,
+    cadence: point.cadence ?? null,
+    distanceM: null,
+    isAfterPause: false,
+  }));
+}
+
+function measureSamples(samples, overrides = {}) {
+  return createActivity(
+    { ...createRecording('gpx'), declaredSport: 'run', samples, ...overrides },
+    'export/Tuesday.GPX.gz',
+  );
+}
+
+describe('moving time', () => {
+  it('excludes standing still', () => {
+    expect(
+      measureSamples(createSamples([RUN_LEG, STANDING_LEG, RUN_LEG]))
+        .movingTimeS,
+    ).toBe(1000);
+  });
+
+  it('includes samples whose position repeats while moving', () => {
+    const samples = createSamples().map((sample, index, all) => ({
+      ...sample,
+      lat: all[index - (index % 2)].lat,
+    }));
+    expect(measureSamples(samples).movingTimeS).toBe(1000);
+  });
+
+  it('is null when every sample has the same time', () => {
+    const samples = createSamples().map(sample => ({ ...sample, timeS: 1e9 }));
+    expect(measureSamples(samples).movingTimeS).toBeNull();
+  });
+
+  it('ignores a sample dated 1970', () => {
+    const samples = createSamples();
+    samples[100].timeS = 0;
+    expect(measureSamples(samples).movingTimeS).toBe(990);
+  });
+
+  it('is the recorded time on a treadmill without distance', () => {
+    const samples = createSamples([{ ...RUN_LEG, speedMps: 0 }]);
+    expect(measureSamples(samples)).toMatchObject({
+      movingTimeS: 500,
+      distanceM: null,
+    });
+  });
+
+  it('takes a stop out of the points when the device total excludes it', () => {
+    const { points } = measureSamples(
+      createSamples([RUN_LEG, STANDING_LEG, RUN_LEG]),
+      { totalTimeS: 1000 },
+    );
+    expect([points[100].tS, points[220].tS]).toEqual([500, 500]);
+  });
+
+  it('does not stretch the points to a much longer device total', () => {
+    expect(
+      measureSamples(createSamples(), { totalTimeS: 5000 }).points.at(-1).tS,
+    ).toBe(1000);
+  });
+});
+
+describe('distance', () => {
+  it('excludes travel during a marked pause', () => {
+    const samples = createSamples();
+    samples[120].isAfterPause = true;
+    samples.splice(101, 19);
+    expect(measureSamples(samples).distanceM).toBeCloseTo(2700, 0);
+  });
+
+  it('excludes travel during a long gap', () => {
+    const samples = createSamples([
+      RUN_LEG,
+      { durationS: 1000, speedMps: 8 },
+      RUN_LEG,
+    ]);
+    samples.splice(101, 199);
+    expect(measureSamples(samples).distanceM).toBeCloseTo(3000, 0);
+  });
+
+  it('skips a position at 0°, 0°', () => {
+    const samples = createSamples();
+    Object.assign(samples[50], { lat: 0, lon: 0 });
+    expect(measureSamples(samples).distanceM).toBeCloseTo(3000, 0);
+  });
+
+  it('excludes a GPS jump', () => {
+    const samples = createSamples();
+    samples[50].lat += 0.1;
+    expect(measureSamples(samples).distanceM).toBeCloseTo(2970, 0);
+  });
+
+  it('prefers the device distance to GPS', () => {
+    const samples = createSamples().map((sample, index) => ({
+      ...sample,
+      distanceM: index * 16,
+    }));
+    expect(measureSamples(samples).distanceM).toBe(3200);
+  });
+
+  it('uses GPS when the device distance stays 0', () => {
+    const samples = createSamples().map(sample => ({
+      ...sample,
+      distanceM: 0,
+    }));
+    expect(measureSamples(samples).distanceM).toBeCloseTo(3000, 0);
+  });
+});
+
+describe('cadence', () => {
+  it.each([
+    [85, 170],
+    [178, 178],
+    [130, 130],
+    [0, null],
+    [255, null],
+    [undefined, null],
+  ])('reads a stored value of %s as %s spm', (cadence, expected) => {
+    expect(
+      measureSamples(createSamples([{ ...RUN_LEG, cadence }])).cadenceSpm,
+    ).toBe(expected);
+  });
+
+  it('is not lowered by a walking break', () => {
+    const samples = createSamples([
+      RUN_LEG,
+      { durationS: 300, speedMps: 1.3, cadence: 55 },
+    ]);
+    expect(measureSamples(samples).cadenceSpm).toBe(170);
+  });
+
+  it('ignores samples taken while standing', () => {
+    expect(
+      measureSamples(createSamples([RUN_LEG, STANDING_LEG])).cadenceSpm,
+    ).toBe(170);
+  });
+
+  it('is null for a ride', () => {
+    expect(
+      measureSamples(createSamples(), { declaredSport: 'ride' }).cadenceSpm,
+    ).toBeNull();
+  });
+});
+
+describe('a recording that declares no sport', () => {
+  it.each([
+    ['run', 'running speed and cadence', null, { speedMps: 3, cadence: 85 }],
+    [
+      'ride',
+      'cycling speed, whatever its name',
+      'Coffee run',
+      { speedMps: 8, cadence: 85 },
+    ],
+    ['ride', 'steps too long for a runner', null, { speedMps: 5, cadence: 70 }],
+    [
+      'ride',
+      'a name that says so',
+      'Morning Ride',
+      { speedMps: 3, cadence: 85 },
+    ],
+    ['unknown', 'a low speed and no cadence', null, { speedMps: 3 }],
+  ])('is %s with %s', (expected, _, name, leg) => {
+    const samples = createSamples([{ durationS: 500, ...leg }]);
+    expect(
+      measureSamples(samples, { declaredSport: 'unknown', name }).sport,
+    ).toBe(expected);
+  });
+});
+
+describe('a recording without a name', () => {
+  it('takes the file name without its directory and extensions', () => {
+    expect(measureSamples(createSamples()).name).toBe('Tuesday');
+  });
+});

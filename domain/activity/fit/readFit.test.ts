@@ -1,0 +1,132 @@
+import { encodeFit } from '../../../dev/activities/encodeFit';
+import {
+  omitFields,
+  simulateTrack,
+  START_TIME_S,
+} from '../../../dev/activities/simulateTrack';
+import { parseContent } from '../../../test/factories/activity';
+
+const POINTS = simulateTrack([{ durationS: 1000, speedMps: 3, cadence: 85.5 }]);
+const RUN = { sport: 'running', points: POINTS };
+
+describe('FIT import', () => {
+  it('prefers the session totals to the records', async () => {
+    const fit = encodeFit([{ ...RUN, totalTimeS: 990, totalDistanceM: 3100 }]);
+    expect(await parseContent(fit)).toMatchObject([
+      {
+        fileType: 'fit',
+        movingTimeS: 990,
+        distanceM: 3100,
+        isTruncated: false,
+      },
+    ]);
+  });
+
+  it('adds fractional_cadence before doubling', async () => {
+    expect(await parseContent(encodeFit([RUN]))).toMatchObject([
+      { cadenceSpm: 171 },
+    ]);
+  });
+
+  it('reads enhanced_altitude', async () => {
+    const [activity] = await parseContent(encodeFit([RUN]));
+    expect(activity.points[0].eleM).toBe(120);
+  });
+
+  it('reads a session without records', async () => {
+    const fit = encodeFit([
+      {
+        sport: 'running',
+        points: [],
+        totalTimeS: 1800,
+        totalDistanceM: 5000,
+        averageCadence: 82,
+      },
+    ]);
+    expect(await parseContent(fit)).toMatchObject([
+      { movingTimeS: 1800, distanceM: 5000, cadenceSpm: 164 },
+    ]);
+  });
+
+  it('merges records with the same timestamp', async () => {
+    const points = POINTS.flatMap(({ distanceM, ...point }) => [
+      { timeS: point.timeS, distanceM },
+      point,
+    ]);
+    const fit = encodeFit([{ ...RUN, points, totalDistanceM: 3000 }]);
+    expect(await parseContent(fit)).toEqual(
+      await parseContent(encodeFit([RUN])),
+    );
+  });
+
+  it('excludes the time and distance of a timer pause', async () => {
+    const pauses = [{ startS: START_TIME_S + 100, endS: START_TIME_S + 300 }];
+    const fit = encodeFit([{ ...RUN, pauses }], { summaries: 'none' });
+    expect(await parseContent(fit)).toMatchObject([
+      { movingTimeS: 800, distanceM: 2400 },
+    ]);
+  });
+
+  it('marks a recording without a session as truncated', async () => {
+    expect(
+      await parseContent(encodeFit([RUN], { summaries: 'none' })),
+    ).toMatchObject([{ isTruncated: true }]);
+  });
+
+  it('reads a file whose header has a data size of 0', async () => {
+    const fit = encodeFit([RUN]).slice(0, -2).fill(0, 4, 8);
+    expect(await parseContent(fit)).toEqual(
+      await parseContent(encodeFit([RUN])),
+    );
+  });
+
+  it('keeps the records before a corrupt one', async () => {
+    const records = encodeFit([RUN], { summaries: 'none' }).slice(0, -2);
+    const undefinedMessageHeader = 0x0f;
+    const fit = encodeFit([RUN]).fill(undefinedMessageHeader, records.length);
+    expect(await parseContent(fit)).toMatchObject([
+      { distanceM: 3000, isTruncated: true },
+    ]);
+  });
+
+  it.each(['first', 'last'])(
+    'splits a triathlon whose summaries come %s',
+    async summaries => {
+      const track = simulateTrack([
+        { durationS: 500, speedMps: 1, cadence: 30 },
+        { durationS: 1000, speedMps: 9, cadence: 95 },
+        { durationS: 500, speedMps: 3, cadence: 84 },
+      ]);
+      const sessions = [
+        { sport: 'swimming', points: track.slice(0, 90) },
+        { sport: 'transition', points: track.slice(90, 100) },
+        { sport: 'cycling', points: track.slice(100, 301) },
+        { sport: 'running', points: track.slice(301) },
+      ];
+      expect(
+        await parseContent(encodeFit(sessions, { summaries })),
+      ).toMatchObject([
+        { sport: 'ride', distanceM: 9000, cadenceSpm: null },
+        { sport: 'run', distanceM: 1485, cadenceSpm: 168 },
+      ]);
+    },
+  );
+
+  it('reads each of several chained files', async () => {
+    const chain = Buffer.concat([
+      encodeFit([RUN]),
+      encodeFit([]),
+      encodeFit([{ ...RUN, sport: 'cycling' }]),
+    ]);
+    expect(await parseContent(chain)).toMatchObject([
+      { sport: 'run' },
+      { sport: 'ride' },
+    ]);
+  });
+
+  it('returns another sport when the file has nothing else', async () => {
+    expect(
+      await parseContent(encodeFit([{ ...RUN, sport: 'swimming' }])),
+    ).toMatchObject([{ sport: 'other', cadenceSpm: null }]);
+  });
+});

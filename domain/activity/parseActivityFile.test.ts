@@ -1,0 +1,277 @@
+import { gzipSync } from 'node:zlib';
+import fc from 'fast-check';
+import { zipSync } from 'fflate';
+import {
+  createFitRun,
+  createGpxRunWithCadence,
+  createSampleFile,
+  createTcxRideWithOneClimb,
+  createZipFile,
+  createZipWithSeveralActivities,
+} from '../../dev/activities/sampleActivities';
+import { rideSchema } from '../../model/ride';
+import { parseContent } from '../../test/factories/activity';
+import { createUuid } from '../../test/factories/song';
+import { createRide } from '../ride/createRide';
+import { ActivityFileError } from './ActivityFileError';
+import { BYTES_PER_MB } from './importLimits';
+import { parseActivityFile } from './parseActivityFile';
+
+const FIT = createFitRun();
+const GPX = createGpxRunWithCadence();
+const TCX = createTcxRideWithOneClimb();
+const GZIP = createSampleFile('run.fit.gz', gzipSync(FIT.bytes));
+const ZIP = createZipFile('run.zip', [FIT]);
+const NOTES = createSampleFile('notes.txt', 'Not an activity');
+
+/** Returns a zip whose central directory states `sizeBytes` as the expanded size of each of `files`. */
+function createZipWithDeclaredSize(files, sizeBytes) {
+  const bytesByName = Object.fromEntries(
+    files.map(file => [file.name, file.bytes]),
+  );
+  const directoryHeader = Buffer.from('504b0102', 'hex');
+  const bytes = Buffer.from(zipSync(bytesByName, { level: 0 }));
+  for (
+    let index = bytes.indexOf(directoryHeader);
+    index !== -1;
+    index = bytes.indexOf(directoryHeader, index + 1)
+  ) {
+    bytes.writeUInt32LE(sizeBytes, index + 24);
+  }
+  return bytes;
+}
+
+/** Returns no activities for content that is refused with an ActivityFileError. */
+async function parseOrRefuse(content) {
+  try {
+    return await parseContent(content);
+  } catch (error) {
+    expect(error).toBeInstanceOf(ActivityFileError);
+    return [];
+  }
+}
+
+describe('parseActivityFile', () => {
+  it('recognises the format by content, not by extension', async () => {
+    expect(
+      await parseActivityFile(createSampleFile('run.gpx', FIT.bytes)),
+    ).toMatchObject([{ fileType: 'fit' }]);
+  });
+
+  it.each([
+    ['text', 'Not an activity', 'isn’t supported'],
+    [
+      'another XML format',
+      '<?xml version="1.0"?><kml><gpx/></kml>',
+      'isn’t supported',
+    ],
+    ['an empty file', '', 'is empty'],
+    ['UTF-16 text', Buffer.from('\uFEFF<gpx/>', 'utf16le'), 'UTF-16'],
+  ])('names the cause when it refuses %s', async (_, content, expected) => {
+    await expect(parseContent(content)).rejects.toThrow(expected);
+  });
+
+  it('refuses a file over 50 MB without reading it', async () => {
+    const file = {
+      name: 'large.gpx',
+      sizeBytes: 50 * BYTES_PER_MB + 1,
+      readBytes: vi.fn(),
+    };
+    await expect(parseActivityFile(file)).rejects.toThrow('over 50 MB');
+    expect(file.readBytes).not.toHaveBeenCalled();
+  });
+
+  it('refuses a FIT file over 16 MB', async () => {
+    await expect(
+      parseActivityFile({ ...FIT, sizeBytes: 16 * BYTES_PER_MB + 1 }),
+    ).rejects.toThrow('.fit file is over 16 MB');
+  });
+
+  it('reports a file that cannot be read', async () => {
+    const file = {
+      ...GPX,
+      readBytes: () => Promise.reject(new Error('ENOENT')),
+    };
+    await expect(parseActivityFile(file)).rejects.toThrow('couldn’t be opened');
+  });
+
+  it('reports progress that rises to 1', async () => {
+    const fractions = [];
+    await parseActivityFile(createZipWithSeveralActivities(), {
+      onProgress: fraction => fractions.push(fraction),
+    });
+    expect(fractions).toEqual(
+      fractions.toSorted((first, second) => first - second),
+    );
+    expect(fractions.at(-1)).toBe(1);
+  });
+
+  it.each([TCX, GZIP, ZIP])(
+    'stops reading $name when cancelled',
+    async file => {
+      const controller = new AbortController();
+      const onProgress = vi.fn(fraction => fraction > 0 && controller.abort());
+      await expect(
+        parseActivityFile(file, { signal: controller.signal, onProgress }),
+      ).rejects.toMatchObject({ code: 'cancelled' });
+      expect(onProgress).not.toHaveBeenCalledWith(1);
+    },
+  );
+});
+
+describe('archives', () => {
+  it('reads a gzip file', async () => {
+    expect(await parseActivityFile(GZIP)).toMatchObject([
+      { name: 'run', distanceM: 12_000, isFromZip: false },
+    ]);
+  });
+
+  it('returns every activity of a zip', async () => {
+    const activities = await parseActivityFile(
+      createZipWithSeveralActivities(),
+    );
+    expect(activities.map(activity => activity.name)).toEqual([
+      'Sunday hills',
+      'one-climb',
+      'long-run',
+    ]);
+  });
+
+  it('reads a gzip file in a nested zip', async () => {
+    const zip = createZipFile('outer.zip', [
+      createZipFile('inner.zip', [GZIP]),
+    ]);
+    expect(await parseActivityFile(zip)).toMatchObject([
+      { distanceM: 12_000, isFromZip: true },
+    ]);
+  });
+
+  it('skips macOS metadata and unrelated files', async () => {
+    const zip = createZipFile('export.zip', [
+      { ...FIT, name: '__MACOSX/._run.fit' },
+      NOTES,
+      FIT,
+    ]);
+    expect(await parseActivityFile(zip)).toHaveLength(1);
+  });
+
+  it('refuses a zip without an activity', async () => {
+    await expect(
+      parseActivityFile(createZipFile('notes.zip', [NOTES])),
+    ).rejects.toThrow('has no .fit, .gpx or .tcx file');
+  });
+
+  it('names the fault of the only activity in a zip', async () => {
+    const zip = createZipFile('export.zip', [
+      NOTES,
+      createSampleFile('indoor.gpx', '<gpx></gpx>'),
+    ]);
+    await expect(parseActivityFile(zip)).rejects.toThrow(
+      'no recorded distance or time',
+    );
+  });
+
+  it('refuses more than 200 entries', async () => {
+    const entries = Array.from({ length: 201 }, (_, index) => ({
+      ...NOTES,
+      name: `${index}.txt`,
+    }));
+    await expect(
+      parseActivityFile(createZipFile('many.zip', entries)),
+    ).rejects.toThrow('over 200 files');
+  });
+
+  it('refuses an entry that declares over 50 MB', async () => {
+    await expect(
+      parseContent(createZipWithDeclaredSize([FIT], 51 * BYTES_PER_MB)),
+    ).rejects.toThrow('unpacks to over 50 MB');
+  });
+
+  it('refuses entries that declare over 100 MB together', async () => {
+    await expect(
+      parseContent(
+        createZipWithDeclaredSize([FIT, GPX, TCX], 40 * BYTES_PER_MB),
+      ),
+    ).rejects.toThrow('unpacks to over 100 MB');
+  });
+
+  it('refuses an entry that expands past its declared size', async () => {
+    await expect(
+      parseContent(createZipWithDeclaredSize([FIT], 100)),
+    ).rejects.toThrow('archive is damaged');
+  });
+
+  it('refuses an oversized gzip file after its first chunk', async () => {
+    const file = createSampleFile(
+      'large.gz',
+      gzipSync(Buffer.alloc(60 * BYTES_PER_MB)),
+    );
+    const onProgress = vi.fn();
+    await expect(parseActivityFile(file, { onProgress })).rejects.toThrow(
+      'unpacks to over 50 MB',
+    );
+    expect(onProgress).toHaveBeenLastCalledWith(0);
+  });
+
+  it('calls a truncated gzip file incomplete, not oversized', async () => {
+    await expect(parseContent(GZIP.bytes.slice(0, -100))).rejects.toThrow(
+      'damaged or incomplete',
+    );
+  });
+
+  it('refuses four nested archives', async () => {
+    const zip = [1, 2, 3].reduce(
+      inner => createZipFile('nested.zip', [inner]),
+      ZIP,
+    );
+    await expect(parseActivityFile(zip)).rejects.toThrow('too many archives');
+  });
+});
+
+describe.each([FIT, GPX, TCX, GZIP, ZIP])('a damaged copy of $name', file => {
+  const byteIndex = fc.integer({ min: 0, max: file.sizeBytes - 1 });
+  const parameters = { seed: 4, numRuns: 40 };
+
+  it('is refused, or marked and no longer than the original, when it is truncated', async () => {
+    const [original] = await parseActivityFile(file);
+    const property = fc.asyncProperty(byteIndex, async length => {
+      for (const activity of await parseOrRefuse(file.bytes.slice(0, length))) {
+        expect(activity.distanceM).toBeLessThanOrEqual(original.distanceM);
+        expect(
+          activity.isTruncated || activity.distanceM === original.distanceM,
+        ).toBe(true);
+      }
+    });
+    await fc.assert(property, parameters);
+  });
+
+  it('is refused or gives a valid ride when one byte is overwritten', async () => {
+    const options = {
+      id: createUuid(1),
+      createdAt: '2026-05-17T08:00:00Z',
+      averageSpeedKmh: 20,
+    };
+    const property = fc.asyncProperty(
+      byteIndex,
+      fc.nat(255),
+      async (index, value) => {
+        for (const activity of await parseOrRefuse(
+          file.bytes.with(index, value),
+        )) {
+          expect(
+            rideSchema.safeParse(createRide(activity, options)).error,
+          ).toBeUndefined();
+        }
+      },
+    );
+    await fc.assert(property, parameters);
+  });
+});
+
+describe('a file that is cut in half', () => {
+  it.each([FIT, GPX, TCX])('gives the first half of $name', async file => {
+    const [original] = await parseActivityFile(file);
+    const [half] = await parseContent(file.bytes.slice(0, file.sizeBytes / 2));
+    expect(half.movingTimeS / original.movingTimeS).toBeCloseTo(0.5, 1);
+  });
+});

@@ -1,0 +1,90 @@
+import {
+  omitFields,
+  simulateTrack,
+} from '../../../dev/activities/simulateTrack';
+import { encodeTcx } from '../../../dev/activities/xmlEncoders';
+import { parseContent } from '../../../test/factories/activity';
+
+const POINTS = simulateTrack([{ durationS: 1000, speedMps: 3, cadence: 85 }]);
+const TCX = encodeTcx('Running', [{ points: POINTS }]);
+const ACTIVITY_ELEMENT = /<Activity [\s\S]*<\/Activity>/;
+
+describe('TCX import', () => {
+  it('prefers the sum of the lap totals to the points', async () => {
+    const tcx = encodeTcx('Running', [
+      { points: POINTS.slice(0, 100), totalTimeS: 490, totalDistanceM: 1550 },
+      { points: POINTS.slice(100), totalTimeS: 480, totalDistanceM: 1560 },
+    ]);
+    expect(await parseContent(tcx)).toMatchObject([
+      { fileType: 'tcx', movingTimeS: 970, distanceM: 3110 },
+    ]);
+  });
+
+  it.each([null, 0])(
+    'measures the points when the lap totals are %s',
+    async total => {
+      const tcx = encodeTcx('Running', [
+        { points: POINTS, totalTimeS: total, totalDistanceM: total },
+      ]);
+      expect(await parseContent(tcx)).toMatchObject([
+        { movingTimeS: 1000, distanceM: 3000 },
+      ]);
+    },
+  );
+
+  it('reads RunCadence from an extension', async () => {
+    const tcx = TCX.replaceAll(
+      '<Cadence>85</Cadence>',
+      '<Extensions><ns3:TPX><ns3:RunCadence>88</ns3:RunCadence></ns3:TPX></Extensions>',
+    );
+    expect(await parseContent(tcx)).toMatchObject([{ cadenceSpm: 176 }]);
+  });
+
+  it('uses the lap average when no point has a cadence', async () => {
+    const tcx = TCX.replaceAll('<Cadence>85</Cadence>', '').replace(
+      '</Lap>',
+      '<Extensions><LX><AvgRunCadence>81</AvgRunCadence></LX></Extensions></Lap>',
+    );
+    expect(await parseContent(tcx)).toMatchObject([{ cadenceSpm: 162 }]);
+  });
+
+  it('reads a treadmill run without positions', async () => {
+    const tcx = encodeTcx('Running', [
+      { points: omitFields(POINTS, 'lat', 'lon', 'eleM') },
+    ]);
+    expect(await parseContent(tcx)).toMatchObject([
+      { distanceM: 3000, movingTimeS: 1000, cadenceSpm: 170 },
+    ]);
+  });
+
+  it('does not name the activity after the device', async () => {
+    const tcx = TCX.replace(
+      '</Activity>',
+      '<Creator><Name>Watch 5</Name></Creator></Activity>',
+    );
+    expect(await parseContent(tcx)).toMatchObject([{ name: 'download' }]);
+  });
+
+  it('returns the legs of a multisport session without the transition', async () => {
+    const [run] = TCX.match(ACTIVITY_ELEMENT);
+    const ride = run.replace('Running', 'Biking');
+    const transition =
+      '<Transition><TotalTimeSeconds>90</TotalTimeSeconds></Transition>';
+    const tcx = TCX.replace(
+      run,
+      `<MultiSportSession><FirstSport>${ride}</FirstSport><NextSport>${transition}${run}</NextSport></MultiSportSession>`,
+    );
+    expect(await parseContent(tcx)).toMatchObject([
+      { sport: 'ride', movingTimeS: 1000 },
+      { sport: 'run', movingTimeS: 1000 },
+    ]);
+  });
+
+  it('reads a course', async () => {
+    const [track] = TCX.match(/<Track>[\s\S]*<\/Track>/);
+    const tcx = `<TrainingCenterDatabase><Courses><Course><Name>Loop</Name>${track}</Course></Courses></TrainingCenterDatabase>`;
+    expect(await parseContent(tcx)).toMatchObject([
+      { name: 'Loop', distanceM: 3000 },
+    ]);
+  });
+});
