@@ -11,6 +11,7 @@ const ASCII_BY_LETTER: Record<string, string> = {
   þ: 'th',
 };
 
+const PLAIN_WORDS = /^[a-z\d]+(?: [a-z\d]+)*$/i;
 const APOSTROPHES = /['‘’`´]/g;
 /** The dots inside "R.E.M." and "U.S.A". */
 const INITIALISM_DOTS = /\b([a-z])\.(?=[a-z]\b)/g;
@@ -25,6 +26,9 @@ const WORD_SEPARATORS = /[^\p{L}\p{M}\p{N}]+/gu;
  * Text that has no letter or digit, such as the band name "!!!", keeps its symbols as one word.
  */
 export function normalizeText(text: string): string {
+  if (PLAIN_WORDS.test(text)) {
+    return text.toLowerCase();
+  }
   const words = foldLetters(text.replace(APOSTROPHES, ''))
     .replace(INITIALISM_DOTS, '$1')
     .replace(DOLLAR_AS_LETTER, 's')

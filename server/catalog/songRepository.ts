@@ -31,19 +31,40 @@ export const SONG_COLUMNS = [
   'previewFirstBeatS',
 ] as const;
 
-const WRITABLE_COLUMNS = [
-  ...SONG_COLUMNS,
-  'identityHash',
-  'source',
-  'hasExcludedContent',
-  'searchName',
-  'searchWords',
-] as const;
-
-/** Kysely's CamelCasePlugin renames identifiers, but not the keys inside a JSON parameter. */
-const SQL_NAME_ENTRIES = WRITABLE_COLUMNS.map(
-  column => [column, column.replace(/[A-Z]/g, '_$&').toLowerCase()] as const,
-);
+const SQL_TYPE_BY_COLUMN = {
+  id: 'uuid',
+  ownerId: 'uuid',
+  identityHash: 'text',
+  source: 'text',
+  recordingId: 'text',
+  isrc: 'text',
+  title: 'text',
+  artist: 'text',
+  artistIds: 'text[]',
+  workKey: 'text',
+  genres: 'text[]',
+  bpm: 'real',
+  verified: 'boolean',
+  popularity: 'smallint',
+  durationS: 'integer',
+  explicit: 'boolean',
+  energy: 'real',
+  danceability: 'real',
+  valence: 'real',
+  acousticness: 'real',
+  hasExcludedContent: 'boolean',
+  isPlaylistEligible: 'boolean',
+  previewUrl: 'text',
+  audioUrl: 'text',
+  artUrl: 'text',
+  firstBeatS: 'real',
+  previewFirstBeatS: 'real',
+  searchName: 'text',
+  searchWords: 'text[]',
+};
+const WRITABLE_COLUMNS = Object.keys(
+  SQL_TYPE_BY_COLUMN,
+) as (keyof typeof SQL_TYPE_BY_COLUMN)[];
 
 export type SongRow = Pick<SongsTable, (typeof SONG_COLUMNS)[number]>;
 
@@ -106,7 +127,7 @@ export async function upsertSongRows(
   );
   await sql`
     INSERT INTO songs (${columns})
-    SELECT ${columns} FROM ${createRecordSet(rows)}
+    SELECT * FROM ${createRecordSet(rows)}
     ON CONFLICT (id) DO UPDATE SET (${columns}) = (${newValues})
   `.execute(database);
 }
@@ -128,10 +149,8 @@ export async function lockSharedSongs(transaction: Database): Promise<void> {
 
 /** Sends `rows` as one JSON parameter, because a statement takes at most 65,535 parameters. */
 function createRecordSet(rows: SongsTable[]): RawBuilder<unknown> {
-  const records = rows.map(row =>
-    Object.fromEntries(
-      SQL_NAME_ENTRIES.map(([column, sqlName]) => [sqlName, row[column]]),
-    ),
+  const definitions = WRITABLE_COLUMNS.map(column =>
+    sql.raw(`"${column}" ${SQL_TYPE_BY_COLUMN[column]}`),
   );
-  return sql`json_populate_recordset(NULL::songs, ${JSON.stringify(records)})`;
+  return sql`json_to_recordset(${JSON.stringify(rows)}) AS (${sql.join(definitions)})`;
 }

@@ -28,7 +28,7 @@ async function loadPaths(
     const report = await loadDumps(database, files, {
       databaseUrl,
       onFileStaged: filePath => printMessage(`${filePath}: read`),
-      onProgress: createProgressPrinter(REPORT_NAME),
+      onProgress: createProgressPrinter(),
     });
     printReport(REPORT_NAME, report);
     printTotals([report], options.json);

@@ -1,8 +1,7 @@
 import { Command, InvalidArgumentError } from 'commander';
 import { listFiles } from '../listFiles';
 import { runCatalogUpdate } from '../runCatalogUpdate';
-import { importFile } from './importFile';
-import type { ImportReport } from './ImportReport';
+import { importFiles } from './importFiles';
 import { FIELDS, type ColumnOverrides } from './mapColumns';
 import { TABLE_FILE_PATTERN } from './openTables';
 import {
@@ -40,7 +39,6 @@ export function createImportCommand(): Command {
     .action(importPaths);
 }
 
-/** A file that fails changes nothing and sets the exit code; the other files are still imported. */
 async function importPaths(
   inputPaths: string[],
   options: CommandOptions,
@@ -52,21 +50,16 @@ async function importPaths(
     );
   }
   await runCatalogUpdate(async database => {
-    const reports: ImportReport[] = [];
-    for (const filePath of filePaths) {
-      try {
-        const report = await importFile(database, filePath, {
-          ...options,
-          columnOverrides: options.column,
-          onProgress: createProgressPrinter(filePath),
-        });
-        printReport(filePath, report);
-        reports.push(report);
-      } catch (error) {
-        printMessage(`${filePath}: not imported. ${(error as Error).message}`);
+    const reports = await importFiles(database, filePaths, {
+      ...options,
+      columnOverrides: options.column,
+      onProgress: createProgressPrinter(),
+      onImported: printReport,
+      onFailed: (filePath, error) => {
+        printMessage(`${filePath}: not imported. ${error.message}`);
         process.exitCode = 1;
-      }
-    }
+      },
+    });
     printTotals(reports, options.json);
   });
 }

@@ -4,9 +4,7 @@ import type { ImportCounts, ImportReport } from './ImportReport';
 /** Without a terminal, a line cannot be redrawn, so progress prints at this interval. */
 const LOG_INTERVAL_MS = 5000;
 
-export function createProgressPrinter(
-  name: string,
-): (counts: ImportCounts) => void {
+export function createProgressPrinter(): (counts: ImportCounts) => void {
   let lastLogTimeMs = performance.now();
   return counts => {
     if (process.stderr.isTTY) {
@@ -14,7 +12,7 @@ export function createProgressPrinter(
       process.stderr.write(`${formatCounts(counts)}…`);
     } else if (performance.now() - lastLogTimeMs > LOG_INTERVAL_MS) {
       lastLogTimeMs = performance.now();
-      console.error(`${name}: ${formatCounts(counts)}…`);
+      console.error(`  ${formatCounts(counts)}…`);
     }
   };
 }

@@ -3,7 +3,7 @@ import { parse } from 'csv-parse';
 import { findHeader, type HeaderOptions, type TableHeader } from './findHeader';
 
 /** Bounds memory. The first batch is also the sample from which units and scales are detected. */
-const BATCH_RECORD_COUNT = 2000;
+const BATCH_RECORD_COUNT = 1000;
 const HEADER_SEARCH_LENGTH = 32_768;
 /** Stops an unclosed quote from buffering the rest of the file. */
 const MAX_RECORD_BYTES = 1_000_000;

@@ -1,11 +1,8 @@
-import { Readable } from 'node:stream';
-import type { Database } from '../../database/Database';
-import type { SongInput } from '../createSongRow';
-import { saveSongs } from '../saveSongs';
+import { createSongRow, type CreditedSongRow } from '../createSongRow';
 import { detectScales, type Scales } from './detectScales';
 import type { TableHeader } from './findHeader';
 import { findSkipReason } from './findSkipReason';
-import { ImportReport, type ImportCounts } from './ImportReport';
+import type { ImportReport } from './ImportReport';
 import { getCell } from './mapColumns';
 import { openTables } from './openTables';
 import { parseSongRecord } from './parseSongRecord';
@@ -13,44 +10,30 @@ import { readTable, type Table, type TableOptions } from './readTable';
 
 const NO_DURATION_NOTE = 'without a duration, which a playlist needs';
 
-export interface ImportOptions extends TableOptions {
+export interface ReadOptions extends TableOptions {
   verified?: boolean;
-  onProgress?(counts: ImportCounts): void;
 }
 
-/** Imports every table in `filePath` in one transaction. */
-export function importFile(
-  database: Database,
+/** Yields the usable songs of every table in `filePath`, and records the other rows in `report`. */
+export async function* readSongBatches(
   filePath: string,
-  options: ImportOptions = {},
-): Promise<ImportReport> {
-  return database.transaction().execute(async transaction => {
-    const report = new ImportReport();
-    for await (const bytes of openTables(filePath)) {
-      try {
-        const table = await readTable(bytes, options);
-        // The stream's buffer parses the next batch while PostgreSQL writes the current one.
-        const batches = Readable.from(parseSongs(table, options, report), {
-          highWaterMark: 1,
-        });
-        for await (const songs of batches) {
-          report.recordSave(await saveSongs(transaction, songs));
-          options.onProgress?.(report);
-        }
-      } finally {
-        bytes.destroy();
-      }
+  options: ReadOptions,
+  report: ImportReport,
+): AsyncGenerator<CreditedSongRow[]> {
+  for await (const bytes of openTables(filePath)) {
+    try {
+      yield* parseSongs(await readTable(bytes, options), options, report);
+    } finally {
+      bytes.destroy();
     }
-    return report;
-  });
+  }
 }
 
-/** Yields the usable songs of each batch, and records the other rows in `report`. */
 async function* parseSongs(
   { header, batches }: Table,
-  { verified }: ImportOptions,
+  { verified }: ReadOptions,
   report: ImportReport,
-): AsyncGenerator<SongInput[]> {
+): AsyncGenerator<CreditedSongRow[]> {
   const noDurationNote = header.columns.duration
     ? NO_DURATION_NOTE
     : `${NO_DURATION_NOTE}; if the table has one, pass --column duration=HEADER`;
@@ -59,7 +42,7 @@ async function* parseSongs(
 
   for await (const records of batches) {
     scales ??= detectScales(header.columns, records);
-    const songs: SongInput[] = [];
+    const songs: CreditedSongRow[] = [];
     for (const record of records) {
       rowNumber += 1;
       if (isBlank(record)) {
@@ -77,7 +60,8 @@ async function* parseSongs(
       if (song.durationS === null) {
         report.recordNote(noDurationNote, `row ${rowNumber}`);
       }
-      songs.push({ ...song, verified });
+      song.verified = verified;
+      songs.push(createSongRow(song));
     }
     yield songs;
   }

@@ -1,0 +1,189 @@
+import { gzipSync } from 'node:zlib';
+import { zipSync } from 'fflate';
+import { writeTemporaryFile } from '../../../test/server/writeTemporaryFile';
+import { ImportReport } from './ImportReport';
+import { readSongBatches } from './readSongBatches';
+
+const TABLE = 'title,artist,bpm\nCafé,Tides,120.5\n';
+const EXPECTED_ROWS = [{ title: 'Café', artist: 'Tides', bpm: 120.5 }];
+
+async function readRows(content, options = {}, fileName = 'songs.csv') {
+  const filePath = await writeTemporaryFile(fileName, content);
+  const report = new ImportReport();
+  const rows = [];
+  for await (const songs of readSongBatches(filePath, options, report)) {
+    rows.push(...songs.map(song => song.row));
+  }
+  return { rows, notes: report.formatNotes() };
+}
+
+async function readColumn(header, cell) {
+  const { rows } = await readRows(
+    `title,artist,bpm,${header}\nA,B,120,${cell}`,
+  );
+  return rows[0];
+}
+
+describe('table formats', () => {
+  it.each([
+    ['tabs', TABLE.replaceAll(',', '\t')],
+    ['semicolons and decimal commas', 'title;artist;bpm\nCafé;Tides;120,5'],
+    ['a byte order mark and CRLF', `\ufeff${TABLE.replaceAll('\n', '\r\n')}`],
+    ['a title above the header', `My "best" songs\n\n${TABLE}`],
+    ['empty rows', `${TABLE}\n,,\n`],
+    [
+      'other header spellings',
+      'Tempo,Track Name,artist_name\n120.5,Café,Tides',
+    ],
+    ['double-encoded text', TABLE.replace('é', 'Ã©')],
+    ['a NUL character', TABLE.replace('Tides', 'Tides\0')],
+    [
+      'an empty cell between tabs',
+      'title\tkey\tartist\tbpm\nCafé\t\tTides\t120.5',
+    ],
+  ])('reads a table with %s', async (_case, content) => {
+    expect((await readRows(content)).rows).toMatchObject(EXPECTED_ROWS);
+  });
+
+  it('reads a gzip file', async () => {
+    const { rows } = await readRows(gzipSync(TABLE), {}, 'songs.csv.gz');
+
+    expect(rows).toMatchObject(EXPECTED_ROWS);
+  });
+
+  it('reads only the tables of a zip archive', async () => {
+    const archive = zipSync({
+      'README.txt': Buffer.from('Notes'),
+      '__MACOSX/._songs.csv': Buffer.from([0, 5, 255]),
+      'songs.csv': Buffer.from(TABLE),
+    });
+
+    expect((await readRows(archive, {}, 'songs.zip')).rows).toMatchObject(
+      EXPECTED_ROWS,
+    );
+  });
+
+  it('rejects a truncated gzip file', async () => {
+    const content = gzipSync(TABLE).subarray(0, 30);
+
+    await expect(readRows(content, {}, 'songs.csv.gz')).rejects.toThrow(
+      'unexpected end of file',
+    );
+  });
+
+  it('rejects a quote that joins several rows', async () => {
+    const content = 'title,artist,bpm\n"One,A,100\nTwo,B,110\nThree",C,120';
+
+    await expect(readRows(content)).rejects.toThrow('Row 2 has a quote');
+  });
+});
+
+describe.each([
+  [
+    'header',
+    TABLE.replace('bpm', 'Speed'),
+    /"Speed".*--column bpm=/,
+    { columnOverrides: { bpm: 'Speed' } },
+  ],
+  [
+    'separator',
+    TABLE.replaceAll(',', '~'),
+    /title~artist.*--separator/,
+    { separator: '~' },
+  ],
+  [
+    'encoding',
+    Buffer.from(TABLE, 'latin1'),
+    /not utf-8.*--encoding/,
+    { encoding: 'windows-1252' },
+  ],
+])('an unknown %s', (_case, content, expectedMessage, options) => {
+  it('is rejected with the option that resolves it', async () => {
+    await expect(readRows(content)).rejects.toThrow(expectedMessage);
+  });
+
+  it('is read with that option', async () => {
+    expect((await readRows(content, options)).rows).toMatchObject(
+      EXPECTED_ROWS,
+    );
+  });
+});
+
+describe('cell values', () => {
+  it.each([
+    ['duration_ms', '210000'],
+    ['duration_ms', '"210,000"'],
+    ['duration', '210000'],
+    ['duration', '210.2'],
+    ['duration', '3.5'],
+    ['Time', '3:30'],
+    ['length', '0:03:30'],
+  ])('reads %s %s as 210 seconds', async (header, cell) => {
+    expect((await readColumn(header, cell)).durationS).toBe(210);
+  });
+
+  it.each(['0.8', '8', '80', '80%', '8e-1'])(
+    'reads energy %s as 0.8',
+    async cell => {
+      expect((await readColumn('energy', cell)).energy).toBe(0.8);
+    },
+  );
+
+  it("ignores AcousticBrainz's danceability scale", async () => {
+    expect((await readColumn('danceability', '1.15')).danceability).toBeNull();
+  });
+
+  it('scales a fractional popularity to 100', async () => {
+    expect((await readColumn('song_hotttnesss', '0.6')).popularity).toBe(60);
+  });
+
+  it('reads genres from a Python list', async () => {
+    const row = await readColumn(
+      'artist_genres',
+      `"['dance pop', 'nu metal']"`,
+    );
+
+    expect(row.genres).toEqual(['pop', 'metal']);
+  });
+
+  it('reads the Spotify seed "dub" as electronic', async () => {
+    expect((await readColumn('track_genre', 'dub')).genres).toEqual([
+      'electronic',
+    ]);
+  });
+
+  it('normalises an ISRC', async () => {
+    expect((await readColumn('ISRC', 'zz-abc-24-00001')).isrc).toBe(
+      'ZZABC2400001',
+    );
+  });
+
+  it('ignores a preview URL that is not https', async () => {
+    expect(
+      (await readColumn('preview_url', 'file:///a.mp3')).previewUrl,
+    ).toBeNull();
+  });
+
+  it('splits Exportify artists at unescaped commas', async () => {
+    const { rows } = await readRows(
+      'Track Name,Artist Name(s),Tempo\nA,"Salt\\, Sand, Tides",120',
+    );
+
+    expect(rows[0].artistIds).toEqual(['salt sand', 'tides']);
+  });
+});
+
+describe('skipped rows', () => {
+  it.each([
+    [',Tides,120', 'no title'],
+    ['NA,NA,120', 'no title'],
+    ['Harbour,,120', 'no artist'],
+    ['Harbour,Tides,fast', 'no numeric tempo'],
+    ['Harbour,Tides,1200', 'tempo outside 20 to 400 BPM'],
+    ['Harbour,Tides,120,5', 'more cells than the header'],
+  ])('reports %j as "%s"', async (line, reason) => {
+    const { notes } = await readRows(`title,artist,bpm\n\n${line}`);
+
+    expect(notes).toEqual([`1 skipped: ${reason} (first at row 3)`]);
+  });
+});
