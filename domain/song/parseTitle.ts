@@ -31,7 +31,7 @@ const WITH_PREFIX = /^with\s+/;
 
 /** Phrases that name another release of the same recording, which has the same tempo. */
 const EDITION_PHRASES =
-  /\b(?:re ?master\w*|mono|stereo|explicit|clean|deluxe|bonus track)(?: (?:version|mix|edit))?\b|\b(?:single|album|radio|lp|original|main|7|45|edited) (?:version|mix|edit)\b|^(?:edit|original|single)$|^from .+|.*\bsoundtrack\b.*/g;
+  /\b(?:re ?master\w*|mono|stereo|explicit|clean|deluxe|bonus track)(?: (?:version|mix|edit))?\b|\b(?:single|album|radio|lp|original|main|7|45|edited) (?:version|mix|edit)\b|^(?:edit|original|single|(?:19|20)\d\d mix)$|^from .+|.*\bsoundtrack\b.*/g;
 
 /** In order of precedence. */
 const VERSION_PATTERNS: [SongVersion, RegExp][] = [

@@ -1,5 +1,5 @@
 const FEATURING_SEPARATOR = /\s+[([]?(?:feat\.?|ft\.?|featuring|duet with)\s+/i;
-const MAIN_ARTIST_SEPARATOR = /;|\svs\.?\s/i;
+const MAIN_ARTIST_SEPARATOR = /;|\s(?:vs\.?|\/)\s/i;
 const FEATURED_ARTIST_SEPARATOR = /;|(?:,|\s&|\sand)\s(?!the\s|his\s|her\s)/i;
 
 /**
