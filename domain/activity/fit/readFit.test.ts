@@ -1,6 +1,5 @@
 import { encodeFit } from '../../../dev/activities/encodeFit';
 import {
-  omitFields,
   simulateTrack,
   START_TIME_S,
 } from '../../../dev/activities/simulateTrack';
