@@ -71,7 +71,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['build/', 'server/dist/'],
+  ignorePatterns: ['/build/', '/server/dist/'],
   settings: {
     'import/resolver': {
       node: { extensions: ['.ts', '.tsx', '.ios.ts', '.js'] },
@@ -87,6 +87,11 @@ module.exports = {
     'no-bitwise': 'off',
   },
   overrides: [
+    {
+      files: ['*.cjs'],
+      parserOptions: { ecmaVersion: 'latest' },
+      env: { node: true },
+    },
     {
       files: ['*.ts', '*.tsx', '*.mts'],
       parser: '@typescript-eslint/parser',

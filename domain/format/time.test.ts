@@ -1,0 +1,23 @@
+import { formatClock, formatLongClock, formatMinutes } from './time';
+
+it.each([
+  [0, '0:00'],
+  [201, '3:21'],
+  [299.6, '5:00'],
+  [3599.7, '1:00:00'],
+  [6500, '1:48:20'],
+])('formatClock(%d) is %s', (durationS, expected) => {
+  expect(formatClock(durationS)).toBe(expected);
+});
+
+it('formatLongClock keeps a zero hour', () => {
+  expect(formatLongClock(3000)).toBe('0:50:00');
+});
+
+it.each([
+  [1920, '32 min'],
+  [3590, '1 h'],
+  [6500, '1 h 48 min'],
+])('formatMinutes(%d) is %s', (durationS, expected) => {
+  expect(formatMinutes(durationS)).toBe(expected);
+});

@@ -1,0 +1,30 @@
+/** Formats `durationS` as m:ss, or as h:mm:ss from one hour. */
+export function formatClock(durationS: number): string {
+  const totalS = Math.round(durationS);
+  return totalS >= 3600
+    ? formatLongClock(totalS)
+    : `${Math.floor(totalS / 60)}:${padDigits(totalS % 60)}`;
+}
+
+/** Formats `durationS` as h:mm:ss. */
+export function formatLongClock(durationS: number): string {
+  const totalS = Math.round(durationS);
+  return `${Math.floor(totalS / 3600)}:${padDigits(Math.floor(totalS / 60) % 60)}:${padDigits(totalS % 60)}`;
+}
+
+/** Formats `durationS`, rounded to minutes, as "32 min", "2 h" or "1 h 48 min". */
+export function formatMinutes(durationS: number): string {
+  const totalMin = Math.round(durationS / 60);
+  const hourCount = Math.floor(totalMin / 60);
+  const minuteCount = totalMin % 60;
+  if (hourCount === 0) {
+    return `${minuteCount} min`;
+  }
+  return minuteCount === 0
+    ? `${hourCount} h`
+    : `${hourCount} h ${minuteCount} min`;
+}
+
+function padDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}

@@ -1,0 +1,23 @@
+import type { ComponentType } from 'react';
+import type { ApiClient } from './api/ApiClient';
+import type { AuthBrowser } from './AuthBrowser';
+import type { FilePicker } from './FilePicker';
+import type { ForegroundMonitor } from './ForegroundMonitor';
+import type { GradientViewProps } from './GradientView';
+import type { KeyValueStore } from './KeyValueStore';
+import type { NetworkMonitor } from './NetworkMonitor';
+import type { PermissionService } from './PermissionService';
+import type { ShareService } from './ShareService';
+
+/** Every platform capability that the app uses. An optional one is absent where the platform lacks it. */
+export interface AppServices {
+  api: ApiClient;
+  authBrowser: AuthBrowser;
+  filePicker: FilePicker;
+  foregroundMonitor: ForegroundMonitor;
+  keyValueStore: KeyValueStore;
+  networkMonitor: NetworkMonitor;
+  permissionService: PermissionService;
+  shareService: ShareService;
+  GradientView: ComponentType<GradientViewProps>;
+}

@@ -1,0 +1,18 @@
+import type { ReadableFile } from '../model/readableFile';
+
+export type FileKind = 'activity' | 'audio';
+
+export interface PickedFile extends ReadableFile {
+  /** Adds the file to a multipart body without reading it into memory. */
+  appendToFormData(formData: FormData, fieldName: string): Promise<void>;
+  /** Deletes the app's temporary copy, if there is one. */
+  dispose(): Promise<void>;
+}
+
+export interface FilePicker {
+  /** Resolves to an empty array when the user cancels. */
+  pickFiles(options: {
+    kind: FileKind;
+    allowMultiple?: boolean;
+  }): Promise<PickedFile[]>;
+}

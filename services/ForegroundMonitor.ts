@@ -1,0 +1,5 @@
+import type { Unsubscribe } from './ListenerSet';
+
+export interface ForegroundMonitor {
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}

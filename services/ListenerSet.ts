@@ -1,0 +1,17 @@
+export type Unsubscribe = () => void;
+
+/** The listeners of one event. */
+export class ListenerSet<Event = void> {
+  private readonly listeners = new Set<(event: Event) => void>();
+
+  subscribe = (listener: (event: Event) => void): Unsubscribe => {
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  };
+
+  emit = (event: Event): void => {
+    this.listeners.forEach(listener => listener(event));
+  };
+}

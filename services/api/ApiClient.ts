@@ -1,0 +1,12 @@
+import type { AuthApi } from './AuthApi';
+import type { CatalogApi } from './CatalogApi';
+import type { GenerationApi } from './GenerationApi';
+
+/** The backend. Every call rejects with an ApiError when it fails. */
+export interface ApiClient {
+  /** The server's origin, without a trailing slash. */
+  serverUrl: string;
+  auth: AuthApi;
+  catalog: CatalogApi;
+  generation: GenerationApi;
+}

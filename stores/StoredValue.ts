@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import type { KeyValueStore } from '../services/KeyValueStore';
+
+/** The format of every stored value. A new version needs a migration from each earlier one. */
+const STORAGE_VERSION = 1;
+
+const envelopeSchema = z.object({
+  version: z.literal(STORAGE_VERSION),
+  value: z.unknown(),
+});
+
+/** One versioned JSON value in a KeyValueStore, validated on read. */
+export class StoredValue<Value> {
+  constructor(
+    private readonly keyValueStore: KeyValueStore,
+    private readonly key: string,
+    private readonly schema: z.ZodType<Value>,
+  ) {}
+
+  /** Returns null for a missing or invalid value. An invalid value stays in the storage. */
+  read(): Value | null {
+    const text = this.keyValueStore.getString(this.key);
+    if (text === undefined) {
+      return null;
+    }
+    try {
+      return this.schema.parse(envelopeSchema.parse(JSON.parse(text)).value);
+    } catch {
+      return null;
+    }
+  }
+
+  write(value: Value): void {
+    this.keyValueStore.setString(
+      this.key,
+      JSON.stringify({ version: STORAGE_VERSION, value }),
+    );
+  }
+
+  remove(): void {
+    this.keyValueStore.removeKey(this.key);
+  }
+}
+
+/** Every key that belongs to an account starts with this prefix. */
+export function getAccountKeyPrefix(userId: string): string {
+  return `account/${userId}/`;
+}

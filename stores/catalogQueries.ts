@@ -1,0 +1,45 @@
+import {
+  keepPreviousData,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { Genre } from '../model/genre';
+import type { Artist, Song } from '../model/song';
+import { useServices } from '../services/ServicesContext';
+import { useDebouncedValue } from './useDebouncedValue';
+
+/** The first element of the key of every query whose result changes with the user's uploads. */
+export const CATALOG_QUERY_KEY = 'catalog';
+
+export function useSongSearch(text: string): UseQueryResult<Song[]> {
+  const { api } = useServices();
+  return useSearch('songs', text, api.catalog.searchSongs);
+}
+
+export function useArtistSearch(text: string): UseQueryResult<Artist[]> {
+  const { api } = useServices();
+  return useSearch('artists', text, api.catalog.searchArtists);
+}
+
+export function useGenres(): UseQueryResult<Genre[]> {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: [CATALOG_QUERY_KEY, 'genres'],
+    queryFn: () => api.catalog.listGenres(),
+  });
+}
+
+/** Sends no request for blank `text`, and keeps the previous results while the next ones load. */
+function useSearch<Result>(
+  searchName: string,
+  text: string,
+  searchCatalog: (query: string, signal: AbortSignal) => Promise<Result[]>,
+): UseQueryResult<Result[]> {
+  const query = useDebouncedValue(text.trim());
+  return useQuery({
+    queryKey: [CATALOG_QUERY_KEY, 'search', searchName, query],
+    queryFn: ({ signal }) => searchCatalog(query, signal),
+    enabled: query !== '',
+    placeholderData: query === '' ? undefined : keepPreviousData,
+  });
+}

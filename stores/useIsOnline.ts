@@ -1,0 +1,10 @@
+import { useSyncExternalStore } from 'react';
+import { useServices } from '../services/ServicesContext';
+
+export function useIsOnline(): boolean {
+  const { networkMonitor } = useServices();
+  return useSyncExternalStore(
+    networkMonitor.subscribe,
+    networkMonitor.isOnline,
+  );
+}
