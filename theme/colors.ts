@@ -38,11 +38,27 @@ export const LIGHT_COLORS: Colors = {
   accent: '#1D6B6E',
   onAccent: '#FFFFFF',
   accentSurface: '#DCEFEF',
-  highlight: '#C2461A',
+  highlight: '#B83F15',
   descent: '#573BD8',
-  warning: '#8A6500',
+  warning: '#866200',
   error: '#A01C28',
   success: '#1C7442',
   scrim: '#0000008C',
   onScrim: '#FFFFFF',
 };
+
+/** From the slowest to the fastest tempo of a playlist. The same in both themes. */
+export const TEMPO_COLORS = ['#7FD6D6', '#9FCB7E', '#DFAC3F', '#FF8A5C'];
+
+/** The colours of generated covers. The same in both themes, as artwork is. */
+export const COVER_PALETTES = [
+  { background: '#5B1F3B', foreground: '#FF8A5C' },
+  { background: '#123A5C', foreground: '#7FD6D6' },
+  { background: '#B5432A', foreground: '#F7D06B' },
+  { background: '#1F1550', foreground: '#9D8CFF' },
+  { background: '#0F4034', foreground: '#8FE0A0' },
+  { background: '#47237A', foreground: '#FF9EC7' },
+  { background: '#263D3C', foreground: '#E9E2D0' },
+  { background: '#161C3F', foreground: '#6FB1FF' },
+];
+export type CoverPalette = (typeof COVER_PALETTES)[number];

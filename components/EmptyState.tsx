@@ -1,0 +1,60 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { Centered, Column } from '../theme/layout';
+import { Body, Heading } from '../theme/text';
+import { RADII, SIZES, SPACING } from '../theme/themes';
+import { Icon, type IconName } from './Icon';
+
+interface EmptyStateProps extends PropsWithChildren {
+  /** An icon to show in a circle, or a drawing. */
+  illustration: IconName | ReactElement;
+  title: string;
+  message: string;
+}
+
+/** Explains an empty, failed or denied screen. `children` are the next steps. */
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  children,
+}: EmptyStateProps): ReactElement {
+  return (
+    <Container $gap="xl">
+      {typeof illustration === 'string' ? (
+        <IconCircle>
+          <Icon name={illustration} color="accent" size={SIZES.iconLarge} />
+        </IconCircle>
+      ) : (
+        illustration
+      )}
+      <Section $gap="sm">
+        <Heading $align="center">{title}</Heading>
+        <Body $align="center" $color="textSecondary">
+          {message}
+        </Body>
+      </Section>
+      {children && <Section $gap="sm">{children}</Section>}
+    </Container>
+  );
+}
+
+const Container = styled(Centered)`
+  padding: ${SPACING.lg}px;
+`;
+
+const Section = styled(Column)`
+  width: 100%;
+  max-width: ${SIZES.narrowBreakpoint}px;
+`;
+
+const IconCircle = styled.View`
+  align-items: center;
+  justify-content: center;
+  width: ${SIZES.illustration}px;
+  height: ${SIZES.illustration}px;
+  border-width: ${SIZES.border}px;
+  border-radius: ${RADII.round}px;
+  border-color: ${({ theme }) => theme.colors.outline};
+  background-color: ${({ theme }) => theme.colors.accentSurface};
+`;

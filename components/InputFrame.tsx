@@ -1,0 +1,81 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import type { TextInputProps } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
+import type { ColorName } from '../theme/colors';
+import { Row } from '../theme/layout';
+import { LARGE_TEXT_MAX_SCALE } from '../theme/text';
+import {
+  FONT_SIZES,
+  FONTS,
+  NUMERAL_SIZES,
+  RADII,
+  SIZES,
+  SPACING,
+} from '../theme/themes';
+
+interface InputFrameProps extends TextInputProps {
+  hasError?: boolean;
+  isNumeral?: boolean;
+  header?: ReactNode;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** A text input in a panel whose border shows focus and errors. The fields are built on it. */
+export function InputFrame({
+  hasError,
+  isNumeral = false,
+  header,
+  leading,
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: InputFrameProps): ReactElement {
+  const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const borderColor = isFocused ? 'outline' : 'surfaceRaised';
+  return (
+    <Frame $borderColor={hasError ? 'error' : borderColor}>
+      {header}
+      <Row $gap="sm">
+        {leading}
+        <Input
+          $isNumeral={isNumeral}
+          maxFontSizeMultiplier={isNumeral ? LARGE_TEXT_MAX_SCALE : undefined}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.outline}
+          {...inputProps}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+        />
+        {trailing}
+      </Row>
+    </Frame>
+  );
+}
+
+const Frame = styled.View<{ $borderColor: ColorName }>`
+  padding: 0 ${SPACING.md}px;
+  border-width: ${SIZES.border}px;
+  border-radius: ${RADII.card}px;
+  border-color: ${({ theme, $borderColor }) => theme.colors[$borderColor]};
+  background-color: ${({ theme }) => theme.colors.surface};
+`;
+
+const Input = styled.TextInput<{ $isNumeral: boolean }>`
+  flex: 1;
+  min-width: 0px;
+  min-height: ${SIZES.button - 2 * SIZES.border}px;
+  padding: 0;
+  color: ${({ theme }) => theme.colors.textPrimary};
+  font-family: '${({ $isNumeral }) => ($isNumeral ? FONTS.numeral : FONTS.regular)}';
+  font-size: ${({ $isNumeral }) => ($isNumeral ? NUMERAL_SIZES.medium : FONT_SIZES.body)}px;
+`;

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import type { ColorName } from '../theme/colors';
+import { Column } from '../theme/layout';
+import { Caption } from '../theme/text';
+import { RADII, SIZES, SPACING } from '../theme/themes';
+import { useLayoutSize } from '../theme/useLayoutSize';
+import { Icon, type IconName } from './Icon';
+import { TextButton, type TextButtonProps } from './TextButton';
+import { useAnnouncement } from './useAnnouncement';
+
+type NoticeTone = 'info' | 'success' | 'warning' | 'error';
+
+const TONES: Record<NoticeTone, { color: ColorName; icon: IconName }> = {
+  info: { color: 'outline', icon: 'information-outline' },
+  success: { color: 'success', icon: 'check-circle-outline' },
+  warning: { color: 'warning', icon: 'information-outline' },
+  error: { color: 'error', icon: 'alert-circle-outline' },
+};
+
+interface NoticeProps {
+  message: string;
+  tone?: NoticeTone;
+  icon?: IconName;
+  /** The next step. */
+  action?: TextButtonProps;
+}
+
+export function Notice({
+  message,
+  tone = 'info',
+  icon = TONES[tone].icon,
+  action,
+}: NoticeProps): ReactElement {
+  const { isNarrow } = useLayoutSize();
+  const { color } = TONES[tone];
+  const button = action && <TextButton {...action} />;
+  useAnnouncement(message);
+  return (
+    <Frame $color={color}>
+      <Icon name={icon} color={color} />
+      <Column $grow $align="flex-start">
+        <Message role="alert" $color="textPrimary">
+          {message}
+        </Message>
+        {isNarrow && button}
+      </Column>
+      {!isNarrow && button}
+    </Frame>
+  );
+}
+
+const Frame = styled.View<{ $color: ColorName }>`
+  flex-direction: row;
+  align-items: center;
+  gap: ${SPACING.md}px;
+  padding: 0 ${SPACING.md}px;
+  border-width: ${SIZES.hairline}px;
+  border-radius: ${RADII.control}px;
+  border-color: ${({ theme, $color }) => theme.colors[$color]};
+`;
+
+const Message = styled(Caption)`
+  max-width: 100%;
+  padding: ${SPACING.md}px 0;
+`;

@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { TextInputProps } from 'react-native';
+import styled from 'styled-components/native';
+import { Column } from '../theme/layout';
+import { Caption } from '../theme/text';
+import { SPACING } from '../theme/themes';
+import { FieldError } from './FieldError';
+import { InputFrame } from './InputFrame';
+
+interface NumberFieldProps extends TextInputProps {
+  label: string;
+  error?: string | null;
+  /** A unit, or a control that switches units. */
+  trailing?: ReactNode;
+  /** Takes the free space of a row. */
+  grow?: boolean;
+}
+
+/** A large numeral input. The value is text, so that the caller decides how to parse it. */
+export function NumberField({
+  label,
+  error,
+  grow,
+  ...inputProps
+}: NumberFieldProps): ReactElement {
+  return (
+    <Column $gap="xs" $grow={grow}>
+      <InputFrame
+        isNumeral
+        selectTextOnFocus
+        inputMode="decimal"
+        returnKeyType="done"
+        aria-label={label}
+        hasError={Boolean(error)}
+        header={<FieldLabel>{label}</FieldLabel>}
+        {...inputProps}
+      />
+      <FieldError message={error} />
+    </Column>
+  );
+}
+
+const FieldLabel = styled(Caption)`
+  margin-top: ${SPACING.sm}px;
+`;

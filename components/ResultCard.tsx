@@ -1,0 +1,35 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Card, Row } from '../theme/layout';
+import { Numeral } from '../theme/text';
+
+interface ResultCardProps extends PropsWithChildren {
+  /** Null while the input is incomplete. */
+  bpm: number | null;
+}
+
+/** The large BPM that says what the user gets, above its details. */
+export function ResultCard({ bpm, children }: ResultCardProps): ReactElement {
+  return (
+    <Card $background="accentSurface" $padding="md">
+      <Row
+        accessible
+        role="status"
+        aria-label={bpm === null ? 'No tempo yet' : `${bpm} BPM`}
+        $gap="xs"
+        $align="baseline"
+        $justify="center"
+      >
+        <Numeral
+          $size="result"
+          $color={bpm === null ? 'textSecondary' : 'accent'}
+        >
+          {bpm ?? '–'}
+        </Numeral>
+        <Numeral $size="small" $color="textSecondary">
+          BPM
+        </Numeral>
+      </Row>
+      {children}
+    </Card>
+  );
+}

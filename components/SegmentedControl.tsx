@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { Caption } from '../theme/text';
+import { RADII, SIZES, SPACING } from '../theme/themes';
+import { useLayoutSize } from '../theme/useLayoutSize';
+import { Icon, type IconName } from './Icon';
+import { SelectableFrame } from './SelectableFrame';
+
+export interface SegmentOption<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+}
+
+interface SegmentedControlProps<Value> {
+  /** Read by screen readers. */
+  label: string;
+  options: readonly SegmentOption<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const { isNarrow } = useLayoutSize();
+  return (
+    <Group role="radiogroup" aria-label={label}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        const color = isSelected ? 'accent' : 'textSecondary';
+        return (
+          <Segment
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            $isSelected={isSelected}
+            $unselectedBorder="surface"
+            $hasEqualWidth={!isNarrow}
+            onPress={() => onChange(option.value)}
+          >
+            {option.icon && !isNarrow && (
+              <Icon name={option.icon} color={color} size={SIZES.iconSmall} />
+            )}
+            <Caption $color={color} $weight="semiBold">
+              {option.label}
+            </Caption>
+          </Segment>
+        );
+      })}
+    </Group>
+  );
+}
+
+const Group = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  padding: ${SIZES.border}px;
+  border-radius: ${RADII.control + SIZES.border}px;
+  background-color: ${({ theme }) => theme.colors.surface};
+`;
+
+const Segment = styled(SelectableFrame)<{ $hasEqualWidth: boolean }>`
+  flex-direction: row;
+  gap: ${SPACING.xs}px;
+  ${({ $hasEqualWidth }) => ($hasEqualWidth ? 'flex: 1;' : 'flex-grow: 1;')}
+`;

@@ -1,0 +1,191 @@
+import {
+  useEffect,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  Modal,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+  usePanGesture,
+} from 'react-native-gesture-handler';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import styled, { useTheme } from 'styled-components/native';
+import { Row } from '../theme/layout';
+import { Heading } from '../theme/text';
+import { DURATIONS_MS, RADII, SIZES, SPACING } from '../theme/themes';
+import { IconButton } from './IconButton';
+
+const DISMISS_DRAG_DISTANCE = 80;
+const NATIVE_DISMISSAL_MS = 100;
+const OPEN_TIMING = {
+  duration: DURATIONS_MS.standard,
+  easing: Easing.out(Easing.cubic),
+};
+
+export interface SheetProps extends PropsWithChildren {
+  title: string;
+  onClose(): void;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
+  /** Keeps the full height, for content whose length changes while the user types. */
+  isFullHeight?: boolean;
+}
+
+/**
+ * Call this after closing a sheet to open another sheet, a file picker or the share sheet:
+ * iOS does not present a view controller while it dismisses one.
+ */
+export function runAfterSheetCloses(action: () => void): void {
+  setTimeout(action, NATIVE_DISMISSAL_MS);
+}
+
+/** A modal panel at the bottom of the screen. It is open while it is mounted. */
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  isFullHeight,
+  children,
+}: SheetProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const offset = useSharedValue(height);
+
+  useEffect(() => offset.set(withTiming(0, OPEN_TIMING)), [offset]);
+
+  function dismissSheet(): void {
+    offset.set(withTiming(height, { duration: DURATIONS_MS.quick }));
+    setTimeout(onClose, DURATIONS_MS.quick);
+  }
+
+  const dragGesture = usePanGesture({
+    activeOffsetY: SPACING.sm,
+    onUpdate: event => offset.set(Math.max(0, event.translationY)),
+    onDeactivate: event => {
+      if (event.translationY > DISMISS_DRAG_DISTANCE) {
+        scheduleOnRN(dismissSheet);
+      } else {
+        offset.set(withTiming(0));
+      }
+    },
+  });
+  const scrimStyle = useAnimatedStyle(() => ({
+    opacity: 1 - offset.get() / height,
+  }));
+  const panelStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: offset.get() }],
+  }));
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={dismissSheet}
+    >
+      <GestureHandlerRootView>
+        <Animated.View
+          style={[
+            StyleSheet.absoluteFill,
+            { backgroundColor: colors.scrim },
+            scrimStyle,
+          ]}
+        >
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            style={StyleSheet.absoluteFill}
+            onPress={dismissSheet}
+          />
+        </Animated.View>
+        <KeyboardArea
+          behavior="padding"
+          pointerEvents="box-none"
+          $topInset={insets.top}
+        >
+          <Animated.View
+            style={[
+              styles.panel,
+              isFullHeight && styles.fullHeight,
+              { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+              panelStyle,
+            ]}
+          >
+            <GestureDetector gesture={dragGesture}>
+              <Header collapsable={false}>
+                <DragHandle />
+                <Row>
+                  <Heading $grow numberOfLines={2}>
+                    {title}
+                  </Heading>
+                  <IconButton
+                    icon="close"
+                    label="Close"
+                    color="textSecondary"
+                    onPress={dismissSheet}
+                  />
+                </Row>
+              </Header>
+            </GestureDetector>
+            <Animated.ScrollView keyboardShouldPersistTaps="handled">
+              <Section>{children}</Section>
+            </Animated.ScrollView>
+            {footer && <Section>{footer}</Section>}
+          </Animated.View>
+        </KeyboardArea>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: SIZES.oneColumnMaxWidth,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+  fullHeight: { flexGrow: 1 },
+});
+
+const KeyboardArea = styled.KeyboardAvoidingView<{ $topInset: number }>`
+  flex: 1;
+  align-items: center;
+  justify-content: flex-end;
+  padding-top: ${({ $topInset }) => $topInset + SPACING.xl}px;
+`;
+
+const Header = styled.View`
+  padding: ${SPACING.sm}px ${SPACING.xs}px ${SPACING.xs}px ${SPACING.lg}px;
+`;
+
+const DragHandle = styled.View`
+  align-self: center;
+  width: ${SIZES.touchTarget}px;
+  height: ${SPACING.xs}px;
+  border-radius: ${RADII.round}px;
+  background-color: ${({ theme }) => theme.colors.surfaceRaised};
+`;
+
+const Section = styled.View`
+  gap: ${SPACING.md}px;
+  padding: 0 ${SPACING.lg}px ${SPACING.lg}px;
+`;

@@ -1,0 +1,126 @@
+import CommunitySlider from '@react-native-community/slider';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
+import { Row } from '../theme/layout';
+import { Footnote } from '../theme/text';
+import { SIZES } from '../theme/themes';
+
+const STEP_COUNT_BY_KEY: Record<string, number | undefined> = {
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+  PageDown: -10,
+  PageUp: 10,
+  Home: -Infinity,
+  End: Infinity,
+};
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface KeyEvent {
+  nativeEvent: { key: string };
+  preventDefault(): void;
+}
+
+interface SliderProps {
+  /** Read by screen readers, as is `valueText`. */
+  label: string;
+  valueText: string;
+  /** `value`, `min`, `max` and `step` are integers, which the native accessibility APIs require. */
+  value: number;
+  min: number;
+  max: number;
+  step?: number;
+  onChange(value: number): void;
+  /** Called when a drag ends, and after each key press or accessibility action. */
+  onChangeEnd?(value: number): void;
+  /** Spread evenly below the track. */
+  scaleLabels?: string[];
+}
+
+export function Slider({
+  label,
+  valueText,
+  value,
+  min,
+  max,
+  step = 1,
+  onChange,
+  onChangeEnd,
+  scaleLabels,
+}: SliderProps): ReactElement {
+  const { colors, isDark } = useTheme();
+  // The community slider ignores a `value` of 0, so its range is shifted to start at `step`.
+  const offset = step - min;
+
+  function moveBySteps(stepCount: number): void {
+    const nextValue = Math.min(max, Math.max(min, value + stepCount * step));
+    onChange(nextValue);
+    onChangeEnd?.(nextValue);
+  }
+
+  // react-native-web delivers onKeyDown, which React Native's View types do not declare.
+  const keyboardProps = {
+    onKeyDown(event: KeyEvent): void {
+      const stepCount = STEP_COUNT_BY_KEY[event.nativeEvent.key];
+      if (stepCount) {
+        event.preventDefault();
+        moveBySteps(stepCount);
+      }
+    },
+  };
+
+  return (
+    <View
+      accessible
+      role="slider"
+      tabIndex={0}
+      aria-label={label}
+      aria-valuemin={min}
+      aria-valuemax={max}
+      aria-valuenow={value}
+      aria-valuetext={valueText}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={event =>
+        moveBySteps(event.nativeEvent.actionName === 'increment' ? 1 : -1)
+      }
+      {...keyboardProps}
+    >
+      <View aria-hidden>
+        <Track
+          tapToSeek
+          value={value + offset}
+          minimumValue={min + offset}
+          maximumValue={max + offset}
+          step={step}
+          minimumTrackTintColor={colors.accent}
+          maximumTrackTintColor={colors.surfaceRaised}
+          thumbTintColor={isDark ? colors.textPrimary : colors.accent}
+          onValueChange={shiftedValue =>
+            onChange(Math.round(shiftedValue) - offset)
+          }
+          onSlidingComplete={shiftedValue =>
+            onChangeEnd?.(Math.round(shiftedValue) - offset)
+          }
+        />
+        {scaleLabels && (
+          <Scale $justify="space-between">
+            {scaleLabels.map(scaleLabel => (
+              <Footnote key={scaleLabel}>{scaleLabel}</Footnote>
+            ))}
+          </Scale>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const Track = styled(CommunitySlider)`
+  height: ${SIZES.touchTarget}px;
+`;
+
+const Scale = styled(Row)`
+  margin-top: -${SIZES.progressBar}px;
+`;

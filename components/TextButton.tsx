@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { Row } from '../theme/layout';
+import { Body } from '../theme/text';
+import { Icon, type IconName } from './Icon';
+import { TouchTarget } from './IconButton';
+
+export interface TextButtonProps {
+  label: string;
+  onPress(): void;
+  icon?: IconName;
+  disabled?: boolean;
+  accessibilityLabel?: string;
+}
+
+/** A secondary action without a frame. */
+export function TextButton({
+  label,
+  onPress,
+  icon,
+  disabled,
+  accessibilityLabel,
+}: TextButtonProps): ReactElement {
+  return (
+    <TouchTarget
+      aria-label={accessibilityLabel ?? label}
+      disabled={disabled}
+      onPress={() => onPress()}
+    >
+      <Row $gap="sm">
+        {icon && <Icon name={icon} color="accent" />}
+        <Body $color="accent" $weight="medium">
+          {label}
+        </Body>
+      </Row>
+    </TouchTarget>
+  );
+}

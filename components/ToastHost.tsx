@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import styled from 'styled-components/native';
+import { Body } from '../theme/text';
+import { RADII, SIZES, SPACING } from '../theme/themes';
+import { TextButton } from './TextButton';
+
+const MESSAGE_DURATION_MS = 3000;
+const ACTION_DURATION_MS = 7000;
+
+interface ToastAction {
+  label: string;
+  onPress(): void;
+}
+
+/** Shows a short confirmation. Pass `{label: 'Undo', onPress}` after a removal. */
+export function showToast(message: string, action?: ToastAction): void {
+  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({
+    text1: message,
+    props: { action },
+    visibilityTime: action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
+  });
+}
+
+/** Renders toasts above the tab bar or a screen's footer. */
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      type="message"
+      config={{ message: renderToast }}
+      position="bottom"
+      bottomOffset={insets.bottom + SIZES.listRow + SPACING.xl}
+    />
+  );
+}
+
+function renderToast({
+  text1,
+  isVisible,
+  hide,
+  props,
+}: ToastConfigParams<{ action?: ToastAction }>): ReactElement | null {
+  const { action } = props;
+  if (!isVisible) {
+    return null;
+  }
+  return (
+    <Panel>
+      <Message role="alert" numberOfLines={3} $grow>
+        {text1}
+      </Message>
+      {action && (
+        <TextButton
+          label={action.label}
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </Panel>
+  );
+}
+
+const Panel = styled.View`
+  flex-direction: row;
+  align-items: center;
+  gap: ${SPACING.md}px;
+  width: 92%;
+  max-width: ${SIZES.oneColumnMaxWidth}px;
+  padding: 0 ${SPACING.lg}px;
+  border-radius: ${RADII.card}px;
+  background-color: ${({ theme }) => theme.colors.surfaceRaised};
+`;
+
+const Message = styled(Body)`
+  margin: ${SPACING.lg}px 0;
+`;
