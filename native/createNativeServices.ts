@@ -1,0 +1,27 @@
+import { HttpApiClient } from '../services/api/HttpApiClient';
+import { HttpTransport } from '../services/api/HttpTransport';
+import type { AppServices } from '../services/AppServices';
+import { authBrowser } from './authBrowser';
+import { filePicker } from './filePicker';
+import { foregroundMonitor } from './foregroundMonitor';
+import { GradientView } from './GradientView';
+import { createKeychainTokenStore } from './keychainTokenStore';
+import { createMmkvStore } from './mmkvStore';
+import { createNetworkMonitor } from './networkMonitor';
+import { permissionService } from './permissionService';
+import { shareService } from './shareService';
+
+export function createNativeServices(serverUrl: string): AppServices {
+  const transport = new HttpTransport(serverUrl, createKeychainTokenStore());
+  return {
+    api: new HttpApiClient(transport),
+    authBrowser,
+    filePicker,
+    foregroundMonitor,
+    keyValueStore: createMmkvStore('instep'),
+    networkMonitor: createNetworkMonitor(),
+    permissionService,
+    shareService,
+    GradientView,
+  };
+}

@@ -1,0 +1,87 @@
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types,
+  type DocumentPickerResponse,
+} from '@react-native-documents/picker';
+import { Buffer } from 'buffer';
+import { read, stat, unlink } from 'react-native-fs';
+import type { FileKind, FilePicker, PickedFile } from '../services/FilePicker';
+import { appendFilePart } from './appendFilePart';
+
+const PICKER_TYPES: Record<FileKind, string> = {
+  // Neither platform has a registered type for FIT, GPX or TCX.
+  activity: types.allFiles,
+  audio: types.audio,
+};
+
+export const filePicker: FilePicker = {
+  async pickFiles({ kind, allowMultiple }) {
+    try {
+      const documents = await pick({
+        type: PICKER_TYPES[kind],
+        allowMultiSelection: allowMultiple,
+      });
+      return await Promise.all(documents.map(createPickedFile));
+    } catch (error) {
+      if (
+        isErrorWithCode(error) &&
+        error.code === errorCodes.OPERATION_CANCELED
+      ) {
+        return [];
+      }
+      throw error;
+    }
+  },
+};
+
+/** Copies the document on first use, so that a file over a size limit is refused without a copy. */
+async function createPickedFile(
+  document: DocumentPickerResponse,
+): Promise<PickedFile> {
+  const name = document.name ?? 'Untitled';
+  let localUri: Promise<string> | null = null;
+  const getLocalUri = (): Promise<string> =>
+    (localUri ??= copyDocument(document.uri));
+  const getLocalPath = async (): Promise<string> =>
+    decodeURIComponent((await getLocalUri()).replace('file://', ''));
+
+  return {
+    name,
+    sizeBytes: document.size ?? (await stat(await getLocalPath())).size,
+    readBytes: async (offset, length) =>
+      Buffer.from(
+        await read(await getLocalPath(), length, offset, 'base64'),
+        'base64',
+      ),
+    async appendToFormData(formData, fieldName) {
+      appendFilePart(formData, fieldName, {
+        uri: await getLocalUri(),
+        name,
+        type: document.type ?? 'application/octet-stream',
+      });
+    },
+    async dispose() {
+      if (localUri) {
+        // The system clears the caches directory, so a failure leaves nothing for good.
+        await getLocalPath()
+          .then(unlink)
+          .catch(() => undefined);
+      }
+    },
+  };
+}
+
+/** An Android content URI supports neither `stat` nor reads at an offset reliably. */
+async function copyDocument(uri: string): Promise<string> {
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: 'document' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+  }
+  return copy.localUri;
+}

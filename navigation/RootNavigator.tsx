@@ -1,0 +1,63 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+import { useTheme } from 'styled-components/native';
+import { SignInScreen } from '../screens/SignIn/SignInScreen';
+import { useServices } from '../services/ServicesContext';
+import type { Theme } from '../theme/themes';
+import { createLinkingOptions } from './linking';
+import type { StackParams } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+/** These screens are cards, not native modals, so that toasts appear above them on iOS. */
+const MODAL_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+  gestureEnabled: false,
+};
+
+const DOCUMENT_TITLE_OPTIONS = {
+  formatter: (options?: { title?: string }) =>
+    options?.title ? `${options.title} · Instep` : 'Instep',
+};
+
+export function RootNavigator({ onReady }: { onReady?(): void }): ReactElement {
+  const { api } = useServices();
+  const theme = useTheme();
+  const linking = useMemo(() => createLinkingOptions(api.serverUrl), [api]);
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={createNavigationTheme(theme)}
+      documentTitle={DOCUMENT_TITLE_OPTIONS}
+      onReady={onReady}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Group screenOptions={MODAL_OPTIONS}>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
+  return {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: {
+      ...DefaultTheme.colors,
+      background: colors.background,
+      card: colors.surface,
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { BpmScreen } from '../screens/Bpm/BpmScreen';
+import { BuildScreen } from '../screens/Build/BuildScreen';
+import { ProfileScreen } from '../screens/Profile/ProfileScreen';
+import { ShelfScreen } from '../screens/Shelf/ShelfScreen';
+import type { TabParams } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen
+        name="Build"
+        component={BuildScreen}
+        options={{ title: 'Build' }}
+      />
+      <Tab.Screen
+        name="Shelf"
+        component={ShelfScreen}
+        options={{ title: 'Shelf' }}
+      />
+      <Tab.Screen name="Bpm" component={BpmScreen} options={{ title: 'BPM' }} />
+      <Tab.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={{ title: 'Profile' }}
+      />
+    </Tab.Navigator>
+  );
+}
+
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} />;
+}

@@ -1,0 +1,28 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { APP_REDIRECT_URL, APP_SCHEME } from '../model/browserFlow';
+import type { StackParams } from './routes';
+
+/** The web client's paths, which are also the app's deep links. None is a GET route of the API. */
+export function createLinkingOptions(
+  serverUrl: string,
+): LinkingOptions<StackParams> {
+  return {
+    prefixes: [`${APP_SCHEME}://`, serverUrl],
+    // AuthBrowser handles this URL.
+    filter: url => !url.startsWith(APP_REDIRECT_URL),
+    config: {
+      initialRouteName: 'Tabs',
+      screens: {
+        Tabs: {
+          screens: {
+            Build: '',
+            Shelf: 'shelf',
+            Bpm: 'bpm',
+            Profile: 'profile',
+          },
+        },
+        SignIn: 'sign-in',
+      },
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Build: undefined;
+  Shelf: undefined;
+  Bpm: undefined;
+  Profile: undefined;
+};
+
+/** What the user was doing when the app asked for a sign-in. */
+export type SignInPurpose = 'save' | 'share' | 'upload';
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  SignIn: { purpose?: SignInPurpose } | undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> =
+  NativeStackScreenProps<StackParams, Name>;
+
+/** The type argument of `useNavigation`. */
+export type Navigation = NativeStackNavigationProp<StackParams>;

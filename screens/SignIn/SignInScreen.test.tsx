@@ -1,0 +1,121 @@
+import { screen } from '@testing-library/react-native';
+import { FAKE_SIGN_IN_CODE } from '../../dev/devSettings';
+import { createTestServices } from '../../test/phone/createTestServices';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  renderAppAtPath,
+  setOnline,
+} from '../../test/phone/renderApp';
+
+async function requestCode(email = 'runner@example.com') {
+  await enterText('Email', email);
+  await pressButton('Email me a code');
+}
+
+describe('email sign-in', () => {
+  it('explains a malformed address beside the field', async () => {
+    await renderAppAtPath('sign-in');
+
+    await requestCode('runner');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      /Enter an email address/,
+    );
+  });
+
+  it('shows "Needs connection" while offline', async () => {
+    await setOnline(await renderAppAtPath('sign-in'), false);
+
+    await requestCode();
+
+    expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+  });
+
+  it('shows an inline error for a refused code', async () => {
+    await renderAppAtPath('sign-in');
+    await requestCode();
+
+    await enterText('Six-digit code', '111111');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      /That code isn't right/,
+    );
+  });
+
+  it('returns to the previous screen after a pasted code', async () => {
+    await renderAppAtPath('sign-in');
+    await requestCode();
+
+    await enterText(
+      'Six-digit code',
+      ` ${FAKE_SIGN_IN_CODE.slice(0, 3)} ${FAKE_SIGN_IN_CODE.slice(3)}`,
+    );
+
+    expect(
+      await screen.findByRole('heading', { name: 'Build' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('offers a new code after 30 seconds', async () => {
+    await renderAppAtPath('sign-in');
+    await requestCode();
+
+    await advanceTime(30_000);
+
+    expect(
+      screen.getByRole('button', { name: 'Send a new code' }),
+    ).toBeEnabled();
+  });
+});
+
+describe('third-party sign-in', () => {
+  function createServicesWithProvider() {
+    const services = createTestServices();
+    services.api.auth.listProviders = async () => [
+      { id: 'google', name: 'Google' },
+    ];
+    return services;
+  }
+
+  it('is not offered when the server has no provider', async () => {
+    await renderAppAtPath('sign-in');
+
+    expect(screen.queryByRole('button', { name: /Continue with/ })).toBeNull();
+  });
+
+  it('asks for the emailed code when the provider does not host the mailbox', async () => {
+    const services = createServicesWithProvider();
+    services.authBrowser.runFlow.mockResolvedValue({
+      code: 'code',
+      verifier: 'verifier',
+    });
+    services.api.auth.redeemProviderSignIn = async () => ({
+      email: 'runner@example.com',
+      identityToken: 'token',
+    });
+    await renderAppAtPath('sign-in', services);
+
+    await pressButton('Continue with Google');
+
+    expect(
+      await screen.findByRole('heading', { name: 'Check your email' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('can be started again after the user closes the browser', async () => {
+    const services = createServicesWithProvider();
+    services.authBrowser.runFlow.mockResolvedValue(null);
+    await renderAppAtPath('sign-in', services);
+
+    await pressButton('Continue with Google');
+
+    expect(
+      await screen.findByRole('button', {
+        name: 'Continue with Google',
+        disabled: false,
+      }),
+    ).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+import { FakeApiClient } from '../../dev/fakeApi/FakeApiClient';
+import type { Song } from '../../model/song';
+import { ListenerSet } from '../../services/ListenerSet';
+import { FakeNetworkMonitor } from '../fakes/FakeNetworkMonitor';
+import { MemoryStore } from '../fakes/MemoryStore';
+
+interface TestServicesOptions {
+  /** Pass one store to two calls for two devices of one server. */
+  serverStore?: MemoryStore;
+  /** Replaces the dev catalogue. */
+  songs?: Song[];
+}
+
+/** One device: FakeApiClient, empty storage, and a mock or fake for each platform capability. */
+export function createTestServices({
+  serverStore = new MemoryStore(),
+  songs,
+}: TestServicesOptions = {}) {
+  const networkMonitor = new FakeNetworkMonitor();
+  return {
+    api: new FakeApiClient(
+      { serverUrl: 'https://instep.test', serverStore, networkMonitor },
+      songs,
+    ),
+    authBrowser: { runFlow: jest.fn() },
+    filePicker: { pickFiles: jest.fn().mockResolvedValue([]) },
+    foregroundMonitor: new ListenerSet<boolean>(),
+    keyValueStore: new MemoryStore(),
+    networkMonitor,
+    permissionService: {
+      requestPermission: jest.fn().mockResolvedValue('granted'),
+      openSettings: jest.fn().mockResolvedValue(undefined),
+    },
+    shareService: {
+      shareLink: jest.fn().mockResolvedValue(undefined),
+      copyText: jest.fn().mockResolvedValue(undefined),
+      saveFile: jest.fn().mockResolvedValue(undefined),
+      openUrl: jest.fn().mockResolvedValue(undefined),
+    },
+    GradientView: () => <View testID="gradient" />,
+  };
+}

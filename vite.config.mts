@@ -1,0 +1,82 @@
+import { transformAsync } from '@babel/core';
+import react from '@vitejs/plugin-react';
+import { defineConfig, type Plugin } from 'vite';
+
+// Libraries ship their browser code in .web.js files.
+const extensions = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.mjs',
+  '.web.js',
+  '.tsx',
+  '.ts',
+  '.mjs',
+  '.js',
+  '.json',
+];
+// react-native-toast-message publishes JSX in .js files.
+const moduleTypes = { '.js': 'jsx' } as const;
+
+/** Reanimated derives hook dependencies from the closures that this Babel plugin captures. */
+function createWorkletsPlugin(): Plugin {
+  return {
+    name: 'worklets',
+    enforce: 'pre',
+    transform: {
+      filter: {
+        id: [
+          /^(?!.*node_modules).*\.tsx?$/,
+          /node_modules\/react-native-(gesture-handler|sortables)\/.*\.js$/,
+        ],
+        code: /worklet|reanimated|gesture-handler/i,
+      },
+      async handler(code, filename) {
+        const result = await transformAsync(code, {
+          filename,
+          babelrc: false,
+          configFile: false,
+          sourceMaps: true,
+          parserOpts: {
+            plugins: filename.endsWith('.ts')
+              ? ['typescript']
+              : ['typescript', 'jsx'],
+          },
+          plugins: [
+            [
+              'react-native-worklets/plugin',
+              { omitNativeOnlyData: true, disableSourceMaps: true },
+            ],
+          ],
+        });
+        return { code: result!.code!, map: result!.map };
+      },
+    },
+  };
+}
+
+export default defineConfig(({ mode }) => ({
+  root: 'web',
+  publicDir: `${import.meta.dirname}/web/public`,
+  cacheDir: `${import.meta.dirname}/build/vite`,
+  plugins: [createWorkletsPlugin(), react()],
+  define: {
+    __DEV__: JSON.stringify(mode !== 'production'),
+    global: 'globalThis',
+  },
+  resolve: {
+    extensions,
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+  },
+  optimizeDeps: {
+    rolldownOptions: {
+      resolve: { extensions },
+      moduleTypes,
+      plugins: [createWorkletsPlugin()],
+    },
+  },
+  build: {
+    outDir: '../build/web',
+    emptyOutDir: true,
+    rolldownOptions: { moduleTypes },
+  },
+}));

@@ -1,0 +1,26 @@
+import { HttpApiClient } from '../services/api/HttpApiClient';
+import { HttpTransport } from '../services/api/HttpTransport';
+import type { AppServices } from '../services/AppServices';
+import { authBrowser } from './authBrowser';
+import { filePicker } from './filePicker';
+import { GradientView } from './GradientView';
+import { createLocalStore } from './localStore';
+import { foregroundMonitor, networkMonitor } from './monitors';
+import { permissionService } from './permissionService';
+import { shareService } from './shareService';
+import { tokenStore } from './tokenStore';
+
+export function createWebServices(): AppServices {
+  const transport = new HttpTransport(window.location.origin, tokenStore);
+  return {
+    api: new HttpApiClient(transport),
+    authBrowser,
+    filePicker,
+    foregroundMonitor,
+    keyValueStore: createLocalStore('instep'),
+    networkMonitor,
+    permissionService,
+    shareService,
+    GradientView,
+  };
+}

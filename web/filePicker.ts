@@ -1,0 +1,43 @@
+import { AUDIO_FILE_EXTENSIONS } from '../model/bpm';
+import type { FileKind, FilePicker, PickedFile } from '../services/FilePicker';
+
+const ACCEPTED_TYPES: Record<FileKind, string> = {
+  // Safari on iOS disables files whose extension it does not know, such as .fit, when `accept` lists it.
+  activity: '',
+  audio: [
+    'audio/*',
+    ...AUDIO_FILE_EXTENSIONS.map(extension => `.${extension}`),
+  ].join(','),
+};
+
+export const filePicker: FilePicker = {
+  pickFiles: ({ kind, allowMultiple = false }) =>
+    new Promise(resolve => {
+      const input = document.createElement('input');
+      input.type = 'file';
+      input.hidden = true;
+      input.accept = ACCEPTED_TYPES[kind];
+      input.multiple = allowMultiple;
+      for (const eventName of ['change', 'cancel']) {
+        input.addEventListener(eventName, () => {
+          resolve(Array.from(input.files ?? [], createPickedFile));
+          input.remove();
+        });
+      }
+      // Safari fires no event on a detached input.
+      document.body.append(input);
+      input.click();
+    }),
+};
+
+export function createPickedFile(file: File): PickedFile {
+  return {
+    name: file.name,
+    sizeBytes: file.size,
+    readBytes: async (offset, length) =>
+      new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+    appendToFormData: async (formData, fieldName) =>
+      formData.append(fieldName, file),
+    dispose: async () => undefined,
+  };
+}

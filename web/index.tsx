@@ -1,0 +1,4 @@
+import { createWebServices } from './createWebServices';
+import { renderWebApp } from './renderWebApp';
+
+renderWebApp(createWebServices());
