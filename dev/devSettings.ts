@@ -1,0 +1,13 @@
+/** The port of the web client and the API under `npm run dev`. */
+export const DEV_PORT = 5173;
+
+/** Answers with a DevStatus. */
+export const DEV_STATUS_PATH = '/dev/status';
+
+export interface DevStatus {
+  /** False when `npm run dev` runs without DATABASE_URL. */
+  hasServer: boolean;
+}
+
+/** The sign-in code that FakeApiClient accepts for every address. */
+export const FAKE_SIGN_IN_CODE = '246810';

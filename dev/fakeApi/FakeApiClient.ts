@@ -1,0 +1,26 @@
+import type { Song } from '../../model/song';
+import type { ApiClient } from '../../services/api/ApiClient';
+import type { AuthApi } from '../../services/api/AuthApi';
+import type { CatalogApi } from '../../services/api/CatalogApi';
+import type { GenerationApi } from '../../services/api/GenerationApi';
+import { DEV_SONGS } from '../catalog/devSongs';
+import { createFakeAuthApi } from './fakeAuthApi';
+import { FakeBackend, type FakeBackendOptions } from './FakeBackend';
+import { createFakeCatalogApi } from './fakeCatalogApi';
+import { createFakeGenerationApi } from './fakeGenerationApi';
+
+/** An in-process backend that runs the server's domain functions on the dev catalogue. */
+export class FakeApiClient implements ApiClient {
+  readonly serverUrl: string;
+  readonly auth: AuthApi;
+  readonly catalog: CatalogApi;
+  readonly generation: GenerationApi;
+
+  constructor(options: FakeBackendOptions, songs: Song[] = DEV_SONGS) {
+    const backend = new FakeBackend(options);
+    this.serverUrl = options.serverUrl;
+    this.auth = createFakeAuthApi(backend);
+    this.catalog = createFakeCatalogApi(backend, songs);
+    this.generation = createFakeGenerationApi(backend, songs);
+  }
+}

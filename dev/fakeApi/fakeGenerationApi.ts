@@ -1,0 +1,39 @@
+import { countFittingSongs } from '../../domain/playlist/countFittingSongs';
+import { createMemorySongSource } from '../../domain/playlist/createMemorySongSource';
+import { generatePlaylist } from '../../domain/playlist/generatePlaylist';
+import { revisePlaylist } from '../../domain/playlist/revisePlaylist';
+import {
+  generateRequestSchema,
+  reviseRequestSchema,
+  songCountRequestSchema,
+} from '../../model/generation';
+import type { Song } from '../../model/song';
+import type { GenerationApi } from '../../services/api/GenerationApi';
+import { parseRequest, type FakeBackend } from './FakeBackend';
+
+export function createFakeGenerationApi(
+  backend: FakeBackend,
+  songs: Song[],
+): GenerationApi {
+  const source = createMemorySongSource(songs);
+  return {
+    async generatePlaylist(request) {
+      backend.beginRequest();
+      return generatePlaylist(
+        source,
+        parseRequest(generateRequestSchema, request),
+      );
+    },
+    async revisePlaylist(request) {
+      backend.beginRequest();
+      return revisePlaylist(source, parseRequest(reviseRequestSchema, request));
+    },
+    async countFittingSongs(request) {
+      backend.beginRequest();
+      return countFittingSongs(
+        source,
+        parseRequest(songCountRequestSchema, request),
+      );
+    },
+  };
+}
