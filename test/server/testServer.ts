@@ -6,11 +6,17 @@ import type { Session } from '../../model/auth';
 import { createServer } from '../../server/createServer';
 import { createDatabase } from '../../server/database/Database';
 import { createDirectoryMediaStore } from '../../server/media/MediaStore';
-import type { ServerConfig, ServerOptions } from '../../server/ServerContext';
+import type {
+  Server,
+  ServerConfig,
+  ServerOptions,
+} from '../../server/ServerContext';
 import { MemoryMailer } from './MemoryMailer';
 
 export type TestServerOptions = Partial<Omit<ServerOptions, 'config'>> & {
   config?: Partial<ServerConfig>;
+  port?: number;
+  registerRoutes?(server: Server): void;
 };
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
@@ -37,7 +43,11 @@ export async function startTestServer(
       ...options.config,
     },
   });
-  const url = await server.listen({ host: '127.0.0.1', port: 0 });
+  options.registerRoutes?.(server);
+  const url = await server.listen({
+    host: '127.0.0.1',
+    port: options.port ?? 0,
+  });
 
   return {
     server,

@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test as baseTest, type Page } from '@playwright/test';
+import { startBackend, type Backend } from './startBackend';
+
+export { expect };
+
+export const test = baseTest.extend<object, { backend: Backend }>({
+  backend: [
+    async ({ browserName: _browserName }, provide) => {
+      const backend = await startBackend();
+      await provide(backend);
+      await backend.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  baseURL: ({ backend }, provide) => provide(backend.url),
+
+  // An uncaught error in the page fails the test.
+  page: async ({ page }, provide) => {
+    const errors: Error[] = [];
+    page.on('pageerror', error => errors.push(error));
+    await provide(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+export function clickButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function openTab(page: Page, name: string) {
+  return page.getByRole('tab', { name }).click();
+}
+
+/** Completes the open Sign-in screen with the emailed code, by default as a new user. */
+export async function completeSignIn(
+  page: Page,
+  { mailbox }: Backend,
+  email = `${randomUUID().slice(0, 8)}@example.com`,
+) {
+  const codeInput = page.getByLabel('Six-digit code');
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await clickButton(page, 'Email me a code');
+  await codeInput.waitFor();
+  await codeInput.fill(mailbox.getLatestCode(email));
+  await codeInput.waitFor({ state: 'detached' });
+  return email;
+}
+
+/** Loads the app, signs in and ends on the Build tab. Returns the email address. */
+export async function signIn(page: Page, backend: Backend, email?: string) {
+  await page.goto('/sign-in');
+  return completeSignIn(page, backend, email);
+}

@@ -1,0 +1,33 @@
+import { clickButton, expect, signIn, test } from './fixtures';
+
+test('a code sent over SMTP creates the account', async ({ page, backend }) => {
+  const email = await signIn(page, backend);
+
+  expect(
+    await backend.database.selectFrom('users').select('email').execute(),
+  ).toContainEqual({ email });
+});
+
+test('a third-party sign-in returns from its pop-up window', async ({
+  page,
+}) => {
+  await page.goto('/sign-in');
+
+  await clickButton(page, 'Continue with Test Login');
+
+  await expect(page.getByRole('heading', { name: 'Build' })).toBeVisible();
+});
+
+test('a server that does not answer shows "Needs connection"', async ({
+  page,
+}) => {
+  await page.route('**/auth/code', () => {});
+  await page.goto('/sign-in');
+  await page.getByRole('textbox', { name: 'Email' }).fill('runner@example.com');
+
+  await clickButton(page, 'Email me a code');
+
+  await expect(page.getByText('Needs connection')).toBeVisible({
+    timeout: 30_000,
+  });
+});

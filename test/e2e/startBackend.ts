@@ -1,0 +1,48 @@
+import getPort from 'get-port';
+import { registerDevMediaRoutes } from '../../dev/catalog/devMediaRoutes';
+import { seedDevCatalog } from '../../dev/catalog/seedDevCatalog';
+import {
+  createLocalIdentityProvider,
+  startLocalIssuer,
+} from '../../dev/server/localIdentityProvider';
+import { createSmtpMailer } from '../../server/auth/Mailer';
+import { startLocalSmtpServer } from '../server/localSmtpServer';
+import { createTemporaryDatabase } from '../server/temporaryDatabase';
+import { startTestServer } from '../server/testServer';
+import { WEB_DIRECTORY } from './globalSetup';
+
+export type Backend = Awaited<ReturnType<typeof startBackend>>;
+
+/** The real server on PostgreSQL with the dev catalogue, a local SMTP server and a local identity provider. */
+export async function startBackend() {
+  const temporaryDatabase = await createTemporaryDatabase();
+  const smtpServer = await startLocalSmtpServer();
+  const { issuer, mockServer } = await startLocalIssuer();
+  const port = await getPort({ host: '127.0.0.1' });
+  const testServer = await startTestServer(temporaryDatabase.url, {
+    port,
+    config: {
+      publicUrl: `http://127.0.0.1:${port}`,
+      webDirectory: WEB_DIRECTORY,
+    },
+    mailer: createSmtpMailer(smtpServer.url, 'Instep <mail@instep.test>'),
+    identityProviders: [createLocalIdentityProvider(issuer)],
+    registerRoutes: registerDevMediaRoutes,
+  });
+  await seedDevCatalog(testServer.database);
+
+  return {
+    url: testServer.url,
+    database: testServer.database,
+    mediaDirectory: testServer.mediaDirectory,
+    mailbox: smtpServer.mailbox,
+    async stop() {
+      await testServer.stop();
+      await Promise.all([
+        smtpServer.stop(),
+        mockServer.stop(),
+        temporaryDatabase.drop(),
+      ]);
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test as e2eTest } from '../e2e/fixtures';
+
+const OUTPUT_DIRECTORY = 'build/screenshots';
+const ANIMATION_TIMEOUT_MS = 450;
+
+/** The last one is the viewport in which the scenes run. */
+const VIEWPORTS = [
+  { width: 1024, height: 768 },
+  { width: 320, height: 568 },
+  { width: 390, height: 844 },
+];
+
+export const test = e2eTest.extend<{
+  captureScreen(name: string): Promise<void>;
+}>({
+  /** Saves the current screen in both themes and every viewport, and fails on a serious axe finding. */
+  captureScreen: async ({ page }, provide) => {
+    await page.addInitScript(() =>
+      window.localStorage.setItem(
+        'instep/appearance',
+        '{"version":1,"value":"system"}',
+      ),
+    );
+    await provide(async name => {
+      for (const colorScheme of ['light', 'dark'] as const) {
+        await page.emulateMedia({ colorScheme });
+        for (const viewport of VIEWPORTS) {
+          await page.setViewportSize(viewport);
+          await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+          await page.screenshot({
+            path: `${OUTPUT_DIRECTORY}/${name}.${viewport.width}.${colorScheme}.png`,
+          });
+        }
+        const { violations } = await new AxeBuilder({ page })
+          .setLegacyMode()
+          .options({ resultTypes: ['violations'] })
+          .analyze();
+        const findings = violations
+          .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+          .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+        expect.soft(findings, `${name} (${colorScheme})`).toEqual([]);
+      }
+    });
+  },
+});
