@@ -10,6 +10,7 @@ const SPORT_NUMBERS = {
   cycling: 2,
   transition: 3,
   swimming: 5,
+  multisport: 18,
 };
 const EVENT_TYPE_NUMBERS = { start: 0, stop: 4 };
 const ACTIVITY_FILE_TYPE = 4;

@@ -43,6 +43,14 @@ describe('moving time', () => {
     expect(measureSamples(samples).movingTimeS).toBeNull();
   });
 
+  it('is null when the timestamps imply an impossible speed', () => {
+    const samples = createSamples().map((sample, index) => ({
+      ...sample,
+      timeS: 1e9 + index / 10,
+    }));
+    expect(measureSamples(samples).movingTimeS).toBeNull();
+  });
+
   it('ignores a sample dated 1970', () => {
     const samples = createSamples();
     samples[100].timeS = 0;
@@ -108,6 +116,16 @@ describe('distance', () => {
       distanceM: index * 16,
     }));
     expect(measureSamples(samples).distanceM).toBe(3200);
+  });
+
+  it('excludes device distance across a pause that ends with a time-only sample', () => {
+    const samples = createSamples().map((sample, index) => ({
+      ...sample,
+      distanceM: index * 15,
+    }));
+    Object.assign(samples[119], { isAfterPause: true, distanceM: null });
+    samples.splice(101, 18);
+    expect(measureSamples(samples).distanceM).toBe(2700);
   });
 
   it('uses GPS when the device distance stays 0', () => {

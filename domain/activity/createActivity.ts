@@ -1,18 +1,36 @@
 import type { Activity, ActivityPoint } from '../../model/activity';
 import { calculateCadence } from './calculateCadence';
-import { type Interval, isMoving, measureIntervals } from './measureIntervals';
+import {
+  type Interval,
+  isMoving,
+  measureIntervals,
+  sumDistances,
+  sumDurations,
+} from './measureIntervals';
 import { hasPosition } from './position';
-import type { Recording } from './Recording';
+import type { Recording, Sample } from './Recording';
 import { inferSport } from './sport';
 import { calculateSum } from './statistics';
 
 /** Samples that cover less of the device's total time than this ratio allows are not stretched to it. */
 const MAX_TIME_SCALE = 1.25;
+/** 108 km/h. */
+const MAX_AVERAGE_SPEED_MPS = 30;
 const DIRECTORY_AND_EXTENSIONS = /^.*[/\\]|(?:\.(?:fit|gpx|tcx|gz|xml))+$/gi;
 
 /** A total of 0 means that the value was not measured. */
 function keepPositive(value: number | null): number | null {
   return value !== null && value > 0 ? value : null;
+}
+
+/** Some planners give a route's points equal or consecutive timestamps. Those are not times. */
+function measurePlausibleIntervals(samples: Sample[]): Interval[] {
+  const intervals = measureIntervals(samples);
+  const hasPlausibleTimes =
+    sumDistances(intervals) <= sumDurations(intervals) * MAX_AVERAGE_SPEED_MPS;
+  return hasPlausibleTimes
+    ? intervals
+    : measureIntervals(samples.map(sample => ({ ...sample, timeS: null })));
 }
 
 /**
@@ -68,7 +86,7 @@ export function createActivity(
   recording: Recording,
   fileName: string,
 ): Activity | null {
-  const intervals = measureIntervals(recording.samples);
+  const intervals = measurePlausibleIntervals(recording.samples);
   const durationsS = selectDurations(intervals, recording);
   const sampledTimeS = calculateSum(durationsS);
   const totalTimeS = Math.round(

@@ -35,6 +35,14 @@ export function isMoving({ speedMps }: Interval): boolean {
   return speedMps === null || speedMps >= MIN_MOVING_SPEED_MPS;
 }
 
+export function sumDurations(intervals: Interval[]): number {
+  return calculateSum(intervals.map(interval => interval.durationS));
+}
+
+export function sumDistances(intervals: Interval[]): number {
+  return calculateSum(intervals.map(interval => interval.distanceM));
+}
+
 /** Returns the time from the previous timed sample to each sample; 0 where the clock goes back. */
 function measureTimeGaps(samples: Sample[]): number[] {
   let previousTimeS = Infinity;
@@ -97,6 +105,9 @@ function measureDeviceDistances(
 ): number[] {
   let previous: Sample | null = null;
   return samples.map((sample, index) => {
+    if (pauses[index]) {
+      previous = null;
+    }
     if (
       sample.distanceM === null ||
       (sample.distanceM === 0 && previous?.distanceM)
@@ -106,7 +117,7 @@ function measureDeviceDistances(
     const from = previous ?? sample;
     previous = sample;
     const distanceM = Math.max(0, sample.distanceM - (from.distanceM ?? 0));
-    return pauses[index] ? 0 : rejectJump(distanceM, from, sample);
+    return rejectJump(distanceM, from, sample);
   });
 }
 

@@ -1,6 +1,10 @@
 import type { Sport } from '../../model/activity';
-import { type Interval, isMoving } from './measureIntervals';
-import { calculateSum } from './statistics';
+import {
+  type Interval,
+  isMoving,
+  sumDistances,
+  sumDurations,
+} from './measureIntervals';
 
 /** In order of precedence. The numbers are Strava's activity codes. */
 const SPORT_PATTERNS: { sport: Sport; pattern: RegExp }[] = [
@@ -32,10 +36,6 @@ export function parseSportName(name: string): Sport {
   );
 }
 
-function sumDurations(intervals: Interval[]): number {
-  return calculateSum(intervals.map(interval => interval.durationS));
-}
-
 /** Infers the sport of a file that declares none: by speed, then by name, then by step length. */
 export function inferSport(
   name: string,
@@ -60,9 +60,7 @@ export function inferSport(
   if (cadenceSpm === null || movingTimeS === 0) {
     return 'unknown';
   }
-  const distanceM = calculateSum(
-    movingIntervals.map(interval => interval.distanceM),
-  );
+  const distanceM = sumDistances(movingIntervals);
   const stepCount = (cadenceSpm * movingTimeS) / 60;
   return distanceM / stepCount > MAX_STEP_LENGTH_M ? 'ride' : 'run';
 }

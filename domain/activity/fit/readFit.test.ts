@@ -111,6 +111,13 @@ describe('FIT import', () => {
     },
   );
 
+  it('skips a multisport session that sums up the others', async () => {
+    const summary = { sport: 'multisport', points: [], totalTimeS: 1000 };
+    expect(await parseContent(encodeFit([RUN, summary]))).toMatchObject([
+      { sport: 'run' },
+    ]);
+  });
+
   it('reads each of several chained files', async () => {
     const chain = Buffer.concat([
       encodeFit([RUN]),

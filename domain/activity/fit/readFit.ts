@@ -64,9 +64,10 @@ function readRecordings({ messages, isTruncated }: DecodedFit): Recording[] {
       },
     ];
   }
-  const sortedSessions = [...sessions].sort(
-    (first, second) => getStartS(first) - getStartS(second),
-  );
+  // A multisport session beside others only sums them up.
+  const sortedSessions = sessions
+    .filter(session => session.sport !== 'multisport' || sessions.length === 1)
+    .sort((first, second) => getStartS(first) - getStartS(second));
   return sortedSessions.map((session, index) => ({
     ...recording,
     declaredSport:
