@@ -1,4 +1,8 @@
-import { createRandom, type Random } from '../../domain/playlist/createRandom';
+import {
+  createRandom,
+  drawItem,
+  type Random,
+} from '../../domain/playlist/createRandom';
 import type { Song } from '../../model/song';
 import {
   createHiHat,
@@ -156,8 +160,4 @@ function composeTones(
 
 function repeatNote(rhythm: number[], note: Omit<Note, 'startBeat'>): Note[] {
   return rhythm.map(startBeat => ({ ...note, startBeat }));
-}
-
-function drawItem<T>(random: Random, items: T[]): T {
-  return items[Math.floor(random() * items.length)];
 }

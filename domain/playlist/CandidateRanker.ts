@@ -5,7 +5,7 @@ import { MAX_TOLERANCE_BPM } from '../../model/tuning';
 import type { Random } from './createRandom';
 import { interpolateScore } from './interpolateScore';
 import type { PlaylistDraft } from './PlaylistDraft';
-import { isPopularPosition, scorePopularity } from './popularity';
+import { getTargetPopularity, scorePopularity } from './popularity';
 import type { Candidate } from './selectCandidates';
 import type { Slot } from './Slot';
 import {
@@ -15,27 +15,33 @@ import {
   scoreBoundaryFit,
 } from './slotScores';
 import {
+  isBallad,
+  isNovelty,
   scoreBeatClarity,
   scoreSeedSimilarity,
   scoreWorkoutEnergy,
 } from './songScores';
+import { isWorkout } from './TempoTarget';
 
 /** Each weight multiplies a term from 0 to 1. */
 const WEIGHTS = {
   /** At a taste of 100 %. */
   seedSimilarity: 8,
-  workoutEnergy: 5,
-  favouredArtist: 4,
-  popularity: 2,
-  genreBalance: 2,
+  workoutEnergy: 6,
+  favouredArtist: 5,
+  popularity: 3,
+  /** With the energy that it lacks, this outweighs a favoured artist. */
+  workoutBallad: -3,
+  novelty: -3,
+  genreBalance: 3,
   boundaryFit: 2,
   tempoFit: 1.5,
-  beatClarity: 1,
+  beatClarity: 1.5,
   artistVariety: 1,
   privateSong: 1,
   /** Varies the result between random seeds. */
-  jitter: 1,
-  directTempo: 0.4,
+  jitter: 1.5,
+  directTempo: 0.6,
   playable: 0.2,
 };
 
@@ -59,7 +65,7 @@ export class CandidateRanker {
     slot: Slot,
   ): Candidate | null {
     const { tuning } = this.request;
-    const isPopular = isPopularPosition(tuning, slot.position);
+    const targetPopularity = getTargetPopularity(tuning, slot.position);
     const genres = findUnderusedGenres(tuning.genres, draft);
     const artistIds = findUnderusedArtistIds(tuning.artists, draft);
 
@@ -71,7 +77,7 @@ export class CandidateRanker {
         this.getSongScore(song) +
         WEIGHTS.tempoFit * scoreTempoFit(candidate) +
         WEIGHTS.directTempo * Number(matchedBpm === song.bpm) +
-        WEIGHTS.popularity * scorePopularity(song, isPopular) +
+        WEIGHTS.popularity * scorePopularity(song, targetPopularity) +
         WEIGHTS.boundaryFit * scoreBoundaryFit(durationS, slot.remainingS) +
         WEIGHTS.artistVariety * scoreArtistVariety(song, draft) +
         WEIGHTS.genreBalance * Number(hasOverlap(genres, song.genres)) +
@@ -104,18 +110,25 @@ export class CandidateRanker {
   }
 
   private calculateSongScore(song: Song): number {
-    const { mode, tuning } = this.request;
-    const isWorkout = mode === 'run' || mode === 'ride';
+    const { tuning } = this.request;
     const similarity = scoreSeedSimilarity(song, this.seedSongs) ?? 0;
     return (
       WEIGHTS.seedSimilarity * (tuning.tastePct / 100) * similarity +
-      WEIGHTS.workoutEnergy * (isWorkout ? scoreWorkoutEnergy(song) : 0) +
+      (isWorkout(this.request) ? calculateWorkoutScore(song) : 0) +
+      WEIGHTS.novelty * Number(isNovelty(song)) +
       WEIGHTS.beatClarity * scoreBeatClarity(song) +
       WEIGHTS.privateSong * Number(song.isPrivate) +
       WEIGHTS.playable * Number(Boolean(song.previewUrl ?? song.audioUrl)) +
       WEIGHTS.jitter * this.random()
     );
   }
+}
+
+function calculateWorkoutScore(song: Song): number {
+  return (
+    WEIGHTS.workoutEnergy * scoreWorkoutEnergy(song) +
+    WEIGHTS.workoutBallad * Number(isBallad(song))
+  );
 }
 
 function scoreTempoFit({ distanceBpm }: Candidate): number {

@@ -1,16 +1,8 @@
 import type { Song } from '../../model/song';
 
-/** The popularity of a song that has none. */
-export const NEUTRAL_POPULARITY = 50;
-const POPULARITY_BAND_WIDTH = 10;
-export const POPULARITY_BANDS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
-
+/** The `bpm_bucket` column has the same definition. */
 export function getBpmBucket(bpm: number): number {
   return Math.floor(bpm);
-}
-
-export function getPopularityBand({ popularity }: Song): number {
-  return Math.floor((popularity ?? NEUTRAL_POPULARITY) / POPULARITY_BAND_WIDTH);
 }
 
 /**

@@ -40,15 +40,17 @@ export function getShapeBpm(shape: Shape, progress: number): number {
   return shape.startBpm + (shape.endBpm - shape.startBpm) * level;
 }
 
+export function isWorkout({ mode }: TempoTarget): boolean {
+  return mode === 'run' || mode === 'ride';
+}
+
 export function getShape({ mode, shape }: TempoTarget): Shape | null {
   return mode === 'tempo' ? shape : null;
 }
 
 /** Returns the segments of a ride or an interval run, and null for any other target. */
-export function getSegments({ mode, segments }: TempoTarget): Segment[] | null {
-  return (mode === 'ride' || mode === 'run') && segments?.length
-    ? segments
-    : null;
+export function getSegments(target: TempoTarget): Segment[] | null {
+  return isWorkout(target) && target.segments?.length ? target.segments : null;
 }
 
 /** Returns the time that each segment's tracks fill. The last segment of a run includes RUN_MARGIN_S. */

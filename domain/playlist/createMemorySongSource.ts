@@ -1,10 +1,6 @@
 import type { Song } from '../../model/song';
-import {
-  getBpmBucket,
-  getPopularityBand,
-  type SampleQuery,
-  type SongSource,
-} from './SongSource';
+import { getPopularityBand } from './popularity';
+import { getBpmBucket, type SampleQuery, type SongSource } from './SongSource';
 
 /** The private songs among `songs` count as the user's own. */
 export function createMemorySongSource(songs: Song[]): SongSource {

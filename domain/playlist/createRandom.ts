@@ -10,3 +10,12 @@ export function createRandom(seed: number): Random {
   generator.jump();
   return () => uniformFloat64(generator);
 }
+
+/** Both bounds are inclusive. */
+export function drawInteger(random: Random, min: number, max: number): number {
+  return min + Math.floor(random() * (max - min + 1));
+}
+
+export function drawItem<T>(random: Random, items: readonly T[]): T {
+  return items[drawInteger(random, 0, items.length - 1)];
+}

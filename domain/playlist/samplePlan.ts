@@ -1,9 +1,9 @@
 /** Decides which songs to read, and how many, before any track is chosen. */
 import type { Song } from '../../model/song';
 import type { Tuning } from '../../model/tuning';
-import type { Random } from './createRandom';
-import { getPopularShare } from './popularity';
-import { POPULARITY_BANDS, type SampleQuery } from './SongSource';
+import { drawInteger, type Random } from './createRandom';
+import { getPopularityBandOrders } from './popularity';
+import type { SampleQuery } from './SongSource';
 import {
   getMatchingBuckets,
   type BpmRange,
@@ -38,17 +38,12 @@ export function planStrata(
   seedSongs: Song[],
   random: Random,
 ): Stratum[] {
-  const popularShare = getPopularShare(tuning);
-  const bandOrders = [
-    ...(popularShare > 0 ? [[...POPULARITY_BANDS].reverse()] : []),
-    ...(popularShare < 1 ? [POPULARITY_BANDS] : []),
-  ];
   const genres =
     tuning.genres.length > 0
       ? [...new Set(tuning.genres)]
       : [null, ...getMainGenres(seedSongs)];
   return genres.flatMap(genre =>
-    bandOrders.map(popularityBands => ({
+    getPopularityBandOrders(tuning).map(popularityBands => ({
       genre,
       popularityBands,
       startId: createStartId(random),
@@ -117,6 +112,6 @@ function getMainGenres(songs: Song[]): string[] {
 
 /** Returns a UUID whose first 32 bits are random. */
 function createStartId(random: Random): string {
-  const prefix = Math.floor(random() * 2 ** 32).toString(16);
+  const prefix = drawInteger(random, 0, 0xffffffff).toString(16);
   return `${prefix.padStart(8, '0')}-0000-0000-0000-000000000000`;
 }

@@ -4,14 +4,18 @@ import { MAX_TOLERANCE_BPM } from '../../model/tuning';
 import type { GenerationContext } from './GenerationContext';
 import type { PlaylistDraft } from './PlaylistDraft';
 import { getSlotBpm, getSlotBpmRange, type Slot } from './Slot';
+import { isBallad } from './songScores';
 import {
   findMatchedBpm,
   getMatchingBuckets,
   type TempoRule,
 } from './tempoMatching';
+import { isWorkout, type TempoTarget } from './TempoTarget';
 
 /** With fewer candidates than this, the pool expands so that the ranking has a choice. */
 const MIN_CANDIDATE_COUNT = 8;
+/** Bounds the search for energetic songs in a genre that has few. */
+const MAX_BALLAD_COUNT = 200;
 
 export interface Candidate {
   song: Song;
@@ -57,7 +61,7 @@ async function selectAtTolerance(
 
   for (const bucket of buckets) {
     for (const song of pool.getSongs(bucket)) {
-      const candidate = matchSong(context, slot, rule, song);
+      const candidate = matchSong(request, slot, rule, song);
       if (
         candidate &&
         !draft.hasVersionOf(song) &&
@@ -76,15 +80,28 @@ async function selectAtTolerance(
     candidates === verified
       ? pool.hasAllVerifiedSongs(buckets)
       : pool.hasAllSongs(buckets);
-  if (isComplete || candidates.length >= MIN_CANDIDATE_COUNT) {
+  if (isComplete || hasEnoughChoice(request, candidates)) {
     return candidates;
   }
   await pool.expandBuckets(buckets);
   return selectAtTolerance(context, draft, slot, rule);
 }
 
+function hasEnoughChoice(
+  target: TempoTarget,
+  candidates: Candidate[],
+): boolean {
+  if (candidates.length >= MAX_BALLAD_COUNT) {
+    return true;
+  }
+  const suitableCandidates = isWorkout(target)
+    ? candidates.filter(({ song }) => !isBallad(song))
+    : candidates;
+  return suitableCandidates.length >= MIN_CANDIDATE_COUNT;
+}
+
 function matchSong(
-  { request }: GenerationContext,
+  target: TempoTarget,
   slot: Slot,
   rule: TempoRule,
   song: Song,
@@ -93,7 +110,7 @@ function matchSong(
   if (durationS === null) {
     return null;
   }
-  const bpm = getSlotBpm(request, slot, durationS);
+  const bpm = getSlotBpm(target, slot, durationS);
   const matchedBpm = findMatchedBpm(
     song.bpm,
     { minBpm: bpm, maxBpm: bpm },

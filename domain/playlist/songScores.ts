@@ -8,6 +8,22 @@ const NEUTRAL_SCORE = 0.5;
 const MAX_FEATURE_DISTANCE = 0.5;
 const GENRE_SIMILARITY_SHARE = 0.4;
 
+/** Just below the score of a song without features. */
+const MAX_BALLAD_SCORE = 0.45;
+
+const MIN_REGULAR_DURATION_S = 100;
+const NOVELTY_TITLE =
+  /\b(?:christmas|xmas|santa claus|jingle bell|sleigh|navidad|weihnacht|happy birthday|karaoke|medley|interlude|skit\b|intro\b|outro\b)/i;
+
+export function isBallad(song: Song): boolean {
+  return scoreWorkoutEnergy(song) < MAX_BALLAD_SCORE;
+}
+
+/** Returns true for seasonal songs, karaoke, medleys and fragments. */
+export function isNovelty({ title, durationS }: Song): boolean {
+  return (durationS ?? 0) < MIN_REGULAR_DURATION_S || NOVELTY_TITLE.test(title);
+}
+
 /** Returns the similarity to the nearest seed, so that unlike seeds each attract their own songs. */
 export function scoreSeedSimilarity(
   song: Song,
@@ -20,11 +36,11 @@ export function scoreSeedSimilarity(
 
 /** Returns how well a song carries a run or a ride. A ballad scores near 0. */
 export function scoreWorkoutEnergy(song: Song): number {
-  // Energy saturates, or the harshest recordings would lead every run.
+  // Energy saturates, or the harshest recordings would lead every run. Low valence marks a power ballad.
   return (
-    0.7 * scoreFeature(song.energy, 0.35, 0.8) +
-    0.2 * scoreFeature(song.acousticness, 0.6, 0.1) +
-    0.1 * scoreFeature(song.valence, 0.1, 0.5)
+    0.65 * scoreFeature(song.energy, 0.4, 0.82) +
+    0.15 * scoreFeature(song.acousticness, 0.6, 0.2) +
+    0.2 * scoreFeature(song.valence, 0.15, 0.5)
   );
 }
 

@@ -30,7 +30,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     ALTER TABLE songs
       ADD bpm_bucket integer GENERATED ALWAYS AS (floor(bpm)) STORED,
-      ADD popularity_band smallint GENERATED ALWAYS AS (coalesce(popularity, 50) / 10) STORED;
+      ADD popularity_band smallint GENERATED ALWAYS AS (
+        width_bucket(coalesce(popularity, 50), ARRAY[1, 25, 45, 60, 70, 85])
+      ) STORED;
 
     CREATE INDEX songs_sample_idx ON songs ${SAMPLE_ORDER} WHERE ${IS_SHARED_CANDIDATE};
     CREATE INDEX ON songs USING gin (artist_ids) WHERE ${IS_SHARED_CANDIDATE};

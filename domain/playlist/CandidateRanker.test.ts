@@ -1,0 +1,170 @@
+import type { Song } from '../../model/song';
+import { createSongs } from '../../test/factories/generation';
+import { createSong } from '../../test/factories/song';
+import {
+  generateFromSongs,
+  measureShare,
+} from '../../test/playlist/generateFromSongs';
+
+const RUN = { mode: 'run', goalTimeS: 1500 } as const;
+
+describe('ranking', () => {
+  it('keeps popular ballads out of a run', async () => {
+    const ballads = createSongs(9, {
+      energy: 0.3,
+      acousticness: 0.8,
+      popularity: 100,
+    });
+
+    expect(await measureShare(ballads, createSongs(20), RUN)).toBe(0);
+  });
+
+  it('prefers a direct match to half time', async () => {
+    expect(
+      await measureShare(createSongs(20), createSongs(20, { bpm: 80 })),
+    ).toBeGreaterThan(0.7);
+  });
+
+  it('prefers the nearer tempo', async () => {
+    const input = { tuning: { toleranceBpm: 10 } };
+
+    expect(
+      await measureShare(createSongs(20), createSongs(20, { bpm: 169 }), input),
+    ).toBeGreaterThan(0.7);
+  });
+
+  it('varies with randomSeed', async () => {
+    const songs = createSongs(50);
+
+    expect(await generateFromSongs(songs, { randomSeed: 1 })).not.toEqual(
+      await generateFromSongs(songs, { randomSeed: 2 }),
+    );
+  });
+});
+
+describe('tuning', () => {
+  it('filters by genre', async () => {
+    const jazz = createSongs(9, { genres: ['jazz'] });
+
+    expect(
+      await measureShare(jazz, createSongs(300), {
+        tuning: { genres: ['jazz'] },
+      }),
+    ).toBe(1);
+  });
+
+  it('blends a small genre equally with a large one', async () => {
+    const jazz = createSongs(9, { genres: ['jazz'] });
+    const input = { durationS: 2000, tuning: { genres: ['pop', 'jazz'] } };
+
+    expect(await measureShare(jazz, createSongs(300), input)).toBe(0.5);
+  });
+
+  it.each([
+    [0.5, 2],
+    [1, 4],
+  ])(
+    'gives a favoured artist of weight %d, from another genre, %d of 16 tracks',
+    async (weight, trackCount) => {
+      const favoured = createSongs(9, {
+        artistIds: ['favoured'],
+        genres: ['jazz'],
+      });
+      const tuning = { genres: ['pop'], artists: [{ id: 'favoured', weight }] };
+
+      expect(
+        await measureShare(favoured, createSongs(300), {
+          durationS: 3200,
+          tuning,
+        }),
+      ).toBe(trackCount / 16);
+    },
+  );
+
+  it('admits a better song further from the target as the tolerance loosens', async () => {
+    const distant = createSongs(20, { bpm: 165, energy: 0.9 });
+    const near = createSongs(20, { energy: 0.4 });
+    const getShare = (toleranceBpm: number) =>
+      measureShare(distant, near, { ...RUN, tuning: { toleranceBpm } });
+
+    expect(await getShare(6)).toBeGreaterThan(await getShare(2));
+  });
+
+  it.each<Partial<Song>>([
+    { genres: ['metal'] },
+    { energy: 0.3, valence: 0.1, acousticness: 0.9 },
+  ])('follows a seed with %j more as the taste rises', async sound => {
+    const others = createSongs(6);
+    const [seed, ...similar] = createSongs(7, sound);
+    const getShare = (tastePct: number) =>
+      measureShare(similar, [seed, ...others], {
+        durationS: 1200,
+        tuning: { seedSongIds: [seed.id], tastePct },
+      });
+
+    expect(await getShare(100)).toBeGreaterThan(await getShare(0));
+  });
+
+  it.each([
+    [-100, 0],
+    [-60, 0.2],
+    [0, 0.5],
+    [60, 0.8],
+    [100, 1],
+  ])(
+    'at popularity %d takes a share of %d from the popular end',
+    async (popularity, share) => {
+      const popular = createSongs(100, { popularity: 90 });
+      const obscure = createSongs(100, { popularity: 10 });
+
+      expect(
+        await measureShare(popular, obscure, {
+          durationS: 2000,
+          tuning: { popularity },
+        }),
+      ).toBe(share);
+    },
+  );
+
+  it('takes nothing from the middle at popularity 0', async () => {
+    const ends = [
+      ...createSongs(9, { popularity: 90 }),
+      ...createSongs(9, { popularity: 10 }),
+    ];
+
+    expect(await measureShare(createSongs(100, { popularity: 50 }), ends)).toBe(
+      0,
+    );
+  });
+
+  it('hides explicit songs', async () => {
+    const { tracks } = await generateFromSongs(
+      createSongs(9, { explicit: true }),
+      {
+        tuning: { hideExplicit: true },
+      },
+    );
+
+    expect(tracks).toEqual([]);
+  });
+
+  it('takes no half or double time when that is off', async () => {
+    const songs = [createSong({ bpm: 80 }), createSong({ bpm: 320 })];
+
+    const { tracks } = await generateFromSongs(songs, {
+      tuning: { allowHalfAndDouble: false },
+    });
+
+    expect(tracks).toEqual([]);
+  });
+
+  it('takes only private songs with privateSongsOnly', async () => {
+    const uploads = createSongs(3, { isPrivate: true });
+
+    expect(
+      await measureShare(uploads, createSongs(20), {
+        tuning: { privateSongsOnly: true },
+      }),
+    ).toBe(1);
+  });
+});

@@ -1,0 +1,149 @@
+import { createSegments, createSongs } from '../../test/factories/generation';
+import { createSong } from '../../test/factories/song';
+import {
+  generateFromSongs,
+  measureShare,
+} from '../../test/playlist/generateFromSongs';
+
+const RUN = { mode: 'run', goalTimeS: 1500 } as const;
+
+describe('matching', () => {
+  it.each([
+    [158, 158],
+    [162, 162],
+    [79, 158],
+    [80.4, 160.8],
+    [324, 162],
+  ])('matches %d BPM to 160 ±2 as %d', async (bpm, matchedBpm) => {
+    expect(await generateFromSongs([createSong({ bpm })])).toMatchObject({
+      tracks: [{ bpm, matchedBpm }],
+      appliedToleranceBpm: 2,
+    });
+  });
+
+  it('scales the song before it compares', async () => {
+    expect(
+      (await generateFromSongs([createSong({ bpm: 82 })])).appliedToleranceBpm,
+    ).toBe(4);
+  });
+
+  it('widens only for the tracks that need it', async () => {
+    const songs = [...createSongs(20, { bpm: 165 }), ...createSongs(7)];
+
+    const { tracks } = await generateFromSongs(songs);
+
+    expect(tracks.filter(track => track.bpm === 165)).toHaveLength(2);
+  });
+
+  it('reports a shortfall instead of widening past 10', async () => {
+    const songs = [...createSongs(2), ...createSongs(20, { bpm: 170.5 })];
+
+    expect(await generateFromSongs(songs)).toMatchObject({
+      totalS: 400,
+      shortfallS: 1400,
+    });
+  });
+
+  it('takes every verified song before an unverified one', async () => {
+    const unverified = createSongs(300, { verified: false, popularity: 100 });
+
+    expect(await measureShare(createSongs(3), unverified)).toBe(3 / 9);
+  });
+
+  it('takes unverified songs before it widens', async () => {
+    const unverified = createSongs(9, { verified: false });
+
+    expect(await measureShare(unverified, createSongs(9, { bpm: 163 }))).toBe(
+      1,
+    );
+  });
+
+  it('finds the few songs that pass a filter among many that do not', async () => {
+    const explicit = createSongs(2000, { explicit: true });
+
+    const { shortfallS } = await generateFromSongs(
+      [...explicit, ...createSongs(9)],
+      {
+        tuning: { hideExplicit: true },
+      },
+    );
+
+    expect(shortfallS).toBe(0);
+  });
+
+  it('spreads a frequent artist out when every song is needed', async () => {
+    const frequent = createSongs(3, { artistIds: ['frequent'], energy: 0.1 });
+
+    const { shortfallS } = await generateFromSongs(
+      [...createSongs(6), ...frequent],
+      RUN,
+    );
+
+    expect(shortfallS).toBe(0);
+  });
+
+  it.each([
+    { targetBpm: 112, swingDurationS: 1.07, trackCount: 1 },
+    { targetBpm: 150, swingDurationS: 1.2, trackCount: 0 },
+  ])(
+    'takes $trackCount half-time song for a swing of $swingDurationS s at $targetBpm BPM',
+    async ({ trackCount, ...swing }) => {
+      const song = createSong({ bpm: swing.targetBpm / 2 });
+
+      const { tracks } = await generateFromSongs([song], {
+        mode: 'golf',
+        ...swing,
+      });
+
+      expect(tracks).toHaveLength(trackCount);
+    },
+  );
+});
+
+describe('length', () => {
+  it('fills a 24-hour run', async () => {
+    const { totalS } = await generateFromSongs(createSongs(500), {
+      mode: 'run',
+      goalTimeS: 86_400,
+    });
+
+    expect(totalS).toBeGreaterThanOrEqual(86_700);
+  });
+
+  it("cuts a segment's last track at the boundary", async () => {
+    const segments = createSegments([{ durationS: 450, bpm: 160 }]);
+
+    const { tracks } = await generateFromSongs(createSongs(9), {
+      mode: 'ride',
+      segments,
+    });
+
+    expect(tracks.map(track => track.playDurationS)).toEqual([200, 200, 50]);
+  });
+
+  it('prefers a song that ends near the boundary', async () => {
+    const segments = createSegments([{ durationS: 240, bpm: 160 }]);
+    const others = [...createSongs(3), ...createSongs(3, { durationS: 400 })];
+
+    expect(
+      await measureShare([createSong({ durationS: 245 })], others, {
+        mode: 'ride',
+        segments,
+      }),
+    ).toBe(1);
+  });
+
+  it('outlasts an interval run by five minutes', async () => {
+    const segments = createSegments([
+      { durationS: 210, bpm: 162, type: 'fast' },
+      { durationS: 120, bpm: 158, type: 'easy' },
+    ]);
+
+    const { totalS } = await generateFromSongs(createSongs(9), {
+      mode: 'run',
+      segments,
+    });
+
+    expect(totalS).toBe(630);
+  });
+});

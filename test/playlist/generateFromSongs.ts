@@ -1,0 +1,21 @@
+import { createMemorySongSource } from '../../domain/playlist/createMemorySongSource';
+import { generatePlaylist } from '../../domain/playlist/generatePlaylist';
+import type { Song } from '../../model/song';
+import { createRequest, type GenerateInput } from '../factories/generation';
+
+export function generateFromSongs(songs: Song[], input: GenerateInput = {}) {
+  return generatePlaylist(createMemorySongSource(songs), createRequest(input));
+}
+
+/** Returns the share of tracks that come from `group` when it competes with `others`. */
+export async function measureShare(
+  group: Song[],
+  others: Song[],
+  input: GenerateInput = {},
+) {
+  const { tracks } = await generateFromSongs([...others, ...group], input);
+  const groupIds = new Set(group.map(song => song.id));
+  return (
+    tracks.filter(track => groupIds.has(track.songId)).length / tracks.length
+  );
+}
