@@ -1,0 +1,18 @@
+import type { PublicPlaylist } from '../../model/playlist';
+import { selectExportTracks, type ExportSelection } from './selectExportTracks';
+
+export interface ExportPlan extends ExportSelection {
+  privateCount: number;
+}
+
+/** Selects the tracks to export. Private songs are removed first, because they exist only in Instep. */
+export function planExport({
+  tracks,
+  segments,
+}: Pick<PublicPlaylist, 'tracks' | 'segments'>): ExportPlan {
+  const publicTracks = tracks.filter(track => !track.isPrivate);
+  return {
+    ...selectExportTracks({ tracks: publicTracks, segments }),
+    privateCount: tracks.length - publicTracks.length,
+  };
+}

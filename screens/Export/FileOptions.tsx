@@ -1,0 +1,95 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { DividedList, ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { getSongSearchUrl } from '../../domain/export/getSongSearchUrl';
+import {
+  createFileName,
+  formatCsv,
+  formatM3u8,
+  formatSongList,
+} from '../../domain/export/playlistFiles';
+import { formatCount } from '../../domain/format/numbers';
+import type { StreamingService } from '../../model/streamingService';
+import type { Track } from '../../model/track';
+import { resolveUrl } from '../../services/api/resolveUrl';
+import { useServices } from '../../services/ServicesContext';
+
+type FileFormat = 'csv' | 'm3u8' | 'text';
+
+interface FileOptionsProps {
+  title: string;
+  tracks: Track[];
+  /** An M3U8 entry without audio links to a search on this service. */
+  searchService: StreamingService;
+}
+
+/** The ways to export that need neither a streaming service nor a connection. */
+export function FileOptions({
+  title,
+  tracks,
+  searchService,
+}: FileOptionsProps): ReactElement {
+  const { api, shareService } = useServices();
+
+  function getLocation(track: Track): string {
+    const url =
+      track.audioUrl ??
+      track.previewUrl ??
+      getSongSearchUrl(searchService, track);
+    return resolveUrl(api.serverUrl, url ?? '');
+  }
+
+  function exportTracks(format: FileFormat): Promise<void> {
+    switch (format) {
+      case 'csv':
+        return shareService.saveFile({
+          name: createFileName(title, format),
+          mimeType: 'text/csv',
+          text: formatCsv(tracks),
+        });
+      case 'm3u8':
+        return shareService.saveFile({
+          name: createFileName(title, format),
+          mimeType: 'audio/x-mpegurl',
+          text: formatM3u8(title, tracks, getLocation),
+        });
+      case 'text':
+        return shareService.copyText(formatSongList(tracks));
+    }
+  }
+
+  const fileExport = useMutation({ mutationFn: exportTracks });
+  return (
+    <>
+      <DividedList>
+        <ListRow
+          icon="file-delimited-outline"
+          label="CSV file"
+          detail="For playlist transfer apps and spreadsheets"
+          onPress={() => fileExport.mutate('csv')}
+        />
+        <ListRow
+          icon="file-music-outline"
+          label="M3U8 file"
+          detail="For music players"
+          onPress={() => fileExport.mutate('m3u8')}
+        />
+        <ListRow
+          icon="content-copy"
+          label="Copy as text"
+          detail="One song on each line"
+          onPress={() => fileExport.mutate('text')}
+        />
+      </DividedList>
+      {fileExport.isSuccess && fileExport.variables === 'text' && (
+        <Notice
+          tone="success"
+          message={`Copied ${formatCount(tracks.length, 'song')}.`}
+        />
+      )}
+      <ErrorNotice error={fileExport.error} />
+    </>
+  );
+}
