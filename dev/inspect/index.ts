@@ -1,0 +1,63 @@
+import { InvalidArgumentError, Option, program } from 'commander';
+import { swingKindSchema } from '../../model/swing';
+import { inspectActivity } from './inspectActivity';
+import { inspectFrames, inspectMotion } from './inspectSwings';
+
+/** Returns a command action that prints one JSON line per file. A file's error does not stop the others. */
+function createAction<Options>(
+  inspectFile: (filePath: string, options: Options) => Promise<object>,
+): (filePaths: string[], options: Options) => Promise<void> {
+  return async (filePaths, options) => {
+    for (const file of filePaths) {
+      const report = await inspectFile(file, options).catch((error: Error) => ({
+        error: error.message,
+      }));
+      console.log(JSON.stringify({ file, ...report }));
+    }
+  };
+}
+
+function parsePositiveNumber(text: string): number {
+  const value = Number(text);
+  if (!Number.isFinite(value) || value <= 0) {
+    throw new InvalidArgumentError('Expected a positive number.');
+  }
+  return value;
+}
+
+program
+  .name('npm run inspect --')
+  .description(
+    'Prints what the app reads from each file, as one JSON line per file.',
+  );
+
+program
+  .command('activity')
+  .description('the runs and rides in a file')
+  .argument('<file...>', '.fit, .gpx, .tcx, .gz or .zip files')
+  .action(createAction(inspectActivity));
+
+program
+  .command('motion')
+  .description('the golf swings in a motion recording')
+  .argument('<file...>', 'CSV files with the columns t,gx,gy,gz,ax,ay,az')
+  .addOption(
+    new Option('--kind <kind>', 'the kind of swing')
+      .choices(swingKindSchema.options)
+      .default('full'),
+  )
+  .action(createAction(inspectMotion));
+
+program
+  .command('frames')
+  .description('the golf swings in a video')
+  .argument('<file...>', 'files of raw, square, 8-bit luma frames')
+  .requiredOption(
+    '--size <pixels>',
+    'the width and height of a frame',
+    parsePositiveNumber,
+  )
+  .requiredOption('--fps <rate>', 'frames per second', parsePositiveNumber)
+  .action(createAction(inspectFrames));
+
+await program.parseAsync();

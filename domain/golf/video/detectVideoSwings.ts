@@ -1,0 +1,181 @@
+/**
+ * Finds full swings in the motion of a video, without a pose model. The golfer almost stops at the
+ * top, which is a minimum of the speed. Impact is the next time that the motion is lowest in the
+ * frame, which is a maximum of the vertical centroid. Each such pair is scored for the shape of a swing.
+ */
+import {
+  createDetectedSwing,
+  type DetectedSwing,
+  type SwingIndices,
+} from '../DetectedSwing';
+import {
+  findMaximumIndex,
+  findPeakIndices,
+  findPreviousIndexBelow,
+  sliceSignal,
+} from '../signal';
+import { splitAtGaps } from '../splitAtGaps';
+import { calculateMean } from '../statistics';
+import { estimateRestSpeed, findTakeaway } from './findTakeaway';
+import type { FrameMotion } from './measureFrameMotion';
+import {
+  countVideoSamples,
+  createVideoSignals,
+  VIDEO_RATE_HZ,
+  type VideoSignals,
+} from './videoSignals';
+
+/** The limits of the time from the speed minimum to impact. */
+const MIN_DESCENT_S = 0.15;
+const MAX_DESCENT_S = 0.7;
+const MIN_DOWNSWING_S = 0.1;
+const MIN_BACKSWING_S = 0.35;
+const BACKSWING_WINDOW_S = 0.5;
+const TOP_RADIUS_S = 0.12;
+const FOLLOW_THROUGH_S = 0.4;
+/** The downswing starts when the speed has risen by this fraction of its range. */
+const TOP_THRESHOLD = 0.1;
+const MIN_SCORE = 0.008;
+/** The swings of one video score alike. A much lower score is a waggle or the recovery. */
+const MIN_RELATIVE_SCORE = 0.4;
+const SWING_SEPARATION_S = 2.5;
+
+interface Candidate {
+  reversalIndex: number;
+  impactIndex: number;
+  score: number;
+}
+
+/** Returns a product of factors, which is 0 when any property of a swing is absent. */
+function scoreCandidate(
+  { speed, centroid }: VideoSignals,
+  reversalIndex: number,
+  impactIndex: number,
+): number {
+  const backswingIndex = Math.max(
+    0,
+    reversalIndex - countVideoSamples(BACKSWING_WINDOW_S),
+  );
+  const finishIndex = impactIndex + countVideoSamples(FOLLOW_THROUGH_S);
+  const topRadius = countVideoSamples(TOP_RADIUS_S);
+
+  const backswingSpeed = calculateMean(
+    speed.slice(backswingIndex, reversalIndex),
+  );
+  const downswingSpeed = calculateMean(speed.slice(reversalIndex, impactIndex));
+  const followThroughSpeed = calculateMean(
+    speed.slice(impactIndex, finishIndex),
+  );
+
+  const slowdown = downswingSpeed - speed[reversalIndex];
+  const sustainedSpeed =
+    Math.min(backswingSpeed, downswingSpeed, followThroughSpeed) -
+    estimateRestSpeed(speed, backswingIndex);
+  const descent =
+    centroid[impactIndex] -
+    Math.min(
+      ...sliceSignal(
+        centroid,
+        reversalIndex - topRadius,
+        reversalIndex + topRadius,
+      ),
+    );
+  const descentRate = (descent * VIDEO_RATE_HZ) / (impactIndex - reversalIndex);
+  const ascent =
+    centroid[impactIndex] -
+    Math.min(...centroid.slice(impactIndex, finishIndex));
+  return [slowdown, sustainedSpeed, descentRate, ascent].reduce(
+    (product, factor) => product * Math.max(0, factor),
+    1,
+  );
+}
+
+/** Returns the candidates that score high enough, best first. */
+function findCandidates(signals: VideoSignals): Candidate[] {
+  const impactIndices = findPeakIndices(signals.centroid);
+  const candidates = findPeakIndices(signals.speed.map(value => -value))
+    .flatMap(reversalIndex =>
+      impactIndices
+        .filter(impactIndex => {
+          const descentS = (impactIndex - reversalIndex) / VIDEO_RATE_HZ;
+          return descentS >= MIN_DESCENT_S && descentS <= MAX_DESCENT_S;
+        })
+        .map(impactIndex => ({
+          reversalIndex,
+          impactIndex,
+          score: scoreCandidate(signals, reversalIndex, impactIndex),
+        })),
+    )
+    .sort((left, right) => right.score - left.score);
+  return candidates.filter(
+    ({ score }) =>
+      score >= Math.max(MIN_SCORE, MIN_RELATIVE_SCORE * candidates[0].score),
+  );
+}
+
+function locateEvents(
+  { speed, lowSpeed }: VideoSignals,
+  { reversalIndex, impactIndex }: Candidate,
+): SwingIndices {
+  const peakIndex = findMaximumIndex(speed, reversalIndex, impactIndex);
+  const topSpeed =
+    speed[reversalIndex] +
+    TOP_THRESHOLD * (speed[peakIndex] - speed[reversalIndex]);
+  return {
+    takeawayIndex: findTakeaway(lowSpeed, reversalIndex),
+    topIndex: findPreviousIndexBelow(speed, peakIndex, topSpeed),
+    impactIndex,
+  };
+}
+
+function isPlausibleSwing({
+  takeawayIndex,
+  topIndex,
+  impactIndex,
+}: SwingIndices): boolean {
+  const backswingS = (topIndex - takeawayIndex) / VIDEO_RATE_HZ;
+  const downswingS = (impactIndex - topIndex) / VIDEO_RATE_HZ;
+  return (
+    backswingS >= MIN_BACKSWING_S &&
+    downswingS >= MIN_DOWNSWING_S &&
+    backswingS > downswingS
+  );
+}
+
+function detectInRun(motions: readonly FrameMotion[]): DetectedSwing[] {
+  const signals = createVideoSignals(motions);
+  const swings: SwingIndices[] = [];
+  for (const candidate of findCandidates(signals)) {
+    const isOverlapping = swings.some(
+      ({ impactIndex }) =>
+        Math.abs(impactIndex - candidate.impactIndex) <
+        countVideoSamples(SWING_SEPARATION_S),
+    );
+    const swing = isOverlapping ? null : locateEvents(signals, candidate);
+    if (swing && isPlausibleSwing(swing)) {
+      swings.push(swing);
+    }
+  }
+  return swings
+    .sort((left, right) => left.impactIndex - right.impactIndex)
+    .map(swing => {
+      const signedSpeed = signals.speed.map(
+        (value, index) =>
+          value *
+          Math.tanh((index - swing.topIndex) / countVideoSamples(TOP_RADIUS_S)),
+      );
+      return createDetectedSwing(
+        swing,
+        signedSpeed,
+        motions[0].timeS,
+        VIDEO_RATE_HZ,
+      );
+    });
+}
+
+/** Returns the full swings in `motions`, in recording order. A putt has too little vertical travel to be found. */
+export function detectVideoSwings(
+  motions: readonly FrameMotion[],
+): DetectedSwing[] {
+  return splitAtGaps(motions).flatMap(detectInRun);
+}
