@@ -2,6 +2,7 @@ import axios from 'axios';
 import type { AppServices } from '../services/AppServices';
 import type { KeyValueStore } from '../services/KeyValueStore';
 import { DEV_STATUS_PATH, type DevStatus } from './devSettings';
+import { serverlessExportService } from './export/serverlessExportService';
 import { FakeApiClient } from './fakeApi/FakeApiClient';
 
 /**
@@ -24,6 +25,7 @@ export async function createDevServices(
       serverStore: createKeyValueStore('fake-server'),
       networkMonitor: services.networkMonitor,
     }),
+    exportService: serverlessExportService,
     keyValueStore: createKeyValueStore('fake-client'),
   };
 }

@@ -1,6 +1,7 @@
 import { HttpApiClient } from '../services/api/HttpApiClient';
 import { HttpTransport } from '../services/api/HttpTransport';
 import type { AppServices } from '../services/AppServices';
+import { createHttpExportService } from '../services/httpExportService';
 import { authBrowser } from './authBrowser';
 import { filePicker } from './filePicker';
 import { foregroundMonitor } from './foregroundMonitor';
@@ -13,12 +14,14 @@ import { shareService } from './shareService';
 
 export function createNativeServices(serverUrl: string): AppServices {
   const transport = new HttpTransport(serverUrl, createKeychainTokenStore());
+  const keyValueStore = createMmkvStore('instep');
   return {
     api: new HttpApiClient(transport),
     authBrowser,
+    exportService: createHttpExportService(transport, keyValueStore),
     filePicker,
     foregroundMonitor,
-    keyValueStore: createMmkvStore('instep'),
+    keyValueStore,
     networkMonitor: createNetworkMonitor(),
     permissionService,
     shareService,

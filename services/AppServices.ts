@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { ApiClient } from './api/ApiClient';
 import type { AuthBrowser } from './AuthBrowser';
+import type { ExportService } from './ExportService';
 import type { FilePicker } from './FilePicker';
 import type { ForegroundMonitor } from './ForegroundMonitor';
 import type { GradientViewProps } from './GradientView';
@@ -13,6 +14,7 @@ import type { ShareService } from './ShareService';
 export interface AppServices {
   api: ApiClient;
   authBrowser: AuthBrowser;
+  exportService: ExportService;
   filePicker: FilePicker;
   foregroundMonitor: ForegroundMonitor;
   keyValueStore: KeyValueStore;

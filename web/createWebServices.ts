@@ -1,6 +1,7 @@
 import { HttpApiClient } from '../services/api/HttpApiClient';
 import { HttpTransport } from '../services/api/HttpTransport';
 import type { AppServices } from '../services/AppServices';
+import { createHttpExportService } from '../services/httpExportService';
 import { authBrowser } from './authBrowser';
 import { filePicker } from './filePicker';
 import { GradientView } from './GradientView';
@@ -12,12 +13,14 @@ import { tokenStore } from './tokenStore';
 
 export function createWebServices(): AppServices {
   const transport = new HttpTransport(window.location.origin, tokenStore);
+  const keyValueStore = createLocalStore('instep');
   return {
     api: new HttpApiClient(transport),
     authBrowser,
+    exportService: createHttpExportService(transport, keyValueStore),
     filePicker,
     foregroundMonitor,
-    keyValueStore: createLocalStore('instep'),
+    keyValueStore,
     networkMonitor,
     permissionService,
     shareService,

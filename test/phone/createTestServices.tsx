@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { FakeApiClient } from '../../dev/fakeApi/FakeApiClient';
 import type { Song } from '../../model/song';
 import { ListenerSet } from '../../services/ListenerSet';
+import { FakeExportService } from '../fakes/FakeExportService';
 import { FakeNetworkMonitor } from '../fakes/FakeNetworkMonitor';
 import { MemoryStore } from '../fakes/MemoryStore';
 
@@ -24,6 +25,7 @@ export function createTestServices({
       songs,
     ),
     authBrowser: { runFlow: jest.fn() },
+    exportService: new FakeExportService(networkMonitor),
     filePicker: { pickFiles: jest.fn().mockResolvedValue([]) },
     foregroundMonitor: new ListenerSet<boolean>(),
     keyValueStore: new MemoryStore(),
