@@ -1,0 +1,85 @@
+import { concatenateSamples } from './samples';
+
+/** The filter's half-width in periods of the lower rate. Analysis tolerates its wide transition band. */
+const ZERO_CROSSING_COUNT = 2;
+/** The number of filters per input sample: the resolution of an output sample's position. */
+const PHASE_COUNT = 64;
+
+/** A streaming polyphase resampler with a Lanczos kernel. Its output has no delay. */
+export class Resampler {
+  /** Input samples per output sample. */
+  private readonly step: number;
+  private readonly tapCount: number;
+  private readonly filters: Float32Array[];
+  /** Input that later output samples still need. */
+  private pendingInput: Float32Array;
+  /** The fractional index in `pendingInput` of the next output sample's first tap. */
+  private position = 0;
+
+  constructor(inputRateHz: number, outputRateHz: number) {
+    this.step = inputRateHz / outputRateHz;
+    const kernelScale = Math.max(1, this.step);
+    const radius = Math.ceil(ZERO_CROSSING_COUNT * kernelScale);
+    this.tapCount = 2 * radius;
+    this.filters = Array.from({ length: PHASE_COUNT }, (_, phase) =>
+      createFilter(
+        this.tapCount,
+        radius - 1 + phase / PHASE_COUNT,
+        kernelScale,
+      ),
+    );
+    this.pendingInput = new Float32Array(radius - 1);
+  }
+
+  resampleChunk(chunk: Float32Array): Float32Array {
+    const { step, filters, position } = this;
+    const input = concatenateSamples([this.pendingInput, chunk]);
+    const outputCount = Math.ceil(
+      (input.length - this.tapCount - position) / step,
+    );
+    const output = new Float32Array(Math.max(0, outputCount));
+    for (let index = 0; index < output.length; index++) {
+      const start = position + index * step;
+      const offset = Math.floor(start);
+      const filter = filters[Math.floor((start - offset) * PHASE_COUNT)];
+      output[index] = applyFilter(input, offset, filter);
+    }
+
+    const nextPosition = position + output.length * step;
+    this.pendingInput = input.slice(Math.floor(nextPosition));
+    this.position = nextPosition % 1;
+    return output;
+  }
+}
+
+function applyFilter(
+  input: Float32Array,
+  offset: number,
+  filter: Float32Array,
+): number {
+  let sum = 0;
+  for (let tap = 0; tap < filter.length; tap++) {
+    sum += input[offset + tap] * filter[tap];
+  }
+  return sum;
+}
+
+/** Returns a low-pass filter with unit gain, centred on the fractional tap `centre`. */
+function createFilter(
+  tapCount: number,
+  centre: number,
+  kernelScale: number,
+): Float32Array {
+  const weights = Float32Array.from({ length: tapCount }, (_, tap) => {
+    const distance = Math.abs(tap - centre) / kernelScale;
+    return distance < ZERO_CROSSING_COUNT
+      ? calculateSinc(distance) * calculateSinc(distance / ZERO_CROSSING_COUNT)
+      : 0;
+  });
+  const gain = weights.reduce((sum, weight) => sum + weight, 0);
+  return weights.map(weight => weight / gain);
+}
+
+function calculateSinc(x: number): number {
+  return x === 0 ? 1 : Math.sin(Math.PI * x) / (Math.PI * x);
+}

@@ -1,0 +1,62 @@
+import { RealFft } from './RealFft';
+
+/** A short-time Fourier transform with a Hann window. Create each instance once, like RealFft. */
+export class ShortTimeFft {
+  private readonly fft: RealFft;
+  private readonly window: Float32Array;
+  private readonly hopSize: number;
+
+  constructor(windowSize: number, hopSize: number) {
+    this.fft = new RealFft(windowSize);
+    this.hopSize = hopSize;
+    // Scaled so that a sinusoid of amplitude 1 has power 1.
+    this.window = Float32Array.from(
+      { length: windowSize },
+      (_, index) =>
+        (4 / windowSize) * Math.sin((Math.PI * index) / windowSize) ** 2,
+    );
+  }
+
+  countFrames(samples: Float32Array): number {
+    return Math.max(
+      0,
+      Math.floor((samples.length - this.window.length) / this.hopSize) + 1,
+    );
+  }
+
+  /** Calls `handleFrame` with the power spectrum of each frame. The array is reused between calls. */
+  visitFrames(
+    samples: Float32Array,
+    handleFrame: (power: Float32Array, frame: number) => void,
+  ): void {
+    const { signal, spectrum } = this.fft;
+    const power = new Float32Array(this.window.length / 2);
+    const frameCount = this.countFrames(samples);
+    for (let frame = 0; frame < frameCount; frame++) {
+      applyWindow(samples, frame * this.hopSize, this.window, signal);
+      this.fft.transformForward();
+      calculatePower(spectrum, power);
+      handleFrame(power, frame);
+    }
+  }
+}
+
+function applyWindow(
+  samples: Float32Array,
+  offset: number,
+  window: Float32Array,
+  output: Float32Array,
+): void {
+  for (let index = 0; index < window.length; index++) {
+    output[index] = samples[offset + index] * window[index];
+  }
+}
+
+/** Leaves bin 0, the DC offset, at zero. */
+function calculatePower(spectrum: Float32Array, output: Float32Array): void {
+  for (let bin = 1; bin < output.length; bin++) {
+    const real = spectrum[2 * bin];
+    const imaginary = spectrum[2 * bin + 1];
+    output[bin] = real * real + imaginary * imaginary;
+  }
+}

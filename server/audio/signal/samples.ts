@@ -1,0 +1,63 @@
+export function concatenateSamples(chunks: Float32Array[]): Float32Array {
+  const output = new Float32Array(
+    chunks.reduce((sum, chunk) => sum + chunk.length, 0),
+  );
+  let offset = 0;
+  for (const chunk of chunks) {
+    output.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return output;
+}
+
+/** Returns the element-wise mean of `channels`, which have equal lengths. */
+export function mixChannels(channels: Float32Array[]): Float32Array {
+  const output = new Float32Array(channels[0].length);
+  const gain = 1 / channels.length;
+  for (const channel of channels) {
+    for (let index = 0; index < output.length; index++) {
+      output[index] += gain * channel[index];
+    }
+  }
+  return output;
+}
+
+export function calculateMeanPower(samples: Float32Array): number {
+  let sum = 0;
+  for (let index = 0; index < samples.length; index++) {
+    sum += samples[index] * samples[index];
+  }
+  return sum / Math.max(1, samples.length);
+}
+
+/** Returns the linearly interpolated value at a fractional `position`, or 0 past the end. */
+export function interpolateSample(
+  samples: Float32Array,
+  position: number,
+): number {
+  const index = Math.floor(position);
+  if (index + 1 >= samples.length) {
+    return 0;
+  }
+  return (
+    samples[index] + (position - index) * (samples[index + 1] - samples[index])
+  );
+}
+
+/** Returns the mean of the samples within `radius` of each index. */
+export function calculateMovingAverage(
+  samples: Float32Array,
+  radius: number,
+): Float32Array {
+  const prefixSums = new Float64Array(samples.length + 1);
+  for (let index = 0; index < samples.length; index++) {
+    prefixSums[index + 1] = prefixSums[index] + samples[index];
+  }
+  const output = new Float32Array(samples.length);
+  for (let index = 0; index < samples.length; index++) {
+    const start = Math.max(0, index - radius);
+    const end = Math.min(samples.length, index + radius + 1);
+    output[index] = (prefixSums[end] - prefixSums[start]) / (end - start);
+  }
+  return output;
+}

@@ -1,0 +1,115 @@
+import { interpolateSample } from '../signal/samples';
+import { ONSET_FRAME_RATE_HZ } from './onsetStrength';
+
+const MIN_BPM = 50;
+const MAX_BPM = 220;
+/** Steps of 0.14 %. */
+const CANDIDATES_PER_OCTAVE = 500;
+
+/** The geometric mean of the annotated tempos of the Harmonix Set's 912 popular songs. */
+const PRIOR_CENTRE_BPM = 110;
+
+interface ScoringModel {
+  /** The lags, in beats, at which the autocorrelation is averaged. */
+  beatLags: number[];
+  /** The standard deviation of the log-normal prior. */
+  priorWidthOctaves: number;
+}
+
+/** The half beat rejects tempos in a ratio of 2:3 or 3:4, which a narrow prior would favour. */
+const PULSE_MODEL: ScoringModel = {
+  beatLags: [0.5, 1, 2, 3, 4],
+  priorWidthOctaves: 2,
+};
+/** Every octave of a tempo correlates well, so the prior has more weight in this choice. */
+const OCTAVE_MODEL: ScoringModel = {
+  beatLags: [1, 2, 4, 8],
+  priorWidthOctaves: 0.5,
+};
+/** Syllables correlate over a beat or two, but not over two bars. */
+const SALIENCE_BEAT_LAGS = [1, 2, 3, 4, 5, 6, 7, 8];
+/** 4 %: closer tempos, and their octaves, belong to the same pulse. */
+const SAME_PULSE_OCTAVES = 0.06;
+
+const CANDIDATE_BPMS = Array.from(
+  { length: Math.ceil(Math.log2(MAX_BPM / MIN_BPM) * CANDIDATES_PER_OCTAVE) },
+  (_, index) => MIN_BPM * 2 ** (index / CANDIDATES_PER_OCTAVE),
+);
+
+export function convertToPeriodFrames(bpm: number): number {
+  return (60 * ONSET_FRAME_RATE_HZ) / bpm;
+}
+
+export interface Pulse {
+  /** May be half or double the tempo of the beat. */
+  bpm: number;
+  /** The fraction by which the best unrelated tempo scores lower. */
+  margin: number;
+}
+
+export function findStrongestPulse(autocorrelation: Float32Array): Pulse {
+  const best = selectBestCandidate(
+    autocorrelation,
+    CANDIDATE_BPMS,
+    PULSE_MODEL,
+  );
+  const unrelatedBpms = CANDIDATE_BPMS.filter(bpm => {
+    const octaves = Math.log2(bpm / best.bpm);
+    return Math.abs(octaves - Math.round(octaves)) > SAME_PULSE_OCTAVES;
+  });
+  const second = selectBestCandidate(
+    autocorrelation,
+    unrelatedBpms,
+    PULSE_MODEL,
+  );
+  return { bpm: best.bpm, margin: 1 - second.score / best.score };
+}
+
+/** Returns the most likely of the tempos `bpm` × `factors` that are in range. */
+export function selectOctave(
+  autocorrelation: Float32Array,
+  bpm: number,
+  factors: number[],
+): number {
+  const candidateBpms = factors
+    .map(factor => factor * bpm)
+    .filter(candidate => candidate >= MIN_BPM && candidate <= MAX_BPM);
+  return selectBestCandidate(autocorrelation, candidateBpms, OCTAVE_MODEL).bpm;
+}
+
+/** Returns the mean autocorrelation on the beat grid of `bpm`: 0 for noise, and at most 1. */
+export function measurePulseSalience(
+  autocorrelation: Float32Array,
+  bpm: number,
+): number {
+  return averageCorrelation(autocorrelation, bpm, SALIENCE_BEAT_LAGS);
+}
+
+function selectBestCandidate(
+  autocorrelation: Float32Array,
+  candidateBpms: number[],
+  { beatLags, priorWidthOctaves }: ScoringModel,
+): { bpm: number; score: number } {
+  const scores = candidateBpms.map(bpm => {
+    const deviation = Math.log2(bpm / PRIOR_CENTRE_BPM) / priorWidthOctaves;
+    return (
+      averageCorrelation(autocorrelation, bpm, beatLags) *
+      Math.exp(-0.5 * deviation ** 2)
+    );
+  });
+  const score = Math.max(...scores);
+  return { bpm: candidateBpms[scores.indexOf(score)], score };
+}
+
+function averageCorrelation(
+  autocorrelation: Float32Array,
+  bpm: number,
+  beatLags: number[],
+): number {
+  const periodFrames = convertToPeriodFrames(bpm);
+  let sum = 0;
+  for (const beatLag of beatLags) {
+    sum += interpolateSample(autocorrelation, beatLag * periodFrames);
+  }
+  return sum / beatLags.length;
+}

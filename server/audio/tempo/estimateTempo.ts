@@ -1,0 +1,65 @@
+/**
+ * Tempo estimation after Percival and Tzanetakis, "Streamlined tempo estimation based on
+ * autocorrelation and cross-correlation with pulses" (2014): log spectral flux, generalised
+ * autocorrelation with harmonic enhancement, and cross-correlation with pulse trains.
+ *
+ * Here the autocorrelation runs per band, a tempo prior selects the octave, and the pulse trains
+ * span the whole recording, which gives the phase and a period finer than one frame.
+ */
+import type { TempoAnalysis } from '../../../model/bpm';
+import { ANALYSIS_SAMPLE_RATE_HZ } from '../signal/sampleRate';
+import { calculateAutocorrelation } from './autocorrelation';
+import { fitBeatGrid } from './beatGrid';
+import {
+  findStrongestPulse,
+  measurePulseSalience,
+  selectOctave,
+} from './beatPeriod';
+import { calculateOnsetStrength } from './onsetStrength';
+import { measureSpectralChange } from './spectralChange';
+
+const MIN_DURATION_S = 3;
+/** A constant tone aliases with the frame rate into periodic flux, but its spectrum does not change. */
+const MIN_SPECTRAL_CHANGE = 0.1;
+/** The salience that speech can reach by chance in one second. It falls with the root of the duration. */
+const CHANCE_SALIENCE = 0.075;
+const MIN_SALIENCE = 0.01;
+/** A smaller lead over an unrelated tempo lowers the confidence in proportion. */
+const UNAMBIGUOUS_MARGIN = 0.2;
+
+/** Returns the tempo of mono `samples` at ANALYSIS_SAMPLE_RATE_HZ, or null without a steady beat. */
+export function estimateTempo(samples: Float32Array): TempoAnalysis | null {
+  const durationS = samples.length / ANALYSIS_SAMPLE_RATE_HZ;
+  if (
+    durationS < MIN_DURATION_S ||
+    measureSpectralChange(samples) < MIN_SPECTRAL_CHANGE
+  ) {
+    return null;
+  }
+
+  const bands = calculateOnsetStrength(samples);
+  const autocorrelation = calculateAutocorrelation(bands);
+  const pulse = findStrongestPulse(autocorrelation);
+  const salience = measurePulseSalience(autocorrelation, pulse.bpm);
+  const requiredSalience = Math.max(
+    MIN_SALIENCE,
+    CHANCE_SALIENCE / Math.sqrt(durationS),
+  );
+  if (salience < requiredSalience) {
+    return null;
+  }
+
+  const beatBpm = selectOctave(autocorrelation, pulse.bpm, [0.5, 1, 2]);
+  const alternateFactor =
+    selectOctave(autocorrelation, beatBpm, [0.5, 2]) / beatBpm;
+  const { bpm, firstBeatS } = fitBeatGrid(bands, beatBpm);
+  return {
+    bpm,
+    alternateBpm: bpm * alternateFactor,
+    confidence:
+      (1 - requiredSalience / salience) *
+      Math.min(1, pulse.margin / UNAMBIGUOUS_MARGIN),
+    firstBeatS,
+    durationS,
+  };
+}
