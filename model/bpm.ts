@@ -8,7 +8,6 @@ export const MAX_AUDIO_DURATION_S = 15 * 60;
 /** The recording that `POST /bpm/identify` is calibrated for, sent as mono 16-bit WAV. */
 export const CLIP_DURATION_S = 10;
 export const CLIP_SAMPLE_RATE_HZ = 16_000;
-export const MAX_CLIP_BYTES = 10 * 1024 * 1024;
 
 /** For file pickers. The server detects the format from the content. */
 export const AUDIO_FILE_EXTENSIONS = [

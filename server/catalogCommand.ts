@@ -1,4 +1,5 @@
 import { program } from 'commander';
+import { createIngestCommand } from './audio/ingest/ingestCommand';
 import { createLoadDumpsCommand } from './catalog/dumps/loadDumpsCommand';
 import { createImportCommand } from './catalog/import/importCommand';
 
@@ -6,6 +7,7 @@ program
   .name('npm run catalog --')
   .description('Adds songs to the catalogue in the database at DATABASE_URL.')
   .addCommand(createImportCommand())
+  .addCommand(createIngestCommand())
   .addCommand(createLoadDumpsCommand())
   .parseAsync()
   .catch((error: Error) => {

@@ -1,0 +1,6 @@
+import type { ServerContext } from '../ServerContext';
+import type { AudioWorkerPool } from './AudioWorkerPool';
+
+export interface AudioContext extends ServerContext {
+  workerPool: AudioWorkerPool;
+}

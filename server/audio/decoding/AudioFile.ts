@@ -1,0 +1,60 @@
+import { readFile } from 'node:fs/promises';
+import { fileTypeFromBuffer } from 'file-type';
+import { UNSUPPORTED_AUDIO_MESSAGE } from '../../../model/bpm';
+import { ApiError } from '../../../model/errors';
+
+/** Each format is named by its file extension: `aac` is ADTS, `ogg` is Vorbis and `oga` is Ogg FLAC. */
+export type AudioFormat =
+  'aac' | 'aif' | 'flac' | 'm4a' | 'mp3' | 'oga' | 'ogg' | 'opus' | 'wav';
+
+export interface AudioFile {
+  format: AudioFormat;
+  /** The content after any ID3v2 tags. */
+  bytes: Buffer;
+}
+
+const FORMAT_BY_DETECTED_TYPE: Partial<Record<string, AudioFormat>> = {
+  '3gp': 'm4a',
+  aac: 'aac',
+  aif: 'aif',
+  flac: 'flac',
+  m4a: 'm4a',
+  m4b: 'm4a',
+  mp3: 'mp3',
+  mp4: 'm4a',
+  oga: 'oga',
+  ogg: 'ogg',
+  opus: 'opus',
+  wav: 'wav',
+};
+
+const ID3_HEADER_BYTES = 10;
+const ID3_FOOTER_FLAG = 0x10;
+
+/** Detects the format from the content. Throws `unsupported_media` for anything but audio. */
+export async function readAudioFile(filePath: string): Promise<AudioFile> {
+  const bytes = skipId3Tags(await readFile(filePath));
+  const detectedType = await fileTypeFromBuffer(bytes);
+  const format = detectedType && FORMAT_BY_DETECTED_TYPE[detectedType.ext];
+  if (!format) {
+    throw new ApiError('unsupported_media', UNSUPPORTED_AUDIO_MESSAGE);
+  }
+  return { format, bytes };
+}
+
+/** Taggers prepend ID3v2 to any format, and some pad it beyond its declared size. */
+function skipId3Tags(bytes: Buffer): Buffer {
+  let offset = 0;
+  while (bytes.toString('latin1', offset, offset + 3) === 'ID3') {
+    const footerBytes =
+      bytes[offset + 5] & ID3_FOOTER_FLAG ? ID3_HEADER_BYTES : 0;
+    const bodyBytes = bytes
+      .subarray(offset + 6, offset + ID3_HEADER_BYTES)
+      .reduce((size, sevenBits) => (size << 7) | sevenBits, 0);
+    offset += ID3_HEADER_BYTES + bodyBytes + footerBytes;
+    while (bytes[offset] === 0) {
+      offset++;
+    }
+  }
+  return bytes.subarray(offset);
+}

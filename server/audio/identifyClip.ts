@@ -1,0 +1,24 @@
+import type { Identification } from '../../model/bpm';
+import { findSongsByIds } from '../catalog/songRepository';
+import type { AudioContext } from './AudioContext';
+import { MIN_MATCH_SCORE } from './fingerprint/AlignmentScorer';
+import { rankMatches } from './fingerprint/rankMatches';
+import type { ReceivedFile } from './receiveFile';
+
+/** Identifies a clip among the shared songs and the uploads of `userId`. */
+export async function identifyClip(
+  { database, workerPool }: AudioContext,
+  userId: string | null,
+  { filePath, cancelSignal }: ReceivedFile,
+): Promise<Identification> {
+  const clip = await workerPool.runJob(
+    { name: 'analyseClip', input: filePath },
+    cancelSignal,
+  );
+  const matches = await rankMatches(database, clip.fingerprint, userId);
+  const songIds = matches
+    .filter(match => match.score >= MIN_MATCH_SCORE)
+    .map(match => match.songId);
+  const [song] = await findSongsByIds(database, songIds, userId);
+  return song ? { song, bpm: song.bpm } : { song: null, bpm: clip.bpm };
+}

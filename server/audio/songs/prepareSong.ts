@@ -1,0 +1,120 @@
+import { NO_STEADY_BEAT_MESSAGE } from '../../../model/bpm';
+import { ApiError } from '../../../model/errors';
+import type { MediaFile } from '../../media/MediaStore';
+import {
+  readAudioFile,
+  type AudioFile,
+  type AudioFormat,
+} from '../decoding/AudioFile';
+import { decodeTrack } from '../decoding/decodeAudio';
+import {
+  createFingerprint,
+  SONG_DENSITY,
+} from '../fingerprint/createFingerprint';
+import type { Fingerprint } from '../fingerprint/Fingerprint';
+import { findSpectralPeaks } from '../fingerprint/spectralPeaks';
+import { ANALYSIS_SAMPLE_RATE_HZ } from '../signal/sampleRate';
+import { estimateTempo } from '../tempo/estimateTempo';
+import { encodeMp3 } from './encodeMp3';
+import { estimateEnergy } from './estimateEnergy';
+import { readTags, type Tags } from './readTags';
+import { correctTempo, createSongTempo, type SongTempo } from './SongTempo';
+
+const PREVIEW_DURATION_S = 30;
+const PREVIEW_FADE_S = 0.3;
+/** Every player decodes these, unless an M4A file holds Apple Lossless. */
+const PLAYABLE_FORMATS: AudioFormat[] = ['mp3', 'm4a'];
+
+export interface SongRequest {
+  filePath: string;
+  includesFullLength: boolean;
+  includesCover: boolean;
+  /** Replaces the measured tempo. */
+  bpm?: number;
+}
+
+/** Everything that is derived from an audio file before its song is stored. */
+export interface PreparedSong {
+  tags: Tags;
+  tempo: SongTempo;
+  durationS: number;
+  energy: number;
+  fingerprint: Fingerprint;
+  preview: MediaFile;
+  fullLength: MediaFile | null;
+  cover: MediaFile | null;
+}
+
+export async function prepareSong({
+  filePath,
+  includesFullLength,
+  includesCover,
+  bpm,
+}: SongRequest): Promise<PreparedSong> {
+  const file = await readAudioFile(filePath);
+  const samples = await decodeTrack(file);
+  const durationS = samples.length / ANALYSIS_SAMPLE_RATE_HZ;
+  // A third of the way through is usually past the introduction.
+  const startS = Math.max(
+    0,
+    Math.min(durationS / 3, durationS - PREVIEW_DURATION_S),
+  );
+  const endS = Math.min(durationS, startS + PREVIEW_DURATION_S);
+  const tempo = determineTempo(samples, startS, bpm);
+  const tags = await readTags(filePath, file.format);
+  return {
+    tags,
+    tempo,
+    durationS,
+    energy: estimateEnergy(samples),
+    fingerprint: createFingerprint(findSpectralPeaks(samples), SONG_DENSITY),
+    preview: {
+      name: 'preview.mp3',
+      bytes: await encodeMp3(file, {
+        startS,
+        endS,
+        fadeS: PREVIEW_FADE_S,
+        bitrateKbps: 128,
+      }),
+    },
+    fullLength: includesFullLength
+      ? await createFullLengthFile(file, tags, durationS)
+      : null,
+    cover: includesCover ? tags.cover : null,
+  };
+}
+
+function determineTempo(
+  samples: Float32Array,
+  previewStartS: number,
+  statedBpm?: number,
+): SongTempo {
+  const analysis = estimateTempo(samples);
+  const measuredTempo = analysis && createSongTempo(analysis, previewStartS);
+  if (statedBpm !== undefined) {
+    return correctTempo(measuredTempo, statedBpm);
+  }
+  if (!measuredTempo) {
+    throw new ApiError('no_steady_beat', NO_STEADY_BEAT_MESSAGE);
+  }
+  return measuredTempo;
+}
+
+async function createFullLengthFile(
+  file: AudioFile,
+  { isLossless }: Tags,
+  durationS: number,
+): Promise<MediaFile> {
+  if (PLAYABLE_FORMATS.includes(file.format) && !isLossless) {
+    return { name: `audio.${file.format}`, bytes: file.bytes };
+  }
+  return {
+    name: 'audio.mp3',
+    bytes: await encodeMp3(file, {
+      startS: 0,
+      endS: durationS,
+      fadeS: 0,
+      bitrateKbps: 192,
+    }),
+  };
+}

@@ -1,0 +1,61 @@
+import { readFile } from 'node:fs/promises';
+import { fileTypeFromBuffer } from 'file-type';
+import {
+  parseBuffer,
+  selectCover,
+  type ICommonTagsResult,
+} from 'music-metadata';
+import type { MediaFile } from '../../media/MediaStore';
+import type { AudioFormat } from '../decoding/AudioFile';
+
+const COVER_EXTENSIONS = ['jpg', 'png', 'webp'];
+/** A cover is served at its original size, also in list rows. */
+const MAX_COVER_BYTES = 2 * 1024 * 1024;
+const ISRC_PATTERN = /^[A-Z]{2}[A-Z0-9]{3}\d{7}$/;
+
+export interface Tags {
+  title: string;
+  artist: string;
+  genres: string[];
+  isrc: string | null;
+  cover: MediaFile | null;
+  isLossless: boolean;
+}
+
+/** Unreadable tags count as absent, because the decoder decides whether a file is valid. */
+export async function readTags(
+  filePath: string,
+  format: AudioFormat,
+): Promise<Tags> {
+  const metadata = await parseBuffer(await readFile(filePath), {
+    path: `audio.${format}`,
+  }).catch(() => null);
+  const tags: Partial<ICommonTagsResult> = metadata?.common ?? {};
+  const {
+    title = '',
+    artist = '',
+    artists = [],
+    genres = [],
+    isrcs = [],
+  } = tags;
+  const picture = selectCover(tags.picture);
+  return {
+    title,
+    artist: artists.length > 1 ? artists.join('; ') : artist,
+    genres,
+    isrc:
+      isrcs
+        .map(code => code.replaceAll('-', '').toUpperCase())
+        .find(code => ISRC_PATTERN.test(code)) ?? null,
+    cover: picture && (await createCoverFile(picture.data)),
+    isLossless: metadata?.format.lossless ?? false,
+  };
+}
+
+/** The type comes from the content, so that a tag cannot make the server send HTML or SVG. */
+async function createCoverFile(bytes: Uint8Array): Promise<MediaFile | null> {
+  const extension = (await fileTypeFromBuffer(bytes))?.ext ?? '';
+  return COVER_EXTENSIONS.includes(extension) && bytes.length <= MAX_COVER_BYTES
+    ? { name: `cover.${extension}`, bytes }
+    : null;
+}

@@ -1,0 +1,90 @@
+import path from 'node:path';
+import { truncateText } from '../../../domain/song/extractSearchWords';
+import { ApiError } from '../../../model/errors';
+import { MAX_SONG_TEXT_LENGTH } from '../../../model/song';
+import type { SongInput } from '../../catalog/createSongRow';
+import { cleanText } from '../../catalog/import/cleanText';
+import { saveSongs } from '../../catalog/saveSongs';
+import type { Database } from '../../database/Database';
+import { createMediaUrl } from '../../media/mediaRoutes';
+import type {
+  MediaFile,
+  MediaLocation,
+  MediaStore,
+} from '../../media/MediaStore';
+import { insertFingerprint } from '../fingerprint/fingerprintRepository';
+import { upsertAudioFile } from './audioFileRepository';
+import type { PreparedSong } from './prepareSong';
+
+export interface SongOrigin extends MediaLocation {
+  /** Titles an untagged file. */
+  fileName: string;
+}
+
+/**
+ * Stores a song with its fingerprint and media, and returns its id. The media is written last, so
+ * that a failure to write it rolls `transaction` back.
+ */
+export async function storeSong(
+  transaction: Database,
+  mediaStore: MediaStore,
+  song: PreparedSong,
+  origin: SongOrigin,
+): Promise<string> {
+  const {
+    songIds: [songId],
+  } = await saveSongs(transaction, [createSongInput(song, origin)]);
+  const { contentHash } = origin;
+  const isStored = await upsertAudioFile(transaction, {
+    songId,
+    contentHash,
+    sizeBytes: sumMediaBytes(song),
+  });
+  if (!isStored) {
+    throw new ApiError(
+      'conflict',
+      'Another file with this title and artist is already in the catalogue.',
+    );
+  }
+  await insertFingerprint(transaction, songId, song.fingerprint);
+  await mediaStore.saveFiles(origin, listMediaFiles(song));
+  return songId;
+}
+
+export function sumMediaBytes(song: PreparedSong): number {
+  return listMediaFiles(song).reduce((sum, file) => sum + file.bytes.length, 0);
+}
+
+function listMediaFiles({
+  preview,
+  fullLength,
+  cover,
+}: PreparedSong): MediaFile[] {
+  return [preview, fullLength, cover].filter(file => file !== null);
+}
+
+function createSongInput(song: PreparedSong, origin: SongOrigin): SongInput {
+  const { tags, preview, fullLength, cover } = song;
+  return {
+    ...song.tempo,
+    source: origin.ownerId ? 'upload' : 'ingest',
+    ownerId: origin.ownerId,
+    title:
+      cleanName(tags.title) ||
+      cleanName(path.parse(origin.fileName).name) ||
+      'Untitled',
+    // A placeholder would make all untagged songs one artist, whom playlists keep apart.
+    artist: cleanName(tags.artist),
+    genres: tags.genres,
+    isrc: tags.isrc,
+    durationS: Math.max(1, Math.round(song.durationS)),
+    energy: song.energy,
+    previewUrl: createMediaUrl(origin, preview.name),
+    audioUrl: fullLength && createMediaUrl(origin, fullLength.name),
+    artUrl: cover && createMediaUrl(origin, cover.name),
+  };
+}
+
+function cleanName(text: string): string {
+  return truncateText(cleanText(text), MAX_SONG_TEXT_LENGTH);
+}
