@@ -11,11 +11,17 @@ export function splitWords(text: string): string[] {
     .map(word => truncateText(word, MAX_WORD_LENGTH));
 }
 
-/** Returns the distinct words that find `text`. "AC/DC" gives "ac", "dc" and "acdc". */
-export function extractSearchWords(text: string): string[] {
-  const joinedText = text.replace(/(\w)[-/.](?=\w)/g, '$1');
-  const joinedWords = joinedText === text ? [] : splitWords(joinedText);
-  return [...new Set([...splitWords(text), ...joinedWords])];
+/** Returns the distinct words that find any of `texts`. "AC/DC" gives "ac", "dc" and "acdc". */
+export function extractSearchWords(...texts: string[]): string[] {
+  const words: string[] = [];
+  for (const text of texts) {
+    words.push(...splitWords(text));
+    const joinedText = text.replace(/\b[-/.]\b/g, '');
+    if (joinedText !== text) {
+      words.push(...splitWords(joinedText));
+    }
+  }
+  return [...new Set(words)];
 }
 
 /** Counts code points, so that it never splits a surrogate pair. */

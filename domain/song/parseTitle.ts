@@ -22,16 +22,16 @@ export interface ParsedTitle {
   featuredArtists: string[];
 }
 
-/** A qualifier is in brackets, or follows a spaced dash or a semicolon. */
-const QUALIFIER_SEPARATOR = /[()[\]]|\s[-–—]\s|;\s/;
-const UNBRACKETED_FEATURING = /\s(?=(?:feat\.?|ft\.|featuring)\s)/i;
+/** A qualifier is in brackets, follows a spaced dash or a semicolon, or starts with "feat.". */
+const QUALIFIER_SEPARATOR =
+  /[()[\]]|\s[-–—]\s|;\s|\s(?=(?:feat\.?|ft\.|featuring)\s)/i;
 const FEATURING_PREFIX = /^(?:feat\.\s*|ft\.\s*|(?:feat|ft|featuring)\s+)/i;
 /** Case-sensitive: "(with Sia)" is a credit, and "(With You)" is part of a title. */
 const WITH_PREFIX = /^with\s+/;
 
 /** Phrases that name another release of the same recording, which has the same tempo. */
 const EDITION_PHRASES =
-  /\b(?:re ?master\w*|mono|stereo|explicit|clean|deluxe|bonus track)(?: (?:version|mix|edit))?\b|\b(?:single|album|radio|lp|original|main|7|45|edited) (?:version|mix|edit)\b|^(?:edit|original|single|(?:19|20)\d\d mix)$|^from .+|.*\bsoundtrack\b.*/g;
+  /\b(?:re ?master\w*|mono|stereo|explicit|clean|deluxe|bonus track)(?: (?:version|mix|edit))?\b|\b(?:single|album|radio|lp|original|main|7|45|edited) (?:version|mix|edit)\b|^(?:edit|mixed|original|single|(?:19|20)\d\d mix)$|^from .+|.*\bsoundtrack\b.*/g;
 
 /** In order of precedence. */
 const VERSION_PATTERNS: [SongVersion, RegExp][] = [
@@ -52,7 +52,6 @@ const VERSION_PATTERNS: [SongVersion, RegExp][] = [
 export function parseTitle(title: string): ParsedTitle {
   const [name = title, ...qualifiers] = title
     .split(QUALIFIER_SEPARATOR)
-    .flatMap(part => part.split(UNBRACKETED_FEATURING))
     .map(part => part.trim())
     .filter(part => part !== '');
   const titleParts = [normalizeText(name)];

@@ -73,7 +73,7 @@ export function createSongRow(input: SongInput): CreditedSongRow {
     firstBeatS: input.firstBeatS ?? null,
     previewFirstBeatS: input.previewFirstBeatS ?? null,
     searchName: truncateText(identity.baseTitle, MAX_SEARCH_QUERY_LENGTH),
-    searchWords: [...new Set([title, artist].flatMap(extractSearchWords))],
+    searchWords: extractSearchWords(title, artist),
   };
   return { row, artists: identity.artists };
 }

@@ -1,5 +1,7 @@
+import { calculateQuantile } from './calculateQuantile';
 import { getCell, type Column, type ColumnMap } from './mapColumns';
 import { parseDecimal } from './parseCells';
+import { detectDurationFormat, type DurationFormat } from './parseDuration';
 
 const FEATURES = [
   'energy',
@@ -8,15 +10,11 @@ const FEATURES = [
   'acousticness',
   'speechiness',
 ] as const;
-/** A typical song lasts about 3.5 minutes, 210 seconds or 210,000 milliseconds. */
-const MAX_MEDIAN_MINUTES = 15;
-const MAX_MEDIAN_SECONDS = 10_000;
 
 export type Feature = (typeof FEATURES)[number];
-export type DurationUnit = 'milliseconds' | 'seconds' | 'minutes';
 
 export interface Scales {
-  durationUnit: DurationUnit;
+  durationFormat: DurationFormat;
   maxPopularity: number;
   /** Null for a scale that has no linear mapping, such as AcousticBrainz's danceability of 0 to 3. */
   maxByFeature: Record<Feature, number | null>;
@@ -35,7 +33,10 @@ export function detectScales(columns: ColumnMap, sample: string[][]): Scales {
     values => getUpperValue(values) > 10,
   );
   return {
-    durationUnit: detectDurationUnit(columns.duration, sample),
+    durationFormat: detectDurationFormat(
+      columns.duration?.header ?? '',
+      sample.map(record => getCell(record, columns.duration)),
+    ),
     maxPopularity: isPopularityFraction ? 1 : 100,
     maxByFeature: Object.fromEntries(
       FEATURES.map((feature, index) => [
@@ -60,40 +61,11 @@ function detectFeatureMax(
   return isIntegral ? 10 : null;
 }
 
-function detectDurationUnit(
-  column: Column | undefined,
-  sample: string[][],
-): DurationUnit {
-  const header = column?.header ?? '';
-  if (/(?:ms|milliseconds)$/.test(header)) {
-    return 'milliseconds';
-  }
-  if (/(?:mins?|minutes)$/.test(header)) {
-    return 'minutes';
-  }
-  if (/(?:durations|lengths|secs?|seconds)$/.test(header)) {
-    return 'seconds';
-  }
-  const median = getQuantile(
-    readNumbers(sample, column).filter(value => value > 0),
-    0.5,
-  );
-  if (median > MAX_MEDIAN_SECONDS) {
-    return 'milliseconds';
-  }
-  return median > 0 && median <= MAX_MEDIAN_MINUTES ? 'minutes' : 'seconds';
-}
-
 function readNumbers(sample: string[][], column: Column | undefined): number[] {
   return sample.flatMap(record => parseDecimal(getCell(record, column)) ?? []);
 }
 
 /** Not the maximum, so that a few mistyped cells do not change the scale of a column. */
 function getUpperValue(values: number[]): number {
-  return getQuantile(values, 0.75);
-}
-
-function getQuantile(values: number[], fraction: number): number {
-  const sorted = values.toSorted((first, second) => first - second);
-  return sorted[Math.round((sorted.length - 1) * fraction)] ?? 0;
+  return calculateQuantile(values, 0.75);
 }

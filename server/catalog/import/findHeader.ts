@@ -1,5 +1,6 @@
 import { parse } from 'csv-parse/sync';
 import {
+  FIELDS,
   mapColumns,
   REQUIRED_FIELDS,
   type ColumnMap,
@@ -26,64 +27,77 @@ export interface TableHeader {
   columns: ColumnMap;
 }
 
-/** Returns the line and separator in the start of a table that give the most known columns. */
+/** Returns the first line and separator in the start of a table that give every required column. */
 export function findHeader(text: string, options: HeaderOptions): TableHeader {
-  const [header] = listCandidates(text, options).sort(
+  if (text.trim() === '') {
+    throw new Error('The table is empty.');
+  }
+  const rejectedHeaders: TableHeader[] = [];
+  for (const header of listCandidates(text, options)) {
+    if (listMissingFields(header, options).length === 0) {
+      return header;
+    }
+    if (header.lineNumber === 1 || Object.keys(header.columns).length > 0) {
+      rejectedHeaders.push(header);
+    }
+  }
+  const [closestHeader] = rejectedHeaders.sort(
     (first, second) =>
       Object.keys(second.columns).length - Object.keys(first.columns).length ||
       second.names.length - first.names.length,
   );
-  if (!header || text.trim() === '') {
-    throw new Error('The table is empty.');
-  }
-  assertRequiredColumns(header, options.columnOverrides ?? {});
-  return header;
+  throw new Error(describeRejection(closestHeader, options));
 }
 
-function listCandidates(text: string, options: HeaderOptions): TableHeader[] {
+function* listCandidates(
+  text: string,
+  options: HeaderOptions,
+): Generator<TableHeader> {
   const lines = [...text.matchAll(/[^\r\n]*(?:\r\n|\r|\n|$)/g)];
   const separators = options.separator ? [options.separator] : SEPARATORS;
-  return lines.slice(0, MAX_HEADER_LINE_NUMBER).flatMap((line, lineIndex) =>
-    separators.map(separator => {
+  for (const [index, line] of lines
+    .slice(0, MAX_HEADER_LINE_NUMBER)
+    .entries()) {
+    for (const separator of separators) {
       const [names = []] = parse(line[0], {
         delimiter: separator,
         relax_quotes: true,
         skip_records_with_error: true,
       });
-      return {
-        lineNumber: lineIndex + 1,
+      yield {
+        lineNumber: index + 1,
         endIndex: line.index + line[0].length,
         separator,
         names,
         columns: mapColumns(names, options.columnOverrides),
       };
-    }),
+    }
+  }
+}
+
+function listMissingFields(
+  { columns }: TableHeader,
+  { columnOverrides = {} }: HeaderOptions,
+): Field[] {
+  return FIELDS.filter(
+    field =>
+      !columns[field] &&
+      (REQUIRED_FIELDS.includes(field) || field in columnOverrides),
   );
 }
 
-function assertRequiredColumns(
-  { names, columns }: TableHeader,
-  overrides: ColumnOverrides,
-): void {
-  const expectedFields = new Set([
-    ...REQUIRED_FIELDS,
-    ...(Object.keys(overrides) as Field[]),
-  ]);
-  const missingFields = [...expectedFields].filter(field => !columns[field]);
-  if (missingFields.length === 0) {
-    return;
-  }
-  const quotedNames = names
+function describeRejection(
+  header: TableHeader,
+  options: HeaderOptions,
+): string {
+  const quotedNames = header.names
     .map(name => JSON.stringify(name))
     .join(', ')
     .slice(0, MAX_QUOTED_HEADER_LENGTH);
-  if (names.length === 1) {
-    throw new Error(
-      `No known separator in the header ${quotedNames}. Pass it with --separator.`,
-    );
+  if (header.names.length === 1) {
+    return `No known separator in the header ${quotedNames}. Pass it with --separator.`;
   }
-  const options = missingFields.map(field => `--column ${field}=HEADER`);
-  throw new Error(
-    `No column for ${missingFields.join(', ')} among the headers ${quotedNames}. Pass ${options.join(' ')}.`,
-  );
+  const missingFields = listMissingFields(header, options);
+  const columnOptions = missingFields.map(field => `--column ${field}=HEADER`);
+  return `No column for ${missingFields.join(', ')} among the headers ${quotedNames}. Pass ${columnOptions.join(' ')}.`;
 }

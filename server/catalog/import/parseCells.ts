@@ -1,29 +1,19 @@
-const DECIMAL_NUMBER = /^[+-]?(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?$/i;
-const GROUPED_INTEGER = /^\d{1,3}(?:[\s,.'’]\d{3})+$/;
-const CLOCK_TIME = /^\d+(?::[0-5]\d){1,2}(?:\.\d+)?$/;
+const DECIMAL_NUMBER = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
 const PYTHON_OR_JSON_LIST = /^\[(?:['"].*['"])?\]$/;
 const QUOTED_ITEM = /'((?:[^'\\]|\\.)*)'|"((?:[^"\\]|\\.)*)"/g;
 const ISRC = /^[A-Z]{2}[A-Z\d]{3}\d{7}$/;
 const MAX_URL_LENGTH = 2000;
 
-/** Accepts a decimal point or comma, and a trailing "%" or "BPM". */
+/** Accepts a decimal point or comma, full-width digits, and a trailing "%" or "BPM". */
 export function parseDecimal(cell: string): number | null {
-  const text = cell.replace(/\s*(?:%|bpm)$/i, '').replace(',', '.');
+  if (DECIMAL_NUMBER.test(cell)) {
+    return Number(cell);
+  }
+  const text = cell
+    .normalize('NFKC')
+    .replace(/ ?(?:%|bpm)$/i, '')
+    .replace(',', '.');
   return DECIMAL_NUMBER.test(text) ? Number(text) : null;
-}
-
-/** Like `parseDecimal`, but reads "215,000" and "215.000" as 215000. */
-export function parseGroupedNumber(cell: string): number | null {
-  return GROUPED_INTEGER.test(cell)
-    ? Number(cell.replace(/\D/g, ''))
-    : parseDecimal(cell);
-}
-
-/** Returns the seconds in "m:ss" or "h:mm:ss". */
-export function parseClockTime(cell: string): number | null {
-  return CLOCK_TIME.test(cell)
-    ? cell.split(':').reduce((totalS, part) => totalS * 60 + Number(part), 0)
-    : null;
 }
 
 export function parseBoolean(cell: string): boolean {

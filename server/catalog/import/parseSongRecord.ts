@@ -1,19 +1,15 @@
 import type { SongInput } from '../createSongRow';
 import { cleanText } from './cleanText';
-import type { DurationUnit, Feature, Scales } from './detectScales';
+import type { Feature, Scales } from './detectScales';
 import { getCell, type ColumnMap } from './mapColumns';
 import {
   parseBoolean,
-  parseClockTime,
   parseDecimal,
-  parseGroupedNumber,
   parseHttpsUrl,
   parseIsrc,
   parseListLiteral,
 } from './parseCells';
-
-const SECONDS_PER_UNIT = { milliseconds: 0.001, seconds: 1, minutes: 60 };
-const MAX_DURATION_S = 86_400;
+import { parseDuration } from './parseDuration';
 
 /**
  * A `track_genre` column holds Spotify's recommendation seeds, several of which do not mean what
@@ -55,7 +51,7 @@ export function parseSongRecord(
     bpm: parseDecimal(getCell(record, columns.bpm)) ?? 0,
     durationS: parseDuration(
       getCell(record, columns.duration),
-      scales.durationUnit,
+      scales.durationFormat,
     ),
     genres: parseGenreLabels(record, columns),
     popularity: popularity === null ? null : Math.round(popularity * 100),
@@ -93,15 +89,6 @@ function parseGenreLabels(record: string[], { genres }: ColumnMap): string[] {
   return genres?.header === 'trackgenre'
     ? labels.map(label => LABEL_BY_SPOTIFY_SEED.get(label) ?? label)
     : labels;
-}
-
-function parseDuration(cell: string, unit: DurationUnit): number | null {
-  const value =
-    unit === 'milliseconds' ? parseGroupedNumber(cell) : parseDecimal(cell);
-  const durationS = Math.round(
-    parseClockTime(cell) ?? (value ?? 0) * SECONDS_PER_UNIT[unit],
-  );
-  return durationS > 0 && durationS <= MAX_DURATION_S ? durationS : null;
 }
 
 /** Returns the cell's value as a fraction of `maxValue`, or null outside 0 to 1. */

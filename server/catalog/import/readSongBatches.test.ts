@@ -116,6 +116,9 @@ describe('cell values', () => {
     ['duration', '210000'],
     ['duration', '210.2'],
     ['duration', '3.5'],
+    ['duration', '3.5 min'],
+    ['duration', '２１０'],
+    ['Time', '03:30:00'],
     ['Time', '3:30'],
     ['length', '0:03:30'],
   ])('reads %s %s as 210 seconds', async (header, cell) => {

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { createSongRow, type CreditedSongRow } from '../createSongRow';
 import { detectScales, type Scales } from './detectScales';
 import type { TableHeader } from './findHeader';
@@ -8,6 +9,8 @@ import { openTables } from './openTables';
 import { parseSongRecord } from './parseSongRecord';
 import { readTable, type Table, type TableOptions } from './readTable';
 
+/** Parsing yields to the event loop this often, so that it does not delay the previous batch's queries. */
+const YIELD_INTERVAL_ROW_COUNT = 25;
 const NO_DURATION_NOTE = 'without a duration, which a playlist needs';
 
 export interface ReadOptions extends TableOptions {
@@ -45,6 +48,9 @@ async function* parseSongs(
     const songs: CreditedSongRow[] = [];
     for (const record of records) {
       rowNumber += 1;
+      if (rowNumber % YIELD_INTERVAL_ROW_COUNT === 0) {
+        await setImmediate();
+      }
       if (isBlank(record)) {
         continue;
       }

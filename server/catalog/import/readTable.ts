@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import { pipeline, type Readable } from 'node:stream';
 import { parse } from 'csv-parse';
 import { findHeader, type HeaderOptions, type TableHeader } from './findHeader';
 
@@ -32,7 +32,9 @@ export async function readTable(
     yield '\n'.repeat(header.lineNumber) + start.slice(header.endIndex);
     yield* chunks;
   }
-  const records = Readable.from(readBody()).compose(
+  // An error destroys the parser, so it reaches the consumer of `batches`.
+  const records = pipeline(
+    readBody(),
     parse({
       delimiter: header.separator,
       record_delimiter: ['\r\n', '\n', '\r'],
@@ -42,6 +44,7 @@ export async function readTable(
       relax_column_count: true,
       relax_quotes: true,
     }),
+    () => {},
   );
   return { header, batches: groupIntoBatches(records) };
 }
