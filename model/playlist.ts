@@ -8,6 +8,7 @@ import { tuningSchema } from './tuning';
 
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_TRACK_COUNT = 1000;
+export const MAX_PLAYLIST_COUNT = 1000;
 
 export const modeSchema = z.enum(['tempo', 'run', 'golf', 'ride']);
 export type Mode = z.infer<typeof modeSchema>;
@@ -53,6 +54,8 @@ export const playlistSchema = publicPlaylistSchema.extend({
   id: z.uuid(),
   tuning: tuningSchema,
   updatedAt: z.iso.datetime({ offset: true }),
+  /** On a conflict copy, the id of the version that won. The server sets it; a client can only clear it. */
+  conflictOfId: z.uuid().nullable().default(null),
   // The server sets the remaining fields and ignores the values that a client sends.
   ownerId: z.string().nullable().default(null),
   shareId: z.string().nullable().default(null),
@@ -60,3 +63,13 @@ export const playlistSchema = publicPlaylistSchema.extend({
   revision: z.int().nonnegative().default(0),
 });
 export type Playlist = z.infer<typeof playlistSchema>;
+
+/** `local`: the server has no version yet. `pending`: it has an earlier one. */
+export type SyncState = 'local' | 'synced' | 'pending' | 'conflict';
+
+/** A playlist on the Shelf. */
+export interface SavedPlaylist extends Playlist {
+  syncState: SyncState;
+  /** The server's reason for refusing the pending edit. */
+  rejectionMessage: string | null;
+}

@@ -1,3 +1,5 @@
+import type { Unsubscribe } from './ListenerSet';
+
 /** Synchronous local storage that survives a restart. */
 export interface KeyValueStore {
   getString(key: string): string | undefined;
@@ -5,6 +7,8 @@ export interface KeyValueStore {
   setString(key: string, value: string): void;
   removeKey(key: string): void;
   getAllKeys(): string[];
+  /** Reports each key that another browser tab writes or removes. Absent where the storage has one writer. */
+  subscribeToExternalChanges?(listener: (key: string) => void): Unsubscribe;
 }
 
 export function removeKeysWithPrefix(

@@ -11,5 +11,14 @@ export function createLocalStore(id: string): KeyValueStore {
       Object.keys(localStorage)
         .filter(key => key.startsWith(prefix))
         .map(key => key.slice(prefix.length)),
+    subscribeToExternalChanges(listener) {
+      function handleStorageEvent({ key }: StorageEvent): void {
+        if (key?.startsWith(prefix)) {
+          listener(key.slice(prefix.length));
+        }
+      }
+      window.addEventListener('storage', handleStorageEvent);
+      return () => window.removeEventListener('storage', handleStorageEvent);
+    },
   };
 }

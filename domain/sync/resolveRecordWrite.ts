@@ -1,0 +1,119 @@
+/** The server's validation and conflict rules for records. */
+import { ApiError } from '../../model/errors';
+import { rideSchema } from '../../model/ride';
+import {
+  DEFAULT_RUN_SETTINGS,
+  runSettingsSchema,
+} from '../../model/runSettings';
+import { swingMeasureSchema } from '../../model/swing';
+import {
+  MAX_RECORD_COUNT,
+  SETTINGS_RECORD_ID,
+  settingsKindSchema,
+  type PutRecordRequest,
+  type RecordFields,
+  type RecordKind,
+  type SyncedRecord,
+} from '../../model/sync';
+import { DEFAULT_PROFILE, profileSchema } from '../../model/user';
+import { formatCount } from '../format/numbers';
+import { capTimestamp } from './capTimestamp';
+
+/** The edit that last set a field. */
+export interface FieldVersion {
+  revision: number;
+  updatedAt: string;
+}
+
+export interface StoredRecord extends SyncedRecord {
+  fieldVersions: Record<string, FieldVersion>;
+}
+
+/** `defaults` completes a partial value for validation. */
+const DEFINITION_BY_KIND = {
+  profile: { schema: profileSchema, defaults: DEFAULT_PROFILE },
+  runSettings: { schema: runSettingsSchema, defaults: DEFAULT_RUN_SETTINGS },
+  ride: { schema: rideSchema, defaults: {} },
+  swingMeasure: { schema: swingMeasureSchema, defaults: {} },
+};
+
+/**
+ * Returns the record to store, or null when it is already deleted. Where another device has set a
+ * field since `baseRevision`, the later `updatedAt` wins.
+ */
+export function resolveRecordWrite(
+  current: StoredRecord | null,
+  request: PutRecordRequest,
+  serverTime: Date,
+): StoredRecord | null {
+  const { kind, id, baseRevision } = request;
+  const changes = parseChanges(request);
+  if (current?.value === null) {
+    return null;
+  }
+  const revision = (current?.revision ?? 0) + 1;
+  if (changes === null) {
+    return { kind, id, revision, value: null, fieldVersions: {} };
+  }
+
+  const updatedAt = capTimestamp(request.updatedAt, serverTime);
+  const value = { ...current?.value };
+  const fieldVersions = { ...current?.fieldVersions };
+  for (const [name, field] of Object.entries(changes)) {
+    const version = fieldVersions[name];
+    const hasLaterEdit =
+      version &&
+      version.revision > baseRevision &&
+      version.updatedAt > updatedAt;
+    if (!hasLaterEdit) {
+      value[name] = field;
+      fieldVersions[name] = { revision, updatedAt };
+    }
+  }
+  return { kind, id, revision, value, fieldVersions };
+}
+
+/** Throws when an account with `recordCount` records of `kind` cannot have another. */
+export function assertRecordQuota(kind: RecordKind, recordCount: number): void {
+  if (recordCount >= MAX_RECORD_COUNT) {
+    const limit = formatCount(
+      MAX_RECORD_COUNT,
+      kind === 'ride' ? 'ride' : 'swing measure',
+    );
+    throw new ApiError(
+      'quota_exceeded',
+      `An account holds up to ${limit}. Delete one to make room.`,
+    );
+  }
+}
+
+function parseChanges({
+  kind,
+  id,
+  value,
+}: PutRecordRequest): RecordFields | null {
+  const isValidId = settingsKindSchema.safeParse(kind).success
+    ? id === SETTINGS_RECORD_ID && value !== null
+    : id !== SETTINGS_RECORD_ID && (value === null || value.id === id);
+  if (!isValidId) {
+    throw new ApiError(
+      'invalid_request',
+      `id: does not match kind ${kind} and its value`,
+    );
+  }
+  if (value === null) {
+    return null;
+  }
+  const { schema, defaults } = DEFINITION_BY_KIND[kind];
+  const result = schema.safeParse({ ...defaults, ...value });
+  if (!result.success) {
+    const [{ path, message }] = result.error.issues;
+    throw new ApiError(
+      'invalid_request',
+      `value.${path.join('.')}: ${message}`,
+    );
+  }
+  return Object.fromEntries(
+    Object.entries(result.data).filter(([name]) => name in value),
+  );
+}

@@ -1,0 +1,100 @@
+/** A track's media and privacy come from the catalogue at the time of reading, never from a client. */
+import {
+  publicPlaylistSchema,
+  type Playlist,
+  type PublicPlaylist,
+} from '../../model/playlist';
+import { PRIVATE_TRACK_TITLE } from '../../model/share';
+import type { Song, SongMedia } from '../../model/song';
+import type { Track } from '../../model/track';
+
+export type SongsById = ReadonlyMap<string, Song>;
+
+export const NO_MEDIA: SongMedia = {
+  previewUrl: null,
+  audioUrl: null,
+  artUrl: null,
+  firstBeatS: null,
+  previewFirstBeatS: null,
+};
+
+/** `songs` holds the songs that the playlist's owner may play. */
+export function resolveOwnPlaylist(
+  playlist: Playlist,
+  songs: SongsById,
+): Playlist {
+  return {
+    ...playlist,
+    tracks: playlist.tracks.map(track => {
+      const song = songs.get(track.songId);
+      return song ? resolveTrack(track, song) : track;
+    }),
+  };
+}
+
+/** A song that is missing from `songs` may have been private, so its track is redacted too. */
+export function createPublicPlaylist(
+  playlist: Playlist,
+  songs: SongsById,
+): PublicPlaylist {
+  return publicPlaylistSchema.parse({
+    ...playlist,
+    tracks: playlist.tracks.map((track, index) => {
+      const song = songs.get(track.songId);
+      return song && !song.isPrivate
+        ? resolveTrack(track, song)
+        : redactTrack(track, index);
+    }),
+  });
+}
+
+function resolveTrack(track: Track, song: Song): Track {
+  const {
+    isPrivate,
+    previewUrl,
+    audioUrl,
+    artUrl,
+    firstBeatS,
+    previewFirstBeatS,
+  } = song;
+  return {
+    ...track,
+    isPrivate,
+    previewUrl,
+    audioUrl,
+    artUrl,
+    firstBeatS,
+    previewFirstBeatS,
+  };
+}
+
+/** Keeps only what the tempo chart needs. */
+function redactTrack(
+  {
+    bpm,
+    matchedBpm,
+    verified,
+    durationS,
+    playDurationS,
+    position,
+    segmentRef,
+  }: Track,
+  index: number,
+): Track {
+  return {
+    ...NO_MEDIA,
+    songId: `ffffffff-ffff-4fff-bfff-${String(index).padStart(12, '0')}`,
+    title: PRIVATE_TRACK_TITLE,
+    artist: '',
+    isrc: null,
+    isPrivate: true,
+    scores: null,
+    bpm,
+    matchedBpm,
+    verified,
+    durationS,
+    playDurationS,
+    position,
+    segmentRef,
+  };
+}

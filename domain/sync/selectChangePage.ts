@@ -1,0 +1,42 @@
+import type { Playlist } from '../../model/playlist';
+import {
+  SYNC_PAGE_SIZE,
+  type SyncedRecord,
+  type SyncResponse,
+} from '../../model/sync';
+
+export interface PlaylistChange {
+  id: string;
+  /** Null in a tombstone. */
+  playlist: Playlist | null;
+  changeNumber: number;
+}
+
+export interface RecordChange extends SyncedRecord {
+  changeNumber: number;
+}
+
+/** Returns the first SYNC_PAGE_SIZE changes after `sinceChangeNumber`, from both lists together. */
+export function selectChangePage(
+  playlistChanges: PlaylistChange[],
+  recordChanges: RecordChange[],
+  sinceChangeNumber: number,
+): SyncResponse {
+  const changeNumbers = [...playlistChanges, ...recordChanges]
+    .map(({ changeNumber }) => changeNumber)
+    .filter(changeNumber => changeNumber > sinceChangeNumber)
+    .sort((first, second) => first - second);
+  const pageChangeNumbers = changeNumbers.slice(0, SYNC_PAGE_SIZE);
+  const isOnPage = ({ changeNumber }: { changeNumber: number }): boolean =>
+    pageChangeNumbers.includes(changeNumber);
+  const pagePlaylistChanges = playlistChanges.filter(isOnPage);
+  return {
+    playlists: pagePlaylistChanges.flatMap(({ playlist }) => playlist ?? []),
+    deletedPlaylistIds: pagePlaylistChanges
+      .filter(({ playlist }) => !playlist)
+      .map(({ id }) => id),
+    records: recordChanges.filter(isOnPage),
+    cursor: String(Math.max(sinceChangeNumber, ...pageChangeNumbers)),
+    hasMore: changeNumbers.length > SYNC_PAGE_SIZE,
+  };
+}

@@ -1,0 +1,112 @@
+/** The sync protocol, which docs/sync.md describes. */
+import { z } from 'zod';
+import { MAX_TRACK_COUNT, playlistSchema } from './playlist';
+import { trackSchema } from './track';
+
+export const MAX_PLAYLIST_BODY_BYTES = 2_000_000;
+/** The limit on a user's rides, and separately on their swing measures. */
+export const MAX_RECORD_COUNT = 1000;
+export const SYNC_PAGE_SIZE = 50;
+
+const revisionSchema = z.int32().nonnegative();
+
+/** A playlist as a client may send it. `matchedBpm` is optional, because the server can derive it. */
+const sentPlaylistSchema = playlistSchema.extend({
+  tracks: z
+    .array(trackSchema.partial({ matchedBpm: true }))
+    .max(MAX_TRACK_COUNT, `A playlist holds up to ${MAX_TRACK_COUNT} songs.`),
+});
+export type SentPlaylist = z.infer<typeof sentPlaylistSchema>;
+
+export const putPlaylistRequestSchema = z.object({
+  mutationId: z.uuid(),
+  baseRevision: revisionSchema,
+  playlist: sentPlaylistSchema,
+});
+export type PutPlaylistRequest = z.infer<typeof putPlaylistRequestSchema>;
+
+export const putPlaylistResponseSchema = z.object({
+  /** The current version, or null when the playlist is deleted. */
+  playlist: playlistSchema.nullable(),
+  conflictCopy: playlistSchema.nullable(),
+  /** The revision that the sent version received, or null when it became `conflictCopy`. */
+  acceptedRevision: revisionSchema.nullable(),
+});
+export type PutPlaylistResponse = z.infer<typeof putPlaylistResponseSchema>;
+
+export const playlistParamsSchema = z.object({ id: z.uuid() });
+
+export const deletePlaylistQuerySchema = z.object({
+  baseRevision: z.coerce.number().pipe(revisionSchema),
+});
+
+export const playlistsQuerySchema = z.object({ cursor: z.uuid().optional() });
+
+export const playlistsResponseSchema = z.object({
+  playlists: z.array(playlistSchema),
+  /** The `cursor` parameter of the next page, or null on the last page. */
+  cursor: z.string().nullable(),
+  hasMore: z.boolean(),
+});
+export type PlaylistsResponse = z.infer<typeof playlistsResponseSchema>;
+
+export const settingsKindSchema = z.enum(['profile', 'runSettings']);
+export type SettingsKind = z.infer<typeof settingsKindSchema>;
+
+/** A record is any synced value other than a playlist. */
+export const recordKindSchema = z.enum([
+  ...settingsKindSchema.options,
+  'ride',
+  'swingMeasure',
+]);
+export type RecordKind = z.infer<typeof recordKindSchema>;
+
+/** A user has one record of each settings kind, and this is its id. */
+export const SETTINGS_RECORD_ID = 'current';
+
+export const recordKeySchema = z.object({
+  kind: recordKindSchema,
+  id: z.union([z.uuid(), z.literal(SETTINGS_RECORD_ID)]),
+});
+export type RecordKey = z.infer<typeof recordKeySchema>;
+
+export const recordFieldsSchema = z.record(z.string(), z.unknown());
+export type RecordFields = z.infer<typeof recordFieldsSchema>;
+
+export const putRecordRequestSchema = recordKeySchema.extend({
+  mutationId: z.uuid(),
+  baseRevision: revisionSchema,
+  updatedAt: z.iso.datetime({ offset: true }),
+  /** The changed fields of a settings record, a whole ride or swing measure, or null to delete one. */
+  value: recordFieldsSchema.nullable(),
+});
+export type PutRecordRequest = z.infer<typeof putRecordRequestSchema>;
+
+export const syncedRecordSchema = recordKeySchema.extend({
+  revision: revisionSchema,
+  /** Every field that the user has set, or null when the record is deleted. */
+  value: recordFieldsSchema.nullable(),
+});
+export type SyncedRecord = z.infer<typeof syncedRecordSchema>;
+
+export const putRecordResponseSchema = z.object({
+  record: syncedRecordSchema,
+  acceptedRevision: revisionSchema.nullable(),
+});
+export type PutRecordResponse = z.infer<typeof putRecordResponseSchema>;
+
+export const syncQuerySchema = z.object({
+  since: z
+    .string()
+    .regex(/^\d{0,15}$/, 'must be the cursor of an earlier response')
+    .optional(),
+});
+
+export const syncResponseSchema = z.object({
+  playlists: z.array(playlistSchema),
+  deletedPlaylistIds: z.array(z.uuid()),
+  records: z.array(syncedRecordSchema),
+  cursor: z.string(),
+  hasMore: z.boolean(),
+});
+export type SyncResponse = z.infer<typeof syncResponseSchema>;

@@ -1,0 +1,90 @@
+import { rideSchema, type Ride } from '../../model/ride';
+import {
+  DEFAULT_RUN_SETTINGS,
+  runSettingsSchema,
+  type RunSettings,
+} from '../../model/runSettings';
+import { swingMeasureSchema, type SwingMeasure } from '../../model/swing';
+import { DEFAULT_PROFILE, profileSchema, type Profile } from '../../model/user';
+import type { AppServices } from '../../services/AppServices';
+import type { SessionStore } from '../sessionStore';
+import { SYSTEM_CLOCK, type Clock } from './Clock';
+import { createCollectionStore, type CollectionStore } from './collectionStore';
+import { LocalReplica } from './LocalReplica';
+import { createSettingsStore, type SettingsStore } from './settingsStore';
+import { createShelfStore, type ShelfStore } from './shelfStore';
+import { createSyncStore, type SyncStore } from './syncStore';
+
+/** The stores whose data follows the account across devices. All but `shelf` also work signed out. */
+export interface SyncedStores {
+  shelf: ShelfStore;
+  profile: SettingsStore<Profile>;
+  runSettings: SettingsStore<RunSettings>;
+  rides: CollectionStore<Ride>;
+  swingMeasures: CollectionStore<SwingMeasure>;
+  sync: SyncStore;
+}
+
+export function createSyncedStores(
+  services: Pick<
+    AppServices,
+    'api' | 'foregroundMonitor' | 'keyValueStore' | 'networkMonitor'
+  >,
+  session: SessionStore,
+  clock: Clock = SYSTEM_CLOCK,
+): SyncedStores {
+  const replica = new LocalReplica(
+    services.keyValueStore,
+    session.getState().user?.id ?? null,
+  );
+  const undoablePlaylistIds = new Set<string>();
+  const table = replica.records;
+
+  session.subscribe(({ user }, { user: previousUser }) => {
+    if (user?.id !== previousUser?.id) {
+      replica.switchAccount(user?.id ?? null);
+    }
+  });
+
+  return {
+    shelf: createShelfStore({
+      table: replica.playlists,
+      session,
+      undoablePlaylistIds,
+      clock,
+    }),
+    profile: createSettingsStore({
+      table,
+      clock,
+      kind: 'profile',
+      schema: profileSchema,
+      getDefaults: () => session.getState().user ?? DEFAULT_PROFILE,
+    }),
+    runSettings: createSettingsStore({
+      table,
+      clock,
+      kind: 'runSettings',
+      schema: runSettingsSchema,
+      getDefaults: () => DEFAULT_RUN_SETTINGS,
+    }),
+    rides: createCollectionStore({
+      table,
+      clock,
+      kind: 'ride',
+      schema: rideSchema,
+    }),
+    swingMeasures: createCollectionStore({
+      table,
+      clock,
+      kind: 'swingMeasure',
+      schema: swingMeasureSchema,
+    }),
+    sync: createSyncStore({
+      services,
+      session,
+      replica,
+      undoablePlaylistIds,
+      clock,
+    }),
+  };
+}

@@ -1,0 +1,84 @@
+import type { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand';
+import { shallow } from 'zustand/vanilla/shallow';
+import { getLocalValue, type SyncEntry } from '../../domain/sync/SyncEntry';
+import type { RecordFields, RecordKind, SettingsKind } from '../../model/sync';
+import type { Clock } from './Clock';
+import type { EntryTable } from './EntryTable';
+import { formatRecordKey } from './recordKey';
+
+interface CollectionItem extends RecordFields {
+  id: string;
+  createdAt: string;
+}
+
+/** An action returns false when the storage is full. */
+export interface CollectionState<Item> {
+  /** Newest first. */
+  items: Item[];
+  /** Adds `item`, or replaces the one with its id. A deleted id is final, so Undo needs a new one. */
+  saveItem(item: Item): boolean;
+  deleteItem(id: string): boolean;
+}
+
+export type CollectionStore<Item> = StoreApi<CollectionState<Item>>;
+
+interface CollectionStoreOptions<Item> {
+  table: EntryTable<RecordFields>;
+  clock: Clock;
+  kind: Exclude<RecordKind, SettingsKind>;
+  schema: z.ZodType<Item>;
+}
+
+/** The records of one kind of which a user has many. */
+export function createCollectionStore<Item extends CollectionItem>({
+  table,
+  clock,
+  kind,
+  schema,
+}: CollectionStoreOptions<Item>): CollectionStore<Item> {
+  const itemByEntry = new WeakMap<SyncEntry<RecordFields>, Item | undefined>();
+
+  function parseEntry(entry: SyncEntry<RecordFields>): Item | undefined {
+    if (!itemByEntry.has(entry)) {
+      itemByEntry.set(entry, schema.safeParse(getLocalValue(entry)).data);
+    }
+    return itemByEntry.get(entry);
+  }
+
+  function listItems(): Item[] {
+    return [...table.cache.getState()]
+      .filter(([entryId]) =>
+        entryId.startsWith(formatRecordKey({ kind, id: '' })),
+      )
+      .flatMap(([, entry]) => parseEntry(entry) ?? [])
+      .sort(
+        (first, second) =>
+          Date.parse(second.createdAt) - Date.parse(first.createdAt),
+      );
+  }
+
+  const store = createStore<CollectionState<Item>>(() => ({
+    items: listItems(),
+    saveItem: item =>
+      table.queueValue(
+        formatRecordKey({ kind, id: item.id }),
+        schema.parse(item),
+        clock.getTimestamp(),
+      ),
+    deleteItem: id =>
+      table.queueValue(
+        formatRecordKey({ kind, id }),
+        null,
+        clock.getTimestamp(),
+      ),
+  }));
+
+  table.cache.subscribe(() => {
+    const items = listItems();
+    if (!shallow(items, store.getState().items)) {
+      store.setState({ items });
+    }
+  });
+  return store;
+}

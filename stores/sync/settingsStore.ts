@@ -1,0 +1,78 @@
+import type { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand';
+import { isSameJson } from '../../domain/sync/isSameJson';
+import {
+  EMPTY_ENTRY,
+  getLocalValue,
+  type SyncEntry,
+} from '../../domain/sync/SyncEntry';
+import {
+  SETTINGS_RECORD_ID,
+  type RecordFields,
+  type SettingsKind,
+} from '../../model/sync';
+import type { Clock } from './Clock';
+import type { EntryTable } from './EntryTable';
+import { formatRecordKey } from './recordKey';
+
+export interface SettingsState<Settings> {
+  value: Settings;
+  /** Stores the fields that differ from `value`. Throws for an invalid field; returns false when the storage is full. */
+  updateFields(changes: Partial<Settings>): boolean;
+}
+
+export type SettingsStore<Settings> = StoreApi<SettingsState<Settings>>;
+
+interface SettingsStoreOptions<Settings> {
+  table: EntryTable<RecordFields>;
+  clock: Clock;
+  kind: SettingsKind;
+  schema: z.ZodType<Settings>;
+  /** Supplies the fields that the user has never set. */
+  getDefaults(): Settings;
+}
+
+/** A record of which each user has one. It syncs field by field. */
+export function createSettingsStore<Settings extends RecordFields>({
+  table,
+  clock,
+  kind,
+  schema,
+  getDefaults,
+}: SettingsStoreOptions<Settings>): SettingsStore<Settings> {
+  const entryId = formatRecordKey({ kind, id: SETTINGS_RECORD_ID });
+
+  function parseEntry(entry: SyncEntry<RecordFields> = EMPTY_ENTRY): Settings {
+    const defaults = schema.parse(getDefaults());
+    return (
+      schema.safeParse({ ...defaults, ...getLocalValue(entry) }).data ??
+      defaults
+    );
+  }
+
+  const store = createStore<SettingsState<Settings>>((_set, get) => ({
+    value: parseEntry(table.cache.getState().get(entryId)),
+    updateFields(changes) {
+      const { value } = get();
+      const changedFields = Object.entries(
+        schema.parse({ ...value, ...changes }),
+      ).filter(([name, field]) => !isSameJson(field, value[name]));
+      return (
+        changedFields.length === 0 ||
+        table.queueValue(
+          entryId,
+          Object.fromEntries(changedFields),
+          clock.getTimestamp(),
+        )
+      );
+    },
+  }));
+
+  table.cache.subscribe(entries => {
+    const value = parseEntry(entries.get(entryId));
+    if (!isSameJson(value, store.getState().value)) {
+      store.setState({ value });
+    }
+  });
+  return store;
+}

@@ -1,0 +1,125 @@
+import { createStore, type StoreApi } from 'zustand';
+import { createUuid } from '../../domain/createUuid';
+import {
+  canCancelDeletion,
+  cancelDeletion,
+  getLocalValue,
+  type SyncEntry,
+} from '../../domain/sync/SyncEntry';
+import { playlistSchema, type Playlist } from '../../model/playlist';
+import type { SessionStore } from '../sessionStore';
+import type { Clock } from './Clock';
+import type { EntryTable } from './EntryTable';
+import {
+  createPlaylistSelector,
+  type SavedPlaylists,
+} from './playlistSelector';
+
+/** A deletion is not sent for this long, so that Undo keeps the playlist's id and share link. */
+export const UNDO_TIMEOUT_MS = 8000;
+
+/** An action that returns false or null has changed nothing. */
+export interface ShelfState {
+  playlists: SavedPlaylists;
+  /** Requires a user. Returns false when the storage is full. */
+  savePlaylist(playlist: Playlist): boolean;
+  /** Passes the latest stored version to `edit`. Returns false when there is none, or the storage is full. */
+  updatePlaylist(
+    playlistId: string,
+    edit: (playlist: Playlist) => Playlist,
+  ): boolean;
+  /** Returns a function that undoes the deletion. */
+  deletePlaylist(playlistId: string): (() => void) | null;
+}
+
+export type ShelfStore = StoreApi<ShelfState>;
+
+interface ShelfStoreOptions {
+  table: EntryTable<Playlist>;
+  session: SessionStore;
+  undoablePlaylistIds: Set<string>;
+  clock: Clock;
+}
+
+export function createShelfStore({
+  table,
+  session,
+  undoablePlaylistIds,
+  clock,
+}: ShelfStoreOptions): ShelfStore {
+  const selectPlaylists = createPlaylistSelector();
+  const store = createStore<ShelfState>(() => ({
+    playlists: selectPlaylists(table.cache.getState()),
+    savePlaylist,
+    updatePlaylist(playlistId, edit) {
+      const playlist = getLocalValue(table.readEntry(playlistId));
+      return (
+        playlist !== null && savePlaylist({ ...edit(playlist), id: playlistId })
+      );
+    },
+    deletePlaylist,
+  }));
+
+  function getUserId(): string | undefined {
+    return session.getState().user?.id;
+  }
+
+  function savePlaylist(playlist: Playlist): boolean {
+    if (!getUserId()) {
+      throw new Error('savePlaylist requires a session with a user');
+    }
+    const updatedAt = clock.getTimestamp();
+    return table.queueValue(
+      playlist.id,
+      playlistSchema.parse({ ...playlist, updatedAt }),
+      updatedAt,
+    );
+  }
+
+  function deletePlaylist(playlistId: string): (() => void) | null {
+    const userId = getUserId();
+    const previousEntry = table.readEntry(playlistId);
+    const playlist = getLocalValue(previousEntry);
+    if (
+      !playlist ||
+      !table.queueValue(playlistId, null, clock.getTimestamp())
+    ) {
+      return null;
+    }
+    undoablePlaylistIds.add(playlistId);
+    const cancelTimer = clock.startTimer(() => {
+      undoablePlaylistIds.delete(playlistId);
+      table.editListeners.emit({ isStored: true });
+    }, UNDO_TIMEOUT_MS);
+
+    let isUndone = false;
+    return () => {
+      if (isUndone || getUserId() !== userId) {
+        return;
+      }
+      isUndone = true;
+      cancelTimer();
+      undoablePlaylistIds.delete(playlistId);
+      restorePlaylist(playlist, previousEntry);
+    };
+  }
+
+  function restorePlaylist(
+    playlist: Playlist,
+    previousEntry: SyncEntry<Playlist>,
+  ): void {
+    if (canCancelDeletion(table.readEntry(playlist.id))) {
+      table.applyUserEdit(playlist.id, entry =>
+        cancelDeletion(entry, previousEntry),
+      );
+    } else {
+      // The server never reuses the id of a deleted playlist.
+      savePlaylist({ ...playlist, id: createUuid(), conflictOfId: null });
+    }
+  }
+
+  table.cache.subscribe(entries =>
+    store.setState({ playlists: selectPlaylists(entries) }),
+  );
+  return store;
+}
