@@ -1,0 +1,66 @@
+import type { Tone } from '../domain/playback/Tone';
+import type { Unsubscribe } from './ListenerSet';
+
+/** Stops what was scheduled and frees its resources. Call it once, also after a natural end. */
+export type Cancel = () => void;
+
+export interface ClipSchedule {
+  /** The time at which the clip's position `offsetS` is heard. A late start skips what it missed. */
+  startTimeS: number;
+  endTimeS: number;
+  offsetS: number;
+  /** Changes the tempo and preserves the pitch. */
+  rate: number;
+  /** The length of the fade that ends at `endTimeS`. */
+  fadeOutS: number;
+}
+
+/** A decoded recording. Four minutes of stereo take about 90 MB. */
+export interface AudioClip {
+  durationS: number;
+  schedulePlayback(schedule: ClipSchedule): Cancel;
+}
+
+/** What the lock screen shows. */
+export interface NowPlaying {
+  title: string;
+  artist: string;
+  album: string;
+  /** An absolute URL. */
+  artUrl: string | null;
+  durationS: number;
+  positionS: number;
+  isPlaying: boolean;
+}
+
+/** A lock-screen or headset command, or a change that the system imposes. */
+export type AudioEvent =
+  | { type: 'play' | 'pause' | 'stop' | 'next' | 'previous' }
+  | { type: 'seek'; positionS: number }
+  | { type: 'interruptionBegan' | 'outputDisconnected' }
+  | { type: 'interruptionEnded'; shouldResume: boolean };
+
+/** The app's claim on the system's audio output and media controls. */
+export interface AudioSession {
+  /** Claims the output and starts the audio clock. A browser requires a user gesture for the first call. */
+  activateSession(): Promise<void>;
+  /** Stops the audio clock, and keeps the claim so that an interruption can end. */
+  suspendSession(): void;
+  /** Stops the audio clock, and lets other apps resume. Never rejects. */
+  releaseSession(): Promise<void>;
+  setNowPlaying(nowPlaying: NowPlaying | null): void;
+  subscribe(listener: (event: AudioEvent) => void): Unsubscribe;
+}
+
+/** Every time is in seconds on the audio clock. */
+export interface AudioScheduler {
+  getCurrentTimeS(): number;
+  /** Downloads and decodes `url`. Rejects with `network_unavailable` when its host is unreachable. */
+  loadClip(url: string, signal: AbortSignal): Promise<AudioClip>;
+  scheduleTone(tone: Tone): Cancel;
+  /** Unlike a JavaScript timer, this fires while the phone is locked. */
+  scheduleCallback(timeS: number, callback: () => void): Cancel;
+}
+
+/** Screens use it through stores/player, which lets only one sound play at a time. */
+export interface AudioPlayer extends AudioSession, AudioScheduler {}

@@ -1,0 +1,50 @@
+/** The part of the Web Audio API that browsers and react-native-audio-api share, and what differs between them. */
+
+interface GraphParam {
+  value: number;
+  setValueAtTime(value: number, timeS: number): unknown;
+  linearRampToValueAtTime(value: number, timeS: number): unknown;
+}
+
+export interface GraphNode {
+  connect(destination: GraphNode | GraphParam): unknown;
+}
+
+export interface SourceNode extends GraphNode {
+  start(timeS: number): void;
+  stop(timeS: number): void;
+}
+
+export interface DecodedBuffer {
+  duration: number;
+}
+
+export interface BufferSourceNode extends SourceNode {
+  buffer: DecodedBuffer | null;
+  start(timeS: number, offsetS?: number): void;
+}
+
+interface GraphContext {
+  currentTime: number;
+  destination: GraphNode;
+  createBufferSource(): BufferSourceNode;
+  createGain(): GraphNode & { gain: GraphParam };
+  createOscillator(): SourceNode & { frequency: GraphParam };
+}
+
+/** A buffer source and the processing that follows it. */
+export interface SourceChain {
+  source: BufferSourceNode;
+  output: GraphNode;
+  /** The delay from `source` to `output`. */
+  latencyS: number;
+  releaseNodes?(): void;
+}
+
+export interface AudioGraph {
+  context: GraphContext;
+  decodeAudio(bytes: ArrayBuffer): Promise<DecodedBuffer>;
+  /** Returns a chain that plays at `rate` and at the original pitch. */
+  createStretchedSource(rate: number): SourceChain;
+  setEndedListener(source: SourceNode, listener: (() => void) | null): void;
+}

@@ -1,0 +1,136 @@
+import type { Tone } from '../../domain/playback/Tone';
+import type { HttpTransport } from '../api/HttpTransport';
+import type { AudioScheduler, Cancel, ClipSchedule } from '../AudioPlayer';
+import type { AudioGraph, DecodedBuffer, SourceChain } from './AudioGraph';
+
+/** Covers a whole song on a slow mobile connection. */
+const DOWNLOAD_TIMEOUT_MS = 90_000;
+/** The audio thread renders ahead of `currentTime`, so it starts a nearer sound late. */
+const RENDER_MARGIN_S = 0.03;
+/** The shortest ramp that makes no audible pop. */
+const MIN_RAMP_S = 0.002;
+const TONE_GAIN = 0.45;
+/** Leaves headroom for a tone on top of the music. */
+const MUSIC_GAIN = 0.8;
+
+/** `getGraph` is first called when a sound is needed, so that app start-up opens no audio device. */
+export function createAudioScheduler(
+  getGraph: () => AudioGraph,
+  transport: Pick<HttpTransport, 'sendRequest'>,
+): AudioScheduler {
+  return {
+    getCurrentTimeS: () => getGraph().context.currentTime,
+
+    async loadClip(url, signal) {
+      const buffer = await getGraph().decodeAudio(
+        await transport.sendRequest<ArrayBuffer>({
+          url,
+          signal,
+          responseType: 'arraybuffer',
+          timeout: DOWNLOAD_TIMEOUT_MS,
+        }),
+      );
+      return {
+        durationS: buffer.duration,
+        schedulePlayback: schedule =>
+          scheduleBuffer(getGraph(), buffer, schedule),
+      };
+    },
+
+    scheduleTone: tone => scheduleTone(getGraph(), tone),
+
+    scheduleCallback: (timeS, callback) =>
+      scheduleCallback(getGraph(), timeS, callback),
+  };
+}
+
+function scheduleBuffer(
+  graph: AudioGraph,
+  buffer: DecodedBuffer,
+  { startTimeS, endTimeS, offsetS, rate, fadeOutS }: ClipSchedule,
+): Cancel {
+  const { context } = graph;
+  const { source, output, latencyS, releaseNodes } = createSource(graph, rate);
+  // On a phone this copies the samples, which takes time, so the clock is read afterwards.
+  source.buffer = buffer;
+  graph.setEndedListener(source, () => {
+    graph.setEndedListener(source, null);
+    source.buffer = null;
+  });
+
+  const audibleTimeS = Math.max(
+    startTimeS,
+    context.currentTime + RENDER_MARGIN_S + latencyS,
+  );
+  const fullGainTimeS = audibleTimeS + MIN_RAMP_S;
+  const fadeTimeS = Math.max(fullGainTimeS, endTimeS - fadeOutS - MIN_RAMP_S);
+  const silentTimeS = Math.max(endTimeS, fadeTimeS + MIN_RAMP_S);
+
+  const envelope = context.createGain();
+  envelope.gain.value = 0;
+  envelope.gain.setValueAtTime(0, audibleTimeS);
+  envelope.gain.linearRampToValueAtTime(MUSIC_GAIN, fullGainTimeS);
+  envelope.gain.setValueAtTime(MUSIC_GAIN, fadeTimeS);
+  envelope.gain.linearRampToValueAtTime(0, silentTimeS);
+  output.connect(envelope);
+  envelope.connect(context.destination);
+
+  source.start(
+    audibleTimeS - latencyS,
+    offsetS + (audibleTimeS - startTimeS) * rate,
+  );
+  source.stop(silentTimeS);
+  return () => {
+    source.stop(0);
+    releaseNodes?.();
+  };
+}
+
+function createSource(graph: AudioGraph, rate: number): SourceChain {
+  if (rate !== 1) {
+    return graph.createStretchedSource(rate);
+  }
+  const source = graph.context.createBufferSource();
+  return { source, output: source, latencyS: 0 };
+}
+
+function scheduleTone(
+  { context }: AudioGraph,
+  { timeS, frequencyHz, durationS }: Tone,
+): Cancel {
+  const oscillator = context.createOscillator();
+  oscillator.frequency.value = frequencyHz;
+  const envelope = context.createGain();
+  envelope.gain.value = 0;
+  envelope.gain.setValueAtTime(0, timeS);
+  envelope.gain.linearRampToValueAtTime(TONE_GAIN, timeS + MIN_RAMP_S);
+  envelope.gain.linearRampToValueAtTime(0, timeS + durationS);
+  oscillator.connect(envelope);
+  envelope.connect(context.destination);
+  oscillator.start(timeS);
+  oscillator.stop(timeS + durationS);
+  return () => oscillator.stop(0);
+}
+
+/** The audio thread sends the `ended` event of a muted source that stops at `timeS`. */
+function scheduleCallback(
+  { context, setEndedListener }: AudioGraph,
+  timeS: number,
+  callback: () => void,
+): Cancel {
+  const oscillator = context.createOscillator();
+  const mute = context.createGain();
+  mute.gain.value = 0;
+  oscillator.connect(mute);
+  mute.connect(context.destination);
+  setEndedListener(oscillator, () => {
+    setEndedListener(oscillator, null);
+    callback();
+  });
+  oscillator.start(0);
+  oscillator.stop(timeS);
+  return () => {
+    setEndedListener(oscillator, null);
+    oscillator.stop(0);
+  };
+}

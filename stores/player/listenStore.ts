@@ -1,0 +1,135 @@
+import { createStore, type StoreApi } from 'zustand';
+import { shallow } from 'zustand/shallow';
+import { createQueue } from '../../domain/playback/createQueue';
+import type { ToneSettings } from '../../domain/playback/listTones';
+import {
+  getDefaultMode,
+  type PlaybackMode,
+} from '../../domain/playback/playbackMode';
+import type { PublicPlaylist } from '../../model/playlist';
+import type {
+  ListenSettings,
+  ListenSettingsStore,
+} from './listenSettingsStore';
+import { PlaybackEngine, type PlaybackServices } from './PlaybackEngine';
+import {
+  IDLE_PLAYBACK,
+  ZERO_PROGRESS,
+  type PlaybackProgress,
+  type PlaybackState,
+} from './PlaybackState';
+
+/** A draft or a saved playlist has an `id`, and a shared one has none. */
+export type ListenPlaylist = PublicPlaylist & { id?: string };
+
+export interface ListenState extends PlaybackState {
+  playlist: ListenPlaylist | null;
+  /** Null until the user chooses, for a playlist that has no default mode. */
+  mode: PlaybackMode | null;
+  startPlaylist(playlist: ListenPlaylist, mode?: PlaybackMode): void;
+  /** Applies an edit of the playlist without interrupting it. */
+  updatePlaylist(playlist: ListenPlaylist): void;
+  selectMode(mode: PlaybackMode): void;
+  resumePlayback(): void;
+  pausePlayback(): void;
+  /** Also forgets the playlist, which closes the mini player. */
+  stopPlayback(): void;
+  seekToPosition(positionS: number): void;
+  skipToIndex(index: number): void;
+  skipToNext(): void;
+  skipToPrevious(): void;
+}
+
+export type ListenStore = StoreApi<ListenState>;
+export type ProgressStore = StoreApi<PlaybackProgress>;
+
+export function createListenStore(
+  services: PlaybackServices,
+  settingsStore: ListenSettingsStore,
+  progressStore: ProgressStore,
+  stopOtherSounds: () => void,
+): ListenStore {
+  let engine: PlaybackEngine | null = null;
+
+  const store = createStore<ListenState>((set, get) => ({
+    ...IDLE_PLAYBACK,
+    playlist: null,
+    mode: null,
+
+    startPlaylist(playlist, mode) {
+      get().stopPlayback();
+      set({ playlist, mode: mode ?? getDefaultMode(playlist) });
+      configureEngine();
+      get().resumePlayback();
+    },
+
+    updatePlaylist(playlist) {
+      set({ playlist });
+      configureEngine();
+    },
+
+    selectMode(mode) {
+      set({ mode });
+      configureEngine();
+      get().resumePlayback();
+    },
+
+    resumePlayback() {
+      stopOtherSounds();
+      engine?.resumePlayback();
+    },
+
+    stopPlayback() {
+      stopOtherSounds();
+      engine?.dispose();
+      engine = null;
+      progressStore.setState(ZERO_PROGRESS);
+      set({ ...IDLE_PLAYBACK, playlist: null, mode: null });
+    },
+
+    pausePlayback: () => engine?.pausePlayback(),
+    seekToPosition: positionS => engine?.seekToPosition(positionS),
+    skipToIndex: index => engine?.skipToIndex(index),
+    skipToNext: () => engine?.skipToNext(),
+    skipToPrevious: () => engine?.skipToPrevious(),
+  }));
+
+  function configureEngine(): void {
+    const { playlist, mode } = store.getState();
+    if (!playlist || !mode) {
+      return;
+    }
+    const settings = settingsStore.getState();
+    const queue = createQueue(playlist, mode, settings.isLocked);
+    const toneSettings = getToneSettings(playlist, settings);
+    if (engine) {
+      engine.replaceQueue(queue, toneSettings);
+    } else {
+      engine = new PlaybackEngine(services, queue, toneSettings, publishState);
+    }
+  }
+
+  function publishState(
+    playback: PlaybackState,
+    progress: PlaybackProgress,
+  ): void {
+    progressStore.setState(progress);
+    const state = store.getState();
+    if (!shallow(state, { ...state, ...playback })) {
+      store.setState(playback);
+    }
+  }
+
+  settingsStore.subscribe(configureEngine);
+  return store;
+}
+
+function getToneSettings(
+  { swing }: PublicPlaylist,
+  { isClickOn, areCuesOn, cuePauseS }: ListenSettings,
+): ToneSettings {
+  return {
+    isClickOn,
+    cues: swing && areCuesOn ? { swing, pauseS: cuePauseS } : null,
+  };
+}

@@ -1,0 +1,44 @@
+import type { HttpTransport } from '../../services/api/HttpTransport';
+import type { AudioGraph } from '../../services/audio/AudioGraph';
+import { createAudioScheduler } from '../../services/audio/createAudioScheduler';
+import type { AudioEvent, AudioPlayer } from '../../services/AudioPlayer';
+import { ListenerSet } from '../../services/ListenerSet';
+import { createWebGraph } from './createWebGraph';
+import { setMediaActionListener, setNowPlaying } from './mediaSession';
+
+type WebGraph = AudioGraph & { context: AudioContext };
+
+export function createWebAudioPlayer(transport: HttpTransport): AudioPlayer {
+  const listeners = new ListenerSet<AudioEvent>();
+  let graph: WebGraph | null = null;
+
+  function getGraph(): WebGraph {
+    graph ??= createWebGraph(openContext(listeners.emit));
+    return graph;
+  }
+
+  return {
+    ...createAudioScheduler(getGraph, transport),
+    activateSession: () => getGraph().context.resume(),
+    suspendSession: () => graph?.context.suspend(),
+    releaseSession: async () => graph?.context.suspend(),
+    setNowPlaying,
+    subscribe: listeners.subscribe,
+  };
+}
+
+function openContext(emitEvent: (event: AudioEvent) => void): AudioContext {
+  // Without this, the ring switch of an iPhone mutes Web Audio. Only Safari has the property.
+  const { audioSession } = navigator as { audioSession?: { type: string } };
+  if (audioSession) {
+    audioSession.type = 'playback';
+  }
+  const context = new AudioContext({ latencyHint: 'playback' });
+  context.addEventListener('statechange', () => {
+    if (context.state === 'interrupted') {
+      emitEvent({ type: 'interruptionBegan' });
+    }
+  });
+  setMediaActionListener(emitEvent);
+  return context;
+}
