@@ -3,11 +3,15 @@ import type { ApiClient } from '../../services/api/ApiClient';
 import type { AuthApi } from '../../services/api/AuthApi';
 import type { CatalogApi } from '../../services/api/CatalogApi';
 import type { GenerationApi } from '../../services/api/GenerationApi';
+import type { ShareApi } from '../../services/api/ShareApi';
+import type { SyncApi } from '../../services/api/SyncApi';
 import { DEV_SONGS } from '../catalog/devSongs';
 import { createFakeAuthApi } from './fakeAuthApi';
 import { FakeBackend, type FakeBackendOptions } from './FakeBackend';
 import { createFakeCatalogApi } from './fakeCatalogApi';
 import { createFakeGenerationApi } from './fakeGenerationApi';
+import { createFakeShareApi } from './fakeShareApi';
+import { createFakeSyncApi } from './fakeSyncApi';
 
 /** An in-process backend that runs the server's domain functions on the dev catalogue. */
 export class FakeApiClient implements ApiClient {
@@ -15,6 +19,8 @@ export class FakeApiClient implements ApiClient {
   readonly auth: AuthApi;
   readonly catalog: CatalogApi;
   readonly generation: GenerationApi;
+  readonly share: ShareApi;
+  readonly sync: SyncApi;
 
   constructor(options: FakeBackendOptions, songs: Song[] = DEV_SONGS) {
     const backend = new FakeBackend(options);
@@ -22,5 +28,7 @@ export class FakeApiClient implements ApiClient {
     this.auth = createFakeAuthApi(backend);
     this.catalog = createFakeCatalogApi(backend, songs);
     this.generation = createFakeGenerationApi(backend, songs);
+    this.share = createFakeShareApi(backend, songs);
+    this.sync = createFakeSyncApi(backend, songs);
   }
 }

@@ -1,6 +1,8 @@
 import type { AuthApi } from './AuthApi';
 import type { CatalogApi } from './CatalogApi';
 import type { GenerationApi } from './GenerationApi';
+import type { ShareApi } from './ShareApi';
+import type { SyncApi } from './SyncApi';
 
 /** The backend. Every call rejects with an ApiError when it fails. */
 export interface ApiClient {
@@ -9,4 +11,6 @@ export interface ApiClient {
   auth: AuthApi;
   catalog: CatalogApi;
   generation: GenerationApi;
+  share: ShareApi;
+  sync: SyncApi;
 }
