@@ -1,0 +1,139 @@
+import type { Selectable, SelectQueryBuilder } from 'kysely';
+import type { PlaylistChange } from '../../domain/sync/selectChangePage';
+import type { Playlist } from '../../model/playlist';
+import type { Database, Tables } from '../database/Database';
+import {
+  allocateChangeNumber,
+  type ChangeRange,
+} from '../sync/changeRepository';
+
+type PlaylistRow = Selectable<Tables['playlists']>;
+
+/** Returns null for an id that the user has never stored. */
+export async function findPlaylistChange(
+  database: Database,
+  userId: string,
+  id: string,
+): Promise<PlaylistChange | null> {
+  const row = await selectUserRows(database, userId)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return row ? convertToChange(row) : null;
+}
+
+export async function findPlaylist(
+  database: Database,
+  userId: string,
+  id: string,
+): Promise<Playlist | null> {
+  return (await findPlaylistChange(database, userId, id))?.playlist ?? null;
+}
+
+export async function findSharedPlaylist(
+  database: Database,
+  shareId: string,
+): Promise<Playlist | null> {
+  const row = await database
+    .selectFrom('playlists')
+    .selectAll()
+    .where('shareId', '=', shareId)
+    .executeTakeFirst();
+  return row ? convertToChange(row).playlist : null;
+}
+
+/** Returns up to `limit` playlists in id order, starting after `afterId`. */
+export async function findPlaylistsAfter(
+  database: Database,
+  userId: string,
+  afterId: string | undefined,
+  limit: number,
+): Promise<Playlist[]> {
+  const query = selectUserRows(database, userId)
+    .where('content', 'is not', null)
+    .orderBy('id')
+    .limit(limit);
+  const rows = await (
+    afterId ? query.where('id', '>', afterId) : query
+  ).execute();
+  return rows.flatMap(row => convertToChange(row).playlist ?? []);
+}
+
+export async function findPlaylistChanges(
+  database: Database,
+  userId: string,
+  { afterNumber, lastNumber, limit }: ChangeRange,
+): Promise<PlaylistChange[]> {
+  const rows = await selectUserRows(database, userId)
+    .where('changeNumber', '>', afterNumber)
+    .where('changeNumber', '<=', lastNumber)
+    .orderBy('changeNumber')
+    .limit(limit)
+    .execute();
+  return rows.map(convertToChange);
+}
+
+export async function countPlaylists(
+  database: Database,
+  userId: string,
+): Promise<number> {
+  const { playlistCount } = await database
+    .selectFrom('playlists')
+    .select(({ fn }) => fn.count('content').as('playlistCount'))
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow();
+  return Number(playlistCount);
+}
+
+export function savePlaylist(
+  transaction: Database,
+  userId: string,
+  playlist: Playlist,
+): Promise<void> {
+  return upsertRow(transaction, userId, playlist.id, playlist);
+}
+
+export function saveTombstone(
+  transaction: Database,
+  userId: string,
+  id: string,
+): Promise<void> {
+  return upsertRow(transaction, userId, id, null);
+}
+
+async function upsertRow(
+  transaction: Database,
+  userId: string,
+  id: string,
+  playlist: Playlist | null,
+): Promise<void> {
+  const columns = {
+    content: playlist && JSON.stringify(playlist),
+    shareId: playlist?.shareId ?? null,
+    changeNumber: await allocateChangeNumber(transaction, userId),
+  };
+  await transaction
+    .insertInto('playlists')
+    .values({ userId, id, ...columns })
+    .onConflict(conflict =>
+      conflict.columns(['userId', 'id']).doUpdateSet(columns),
+    )
+    .execute();
+}
+
+function selectUserRows(
+  database: Database,
+  userId: string,
+): SelectQueryBuilder<Tables, 'playlists', PlaylistRow> {
+  return database
+    .selectFrom('playlists')
+    .selectAll()
+    .where('userId', '=', userId);
+}
+
+function convertToChange({
+  id,
+  content,
+  changeNumber,
+}: PlaylistRow): PlaylistChange {
+  return { id, playlist: content, changeNumber };
+}

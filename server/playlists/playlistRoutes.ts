@@ -1,0 +1,91 @@
+import { ApiError } from '../../model/errors';
+import {
+  deletePlaylistQuerySchema,
+  MAX_PLAYLIST_BODY_BYTES,
+  playlistParamsSchema,
+  playlistsQuerySchema,
+  playlistsResponseSchema,
+  putPlaylistRequestSchema,
+  putPlaylistResponseSchema,
+} from '../../model/sync';
+import { requireUserId } from '../auth/authentication';
+import { handleError } from '../http/errorHandler';
+import { BEARER_SECURITY } from '../http/openApi';
+import type { Server, ServerContext } from '../ServerContext';
+import { deletePlaylist, listPlaylists, putPlaylist } from './playlistService';
+
+/** High enough for a device that uploads a long offline period at once. */
+export const SYNC_RATE_LIMIT = { max: 1200, timeWindow: '1 minute' };
+
+const TOO_LARGE_MESSAGE = `This playlist is over ${MAX_PLAYLIST_BODY_BYTES / 1_000_000} MB. Remove some songs to sync it.`;
+
+export function registerPlaylistRoutes(
+  server: Server,
+  context: ServerContext,
+): void {
+  server.get(
+    '/playlists',
+    {
+      schema: {
+        summary: 'List the saved playlists, a page at a time',
+        security: BEARER_SECURITY,
+        querystring: playlistsQuerySchema,
+        response: { 200: playlistsResponseSchema },
+      },
+      config: { rateLimit: SYNC_RATE_LIMIT },
+    },
+    async request =>
+      listPlaylists(
+        context,
+        await requireUserId(context, request),
+        request.query.cursor,
+      ),
+  );
+
+  server.put(
+    '/playlists',
+    {
+      schema: {
+        summary: 'Create or update a playlist',
+        security: BEARER_SECURITY,
+        body: putPlaylistRequestSchema,
+        response: { 200: putPlaylistResponseSchema },
+      },
+      config: { rateLimit: SYNC_RATE_LIMIT },
+      bodyLimit: MAX_PLAYLIST_BODY_BYTES,
+      errorHandler: (error, request, reply) =>
+        handleError(
+          error.statusCode === 413
+            ? new ApiError('payload_too_large', TOO_LARGE_MESSAGE)
+            : error,
+          request,
+          reply,
+        ),
+    },
+    async request =>
+      putPlaylist(context, await requireUserId(context, request), request.body),
+  );
+
+  server.delete(
+    '/playlists/:id',
+    {
+      schema: {
+        summary: 'Delete a playlist and disable its share link',
+        security: BEARER_SECURITY,
+        params: playlistParamsSchema,
+        querystring: deletePlaylistQuerySchema,
+      },
+      config: { rateLimit: SYNC_RATE_LIMIT },
+    },
+    async (request, reply) => {
+      const userId = await requireUserId(context, request);
+      await deletePlaylist(
+        context,
+        userId,
+        request.params.id,
+        request.query.baseRevision,
+      );
+      return reply.status(204).send();
+    },
+  );
+}

@@ -1,0 +1,91 @@
+import { sql } from 'kysely';
+import type { Database } from '../database/Database';
+import type { MutationOutcome } from './SyncTables';
+
+/**
+ * Runs `write` in a transaction that holds the lock on the user's change counter. The user's changes
+ * therefore commit in the order of their numbers, and a cursor never skips one.
+ */
+export function runUserTransaction<Result>(
+  database: Database,
+  userId: string,
+  write: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  return database.transaction().execute(async transaction => {
+    await addToChangeNumber(transaction, userId, 0);
+    return write(transaction);
+  });
+}
+
+/** Runs `write` as a user transaction, unless `mutationId` has run before. Returns the first outcome. */
+export function runMutation(
+  database: Database,
+  userId: string,
+  mutationId: string,
+  write: (transaction: Database) => Promise<MutationOutcome>,
+): Promise<MutationOutcome> {
+  return runUserTransaction(database, userId, async transaction => {
+    const storedOutcome = await transaction
+      .selectFrom('mutations')
+      .select(['acceptedRevision', 'conflictCopyId'])
+      .where('userId', '=', userId)
+      .where('id', '=', mutationId)
+      .executeTakeFirst();
+    if (storedOutcome) {
+      return storedOutcome;
+    }
+    const outcome = await write(transaction);
+    await transaction
+      .insertInto('mutations')
+      .values({ userId, id: mutationId, ...outcome })
+      .execute();
+    return outcome;
+  });
+}
+
+export function allocateChangeNumber(
+  transaction: Database,
+  userId: string,
+): Promise<number> {
+  return addToChangeNumber(transaction, userId, 1);
+}
+
+/** Every change up to the returned number is committed. */
+export async function findLatestChangeNumber(
+  database: Database,
+  userId: string,
+): Promise<number> {
+  const row = await database
+    .selectFrom('changeCounters')
+    .select('changeNumber')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return row?.changeNumber ?? 0;
+}
+
+async function addToChangeNumber(
+  transaction: Database,
+  userId: string,
+  increment: number,
+): Promise<number> {
+  const { changeNumber } = await transaction
+    .insertInto('changeCounters')
+    .values({ userId, changeNumber: increment })
+    .onConflict(conflict =>
+      conflict
+        .column('userId')
+        .doUpdateSet({
+          changeNumber: sql`change_counters.change_number + ${increment}`,
+        }),
+    )
+    .returning('changeNumber')
+    .executeTakeFirstOrThrow();
+  return changeNumber;
+}
+
+/** The change numbers above `afterNumber`, up to and including `lastNumber`. */
+export interface ChangeRange {
+  afterNumber: number;
+  lastNumber: number;
+  limit: number;
+}

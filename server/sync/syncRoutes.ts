@@ -1,0 +1,51 @@
+import {
+  putRecordRequestSchema,
+  putRecordResponseSchema,
+  syncQuerySchema,
+  syncResponseSchema,
+} from '../../model/sync';
+import { requireUserId } from '../auth/authentication';
+import { BEARER_SECURITY } from '../http/openApi';
+import { SYNC_RATE_LIMIT } from '../playlists/playlistRoutes';
+import type { Server, ServerContext } from '../ServerContext';
+import { getChanges, putRecord } from './syncService';
+
+export function registerSyncRoutes(
+  server: Server,
+  context: ServerContext,
+): void {
+  server.get(
+    '/sync',
+    {
+      schema: {
+        summary: 'List the changes after a cursor',
+        security: BEARER_SECURITY,
+        querystring: syncQuerySchema,
+        response: { 200: syncResponseSchema },
+      },
+      config: { rateLimit: SYNC_RATE_LIMIT },
+    },
+    async request =>
+      getChanges(
+        context,
+        await requireUserId(context, request),
+        request.query.since,
+      ),
+  );
+
+  server.put(
+    '/sync/records',
+    {
+      schema: {
+        summary:
+          'Change the profile, the run settings, a ride or a swing measure',
+        security: BEARER_SECURITY,
+        body: putRecordRequestSchema,
+        response: { 200: putRecordResponseSchema },
+      },
+      config: { rateLimit: SYNC_RATE_LIMIT },
+    },
+    async request =>
+      putRecord(context, await requireUserId(context, request), request.body),
+  );
+}
