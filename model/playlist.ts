@@ -53,6 +53,10 @@ export type PublicPlaylist = z.infer<typeof publicPlaylistSchema>;
 export const playlistSchema = publicPlaylistSchema.extend({
   id: z.uuid(),
   tuning: tuningSchema,
+  /** The widest tolerance that generation needed. */
+  appliedToleranceBpm: z.int().nullable().default(null),
+  /** The time for which the last generation found no songs. */
+  shortfallS: z.int().nonnegative().default(0),
   updatedAt: z.iso.datetime({ offset: true }),
   /** On a conflict copy, the id of the version that won. The server sets it; a client can only clear it. */
   conflictOfId: z.uuid().nullable().default(null),
