@@ -27,12 +27,14 @@ import { isWorkout } from './TempoTarget';
 const WEIGHTS = {
   /** At a taste of 100 %. */
   seedSimilarity: 8,
+  /** An exported ride plays whole songs, so each must end near its segment's boundary. */
+  segmentBoundaryFit: 10,
   workoutEnergy: 6,
   favouredArtist: 5,
   popularity: 3,
   /** With the energy that it lacks, this outweighs a favoured artist. */
-  workoutBallad: -3,
-  novelty: -3,
+  workoutBallad: -5,
+  novelty: -8,
   genreBalance: 3,
   boundaryFit: 2,
   tempoFit: 1.5,
@@ -68,6 +70,10 @@ export class CandidateRanker {
     const targetPopularity = getTargetPopularity(tuning, slot.position);
     const genres = findUnderusedGenres(tuning.genres, draft);
     const artistIds = findUnderusedArtistIds(tuning.artists, draft);
+    const boundaryWeight =
+      slot.segmentRef === null
+        ? WEIGHTS.boundaryFit
+        : WEIGHTS.segmentBoundaryFit;
 
     let bestCandidate = null;
     let bestScore = -Infinity;
@@ -78,7 +84,7 @@ export class CandidateRanker {
         WEIGHTS.tempoFit * scoreTempoFit(candidate) +
         WEIGHTS.directTempo * Number(matchedBpm === song.bpm) +
         WEIGHTS.popularity * scorePopularity(song, targetPopularity) +
-        WEIGHTS.boundaryFit * scoreBoundaryFit(durationS, slot.remainingS) +
+        boundaryWeight * scoreBoundaryFit(durationS, slot.remainingS) +
         WEIGHTS.artistVariety * scoreArtistVariety(song, draft) +
         WEIGHTS.genreBalance * Number(hasOverlap(genres, song.genres)) +
         WEIGHTS.favouredArtist * Number(hasOverlap(artistIds, song.artistIds));

@@ -3,9 +3,15 @@ import type { Song } from '../../model/song';
 import { CandidatePool } from './CandidatePool';
 import { CandidateRanker } from './CandidateRanker';
 import { createRandom } from './createRandom';
-import { getTempoDemands, planSampleSizes, planStrata } from './samplePlan';
+import {
+  addShortSongStrata,
+  getTempoDemands,
+  planSampleSizes,
+  planStrata,
+} from './samplePlan';
 import type { SongSource } from './SongSource';
 import { createTempoRule, type TempoRule } from './tempoMatching';
+import { getSegments } from './TempoTarget';
 
 /** The songs that a request refers to by id. */
 export interface RequestSongs {
@@ -33,7 +39,12 @@ export async function createGenerationContext(
   const random = createRandom(request.randomSeed);
   const tempoRule = createTempoRule(request, tuning);
   const strata = planStrata(tuning, seedSongs, random);
-  const pool = new CandidatePool({ source, tuning, strata, excludedSongs });
+  const pool = new CandidatePool({
+    source,
+    tuning,
+    strata: getSegments(request) ? addShortSongStrata(strata) : strata,
+    excludedSongs,
+  });
   await pool.loadBuckets(planSampleSizes(getTempoDemands(request), tempoRule));
   const ranker = new CandidateRanker(request, seedSongs, random);
   return { request, tempoRule, pool, ranker };

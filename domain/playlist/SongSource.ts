@@ -1,5 +1,8 @@
 import type { Song } from '../../model/song';
 
+/** The index of short songs has the same limit. */
+export const MAX_SHORT_SONG_DURATION_S = 125;
+
 /** The `bpm_bucket` column has the same definition. */
 export function getBpmBucket(bpm: number): number {
   return Math.floor(bpm);
@@ -15,6 +18,7 @@ export interface SampleQuery {
   buckets: { bpmBucket: number; limit: number }[];
   /** Null samples all songs. */
   genre: string | null;
+  shortSongsOnly: boolean;
   popularityBands: number[];
   startId: string;
 }

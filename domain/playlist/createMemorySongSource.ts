@@ -1,6 +1,11 @@
 import type { Song } from '../../model/song';
 import { getPopularityBand } from './popularity';
-import { getBpmBucket, type SampleQuery, type SongSource } from './SongSource';
+import {
+  getBpmBucket,
+  MAX_SHORT_SONG_DURATION_S,
+  type SampleQuery,
+  type SongSource,
+} from './SongSource';
 
 /** The private songs among `songs` count as the user's own. */
 export function createMemorySongSource(songs: Song[]): SongSource {
@@ -18,10 +23,7 @@ export function createMemorySongSource(songs: Song[]): SongSource {
     sampleSongs: async query =>
       query.buckets.flatMap(({ bpmBucket, limit }) =>
         (songsByBucket.get(bpmBucket) ?? [])
-          .filter(song => !song.isPrivate)
-          .filter(
-            song => query.genre === null || song.genres.includes(query.genre),
-          )
+          .filter(song => isInSample(query, song))
           .sort((first, second) => compareSampleOrder(query, first, second))
           .slice(0, limit),
       ),
@@ -34,6 +36,17 @@ export function createMemorySongSource(songs: Song[]): SongSource {
             song.isPrivate || song.artistIds.some(id => artistIds.includes(id)),
         ),
   };
+}
+
+function isInSample(
+  { genre, shortSongsOnly }: SampleQuery,
+  song: Song,
+): boolean {
+  return (
+    !song.isPrivate &&
+    (genre === null || song.genres.includes(genre)) &&
+    (!shortSongsOnly || (song.durationS ?? 0) <= MAX_SHORT_SONG_DURATION_S)
+  );
 }
 
 function compareSampleOrder(

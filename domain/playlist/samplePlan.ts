@@ -45,10 +45,19 @@ export function planStrata(
   return genres.flatMap(genre =>
     getPopularityBandOrders(tuning).map(popularityBands => ({
       genre,
+      shortSongsOnly: false,
       popularityBands,
       startId: createStartId(random),
     })),
   );
+}
+
+/** Segments need short songs to end near their boundaries, and a sample of all songs has too few. */
+export function addShortSongStrata(strata: Stratum[]): Stratum[] {
+  return strata.flatMap(stratum => [
+    stratum,
+    { ...stratum, shortSongsOnly: true },
+  ]);
 }
 
 export function getTempoDemands(target: TempoTarget): TempoDemand[] {

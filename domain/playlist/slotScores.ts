@@ -6,23 +6,25 @@ import { ARTIST_SPACING, type PlaylistDraft } from './PlaylistDraft';
 
 /** A song that overshoots its boundary by this much scores 0. */
 const MAX_OVERSHOOT_S = 180;
-/** A gap that is at least this long can hold a whole song. */
-const WHOLE_SONG_GAP_S = 180;
-/** A gap that is at most this long leaves the next song only a fragment. */
-const FRAGMENT_GAP_S = 60;
+/** Many songs are at least this long. */
+const REGULAR_DURATION_S = 160;
+/** A time this short holds only a fragment of a song. */
+const FRAGMENT_DURATION_S = 60;
 
-/** Prefers a song that ends just past the boundary or leaves room for a whole song before it. */
+/** Prefers a song that ends just past the boundary, or a regular song that leaves room for another. */
 export function scoreBoundaryFit(
   durationS: number,
   remainingS: number,
 ): number {
-  return durationS >= remainingS
-    ? interpolateScore(durationS - remainingS, MAX_OVERSHOOT_S, 0)
-    : interpolateScore(
-        remainingS - durationS,
-        FRAGMENT_GAP_S,
-        WHOLE_SONG_GAP_S,
-      );
+  if (durationS >= remainingS) {
+    return interpolateScore(durationS - remainingS, MAX_OVERSHOOT_S, 0);
+  }
+  const shorterPartS = Math.min(durationS, remainingS - durationS);
+  return interpolateScore(
+    shorterPartS,
+    FRAGMENT_DURATION_S,
+    REGULAR_DURATION_S,
+  );
 }
 
 /** Returns the selected genres that have the fewest tracks so far. */

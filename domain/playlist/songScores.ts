@@ -11,7 +11,6 @@ const GENRE_SIMILARITY_SHARE = 0.4;
 /** Just below the score of a song without features. */
 const MAX_BALLAD_SCORE = 0.45;
 
-const MIN_REGULAR_DURATION_S = 100;
 const NOVELTY_TITLE =
   /\b(?:christmas|xmas|santa claus|jingle bell|sleigh|navidad|weihnacht|happy birthday|karaoke|medley|interlude|skit\b|intro\b|outro\b)/i;
 
@@ -19,9 +18,9 @@ export function isBallad(song: Song): boolean {
   return scoreWorkoutEnergy(song) < MAX_BALLAD_SCORE;
 }
 
-/** Returns true for seasonal songs, karaoke, medleys and fragments. */
-export function isNovelty({ title, durationS }: Song): boolean {
-  return (durationS ?? 0) < MIN_REGULAR_DURATION_S || NOVELTY_TITLE.test(title);
+/** Returns true for seasonal songs, karaoke, medleys and interludes. */
+export function isNovelty({ title }: Song): boolean {
+  return NOVELTY_TITLE.test(title);
 }
 
 /** Returns the similarity to the nearest seed, so that unlike seeds each attract their own songs. */

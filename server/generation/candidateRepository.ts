@@ -1,51 +1,61 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { SampleQuery } from '../../domain/playlist/SongSource';
-import type { Song } from '../../model/song';
 import {
-  convertRowToSong,
-  SONG_COLUMNS,
-  type SongRow,
-} from '../catalog/songRepository';
+  MAX_SHORT_SONG_DURATION_S,
+  type SampleQuery,
+} from '../../domain/playlist/SongSource';
+import type { Song } from '../../model/song';
+import { SONG_COLUMNS } from '../catalog/songRepository';
 import type { Database } from '../database/Database';
 
-const COLUMNS = sql.join(SONG_COLUMNS.map(column => sql.ref(column)));
 /** The predicate of the partial indexes. */
-const IS_SHARED_CANDIDATE = sql`is_playlist_eligible AND owner_id IS NULL`;
+const IS_SHARED_CANDIDATE = sql.raw(
+  'is_playlist_eligible AND owner_id IS NULL',
+);
 
-export async function sampleSongs(
+/** The aliases are raw, because CamelCasePlugin would convert identifiers to snake_case. */
+const SONG_FIELDS = sql.join([
+  ...SONG_COLUMNS.filter(column => column !== 'ownerId').map(
+    column => sql`${sql.ref(column)} AS ${sql.raw(`"${column}"`)}`,
+  ),
+  sql`owner_id IS NOT NULL AS "isPrivate"`,
+]);
+
+/**
+ * For each bucket, reads one index range after another in the order of `SampleQuery`, and stops at
+ * the bucket's limit. It reads no row that it does not return, whatever the size of the catalogue.
+ */
+export function sampleSongs(
   database: Database,
   query: SampleQuery,
 ): Promise<Song[]> {
-  const { buckets, genre, popularityBands, startId } = query;
-  const bpmBuckets = buckets.map(bucket => bucket.bpmBucket);
-  const limits = buckets.map(bucket => bucket.limit);
-  const hasGenre = genre === null ? sql`true` : sql`${genre} = ANY(genres)`;
-  const scanIndex = (
-    idCondition: RawBuilder<unknown>,
-  ): RawBuilder<unknown> => sql`
-    SELECT * FROM songs
-    WHERE ${IS_SHARED_CANDIDATE} AND ${hasGenre}
-      AND bpm_bucket = bucket.bpm_bucket
-      AND verified = tier.verified
-      AND popularity_band = tier.popularity_band
-      AND ${idCondition}
-    ORDER BY id LIMIT ${Math.max(...limits)}
-  `;
+  const { buckets, popularityBands, startId } = query;
   const tiers = [true, false].flatMap(verified =>
-    popularityBands.map(band => ({ verified, band })),
+    popularityBands.map(popularityBand => ({ verified, popularityBand })),
   );
-  const { rows } = await sql<SongRow>`
-    SELECT ${COLUMNS}
-    FROM unnest(${bpmBuckets}::integer[], ${limits}::integer[]) AS bucket (bpm_bucket, row_limit),
-    LATERAL (
-      SELECT song.*
-      FROM unnest(${tiers.map(tier => tier.verified)}::boolean[], ${tiers.map(tier => tier.band)}::smallint[]) WITH ORDINALITY AS tier (verified, popularity_band),
-      LATERAL ((${scanIndex(sql`id >= ${startId}`)}) UNION ALL (${scanIndex(sql`id < ${startId}`)})) AS song
-      ORDER BY tier.ordinality
-      LIMIT bucket.row_limit
-    ) AS sample
-  `.execute(database);
-  return rows.map(convertRowToSong);
+  return selectSongs(
+    database,
+    sql`
+      SELECT sample.*
+      FROM unnest(
+        ${buckets.map(bucket => bucket.bpmBucket)}::integer[],
+        ${buckets.map(bucket => bucket.limit)}::integer[]
+      ) AS bucket (bpm_bucket, row_limit)
+      CROSS JOIN LATERAL (
+        SELECT song.*
+        FROM unnest(
+          ${tiers.map(tier => tier.verified)}::boolean[],
+          ${tiers.map(tier => tier.popularityBand)}::smallint[]
+        ) WITH ORDINALITY AS tier (verified, popularity_band)
+        CROSS JOIN LATERAL (
+          ${createIndexScan(query, sql`id >= ${startId}`)}
+          UNION ALL
+          ${createIndexScan(query, sql`id < ${startId}`)}
+        ) AS song
+        ORDER BY tier.ordinality
+        LIMIT bucket.row_limit
+      ) AS sample
+    `,
+  );
 }
 
 export async function findPersonalSongs(
@@ -57,10 +67,47 @@ export async function findPersonalSongs(
   if (artistIds.length === 0 && userId === null) {
     return [];
   }
-  const { rows } = await sql<SongRow>`
-    SELECT ${COLUMNS} FROM songs
-    WHERE (${IS_SHARED_CANDIDATE} AND artist_ids && ${artistIds} OR is_playlist_eligible AND owner_id = ${userId})
-      AND floor(bpm) = ANY(${bpmBuckets})
+  // With bpm_bucket in place of floor(bpm), the planner could read those buckets' whole index ranges.
+  return selectSongs(
+    database,
+    sql`
+      SELECT * FROM songs
+      WHERE floor(bpm) = ANY(${bpmBuckets}) AND (
+        (${IS_SHARED_CANDIDATE} AND artist_ids && ${artistIds})
+        OR (is_playlist_eligible AND owner_id = ${userId})
+      )
+    `,
+  );
+}
+
+function createIndexScan(
+  { buckets, genre, shortSongsOnly }: SampleQuery,
+  idCondition: RawBuilder<unknown>,
+): RawBuilder<unknown> {
+  const conditions = [IS_SHARED_CANDIDATE, idCondition];
+  if (genre !== null) {
+    conditions.push(sql`${genre} = ANY(genres)`);
+  }
+  if (shortSongsOnly) {
+    conditions.push(sql`duration_s <= ${MAX_SHORT_SONG_DURATION_S}`);
+  }
+  // A constant limit, unlike bucket.row_limit, tells the planner that few rows are read.
+  return sql`(
+    SELECT * FROM songs
+    WHERE (bpm_bucket, verified, popularity_band) = (bucket.bpm_bucket, tier.verified, tier.popularity_band)
+      AND ${sql.join(conditions, sql` AND `)}
+    ORDER BY id
+    LIMIT ${Math.max(0, ...buckets.map(bucket => bucket.limit))}
+  )`;
+}
+
+/** Returns `rows` as one JSON value, which decodes several times faster than separate rows. */
+async function selectSongs(
+  database: Database,
+  rows: RawBuilder<unknown>,
+): Promise<Song[]> {
+  const result = await sql<{ songs: Song[] | null }>`
+    SELECT json_agg(song) AS songs FROM (SELECT ${SONG_FIELDS} FROM (${rows}) AS song_row) AS song
   `.execute(database);
-  return rows.map(convertRowToSong);
+  return result.rows[0].songs ?? [];
 }

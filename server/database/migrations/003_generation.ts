@@ -35,6 +35,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       ) STORED;
 
     CREATE INDEX songs_sample_idx ON songs ${SAMPLE_ORDER} WHERE ${IS_SHARED_CANDIDATE};
+    CREATE INDEX songs_sample_short_idx ON songs ${SAMPLE_ORDER}
+      WHERE ${IS_SHARED_CANDIDATE} AND duration_s <= 125;
     CREATE INDEX ON songs USING gin (artist_ids) WHERE ${IS_SHARED_CANDIDATE};
   `.execute(database);
 
