@@ -2,6 +2,7 @@ import { HttpApiClient } from '../services/api/HttpApiClient';
 import { HttpTransport } from '../services/api/HttpTransport';
 import type { AppServices } from '../services/AppServices';
 import { createHttpExportService } from '../services/httpExportService';
+import { createNativeAudioPlayer } from './audio/createNativeAudioPlayer';
 import { authBrowser } from './authBrowser';
 import { filePicker } from './filePicker';
 import { foregroundMonitor } from './foregroundMonitor';
@@ -17,6 +18,7 @@ export function createNativeServices(serverUrl: string): AppServices {
   const keyValueStore = createMmkvStore('instep');
   return {
     api: new HttpApiClient(transport),
+    audioPlayer: createNativeAudioPlayer(transport),
     authBrowser,
     exportService: createHttpExportService(transport, keyValueStore),
     filePicker,

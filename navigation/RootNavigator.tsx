@@ -9,6 +9,7 @@ import {
 } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
+import { ListenScreen } from '../screens/Listen/ListenScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { useServices } from '../services/ServicesContext';
 import type { Theme } from '../theme/themes';
@@ -43,6 +44,7 @@ export function RootNavigator({ onReady }: { onReady?(): void }): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Group screenOptions={MODAL_OPTIONS}>
+          <Stack.Screen name="Listen" component={ListenScreen} />
           <Stack.Screen name="SignIn" component={SignInScreen} />
         </Stack.Group>
       </Stack.Navigator>

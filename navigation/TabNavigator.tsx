@@ -3,6 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { MiniPlayer } from '../components/player/MiniPlayer';
 import { BpmScreen } from '../screens/Bpm/BpmScreen';
 import { BuildScreen } from '../screens/Build/BuildScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
@@ -36,5 +37,10 @@ export function TabNavigator(): ReactElement {
 }
 
 function renderTabBar(props: BottomTabBarProps): ReactElement {
-  return <TabBar {...props} />;
+  return (
+    <>
+      <MiniPlayer onOpen={() => props.navigation.navigate('Listen')} />
+      <TabBar {...props} />
+    </>
+  );
 }

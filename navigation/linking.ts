@@ -21,6 +21,7 @@ export function createLinkingOptions(
             Profile: 'profile',
           },
         },
+        Listen: 'listen',
         SignIn: 'sign-in',
       },
     },

@@ -16,6 +16,7 @@ export type SignInPurpose = 'save' | 'share' | 'upload';
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Listen: undefined;
   SignIn: { purpose?: SignInPurpose } | undefined;
 };
 

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { ApiClient } from './api/ApiClient';
+import type { AudioPlayer } from './AudioPlayer';
 import type { AuthBrowser } from './AuthBrowser';
 import type { ExportService } from './ExportService';
 import type { FilePicker } from './FilePicker';
@@ -13,6 +14,7 @@ import type { ShareService } from './ShareService';
 /** Every platform capability that the app uses. An optional one is absent where the platform lacks it. */
 export interface AppServices {
   api: ApiClient;
+  audioPlayer: AudioPlayer;
   authBrowser: AuthBrowser;
   exportService: ExportService;
   filePicker: FilePicker;

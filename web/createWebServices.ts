@@ -2,6 +2,7 @@ import { HttpApiClient } from '../services/api/HttpApiClient';
 import { HttpTransport } from '../services/api/HttpTransport';
 import type { AppServices } from '../services/AppServices';
 import { createHttpExportService } from '../services/httpExportService';
+import { createWebAudioPlayer } from './audio/createWebAudioPlayer';
 import { authBrowser } from './authBrowser';
 import { filePicker } from './filePicker';
 import { GradientView } from './GradientView';
@@ -16,6 +17,7 @@ export function createWebServices(): AppServices {
   const keyValueStore = createLocalStore('instep');
   return {
     api: new HttpApiClient(transport),
+    audioPlayer: createWebAudioPlayer(transport),
     authBrowser,
     exportService: createHttpExportService(transport, keyValueStore),
     filePicker,

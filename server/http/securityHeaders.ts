@@ -12,6 +12,8 @@ export async function registerSecurityHeaders(
         'img-src': ["'self'", 'data:', 'https:'],
         'media-src': ["'self'", 'blob:', 'https:'],
         'connect-src': ["'self'", 'https:'],
+        // The time stretcher of Lock to target is WebAssembly.
+        'script-src': ["'self'", "'wasm-unsafe-eval'"],
         'font-src': ["'self'"],
         // react-native-web inserts its style sheet at run time.
         'style-src': ["'self'", "'unsafe-inline'"],

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { FakeApiClient } from '../../dev/fakeApi/FakeApiClient';
 import type { Song } from '../../model/song';
 import { ListenerSet } from '../../services/ListenerSet';
+import { FakeAudioPlayer } from '../fakes/FakeAudioPlayer';
 import { FakeExportService } from '../fakes/FakeExportService';
 import { FakeNetworkMonitor } from '../fakes/FakeNetworkMonitor';
 import { MemoryStore } from '../fakes/MemoryStore';
@@ -24,6 +25,7 @@ export function createTestServices({
       { serverUrl: 'https://instep.test', serverStore, networkMonitor },
       songs,
     ),
+    audioPlayer: new FakeAudioPlayer(networkMonitor),
     authBrowser: { runFlow: jest.fn() },
     exportService: new FakeExportService(networkMonitor),
     filePicker: { pickFiles: jest.fn().mockResolvedValue([]) },
