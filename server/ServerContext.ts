@@ -11,6 +11,7 @@ import type { Mailer } from './auth/Mailer';
 import type { Secrets } from './auth/secrets';
 import type { Database } from './database/Database';
 import type { MediaStore } from './media/MediaStore';
+import type { AppLinksConfig } from './share/appLinks';
 
 /** A Fastify instance whose routes take their types from zod schemas. */
 export type Server = FastifyInstance<
@@ -30,6 +31,7 @@ export interface ServerConfig {
   logLevel: string;
   /** The built web client. Without it, the server serves only the API. */
   webDirectory?: string;
+  appLinks?: AppLinksConfig;
 }
 
 /** What an entry point injects. */

@@ -17,7 +17,10 @@ import { registerOpenApi } from './http/openApi';
 import { registerRateLimits } from './http/rateLimits';
 import { registerSecurityHeaders } from './http/securityHeaders';
 import { registerWebClient } from './http/webClient';
+import { registerPlaylistRoutes } from './playlists/playlistRoutes';
 import type { Server, ServerContext, ServerOptions } from './ServerContext';
+import { registerShareRoutes } from './share/shareRoutes';
+import { registerSyncRoutes } from './sync/syncRoutes';
 
 export async function createServer(options: ServerOptions): Promise<Server> {
   const { config } = options;
@@ -43,6 +46,9 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   await registerIdentityRoutes(server, context);
   registerCatalogRoutes(server, context);
   registerGenerationRoutes(server, context);
+  registerPlaylistRoutes(server, context);
+  registerSyncRoutes(server, context);
+  registerShareRoutes(server, context);
   await registerAudioRoutes(server, context);
   await registerWebClient(server, config);
   return server;

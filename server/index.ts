@@ -6,6 +6,7 @@ import { createDatabase } from './database/Database';
 import { migrateDatabase } from './database/migrateDatabase';
 import { parseEnvironment, serverEnvironmentSchema } from './environment';
 import { createDirectoryMediaStore } from './media/MediaStore';
+import { parseAppLinksConfig } from './share/appLinks';
 
 async function main(): Promise<void> {
   const environment = parseEnvironment(serverEnvironmentSchema, process.env);
@@ -20,6 +21,7 @@ async function main(): Promise<void> {
       trustProxy: environment.TRUST_PROXY,
       rateLimitMultiplier: environment.RATE_LIMIT_MULTIPLIER,
       logLevel: environment.LOG_LEVEL,
+      appLinks: parseAppLinksConfig(process.env),
       // Relative to the built entry, server/dist/index.js.
       webDirectory: fileURLToPath(new URL('../../build/web', import.meta.url)),
     },

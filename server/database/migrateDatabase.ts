@@ -4,6 +4,7 @@ import * as accounts from './migrations/001_accounts';
 import * as catalog from './migrations/002_catalog';
 import * as generation from './migrations/003_generation';
 import * as audio from './migrations/004_audio';
+import * as sync from './migrations/005_sync';
 
 /** Applied in key order. A released migration never changes; add a new one. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -11,6 +12,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '002_catalog': catalog,
   '003_generation': generation,
   '004_audio': audio,
+  '005_sync': sync,
 };
 
 /** Applies the pending migrations in one transaction, under a lock that other instances wait for. */
