@@ -1,6 +1,34 @@
 import { z } from 'zod';
 import { heightCmSchema } from './user';
 
+export const MAX_REPEAT_COUNT = 20;
+export const MAX_PHASE_DURATION_S = 30 * 60;
+
+const phaseSettingsSchema = z.object({
+  /** A phase of 0 s is omitted. */
+  durationS: z.int().min(0).max(MAX_PHASE_DURATION_S),
+  paceSPerKm: z.number().positive(),
+});
+export type PhaseSettings = z.infer<typeof phaseSettingsSchema>;
+
+/** A warm-up, `repeatCount` pairs of fast and easy, and a cool-down. */
+const intervalWorkoutSchema = z.object({
+  repeatCount: z.int().min(1).max(MAX_REPEAT_COUNT),
+  warmUp: phaseSettingsSchema,
+  fast: phaseSettingsSchema,
+  easy: phaseSettingsSchema,
+  coolDown: phaseSettingsSchema,
+});
+export type IntervalWorkout = z.infer<typeof intervalWorkoutSchema>;
+
+const DEFAULT_INTERVAL_WORKOUT: IntervalWorkout = {
+  repeatCount: 6,
+  warmUp: { durationS: 300, paceSPerKm: 350 },
+  fast: { durationS: 210, paceSPerKm: 270 },
+  easy: { durationS: 120, paceSPerKm: 320 },
+  coolDown: { durationS: 300, paceSPerKm: 350 },
+};
+
 export const runSettingsSchema = z.object({
   distanceM: z.number().positive(),
   goalTimeS: z.int().positive(),
@@ -9,6 +37,7 @@ export const runSettingsSchema = z.object({
   /** An imported or edited cadence, which overrides the estimate. */
   importedCadenceSpm: z.number().positive().nullable(),
   source: z.enum(['manual', 'fit', 'gpx', 'tcx']),
+  intervals: intervalWorkoutSchema.default(DEFAULT_INTERVAL_WORKOUT),
 });
 export type RunSettings = z.infer<typeof runSettingsSchema>;
 
@@ -18,4 +47,5 @@ export const DEFAULT_RUN_SETTINGS: RunSettings = {
   heightCm: null,
   importedCadenceSpm: null,
   source: 'manual',
+  intervals: DEFAULT_INTERVAL_WORKOUT,
 };

@@ -12,7 +12,13 @@ export type Units = z.infer<typeof unitsSchema>;
 
 /** The fields of a user that the user can edit. */
 export const profileSchema = z.object({
-  displayName: z.string().max(MAX_DISPLAY_NAME_LENGTH),
+  displayName: z
+    .string()
+    .trim()
+    .max(
+      MAX_DISPLAY_NAME_LENGTH,
+      `Use at most ${MAX_DISPLAY_NAME_LENGTH} characters.`,
+    ),
   units: unitsSchema,
   heightCm: heightCmSchema.nullable(),
   defaultExport: streamingServiceSchema.nullable(),

@@ -1,7 +1,17 @@
-import { convertToHeightCm, formatHeight } from './height';
+import { formatHeight, parseHeightCm } from './height';
 
-it('converts feet and inches to centimetres', () => {
-  expect(convertToHeightCm({ feet: 5, inches: 11 })).toBeCloseTo(180.34);
+describe('parseHeightCm', () => {
+  it.each([
+    [{ centimetres: '180,5' }, 'metric', 180.5],
+    [{ feet: '5', inches: '11' }, 'imperial', 180.34],
+    [{ feet: '6', inches: '' }, 'imperial', 182.88],
+  ])('reads %j', (text, units, expectedCm) => {
+    expect(parseHeightCm(text, units)).toBeCloseTo(expectedCm);
+  });
+
+  it('rejects a height in metres', () => {
+    expect(parseHeightCm({ centimetres: '1.80' }, 'metric')).toBeNull();
+  });
 });
 
 it.each([

@@ -1,0 +1,36 @@
+import type { Units } from '../../model/user';
+import { formatClock } from './time';
+
+export const DISTANCE_UNITS: Record<
+  Units,
+  { symbol: string; lengthM: number }
+> = {
+  metric: { symbol: 'km', lengthM: 1000 },
+  imperial: { symbol: 'mi', lengthM: 1609.344 },
+};
+
+/** Returns kilometres or miles, rounded to `decimalCount` places. */
+export function convertDistance(
+  distanceM: number,
+  units: Units,
+  decimalCount = 2,
+): number {
+  return Number(
+    (distanceM / DISTANCE_UNITS[units].lengthM).toFixed(decimalCount),
+  );
+}
+
+/** Returns "42.6 km" or "26.5 mi". */
+export function formatDistance(distanceM: number, units: Units): string {
+  return `${convertDistance(distanceM, units, 1)} ${DISTANCE_UNITS[units].symbol}`;
+}
+
+/** Returns the factor from seconds per kilometre to seconds per distance unit. */
+export function getPaceFactor(units: Units): number {
+  return DISTANCE_UNITS[units].lengthM / DISTANCE_UNITS.metric.lengthM;
+}
+
+/** Returns the time per kilometre or mile, as m:ss. */
+export function formatPace(paceSPerKm: number, units: Units): string {
+  return formatClock(paceSPerKm * getPaceFactor(units));
+}

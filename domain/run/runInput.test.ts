@@ -1,0 +1,48 @@
+import { findGoalError, parseDistanceM, parseGoalTimeS } from './runInput';
+
+describe('parseDistanceM', () => {
+  it.each([
+    ['10,5', 'metric', 10_500],
+    ['10.5', 'metric', 10_500],
+    ['1', 'imperial', 1609.344],
+  ])('reads "%s" in %s units as %d m', (text, units, expectedM) => {
+    expect(parseDistanceM(text, units)).toBe(expectedM);
+  });
+
+  it('rejects 0', () => {
+    expect(parseDistanceM('0', 'metric')).toBeNull();
+  });
+});
+
+describe('parseGoalTimeS', () => {
+  it.each([
+    ['50:00', 3000],
+    ['0:50:00', 3000],
+    ['50', 3000],
+    ['90:30', 5430],
+    ['1.45.00', 6300],
+  ])('reads "%s" as %d s', (text, expectedS) => {
+    expect(parseGoalTimeS(text)).toBe(expectedS);
+  });
+
+  it.each(['', '0:00', '50:75', '50.5', '1:2:3:4', '50 min'])(
+    'rejects "%s"',
+    text => {
+      expect(parseGoalTimeS(text)).toBeNull();
+    },
+  );
+});
+
+describe('findGoalError', () => {
+  it('accepts 10 km in 50 minutes', () => {
+    expect(findGoalError(10_000, 3000)).toBeNull();
+  });
+
+  it.each([
+    [21_097, 105, 'Too fast'],
+    [5000, 20 * 3600, 'Too slow'],
+    [160_000, 25 * 3600, '24 hours'],
+  ])('rejects %d m in %d s', (distanceM, goalTimeS, expectedText) => {
+    expect(findGoalError(distanceM, goalTimeS)).toContain(expectedText);
+  });
+});

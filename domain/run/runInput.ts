@@ -1,0 +1,56 @@
+import { MAX_ACTIVITY_DURATION_S } from '../../model/generation';
+import type { Units } from '../../model/user';
+import { DISTANCE_UNITS } from '../format/distance';
+import { parseDecimal } from '../format/numbers';
+import { calculatePace } from './cadence';
+
+/** Faster than a 100 m world record. */
+const MIN_PACE_S_PER_KM = 90;
+const MAX_PACE_S_PER_KM = 3600;
+
+export const RACES = [
+  { name: '5K', distanceM: 5000 },
+  { name: '10K', distanceM: 10_000 },
+  { name: 'Half', distanceM: 21_097.5 },
+  { name: 'Marathon', distanceM: 42_195 },
+];
+
+/** Returns null unless `text` is a positive number. */
+export function parseDistanceM(text: string, units: Units): number | null {
+  const distance = parseDecimal(text);
+  return distance ? distance * DISTANCE_UNITS[units].lengthM : null;
+}
+
+/**
+ * Parses minutes, m:ss or h:mm:ss, and returns null for other text or a time of 0.
+ * A point or a comma can replace the colon, which some keypads lack.
+ */
+export function parseGoalTimeS(text: string): number | null {
+  const trimmedText = text.trim();
+  if (!/^\d{1,3}([:.,][0-5]\d){0,2}$/.test(trimmedText)) {
+    return null;
+  }
+  const parts = trimmedText.split(/[:.,]/).map(Number);
+  const goalTimeS =
+    parts.length === 1
+      ? parts[0] * 60
+      : parts.reduce((totalS, part) => totalS * 60 + part);
+  return goalTimeS || null;
+}
+
+/** Returns the message for a goal that cannot be meant, or null. */
+export function findGoalError(
+  distanceM: number,
+  goalTimeS: number,
+): string | null {
+  if (goalTimeS > MAX_ACTIVITY_DURATION_S) {
+    return 'A playlist can cover up to 24 hours.';
+  }
+  const paceSPerKm = calculatePace(distanceM, goalTimeS);
+  if (paceSPerKm < MIN_PACE_S_PER_KM) {
+    return 'Too fast for that distance. Write hours like 1:45:00.';
+  }
+  return paceSPerKm > MAX_PACE_S_PER_KM
+    ? 'Too slow for that distance. Write minutes like 50:00.'
+    : null;
+}
