@@ -1,13 +1,19 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { AppServices } from '../services/AppServices';
 import { createAppearanceStore, type AppearanceStore } from './appearanceStore';
+import { createBuildStore, type BuildStore } from './buildStore';
+import { createDraftStore, type DraftStore } from './draftStore';
 import { createPlayer, type Player } from './player/Player';
+import { PlaylistEditor } from './PlaylistEditor';
 import { createQueryClient } from './queryClient';
 import { createSessionStore, type SessionStore } from './sessionStore';
 import { createSyncedStores, type SyncedStores } from './sync/SyncedStores';
 
 export interface AppStores extends SyncedStores {
   appearance: AppearanceStore;
+  build: BuildStore;
+  draft: DraftStore;
+  playlistEditor: PlaylistEditor;
   player: Player;
   queryClient: QueryClient;
   session: SessionStore;
@@ -15,10 +21,19 @@ export interface AppStores extends SyncedStores {
 
 export function createAppStores(services: AppServices): AppStores {
   const session = createSessionStore(services);
+  const syncedStores = createSyncedStores(services, session);
+  const draft = createDraftStore(services.keyValueStore, session);
   return {
-    ...createSyncedStores(services, session),
+    ...syncedStores,
     appearance: createAppearanceStore(services.keyValueStore),
     player: createPlayer(services),
+    build: createBuildStore(services.keyValueStore),
+    draft,
+    playlistEditor: new PlaylistEditor(
+      services.api.generation,
+      draft,
+      syncedStores.shelf,
+    ),
     queryClient: createQueryClient(services.networkMonitor, session),
     session,
   };

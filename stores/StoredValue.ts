@@ -37,6 +37,15 @@ export class StoredValue<Value> {
     );
   }
 
+  /** For a value that the app also holds in memory and can afford to forget: a full storage is ignored. */
+  writeIfPossible(value: Value): void {
+    try {
+      this.write(value);
+    } catch {
+      this.remove();
+    }
+  }
+
   remove(): void {
     this.keyValueStore.removeKey(this.key);
   }

@@ -26,7 +26,7 @@ export function createAppearanceStore(
     appearance: storedAppearance.read() ?? 'dark',
     setAppearance(appearance) {
       set({ appearance });
-      storedAppearance.write(appearance);
+      storedAppearance.writeIfPossible(appearance);
     },
   }));
 }

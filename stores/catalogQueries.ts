@@ -3,8 +3,12 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { createGenerationTarget } from '../domain/playlist/generationRequests';
+import type { SongCountResponse } from '../model/generation';
 import type { Genre } from '../model/genre';
+import type { PlaylistTarget } from '../model/playlist';
 import type { Artist, Song } from '../model/song';
+import type { Tuning } from '../model/tuning';
 import { useServices } from '../services/ServicesContext';
 import { useDebouncedValue } from './useDebouncedValue';
 
@@ -41,5 +45,32 @@ function useSearch<Result>(
     queryFn: ({ signal }) => searchCatalog(query, signal),
     enabled: query !== '',
     placeholderData: query === '' ? undefined : keepPreviousData,
+  });
+}
+
+/** Omits the songs that no longer exist. */
+export function useSongs(songIds: string[]): UseQueryResult<Song[]> {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: [CATALOG_QUERY_KEY, 'songs', songIds],
+    queryFn: () => api.catalog.getSongs(songIds),
+    enabled: songIds.length > 0,
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useFittingSongCount(
+  target: PlaylistTarget | null,
+  tuning: Tuning,
+): UseQueryResult<SongCountResponse> {
+  const { api } = useServices();
+  const request = {
+    target: target && createGenerationTarget(target),
+    tuning: useDebouncedValue(tuning),
+  };
+  return useQuery({
+    queryKey: [CATALOG_QUERY_KEY, 'songCount', request],
+    queryFn: ({ signal }) => api.generation.countFittingSongs(request, signal),
+    placeholderData: keepPreviousData,
   });
 }

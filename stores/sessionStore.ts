@@ -34,6 +34,18 @@ export function selectIsSignedIn({ user, isExpired }: SessionState): boolean {
   return user !== null && !isExpired;
 }
 
+/** Calls `listener` when the user signs out, is deleted or is replaced by another user. */
+export function subscribeToAccountExit(
+  session: SessionStore,
+  listener: () => void,
+): void {
+  session.subscribe(({ user }, { user: previousUser }) => {
+    if (previousUser && previousUser.id !== user?.id) {
+      listener();
+    }
+  });
+}
+
 export function createSessionStore({
   api,
   authBrowser,

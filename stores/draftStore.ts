@@ -1,0 +1,35 @@
+import { createStore, type StoreApi } from 'zustand';
+import { playlistSchema, type Playlist } from '../model/playlist';
+import type { KeyValueStore } from '../services/KeyValueStore';
+import { subscribeToAccountExit, type SessionStore } from './sessionStore';
+import { StoredValue } from './StoredValue';
+
+export interface DraftState {
+  /** The last generated playlist, until it is saved or replaced. */
+  playlist: Playlist | null;
+  setPlaylist(playlist: Playlist | null): void;
+}
+
+export type DraftStore = StoreApi<DraftState>;
+
+/** The draft is stored, because the system can end the app while the user reads the sign-in email. */
+export function createDraftStore(
+  keyValueStore: KeyValueStore,
+  session: SessionStore,
+): DraftStore {
+  const storedDraft = new StoredValue(
+    keyValueStore,
+    'draft',
+    playlistSchema.nullable(),
+  );
+  const store = createStore<DraftState>(set => ({
+    playlist: storedDraft.read(),
+    setPlaylist(playlist) {
+      set({ playlist });
+      storedDraft.writeIfPossible(playlist);
+    },
+  }));
+  // The draft can contain the account's private songs.
+  subscribeToAccountExit(session, () => store.getState().setPlaylist(null));
+  return store;
+}
