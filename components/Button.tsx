@@ -4,6 +4,7 @@ import styled, { useTheme } from 'styled-components/native';
 import type { ColorName } from '../theme/colors';
 import { Label } from '../theme/text';
 import { RADII, SIZES, SPACING } from '../theme/themes';
+import { useLayoutSize } from '../theme/useLayoutSize';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -45,6 +46,7 @@ export function Button({
   accessibilityLabel,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const { isNarrow } = useLayoutSize();
   const color = CONTENT_COLORS[variant];
   return (
     <ButtonFrame
@@ -56,7 +58,7 @@ export function Button({
       onPress={() => onPress()}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isLoading && <Icon name={icon} color={color} />}
+      {icon && !isLoading && !isNarrow && <Icon name={icon} color={color} />}
       <Label $color={color} $align="center">
         {label}
       </Label>

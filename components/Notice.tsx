@@ -20,6 +20,8 @@ const TONES: Record<NoticeTone, { color: ColorName; icon: IconName }> = {
 
 interface NoticeProps {
   message: string;
+  /** A second line below the message. */
+  detail?: string;
   tone?: NoticeTone;
   icon?: IconName;
   /** The next step. */
@@ -28,6 +30,7 @@ interface NoticeProps {
 
 export function Notice({
   message,
+  detail,
   tone = 'info',
   icon = TONES[tone].icon,
   action,
@@ -40,8 +43,11 @@ export function Notice({
     <Frame $color={color}>
       <Icon name={icon} color={color} />
       <Column $grow $align="flex-start">
-        <Message role="alert" $color="textPrimary">
-          {message}
+        <Message>
+          <Caption role="alert" $color="textPrimary">
+            {message}
+          </Caption>
+          {detail !== undefined && <Caption>{detail}</Caption>}
         </Message>
         {isNarrow && button}
       </Column>
@@ -60,7 +66,7 @@ const Frame = styled.View<{ $color: ColorName }>`
   border-color: ${({ theme, $color }) => theme.colors[$color]};
 `;
 
-const Message = styled(Caption)`
+const Message = styled.View`
   max-width: 100%;
   padding: ${SPACING.md}px 0;
 `;

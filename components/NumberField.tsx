@@ -28,7 +28,7 @@ export function NumberField({
       <InputFrame
         isNumeral
         selectTextOnFocus
-        inputMode="decimal"
+        keyboardType="decimal-pad"
         returnKeyType="done"
         aria-label={label}
         hasError={Boolean(error)}

@@ -1,9 +1,11 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Row } from '../theme/layout';
-import { Body, Label } from '../theme/text';
+import { Body, Caption, Label } from '../theme/text';
 
 interface SectionHeaderProps extends PropsWithChildren {
   title: string;
+  /** Follows the title. */
+  detail?: string;
   /** The current value of the control below. */
   value?: string;
 }
@@ -11,12 +13,16 @@ interface SectionHeaderProps extends PropsWithChildren {
 /** A section's title, with its value or an action (`children`) at the other end. */
 export function SectionHeader({
   title,
+  detail,
   value,
   children,
 }: SectionHeaderProps): ReactElement {
   return (
-    <Row $gap="sm" $justify="space-between">
-      <Label role="heading">{title}</Label>
+    <Row $gap="sm">
+      <Row $grow $wrap $gap="sm" $align="baseline">
+        <Label role="heading">{title}</Label>
+        {detail !== undefined && <Caption>{detail}</Caption>}
+      </Row>
       {value !== undefined && (
         <Body $color="accent" $weight="medium">
           {value}

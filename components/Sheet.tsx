@@ -5,6 +5,7 @@ import {
   type ReactNode,
 } from 'react';
 import {
+  Keyboard,
   Modal,
   Pressable,
   StyleSheet,
@@ -43,6 +44,8 @@ export interface SheetProps extends PropsWithChildren {
   footer?: ReactNode;
   /** Keeps the full height, for content whose length changes while the user types. */
   isFullHeight?: boolean;
+  /** A tap outside the sheet then only hides the keyboard, so that typed text is not lost by accident. */
+  hasUnsavedInput?: boolean;
 }
 
 /**
@@ -59,6 +62,7 @@ export function Sheet({
   onClose,
   footer,
   isFullHeight,
+  hasUnsavedInput,
   children,
 }: SheetProps): ReactElement {
   const { colors } = useTheme();
@@ -112,7 +116,9 @@ export function Sheet({
             aria-hidden
             tabIndex={-1}
             style={StyleSheet.absoluteFill}
-            onPress={dismissSheet}
+            onPress={() =>
+              hasUnsavedInput ? Keyboard.dismiss() : dismissSheet()
+            }
           />
         </Animated.View>
         <KeyboardArea

@@ -25,6 +25,10 @@ export function showToast(message: string, action?: ToastAction): void {
   });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 /** Renders toasts above the tab bar or a screen's footer. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();

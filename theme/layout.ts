@@ -50,3 +50,8 @@ export const Divider = styled.View`
   height: ${SIZES.hairline}px;
   background-color: ${({ theme }) => theme.colors.surfaceRaised};
 `;
+
+/** The side margins of content in a Screen that is not scrollable. */
+export const Gutter = styled(Column)`
+  padding: 0 ${SPACING.lg}px;
+`;

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { useStore } from 'zustand';
+import {
+  FALLBACK_SEARCH_SERVICE,
+  getSongSearchUrl,
+} from '../domain/export/getSongSearchUrl';
+import { getPreviewSource } from '../domain/playback/audioSource';
+import type { Song, SongMedia } from '../model/song';
+import { STREAMING_SERVICE_NAMES } from '../model/streamingService';
+import { useServices } from '../services/ServicesContext';
+import { useStores } from '../stores/StoresContext';
+import { RADII, SIZES } from '../theme/themes';
+import { CoverArt } from './CoverArt';
+import { Icon } from './Icon';
+import { PreviewButton } from './player/PreviewButton';
+import { Touchable } from './Touchable';
+
+export type CoverSong = SongMedia &
+  Pick<Song, 'id' | 'title' | 'artist' | 'isPrivate'>;
+
+/** A cover that plays the song's preview or, without one, opens it in the default streaming service. */
+export function SongCover({ song }: { song: CoverSong }): ReactElement {
+  const { shareService } = useServices();
+  const service = useStore(
+    useStores().profile,
+    state => state.value.defaultExport ?? FALLBACK_SEARCH_SERVICE,
+  );
+  const searchUrl = getPreviewSource(song)
+    ? null
+    : getSongSearchUrl(service, song);
+  if (searchUrl === null) {
+    return <PreviewButton song={song} />;
+  }
+  return (
+    <Touchable
+      aria-label={`Find ${song.title} on ${STREAMING_SERVICE_NAMES[service]}`}
+      onPress={() => shareService.openUrl(searchUrl)}
+    >
+      <CoverArt
+        songId={song.id}
+        artUrl={song.artUrl}
+        size={SIZES.coverMedium}
+      />
+      <LinkBadge>
+        <Icon name="open-in-new" color="onScrim" size={SIZES.iconSmall} />
+      </LinkBadge>
+    </Touchable>
+  );
+}
+
+const LinkBadge = styled.View`
+  position: absolute;
+  right: 0;
+  bottom: 0;
+  padding: ${SIZES.border}px;
+  border-radius: ${RADII.control}px 0;
+  background-color: ${({ theme }) => theme.colors.scrim};
+`;

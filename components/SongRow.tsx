@@ -1,0 +1,115 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import styled, { css } from 'styled-components/native';
+import { formatClock } from '../domain/format/time';
+import { describeSongTempo } from '../domain/format/songTempoText';
+import { getPreviewSource } from '../domain/playback/audioSource';
+import { useIsSongPlaying } from '../stores/player/useIsSongPlaying';
+import { Column, Row } from '../theme/layout';
+import {
+  Body,
+  Caption,
+  Footnote,
+  LARGE_TEXT_MAX_SCALE,
+  Numeral,
+} from '../theme/text';
+import { SIZES, SPACING } from '../theme/themes';
+import { SongCover, type CoverSong } from './SongCover';
+import { Touchable } from './Touchable';
+
+export interface SongRowProps extends PropsWithChildren {
+  song: CoverSong & {
+    bpm: number;
+    verified: boolean;
+    durationS: number | null;
+  };
+  matchedBpm?: number;
+  onPress?(): void;
+  isExpanded?: boolean;
+}
+
+/** A song: cover, title, artist, length and tempo, then `children`. */
+export function SongRow({
+  song,
+  matchedBpm = song.bpm,
+  onPress,
+  isExpanded,
+  children,
+}: SongRowProps): ReactElement {
+  const isPlaying = useIsSongPlaying(song.id);
+  const artist = song.artist || 'Unknown artist';
+  const tempo = describeSongTempo({ ...song, matchedBpm });
+  const details = [
+    song.durationS !== null && formatClock(song.durationS),
+    !getPreviewSource(song) && 'No preview',
+  ].filter(Boolean);
+  const label = [song.title, artist, ...details, tempo.spokenText].join(', ');
+
+  const content = (
+    <>
+      <Column $grow>
+        <Body
+          $weight="medium"
+          $color={isPlaying ? 'accent' : 'textPrimary'}
+          numberOfLines={isExpanded ? undefined : 1}
+        >
+          {song.title}
+        </Body>
+        <Row>
+          <Caption numberOfLines={1}>{artist}</Caption>
+          <Details numberOfLines={1}>
+            {details.map(detail => `\u00A0· ${detail}`).join('')}
+          </Details>
+        </Row>
+      </Column>
+      <Column $align="flex-end">
+        <Numeral $size="small">{tempo.value}</Numeral>
+        <Footnote maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>
+          {tempo.unit}
+        </Footnote>
+      </Column>
+    </>
+  );
+
+  return (
+    <Row>
+      <SongCover song={song} />
+      {onPress ? (
+        <PressableContent
+          aria-label={label}
+          aria-expanded={isExpanded}
+          onPress={onPress}
+        >
+          {content}
+        </PressableContent>
+      ) : (
+        <StaticContent accessible role="group" aria-label={label}>
+          {content}
+        </StaticContent>
+      )}
+      {children}
+    </Row>
+  );
+}
+
+const contentStyle = css`
+  flex: 1;
+  flex-direction: row;
+  align-items: center;
+  gap: ${SPACING.sm}px;
+  min-height: ${SIZES.coverMedium + SPACING.md}px;
+  padding: ${SPACING.xs}px 0 ${SPACING.xs}px ${SPACING.md}px;
+`;
+
+const PressableContent = styled(Touchable)`
+  ${contentStyle}
+`;
+
+const StaticContent = styled.View`
+  ${contentStyle}
+`;
+
+/** A long artist name is shortened first. */
+const Details = styled(Caption)`
+  flex-shrink: 0;
+  max-width: 65%;
+`;

@@ -1,0 +1,67 @@
+import { memo, useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+import { useTheme } from 'styled-components/native';
+import { TEMPO_COLORS } from '../theme/colors';
+import { DURATIONS_MS, SIZES } from '../theme/themes';
+import { describeTempoBars, layOutTempoBars, type TempoBar } from './tempoBars';
+import { useMeasuredWidth } from './useMeasuredWidth';
+
+interface TempoChartProps {
+  bars: TempoBar[];
+  /** Colours only this bar. */
+  activeIndex?: number;
+  height?: number;
+}
+
+/** One bar for each track or segment: as wide as its time, and as high and as warm as its tempo. */
+export const TempoChart = memo(function TempoChartView({
+  bars,
+  activeIndex,
+  height = SIZES.listRow,
+}: TempoChartProps): ReactElement {
+  const { colors } = useTheme();
+  const { width, onLayout } = useMeasuredWidth();
+  const scale = useSharedValue(0);
+  useEffect(
+    () => scale.set(withTiming(1, { duration: DURATIONS_MS.standard })),
+    [scale],
+  );
+  const scaleStyle = useAnimatedStyle(() => ({
+    transform: [{ scaleY: scale.get() }],
+  }));
+
+  // One path per colour keeps the number of native views constant.
+  const pathsByColor = new Map<string, string>();
+  layOutTempoBars(bars, width, height).forEach(({ path, level }, index) => {
+    const isDimmed = activeIndex !== undefined && index !== activeIndex;
+    const color = isDimmed
+      ? colors.surfaceRaised
+      : TEMPO_COLORS[Math.round(level * (TEMPO_COLORS.length - 1))];
+    pathsByColor.set(color, (pathsByColor.get(color) ?? '') + path);
+  });
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={describeTempoBars(bars)}
+      onLayout={onLayout}
+    >
+      <Animated.View style={[styles.bars, scaleStyle]}>
+        <Svg width={width} height={height}>
+          {Array.from(pathsByColor, ([color, path]) => (
+            <Path key={color} d={path} fill={color} />
+          ))}
+        </Svg>
+      </Animated.View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ bars: { transformOrigin: 'bottom' } });

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { getPlayDurationS } from '../domain/playlist/trackLayout';
+import type { Track } from '../model/track';
+import { SongRow, type SongRowProps } from './SongRow';
+
+interface TrackRowProps extends Omit<SongRowProps, 'song' | 'matchedBpm'> {
+  track: Track;
+}
+
+/** A song with the time and the tempo that it has in its playlist. */
+export function TrackRow({ track, ...props }: TrackRowProps): ReactElement {
+  return (
+    <SongRow
+      song={{ ...track, id: track.songId, durationS: getPlayDurationS(track) }}
+      matchedBpm={track.matchedBpm}
+      {...props}
+    />
+  );
+}

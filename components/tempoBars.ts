@@ -1,0 +1,81 @@
+import { getPlayDurationS } from '../domain/playlist/trackLayout';
+import type { Segment } from '../model/segment';
+import type { Track } from '../model/track';
+import { RADII, SPACING } from '../theme/themes';
+
+/** The scale spans at least this much, so that differences within a tolerance look steady. */
+const MIN_RANGE_BPM = 26;
+const MIN_HEIGHT_FRACTION = 0.4;
+const MAX_GAP_FRACTION = 0.25;
+
+export interface TempoBar {
+  durationS: number;
+  bpm: number;
+}
+
+export interface BarShape {
+  path: string;
+  /** From 0 for the slowest bar to at most 1. */
+  level: number;
+}
+
+export function getTrackBars(tracks: Track[]): TempoBar[] {
+  return tracks.map(track => ({
+    durationS: getPlayDurationS(track),
+    bpm: track.matchedBpm,
+  }));
+}
+
+export function getSegmentBars(segments: Segment[]): TempoBar[] {
+  return segments.map(({ startS, endS, bpm }) => ({
+    durationS: endS - startS,
+    bpm,
+  }));
+}
+
+export function layOutTempoBars(
+  bars: TempoBar[],
+  width: number,
+  height: number,
+): BarShape[] {
+  const tempos = bars.map(({ bpm }) => bpm);
+  const minBpm = Math.min(...tempos);
+  const maxBpm = Math.max(...tempos);
+  const rangeBpm = Math.max(maxBpm - minBpm, MIN_RANGE_BPM);
+  const totalS = bars.reduce((sumS, { durationS }) => sumS + durationS, 0);
+  const gap = Math.min(SPACING.xs, (width / bars.length) * MAX_GAP_FRACTION);
+  const widthPerSecond = (width - gap * (bars.length - 1)) / totalS;
+
+  let x = 0;
+  return bars.map(({ durationS, bpm }) => {
+    const barWidth = durationS * widthPerSecond;
+    const top =
+      ((maxBpm - bpm) / rangeBpm) * (1 - MIN_HEIGHT_FRACTION) * height;
+    const path = createRoundedRectanglePath(x, top, barWidth, height - top);
+    x += barWidth + gap;
+    return { path, level: (bpm - minBpm) / rangeBpm };
+  });
+}
+
+export function describeTempoBars(bars: TempoBar[]): string {
+  const tempos = bars.map(({ bpm }) => Math.round(bpm));
+  return bars.length === 0
+    ? 'Empty tempo chart'
+    : `Tempo chart: starts at ${tempos[0]}, peaks at ${Math.max(...tempos)} and ends at ${tempos.at(-1)} BPM`;
+}
+
+function createRoundedRectanglePath(
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+): string {
+  const radius = Math.min(RADII.tag, width / 2);
+  const arc = `a${radius} ${radius} 0 0 1`;
+  return (
+    `M${x + radius} ${y}H${x + width - radius}${arc} ${radius} ${radius}` +
+    `V${y + height - radius}${arc} ${-radius} ${radius}` +
+    `H${x + radius}${arc} ${-radius} ${-radius}` +
+    `V${y + radius}${arc} ${radius} ${-radius}z`
+  );
+}
