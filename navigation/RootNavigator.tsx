@@ -9,8 +9,11 @@ import {
 } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
+import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScreen';
 import { ListenScreen } from '../screens/Listen/ListenScreen';
+import { PlaylistDetailScreen } from '../screens/PlaylistDetail/PlaylistDetailScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
+import { TuningScreen } from '../screens/Tuning/TuningScreen';
 import { useServices } from '../services/ServicesContext';
 import type { Theme } from '../theme/themes';
 import { createLinkingOptions } from './linking';
@@ -43,9 +46,12 @@ export function RootNavigator({ onReady }: { onReady?(): void }): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="PlaylistDetail" component={PlaylistDetailScreen} />
         <Stack.Group screenOptions={MODAL_OPTIONS}>
+          <Stack.Screen name="Tuning" component={TuningScreen} />
           <Stack.Screen name="Listen" component={ListenScreen} />
           <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -17,6 +17,9 @@ export type SignInPurpose = 'save' | 'share' | 'upload';
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Listen: undefined;
+  PlaylistDetail: { playlistId: string };
+  Tuning: { playlistId?: string } | undefined;
+  DeleteAccount: undefined;
   SignIn: { purpose?: SignInPurpose } | undefined;
 };
 

@@ -1,7 +1,43 @@
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
+import { useStore } from 'zustand';
+import type { Mode } from '../../model/playlist';
+import { useStores } from '../../stores/StoresContext';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { MODE_OPTIONS } from '../../components/modeOptions';
+import { Gutter } from '../../theme/layout';
+import { RunPanel } from './run/RunPanel';
+import { TempoPanel } from './tempo/TempoPanel';
+
+const PANELS: Record<Mode, ComponentType> = {
+  tempo: TempoPanel,
+  run: RunPanel,
+  golf: TempoPanel,
+  ride: TempoPanel,
+};
 
 export function BuildScreen(): ReactElement {
-  return <Screen header={<TabHeader title="Build" />} />;
+  const { build } = useStores();
+  const mode = useStore(build, state => state.settings.mode);
+  const Panel = PANELS[mode];
+  return (
+    <Screen
+      hasTwoColumns
+      isScrollable={false}
+      header={<TabHeader title="Build" />}
+    >
+      <Gutter>
+        <SegmentedControl
+          label="Mode"
+          options={MODE_OPTIONS}
+          value={mode}
+          onChange={nextMode =>
+            build.getState().updateSettings({ mode: nextMode })
+          }
+        />
+      </Gutter>
+      <Panel />
+    </Screen>
+  );
 }

@@ -1,7 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
+import type { Navigation } from '../../navigation/routes';
+import { useStores } from '../../stores/StoresContext';
+import { useRequireSignIn } from '../SignIn/useRequireSignIn';
+import { AccountHeader } from './AccountHeader';
+import { PreferenceList } from './PreferenceList';
+import { SignInCard } from './SignInCard';
+import { SignOutButton } from './SignOutButton';
 
 export function ProfileScreen(): ReactElement {
-  return <Screen header={<TabHeader title="Profile" />} />;
+  const navigation = useNavigation<Navigation>();
+  const requireSignIn = useRequireSignIn();
+  const user = useStore(useStores().session, state => state.user);
+
+  async function openAccountDeletion(): Promise<void> {
+    if (await requireSignIn()) {
+      navigation.navigate('DeleteAccount');
+    }
+  }
+
+  return (
+    <Screen header={<TabHeader title="Profile" />}>
+      {user ? (
+        <AccountHeader email={user.email} onSignIn={requireSignIn} />
+      ) : (
+        <SignInCard onSignIn={requireSignIn} />
+      )}
+      <PreferenceList />
+      {user && (
+        <>
+          <SignOutButton />
+          <Button
+            variant="danger"
+            label="Delete account"
+            onPress={openAccountDeletion}
+          />
+        </>
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import styled from 'styled-components/native';
+import { Button, ButtonRow } from '../../components/Button';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import type { PlaylistTarget } from '../../model/playlist';
+import type { Navigation } from '../../navigation/routes';
+import { useStores } from '../../stores/StoresContext';
+import { useAbortController } from '../../stores/useAbortController';
+import { Gutter } from '../../theme/layout';
+import { SPACING } from '../../theme/themes';
+import { TuningSummary } from './TuningSummary';
+import { UnsavedPlaylistNotice } from './UnsavedPlaylistNotice';
+
+const UNUSED_TARGET_FIELDS: Omit<PlaylistTarget, 'mode'> = {
+  targetBpm: null,
+  shape: null,
+  durationS: null,
+  goalTimeS: null,
+  swing: null,
+  segments: null,
+  elevation: null,
+};
+
+interface BuildLayoutProps extends PropsWithChildren {
+  /** The fields that the mode uses. Null disables Generate. */
+  target: (Pick<PlaylistTarget, 'mode'> & Partial<PlaylistTarget>) | null;
+  /** The name of the generated playlist. */
+  title: string;
+}
+
+/** The frame of a mode's panel: its scrolling controls (`children`) above Tune and Generate. */
+export function BuildLayout({
+  target,
+  title,
+  children,
+}: BuildLayoutProps): ReactElement {
+  const navigation = useNavigation<Navigation>();
+  const { build, playlistEditor } = useStores();
+  const { createSignal } = useAbortController();
+  const fullTarget = target && { ...UNUSED_TARGET_FIELDS, ...target };
+
+  useEffect(() => build.setState({ target: fullTarget }));
+
+  const generation = useMutation({
+    mutationFn: (requestedTarget: PlaylistTarget) =>
+      playlistEditor.generateDraft(
+        { ...requestedTarget, title, tuning: build.getState().settings.tuning },
+        createSignal(),
+      ),
+    onMutate: () => Keyboard.dismiss(),
+    onSuccess: playlistId =>
+      navigation.navigate('PlaylistDetail', { playlistId }),
+  });
+
+  return (
+    <>
+      <ScrollView
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+      >
+        {children}
+        <TuningSummary onPress={() => navigation.navigate('Tuning')} />
+        <UnsavedPlaylistNotice />
+      </ScrollView>
+      <Footer $gap="sm">
+        <ErrorNotice error={generation.error} />
+        <ButtonRow>
+          <Button
+            icon="tune-variant"
+            label="Tune"
+            onPress={() => navigation.navigate('Tuning')}
+          />
+          <Button
+            grow
+            variant="primary"
+            label="Generate"
+            disabled={!fullTarget}
+            isLoading={generation.isPending}
+            onPress={() => fullTarget && generation.mutate(fullTarget)}
+          />
+        </ButtonRow>
+      </Footer>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+  },
+});
+
+const Footer = styled(Gutter)`
+  margin: ${SPACING.sm}px 0 ${SPACING.md}px;
+`;

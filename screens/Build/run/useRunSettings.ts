@@ -1,0 +1,24 @@
+import { useStore } from 'zustand';
+import type { RunSettings } from '../../../model/runSettings';
+import type { Units } from '../../../model/user';
+import { useStores } from '../../../stores/StoresContext';
+
+interface RunSettingsView {
+  settings: RunSettings;
+  updateSettings(changes: Partial<RunSettings>): void;
+  units: Units;
+  /** The run's own height, or else the profile's. */
+  heightCm: number | null;
+}
+
+export function useRunSettings(): RunSettingsView {
+  const stores = useStores();
+  const { value, updateFields } = useStore(stores.runSettings);
+  const profile = useStore(stores.profile, state => state.value);
+  return {
+    settings: value,
+    updateSettings: updateFields,
+    units: profile.units,
+    heightCm: value.heightCm ?? profile.heightCm,
+  };
+}

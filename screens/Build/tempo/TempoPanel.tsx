@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { TwoColumns } from '../../../components/TwoColumns';
+import type { Shape } from '../../../model/tempo';
+import { useStores } from '../../../stores/StoresContext';
+import { BuildLayout } from '../BuildLayout';
+import { LengthSlider } from '../LengthSlider';
+import { ShapeCard } from './ShapeCard';
+import { ShapePicker } from './ShapePicker';
+import { ShapeSteppers } from './ShapeSteppers';
+import { SteadyTempoCard } from './SteadyTempoCard';
+
+const TITLE_PREFIXES: Record<Shape['curve'], string> = {
+  rise: 'Build up to',
+  bell: 'Peak at',
+  fade: 'Wind down to',
+};
+
+export function TempoPanel(): ReactElement {
+  const { build } = useStores();
+  const { targetBpm, isShaped, shape, durationS } = useStore(
+    build,
+    state => state.settings,
+  );
+  const { updateSettings } = build.getState();
+
+  return (
+    <BuildLayout
+      target={{
+        mode: 'tempo',
+        durationS,
+        ...(isShaped ? { shape } : { targetBpm }),
+      }}
+      title={
+        isShaped
+          ? `${TITLE_PREFIXES[shape.curve]} ${shape.endBpm}`
+          : `Steady ${targetBpm}`
+      }
+    >
+      <TwoColumns
+        first={
+          <>
+            {!isShaped && (
+              <SteadyTempoCard
+                bpm={targetBpm}
+                onChange={bpm => updateSettings({ targetBpm: bpm })}
+              />
+            )}
+            <ShapeCard shape={isShaped ? shape : null} durationS={durationS} />
+          </>
+        }
+        second={
+          <>
+            {isShaped && (
+              <ShapeSteppers
+                shape={shape}
+                onChange={nextShape => updateSettings({ shape: nextShape })}
+              />
+            )}
+            <ShapePicker />
+            <LengthSlider />
+          </>
+        }
+      />
+    </BuildLayout>
+  );
+}

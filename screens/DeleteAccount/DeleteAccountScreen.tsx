@@ -1,0 +1,60 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { Button, ButtonRow } from '../../components/Button';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { TextField } from '../../components/TextField';
+import { showToast } from '../../components/ToastHost';
+import type { ScreenProps } from '../../navigation/routes';
+import { useStores } from '../../stores/StoresContext';
+import { Title } from '../../theme/text';
+import { DeletionSummary } from './DeletionSummary';
+
+const CONFIRMATION_TEXT = 'DELETE';
+
+export function DeleteAccountScreen({
+  navigation,
+}: ScreenProps<'DeleteAccount'>): ReactElement {
+  const { session } = useStores();
+  const [text, setText] = useState('');
+  const deletion = useMutation({
+    mutationFn: session.getState().deleteAccount,
+    onSuccess() {
+      navigation.popToTop();
+      showToast('Your account was deleted');
+    },
+  });
+
+  return (
+    <Screen
+      header={<StackHeader title="Delete account" dismissal="close" />}
+      footer={
+        <>
+          <ErrorNotice error={deletion.error} />
+          <ButtonRow>
+            <Button grow label="Cancel" onPress={navigation.goBack} />
+            <Button
+              grow
+              variant="danger"
+              label="Delete account"
+              disabled={text.trim() !== CONFIRMATION_TEXT}
+              isLoading={deletion.isPending}
+              onPress={deletion.mutate}
+            />
+          </ButtonRow>
+        </>
+      }
+    >
+      <Title>This can't be undone</Title>
+      <DeletionSummary />
+      <TextField
+        label={`Type ${CONFIRMATION_TEXT} to confirm`}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        value={text}
+        onChangeText={setText}
+      />
+    </Screen>
+  );
+}

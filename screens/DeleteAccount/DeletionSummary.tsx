@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { useStore } from 'zustand';
+import { Icon, type IconName } from '../../components/Icon';
+import { ListCard } from '../../components/ListRow';
+import { formatCount } from '../../domain/format/numbers';
+import { useStores } from '../../stores/StoresContext';
+import { Row } from '../../theme/layout';
+import { Body } from '../../theme/text';
+import { SPACING } from '../../theme/themes';
+
+export function DeletionSummary(): ReactElement {
+  const playlists = Object.values(
+    useStore(useStores().shelf, state => state.playlists),
+  );
+  const shareLinkCount = playlists.filter(
+    ({ shareId }) => shareId !== null,
+  ).length;
+  return (
+    <ListCard>
+      <Consequence
+        icon="playlist-remove"
+        text={`${formatCount(playlists.length, 'playlist')} will be deleted`}
+      />
+      {shareLinkCount > 0 && (
+        <Consequence
+          icon="link-off"
+          text={`${formatCount(shareLinkCount, 'share link')} will stop working`}
+        />
+      )}
+      <Consequence icon="music-note-off" text="Your uploads will be deleted" />
+      <Consequence icon="golf" text="Your swings and rides will be deleted" />
+    </ListCard>
+  );
+}
+
+function Consequence({
+  icon,
+  text,
+}: {
+  icon: IconName;
+  text: string;
+}): ReactElement {
+  return (
+    <Line $gap="md">
+      <Icon name={icon} color="error" />
+      <Body>{text}</Body>
+    </Line>
+  );
+}
+
+const Line = styled(Row)`
+  padding: ${SPACING.md}px 0;
+`;

@@ -1,0 +1,112 @@
+import { memo, type ReactElement } from 'react';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Sortable from 'react-native-sortables';
+import styled from 'styled-components/native';
+import { Icon } from '../../components/Icon';
+import { TrackRow } from '../../components/TrackRow';
+import type { Track } from '../../model/track';
+import { Body } from '../../theme/text';
+import { RADII, SIZES, SPACING } from '../../theme/themes';
+import { TrackActions } from './TrackActions';
+import { TrackScoreBars } from './TrackScoreBars';
+import type { PendingEdit, PlaylistEdits } from './usePlaylistEdits';
+
+interface EditableTrackRowProps {
+  track: Track;
+  isLast: boolean;
+  isExpanded: boolean;
+  edits: PlaylistEdits;
+  pendingEdit: PendingEdit;
+  onExpand(songId: string | null): void;
+}
+
+/** A track that can be swiped away, dragged by its handle, and expanded to its scores and actions. */
+export const EditableTrackRow = memo(function EditableTrackRowView({
+  track,
+  isLast,
+  isExpanded,
+  edits,
+  pendingEdit,
+  onExpand,
+}: EditableTrackRowProps): ReactElement {
+  return (
+    <Swipeable
+      rightThreshold={SIZES.coverLarge}
+      overshootRight={false}
+      renderRightActions={renderRemoveLabel}
+      onSwipeableOpen={() => edits.removeTrack(track)}
+    >
+      <Backdrop>
+        <Panel $isExpanded={isExpanded}>
+          <TrackRow
+            track={track}
+            isExpanded={isExpanded}
+            onPress={() => onExpand(isExpanded ? null : track.songId)}
+          >
+            <Sortable.Handle>
+              <Handle aria-hidden testID="drag-handle">
+                <Icon name="drag-horizontal-variant" color="textSecondary" />
+              </Handle>
+            </Sortable.Handle>
+          </TrackRow>
+          {isExpanded && (
+            <Details>
+              {track.scores && <TrackScoreBars scores={track.scores} />}
+              <TrackActions
+                track={track}
+                isLast={isLast}
+                edits={edits}
+                pendingEdit={pendingEdit}
+              />
+            </Details>
+          )}
+        </Panel>
+      </Backdrop>
+    </Swipeable>
+  );
+});
+
+function renderRemoveLabel(): ReactElement {
+  return (
+    <RemoveLabel aria-hidden>
+      <Body
+        $color="background"
+        $weight="semiBold"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        Remove
+      </Body>
+    </RemoveLabel>
+  );
+}
+
+const Backdrop = styled.View`
+  padding: 0 ${SPACING.sm}px;
+  background-color: ${({ theme }) => theme.colors.background};
+`;
+
+const Panel = styled.View<{ $isExpanded: boolean }>`
+  padding-left: ${SPACING.sm}px;
+  border-radius: ${RADII.card}px;
+  background-color: ${({ theme, $isExpanded }) => theme.colors[$isExpanded ? 'surface' : 'background']};
+`;
+
+const Handle = styled.View`
+  align-items: center;
+  justify-content: center;
+  width: ${SIZES.touchTarget}px;
+  height: ${SIZES.coverMedium}px;
+`;
+
+const Details = styled.View`
+  gap: ${SPACING.md}px;
+  padding: ${SPACING.xs}px ${SPACING.sm}px 0 0;
+`;
+
+const RemoveLabel = styled.View`
+  align-items: center;
+  justify-content: center;
+  width: ${SIZES.illustration}px;
+  background-color: ${({ theme }) => theme.colors.error};
+`;

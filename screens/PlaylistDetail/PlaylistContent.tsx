@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import styled from 'styled-components/native';
+import { PlaylistSummary } from '../../components/PlaylistSummary';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import type { Playlist } from '../../model/playlist';
+import { Column, Gutter, Row } from '../../theme/layout';
+import { SIZES, SPACING } from '../../theme/themes';
+import { useLayoutSize } from '../../theme/useLayoutSize';
+import { PlaylistButtons } from './PlaylistButtons';
+import { PlaylistMenu } from './PlaylistMenu';
+import { PlaylistNotices } from './PlaylistNotices';
+import { TrackList } from './TrackList';
+import { usePlaylistEdits } from './usePlaylistEdits';
+
+export function PlaylistContent({
+  playlist,
+}: {
+  playlist: Playlist;
+}): ReactElement {
+  const { isWide } = useLayoutSize();
+  const { edits, pendingEdit } = usePlaylistEdits(playlist.id);
+  const [isSummaryHidden, setIsSummaryHidden] = useState(false);
+
+  const summary = (
+    <Summary $gap="md">
+      <PlaylistSummary playlist={playlist} />
+      <PlaylistButtons
+        playlist={playlist}
+        onReplaceSongs={edits.replaceSongs}
+      />
+      <PlaylistNotices
+        playlist={playlist}
+        isFilling={pendingEdit === 'fill'}
+        onFill={edits.fillPlaylist}
+      />
+    </Summary>
+  );
+
+  return (
+    <Screen
+      hasTwoColumns
+      isScrollable={false}
+      header={
+        <StackHeader
+          title={isSummaryHidden && !isWide ? playlist.title : undefined}
+        >
+          <PlaylistMenu
+            playlist={playlist}
+            onRegenerate={edits.regenerateTracks}
+          />
+        </StackHeader>
+      }
+    >
+      <Row $grow $align="stretch">
+        {isWide && (
+          <Column $grow>
+            <ScrollView>{summary}</ScrollView>
+          </Column>
+        )}
+        <Column $grow>
+          <TrackList
+            playlist={playlist}
+            edits={edits}
+            pendingEdit={pendingEdit}
+            header={!isWide && summary}
+            onScrollOffset={offset =>
+              setIsSummaryHidden(offset > SIZES.coverLarge)
+            }
+          />
+        </Column>
+      </Row>
+    </Screen>
+  );
+}
+
+const Summary = styled(Gutter)`
+  margin-bottom: ${SPACING.md}px;
+`;

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { ActionSheet } from '../../components/ActionSheet';
+import { IconButton } from '../../components/IconButton';
+import { RenameSheet } from '../../components/RenameSheet';
+import { formatTuning } from '../../domain/format/tuningText';
+import type { Playlist } from '../../model/playlist';
+import type { Navigation } from '../../navigation/routes';
+
+interface PlaylistMenuProps {
+  playlist: Playlist;
+  onRegenerate(): void;
+}
+
+export function PlaylistMenu({
+  playlist,
+  onRegenerate,
+}: PlaylistMenuProps): ReactElement {
+  const navigation = useNavigation<Navigation>();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | null>(null);
+  return (
+    <>
+      <IconButton
+        icon="dots-horizontal"
+        label="More actions"
+        onPress={() => setOpenSheet('menu')}
+      />
+      {openSheet === 'menu' && (
+        <ActionSheet
+          title={playlist.title}
+          actions={[
+            {
+              icon: 'pencil-outline',
+              label: 'Rename',
+              onPress: () => setOpenSheet('rename'),
+            },
+            {
+              icon: 'autorenew',
+              label: 'Regenerate',
+              detail: 'New songs at the same tempo',
+              onPress: onRegenerate,
+            },
+            {
+              icon: 'tune-variant',
+              label: 'Change tuning',
+              detail: formatTuning(playlist.tuning),
+              onPress: () =>
+                navigation.navigate('Tuning', { playlistId: playlist.id }),
+            },
+          ]}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'rename' && (
+        <RenameSheet playlist={playlist} onClose={() => setOpenSheet(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,130 @@
+import { useState, type ReactElement } from 'react';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Slider } from '../../components/Slider';
+import { TextButton } from '../../components/TextButton';
+import { showToast } from '../../components/ToastHost';
+import type { Artist } from '../../model/song';
+import {
+  MAX_FAVOURED_ARTIST_COUNT,
+  type FavouredArtist,
+} from '../../model/tuning';
+import { useArtistSearch } from '../../stores/catalogQueries';
+import { Card, Column, Row } from '../../theme/layout';
+import { Body, Caption } from '../../theme/text';
+import { SearchSheet } from './SearchSheet';
+import type { TuningSectionProps } from './TuningSectionProps';
+
+const DEFAULT_WEIGHT = 0.7;
+const LEAN_RANGE_PCT = { min: 10, max: 100, step: 10 };
+
+export function ArtistSection({
+  tuning: { artists },
+  onChange,
+}: TuningSectionProps): ReactElement {
+  const [isSearching, setIsSearching] = useState(false);
+
+  function openSearch(): void {
+    if (artists.length >= MAX_FAVOURED_ARTIST_COUNT) {
+      showToast(`Maximum ${MAX_FAVOURED_ARTIST_COUNT}`);
+    } else {
+      setIsSearching(true);
+    }
+  }
+
+  function addArtist(artist: Artist): void {
+    setIsSearching(false);
+    if (!artists.some(({ id }) => id === artist.id)) {
+      onChange({
+        artists: [...artists, { ...artist, weight: DEFAULT_WEIGHT }],
+      });
+    }
+  }
+
+  return (
+    <Column>
+      <SectionHeader title="Artists">
+        <TextButton
+          label="Add"
+          accessibilityLabel="Add artist"
+          onPress={openSearch}
+        />
+      </SectionHeader>
+      <Column $gap="sm">
+        {artists.length === 0 && (
+          <Caption>Lean the mix toward artists you love.</Caption>
+        )}
+        {artists.map(artist => (
+          <ArtistCard
+            key={artist.id}
+            artist={artist}
+            onChangeWeight={weight =>
+              onChange({
+                artists: artists.map(other =>
+                  other === artist ? { ...artist, weight } : other,
+                ),
+              })
+            }
+            onRemove={() =>
+              onChange({ artists: artists.filter(other => other !== artist) })
+            }
+          />
+        ))}
+      </Column>
+      {isSearching && (
+        <SearchSheet
+          title="Add an artist"
+          searchLabel="Search artists"
+          useSearch={useArtistSearch}
+          renderResult={artist => (
+            <ListRow
+              key={artist.id}
+              icon="account-music-outline"
+              label={artist.name}
+              onPress={() => addArtist(artist)}
+            />
+          )}
+          onClose={() => setIsSearching(false)}
+        />
+      )}
+    </Column>
+  );
+}
+
+interface ArtistCardProps {
+  artist: FavouredArtist;
+  onChangeWeight(weight: number): void;
+  onRemove(): void;
+}
+
+function ArtistCard({
+  artist,
+  onChangeWeight,
+  onRemove,
+}: ArtistCardProps): ReactElement {
+  const leanPct = Math.round(artist.weight * 100);
+  return (
+    <Card $padding="md">
+      <Row $gap="xs">
+        <Body $weight="medium" $grow numberOfLines={2}>
+          {artist.name}
+        </Body>
+        <Caption>Lean {leanPct}%</Caption>
+        <IconButton
+          icon="close"
+          color="textSecondary"
+          label={`Remove ${artist.name}`}
+          onPress={onRemove}
+        />
+      </Row>
+      <Slider
+        label={`Lean toward ${artist.name}`}
+        valueText={`${leanPct}%`}
+        value={leanPct}
+        {...LEAN_RANGE_PCT}
+        onChange={value => onChangeWeight(value / 100)}
+      />
+    </Card>
+  );
+}

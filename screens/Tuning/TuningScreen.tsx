@@ -1,0 +1,99 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Button } from '../../components/Button';
+import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { TextButton } from '../../components/TextButton';
+import { DEFAULT_TUNING, type Tuning } from '../../model/tuning';
+import type { ScreenProps } from '../../navigation/routes';
+import { useStores } from '../../stores/StoresContext';
+import { useAbortController } from '../../stores/useAbortController';
+import { usePlaylist } from '../../stores/usePlaylist';
+import { Row } from '../../theme/layout';
+import { ArtistSection } from './ArtistSection';
+import { FilterSwitches } from './FilterSwitches';
+import { FittingSongCount } from './FittingSongCount';
+import { GenreSection } from './GenreSection';
+import { PopularitySection } from './PopularitySection';
+import { SeedSection } from './SeedSection';
+import { ToleranceSection } from './ToleranceSection';
+
+/** Edits a draft of the Build tab's tuning or, with `playlistId`, regenerates that playlist with it. */
+export function TuningScreen({
+  navigation,
+  route,
+}: ScreenProps<'Tuning'>): ReactElement {
+  const { build, playlistEditor } = useStores();
+  const { settings, target, updateSettings } = useStore(build);
+  const playlist = usePlaylist(route.params?.playlistId);
+  const [initialTuning] = useState(playlist?.tuning ?? settings.tuning);
+  const [tuning, setTuning] = useState(initialTuning);
+  const { createSignal } = useAbortController();
+
+  const submission = useMutation({
+    async mutationFn() {
+      if (playlist) {
+        await playlistEditor.regenerateTracks(
+          playlist.id,
+          tuning,
+          createSignal(),
+        );
+      } else {
+        updateSettings({ tuning });
+      }
+    },
+  });
+  // An effect, so that DiscardChangesGuard is released before the screen closes.
+  useEffect(() => {
+    if (submission.isSuccess) {
+      navigation.goBack();
+    }
+  }, [submission.isSuccess, navigation]);
+
+  const sectionProps = {
+    tuning,
+    onChange: (changes: Partial<Tuning>) =>
+      setTuning(current => ({ ...current, ...changes })),
+  };
+
+  return (
+    <Screen
+      header={
+        <StackHeader title="Tuning" dismissal="close">
+          <TextButton label="Reset" onPress={() => setTuning(DEFAULT_TUNING)} />
+        </StackHeader>
+      }
+      footer={
+        <>
+          <ErrorNotice error={submission.error} />
+          <Row $gap="lg">
+            <FittingSongCount target={playlist ?? target} tuning={tuning} />
+            <Button
+              grow
+              variant="primary"
+              label={playlist ? 'Regenerate' : 'Apply'}
+              isLoading={submission.isPending}
+              onPress={submission.mutate}
+            />
+          </Row>
+        </>
+      }
+    >
+      <GenreSection {...sectionProps} />
+      <ArtistSection {...sectionProps} />
+      <ToleranceSection {...sectionProps} />
+      <SeedSection {...sectionProps} />
+      <PopularitySection {...sectionProps} />
+      <FilterSwitches {...sectionProps} />
+      <DiscardChangesGuard
+        hasChanges={
+          !submission.isSuccess &&
+          JSON.stringify(tuning) !== JSON.stringify(initialTuning)
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { clickButton } from '../e2e/fixtures';
+import { test } from './fixtures';
+
+test('tempo', async ({ page, context, captureScreen }) => {
+  await page.goto('/');
+  await captureScreen('build-tempo');
+
+  await page.getByRole('radio', { name: 'Bell' }).click();
+  await captureScreen('build-bell');
+
+  await context.setOffline(true);
+  await page.getByRole('radio', { name: 'Fade' }).click();
+  await clickButton(page, 'About shapes');
+  await clickButton(page, 'Generate');
+  await captureScreen('build-offline');
+});
+
+test('run', async ({ page, captureScreen }) => {
+  await page.goto('/');
+  await page.getByRole('radio', { name: 'Run' }).click();
+  await captureScreen('build-run');
+
+  await page.getByLabel('Goal time').fill('1:45');
+  await clickButton(page, /Height/);
+  await page.getByLabel('Centimetres').fill('1.80');
+  await clickButton(page, 'Save');
+  await captureScreen('build-run-errors');
+
+  await clickButton(page, 'Close');
+  await page.getByRole('radio', { name: 'Intervals' }).click();
+  await captureScreen('build-intervals');
+
+  await clickButton(page, /Fast/);
+  await captureScreen('build-interval-phase');
+});
