@@ -1,10 +1,16 @@
 import type { Song } from '../../model/song';
 import type { Tuning } from '../../model/tuning';
+import { countValues } from './countValues';
 import type { Stratum } from './samplePlan';
 import { getBpmBucket, type SongSource } from './SongSource';
 
 const MIN_EXPANDED_SAMPLE_SIZE = 16;
 const EXPANSION_FACTOR = 4;
+/**
+ * A query with this limit counts as reading the whole bucket. It is four times the longest playlist,
+ * and bounds the cost of a large bucket whose songs all lie just outside the tolerance.
+ */
+export const MAX_SAMPLE_LIMIT = 4000;
 
 export interface CandidatePoolOptions {
   source: SongSource;
@@ -52,41 +58,33 @@ export class CandidatePool {
   }
 
   expandBuckets(bpmBuckets: number[]): Promise<void> {
-    return this.loadBuckets(
-      new Map(
-        bpmBuckets.map(bpmBucket => [
-          bpmBucket,
-          Math.max(
-            this.getBucket(bpmBucket).sampleSize * EXPANSION_FACTOR,
-            this.options.strata.length * EXPANSION_FACTOR,
-            MIN_EXPANDED_SAMPLE_SIZE,
-          ),
-        ]),
-      ),
+    const minSize = Math.max(
+      this.options.strata.length * EXPANSION_FACTOR,
+      MIN_EXPANDED_SAMPLE_SIZE,
     );
+    const entries = bpmBuckets.map((bpmBucket): [number, number] => {
+      const { sampleSize } = this.getBucket(bpmBucket);
+      return [bpmBucket, Math.max(sampleSize * EXPANSION_FACTOR, minSize)];
+    });
+    return this.loadBuckets(new Map(entries));
   }
 
   async loadBuckets(sampleSizeByBucket: Map<number, number>): Promise<void> {
-    const { strata, tuning } = this.options;
-    const bpmBuckets = [...sampleSizeByBucket.keys()].filter(
-      bpmBucket => !this.getBucket(bpmBucket).hasAllSongs,
-    );
-    const unreadBuckets = bpmBuckets.filter(
-      bpmBucket => this.getBucket(bpmBucket).sampleSize === 0,
-    );
+    const unreadBuckets: number[] = [];
+    const incompleteBuckets: number[] = [];
     for (const [bpmBucket, sampleSize] of sampleSizeByBucket) {
-      // sampleStratum clears these flags when a sample reaches its limit.
-      Object.assign(this.getBucket(bpmBucket), {
-        sampleSize,
-        hasAllSongs: true,
-        hasAllVerifiedSongs: true,
-      });
+      const bucket = this.getBucket(bpmBucket);
+      if (bucket.sampleSize === 0) {
+        unreadBuckets.push(bpmBucket);
+      }
+      if (!bucket.hasAllSongs) {
+        incompleteBuckets.push(bpmBucket);
+        bucket.sampleSize = sampleSize;
+      }
     }
     const songLists = await Promise.all([
       this.findPersonalSongs(unreadBuckets),
-      ...(tuning.privateSongsOnly ? [] : strata).map(stratum =>
-        this.sampleStratum(stratum, bpmBuckets),
-      ),
+      this.sampleCatalog(incompleteBuckets),
     ]);
     this.addSongs(songLists.flat());
   }
@@ -99,26 +97,32 @@ export class CandidatePool {
       : [];
   }
 
-  private async sampleStratum(
-    stratum: Stratum,
-    bpmBuckets: number[],
-  ): Promise<Song[]> {
+  /** Reads each bucket at its `sampleSize`, and records whether it has more songs. */
+  private async sampleCatalog(bpmBuckets: number[]): Promise<Song[]> {
     const { source, strata } = this.options;
     const buckets = bpmBuckets.map(bpmBucket => ({
       bpmBucket,
-      limit: Math.ceil(this.getBucket(bpmBucket).sampleSize / strata.length),
+      limit: Math.min(
+        Math.ceil(this.getBucket(bpmBucket).sampleSize / strata.length),
+        MAX_SAMPLE_LIMIT,
+      ),
     }));
-    const songs = await source.sampleSongs({ ...stratum, buckets });
+    const samples = await Promise.all(
+      strata.map(stratum => source.sampleSongs({ ...stratum, buckets })),
+    );
 
+    const songCounts = samples.map(countSongsByBucket);
+    const verifiedCounts = samples.map(songs =>
+      countSongsByBucket(songs.filter(song => song.verified)),
+    );
     for (const { bpmBucket, limit } of buckets) {
-      const sample = songs.filter(({ bpm }) => getBpmBucket(bpm) === bpmBucket);
-      if (sample.length === limit) {
-        const bucket = this.getBucket(bpmBucket);
-        bucket.hasAllSongs = false;
-        bucket.hasAllVerifiedSongs &&= sample.some(song => !song.verified);
-      }
+      const bucket = this.getBucket(bpmBucket);
+      const isComplete = (counts: Map<number, number>): boolean =>
+        counts.get(bpmBucket) !== limit || limit === MAX_SAMPLE_LIMIT;
+      bucket.hasAllSongs = songCounts.every(isComplete);
+      bucket.hasAllVerifiedSongs = verifiedCounts.every(isComplete);
     }
-    return songs;
+    return samples.flat();
   }
 
   private addSongs(songs: Song[]): void {
@@ -160,4 +164,8 @@ export class CandidatePool {
     }
     return bucket;
   }
+}
+
+function countSongsByBucket(songs: Song[]): Map<number, number> {
+  return countValues(songs.map(song => getBpmBucket(song.bpm)));
 }

@@ -1,5 +1,6 @@
 import type { Song } from '../../model/song';
 import type { Track } from '../../model/track';
+import { countValues } from './countValues';
 
 /** The number of other tracks between two by the same artist. */
 export const ARTIST_SPACING = 3;
@@ -25,8 +26,8 @@ export class PlaylistDraft {
     this.artistIdsByPosition.splice(position, 0, song?.artistIds ?? []);
     if (song) {
       this.workKeys.add(song.workKey);
-      incrementCounts(this.trackCountByArtistId, song.artistIds);
-      incrementCounts(this.trackCountByGenre, song.genres);
+      countValues(song.artistIds, this.trackCountByArtistId);
+      countValues(song.genres, this.trackCountByGenre);
     }
   }
 
@@ -48,11 +49,5 @@ export class PlaylistDraft {
 
   countGenreTracks(genre: string): number {
     return this.trackCountByGenre.get(genre) ?? 0;
-  }
-}
-
-function incrementCounts(counts: Map<string, number>, keys: string[]): void {
-  for (const key of keys) {
-    counts.set(key, (counts.get(key) ?? 0) + 1);
   }
 }

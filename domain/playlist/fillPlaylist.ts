@@ -1,6 +1,7 @@
 import type { GenerateResponse } from '../../model/generation';
 import type { Song } from '../../model/song';
 import type { Track } from '../../model/track';
+import { countValues } from './countValues';
 import type { GenerationContext } from './GenerationContext';
 import { PlaylistDraft } from './PlaylistDraft';
 import type { Candidate } from './selectCandidates';
@@ -41,10 +42,9 @@ export async function fillPlaylist(
 
 /** Keeps the candidates that credit an artist with the most candidates. */
 function filterByLargestArtist(candidates: Candidate[]): Candidate[] {
-  const countByArtistId = new Map<string, number>();
-  for (const id of candidates.flatMap(({ song }) => song.artistIds)) {
-    countByArtistId.set(id, (countByArtistId.get(id) ?? 0) + 1);
-  }
+  const countByArtistId = countValues(
+    candidates.flatMap(({ song }) => song.artistIds),
+  );
   const maxCount = Math.max(...countByArtistId.values());
   return maxCount > 1
     ? candidates.filter(({ song }) =>

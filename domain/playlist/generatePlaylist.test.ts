@@ -1,9 +1,17 @@
-import { createSegments, createSongs } from '../../test/factories/generation';
+import type { Song } from '../../model/song';
+import {
+  createRequest,
+  createSegments,
+  createSongs,
+} from '../../test/factories/generation';
 import { createSong } from '../../test/factories/song';
 import {
   generateFromSongs,
   measureShare,
 } from '../../test/playlist/generateFromSongs';
+import { MAX_SAMPLE_LIMIT } from './CandidatePool';
+import { createMemorySongSource } from './createMemorySongSource';
+import { generatePlaylist } from './generatePlaylist';
 
 const RUN = { mode: 'run', goalTimeS: 1500 } as const;
 
@@ -145,5 +153,29 @@ describe('length', () => {
     });
 
     expect(totalS).toBe(630);
+  });
+});
+
+describe('sampling', () => {
+  async function countSampledSongs(songs: Song[]) {
+    const source = createMemorySongSource(songs);
+    const sampleSongs = vi.spyOn(source, 'sampleSongs');
+    await generatePlaylist(source, createRequest());
+    return sampleSongs.mock.settledResults.flatMap(result => result.value)
+      .length;
+  }
+
+  it('reads as many songs from a large catalogue as from a small one', async () => {
+    expect(await countSampledSongs(createSongs(5000))).toBe(
+      await countSampledSongs(createSongs(100)),
+    );
+  });
+
+  it('stops reading a large bucket in which no song matches', async () => {
+    const songs = createSongs(2 * MAX_SAMPLE_LIMIT, { bpm: 162.3 });
+
+    expect(await countSampledSongs(songs)).toBe(
+      await countSampledSongs(songs.slice(MAX_SAMPLE_LIMIT)),
+    );
   });
 });

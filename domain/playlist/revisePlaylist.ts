@@ -13,7 +13,7 @@ import { getSegments } from './TempoTarget';
 import { getPlayDurationS, getShortfallS, layOutTracks } from './trackLayout';
 import { TrackScheduler } from './TrackScheduler';
 
-export const SIMILAR_TRACK_COUNT = 3;
+const SIMILAR_TRACK_COUNT = 3;
 
 /** Removes `removeCount` tracks at `position` and inserts `insertCount` new ones there. */
 interface Splice {

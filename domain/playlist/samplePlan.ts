@@ -1,6 +1,7 @@
 /** Decides which songs to read, and how many, before any track is chosen. */
 import type { Song } from '../../model/song';
 import type { Tuning } from '../../model/tuning';
+import { countValues } from './countValues';
 import { drawInteger, type Random } from './createRandom';
 import { getPopularityBandOrders } from './popularity';
 import type { SampleQuery } from './SongSource';
@@ -38,6 +39,9 @@ export function planStrata(
   seedSongs: Song[],
   random: Random,
 ): Stratum[] {
+  if (tuning.privateSongsOnly) {
+    return [];
+  }
   const genres =
     tuning.genres.length > 0
       ? [...new Set(tuning.genres)]
@@ -111,12 +115,10 @@ function estimateTrackCount(durationS: number): number {
 
 /** Returns the most frequent genres of `songs`. */
 function getMainGenres(songs: Song[]): string[] {
-  const genres = songs.flatMap(song => song.genres).sort();
-  const countSongs = (genre: string): number =>
-    genres.filter(each => each === genre).length;
-  return [...new Set(genres)]
-    .sort((first, second) => countSongs(second) - countSongs(first))
-    .slice(0, MAX_SEED_GENRE_COUNT);
+  return [...countValues(songs.flatMap(song => song.genres).sort())]
+    .sort(([, firstCount], [, secondCount]) => secondCount - firstCount)
+    .slice(0, MAX_SEED_GENRE_COUNT)
+    .map(([genre]) => genre);
 }
 
 /** Returns a UUID whose first 32 bits are random. */

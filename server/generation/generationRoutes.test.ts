@@ -1,6 +1,8 @@
+import { sql } from 'kysely';
 import { createMemorySongSource } from '../../domain/playlist/createMemorySongSource';
 import { generatePlaylist } from '../../domain/playlist/generatePlaylist';
 import type { GenerateResponse } from '../../model/generation';
+import { GENRE_IDS } from '../../model/genre';
 import {
   createRandomCatalog,
   createRequest,
@@ -150,5 +152,19 @@ describe('POST /playlists/song-count', () => {
     const response = await sendPost('/playlists/song-count', {});
 
     expect(response.json()).toEqual({ songCount: 1000, isCapped: true });
+  });
+});
+
+describe('the sampling indexes', () => {
+  it('cover every genre', async () => {
+    const { rows } = await sql<{ indexdef: string }>`
+      SELECT indexdef FROM pg_indexes WHERE tablename = 'songs'
+    `.execute(testServer.database);
+
+    expect(
+      GENRE_IDS.filter(
+        id => !rows.some(row => row.indexdef.includes(`'${id}'`)),
+      ),
+    ).toEqual([]);
   });
 });
