@@ -11,7 +11,7 @@ const DEFAULT_WORKER_COUNT = Math.max(
   Math.min(4, availableParallelism() - 1),
 );
 /** Counts running and queued jobs. */
-export const MAX_JOBS_PER_WORKER = 8;
+const MAX_JOBS_PER_WORKER = 8;
 const JOB_TIMEOUT_MS = 180_000;
 const IDLE_TIMEOUT_MS = 600_000;
 const MAX_WORKER_HEAP_MB = 256;

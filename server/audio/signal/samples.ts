@@ -61,3 +61,15 @@ export function calculateMovingAverage(
   }
   return output;
 }
+
+export function sumRange(
+  values: Float32Array,
+  start: number,
+  end: number,
+): number {
+  let sum = 0;
+  for (let index = start; index < end; index++) {
+    sum += values[index];
+  }
+  return sum;
+}

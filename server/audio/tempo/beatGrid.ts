@@ -11,8 +11,10 @@ const SEARCH_RANGE = 0.003;
 /** Adjacent candidates differ by at most this many frames at the last beat. */
 const MAX_DRIFT_FRAMES = 2;
 const MIN_STEP_COUNT = 15;
-/** Excludes the top band, because cymbals often play off the beat. */
-const PHASE_BAND_COUNT = 3;
+/** The bands below 900 Hz, because cymbals and chords often play off the beat. */
+const PHASE_BAND_COUNT = 2;
+/** 17 ms, because the instruments of one beat do not start together. */
+const SMOOTHING_RADIUS_FRAMES = 3;
 const HALF_BEAT_WEIGHT = 0.5;
 
 export interface BeatGrid {
@@ -27,7 +29,7 @@ export function fitBeatGrid(
 ): BeatGrid {
   const onsets = calculateMovingAverage(
     mixChannels(bands.slice(0, PHASE_BAND_COUNT)),
-    MAX_DRIFT_FRAMES / 2,
+    SMOOTHING_RADIUS_FRAMES,
   );
   const stepCount = Math.max(
     MIN_STEP_COUNT,

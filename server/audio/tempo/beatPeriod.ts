@@ -1,4 +1,4 @@
-import { interpolateSample } from '../signal/samples';
+import { interpolateSample, sumRange } from '../signal/samples';
 import { ONSET_FRAME_RATE_HZ } from './onsetStrength';
 
 const MIN_BPM = 50;
@@ -27,7 +27,9 @@ const OCTAVE_MODEL: ScoringModel = {
   priorWidthOctaves: 0.5,
 };
 /** Syllables correlate over a beat or two, but not over two bars. */
-const SALIENCE_BEAT_LAGS = [1, 2, 3, 4, 5, 6, 7, 8];
+const SALIENCE_BEAT_COUNT = 8;
+/** A repeated sentence correlates at its own period, but not at the beats between. */
+const MAX_TOP_TWO_FRACTION = 0.75;
 /** 4 %: closer tempos, and their octaves, belong to the same pulse. */
 const SAME_PULSE_OCTAVES = 0.06;
 
@@ -82,7 +84,19 @@ export function measurePulseSalience(
   autocorrelation: Float32Array,
   bpm: number,
 ): number {
-  return averageCorrelation(autocorrelation, bpm, SALIENCE_BEAT_LAGS);
+  const periodFrames = convertToPeriodFrames(bpm);
+  const correlations = Float32Array.from(
+    { length: SALIENCE_BEAT_COUNT },
+    (_, index) =>
+      interpolateSample(autocorrelation, (index + 1) * periodFrames),
+  ).sort();
+  const sum = sumRange(correlations, 0, SALIENCE_BEAT_COUNT);
+  const topTwoSum = sumRange(
+    correlations,
+    SALIENCE_BEAT_COUNT - 2,
+    SALIENCE_BEAT_COUNT,
+  );
+  return topTwoSum > MAX_TOP_TWO_FRACTION * sum ? 0 : sum / SALIENCE_BEAT_COUNT;
 }
 
 function selectBestCandidate(

@@ -19,8 +19,8 @@ import { calculateOnsetStrength } from './onsetStrength';
 import { measureSpectralChange } from './spectralChange';
 
 const MIN_DURATION_S = 3;
-/** A constant tone aliases with the frame rate into periodic flux, but its spectrum does not change. */
-const MIN_SPECTRAL_CHANGE = 0.1;
+/** Hum aliases with the frame rate into periodic flux, but changes no more than noise does. */
+const MIN_SPECTRAL_CHANGE = 0.11;
 /** The salience that speech can reach by chance in one second. It falls with the root of the duration. */
 const CHANCE_SALIENCE = 0.075;
 const MIN_SALIENCE = 0.01;

@@ -1,5 +1,9 @@
 import { ANALYSIS_SAMPLE_RATE_HZ } from '../signal/sampleRate';
-import { calculateMeanPower, calculateMovingAverage } from '../signal/samples';
+import {
+  calculateMeanPower,
+  calculateMovingAverage,
+  sumRange,
+} from '../signal/samples';
 import { ShortTimeFft } from '../signal/ShortTimeFft';
 
 /** 23 ms and 5.8 ms. */
@@ -64,14 +68,6 @@ function calculateSpectralFlux(samples: Float32Array): Float32Array[] {
     }
   });
   return fluxByBand;
-}
-
-function sumRange(values: Float32Array, start: number, end: number): number {
-  let sum = 0;
-  for (let index = start; index < end; index++) {
-    sum += values[index];
-  }
-  return sum;
 }
 
 function applyBandPass(flux: Float32Array): Float32Array {

@@ -1,29 +1,32 @@
+import { sumRange } from '../signal/samples';
 import { ShortTimeFft } from '../signal/ShortTimeFft';
 
-/** 186 ms, which resolves the harmonics of mains hum. */
+/** 186 ms, which spans many periods of mains hum. */
 const WINDOW_SIZE = 2048;
+/** Bands of 86 Hz, which average out the fluctuation of noise. */
+const BAND_WIDTH_BINS = 16;
+const BAND_COUNT = WINDOW_SIZE / 2 / BAND_WIDTH_BINS;
 
 const shortTimeFft = new ShortTimeFft(WINDOW_SIZE, WINDOW_SIZE);
 
 /**
  * Returns the fraction of the spectral magnitude that is new from one window to the next. It is 0
- * for silence and near 0 for a constant tone.
+ * for silence and a constant tone, and 0.1 for constant noise.
  */
 export function measureSpectralChange(samples: Float32Array): number {
-  const previousMagnitudes = new Float32Array(WINDOW_SIZE / 2).fill(Infinity);
+  const previousMagnitudes = new Float32Array(BAND_COUNT).fill(Infinity);
   let totalRise = 0;
   let totalMagnitude = 0;
   shortTimeFft.visitFrames(samples, power => {
-    let frameRise = 0;
-    let frameMagnitude = 0;
-    for (let bin = 0; bin < power.length; bin++) {
-      const magnitude = Math.sqrt(power[bin]);
-      frameRise += Math.max(0, magnitude - previousMagnitudes[bin]);
-      frameMagnitude += magnitude;
-      previousMagnitudes[bin] = magnitude;
+    for (let band = 0; band < BAND_COUNT; band++) {
+      const startBin = band * BAND_WIDTH_BINS;
+      const magnitude = Math.sqrt(
+        sumRange(power, startBin, startBin + BAND_WIDTH_BINS),
+      );
+      totalRise += Math.max(0, magnitude - previousMagnitudes[band]);
+      totalMagnitude += magnitude;
+      previousMagnitudes[band] = magnitude;
     }
-    totalRise += frameRise;
-    totalMagnitude += frameMagnitude;
   });
   return totalMagnitude > 0 ? totalRise / totalMagnitude : 0;
 }

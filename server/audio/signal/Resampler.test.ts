@@ -1,0 +1,52 @@
+import fc from 'fast-check';
+import { Resampler } from './Resampler';
+import { calculateMeanPower, concatenateSamples } from './samples';
+
+function createSine(frequencyHz: number, rateHz: number) {
+  return new Float32Array(Math.round(rateHz / 10)).map((_, index) =>
+    Math.sin((2 * Math.PI * frequencyHz * index) / rateHz),
+  );
+}
+
+function measureErrorPower(actual: Float32Array, expected: Float32Array) {
+  return calculateMeanPower(
+    actual.map((sample, index) => sample - expected[index]),
+  );
+}
+
+describe('Resampler', () => {
+  it.each([8000, 11_025, 16_000, 44_100, 48_000, 96_000])(
+    'preserves the phase and level of a tone at %i Hz',
+    rateHz => {
+      const output = new Resampler(rateHz, 11_025).resampleChunk(
+        createSine(440, rateHz),
+      );
+
+      expect(measureErrorPower(output, createSine(440, 11_025))).toBeLessThan(
+        1e-3,
+      );
+    },
+  );
+
+  it('removes a tone above the output Nyquist frequency', () => {
+    const output = new Resampler(44_100, 11_025).resampleChunk(
+      createSine(12_000, 44_100),
+    );
+
+    expect(calculateMeanPower(output)).toBeLessThan(1e-3);
+  });
+
+  it('gives the same output wherever the input is split', () => {
+    const input = createSine(440, 48_000);
+    const expected = new Resampler(48_000, 11_025).resampleChunk(input);
+    const property = fc.property(fc.nat(input.length), splitIndex => {
+      const resampler = new Resampler(48_000, 11_025);
+      const output = concatenateSamples([
+        resampler.resampleChunk(input.subarray(0, splitIndex)),
+        resampler.resampleChunk(input.subarray(splitIndex)),
+      ]);
+      expect(measureErrorPower(expected, output)).toBeLessThan(1e-6);
+    });
+    fc.assert(property, { seed: 1 });
+  });
+});

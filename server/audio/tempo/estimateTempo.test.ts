@@ -1,0 +1,90 @@
+import { synthesizeMusic } from '../../../test/audio/synthesizeMusic';
+import {
+  synthesizeHum,
+  synthesizeNoise,
+  synthesizeSpeech,
+} from '../../../test/audio/synthesizeNoise';
+import { concatenateSamples, mixChannels } from '../signal/samples';
+import { MIN_VERIFIED_CONFIDENCE } from '../songs/SongTempo';
+import { estimateTempo } from './estimateTempo';
+
+describe('estimateTempo', () => {
+  it.each([84, 97.3, 120, 128.55, 150])(
+    'measures %f BPM within 0.05 BPM',
+    bpm => {
+      expect(
+        estimateTempo(synthesizeMusic({ bpm, durationS: 20 }))?.bpm,
+      ).toBeCloseTo(bpm, 1);
+    },
+  );
+
+  it.each([64, 176])('offers %i BPM as the tempo or its alternate', bpm => {
+    const analysis = estimateTempo(synthesizeMusic({ bpm }))!;
+
+    expect([analysis.bpm, analysis.alternateBpm].map(Math.round)).toContain(
+      bpm,
+    );
+  });
+
+  it.each([0.05, 0.23, 0.41])(
+    'finds a first beat at %f s within 15 ms',
+    firstBeatS => {
+      const analysis = estimateTempo(synthesizeMusic({ firstBeatS }))!;
+
+      expect(Math.abs(analysis.firstBeatS - firstBeatS)).toBeLessThan(0.015);
+    },
+  );
+
+  it('finds the beat at -60 dB', () => {
+    const samples = synthesizeMusic();
+
+    expect(
+      estimateTempo(samples.map(sample => sample / 1000))?.bpm,
+    ).toBeCloseTo(120, 0);
+  });
+
+  it('finds the beat under noise', () => {
+    const samples = mixChannels([synthesizeMusic(), synthesizeNoise(10, 0.2)]);
+
+    expect(estimateTempo(samples)?.bpm).toBeCloseTo(120, 0);
+  });
+
+  it('finds the beat after a long silence', () => {
+    const samples = synthesizeMusic({ firstBeatS: 35, durationS: 50 });
+
+    expect(estimateTempo(samples)?.bpm).toBeCloseTo(120, 0);
+  });
+
+  it('is confident about a constant tempo', () => {
+    expect(estimateTempo(synthesizeMusic())?.confidence).toBeGreaterThan(
+      MIN_VERIFIED_CONFIDENCE,
+    );
+  });
+
+  it('is not confident when the tempo changes halfway', () => {
+    const samples = concatenateSamples(
+      [100, 127].map(bpm => synthesizeMusic({ bpm, durationS: 20 })),
+    );
+
+    expect(estimateTempo(samples)?.confidence).toBeLessThan(
+      MIN_VERIFIED_CONFIDENCE,
+    );
+  });
+
+  it.each([
+    ['no samples', () => new Float32Array()],
+    ['two seconds of music', () => synthesizeMusic({ durationS: 2 })],
+    ['silence', () => synthesizeNoise(10, 0)],
+    ['noise', () => synthesizeNoise(10)],
+    ['50 Hz hum', () => synthesizeHum(10, 50)],
+    ['60 Hz hum', () => synthesizeHum(10, 60)],
+    [
+      'hum with noise',
+      () => mixChannels([synthesizeHum(10, 60), synthesizeNoise(10, 0.2)]),
+    ],
+    ['10 s of speech', () => synthesizeSpeech(10, 1)],
+    ['30 s of speech', () => synthesizeSpeech(30, 2)],
+  ])('returns null for %s', (_, createSamples) => {
+    expect(estimateTempo(createSamples())).toBeNull();
+  });
+});

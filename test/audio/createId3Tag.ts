@@ -1,0 +1,54 @@
+const UTF8_ENCODING = '\x03';
+const FRONT_COVER = '\x03';
+
+/** A PNG image of one pixel. */
+export const COVER_PNG = Buffer.from(
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAAAAAA6fptVAAAACklEQVR4nGNgAAAAAgABSK+kcQAAAABJRU5ErkJggg==',
+  'base64',
+);
+
+interface Id3Fields {
+  title?: string;
+  artist?: string;
+  genre?: string;
+  cover?: Buffer;
+}
+
+/** Returns an ID3v2.4 tag. */
+export function createId3Tag({
+  title = 'Title',
+  artist = 'Artist',
+  genre = 'Rock',
+  cover = COVER_PNG,
+}: Id3Fields = {}) {
+  const frames = Buffer.concat([
+    createFrame('TIT2', Buffer.from(UTF8_ENCODING + title)),
+    createFrame('TPE1', Buffer.from(UTF8_ENCODING + artist)),
+    createFrame('TCON', Buffer.from(UTF8_ENCODING + genre)),
+    createFrame(
+      'APIC',
+      Buffer.concat([
+        Buffer.from(`${UTF8_ENCODING}image/png\0${FRONT_COVER}\0`),
+        cover,
+      ]),
+    ),
+  ]);
+  return Buffer.concat([
+    Buffer.from('ID3\x04\0\0'),
+    encodeSynchsafeInteger(frames.length),
+    frames,
+  ]);
+}
+
+function createFrame(id: string, body: Buffer) {
+  return Buffer.concat([
+    Buffer.from(id),
+    encodeSynchsafeInteger(body.length),
+    Buffer.alloc(2),
+    body,
+  ]);
+}
+
+function encodeSynchsafeInteger(value: number) {
+  return Buffer.from([21, 14, 7, 0].map(shift => (value >> shift) & 0x7f));
+}
