@@ -67,6 +67,8 @@ export default defineConfig(({ mode }) => ({
     extensions,
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
   },
+  // The slider is CommonJS with `exports.default`, which Metro imports as the default export.
+  legacy: { inconsistentCjsInterop: true },
   optimizeDeps: {
     rolldownOptions: {
       resolve: { extensions },

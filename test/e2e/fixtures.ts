@@ -16,10 +16,19 @@ export const test = baseTest.extend<object, { backend: Backend }>({
 
   baseURL: ({ backend }, provide) => provide(backend.url),
 
-  // An uncaught error in the page fails the test.
+  // An error in the page fails the test.
   page: async ({ page }, provide) => {
     const errors: Error[] = [];
     page.on('pageerror', error => errors.push(error));
+    page.on('console', message => {
+      // React reports an error that the error boundary caught to the console.
+      if (
+        message.type() === 'error' &&
+        !message.text().startsWith('Failed to load resource')
+      ) {
+        errors.push(new Error(message.text()));
+      }
+    });
     await provide(page);
     expect(errors).toEqual([]);
   },

@@ -1,0 +1,179 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getTotalDurationS, getTrackTempos } from '../../test/phone/playlistSteps';
+import { advanceTime, enterText, pressButton, pressByRole, renderApp, setOnline } from '../../test/phone/renderApp';
+
+describe('Tempo mode', () => {
+  it('generates tracks within 158–162 BPM for 160 ±2', async () => {
+    await renderApp();
+
+    await pressButton('Generate');
+
+    expect((await getTrackTempos()).filter(bpm => bpm < 158 || bpm > 162)).toEqual([]);
+  });
+
+  it('puts the fastest track of a Bell in the middle third', async () => {
+    await renderApp();
+    await pressByRole('radio', 'Bell');
+
+    await pressButton('Generate');
+
+    const tempos = await getTrackTempos();
+    const thirdLength = Math.floor(tempos.length / 3);
+    expect(tempos.slice(thirdLength, -thirdLength)).toContain(Math.max(...tempos));
+  });
+
+  it('starts a Fade at the higher tempo', async () => {
+    await renderApp();
+
+    await pressByRole('radio', 'Fade');
+
+    expect(screen.getByRole('img', { name: /160 to 120 BPM/ })).toBeOnTheScreen();
+  });
+
+  it('repeats a held stepper button until 200 BPM', async () => {
+    await renderApp();
+
+    fireEvent(screen.getByRole('button', { name: 'Increase BPM' }), 'longPress');
+    for (let repeatCount = 0; repeatCount < 42; repeatCount += 1) {
+      await advanceTime(70);
+    }
+
+    expect(screen.getByText('200')).toBeOnTheScreen();
+  });
+
+  it('changes the length through a screen reader', async () => {
+    await renderApp();
+
+    fireEvent(screen.getByRole('slider', { name: 'Length' }), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+    expect(screen.getByRole('slider', { name: 'Length' })).toHaveAccessibilityValue({ text: '35 min' });
+  });
+
+  it('remembers the settings after a restart', async () => {
+    const services = await renderApp();
+    await pressButton('Increase BPM');
+
+    screen.unmount();
+    await renderApp(services);
+
+    expect(screen.getByText('161')).toBeOnTheScreen();
+  });
+
+  it('shows "Needs connection" while offline', async () => {
+    await setOnline(await renderApp(), false);
+
+    await pressButton('Generate');
+
+    expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+  });
+
+  it('offers the unsaved playlist after a restart', async () => {
+    const services = await renderApp();
+    await pressButton('Generate');
+
+    screen.unmount();
+    await renderApp(services);
+
+    expect(screen.getByRole('button', { name: 'Not saved yet' })).toBeOnTheScreen();
+  });
+});
+
+describe('Run mode', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await pressByRole('radio', 'Run');
+    await enterText('Distance', '10');
+    await enterText('Goal time', '50:00');
+  });
+
+  it('acceptance 2: 10 km in 50:00 gives 5:00/km, 170 spm, 170 BPM and 55 minutes of music', async () => {
+    expect(screen.getByLabelText('5:00 pace /km')).toBeOnTheScreen();
+    expect(screen.getByLabelText('170 steps /min')).toBeOnTheScreen();
+    expect(screen.getByLabelText('170 BPM')).toBeOnTheScreen();
+
+    await pressButton('Generate');
+
+    expect(await getTotalDurationS()).toBeGreaterThanOrEqual(55 * 60);
+  });
+
+  it('acceptance 3: a height of 180 cm gives 166 spm', async () => {
+    await pressButton('Height');
+    await enterText('Centimetres', '180');
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('166 steps /min')).toBeOnTheScreen();
+  });
+
+  it('takes the height in feet and inches after a switch to miles', async () => {
+    await pressButton('Switch to miles');
+    await pressButton('Height');
+    await enterText('Feet', '5');
+    await enterText('Inches', '11');
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('166 steps /min')).toBeOnTheScreen();
+  });
+
+  it('converts the distance on a switch to miles', async () => {
+    await pressButton('Switch to miles');
+
+    expect(screen.getByLabelText('Distance')).toHaveDisplayValue('6.21');
+  });
+
+  it('keeps the pace when a race is selected', async () => {
+    await pressByRole('radio', '5K');
+
+    expect(screen.getByLabelText('Goal time')).toHaveDisplayValue('0:25:00');
+  });
+
+  it('explains an invalid time beside the field', async () => {
+    await enterText('Goal time', '50:99');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter a time like 50:00 or 1:45:00.');
+  });
+
+  it('disables Generate while the distance is invalid', async () => {
+    await enterText('Distance', '');
+
+    expect(screen.getByRole('button', { name: 'Generate' })).toBeDisabled();
+  });
+
+  describe('with an edited cadence', () => {
+    beforeEach(async () => {
+      await pressButton('Cadence');
+      await pressButton('Increase Cadence');
+      await pressButton('Save');
+    });
+
+    it('ignores the pace', async () => {
+      await enterText('Goal time', '40:00');
+
+      expect(screen.getByLabelText('171 BPM')).toBeOnTheScreen();
+    });
+
+    it('returns to the estimate when it is cleared', async () => {
+      await pressButton('171 · set by you');
+      await pressButton('Use estimate');
+
+      expect(screen.getByLabelText('170 BPM')).toBeOnTheScreen();
+    });
+  });
+
+  describe('intervals', () => {
+    beforeEach(() => pressByRole('radio', 'Intervals'));
+
+    it('outlasts a 43-minute workout by five minutes', async () => {
+      await pressButton('Generate');
+
+      expect(await screen.findByText(/songs · 48 min/)).toBeOnTheScreen();
+    });
+
+    it('raises the tempo of a phase with its pace', async () => {
+      await pressButton('Fast');
+      await pressButton('Decrease Pace');
+      await pressButton('Done');
+
+      expect(screen.getByLabelText('177 BPM fast')).toBeOnTheScreen();
+    });
+  });
+});

@@ -1,0 +1,157 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createSong } from '../../test/factories/song';
+import { createTestServices } from '../../test/phone/createTestServices';
+import { getTotalDurationS, getTrackRows, getTrackTitles } from '../../test/phone/playlistSteps';
+import { advanceTime, enterText, pressButton, pressByRole, renderApp, renderAppAtPath, setOnline } from '../../test/phone/renderApp';
+import { TRACK_LABEL_PATTERN } from '../../test/trackLabel';
+
+async function generatePlaylist(songs?) {
+  const services = await renderApp(createTestServices({ songs }));
+  await pressButton('Generate');
+  return services;
+}
+
+function createSongs(songCount, overrides = {}) {
+  return Array.from({ length: songCount }, () => createSong(overrides));
+}
+
+async function expandFirstTrack() {
+  fireEvent.press((await getTrackRows())[0]);
+}
+
+async function swipeFirstTrack() {
+  fireEvent((await getTrackRows())[0], 'swipeableOpen');
+}
+
+describe('editing', () => {
+  let services;
+  let titles;
+
+  beforeEach(async () => {
+    services = await generatePlaylist(createSongs(20, { durationS: 500 }));
+    titles = await getTrackTitles();
+  });
+
+  it('removes a swiped track', async () => {
+    await swipeFirstTrack();
+
+    expect(await getTrackTitles()).toEqual(titles.slice(1));
+  });
+
+  it('restores a removed track on Undo', async () => {
+    await expandFirstTrack();
+    await pressButton(`Remove ${titles[0]}`);
+
+    await pressButton('Undo');
+
+    expect(await getTrackTitles()).toEqual(titles);
+  });
+
+  it('moves a track down', async () => {
+    await expandFirstTrack();
+
+    await pressButton('Move down');
+
+    expect(await getTrackTitles()).toEqual([titles[1], titles[0], ...titles.slice(2)]);
+  });
+
+  it('shows why an expanded track was chosen', async () => {
+    await expandFirstTrack();
+
+    expect(screen.getByRole('progressbar', { name: 'Tempo fit' })).toHaveAccessibilityValue({ now: 100 });
+  });
+
+  it('swaps only the expanded track', async () => {
+    await expandFirstTrack();
+
+    await pressButton('Swap');
+
+    expect(await getTrackTitles()).toEqual([expect.not.stringMatching(`^${titles[0]}$`), ...titles.slice(1)]);
+  });
+
+  it('adds three tracks for More like this', async () => {
+    await expandFirstTrack();
+
+    await pressButton('More like this');
+
+    expect(await getTrackTitles()).toHaveLength(titles.length + 3);
+  });
+
+  it('shows "Needs connection" for a swap while offline', async () => {
+    await setOnline(services, false);
+    await expandFirstTrack();
+
+    await pressButton('Swap');
+
+    expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+  });
+
+  it('offers Undo after regenerating', async () => {
+    await pressButton('More actions');
+    await pressButton('Regenerate');
+
+    await pressButton('Undo');
+
+    expect(await getTrackTitles()).toEqual(titles);
+  });
+
+  it('renames the playlist', async () => {
+    await pressButton('More actions');
+    await pressButton('Rename');
+    await enterText('Name', ' Track night ');
+
+    await pressButton('Save name');
+
+    expect(screen.getByRole('heading', { name: 'Track night' })).toBeOnTheScreen();
+  });
+});
+
+describe('notices', () => {
+  it('states a widened tolerance', async () => {
+    await generatePlaylist(createSongs(12, { bpm: 164 }));
+
+    expect(await screen.findByText('Widened to ±4 BPM to fill 30 min.')).toBeOnTheScreen();
+  });
+
+  it('says how few songs were found', async () => {
+    await generatePlaylist(createSongs(3));
+
+    expect(await screen.findByText('Only 3 songs found; widen genres')).toBeOnTheScreen();
+  });
+
+  it('adds songs to a run playlist that an edit left short', async () => {
+    await renderApp(createTestServices({ songs: createSongs(20, { bpm: 170, durationS: 560 }) }));
+    await pressByRole('radio', 'Run');
+    await pressButton('Generate');
+    await swipeFirstTrack();
+
+    await pressButton('Add songs');
+
+    expect(await getTotalDurationS()).toBeGreaterThanOrEqual(55 * 60);
+  });
+});
+
+it('links a song without audio to a streaming service', async () => {
+  const { shareService } = await generatePlaylist([createSong({ title: 'Overpass' })]);
+
+  await pressButton(/^Find Overpass on/);
+
+  expect(shareService.openUrl).toHaveBeenCalledWith(expect.stringContaining('Overpass'));
+});
+
+it('opens a 120-track playlist with one batch of rows', async () => {
+  await renderApp(createTestServices({ songs: createSongs(130, { bpm: 170, durationS: 108 }) }));
+  await pressByRole('radio', 'Run');
+  await pressByRole('radio', 'Marathon');
+
+  await pressButton('Generate');
+  await advanceTime(0);
+
+  expect(screen.getAllByLabelText(TRACK_LABEL_PATTERN)).toHaveLength(8);
+});
+
+it('explains a link to a playlist that is not on the device', async () => {
+  await renderAppAtPath('playlist/unknown');
+
+  expect(await screen.findByText("This playlist isn't here")).toBeOnTheScreen();
+});
