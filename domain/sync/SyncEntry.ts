@@ -117,8 +117,12 @@ export function cancelDeletion<Value>(
   entry: SyncEntry<Value>,
   previousEntry: SyncEntry<Value>,
 ): SyncEntry<Value> {
-  const deletion = entry.queued;
-  const edit = previousEntry.queued ?? previousEntry.sent;
+  const { sent, queued: deletion } = entry;
+  // An accepted mutation advances `baseRevision`. The value of any other answered one is nowhere else.
+  const wasSentValueDiscarded =
+    !sent && deletion?.baseRevision === previousEntry.sent?.baseRevision;
+  const edit =
+    previousEntry.queued ?? (wasSentValueDiscarded ? previousEntry.sent : null);
   return {
     ...entry,
     queued: deletion &&

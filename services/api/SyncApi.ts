@@ -10,8 +10,8 @@ import {
 } from '../../model/sync';
 import type { HttpTransport } from './HttpTransport';
 
-/** A page of changes can be several megabytes, and no screen waits for it. */
-const PAGE_TIMEOUT_MS = 60_000;
+/** Longer than the default, because a playlist or a page of changes can exceed a megabyte. */
+const TRANSFER_TIMEOUT_MS = 30_000;
 
 /** Every call is safe to repeat. */
 export interface SyncApi {
@@ -29,6 +29,7 @@ export function createHttpSyncApi(transport: HttpTransport): SyncApi {
         method: 'PUT',
         url: '/playlists',
         data,
+        timeout: TRANSFER_TIMEOUT_MS,
       }),
     deletePlaylist: (playlistId, baseRevision) =>
       transport.sendRequest({
@@ -46,7 +47,7 @@ export function createHttpSyncApi(transport: HttpTransport): SyncApi {
       transport.requestJson(syncResponseSchema, {
         url: '/sync',
         params: { since: cursor },
-        timeout: PAGE_TIMEOUT_MS,
+        timeout: TRANSFER_TIMEOUT_MS,
       }),
   };
 }

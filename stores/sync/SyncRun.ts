@@ -96,7 +96,6 @@ export class SyncRun {
           applyAcknowledgement(entry, acknowledgement),
         );
       }
-      return isPending(table.readEntry(id));
     } catch (error) {
       if (
         !hasErrorCode(
@@ -113,8 +112,9 @@ export class SyncRun {
           applyRejection(entry, getErrorMessage(error)),
         );
       }
-      return false;
     }
+    const { queued, rejectionMessage } = table.readEntry(id);
+    return queued !== null && rejectionMessage === null;
   }
 
   private readonly sendPlaylist: SendMutation<Playlist> = async (

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import { createUuid } from '../../domain/createUuid';
 import {
+  applySnapshot,
   canCancelDeletion,
   cancelDeletion,
   getLocalValue,
@@ -30,6 +31,8 @@ export interface ShelfState {
   ): boolean;
   /** Returns a function that undoes the deletion. */
   deletePlaylist(playlistId: string): (() => void) | null;
+  /** Records the server's answer to creating or revoking a link. It is not an edit. */
+  setShareId(playlistId: string, shareId: string | null): void;
 }
 
 export type ShelfStore = StoreApi<ShelfState>;
@@ -58,6 +61,14 @@ export function createShelfStore({
       );
     },
     deletePlaylist,
+    setShareId(playlistId, shareId) {
+      table.updateEntry(playlistId, entry => {
+        const { revision, value } = entry.snapshot;
+        return value
+          ? applySnapshot(entry, { revision, value: { ...value, shareId } })
+          : entry;
+      });
+    },
   }));
 
   function getUserId(): string | undefined {

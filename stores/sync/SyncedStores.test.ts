@@ -1,0 +1,118 @@
+import { DEFAULT_RUN_SETTINGS } from '../../model/runSettings';
+import {
+  createRideRecord,
+  createSwingMeasureRecord,
+} from '../../test/factories/records';
+import {
+  createDevice,
+  createDevicePair,
+  createSignedInDevice,
+} from '../../test/sync/createDevice';
+
+describe('settings', () => {
+  it('merges concurrent edits to different fields', async () => {
+    const { phone, tablet } = await createDevicePair();
+    phone.profile.getState().updateFields({ heightCm: 180 });
+    tablet.profile.getState().updateFields({ units: 'imperial' });
+
+    await phone.syncNow();
+    await tablet.syncNow();
+
+    expect(tablet.profile.getState().value).toMatchObject({
+      heightCm: 180,
+      units: 'imperial',
+    });
+  });
+
+  it('queues nothing for unchanged fields', async () => {
+    const phone = await createSignedInDevice();
+
+    phone.runSettings.getState().updateFields(DEFAULT_RUN_SETTINGS);
+
+    expect(phone.sync.getState().pendingCount).toBe(0);
+  });
+
+  it('throws for an invalid field', () => {
+    expect(() =>
+      createDevice().profile.getState().updateFields({ heightCm: 1 }),
+    ).toThrow('heightCm');
+  });
+});
+
+describe('collections', () => {
+  it('lists the newest item first', () => {
+    const { rides } = createDevice();
+    const items = ['2026-01-01T00:00:00Z', '2026-02-01T00:00:00Z'].map(
+      createdAt => createRideRecord({ createdAt }),
+    );
+
+    items.forEach(rides.getState().saveItem);
+
+    expect(rides.getState().items).toEqual([items[1], items[0]]);
+  });
+
+  it('deletes an item on every device', async () => {
+    const { phone, tablet } = await createDevicePair();
+    const measure = createSwingMeasureRecord();
+    phone.swingMeasures.getState().saveItem(measure);
+    await phone.syncNow();
+    await tablet.syncNow();
+
+    tablet.swingMeasures.getState().deleteItem(measure.id);
+    await tablet.syncNow();
+    await phone.syncNow();
+
+    expect(phone.swingMeasures.getState().items).toEqual([]);
+  });
+});
+
+describe("a guest's data", () => {
+  it('survives a restart', () => {
+    const phone = createDevice();
+
+    phone.runSettings.getState().updateFields({ distanceM: 5000 });
+
+    expect(createDevice(phone).runSettings.getState().value.distanceM).toBe(
+      5000,
+    );
+  });
+
+  it('joins the account on sign-in', async () => {
+    const phone = createDevice();
+    const ride = createRideRecord();
+    phone.rides.getState().saveItem(ride);
+
+    await phone.signIn();
+
+    expect((await createSignedInDevice(phone)).rides.getState().items).toEqual([
+      ride,
+    ]);
+  });
+
+  it("does not overwrite the account's fields with defaults", async () => {
+    const tablet = await createSignedInDevice();
+    tablet.runSettings.getState().updateFields({ heightCm: 180 });
+    await tablet.syncNow();
+    const phone = createDevice({ serverStore: tablet.serverStore });
+    phone.runSettings
+      .getState()
+      .updateFields({ ...DEFAULT_RUN_SETTINGS, distanceM: 5000 });
+
+    await phone.signIn();
+
+    expect(phone.runSettings.getState().value).toMatchObject({
+      heightCm: 180,
+      distanceM: 5000,
+    });
+  });
+
+  it('is gone for the next guest after sign-out', async () => {
+    const phone = createDevice();
+    phone.rides.getState().saveItem(createRideRecord());
+    await phone.signIn();
+
+    await phone.session.getState().signOut();
+
+    expect(phone.rides.getState().items).toEqual([]);
+  });
+});

@@ -1,0 +1,280 @@
+import { DEV_SONGS } from '../../dev/catalog/devSongs';
+import { SYNC_PAGE_SIZE } from '../../model/sync';
+import { createPutRequest, createRecordRequest } from '../factories/mutations';
+import { createPlaylist, createTrack } from '../factories/playlist';
+import { createRideRecord } from '../factories/records';
+import { describeApiContract } from './describeApiContract';
+
+const EARLIER = { title: 'Earlier', updatedAt: '2026-01-02T00:00:00.000Z' };
+const LATER = { title: 'Later', updatedAt: '2026-01-03T00:00:00.000Z' };
+
+describeApiContract(({ signIn }) => {
+  async function storePlaylist(input = createPlaylist()) {
+    const { api, user } = await signIn();
+    const { playlist } = await api.sync.putPlaylist(createPutRequest(input));
+    return { ...api, user, playlist };
+  }
+
+  describe('putPlaylist', () => {
+    it('sets the owner, the revision and the share id', async () => {
+      const { playlist, user } = await storePlaylist(
+        createPlaylist({ ownerId: 'other', revision: 9, shareId: 'chosen' }),
+      );
+
+      expect(playlist).toMatchObject({
+        ownerId: user.id,
+        revision: 1,
+        shareId: null,
+      });
+    });
+
+    it('resolves media by song id', async () => {
+      const media = { previewUrl: 'https://client.example/a.mp3' };
+      const tracks = [createTrack(media, DEV_SONGS[0]), createTrack(media)];
+
+      const { playlist } = await storePlaylist(createPlaylist({ tracks }));
+
+      expect(playlist.tracks.map(({ previewUrl }) => previewUrl)).toEqual([
+        DEV_SONGS[0].previewUrl,
+        null,
+      ]);
+    });
+
+    it('caps updatedAt at the server time', async () => {
+      const { playlist } = await storePlaylist(
+        createPlaylist({ updatedAt: '2999-01-01T00:00:00Z' }),
+      );
+
+      expect(Date.parse(playlist.updatedAt)).toBeLessThanOrEqual(Date.now());
+    });
+
+    it('accepts an earlier updatedAt on the current revision', async () => {
+      const { sync, playlist } = await storePlaylist(createPlaylist(LATER));
+
+      expect(
+        await sync.putPlaylist(createPutRequest(playlist, EARLIER)),
+      ).toMatchObject({
+        playlist: EARLIER,
+        conflictCopy: null,
+        acceptedRevision: 2,
+      });
+    });
+
+    it.each([
+      [EARLIER, LATER],
+      [LATER, EARLIER],
+    ])(
+      'keeps the earlier version as a copy when $title arrives first',
+      async (first, second) => {
+        const { sync, playlist } = await storePlaylist();
+        await sync.putPlaylist(createPutRequest(playlist, first));
+
+        expect(
+          await sync.putPlaylist(createPutRequest(playlist, second)),
+        ).toMatchObject({
+          playlist: { ...LATER, id: playlist.id },
+          conflictCopy: { ...EARLIER, conflictOfId: playlist.id },
+        });
+      },
+    );
+
+    it('makes no copy when both devices made the same edit', async () => {
+      const { sync, playlist } = await storePlaylist();
+      await sync.putPlaylist(createPutRequest(playlist, LATER));
+
+      const { conflictCopy } = await sync.putPlaylist(
+        createPutRequest(playlist, { title: LATER.title }),
+      );
+
+      expect(conflictCopy).toBeNull();
+    });
+
+    it('keeps the share link with the original id in a conflict', async () => {
+      const { sync, share, playlist } = await storePlaylist();
+      const { shareId } = await share.createLink(playlist.id);
+      await sync.putPlaylist(createPutRequest(playlist, EARLIER));
+
+      expect(
+        await sync.putPlaylist(createPutRequest(playlist, LATER)),
+      ).toMatchObject({
+        playlist: { shareId },
+        conflictCopy: { shareId: null },
+      });
+    });
+
+    it('answers a repeated mutation as it did the first time', async () => {
+      const { sync, playlist } = await storePlaylist();
+      await sync.putPlaylist(createPutRequest(playlist, LATER));
+      const request = createPutRequest(playlist, EARLIER);
+      const response = await sync.putPlaylist(request);
+
+      expect(await sync.putPlaylist(request)).toEqual(response);
+    });
+
+    it('stores an edit of a deleted playlist as a copy', async () => {
+      const { sync, playlist } = await storePlaylist();
+      await sync.deletePlaylist(playlist.id, playlist.revision);
+
+      expect(
+        await sync.putPlaylist(createPutRequest(playlist, LATER)),
+      ).toMatchObject({ playlist: null, conflictCopy: LATER });
+    });
+
+    it('rejects a blank title', async () => {
+      const { sync, playlist } = await storePlaylist();
+
+      await expect(
+        sync.putPlaylist(createPutRequest(playlist, { title: ' ' })),
+      ).rejects.toThrow('Give the playlist a name.');
+    });
+  });
+
+  describe('deletePlaylist', () => {
+    it('leaves a tombstone', async () => {
+      const { sync, playlist } = await storePlaylist();
+
+      await sync.deletePlaylist(playlist.id, playlist.revision);
+
+      expect(await sync.getChanges(null)).toMatchObject({
+        playlists: [],
+        deletedPlaylistIds: [playlist.id],
+      });
+    });
+
+    it('copies an unseen edit once, however often the deletion is repeated', async () => {
+      const { sync, playlist } = await storePlaylist();
+      await sync.putPlaylist(createPutRequest(playlist, LATER));
+
+      await sync.deletePlaylist(playlist.id, playlist.revision);
+      await sync.deletePlaylist(playlist.id, playlist.revision);
+
+      expect((await sync.getChanges(null)).playlists).toMatchObject([LATER]);
+    });
+  });
+
+  describe('getChanges', () => {
+    it('returns only what changed after the cursor', async () => {
+      const { sync } = await storePlaylist();
+      const { cursor } = await sync.getChanges(null);
+
+      await sync.putPlaylist(createPutRequest(createPlaylist(LATER)));
+
+      expect((await sync.getChanges(cursor)).playlists).toMatchObject([LATER]);
+    });
+
+    it('pages playlists and records together', async () => {
+      const { api } = await signIn();
+      await api.sync.putRecord(createRecordRequest());
+      for (let count = 0; count < SYNC_PAGE_SIZE; count += 1) {
+        await api.sync.putPlaylist(createPutRequest());
+      }
+
+      const firstPage = await api.sync.getChanges(null);
+      const secondPage = await api.sync.getChanges(firstPage.cursor);
+
+      expect(
+        [firstPage, secondPage].map(page => [
+          page.records.length,
+          page.playlists.length,
+          page.hasMore,
+        ]),
+      ).toEqual([
+        [1, SYNC_PAGE_SIZE - 1, true],
+        [0, 1, false],
+      ]);
+    });
+  });
+
+  describe('putRecord', () => {
+    it.each([
+      {
+        description: 'keeps a later concurrent edit',
+        baseRevision: 0,
+        expectedHeightCm: 190,
+      },
+      {
+        description: 'replaces a later edit that the device has seen',
+        baseRevision: 1,
+        expectedHeightCm: 160,
+      },
+    ])('$description', async ({ baseRevision, expectedHeightCm }) => {
+      const { api } = await signIn();
+      await api.sync.putRecord(
+        createRecordRequest({
+          updatedAt: LATER.updatedAt,
+          value: { heightCm: 190 },
+        }),
+      );
+
+      const { record } = await api.sync.putRecord(
+        createRecordRequest({ baseRevision, value: { heightCm: 160 } }),
+      );
+
+      expect(record.value).toEqual({ heightCm: expectedHeightCm });
+    });
+
+    it('does not apply a repeated mutation again', async () => {
+      const { api } = await signIn();
+      const request = createRecordRequest();
+      await api.sync.putRecord(request);
+      await api.sync.putRecord(
+        createRecordRequest({ baseRevision: 1, value: { heightCm: 160 } }),
+      );
+
+      expect((await api.sync.putRecord(request)).record.value).toEqual({
+        heightCm: 160,
+      });
+    });
+
+    it('changes the user that sign-in returns', async () => {
+      const { api, user } = await signIn();
+
+      await api.sync.putRecord(
+        createRecordRequest({ value: { units: 'imperial' } }),
+      );
+
+      expect((await signIn(user.email)).user).toEqual({
+        ...user,
+        units: 'imperial',
+      });
+    });
+
+    it('ignores fields that are not in the profile', async () => {
+      const { api, user } = await signIn();
+
+      await api.sync.putRecord(
+        createRecordRequest({ value: { email: 'other@example.com' } }),
+      );
+
+      expect((await signIn(user.email)).user).toEqual(user);
+    });
+
+    it.each([
+      ['a field out of range', { value: { heightCm: 1 } }],
+      ['the deletion of the profile', { value: null }],
+      [
+        'a ride under the id of another',
+        { kind: 'ride', id: createRideRecord().id, value: createRideRecord() },
+      ],
+    ] as const)('rejects %s', async (_description, overrides) => {
+      const { api } = await signIn();
+
+      await expect(
+        api.sync.putRecord(createRecordRequest(overrides)),
+      ).rejects.toMatchObject({ code: 'invalid_request' });
+    });
+
+    it('does not restore a deleted ride', async () => {
+      const { api } = await signIn();
+      const ride = createRideRecord();
+      const key = { kind: 'ride', id: ride.id } as const;
+      await api.sync.putRecord(createRecordRequest({ ...key, value: null }));
+
+      const { record } = await api.sync.putRecord(
+        createRecordRequest({ ...key, value: ride }),
+      );
+
+      expect(record.value).toBeNull();
+    });
+  });
+});

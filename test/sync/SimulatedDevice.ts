@@ -1,0 +1,106 @@
+import { HttpApiClient } from '../../services/api/HttpApiClient';
+import { HttpTransport } from '../../services/api/HttpTransport';
+import type { SyncApi } from '../../services/api/SyncApi';
+import { ListenerSet } from '../../services/ListenerSet';
+import { createSessionStore } from '../../stores/sessionStore';
+import { createSyncedStores } from '../../stores/sync/SyncedStores';
+import { FakeNetworkMonitor } from '../fakes/FakeNetworkMonitor';
+import { MemoryStore } from '../fakes/MemoryStore';
+import { MemoryTokenStore } from '../fakes/MemoryTokenStore';
+import type { TestServer } from '../server/testServer';
+import { flushPromises, ManualClock } from './ManualClock';
+import { UnreliableConnection } from './UnreliableConnection';
+
+/** Changes what a device sends, to compare the protocol with a simpler one. */
+export type ProtocolVariant = (api: SyncApi) => SyncApi;
+
+/** The app's real stores and HTTP client, on an unreliable connection to the real server. */
+export class SimulatedDevice {
+  readonly connection = new UnreliableConnection();
+  /** Everything that a restart discards. */
+  app: ReturnType<SimulatedDevice['launchApp']>;
+  private readonly keyValueStore = new MemoryStore();
+  private readonly tokenStore = new MemoryTokenStore();
+
+  constructor(
+    private readonly testServer: TestServer,
+    private readonly clockOffsetMs: number,
+    private readonly applyVariant: ProtocolVariant = api => api,
+  ) {
+    this.app = this.launchApp(true);
+  }
+
+  async signIn(email: string) {
+    const { requestCode, signInWithCode } = this.app.session.getState();
+    await requestCode(email);
+    await signInWithCode({
+      email,
+      code: this.testServer.mailer.getLatestCode(email),
+    });
+  }
+
+  restartApp() {
+    this.connection.abandonCall();
+    this.app = this.launchApp(this.app.networkMonitor.isOnline());
+  }
+
+  async setOnline(isOnline: boolean) {
+    this.app.networkMonitor.setOnline(isOnline);
+    if (!isOnline) {
+      await this.connection.failCall();
+    }
+  }
+
+  /** Runs one sync without faults. */
+  async syncReliably() {
+    await this.setOnline(true);
+    const run = this.app.sync.getState().syncNow();
+    await flushPromises();
+    while (this.connection.isBusy()) {
+      await this.connection.deliverMessage();
+    }
+    await run;
+  }
+
+  listPlaylists() {
+    return Object.values(this.app.shelf.getState().playlists);
+  }
+
+  /** Returns all that the user can see. */
+  getVisibleState() {
+    const { shelf, profile, runSettings, swingMeasures, sync } = this.app;
+    return {
+      playlists: shelf.getState().playlists,
+      profile: profile.getState().value,
+      runSettings: runSettings.getState().value,
+      swingMeasures: swingMeasures.getState().items,
+      pendingCount: sync.getState().pendingCount,
+    };
+  }
+
+  launchApp(isOnline: boolean) {
+    const client = new HttpApiClient(
+      new HttpTransport(this.testServer.url, this.tokenStore),
+    );
+    const networkMonitor = new FakeNetworkMonitor();
+    networkMonitor.setOnline(isOnline);
+    const services = {
+      api: {
+        ...client,
+        sync: this.connection.wrapApi(this.applyVariant(client.sync)),
+      },
+      authBrowser: { runFlow: async () => null },
+      foregroundMonitor: new ListenerSet<boolean>(),
+      keyValueStore: this.keyValueStore,
+      networkMonitor,
+    };
+    const clock = new ManualClock(this.clockOffsetMs);
+    const session = createSessionStore(services);
+    return {
+      ...createSyncedStores(services, session, clock),
+      clock,
+      networkMonitor,
+      session,
+    };
+  }
+}

@@ -1,0 +1,226 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import {
+  createRandom,
+  drawInteger,
+  drawItem,
+  type Random,
+} from '../../domain/playlist/createRandom';
+import { createPlaylist, createTrack } from '../factories/playlist';
+import { createSwingMeasureRecord } from '../factories/records';
+import type { TestServer } from '../server/testServer';
+import { EditLedger, listEditIds } from './EditLedger';
+import { SimulatedDevice, type ProtocolVariant } from './SimulatedDevice';
+
+const HALF_DAY_MS = 12 * 3600 * 1000;
+const CLOCK_OFFSETS_MS = [-HALF_DAY_MS, 0, HALF_DAY_MS];
+const OPERATIONS_PER_AUDIT = 250;
+/** More frequent, because the next edit of a duplicate hides it. */
+const OPERATIONS_PER_DUPLICATE_AUDIT = 10;
+/** Few playlists make conflicts frequent. */
+const TARGET_PLAYLIST_COUNT = 4;
+/** One round uploads, one deletes superseded copies, and one lets every device see the result. */
+const CONVERGENCE_ROUND_COUNT = 3;
+
+type Operation = (device: SimulatedDevice) => unknown;
+
+/** Three devices of one account, with random edits, network faults and restarts. */
+export class SyncSimulation {
+  private readonly random: Random;
+  private readonly devices: SimulatedDevice[];
+  /** Never edits, so it shows what the server has. */
+  private readonly observer: SimulatedDevice;
+  private readonly ledger = new EditLedger();
+  private readonly undoByDevice = new Map<SimulatedDevice, () => void>();
+  private readonly conflictCopyIds = new Set<string>();
+  private divergenceCount = 0;
+  private restartCount = 0;
+
+  constructor(testServer: TestServer, seed: number, variant?: ProtocolVariant) {
+    this.random = createRandom(seed);
+    this.devices = CLOCK_OFFSETS_MS.map(
+      offsetMs => new SimulatedDevice(testServer, offsetMs, variant),
+    );
+    this.observer = new SimulatedDevice(testServer, 0);
+  }
+
+  async runOperations(operationCount: number) {
+    const email = `${randomUUID()}@example.com`;
+    for (const device of [...this.devices, this.observer]) {
+      await device.signIn(email);
+    }
+    const operations = this.listWeightedOperations();
+    for (let count = 1; count <= operationCount; count += 1) {
+      const device = drawItem(this.random, this.devices);
+      await drawItem(this.random, operations)(device);
+      device
+        .listPlaylists()
+        .filter(({ conflictOfId }) => conflictOfId)
+        .forEach(({ id }) => this.conflictCopyIds.add(id));
+      if (count % OPERATIONS_PER_DUPLICATE_AUDIT === 0) {
+        await this.observer.syncReliably();
+        this.ledger.auditDuplicates(this.observer.listPlaylists());
+      }
+      if (count % OPERATIONS_PER_AUDIT === 0 || count === operationCount) {
+        await this.convergeAndAudit();
+      }
+    }
+    return this.createReport();
+  }
+
+  private listWeightedOperations() {
+    const { random } = this;
+    const weightedOperations: [weight: number, Operation][] = [
+      [20, device => this.editPlaylist(device)],
+      [8, device => this.createOrDeletePlaylist(device)],
+      [2, device => this.undoByDevice.get(device)?.()],
+      [3, device => this.editSettings(device)],
+      [3, device => this.createOrDeleteMeasure(device)],
+      [
+        20,
+        ({ app }) => app.clock.advanceTimers(drawInteger(random, 0, 10_000)),
+      ],
+      [28, device => this.deliverMessages(device)],
+      [6, ({ connection }) => connection.failCall()],
+      [2, ({ connection }) => connection.deliverLateRequests()],
+      [6, device => device.setOnline(random() < 0.75)],
+      [2, device => this.restartDevice(device)],
+    ];
+    return weightedOperations.flatMap(([weight, operation]) =>
+      Array<Operation>(weight).fill(operation),
+    );
+  }
+
+  private createEditTrack() {
+    const title = `edit ${this.ledger.editIds.length}`;
+    this.ledger.editIds.push(title);
+    return createTrack({ title });
+  }
+
+  private editPlaylist(
+    device: SimulatedDevice,
+    candidates = device.listPlaylists(),
+  ) {
+    const target = drawItem(this.random, candidates);
+    if (target) {
+      const track = this.createEditTrack();
+      device.app.shelf.getState().updatePlaylist(target.id, playlist => ({
+        ...playlist,
+        title: track.title,
+        tracks: [...playlist.tracks, track],
+      }));
+    }
+  }
+
+  private createOrDeletePlaylist(device: SimulatedDevice) {
+    const { savePlaylist, deletePlaylist } = device.app.shelf.getState();
+    const playlists = device.listPlaylists();
+    if (playlists.length < TARGET_PLAYLIST_COUNT) {
+      savePlaylist(createPlaylist({ tracks: [this.createEditTrack()] }));
+      return;
+    }
+    const playlist = drawItem(this.random, playlists);
+    const deletion = {
+      id: playlist.id,
+      discardedEditIds: listEditIds(playlist),
+    };
+    const undoDeletion = deletePlaylist(playlist.id);
+    this.ledger.deletions.add(deletion);
+    this.undoByDevice.set(device, () => {
+      const knownIds = [playlist, ...device.listPlaylists()].map(
+        ({ id }) => id,
+      );
+      undoDeletion?.();
+      this.ledger.deletions.delete(deletion);
+      // A late undo creates a playlist. An edit tells it apart from the versions on other devices.
+      this.editPlaylist(
+        device,
+        device.listPlaylists().filter(({ id }) => !knownIds.includes(id)),
+      );
+    });
+  }
+
+  private editSettings({ app }: SimulatedDevice) {
+    const heightCm = drawInteger(this.random, 150, 200);
+    app.profile
+      .getState()
+      .updateFields(
+        drawItem(this.random, [
+          { heightCm },
+          { displayName: `Runner ${heightCm}` },
+        ]),
+      );
+    app.runSettings.getState().updateFields({ heightCm });
+  }
+
+  private createOrDeleteMeasure({ app }: SimulatedDevice) {
+    const { items, saveItem, deleteItem } = app.swingMeasures.getState();
+    if (items.length > 0 && this.random() < 0.4) {
+      const { id } = drawItem(this.random, items);
+      this.ledger.deletions.add({ id, discardedEditIds: [id] });
+      deleteItem(id);
+    } else {
+      const measure = createSwingMeasureRecord({
+        createdAt: new Date(this.ledger.editIds.length).toISOString(),
+      });
+      this.ledger.editIds.push(measure.id);
+      saveItem(measure);
+    }
+  }
+
+  private async deliverMessages({ connection }: SimulatedDevice) {
+    for (let count = drawInteger(this.random, 1, 7); count > 0; count -= 1) {
+      await connection.deliverMessage();
+    }
+  }
+
+  private restartDevice(device: SimulatedDevice) {
+    this.restartCount += 1;
+    this.undoByDevice.delete(device);
+    device.restartApp();
+  }
+
+  private async convergeAndAudit() {
+    this.undoByDevice.clear();
+    for (let round = 0; round < CONVERGENCE_ROUND_COUNT; round += 1) {
+      for (const device of this.devices) {
+        await device.syncReliably();
+        await device.connection.deliverLateRequests();
+      }
+    }
+    await this.observer.syncReliably();
+    const expectedState = this.observer.getVisibleState();
+    this.divergenceCount += this.devices.filter(
+      device => !isDeepStrictEqual(device.getVisibleState(), expectedState),
+    ).length;
+    this.ledger.auditAccount(
+      this.observer.listPlaylists(),
+      expectedState.swingMeasures.map(({ id }) => id),
+    );
+  }
+
+  private createReport() {
+    const { ledger } = this;
+    const sumFaults = (name: 'droppedResponseCount' | 'lateRequestCount') =>
+      this.devices.reduce(
+        (sum, { connection }) => sum + connection.faultCounts[name],
+        0,
+      );
+    return {
+      activity: {
+        editCount: ledger.editIds.length,
+        deletionCount: ledger.deletions.size,
+        conflictCopyCount: this.conflictCopyIds.size,
+        restartCount: this.restartCount,
+        droppedResponseCount: sumFaults('droppedResponseCount'),
+        lateRequestCount: sumFaults('lateRequestCount'),
+      },
+      violations: {
+        divergenceCount: this.divergenceCount,
+        lostEditCount: ledger.lostEditIds.size,
+        duplicateCount: ledger.duplicatedEditIds.size,
+        resurrectionCount: ledger.resurrectedIds.size,
+      },
+    };
+  }
+}
