@@ -1,3 +1,4 @@
+import Papa from 'papaparse';
 import type { Track } from '../../model/track';
 
 /** Makes Excel read the file as UTF-8. */
@@ -13,15 +14,13 @@ export function formatCsv(tracks: Track[]): string {
   const rows = tracks.map(({ title, artist, isrc, bpm }) =>
     [title, artist, '', isrc ?? '', bpm.toFixed(0)].map(collapseWhitespace),
   );
-  const lines = [CSV_COLUMNS, ...rows].map(cells =>
-    cells
-      .map(
-        cell =>
-          `"${cell.replace(FORMULA_PREFIX, "'$&").replaceAll('"', '""')}"`,
-      )
-      .join(','),
+  return (
+    BYTE_ORDER_MARK +
+    Papa.unparse([CSV_COLUMNS, ...rows], {
+      quotes: true,
+      escapeFormulae: FORMULA_PREFIX,
+    })
   );
-  return BYTE_ORDER_MARK + lines.join('\r\n');
 }
 
 /** `getLocation` returns the URL of a track. */

@@ -1,0 +1,145 @@
+/** A live, remix or karaoke version has another tempo, so no match is better than a doubtful one. */
+import type { Song } from '../../model/song';
+import { deriveArtistId } from '../song/deriveSongIdentity';
+import { normalizeText } from '../song/normalizeText';
+import { parseTitle } from '../song/parseTitle';
+import { listArtistNames, removeQualifiers } from './songNames';
+
+/** Releases of one recording differ by this much in their leading and trailing silence. */
+const SAME_RECORDING_TOLERANCE_S = 3;
+/** Allows another fade-out. A larger difference is often a re-recording that the title does not label. */
+const SAME_TITLE_TOLERANCE_S = 10;
+/** Albums whose tracks often lack the qualifier in their own titles. */
+const OTHER_VERSION_ALBUM =
+  /\b(?:live (?:at|in|from)|unplugged|karaoke|instrumentals|in concert|ao vivo|en vivo)\b|[([]live\b|\s-\slive\b/i;
+
+export interface LocalSong extends Pick<
+  Song,
+  'title' | 'artist' | 'isrc' | 'durationS'
+> {
+  explicit?: boolean;
+}
+
+/** A song in a streaming service's catalogue. */
+export interface RemoteSong {
+  id: string;
+  title: string;
+  artist: string;
+  durationS: number;
+  album?: string;
+  explicit?: boolean;
+  /** True for a YouTube upload that is not the label's audio track. */
+  isVideo?: boolean;
+}
+
+/** Selects among songs that share the ISRC of `song`. Their names may be in another language. */
+export function selectIsrcMatch(
+  song: LocalSong,
+  candidates: RemoteSong[],
+): RemoteSong | null {
+  const { version } = parseTitle(song.title);
+  return selectBestCandidate(
+    song,
+    candidates.filter(
+      candidate =>
+        parseTitle(candidate.title).version === version &&
+        getDurationErrorS(song, candidate) <= SAME_TITLE_TOLERANCE_S,
+    ),
+  );
+}
+
+/** Selects among the results of a text search, by artist, title, version and duration. */
+export function selectMatch(
+  song: LocalSong,
+  candidates: RemoteSong[],
+): RemoteSong | null {
+  return selectBestCandidate(
+    song,
+    candidates.filter(
+      candidate =>
+        isSameRecording(song, candidate) && hasSameArtist(song, candidate),
+    ),
+  );
+}
+
+function isSameRecording(song: LocalSong, candidate: RemoteSong): boolean {
+  const durationErrorS = getDurationErrorS(song, candidate);
+  if (durationErrorS > SAME_TITLE_TOLERANCE_S) {
+    return false;
+  }
+  const expected = parseTitle(song.title);
+  const actual = parseTitle(candidate.title);
+  if (expected.version !== actual.version) {
+    return false;
+  }
+  const hasSameTitle =
+    removeSpaces(expected.baseTitle) === removeSpaces(actual.baseTitle) &&
+    expected.versionLabel === actual.versionLabel;
+  const hasSameDuration =
+    song.durationS !== null && durationErrorS <= SAME_RECORDING_TOLERANCE_S;
+
+  if (candidate.isVideo || OTHER_VERSION_ALBUM.test(candidate.album ?? '')) {
+    return hasSameTitle && hasSameDuration;
+  }
+  return (
+    hasSameTitle ||
+    (hasSameDuration && differsBySubtitle(song.title, candidate.title))
+  );
+}
+
+/** True for "Escape" and "Escape (The Piña Colada Song)", but not for two different subtitles. */
+function differsBySubtitle(firstTitle: string, secondTitle: string): boolean {
+  const first = parseTitle(firstTitle);
+  const second = parseTitle(secondTitle);
+  return (
+    first.versionLabel === second.versionLabel &&
+    (first.baseTitle === normalizeText(removeQualifiers(secondTitle)) ||
+      second.baseTitle === normalizeText(removeQualifiers(firstTitle)))
+  );
+}
+
+/** Services order the artists of a collaboration differently, so either main artist may be a guest. */
+function hasSameArtist(song: LocalSong, candidate: RemoteSong): boolean {
+  const expectedIds = listArtistIds(song.artist);
+  const actualIds = listArtistIds(candidate.artist);
+  return (
+    actualIds.includes(expectedIds[0]) || expectedIds.includes(actualIds[0])
+  );
+}
+
+/** Prefers an audio track, then a clean edit of a clean song, then the nearest duration. */
+function selectBestCandidate(
+  song: LocalSong,
+  candidates: RemoteSong[],
+): RemoteSong | null {
+  const rankings = candidates.map(candidate => ({
+    candidate,
+    videoRank: candidate.isVideo ? 1 : 0,
+    explicitRank: song.explicit === false && candidate.explicit ? 1 : 0,
+    durationErrorS: Math.round(getDurationErrorS(song, candidate)),
+  }));
+  rankings.sort(
+    (first, second) =>
+      first.videoRank - second.videoRank ||
+      first.explicitRank - second.explicitRank ||
+      first.durationErrorS - second.durationErrorS,
+  );
+  return rankings[0]?.candidate ?? null;
+}
+
+function getDurationErrorS(
+  { durationS }: LocalSong,
+  candidate: RemoteSong,
+): number {
+  return durationS === null ? 0 : Math.abs(durationS - candidate.durationS);
+}
+
+function listArtistIds(credit: string): string[] {
+  return listArtistNames(credit).map(name =>
+    removeSpaces(deriveArtistId(name)),
+  );
+}
+
+function removeSpaces(text: string): string {
+  return text.replaceAll(' ', '');
+}
