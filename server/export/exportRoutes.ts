@@ -1,0 +1,28 @@
+import type { Server, ServerContext } from '../ServerContext';
+import { registerConnectionRoutes } from './connections/connectionRoutes';
+import { registerMusicKitRoutes } from './connections/musicKitRoutes';
+import { ExportQueue } from './jobs/ExportQueue';
+import { registerJobRoutes } from './jobs/jobRoutes';
+import { registerApplePreviewRoutes } from './matching/applePreviewRoutes';
+
+export async function registerExportRoutes(
+  server: Server,
+  context: ServerContext,
+): Promise<void> {
+  const queue = new ExportQueue(context);
+  if (context.exportProviders.length > 0) {
+    await queue.startWorkers();
+    server.addHook('onClose', () => queue.stopWorkers());
+  }
+
+  await server.register(async (scope: Server) => {
+    // A cache cannot tell guests apart, and Apple's URLs must not be stored.
+    scope.addHook('onRequest', async (_request, reply) => {
+      reply.header('cache-control', 'no-store');
+    });
+    registerConnectionRoutes(scope, context);
+    registerMusicKitRoutes(scope, context);
+    registerJobRoutes(scope, context, queue);
+    registerApplePreviewRoutes(scope, context);
+  });
+}

@@ -1,0 +1,17 @@
+import type { ExportFailure } from '../../../model/export';
+import type { ServerContext } from '../../ServerContext';
+import type { Credentials, ExportProvider } from '../providers/ExportProvider';
+import type { JobRow } from './jobRepository';
+
+/** One worker's turn at a job. Steps change `job` in memory, and the run stores it after each step. */
+export interface JobRun {
+  context: ServerContext;
+  provider: ExportProvider;
+  credentials: Credentials;
+  job: JobRow;
+}
+
+export function markFailed(job: JobRow, failure: ExportFailure): void {
+  job.status = 'failed';
+  job.failure = failure;
+}

@@ -1,0 +1,97 @@
+import { replaceCredentials } from '../connections/credentialService';
+import type { Credentials } from '../providers/ExportProvider';
+import { getErrorKind, ProviderError } from '../providers/ProviderError';
+import { markFailed, type JobRun } from './JobRun';
+import { pauseService } from './serviceLimitRepository';
+
+/** With the exponential backoff, a job fails after about a minute without progress. */
+export const MAX_ERROR_COUNT = 7;
+
+/** Refreshes the token, schedules a retry or fails the job, according to the kind of `error`. */
+export async function handleStepError(
+  run: JobRun,
+  error: unknown,
+): Promise<void> {
+  const { context, job } = run;
+  const kind = getErrorKind(error);
+  job.errorCount += 1;
+  if (kind !== 'token_rejected') {
+    context.logger.warn(
+      { err: error, kind, service: job.service },
+      'export step failed',
+    );
+  }
+
+  switch (kind) {
+    case 'token_rejected':
+      return job.errorCount < MAX_ERROR_COUNT
+        ? refreshToken(run)
+        : expireConnection(run);
+    case 'expired':
+      return expireConnection(run);
+    case 'refused':
+    case 'quota_exceeded':
+      return markFailed(job, kind);
+    case 'rate_limited':
+      return scheduleRetry(run, 'rate_limited', error);
+    case 'not_found':
+      // A new playlist can be missing for a moment. One that stays missing was deleted by the user.
+      if (job.errorCount >= MAX_ERROR_COUNT) {
+        job.progress.playlist = null;
+        job.progress.addedCount = 0;
+        job.progress.isWriteUnconfirmed = false;
+      }
+      return scheduleRetry(run, 'unavailable', error);
+    default:
+      return scheduleRetry(run, 'unavailable', error);
+  }
+}
+
+async function refreshToken(run: JobRun): Promise<void> {
+  const { provider, credentials } = run;
+  try {
+    await renewCredentials(
+      run,
+      async () => provider.refreshCredentials?.(credentials) ?? null,
+    );
+  } catch (error) {
+    await handleStepError(run, error);
+  }
+}
+
+function expireConnection(run: JobRun): Promise<void> {
+  return renewCredentials(run, async () => null);
+}
+
+async function renewCredentials(
+  run: JobRun,
+  getReplacement: () => Promise<Credentials | null>,
+): Promise<void> {
+  const credentials = await replaceCredentials(
+    run.context,
+    run.job,
+    run.credentials,
+    getReplacement,
+  );
+  if (credentials) {
+    run.credentials = credentials;
+  } else {
+    markFailed(run.job, 'expired');
+  }
+}
+
+async function scheduleRetry(
+  { context, job }: JobRun,
+  failure: 'rate_limited' | 'unavailable',
+  error: unknown,
+): Promise<void> {
+  if (error instanceof ProviderError && error.retryAfterS !== null) {
+    await pauseService(context.database, job.service, error.retryAfterS);
+  }
+  if (job.errorCount >= MAX_ERROR_COUNT) {
+    markFailed(job, failure);
+  } else {
+    job.failure = failure;
+    job.delayS = Math.max(job.delayS, 2 ** (job.errorCount - 1));
+  }
+}

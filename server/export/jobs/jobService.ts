@@ -1,0 +1,145 @@
+import { ApiError } from '../../../model/errors';
+import type {
+  ExportJob,
+  ExportRequest,
+  ExportTrack,
+} from '../../../model/export';
+import {
+  STREAMING_SERVICE_NAMES,
+  type StreamingService,
+} from '../../../model/streamingService';
+import type { ServerContext } from '../../ServerContext';
+import { lockConnection } from '../connections/connectionRepository';
+import { findOwnerId, type Caller } from '../connections/ownerService';
+import { requireProvider } from '../exportProviders';
+import type { JobTrack } from '../ExportTables';
+import type { ExportQueue } from './ExportQueue';
+import {
+  findJob,
+  findSongFlags,
+  insertOrResumeJob,
+  markJobCancelled,
+  type JobRow,
+} from './jobRepository';
+
+/** Creates the job, resumes it if it has failed, and otherwise returns it unchanged. */
+export async function startJob(
+  context: ServerContext,
+  queue: ExportQueue,
+  caller: Caller,
+  {
+    jobId,
+    service,
+    title,
+    description,
+    tracks,
+  }: ExportRequest & { service: StreamingService },
+): Promise<ExportJob> {
+  requireProvider(context, service);
+  const ownerId = await findOwnerId(context, caller);
+  const jobTracks = await prepareTracks(context, tracks);
+
+  await context.database.transaction().execute(async transaction => {
+    if (
+      !ownerId ||
+      !(await lockConnection(transaction, { ownerId, service }))
+    ) {
+      throw new ApiError(
+        'not_connected',
+        `${STREAMING_SERVICE_NAMES[service]} isn't connected. Connect it to export.`,
+      );
+    }
+    const job = {
+      id: jobId,
+      ownerId,
+      service,
+      title,
+      description,
+      tracks: jobTracks,
+    };
+    if (await insertOrResumeJob(transaction, job)) {
+      await queue.enqueueJob(transaction, jobId);
+    }
+  });
+  queue.notifyWorkers();
+  return getOwnedJob(context, ownerId, jobId);
+}
+
+export async function getJob(
+  context: ServerContext,
+  caller: Caller,
+  jobId: string,
+): Promise<ExportJob> {
+  return getOwnedJob(context, await findOwnerId(context, caller), jobId);
+}
+
+/** The songs that the job has added stay in the playlist. */
+export async function cancelJob(
+  context: ServerContext,
+  caller: Caller,
+  jobId: string,
+): Promise<ExportJob> {
+  const ownerId = await findOwnerId(context, caller);
+  if (ownerId) {
+    await markJobCancelled(context.database, ownerId, jobId);
+  }
+  return getOwnedJob(context, ownerId, jobId);
+}
+
+async function getOwnedJob(
+  { database }: ServerContext,
+  ownerId: string | null,
+  jobId: string,
+): Promise<ExportJob> {
+  const job = ownerId && (await findJob(database, ownerId, jobId));
+  if (!job) {
+    throw new ApiError('not_found', 'That export is no longer available.');
+  }
+  return convertRowToJob(job);
+}
+
+/** Adds the catalogue's `explicit` flag. A private song loses its text, so the job reports it as missing. */
+async function prepareTracks(
+  { database }: ServerContext,
+  tracks: ExportTrack[],
+): Promise<JobTrack[]> {
+  const flagsBySongId = await findSongFlags(
+    database,
+    tracks.map(({ songId }) => songId),
+  );
+  return tracks.map(({ isPrivate, ...track }) => {
+    const flags = flagsBySongId.get(track.songId.toLowerCase());
+    return isPrivate || flags?.isPrivate
+      ? { ...track, title: '', artist: '', isrc: null }
+      : { ...track, explicit: flags?.explicit };
+  });
+}
+
+function convertRowToJob({
+  id,
+  service,
+  status,
+  failure,
+  tracks,
+  progress,
+  delayS,
+  isServicePaused,
+}: JobRow): ExportJob {
+  const isRunning = status === 'running';
+  const currentFailure =
+    failure ?? (isRunning && isServicePaused ? 'rate_limited' : null);
+  return {
+    id,
+    service,
+    status,
+    failure: currentFailure,
+    retryAfterS: isRunning && currentFailure ? Math.ceil(delayS) : null,
+    trackCount: tracks.length,
+    searchedCount: progress.remoteSongIds.length,
+    addedCount: progress.addedCount,
+    missingSongIds: tracks
+      .filter((_, index) => progress.remoteSongIds[index] === null)
+      .map(({ songId }) => songId),
+    url: progress.playlist?.url ?? null,
+  };
+}

@@ -1,0 +1,44 @@
+import type { ServerContext } from '../../ServerContext';
+import { loadCredentials } from '../connections/credentialService';
+import { findProvider } from '../exportProviders';
+import { handleStepError } from './handleStepError';
+import { claimJob, updateClaimedJob } from './jobRepository';
+import { markFailed, type JobRun } from './JobRun';
+import { runNextStep } from './runNextStep';
+
+/**
+ * Advances a job until it ends, it has to wait, or `signal` aborts; the current step always finishes.
+ * Returns the delay in seconds before the next run, or null when the job needs none.
+ */
+export async function runExportJob(
+  context: ServerContext,
+  jobId: string,
+  signal: AbortSignal,
+): Promise<number | null> {
+  const job = await claimJob(context.database, jobId);
+  if (!job) {
+    return null;
+  }
+  const provider = findProvider(context, job.service);
+  const credentials = await loadCredentials(context, job);
+  if (!provider || !credentials) {
+    markFailed(job, provider ? 'expired' : 'unavailable');
+    await updateClaimedJob(context.database, job);
+    return null;
+  }
+
+  const run: JobRun = { context, provider, credentials, job };
+  while (job.delayS === 0 && !signal.aborted) {
+    try {
+      await runNextStep(run);
+    } catch (error) {
+      await handleStepError(run, error);
+    }
+    const delayS = await updateClaimedJob(context.database, job);
+    if (delayS === null || job.status !== 'running') {
+      return null;
+    }
+    job.delayS = delayS;
+  }
+  return job.delayS;
+}

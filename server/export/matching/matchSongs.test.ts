@@ -1,0 +1,168 @@
+import { FakeError } from '../../../dev/export/FakeService';
+import type { Song } from '../../../model/song';
+import type { StreamingService } from '../../../model/streamingService';
+import { createSong } from '../../../test/factories/song';
+import {
+  addAvailableTracks,
+  createExportTrack,
+} from '../../../test/server/exportClient';
+import { insertSongs } from '../../../test/server/insertSongs';
+import { setUpExportServer } from '../../../test/server/setUpExportServer';
+import { NOW } from '../../database/timestamps';
+
+const server = setUpExportServer();
+
+async function exportTrack(
+  service: StreamingService,
+  track = createExportTrack(),
+) {
+  const guest = await server.createGuest();
+  await guest.connectService(service);
+  return guest.exportTracks(service, [track]);
+}
+
+describe.each([
+  ['spotify', 'GBAAA2600001'],
+  ['appleMusic', 'GBAAA2600002'],
+] as const)('matching on %s', (service, isrc) => {
+  it('prefers the ISRC to the title', async () => {
+    const track = { ...addAvailableTracks(server.catalog, 1)[0], isrc };
+    server.catalog.addSongs([
+      { id: 'album', isrc, title: '初光', artists: ['港線'], durationS: 200 },
+      {
+        id: 'compilation',
+        isrc,
+        title: '初光',
+        artists: ['港線'],
+        durationS: 206,
+      },
+    ]);
+
+    await exportTrack(service, track);
+
+    expect(server.services[service].playlists[0].songIds).toEqual(['album']);
+  });
+
+  it.each(['GBAAA2699999', 'not:an,isrc'])(
+    'falls back to the title for the ISRC %s',
+    async unknownIsrc => {
+      const track = {
+        ...addAvailableTracks(server.catalog, 1)[0],
+        isrc: unknownIsrc,
+      };
+
+      expect(await exportTrack(service, track)).toMatchObject({
+        addedCount: 1,
+      });
+    },
+  );
+});
+
+describe('the match cache', () => {
+  it('saves the search of a second export', async () => {
+    const [track] = addAvailableTracks(server.catalog, 1);
+
+    await exportTrack('youtubeMusic', track);
+    await exportTrack('youtubeMusic', track);
+
+    expect(server.services.youtubeMusic.listRequests('search')).toHaveLength(1);
+  });
+
+  it('ignores an expired entry', async () => {
+    const [track] = addAvailableTracks(server.catalog, 1);
+    await exportTrack('youtubeMusic', track);
+    await server
+      .getContext()
+      .database.updateTable('exportMatches')
+      .set({ expiresAt: NOW })
+      .execute();
+
+    await exportTrack('youtubeMusic', track);
+
+    expect(server.services.youtubeMusic.listRequests('search')).toHaveLength(2);
+  });
+
+  it('does not apply an entry to other text with the same songId', async () => {
+    const [track, otherTrack] = addAvailableTracks(server.catalog, 2);
+    await exportTrack('spotify', { ...otherTrack, songId: track.songId });
+
+    await exportTrack('spotify', track);
+
+    expect(server.services.spotify.playlists[1].songIds).toEqual([track.title]);
+  });
+});
+
+describe('GET /songs/apple-previews', () => {
+  const previewUrl = 'https://streaming.test/preview.m4a';
+
+  async function insertSong(
+    overrides: Partial<Song> = {},
+    ownerId: string | null = null,
+  ) {
+    const song = createSong(overrides);
+    await insertSongs(server.getContext().database, [song], ownerId);
+    server.catalog.addSongs([
+      {
+        id: song.id.replaceAll('-', ''),
+        title: song.title,
+        artists: [song.artist],
+        durationS: 200,
+        previewUrl,
+      },
+    ]);
+    return song;
+  }
+
+  it('returns the preview, artwork and link of a song without audio', async () => {
+    const song = await insertSong();
+
+    expect(
+      await (await server.createGuest()).getApplePreviews([song.id]),
+    ).toEqual([
+      {
+        songId: song.id,
+        previewUrl,
+        artUrl: expect.stringContaining('/artwork/200x200'),
+        songUrl: expect.stringContaining('/song/'),
+      },
+    ]);
+  });
+
+  it('omits a song that has its own preview', async () => {
+    const song = await insertSong({ previewUrl: '/media/preview.mp3' });
+
+    expect(
+      await (await server.createGuest()).getApplePreviews([song.id]),
+    ).toEqual([]);
+  });
+
+  it("sends nothing about the user's private song", async () => {
+    const user = await server.createUser();
+    const song = await insertSong({}, user.userId);
+
+    await user.getApplePreviews([song.id]);
+
+    expect(server.services.appleMusic.requests).toEqual([]);
+  });
+
+  it('forbids storing the response', async () => {
+    const song = await insertSong();
+
+    const { headers } = await fetch(
+      `${server.url}/songs/apple-previews?ids=${song.id}`,
+    );
+
+    expect(headers.get('cache-control')).toBe('no-store');
+  });
+
+  it('reports an outage of Apple Music', async () => {
+    const song = await insertSong();
+    server.services.appleMusic.rejectRequest('search', 1, new FakeError(500));
+
+    await expect(
+      (await server.createGuest()).getApplePreviews([song.id]),
+    ).rejects.toMatchObject({
+      code: 'service_unavailable',
+    });
+  });
+});
