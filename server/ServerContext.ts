@@ -10,6 +10,7 @@ import type { IdentityProvider } from './auth/IdentityProvider';
 import type { Mailer } from './auth/Mailer';
 import type { Secrets } from './auth/secrets';
 import type { Database } from './database/Database';
+import type { ExportProvider } from './export/providers/ExportProvider';
 import type { MediaStore } from './media/MediaStore';
 import type { AppLinksConfig } from './share/appLinks';
 
@@ -25,6 +26,8 @@ export type Server = FastifyInstance<
 export interface ServerConfig {
   /** The origin that users reach, without a trailing slash. */
   publicUrl: string;
+  /** For the export queue, which has its own connections. */
+  databaseUrl: string;
   tokenSecret: string;
   trustProxy?: string;
   rateLimitMultiplier: number;
@@ -41,6 +44,7 @@ export interface ServerOptions {
   mailer: Mailer;
   mediaStore: MediaStore;
   identityProviders: IdentityProvider[];
+  exportProviders: ExportProvider[];
 }
 
 /** What routes and services receive. */

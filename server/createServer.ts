@@ -8,6 +8,7 @@ import { registerAuthRoutes } from './auth/authRoutes';
 import { registerIdentityRoutes } from './auth/identityRoutes';
 import { createSecrets } from './auth/secrets';
 import { registerCatalogRoutes } from './catalog/catalogRoutes';
+import { registerExportRoutes } from './export/exportRoutes';
 import { registerGenerationRoutes } from './generation/generationRoutes';
 import { registerAudioRoutes } from './audio/audioRoutes';
 import { handleError } from './http/errorHandler';
@@ -50,6 +51,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   registerSyncRoutes(server, context);
   registerShareRoutes(server, context);
   await registerAudioRoutes(server, context);
+  await registerExportRoutes(server, context);
   await registerWebClient(server, config);
   return server;
 }

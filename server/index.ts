@@ -5,18 +5,21 @@ import { createServer } from './createServer';
 import { createDatabase } from './database/Database';
 import { migrateDatabase } from './database/migrateDatabase';
 import { parseEnvironment, serverEnvironmentSchema } from './environment';
+import { createExportProviders } from './export/exportProviders';
 import { createDirectoryMediaStore } from './media/MediaStore';
 import { parseAppLinksConfig } from './share/appLinks';
 
 async function main(): Promise<void> {
   const environment = parseEnvironment(serverEnvironmentSchema, process.env);
   const identityProviders = createIdentityProviders(process.env);
+  const exportProviders = createExportProviders(process.env);
   const database = createDatabase(environment.DATABASE_URL);
   await migrateDatabase(database);
 
   const server = await createServer({
     config: {
       publicUrl: environment.PUBLIC_URL,
+      databaseUrl: environment.DATABASE_URL,
       tokenSecret: environment.TOKEN_SECRET,
       trustProxy: environment.TRUST_PROXY,
       rateLimitMultiplier: environment.RATE_LIMIT_MULTIPLIER,
@@ -29,6 +32,7 @@ async function main(): Promise<void> {
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
     mediaStore: createDirectoryMediaStore(environment.MEDIA_DIRECTORY),
     identityProviders,
+    exportProviders,
   });
 
   for (const signal of ['SIGINT', 'SIGTERM']) {

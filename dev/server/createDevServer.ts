@@ -6,6 +6,7 @@ import { createDirectoryMediaStore } from '../../server/media/MediaStore';
 import type { Server } from '../../server/ServerContext';
 import { seedDevCatalog } from '../catalog/seedDevCatalog';
 import { DEV_PORT } from '../devSettings';
+import { startFakeStreaming } from '../export/startFakeStreaming';
 import { claimDatabase } from './claimDatabase';
 import {
   createLocalIdentityProvider,
@@ -30,10 +31,12 @@ export async function createDevServer(
     () => LOCAL_IDENTITY_CLAIMS,
     DEV_PORT + 1,
   );
+  const streaming = await startFakeStreaming(publicUrl, { port: DEV_PORT + 2 });
 
   return createServer({
     config: {
       publicUrl,
+      databaseUrl,
       tokenSecret: 'development-token-secret-not-for-release',
       rateLimitMultiplier: 100,
       logLevel: 'warn',
@@ -44,5 +47,6 @@ export async function createDevServer(
       process.env.MEDIA_DIRECTORY || 'media',
     ),
     identityProviders: [createLocalIdentityProvider(issuer)],
+    exportProviders: streaming.providers,
   });
 }

@@ -1,4 +1,5 @@
 import type { Session, VerifyRequest } from '../../model/auth';
+import { revokeExportCredentials } from '../export/connections/credentialService';
 import type { ServerContext } from '../ServerContext';
 import { findIdentities } from './identityRepository';
 import { linkPendingIdentity } from './identityService';
@@ -21,7 +22,10 @@ export async function deleteAccount(
   context: ServerContext,
   userId: string,
 ): Promise<void> {
-  await revokeIdentities(context, userId);
+  await Promise.all([
+    revokeIdentities(context, userId),
+    revokeExportCredentials(context, userId),
+  ]);
   // If deleteUserFiles fails, the rollback keeps the account, so that the user can retry.
   await context.database.transaction().execute(async transaction => {
     await deleteUser(transaction, userId);

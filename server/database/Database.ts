@@ -3,13 +3,20 @@ import pg from 'pg';
 import type { AudioTables } from '../audio/AudioTables';
 import type { AuthTables } from '../auth/AuthTables';
 import type { CatalogTables } from '../catalog/CatalogTables';
+import type { ExportTables } from '../export/ExportTables';
 import type { RateLimitTables } from '../http/rateLimitRepository';
 import type { SyncTables } from '../sync/SyncTables';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 
 export interface Tables
-  extends AudioTables, AuthTables, CatalogTables, RateLimitTables, SyncTables {}
+  extends
+    AudioTables,
+    AuthTables,
+    CatalogTables,
+    ExportTables,
+    RateLimitTables,
+    SyncTables {}
 
 /** A connection pool or a transaction. Names are camelCase here and snake_case in PostgreSQL. */
 export type Database = Kysely<Tables>;

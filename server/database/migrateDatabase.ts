@@ -5,6 +5,7 @@ import * as catalog from './migrations/002_catalog';
 import * as generation from './migrations/003_generation';
 import * as audio from './migrations/004_audio';
 import * as sync from './migrations/005_sync';
+import * as streamingExport from './migrations/006_export';
 
 /** Applied in key order. A released migration never changes; add a new one. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -13,6 +14,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '003_generation': generation,
   '004_audio': audio,
   '005_sync': sync,
+  '006_export': streamingExport,
 };
 
 /** Applies the pending migrations in one transaction, under a lock that other instances wait for. */

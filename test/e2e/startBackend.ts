@@ -1,6 +1,7 @@
 import getPort from 'get-port';
 import { registerDevMediaRoutes } from '../../dev/catalog/devMediaRoutes';
 import { seedDevCatalog } from '../../dev/catalog/seedDevCatalog';
+import { startFakeStreaming } from '../../dev/export/startFakeStreaming';
 import {
   createLocalIdentityProvider,
   startLocalIssuer,
@@ -13,20 +14,23 @@ import { WEB_DIRECTORY } from './globalSetup';
 
 export type Backend = Awaited<ReturnType<typeof startBackend>>;
 
-/** The real server on PostgreSQL with the dev catalogue, a local SMTP server and a local identity provider. */
+/** The real server on PostgreSQL with the dev catalogue, and local mail, identity and streaming services. */
 export async function startBackend() {
   const temporaryDatabase = await createTemporaryDatabase();
   const smtpServer = await startLocalSmtpServer();
   const { issuer, mockServer } = await startLocalIssuer();
   const port = await getPort({ host: '127.0.0.1' });
+  const publicUrl = `http://127.0.0.1:${port}`;
+  const streaming = await startFakeStreaming(publicUrl);
   const testServer = await startTestServer(temporaryDatabase.url, {
     port,
     config: {
-      publicUrl: `http://127.0.0.1:${port}`,
+      publicUrl,
       webDirectory: WEB_DIRECTORY,
     },
     mailer: createSmtpMailer(smtpServer.url, 'Instep <mail@instep.test>'),
     identityProviders: [createLocalIdentityProvider(issuer)],
+    exportProviders: streaming.providers,
     registerRoutes: registerDevMediaRoutes,
   });
   await seedDevCatalog(testServer.database);
@@ -36,11 +40,13 @@ export async function startBackend() {
     database: testServer.database,
     mediaDirectory: testServer.mediaDirectory,
     mailbox: smtpServer.mailbox,
+    streaming,
     async stop() {
       await testServer.stop();
       await Promise.all([
         smtpServer.stop(),
         mockServer.stop(),
+        streaming.stop(),
         temporaryDatabase.drop(),
       ]);
     },

@@ -34,9 +34,11 @@ export async function startTestServer(
     mailer,
     mediaStore: createDirectoryMediaStore(mediaDirectory),
     identityProviders: [],
+    exportProviders: [],
     ...options,
     config: {
       publicUrl: 'https://instep.test',
+      databaseUrl,
       tokenSecret: 'test-token-secret-of-32-characters',
       rateLimitMultiplier: 10_000,
       logLevel: process.env.LOG_LEVEL ?? 'silent',
