@@ -1,18 +1,15 @@
 import type { HttpTransport } from '../../services/api/HttpTransport';
-import type { AudioGraph } from '../../services/audio/AudioGraph';
 import { createAudioScheduler } from '../../services/audio/createAudioScheduler';
 import type { AudioEvent, AudioPlayer } from '../../services/AudioPlayer';
 import { ListenerSet } from '../../services/ListenerSet';
-import { createWebGraph } from './createWebGraph';
+import { createWebGraph, type WebGraph } from './createWebGraph';
 import { setMediaActionListener, setNowPlaying } from './mediaSession';
-
-type WebGraph = AudioGraph & { context: AudioContext };
 
 export function createWebAudioPlayer(transport: HttpTransport): AudioPlayer {
   const listeners = new ListenerSet<AudioEvent>();
-  let graph: WebGraph | null = null;
+  let graph: WebGraph<AudioContext> | null = null;
 
-  function getGraph(): WebGraph {
+  function getGraph(): WebGraph<AudioContext> {
     graph ??= createWebGraph(openContext(listeners.emit));
     return graph;
   }

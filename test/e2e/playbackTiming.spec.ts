@@ -1,0 +1,58 @@
+import { expect, test } from '@playwright/test';
+import {
+  measureCues,
+  measureGaps,
+  measureLock,
+  type LockResult,
+} from '../../bench/playback/scenarios';
+import {
+  startRenderer,
+  type Renderer,
+} from '../../bench/playback/startRenderer';
+
+let renderer: Renderer;
+
+test.beforeAll(async ({ browser }) => {
+  renderer = await startRenderer(browser);
+});
+
+test.afterAll(() => renderer.close());
+
+test.describe('a 158.3 BPM song locked to 170 for three minutes', () => {
+  let result: LockResult;
+
+  test.beforeAll(async () => {
+    result = await measureLock(renderer, {
+      songBpm: 158.3,
+      targetBpm: 170,
+      isLocked: true,
+    });
+  });
+
+  test('is within 0.3 BPM of the target', () => {
+    expect(result.tempoErrorBpm).toBeLessThan(0.3);
+  });
+
+  test('keeps its pitch', () => {
+    expect(result.pitchErrorCents).toBeLessThan(10);
+  });
+
+  test('has every click within 20 ms of a beat', () => {
+    expect(result.clickCount).toBeGreaterThan(505);
+    expect(result.maxClickOffsetMs).toBeLessThan(20);
+  });
+});
+
+test('impact tones stay within 20 ms of the beat for three minutes', async () => {
+  const result = await measureCues(renderer, { songBpm: 110, matchedBpm: 110 });
+
+  expect(result.impactCount).toBe(27);
+  expect(result.maxImpactOffsetMs).toBeLessThan(20);
+});
+
+test('the gap between tracks is under 50 ms', async () => {
+  const result = await measureGaps(renderer);
+
+  expect(result.lastBeatS).toBeGreaterThan(29);
+  expect(result.longestGapMs).toBeLessThan(50);
+});
