@@ -1,26 +1,14 @@
-import {
-  AudioManager,
-  PlaybackNotificationManager,
-} from 'react-native-audio-api';
+import { AudioManager } from 'react-native-audio-api';
 import type { HttpTransport } from '../../services/api/HttpTransport';
 import { createAudioScheduler } from '../../services/audio/createAudioScheduler';
-import type { AudioPlayer, NowPlaying } from '../../services/AudioPlayer';
-import { createNativeGraph } from './createNativeGraph';
+import type { AudioPlayer } from '../../services/AudioPlayer';
+import { createNativeGraph, type NativeGraph } from './createNativeGraph';
+import { LockScreen } from './LockScreen';
 import { subscribeToAudioEvents } from './subscribeToAudioEvents';
-
-const LOCK_SCREEN_CONTROLS = [
-  'play',
-  'pause',
-  'nextTrack',
-  'previousTrack',
-  'seekTo',
-] as const;
-
-type NativeGraph = ReturnType<typeof createNativeGraph>;
 
 export function createNativeAudioPlayer(transport: HttpTransport): AudioPlayer {
   let graph: NativeGraph | null = null;
-  let hasControls = false;
+  const lockScreen = new LockScreen();
   let lastOperation = Promise.resolve();
 
   function getGraph(): NativeGraph {
@@ -49,37 +37,13 @@ export function createNativeAudioPlayer(transport: HttpTransport): AudioPlayer {
   }
 
   async function suspendSession(): Promise<void> {
-    await graph?.context.suspend();
+    await graph?.suspendRendering();
   }
 
   async function releaseSession(): Promise<void> {
     await suspendSession();
     AudioManager.observeAudioInterruptions(false);
     await AudioManager.setAudioSessionActivity(false);
-  }
-
-  async function setNowPlaying(nowPlaying: NowPlaying | null): Promise<void> {
-    if (!nowPlaying) {
-      hasControls = false;
-      return PlaybackNotificationManager.hide();
-    }
-    const { title, artist, album, artUrl, isPlaying } = nowPlaying;
-    await PlaybackNotificationManager.show({
-      title,
-      artist,
-      album,
-      ...(artUrl !== null && { artwork: artUrl }),
-      duration: nowPlaying.durationS,
-      elapsedTime: nowPlaying.positionS,
-      speed: isPlaying ? 1 : 0,
-      state: isPlaying ? 'playing' : 'paused',
-    });
-    if (!hasControls) {
-      for (const control of LOCK_SCREEN_CONTROLS) {
-        await PlaybackNotificationManager.enableControl(control, true);
-      }
-      hasControls = true;
-    }
   }
 
   return {
@@ -91,7 +55,7 @@ export function createNativeAudioPlayer(transport: HttpTransport): AudioPlayer {
       return lastOperation;
     },
     setNowPlaying: nowPlaying =>
-      enqueueOperation(() => setNowPlaying(nowPlaying)),
+      enqueueOperation(() => lockScreen.setNowPlaying(nowPlaying)),
     subscribe: subscribeToAudioEvents,
   };
 }

@@ -8,10 +8,17 @@ import type { AudioGraph } from '../../services/audio/AudioGraph';
  * The library's time stretcher emits nothing until it has 70 ms of input, and its search window
  * is centred 10 ms behind the read position. `getLatency()` returns a fixed estimate of 30 ms.
  */
-const STRETCH_INPUT_DELAY_S = 0.08;
+const STRETCH_LATENCY_S = 0.08;
 
-export function createNativeGraph(): AudioGraph & { context: AudioContext } {
+export interface NativeGraph extends AudioGraph {
+  context: AudioContext;
+  /** Call it after cancelling every sound. */
+  suspendRendering(): Promise<void>;
+}
+
+export function createNativeGraph(): NativeGraph {
   const context = new AudioContext();
+  const endedListeners = new Map<AudioScheduledSourceNode, () => void>();
   return {
     context,
     decodeAudio: bytes => context.decodeAudioData(bytes),
@@ -22,11 +29,22 @@ export function createNativeGraph(): AudioGraph & { context: AudioContext } {
       // The source reads up to 0.8 % faster than the stretcher plays, and would end that much too
       // early. A looping source runs until its stop time.
       source.loop = true;
-      return { source, output: source, latencyS: STRETCH_INPUT_DELAY_S / rate };
+      return { source, output: source, latencyS: STRETCH_LATENCY_S };
     },
 
     setEndedListener(source: AudioScheduledSourceNode, listener) {
       source.onEnded = listener;
+      if (listener) {
+        endedListeners.set(source, listener);
+      } else {
+        endedListeners.delete(source);
+      }
+    },
+
+    async suspendRendering() {
+      await context.suspend();
+      // A suspended context sends no `ended` event, and a song's samples are freed on that event.
+      endedListeners.forEach(listener => listener());
     },
   };
 }
