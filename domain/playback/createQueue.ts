@@ -17,7 +17,7 @@ import { getListenSource, type AudioSource } from './audioSource';
 import type { PlaybackMode } from './playbackMode';
 
 /** A larger change of rate is audible as an effect. */
-export const MAX_RATE_CHANGE = 0.08;
+const MAX_RATE_CHANGE = 0.08;
 /** Without music, a shape changes tempo this often. */
 const SHAPE_STEP_DURATION_S = 60;
 
@@ -67,11 +67,18 @@ export function createQueue(
   return items.filter(item => item.hasFixedDuration || item.source);
 }
 
+/** Returns the tempo at which the item starts, provided that its audio loads. */
+export function getItemBpm({
+  track,
+  source,
+  rate,
+  targetBpm,
+}: QueueItem): number {
+  return track && source ? track.matchedBpm * rate : targetBpm;
+}
+
 /** Returns the rate that brings `matchedBpm` nearest to `targetBpm`. */
-export function calculateLockRate(
-  matchedBpm: number,
-  targetBpm: number,
-): number {
+function calculateLockRate(matchedBpm: number, targetBpm: number): number {
   return Math.min(
     Math.max(targetBpm / matchedBpm, 1 - MAX_RATE_CHANGE),
     1 + MAX_RATE_CHANGE,

@@ -6,5 +6,8 @@ export function describeItem(
   { track }: QueueItem,
   { swing }: PublicPlaylist,
 ): { title: string; artist: string } {
-  return track ?? { title: swing ? 'Swing cues' : 'Click', artist: 'No music' };
+  if (track) {
+    return { title: track.title, artist: track.artist || 'Unknown artist' };
+  }
+  return { title: swing ? 'Swing cues' : 'Click', artist: 'No music' };
 }

@@ -1,4 +1,4 @@
-import type { QueueItem } from './createQueue';
+import { getItemBpm, type QueueItem } from './createQueue';
 
 const SECONDS_PER_MINUTE = 60;
 /** The fade of a song that is cut at its `playDurationS`. */
@@ -40,7 +40,7 @@ export function planItem(
   const musicGrid: BeatGrid = {
     firstBeatS: audioStartS + (source.firstBeatS ?? 0) / rate,
     endS,
-    bpm: track.matchedBpm * rate,
+    bpm: getItemBpm(item),
     songBeatStride: track.matchedBpm > track.bpm ? 2 : 1,
     hasMusic: true,
   };

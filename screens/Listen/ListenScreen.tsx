@@ -1,17 +1,89 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { MiniPlayer } from '../../components/player/MiniPlayer';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
+import { formatTempoTarget } from '../../domain/format/playlistText';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectCurrentItem } from '../../stores/player/PlaybackState';
 import { useStores } from '../../stores/StoresContext';
+import { ModeChoice } from './ModeChoice';
+import { NowPlayingPanel } from './NowPlayingPanel';
+import { PlaybackNotice } from './PlaybackNotice';
+import { QueueSheet } from './QueueSheet';
 
-export function ListenScreen(): ReactElement {
-  const playlist = useStore(useStores().player.listen, state => state.playlist);
+export function ListenScreen({
+  navigation,
+}: ScreenProps<'Listen'>): ReactElement {
+  const listen = useStore(useStores().player.listen);
+  const [isQueueOpen, setIsQueueOpen] = useState(false);
+  const { playlist, mode } = listen;
+  const item = selectCurrentItem(listen);
+
+  function renderContent(): ReactElement {
+    if (!playlist) {
+      return (
+        <EmptyState
+          illustration="headphones"
+          title="Nothing playing"
+          message="Open a playlist and press Listen."
+        >
+          <Button
+            label="Open Shelf"
+            variant="primary"
+            onPress={() => navigation.popTo('Tabs', { screen: 'Shelf' })}
+          />
+        </EmptyState>
+      );
+    }
+    if (!mode) {
+      return <ModeChoice playlist={playlist} onSelect={listen.selectMode} />;
+    }
+    if (item) {
+      return <NowPlayingPanel playlist={playlist} item={item} />;
+    }
+    return (
+      <EmptyState
+        illustration="flag-checkered"
+        title="Finished"
+        message={`${playlist.title} · ${formatTempoTarget(playlist)}`}
+      >
+        <PlaybackNotice playlist={playlist} />
+        <Button label="Done" variant="primary" onPress={navigation.goBack} />
+        <Button
+          label="Play again"
+          icon="replay"
+          onPress={listen.resumePlayback}
+        />
+      </EmptyState>
+    );
+  }
+
   return (
     <Screen
-      header={<StackHeader dismissal="minimize" title={playlist?.title} />}
+      hasTwoColumns
+      header={
+        <StackHeader dismissal="minimize" title={playlist?.title ?? 'Listen'}>
+          {item && (
+            <IconButton
+              icon="playlist-music"
+              label="Queue"
+              onPress={() => setIsQueueOpen(true)}
+            />
+          )}
+        </StackHeader>
+      }
     >
-      <MiniPlayer onOpen={() => undefined} />
+      {renderContent()}
+      {isQueueOpen && playlist && mode && (
+        <QueueSheet
+          playlist={playlist}
+          mode={mode}
+          onClose={() => setIsQueueOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

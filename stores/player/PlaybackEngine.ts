@@ -1,4 +1,4 @@
-import type { QueueItem } from '../../domain/playback/createQueue';
+import { getItemBpm, type QueueItem } from '../../domain/playback/createQueue';
 import { createCursor } from '../../domain/playback/Cursor';
 import type { ToneSettings } from '../../domain/playback/listTones';
 import { countBeats, findGrid } from '../../domain/playback/planItem';
@@ -191,6 +191,7 @@ export class PlaybackEngine {
     }
     const plan = this.playhead.getPlan(item);
     const grid = findGrid(plan, positionS);
+    const clipStatus = this.playhead.getClipStatus();
     this.listener(
       {
         status,
@@ -198,9 +199,9 @@ export class PlaybackEngine {
         index,
         skippedItems,
         durationS: plan.durationS,
-        bpm: grid.bpm,
+        bpm: clipStatus === 'loading' ? getItemBpm(item) : grid.bpm,
         hasMusic: grid.hasMusic,
-        clipStatus: this.playhead.getClipStatus(),
+        clipStatus,
         isOutputBusy: this.isOutputBusy,
       },
       { positionS, beatCount: countBeats(grid, positionS) },

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { useStore } from 'zustand';
+import { ListCard } from '../../components/ListRow';
+import { Stepper } from '../../components/Stepper';
+import { SwitchRow } from '../../components/SwitchRow';
+import { getAudioAvailability } from '../../domain/playback/playbackMode';
+import type { PublicPlaylist } from '../../model/playlist';
+import {
+  MAX_CUE_PAUSE_S,
+  MIN_CUE_PAUSE_S,
+} from '../../stores/player/listenSettingsStore';
+import { useStores } from '../../stores/StoresContext';
+import { Row } from '../../theme/layout';
+import { Body } from '../../theme/text';
+import { SPACING } from '../../theme/themes';
+
+export function CueControls({
+  playlist,
+}: {
+  playlist: PublicPlaylist;
+}): ReactElement {
+  const { listen, settings } = useStores().player;
+  const { mode, selectMode } = useStore(listen);
+  const { areCuesOn, cuePauseS, changeSettings } = useStore(settings);
+  return (
+    <ListCard>
+      <SwitchRow
+        label="Swing cues"
+        detail="Takeaway, top, impact"
+        value={areCuesOn}
+        onChange={value => changeSettings({ areCuesOn: value })}
+      />
+      {areCuesOn && (
+        <PauseRow $gap="sm">
+          <Body $weight="medium" $grow>
+            Between swings
+          </Body>
+          <Stepper
+            label="time between swings"
+            size="small"
+            value={cuePauseS}
+            valueText={`${cuePauseS} s`}
+            min={MIN_CUE_PAUSE_S}
+            max={MAX_CUE_PAUSE_S}
+            onChange={value => changeSettings({ cuePauseS: value })}
+          />
+        </PauseRow>
+      )}
+      {getAudioAvailability(playlist) !== 'none' && (
+        <SwitchRow
+          label="Music"
+          value={mode !== 'clickOnly'}
+          onChange={hasMusic => selectMode(hasMusic ? 'sequence' : 'clickOnly')}
+        />
+      )}
+    </ListCard>
+  );
+}
+
+const PauseRow = styled(Row)`
+  padding: ${SPACING.sm}px 0;
+`;

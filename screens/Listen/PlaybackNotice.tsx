@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Notice } from '../../components/Notice';
+import { formatCount } from '../../domain/format/numbers';
+import { NEEDS_CONNECTION_MESSAGE } from '../../model/errors';
+import type { PublicPlaylist } from '../../model/playlist';
+import type { ListenSettings } from '../../stores/player/listenSettingsStore';
+import type { ListenState } from '../../stores/player/listenStore';
+import { selectCurrentItem } from '../../stores/player/PlaybackState';
+import { useStores } from '../../stores/StoresContext';
+
+/** Explains the most important reason why playback differs from the playlist, if there is one. */
+export function PlaybackNotice({
+  playlist,
+}: {
+  playlist: PublicPlaylist;
+}): ReactElement | null {
+  const { player } = useStores();
+  const listen = useStore(player.listen);
+  const settings = useStore(player.settings);
+  const warning = getWarning(listen);
+  if (warning) {
+    return <Notice tone="warning" message={warning} />;
+  }
+  const hint = getHint(playlist, listen, settings);
+  return hint ? <Notice message={hint} /> : null;
+}
+
+function getWarning({
+  isOutputBusy,
+  clipStatus,
+  skippedItems,
+}: ListenState): string | null {
+  if (isOutputBusy) {
+    return 'A call or another app is using the sound. Press Play when it ends.';
+  }
+  if (clipStatus === 'offline') {
+    return `${NEEDS_CONNECTION_MESSAGE}. The beat carries on until the music is back.`;
+  }
+  if (clipStatus === 'failed') {
+    return "Couldn't play this song, so the click fills in.";
+  }
+  if (skippedItems.length === 1) {
+    return `Couldn't play “${skippedItems[0].track?.title}”, so it was skipped.`;
+  }
+  return skippedItems.length > 1
+    ? `Couldn't play ${skippedItems.length} songs, so they were skipped.`
+    : null;
+}
+
+function getHint(
+  playlist: PublicPlaylist,
+  listen: ListenState,
+  { isClickOn, areCuesOn }: ListenSettings,
+): string | null {
+  const omittedCount = playlist.tracks.length - listen.queue.length;
+  if (listen.mode === 'sequence' && listen.index === 0 && omittedCount > 0) {
+    return `Skipping ${formatCount(omittedCount, 'song')} with no preview.`;
+  }
+  const hasCues = playlist.swing !== null && areCuesOn;
+  const isBeatUnknown =
+    listen.hasMusic && selectCurrentItem(listen)?.source?.firstBeatS === null;
+  return isBeatUnknown && (hasCues || isClickOn)
+    ? `On this song, the ${hasCues ? 'cues' : 'click'} may fall between the beats.`
+    : null;
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { Icon } from '../../components/Icon';
+import { ListRowFrame } from '../../components/ListRow';
+import { ItemCover } from '../../components/player/ItemCover';
+import { SEGMENT_STYLES } from '../../components/segmentStyles';
+import { formatClock } from '../../domain/format/time';
+import { getItemBpm, type QueueItem } from '../../domain/playback/createQueue';
+import { describeItem } from '../../domain/playback/describeItem';
+import type { PublicPlaylist } from '../../model/playlist';
+import { Column } from '../../theme/layout';
+import { Body, Caption, Footnote, Numeral } from '../../theme/text';
+import { SIZES } from '../../theme/themes';
+
+interface QueueRowProps {
+  playlist: PublicPlaylist;
+  item: QueueItem;
+  isCurrent: boolean;
+  onPress(): void;
+}
+
+export function QueueRow({
+  playlist,
+  item,
+  isCurrent,
+  onPress,
+}: QueueRowProps): ReactElement {
+  const { title, artist } = describeItem(item, playlist);
+  const segment = playlist.segments?.[item.segmentRef ?? -1];
+  const segmentStyle = segment && SEGMENT_STYLES[segment.type];
+  const length =
+    item.source?.isPreview && !item.hasFixedDuration
+      ? 'Preview'
+      : formatClock(item.durationS);
+  const tempo = `${item.track?.verified === false ? '≈' : ''}${Math.round(getItemBpm(item))}`;
+  const label = [
+    isCurrent && 'Now playing',
+    title,
+    artist,
+    length,
+    `${tempo} BPM`,
+    segmentStyle?.label,
+  ];
+  return (
+    <ListRowFrame
+      aria-label={label.filter(Boolean).join(', ')}
+      onPress={onPress}
+    >
+      <ItemCover item={item} size={SIZES.coverSmall} />
+      <Column $grow>
+        <Body
+          $weight="medium"
+          $color={isCurrent ? 'accent' : 'textPrimary'}
+          numberOfLines={1}
+        >
+          {title}
+        </Body>
+        <Caption numberOfLines={1}>{`${artist} · ${length}`}</Caption>
+      </Column>
+      {isCurrent && <Icon name="volume-high" color="accent" />}
+      <Column $align="flex-end">
+        <Numeral $size="small">{tempo}</Numeral>
+        <Footnote $color={segmentStyle?.color}>
+          {segmentStyle?.label ?? 'BPM'}
+        </Footnote>
+      </Column>
+    </ListRowFrame>
+  );
+}

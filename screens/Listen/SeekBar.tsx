@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { useStore } from 'zustand';
+import { Slider } from '../../components/Slider';
+import { formatClock } from '../../domain/format/time';
+import type { QueueItem } from '../../domain/playback/createQueue';
+import type { PlaybackState } from '../../stores/player/PlaybackState';
+import { useStores } from '../../stores/StoresContext';
+import { Column, Row } from '../../theme/layout';
+import { Caption } from '../../theme/text';
+import { SPACING } from '../../theme/themes';
+import { usePositionS } from './usePositionS';
+
+export function SeekBar({ item }: { item: QueueItem }): ReactElement {
+  const listen = useStore(useStores().player.listen);
+  const positionS = usePositionS();
+  const [draggedPositionS, setDraggedPositionS] = useState<number | null>(null);
+  const durationS = Math.max(Math.round(listen.durationS), 1);
+  const shownPositionS = Math.min(draggedPositionS ?? positionS, durationS);
+  return (
+    <Column>
+      <Slider
+        label="Position"
+        valueText={`${formatClock(shownPositionS)} of ${formatClock(durationS)}`}
+        value={shownPositionS}
+        min={0}
+        max={durationS}
+        onChange={setDraggedPositionS}
+        onChangeEnd={value => {
+          setDraggedPositionS(null);
+          listen.seekToPosition(value);
+        }}
+      />
+      <Labels $justify="space-between" $gap="sm">
+        <Caption aria-hidden $grow>
+          {formatClock(shownPositionS)}
+        </Caption>
+        <Caption>{describeSource(item, listen)}</Caption>
+        <Caption aria-hidden $grow $align="right">
+          {formatClock(durationS)}
+        </Caption>
+      </Labels>
+    </Column>
+  );
+}
+
+/** Returns an empty string for a full recording and for the click alone. */
+function describeSource(
+  { track, source }: QueueItem,
+  { clipStatus, hasMusic }: PlaybackState,
+): string {
+  if (!source) {
+    return track ? 'No preview' : '';
+  }
+  if (clipStatus === 'loading') {
+    return 'Loading…';
+  }
+  if (!hasMusic) {
+    return 'Keeping time';
+  }
+  return source.isPreview ? 'Preview' : '';
+}
+
+const Labels = styled(Row)`
+  margin-top: -${SPACING.sm}px;
+`;

@@ -1,0 +1,72 @@
+import { useMemo, type ReactElement } from 'react';
+import { Icon } from '../../components/Icon';
+import { SEGMENT_STYLES } from '../../components/segmentStyles';
+import { getSegmentBars } from '../../components/tempoBars';
+import { TempoChart } from '../../components/TempoChart';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { formatClock } from '../../domain/format/time';
+import type { QueueItem } from '../../domain/playback/createQueue';
+import type { PublicPlaylist } from '../../model/playlist';
+import type { Segment } from '../../model/segment';
+import { Card, Column, Row } from '../../theme/layout';
+import { Caption, Label, Numeral } from '../../theme/text';
+import { usePositionS } from './usePositionS';
+
+/** A run's music outlasts its last segment. */
+const FINISH_STYLE = { icon: 'flag-checkered', color: 'success' } as const;
+
+interface SegmentProgressProps {
+  playlist: PublicPlaylist;
+  segments: Segment[];
+  item: QueueItem;
+}
+
+/** The current segment, its remaining time and the position in the whole ride or workout. */
+export function SegmentProgress({
+  segments,
+  item,
+}: SegmentProgressProps): ReactElement {
+  const elapsedS = item.startS + usePositionS();
+  const bars = useMemo(() => getSegmentBars(segments), [segments]);
+  const index = item.segmentRef ?? 0;
+  const segment = segments[index];
+  const nextSegment: Segment | undefined = segments[index + 1];
+  const isFinished = !nextSegment && elapsedS > segment.endS;
+  const { icon, color } = isFinished
+    ? FINISH_STYLE
+    : SEGMENT_STYLES[segment.type];
+  const title = isFinished ? 'Workout done' : getSegmentTitle(segments, index);
+  useAnnouncement(title);
+  return (
+    <Card $padding="md" $gap="sm">
+      <Row $gap="md">
+        <Icon name={icon} color={color} />
+        <Column $grow>
+          <Label $color={color}>{title}</Label>
+          <Caption>
+            {nextSegment
+              ? `Then ${SEGMENT_STYLES[nextSegment.type].label.toLowerCase()} · ${nextSegment.bpm} BPM`
+              : `${formatClock(segment.endS)} in all`}
+          </Caption>
+        </Column>
+        {!isFinished && (
+          <Row accessible role="timer" $gap="xs" $align="baseline">
+            <Numeral>{formatClock(segment.endS - elapsedS)}</Numeral>
+            <Caption>left</Caption>
+          </Row>
+        )}
+      </Row>
+      <TempoChart bars={bars} activeIndex={index} />
+    </Card>
+  );
+}
+
+/** Returns "Climb", or "Fast 2 of 6" for a type that repeats. */
+function getSegmentTitle(segments: Segment[], index: number): string {
+  const segment = segments[index];
+  const { label } = SEGMENT_STYLES[segment.type];
+  const repeats = segments.filter(({ type }) => type === segment.type);
+  return repeats.length > 1
+    ? `${label} ${repeats.indexOf(segment) + 1} of ${repeats.length}`
+    : label;
+}

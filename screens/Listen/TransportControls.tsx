@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
+import { useStore } from 'zustand';
+import { Icon } from '../../components/Icon';
+import { TouchTarget } from '../../components/IconButton';
+import { selectIsActive } from '../../stores/player/PlaybackState';
+import { useStores } from '../../stores/StoresContext';
+import { Row } from '../../theme/layout';
+import { RADII } from '../../theme/themes';
+
+/** Larger than other controls, because they are pressed while running. */
+const BUTTON_SIZE = 72;
+const GLYPH_SIZE = 40;
+
+export function TransportControls(): ReactElement {
+  const { colors } = useTheme();
+  const listen = useStore(useStores().player.listen);
+  const isActive = selectIsActive(listen);
+  const isLoading = listen.status === 'loading';
+  return (
+    <Row $justify="center" $gap="xl">
+      <RoundButton aria-label="Previous" onPress={listen.skipToPrevious}>
+        <Icon name="skip-previous" size={GLYPH_SIZE} />
+      </RoundButton>
+      <PlayButton
+        aria-label={isActive ? 'Pause' : 'Play'}
+        aria-busy={isLoading}
+        onPress={isActive ? listen.pausePlayback : listen.resumePlayback}
+      >
+        {isLoading ? (
+          <ActivityIndicator aria-hidden size="large" color={colors.onAccent} />
+        ) : (
+          <Icon
+            name={isActive ? 'pause' : 'play'}
+            color="onAccent"
+            size={GLYPH_SIZE}
+          />
+        )}
+      </PlayButton>
+      <RoundButton aria-label="Next" onPress={listen.skipToNext}>
+        <Icon name="skip-next" size={GLYPH_SIZE} />
+      </RoundButton>
+    </Row>
+  );
+}
+
+const RoundButton = styled(TouchTarget)`
+  width: ${BUTTON_SIZE}px;
+  height: ${BUTTON_SIZE}px;
+  border-radius: ${RADII.round}px;
+`;
+
+const PlayButton = styled(RoundButton)`
+  background-color: ${({ theme }) => theme.colors.accent};
+`;
