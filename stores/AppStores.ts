@@ -3,6 +3,7 @@ import type { AppServices } from '../services/AppServices';
 import { createAppearanceStore, type AppearanceStore } from './appearanceStore';
 import { createBuildStore, type BuildStore } from './buildStore';
 import { createDraftStore, type DraftStore } from './draftStore';
+import { followPlaylistEdits } from './player/followPlaylistEdits';
 import { createPlayer, type Player } from './player/Player';
 import { PlaylistEditor } from './PlaylistEditor';
 import { createQueryClient } from './queryClient';
@@ -23,10 +24,16 @@ export function createAppStores(services: AppServices): AppStores {
   const session = createSessionStore(services);
   const syncedStores = createSyncedStores(services, session);
   const draft = createDraftStore(services.keyValueStore, session);
+  const player = createPlayer(services);
+  followPlaylistEdits(player.listen, {
+    draft,
+    shelf: syncedStores.shelf,
+    session,
+  });
   return {
     ...syncedStores,
     appearance: createAppearanceStore(services.keyValueStore),
-    player: createPlayer(services),
+    player,
     build: createBuildStore(services.keyValueStore),
     draft,
     playlistEditor: new PlaylistEditor(

@@ -45,7 +45,13 @@ export const FONT_SIZES = {
   footnote: 13,
 };
 
-export const NUMERAL_SIZES = { small: 24, medium: 30, large: 40, result: 96 };
+export const NUMERAL_SIZES = {
+  small: 24,
+  medium: 30,
+  large: 40,
+  display: 56,
+  result: 96,
+};
 
 export const OPACITIES = { pressed: 0.6, disabled: 0.4, chartFill: 0.28 };
 
