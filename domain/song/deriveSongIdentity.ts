@@ -1,7 +1,11 @@
-import { MAX_SONG_TEXT_LENGTH, type Artist, type Song } from '../../model/song';
+import type { Artist, Song } from '../../model/song';
 import { normalizeText } from './normalizeText';
 import { parseTitle, type SongVersion } from './parseTitle';
 import { splitArtistCredit } from './splitArtistCredit';
+import { truncateText } from './truncateText';
+
+/** Normalisation can lengthen a name, and an id has to fit `artistSchema` and an index entry. */
+const MAX_ARTIST_ID_LENGTH = 200;
 
 export interface SongIdentity {
   /** Every artist in the credit and the title, the main one first. */
@@ -41,7 +45,8 @@ export function deriveSongIdentity({
 }
 
 export function deriveArtistId(name: string): string {
-  return normalizeText(name)
-    .replace(/^the /, '')
-    .slice(0, MAX_SONG_TEXT_LENGTH);
+  return truncateText(
+    normalizeText(name).replace(/^the /, ''),
+    MAX_ARTIST_ID_LENGTH,
+  );
 }

@@ -64,11 +64,7 @@ function isLessReliable(row: SongsTable, other: SongsTable): boolean {
   if ((row.energy === null) !== (other.energy === null)) {
     return row.energy === null;
   }
-  return (
-    row.popularity !== null &&
-    other.popularity !== null &&
-    row.popularity < other.popularity
-  );
+  return (row.popularity ?? -1) < (other.popularity ?? -1);
 }
 
 /** Selects "Help!" over "Help! - Remastered 2009". */

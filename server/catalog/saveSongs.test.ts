@@ -77,6 +77,12 @@ describe('saveSongs', () => {
     expect((await saveSong({ popularity: 5, bpm: 90 })).bpm).toBe(120);
   });
 
+  it('takes the later tempo of two equally reliable rows', async () => {
+    await saveSong();
+
+    expect((await saveSong({ bpm: 125 })).bpm).toBe(125);
+  });
+
   it('keeps the fields that a later source lacks', async () => {
     const fields = { durationS: 200, energy: 0.8, genres: ['rock'] };
     await saveSong(fields);

@@ -3,7 +3,11 @@ import type { Database } from '../../database/Database';
 import type { SongInput } from '../createSongRow';
 import { cleanText } from '../import/cleanText';
 import { findSkipReason } from '../import/findSkipReason';
-import { ImportReport, type ImportCounts } from '../import/ImportReport';
+import {
+  ImportReport,
+  NO_DURATION_NOTE,
+  type ImportCounts,
+} from '../import/ImportReport';
 import { saveSongs } from '../saveSongs';
 import {
   readJoinedRecordings,
@@ -57,11 +61,15 @@ function convertRecordings(
       artist: cleanText(recording.artist),
     };
     const skipReason = findSkipReason(song);
+    const location = `recording ${recording.recordingId}`;
     if (skipReason) {
-      report.recordSkip(skipReason, `recording ${recording.recordingId}`);
-    } else {
-      songs.push(song);
+      report.recordSkip(skipReason, location);
+      continue;
     }
+    if (song.durationS === null) {
+      report.recordNote(NO_DURATION_NOTE, location);
+    }
+    songs.push(song);
   }
   return songs;
 }

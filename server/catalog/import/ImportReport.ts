@@ -1,5 +1,7 @@
 import type { SaveResult } from '../saveSongs';
 
+export const NO_DURATION_NOTE = 'without a duration, which a playlist needs';
+
 export interface ImportCounts {
   addedCount: number;
   mergedCount: number;

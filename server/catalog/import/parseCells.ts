@@ -35,6 +35,10 @@ export function parseIsrc(cell: string): string | null {
   return ISRC.test(isrc) ? isrc : null;
 }
 
+export function parseRecordingId(cell: string): string | null {
+  return /^[\w:.-]{1,100}$/.test(cell) ? cell : null;
+}
+
 export function parseHttpsUrl(cell: string): string | null {
   const url = cell.startsWith('https://') ? URL.parse(cell)?.href : null;
   return url && url.length <= MAX_URL_LENGTH ? url : null;

@@ -8,6 +8,7 @@ import {
   parseHttpsUrl,
   parseIsrc,
   parseListLiteral,
+  parseRecordingId,
 } from './parseCells';
 import { parseDuration } from './parseDuration';
 
@@ -62,7 +63,7 @@ export function parseSongRecord(
     acousticness: parseFeature('acousticness'),
     speechiness: parseFeature('speechiness'),
     isrc: parseIsrc(getCell(record, columns.isrc)),
-    recordingId: cleanText(getCell(record, columns.recordingId)) || null,
+    recordingId: parseRecordingId(getCell(record, columns.recordingId)),
     previewUrl: parseHttpsUrl(getCell(record, columns.previewUrl)),
     artUrl: parseHttpsUrl(getCell(record, columns.artUrl)),
   };

@@ -3,7 +3,7 @@ import { createSongRow, type CreditedSongRow } from '../createSongRow';
 import { detectScales, type Scales } from './detectScales';
 import type { TableHeader } from './findHeader';
 import { findSkipReason } from './findSkipReason';
-import type { ImportReport } from './ImportReport';
+import { NO_DURATION_NOTE, type ImportReport } from './ImportReport';
 import { getCell } from './mapColumns';
 import { openTables } from './openTables';
 import { parseSongRecord } from './parseSongRecord';
@@ -11,7 +11,6 @@ import { readTable, type Table, type TableOptions } from './readTable';
 
 /** Parsing yields to the event loop this often, so that it does not delay the previous batch's queries. */
 const YIELD_INTERVAL_ROW_COUNT = 25;
-const NO_DURATION_NOTE = 'without a duration, which a playlist needs';
 
 export interface ReadOptions extends TableOptions {
   verified?: boolean;
