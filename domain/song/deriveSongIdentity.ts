@@ -1,8 +1,8 @@
 import type { Artist, Song } from '../../model/song';
+import { truncateText } from './extractSearchWords';
 import { normalizeText } from './normalizeText';
 import { parseTitle, type SongVersion } from './parseTitle';
 import { splitArtistCredit } from './splitArtistCredit';
-import { truncateText } from './truncateText';
 
 /** Normalisation can lengthen a name, and an id has to fit `artistSchema` and an index entry. */
 const MAX_ARTIST_ID_LENGTH = 200;

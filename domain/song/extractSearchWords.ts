@@ -1,5 +1,4 @@
 import { normalizeText } from './normalizeText';
-import { truncateText } from './truncateText';
 
 /** Keeps a word within PostgreSQL's limits on a lexeme and an index entry. */
 const MAX_WORD_LENGTH = 40;
@@ -23,4 +22,11 @@ export function extractSearchWords(...texts: string[]): string[] {
     }
   }
   return [...new Set(words)];
+}
+
+/** Counts code points, so that it never splits a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.length <= maxLength
+    ? text
+    : Array.from(text).slice(0, maxLength).join('');
 }

@@ -1,12 +1,14 @@
 import { hash, randomUUID } from 'node:crypto';
 import { deriveSongIdentity } from '../../domain/song/deriveSongIdentity';
-import { extractSearchWords } from '../../domain/song/extractSearchWords';
+import {
+  extractSearchWords,
+  truncateText,
+} from '../../domain/song/extractSearchWords';
 import { mapGenreLabels } from '../../domain/song/mapGenreLabels';
 import {
   hasExcludedContent,
   isPlaylistEligible,
 } from '../../domain/song/playlistEligibility';
-import { truncateText } from '../../domain/song/truncateText';
 import { MAX_SEARCH_QUERY_LENGTH } from '../../model/catalog';
 import type { Artist, Song } from '../../model/song';
 import type { SongSource, SongsTable } from './CatalogTables';
