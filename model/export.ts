@@ -45,7 +45,6 @@ export const exportRequestSchema = z.object({
 export type ExportRequest = z.infer<typeof exportRequestSchema>;
 
 export const exportFailureSchema = z.enum([
-  'not_connected',
   'expired',
   'refused',
   'rate_limited',
