@@ -3,6 +3,7 @@ import styled, { css } from 'styled-components/native';
 import { formatClock } from '../domain/format/time';
 import { describeSongTempo } from '../domain/format/songTempoText';
 import { getPreviewSource } from '../domain/playback/audioSource';
+import { useApplePreview } from '../stores/export/useApplePreview';
 import { useIsSongPlaying } from '../stores/player/useIsSongPlaying';
 import { Column, Row } from '../theme/layout';
 import {
@@ -13,6 +14,7 @@ import {
   Numeral,
 } from '../theme/text';
 import { SIZES, SPACING } from '../theme/themes';
+import { AppleMusicLink } from './export/AppleMusicLink';
 import { SongCover, type CoverSong } from './SongCover';
 import { Touchable } from './Touchable';
 
@@ -36,11 +38,13 @@ export function SongRow({
   children,
 }: SongRowProps): ReactElement {
   const isPlaying = useIsSongPlaying(song.id);
+  const applePreview = useApplePreview(song);
+  const coverSong = { ...song, ...applePreview };
   const artist = song.artist || 'Unknown artist';
   const tempo = describeSongTempo({ ...song, matchedBpm });
   const details = [
     song.durationS !== null && formatClock(song.durationS),
-    !getPreviewSource(song) && 'No preview',
+    !getPreviewSource(coverSong) && 'No preview',
   ].filter(Boolean);
   const label = [song.title, artist, ...details, tempo.spokenText].join(', ');
 
@@ -72,7 +76,7 @@ export function SongRow({
 
   return (
     <Row>
-      <SongCover song={song} />
+      <SongCover song={coverSong} />
       {onPress ? (
         <PressableContent
           aria-label={label}
@@ -85,6 +89,9 @@ export function SongRow({
         <StaticContent accessible role="group" aria-label={label}>
           {content}
         </StaticContent>
+      )}
+      {applePreview && (
+        <AppleMusicLink title={song.title} songUrl={applePreview.songUrl} />
       )}
       {children}
     </Row>

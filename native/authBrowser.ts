@@ -1,13 +1,20 @@
+import { Linking, type EmitterSubscription } from 'react-native';
 import { InAppBrowser } from 'react-native-inappbrowser-reborn';
 import { APP_REDIRECT_URL } from '../model/browserFlow';
 import { parseRedirectUrl, type AuthBrowser } from '../services/AuthBrowser';
 
 /** Uses ASWebAuthenticationSession on iOS and Custom Tabs on Android. */
 export const authBrowser: AuthBrowser = {
-  async runFlow(startFlow, signal) {
+  async runFlow(startFlow, signal, options) {
     const { authorizationUrl, verifier } = await startFlow('app');
     if (signal.aborted) {
       return null;
+    }
+    if (options?.requiresPopups) {
+      const redirectUrl = await openBrowserApp(authorizationUrl, signal);
+      return redirectUrl === null
+        ? null
+        : parseRedirectUrl(redirectUrl, verifier);
     }
     const result = await InAppBrowser.openAuth(
       authorizationUrl,
@@ -22,3 +29,20 @@ export const authBrowser: AuthBrowser = {
       : null;
   },
 };
+
+/** Resolves to the redirect URL, or to null when `signal` aborts. */
+function openBrowserApp(
+  authorizationUrl: string,
+  signal: AbortSignal,
+): Promise<string | null> {
+  let subscription: EmitterSubscription;
+  return new Promise<string | null>((resolve, reject) => {
+    subscription = Linking.addEventListener('url', ({ url }) => {
+      if (url.startsWith(APP_REDIRECT_URL)) {
+        resolve(url);
+      }
+    });
+    signal.addEventListener('abort', () => resolve(null));
+    Linking.openURL(authorizationUrl).catch(reject);
+  }).finally(() => subscription.remove());
+}

@@ -10,6 +10,7 @@ import {
 import { useMemo, type ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
 import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScreen';
+import { ExportSettingsScreen } from '../screens/Export/ExportSettingsScreen';
 import { ListenScreen } from '../screens/Listen/ListenScreen';
 import { PlaylistDetailScreen } from '../screens/PlaylistDetail/PlaylistDetailScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
@@ -47,6 +48,7 @@ export function RootNavigator({ onReady }: { onReady?(): void }): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="PlaylistDetail" component={PlaylistDetailScreen} />
+        <Stack.Screen name="ExportSettings" component={ExportSettingsScreen} />
         <Stack.Group screenOptions={MODAL_OPTIONS}>
           <Stack.Screen name="Tuning" component={TuningScreen} />
           <Stack.Screen name="Listen" component={ListenScreen} />

@@ -24,6 +24,7 @@ export function createLinkingOptions(
         Listen: 'listen',
         PlaylistDetail: 'playlist/:playlistId',
         Tuning: 'tuning',
+        ExportSettings: 'export-settings',
         DeleteAccount: 'delete-account',
         SignIn: 'sign-in',
       },

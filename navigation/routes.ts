@@ -20,6 +20,7 @@ export type StackParams = {
   PlaylistDetail: { playlistId: string };
   Tuning: { playlistId?: string } | undefined;
   DeleteAccount: undefined;
+  ExportSettings: undefined;
   SignIn: { purpose?: SignInPurpose } | undefined;
 };
 

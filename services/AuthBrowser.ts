@@ -15,6 +15,10 @@ export interface AuthBrowser {
   runFlow(
     startFlow: (client: ClientKind) => Promise<FlowStart>,
     signal: AbortSignal,
+    options?: {
+      /** The page opens a pop-up window, which an authentication sheet may not support. */
+      requiresPopups: boolean;
+    },
   ): Promise<FlowRedemption | null>;
 }
 

@@ -4,6 +4,7 @@ import { createAppearanceStore, type AppearanceStore } from './appearanceStore';
 import { createBuildStore, type BuildStore } from './buildStore';
 import { createDraftStore, type DraftStore } from './draftStore';
 import { followPlaylistEdits } from './player/followPlaylistEdits';
+import { createExportStore, type ExportStore } from './export/exportStore';
 import { createPlayer, type Player } from './player/Player';
 import { PlaylistEditor } from './PlaylistEditor';
 import { createQueryClient } from './queryClient';
@@ -18,6 +19,7 @@ export interface AppStores extends SyncedStores {
   player: Player;
   queryClient: QueryClient;
   session: SessionStore;
+  streamingExport: ExportStore;
 }
 
 export function createAppStores(services: AppServices): AppStores {
@@ -30,6 +32,7 @@ export function createAppStores(services: AppServices): AppStores {
     shelf: syncedStores.shelf,
     session,
   });
+  const queryClient = createQueryClient(services.networkMonitor, session);
   return {
     ...syncedStores,
     appearance: createAppearanceStore(services.keyValueStore),
@@ -41,7 +44,12 @@ export function createAppStores(services: AppServices): AppStores {
       draft,
       syncedStores.shelf,
     ),
-    queryClient: createQueryClient(services.networkMonitor, session),
+    queryClient,
     session,
+    streamingExport: createExportStore(services, {
+      profile: syncedStores.profile,
+      queryClient,
+      session,
+    }),
   };
 }

@@ -1,9 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { HeightSheet } from '../../components/HeightSheet';
 import { ListCard, ListRow } from '../../components/ListRow';
 import { formatHeight } from '../../domain/format/height';
+import { STREAMING_SERVICE_NAMES } from '../../model/streamingService';
 import type { Units } from '../../model/user';
+import type { Navigation } from '../../navigation/routes';
 import type { Appearance } from '../../stores/appearanceStore';
 import { useStores } from '../../stores/StoresContext';
 import { ChoiceRow, type Choice } from './ChoiceRow';
@@ -20,9 +23,10 @@ const APPEARANCE_CHOICES: Choice<Appearance>[] = [
 ];
 
 export function PreferenceList(): ReactElement {
+  const navigation = useNavigation<Navigation>();
   const stores = useStores();
   const {
-    value: { units, heightCm },
+    value: { units, heightCm, defaultExport },
     updateFields,
   } = useStore(stores.profile);
   const { appearance, setAppearance } = useStore(stores.appearance);
@@ -42,6 +46,14 @@ export function PreferenceList(): ReactElement {
           label="Height"
           value={heightCm === null ? 'Not set' : formatHeight(heightCm, units)}
           onPress={() => setIsEditingHeight(true)}
+        />
+        <ListRow
+          icon="export-variant"
+          label="Export to"
+          value={
+            defaultExport ? STREAMING_SERVICE_NAMES[defaultExport] : 'Not set'
+          }
+          onPress={() => navigation.navigate('ExportSettings')}
         />
         <ChoiceRow
           icon="theme-light-dark"
