@@ -1,0 +1,60 @@
+import Fuse from 'fuse.js';
+import type { SavedPlaylist } from '../../model/playlist';
+import type { Track } from '../../model/track';
+import { normalizeText } from '../song/normalizeText';
+
+export interface ShelfItem {
+  playlist: SavedPlaylist;
+  /** Set when the query matches a song of the playlist, and not its title. */
+  matchedTrack?: Track;
+}
+
+const TITLE_SEARCH_OPTIONS = {
+  keys: ['title'],
+  threshold: 0.3,
+  ignoreLocation: true,
+  ignoreDiacritics: true,
+};
+
+const searchTextsByTracks = new WeakMap<Track[], string[]>();
+
+/**
+ * Returns the playlists whose title resembles `query`, best first, and then those with a song that
+ * has all its words. Songs are not matched fuzzily, because a Shelf can hold tens of thousands.
+ */
+export function searchShelf(
+  playlists: SavedPlaylist[],
+  query: string,
+): ShelfItem[] {
+  if (query.trim() === '') {
+    return playlists.map(playlist => ({ playlist }));
+  }
+  const titleMatches = new Set(
+    new Fuse(playlists, TITLE_SEARCH_OPTIONS)
+      .search(query.trim())
+      .map(({ item }) => item),
+  );
+  const items: ShelfItem[] = [...titleMatches].map(playlist => ({ playlist }));
+
+  const words = normalizeText(query).split(' ').filter(Boolean);
+  for (const playlist of playlists) {
+    const matchedTrack =
+      !titleMatches.has(playlist) &&
+      words.length > 0 &&
+      findTrack(playlist.tracks, words);
+    if (matchedTrack) {
+      items.push({ playlist, matchedTrack });
+    }
+  }
+  return items;
+}
+
+function findTrack(tracks: Track[], words: string[]): Track | undefined {
+  const texts =
+    searchTextsByTracks.get(tracks) ??
+    tracks.map(({ title, artist }) => normalizeText(`${title} ${artist}`));
+  searchTextsByTracks.set(tracks, texts);
+  return tracks[
+    texts.findIndex(text => words.every(word => text.includes(word)))
+  ];
+}

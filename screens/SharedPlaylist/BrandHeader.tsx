@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { Logo } from '../../components/Logo';
+import { TextButton } from '../../components/TextButton';
+import { Row } from '../../theme/layout';
+import { Heading } from '../../theme/text';
+import { SIZES, SPACING } from '../../theme/themes';
+
+/** Introduces the app to a visitor who arrives from a link. */
+export function BrandHeader({ onBuild }: { onBuild(): void }): ReactElement {
+  return (
+    <Container $gap="sm">
+      <Logo size={SIZES.icon + SPACING.sm} />
+      <Heading $grow>Instep</Heading>
+      <TextButton label="Build your own" onPress={onBuild} />
+    </Container>
+  );
+}
+
+const Container = styled(Row)`
+  padding: ${SPACING.sm}px ${SPACING.lg}px;
+`;

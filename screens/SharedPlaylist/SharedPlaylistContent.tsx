@@ -1,0 +1,119 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { Platform, ScrollView } from 'react-native';
+import styled from 'styled-components/native';
+import { Button, ButtonRow } from '../../components/Button';
+import { PlaylistSummary } from '../../components/PlaylistSummary';
+import { TextButton } from '../../components/TextButton';
+import { TrackRow } from '../../components/TrackRow';
+import { getPreviewSource } from '../../domain/playback/audioSource';
+import { APP_SCHEME } from '../../model/browserFlow';
+import type { PublicPlaylist } from '../../model/playlist';
+import type { Track } from '../../model/track';
+import { useServices } from '../../services/ServicesContext';
+import { useStores } from '../../stores/StoresContext';
+import { Column, Gutter, Row } from '../../theme/layout';
+import { Caption } from '../../theme/text';
+import { SIZES, SPACING } from '../../theme/themes';
+import { useLayoutSize } from '../../theme/useLayoutSize';
+import { ExportSheet } from '../Export/ExportSheet';
+
+interface SharedPlaylistContentProps {
+  playlist: PublicPlaylist;
+  shareId: string;
+}
+
+export function SharedPlaylistContent({
+  playlist,
+  shareId,
+}: SharedPlaylistContentProps): ReactElement {
+  const { shareService } = useServices();
+  const { player } = useStores();
+  const { isWide } = useLayoutSize();
+  const [isExporting, setIsExporting] = useState(false);
+  const hasPreviews = playlist.tracks.some(track => getPreviewSource(track));
+
+  const summary = (
+    <Summary $gap="md">
+      <PlaylistSummary playlist={playlist} />
+      <ButtonRow>
+        {hasPreviews && (
+          <Button
+            grow
+            variant="primary"
+            icon="play"
+            label="Play previews"
+            onPress={() =>
+              player.listen.getState().startPlaylist(playlist, 'sequence')
+            }
+          />
+        )}
+        <Button
+          grow
+          variant={hasPreviews ? 'outlined' : 'primary'}
+          icon="export-variant"
+          label="Export"
+          disabled={playlist.tracks.length === 0}
+          onPress={() => setIsExporting(true)}
+        />
+      </ButtonRow>
+    </Summary>
+  );
+
+  return (
+    <>
+      <Row $grow $align="stretch">
+        {isWide && (
+          <Column $grow>
+            <ScrollView>{summary}</ScrollView>
+          </Column>
+        )}
+        <Column $grow>
+          <FlashList
+            data={playlist.tracks}
+            renderItem={renderTrack}
+            ListHeaderComponent={isWide ? null : summary}
+          />
+        </Column>
+      </Row>
+      {Platform.OS === 'web' && (
+        <AppBanner $justify="space-between" $gap="sm">
+          <Caption>Have Instep?</Caption>
+          <TextButton
+            icon="cellphone"
+            label="Open in the app"
+            onPress={() =>
+              shareService.openUrl(
+                `${APP_SCHEME}://s/${encodeURIComponent(shareId)}`,
+              )
+            }
+          />
+        </AppBanner>
+      )}
+      {isExporting && (
+        <ExportSheet
+          playlist={playlist}
+          onClose={() => setIsExporting(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function renderTrack({ item }: { item: Track }): ReactElement {
+  return (
+    <Gutter>
+      <TrackRow track={item} />
+    </Gutter>
+  );
+}
+
+const Summary = styled(Gutter)`
+  padding-bottom: ${SPACING.md}px;
+`;
+
+const AppBanner = styled(Row)`
+  padding: ${SPACING.xs}px ${SPACING.lg}px;
+  border-top-width: ${SIZES.hairline}px;
+  border-top-color: ${({ theme }) => theme.colors.surfaceRaised};
+`;

@@ -1,0 +1,113 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import styled from 'styled-components/native';
+import { useStore } from 'zustand';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { searchShelf, type ShelfItem } from '../../domain/shelf/searchShelf';
+import { sortPlaylists } from '../../domain/shelf/sortPlaylists';
+import type { SavedPlaylist } from '../../model/playlist';
+import { useStores } from '../../stores/StoresContext';
+import { Gutter } from '../../theme/layout';
+import { SPACING } from '../../theme/themes';
+import { useLayoutSize } from '../../theme/useLayoutSize';
+import { PlaylistRow } from './PlaylistRow';
+import {
+  DEFAULT_FILTERS,
+  ModeFilter,
+  ShelfSearch,
+  type ShelfFilters,
+} from './ShelfControls';
+import { SyncNotice } from './SyncNotice';
+import { usePlaylistMenu } from './usePlaylistMenu';
+
+/** Otherwise the list scrolls to follow a row that an edit moves, and hides a new first row. */
+const FIXED_SCROLL_POSITION = { disabled: true };
+
+/** The saved playlists, with their search, sort and filter. */
+export function PlaylistBrowser(): ReactElement {
+  const { shelf, sync } = useStores();
+  const { isWide } = useLayoutSize();
+  const playlists = useStore(shelf, state => state.playlists);
+  const listRef = useRef<FlashListRef<ShelfItem>>(null);
+  const [filters, setFilters] = useState(DEFAULT_FILTERS);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { openMenu, sheet } = usePlaylistMenu();
+  const deferredFilters = useDeferredValue(filters);
+  const items = useMemo(
+    () => listItems(Object.values(playlists), deferredFilters),
+    [playlists, deferredFilters],
+  );
+
+  function changeFilters(changes: Partial<ShelfFilters>): void {
+    setFilters(previousFilters => ({ ...previousFilters, ...changes }));
+    listRef.current?.scrollToTop();
+  }
+
+  async function refreshPlaylists(): Promise<void> {
+    setIsRefreshing(true);
+    await sync.getState().syncNow();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <>
+      <Section>
+        <ShelfSearch filters={filters} onChange={changeFilters} />
+      </Section>
+      <FlashList
+        ref={listRef}
+        data={items}
+        numColumns={isWide ? 2 : 1}
+        keyExtractor={({ playlist }) => playlist.id}
+        renderItem={({ item }) => (
+          <PlaylistRow {...item} onOpenMenu={openMenu} />
+        )}
+        maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        refreshing={isRefreshing}
+        onRefresh={refreshPlaylists}
+        ListHeaderComponent={
+          <Section $gap="md">
+            <ModeFilter filters={filters} onChange={changeFilters} />
+            <SyncNotice />
+          </Section>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            illustration="magnify"
+            title="No playlists match"
+            message="Try another name, song, artist or mode."
+          >
+            <Button
+              label="Show all playlists"
+              onPress={() => changeFilters({ query: '', mode: 'all' })}
+            />
+          </EmptyState>
+        }
+      />
+      {sheet}
+    </>
+  );
+}
+
+function listItems(
+  playlists: SavedPlaylist[],
+  { query, mode, sortOrder }: ShelfFilters,
+): ShelfItem[] {
+  const modePlaylists = playlists.filter(
+    playlist => mode === 'all' || playlist.mode === mode,
+  );
+  return searchShelf(sortPlaylists(modePlaylists, sortOrder), query);
+}
+
+const Section = styled(Gutter)`
+  padding-bottom: ${SPACING.md}px;
+`;

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Notice } from '../../components/Notice';
+import { listConflicts } from '../../domain/shelf/conflicts';
+import { NEEDS_CONNECTION_MESSAGE } from '../../model/errors';
+import type { Navigation } from '../../navigation/routes';
+import { useStores } from '../../stores/StoresContext';
+
+/** Says why the Shelf is not syncing or, if it is, points to the first conflict. */
+export function SyncNotice(): ReactElement | null {
+  const navigation = useNavigation<Navigation>();
+  const { session, shelf, sync } = useStores();
+  const isExpired = useStore(session, state => state.isExpired);
+  const { status, errorMessage, syncNow } = useStore(sync);
+  const conflictedId = useStore(
+    shelf,
+    state => listConflicts(state.playlists)[0]?.latest.id,
+  );
+
+  if (isExpired) {
+    return (
+      <Notice
+        tone="warning"
+        icon="account-clock-outline"
+        message="Your sign-in has expired. Changes stay on this device until you sign in."
+        action={{
+          label: 'Sign in',
+          onPress: () => navigation.navigate('SignIn'),
+        }}
+      />
+    );
+  }
+  if (status === 'offline') {
+    return (
+      <Notice
+        tone="warning"
+        icon="cloud-off-outline"
+        message="You're offline. Changes will sync when you reconnect."
+      />
+    );
+  }
+  if (errorMessage !== null) {
+    return (
+      <Notice
+        tone="warning"
+        icon="cloud-alert-outline"
+        message={
+          errorMessage === NEEDS_CONNECTION_MESSAGE
+            ? "Can't reach Instep. Your changes are safe on this device."
+            : `Couldn't sync. ${errorMessage}`
+        }
+        action={{
+          label: 'Try again',
+          disabled: status === 'syncing',
+          onPress: syncNow,
+        }}
+      />
+    );
+  }
+  if (!conflictedId) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="warning"
+      icon="call-split"
+      message="A playlist was edited on two devices."
+      action={{
+        label: 'Compare',
+        onPress: () =>
+          navigation.navigate('SyncConflict', { playlistId: conflictedId }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+import { ActionSheet } from '../../components/ActionSheet';
+import { RenameSheet } from '../../components/RenameSheet';
+import { showToast } from '../../components/ToastHost';
+import type { SavedPlaylist } from '../../model/playlist';
+import { useStores } from '../../stores/StoresContext';
+import { ShareSheet } from '../Share/ShareSheet';
+import { useRequireSignIn } from '../SignIn/useRequireSignIn';
+
+interface PlaylistMenu {
+  /** Its identity is stable. */
+  openMenu(playlist: SavedPlaylist): void;
+  /** The menu, or the sheet that it opened. */
+  sheet: ReactElement;
+}
+
+export function usePlaylistMenu(): PlaylistMenu {
+  const { shelf } = useStores();
+  const requireSignIn = useRequireSignIn();
+  const [menuPlaylist, setMenuPlaylist] = useState<SavedPlaylist | null>(null);
+  const [renamedPlaylist, setRenamedPlaylist] = useState<SavedPlaylist | null>(
+    null,
+  );
+  const [sharedPlaylistId, setSharedPlaylistId] = useState<string | null>(null);
+
+  async function sharePlaylist({ id }: SavedPlaylist): Promise<void> {
+    if (await requireSignIn('share')) {
+      setSharedPlaylistId(id);
+    }
+  }
+
+  function deletePlaylist({ id, title, shareId }: SavedPlaylist): void {
+    const undoDeletion = shelf.getState().deletePlaylist(id);
+    if (undoDeletion) {
+      showToast(`Deleted “${title}”${shareId ? ' and its link' : ''}`, {
+        label: 'Undo',
+        onPress: undoDeletion,
+      });
+    }
+  }
+
+  const sheet = (
+    <>
+      {menuPlaylist && (
+        <ActionSheet
+          title={menuPlaylist.title}
+          actions={[
+            {
+              icon: 'pencil-outline',
+              label: 'Rename',
+              onPress: () => setRenamedPlaylist(menuPlaylist),
+            },
+            {
+              icon: 'share-variant-outline',
+              label: 'Share',
+              onPress: () => sharePlaylist(menuPlaylist),
+            },
+            {
+              icon: 'trash-can-outline',
+              label: 'Delete',
+              color: 'error',
+              onPress: () => deletePlaylist(menuPlaylist),
+            },
+          ]}
+          onClose={() => setMenuPlaylist(null)}
+        />
+      )}
+      {renamedPlaylist && (
+        <RenameSheet
+          playlist={renamedPlaylist}
+          onClose={() => setRenamedPlaylist(null)}
+        />
+      )}
+      {sharedPlaylistId && (
+        <ShareSheet
+          playlistId={sharedPlaylistId}
+          onClose={() => setSharedPlaylistId(null)}
+        />
+      )}
+    </>
+  );
+  return { openMenu: setMenuPlaylist, sheet };
+}
