@@ -13,9 +13,7 @@ import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScree
 import { ExportSettingsScreen } from '../screens/Export/ExportSettingsScreen';
 import { ListenScreen } from '../screens/Listen/ListenScreen';
 import { PlaylistDetailScreen } from '../screens/PlaylistDetail/PlaylistDetailScreen';
-import { SharedPlaylistScreen } from '../screens/SharedPlaylist/SharedPlaylistScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
-import { SyncConflictScreen } from '../screens/SyncConflict/SyncConflictScreen';
 import { TuningScreen } from '../screens/Tuning/TuningScreen';
 import { useServices } from '../services/ServicesContext';
 import type { Theme } from '../theme/themes';
@@ -50,16 +48,11 @@ export function RootNavigator({ onReady }: { onReady?(): void }): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="PlaylistDetail" component={PlaylistDetailScreen} />
-<<<<<<< Updated upstream
         <Stack.Screen name="ExportSettings" component={ExportSettingsScreen} />
-=======
-        <Stack.Screen name="SharedPlaylist" component={SharedPlaylistScreen} />
->>>>>>> Stashed changes
         <Stack.Group screenOptions={MODAL_OPTIONS}>
           <Stack.Screen name="Tuning" component={TuningScreen} />
           <Stack.Screen name="Listen" component={ListenScreen} />
           <Stack.Screen name="SignIn" component={SignInScreen} />
-          <Stack.Screen name="SyncConflict" component={SyncConflictScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         </Stack.Group>
       </Stack.Navigator>

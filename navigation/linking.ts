@@ -24,12 +24,7 @@ export function createLinkingOptions(
         Listen: 'listen',
         PlaylistDetail: 'playlist/:playlistId',
         Tuning: 'tuning',
-<<<<<<< Updated upstream
         ExportSettings: 'export-settings',
-=======
-        SharedPlaylist: 's/:shareId',
-        SyncConflict: 'versions/:playlistId',
->>>>>>> Stashed changes
         DeleteAccount: 'delete-account',
         SignIn: 'sign-in',
       },
