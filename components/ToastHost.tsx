@@ -1,8 +1,11 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import styled from 'styled-components/native';
+import { useStore } from 'zustand';
+import { useStores } from '../stores/StoresContext';
+import { STORAGE_FULL_MESSAGE } from '../stores/sync/StorageFullError';
 import { Body } from '../theme/text';
 import { RADII, SIZES, SPACING } from '../theme/themes';
 import { TextButton } from './TextButton';
@@ -32,6 +35,15 @@ export function hideToast(): void {
 /** Renders toasts above the tab bar or a screen's footer. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const storageFailureCount = useStore(
+    useStores().sync,
+    state => state.storageFailureCount,
+  );
+  useEffect(() => {
+    if (storageFailureCount > 0) {
+      showToast(`Not saved. ${STORAGE_FULL_MESSAGE}`);
+    }
+  }, [storageFailureCount]);
   return (
     <Toast
       type="message"

@@ -13,7 +13,9 @@ import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScree
 import { ExportSettingsScreen } from '../screens/Export/ExportSettingsScreen';
 import { ListenScreen } from '../screens/Listen/ListenScreen';
 import { PlaylistDetailScreen } from '../screens/PlaylistDetail/PlaylistDetailScreen';
+import { SharedPlaylistScreen } from '../screens/SharedPlaylist/SharedPlaylistScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
+import { SyncConflictScreen } from '../screens/SyncConflict/SyncConflictScreen';
 import { TuningScreen } from '../screens/Tuning/TuningScreen';
 import { useServices } from '../services/ServicesContext';
 import type { Theme } from '../theme/themes';
@@ -49,10 +51,12 @@ export function RootNavigator({ onReady }: { onReady?(): void }): ReactElement {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="PlaylistDetail" component={PlaylistDetailScreen} />
         <Stack.Screen name="ExportSettings" component={ExportSettingsScreen} />
+        <Stack.Screen name="SharedPlaylist" component={SharedPlaylistScreen} />
         <Stack.Group screenOptions={MODAL_OPTIONS}>
           <Stack.Screen name="Tuning" component={TuningScreen} />
           <Stack.Screen name="Listen" component={ListenScreen} />
           <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="SyncConflict" component={SyncConflictScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         </Stack.Group>
       </Stack.Navigator>

@@ -25,6 +25,8 @@ export function createLinkingOptions(
         PlaylistDetail: 'playlist/:playlistId',
         Tuning: 'tuning',
         ExportSettings: 'export-settings',
+        SharedPlaylist: 's/:shareId',
+        SyncConflict: 'versions/:playlistId',
         DeleteAccount: 'delete-account',
         SignIn: 'sign-in',
       },

@@ -19,6 +19,8 @@ export type StackParams = {
   Listen: undefined;
   PlaylistDetail: { playlistId: string };
   Tuning: { playlistId?: string } | undefined;
+  SharedPlaylist: { shareId: string };
+  SyncConflict: { playlistId: string };
   DeleteAccount: undefined;
   ExportSettings: undefined;
   SignIn: { purpose?: SignInPurpose } | undefined;

@@ -7,6 +7,7 @@ import type { Playlist } from '../../model/playlist';
 import { useStores } from '../../stores/StoresContext';
 import { ExportSheet } from '../Export/ExportSheet';
 import { useStartListening } from '../Listen/useStartListening';
+import { ShareSheet } from '../Share/ShareSheet';
 import { useRequireSignIn } from '../SignIn/useRequireSignIn';
 
 interface PlaylistButtonsProps {
@@ -76,6 +77,12 @@ export function PlaylistButtons({
         disabled={isEmpty}
         onPress={() => setOpenSheet('export')}
       />
+      {openSheet === 'share' && (
+        <ShareSheet
+          playlistId={playlist.id}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
       {openSheet === 'export' && (
         <ExportSheet
           playlist={playlist}

@@ -8,6 +8,10 @@ import type { Playlist } from '../../model/playlist';
 import { Column, Gutter, Row } from '../../theme/layout';
 import { SIZES, SPACING } from '../../theme/themes';
 import { useLayoutSize } from '../../theme/useLayoutSize';
+import {
+  PlaylistSyncNotice,
+  PlaylistSyncStatus,
+} from '../SyncConflict/PlaylistSyncStatus';
 import { PlaylistButtons } from './PlaylistButtons';
 import { PlaylistMenu } from './PlaylistMenu';
 import { PlaylistNotices } from './PlaylistNotices';
@@ -25,11 +29,14 @@ export function PlaylistContent({
 
   const summary = (
     <Summary $gap="md">
-      <PlaylistSummary playlist={playlist} />
+      <PlaylistSummary playlist={playlist}>
+        <PlaylistSyncStatus playlistId={playlist.id} />
+      </PlaylistSummary>
       <PlaylistButtons
         playlist={playlist}
         onReplaceSongs={edits.replaceSongs}
       />
+      <PlaylistSyncNotice playlistId={playlist.id} />
       <PlaylistNotices
         playlist={playlist}
         isFilling={pendingEdit === 'fill'}
