@@ -1,7 +1,7 @@
 import type { SwingSample } from '../../model/swing';
 import type { Signal } from './signal';
 
-const TRACE_MARGIN_S = 0.4;
+const TRACE_MARGIN_S = 0.5;
 const TRACE_RATE_HZ = 60;
 
 export interface SwingEvents {

@@ -1,4 +1,9 @@
-import type { SwingMeasure, SwingSample, SwingTempo } from '../../model/swing';
+import type {
+  CaptureMethod,
+  SwingMeasure,
+  SwingSample,
+  SwingTempo,
+} from '../../model/swing';
 import { calculateMean, calculateStandardDeviation } from './statistics';
 import {
   calculateSwingDuration,
@@ -42,6 +47,8 @@ export function createSwingMeasure(input: SwingMeasureInput): SwingMeasure {
 }
 
 /** A preset or a manual entry repeats one swing, so its consistency has no meaning. */
-export function isCapturedMeasure({ method }: SwingMeasure): boolean {
-  return method !== 'manual' && method !== 'preset';
+export function isCapturedMeasure(
+  measure: SwingMeasure,
+): measure is SwingMeasure & { method: CaptureMethod } {
+  return measure.method !== 'manual' && measure.method !== 'preset';
 }

@@ -1,0 +1,20 @@
+import { DevSettings } from 'react-native';
+import { z } from 'zod';
+import type { AppServices } from '../../services/AppServices';
+import { StoredValue } from '../../stores/StoredValue';
+import { addFakeSensors } from './addFakeSensors';
+
+/** Adds a dev menu item that switches between the real and the fake sensors, and returns the selected ones. */
+export function addSensorMenuItem(services: AppServices): AppServices {
+  const storedChoice = new StoredValue(
+    services.keyValueStore,
+    'dev/hasFakeSensors',
+    z.boolean(),
+  );
+  const hasFakeSensors = storedChoice.read() ?? false;
+  DevSettings.addMenuItem('Switch real or simulated golf sensors', () => {
+    storedChoice.write(!hasFakeSensors);
+    DevSettings.reload();
+  });
+  return hasFakeSensors ? addFakeSensors(services) : services;
+}

@@ -1,0 +1,118 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { KIND_OPTIONS } from '../../../components/golf/swingOptions';
+import { ResultCard } from '../../../components/ResultCard';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { TextButton } from '../../../components/TextButton';
+import { TileGroup } from '../../../components/TileGroup';
+import { TwoColumns } from '../../../components/TwoColumns';
+import { calculateMeanSwing } from '../../../domain/golf/swingMeasure';
+import {
+  getPresetSwing,
+  SWING_PRESETS,
+} from '../../../domain/golf/swingPresets';
+import { calculateSwingRhythm } from '../../../domain/golf/swingTempo';
+import {
+  describeRhythm,
+  formatSwingTimes,
+  KIND_NOUNS,
+  METHOD_NAMES,
+  PRESET_NAMES,
+} from '../../../domain/golf/swingText';
+import { playlistTargetSchema } from '../../../model/playlist';
+import { useStores } from '../../../stores/StoresContext';
+import { Column } from '../../../theme/layout';
+import { Caption } from '../../../theme/text';
+import { useStartListening } from '../../Listen/useStartListening';
+import { BuildLayout } from '../BuildLayout';
+import { LengthSlider } from '../LengthSlider';
+import { BeatDiagram } from './BeatDiagram';
+import { MeasureButtons } from './MeasureButtons';
+
+export function GolfPanel(): ReactElement {
+  const { build, golf, swingMeasures } = useStores();
+  const startListening = useStartListening();
+  const durationS = useStore(build, state => state.settings.durationS);
+  const { kind, preset, measureIds } = useStore(golf, state => state.settings);
+  const measures = useStore(swingMeasures, state => state.items);
+  const { selectKind, selectPreset, selectMeasure } = golf.getState();
+
+  const selectedMeasure = measures.find(({ id }) => id === measureIds[kind]);
+  const offeredMeasure =
+    selectedMeasure ?? measures.find(measure => measure.kind === kind);
+  const swing = selectedMeasure
+    ? calculateMeanSwing(selectedMeasure)
+    : getPresetSwing(preset, kind);
+  const { bpm } = calculateSwingRhythm(swing);
+  const target = playlistTargetSchema.parse({
+    mode: 'golf',
+    targetBpm: bpm,
+    swing,
+    durationS,
+  });
+  const title = `${selectedMeasure ? 'My' : PRESET_NAMES[preset]} ${KIND_NOUNS[kind]}`;
+
+  return (
+    <BuildLayout target={target} title={title}>
+      <TwoColumns
+        first={
+          <>
+            <ResultCard bpm={bpm}>
+              <Column $gap="sm">
+                <BeatDiagram swing={swing} />
+                <Caption $align="center">{describeRhythm(swing)}</Caption>
+              </Column>
+            </ResultCard>
+            <SegmentedControl
+              label="Stroke"
+              options={KIND_OPTIONS}
+              value={kind}
+              onChange={selectKind}
+            />
+          </>
+        }
+        second={
+          <>
+            <TileGroup
+              label="Preset"
+              options={SWING_PRESETS.map(value => ({
+                value,
+                label: PRESET_NAMES[value],
+                detail: formatSwingTimes(getPresetSwing(value, kind)),
+              }))}
+              value={selectedMeasure ? null : preset}
+              onChange={selectPreset}
+            />
+            {offeredMeasure && (
+              <TileGroup
+                label="Measured tempo"
+                options={[
+                  {
+                    value: offeredMeasure.id,
+                    label: `Your ${KIND_NOUNS[kind]}`,
+                    detail: `${formatSwingTimes(calculateMeanSwing(offeredMeasure))} · ${METHOD_NAMES[offeredMeasure.method]}`,
+                  },
+                ]}
+                value={measureIds[kind]}
+                onChange={() => selectMeasure(offeredMeasure)}
+              />
+            )}
+            <MeasureButtons kind={kind}>
+              <TextButton
+                icon="metronome"
+                label="Hear the tempo"
+                onPress={() =>
+                  startListening(
+                    { ...target, title, tracks: [], totalS: 0 },
+                    'clickOnly',
+                  )
+                }
+              />
+            </MeasureButtons>
+            <LengthSlider />
+          </>
+        }
+      />
+    </BuildLayout>
+  );
+}

@@ -1,0 +1,128 @@
+import { useEffect, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { KIND_NOUNS } from '../../domain/golf/swingText';
+import { useServices } from '../../services/ServicesContext';
+import { isCaptureRunning } from '../../stores/golf/CaptureState';
+import type { SwingCaptureBinding } from '../../stores/golf/useSwingCapture';
+import { Centered, Column } from '../../theme/layout';
+import { Body, Title } from '../../theme/text';
+import { CameraStage } from './CameraStage';
+import { CaptureFrame, type CaptureStepProps } from './CaptureFrame';
+import { CaptureProgress } from './CaptureProgress';
+import { explainMiss, getInstruction, SWING_TITLES } from './captureText';
+import { PhaseRing } from './PhaseRing';
+import { SwingCard } from './SwingCard';
+import { SwingTrace } from './SwingTrace';
+
+/** Fractions of the window height, so that the stage fits a small phone without scrolling. */
+const RING_SCALE = 0.28;
+const CAMERA_SCALE = 0.425;
+const CAMERA_RING_SCALE = 0.145;
+const MIN_RING_DIAMETER = 112;
+
+/** Counts down to each swing, and confirms the previous one. */
+export function AttemptStep({
+  method,
+  kind,
+  capture,
+  onCameraEvent,
+  onEnterTimes,
+}: CaptureStepProps & SwingCaptureBinding): ReactElement {
+  const { keepScreenAwake } = useServices();
+  const { height } = useWindowDimensions();
+  const { phase, swings, lastSwingIndex } = useStore(capture.store);
+  useEffect(keepScreenAwake, [keepScreenAwake]);
+
+  const isCamera = method === 'camera';
+  const isRunning = isCaptureRunning(phase);
+  const lastSwing = lastSwingIndex === null ? null : swings[lastSwingIndex];
+  const diameter = Math.max(
+    MIN_RING_DIAMETER,
+    height * (isCamera ? CAMERA_RING_SCALE : RING_SCALE),
+  );
+  const ring = (
+    <PhaseRing phase={phase} method={method} kind={kind} diameter={diameter} />
+  );
+
+  function enterTimes(): void {
+    capture.pauseCapture();
+    onEnterTimes();
+  }
+
+  return (
+    <CaptureFrame
+      method={method}
+      buttons={
+        <>
+          {lastSwingIndex !== null && phase.name !== 'missed' ? (
+            <Button
+              grow
+              label={`Redo last ${KIND_NOUNS[kind]}`}
+              onPress={() => capture.redoSwing(lastSwingIndex)}
+            />
+          ) : (
+            <Button grow label="Enter times" onPress={enterTimes} />
+          )}
+          {isRunning ? (
+            <Button
+              grow
+              icon="pause"
+              label="Pause"
+              onPress={capture.pauseCapture}
+            />
+          ) : (
+            <Button
+              grow
+              variant="primary"
+              label={phase.name === 'missed' ? 'Try again' : 'Start'}
+              disabled={phase.name === 'inactive'}
+              onPress={capture.startCapture}
+            />
+          )}
+        </>
+      }
+    >
+      <CaptureProgress swings={swings} />
+      <Centered $gap={isCamera ? 'md' : 'xl'}>
+        <Column $gap="xs">
+          <Title $align="center">
+            {SWING_TITLES[kind]} {swings.indexOf(null) + 1} of {swings.length}
+          </Title>
+          {phase.name !== 'missed' && (
+            <Body $align="center" $color="textSecondary">
+              {getInstruction(method, kind, phase)}
+            </Body>
+          )}
+        </Column>
+        {isCamera ? (
+          <CameraStage
+            isActive={phase.name !== 'inactive'}
+            maxSize={height * CAMERA_SCALE}
+            onEvent={onCameraEvent}
+          >
+            {(isRunning || phase.name === 'missed') && ring}
+          </CameraStage>
+        ) : (
+          ring
+        )}
+      </Centered>
+      {phase.name === 'missed' && (
+        <Notice
+          tone="warning"
+          message={explainMiss(method, kind, phase.reason)}
+        />
+      )}
+      {lastSwingIndex !== null && lastSwing && (
+        <SwingCard
+          title={`${SWING_TITLES[kind]} ${lastSwingIndex + 1}`}
+          swing={lastSwing}
+        >
+          <SwingTrace swing={lastSwing} />
+        </SwingCard>
+      )}
+    </CaptureFrame>
+  );
+}

@@ -1,0 +1,35 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { ButtonRow } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import type { CaptureMethod, SwingKind } from '../../model/swing';
+
+/** What every step of Swing Capture receives. */
+export interface CaptureStepProps {
+  method: CaptureMethod;
+  kind: SwingKind;
+  onEnterTimes(): void;
+  onSaved(measureId: string): void;
+}
+
+interface CaptureFrameProps extends PropsWithChildren {
+  method: CaptureMethod;
+  buttons: ReactNode;
+}
+
+export function CaptureFrame({
+  method,
+  buttons,
+  children,
+}: CaptureFrameProps): ReactElement {
+  return (
+    <Screen
+      header={
+        <StackHeader dismissal="close" title={`Measure with ${method}`} />
+      }
+      footer={<ButtonRow>{buttons}</ButtonRow>}
+    >
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { EnterTimesSheet } from '../../components/golf/EnterTimesSheet';
+import { runAfterSheetCloses } from '../../components/Sheet';
+import type { ScreenProps } from '../../navigation/routes';
+import { useServices } from '../../services/ServicesContext';
+import type { CaptureStepProps } from './CaptureFrame';
+import { CaptureSteps } from './CaptureSteps';
+import { explainUnsupportedMethod } from './captureText';
+import { ProblemStep } from './ProblemStep';
+
+export function SwingCaptureScreen({
+  navigation,
+  route,
+}: ScreenProps<'SwingCapture'>): ReactElement {
+  const { method, kind } = route.params;
+  const isFocused = useIsFocused();
+  const explanation = explainUnsupportedMethod(method, kind, useServices());
+  const [isEnteringTimes, setIsEnteringTimes] = useState(false);
+  const stepProps: CaptureStepProps = {
+    method,
+    kind,
+    onEnterTimes: () => setIsEnteringTimes(true),
+    onSaved: measureId => navigation.replace('SwingResult', { measureId }),
+  };
+  return (
+    <>
+      {explanation ? (
+        <ProblemStep {...stepProps} explanation={explanation} />
+      ) : (
+        <CaptureSteps key={method} {...stepProps} isFocused={isFocused} />
+      )}
+      {isEnteringTimes && (
+        <EnterTimesSheet
+          kind={kind}
+          onSaved={measureId =>
+            runAfterSheetCloses(() => stepProps.onSaved(measureId))
+          }
+          onClose={() => setIsEnteringTimes(false)}
+        />
+      )}
+    </>
+  );
+}
