@@ -1,10 +1,34 @@
-import { useMemo, type ReactElement } from 'react';
-import { Sheet } from '../../components/Sheet';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { Sheet, type SheetProps } from '../../components/Sheet';
+import { SkeletonRows } from '../../components/Skeleton';
 import { FALLBACK_SEARCH_SERVICE } from '../../domain/export/getSongSearchUrl';
 import { planExport } from '../../domain/export/planExport';
 import { formatCount } from '../../domain/format/numbers';
+import type { Connection, ExportJob } from '../../model/export';
 import type { PublicPlaylist } from '../../model/playlist';
+import { useConnections } from '../../stores/export/exportQueries';
+import { useStores } from '../../stores/StoresContext';
+import { useIsOnline } from '../../stores/useIsOnline';
+import { Caption } from '../../theme/text';
+import { ConnectingNotice } from './ConnectingNotice';
+import { DestinationButton } from './DestinationButton';
+import { DestinationList, type Destination } from './DestinationList';
+import { formatJobTitle, listOmissions } from './exportText';
 import { FileOptions } from './FileOptions';
+import { JobButtons } from './JobButtons';
+import { JobFailure } from './JobFailure';
+import { JobProgress } from './JobProgress';
+import { JobResult } from './JobResult';
+import { SongSearchLinks } from './SongSearchLinks';
+import { StreamingNotice } from './StreamingNotice';
+import { useExportFlow } from './useExportFlow';
+
+/** Every page shares one Sheet, because iOS cannot replace one modal with another in a single update. */
+type SheetPage = Pick<SheetProps, 'title' | 'children' | 'footer'>;
 
 interface ExportSheetProps {
   playlist: PublicPlaylist;
@@ -16,18 +40,191 @@ interface ExportSheetProps {
 export function ExportSheet({
   playlist,
   onClose,
+  onReplaceSongs,
 }: ExportSheetProps): ReactElement {
-  const { tracks } = useMemo(() => planExport(playlist), [playlist]);
+  const plan = useMemo(() => planExport(playlist), [playlist]);
+  const flow = useExportFlow(playlist, plan.tracks);
+  const connectionsQuery = useConnections();
+  const isOnline = useIsOnline();
+  const defaultService = useStore(
+    useStores().profile,
+    state => state.value.defaultExport,
+  );
+  const [pageName, setPageName] = useState<'destinations' | 'files' | 'links'>(
+    'destinations',
+  );
+  const [destination, setDestination] = useState<Destination | null>(null);
+
+  const connections = connectionsQuery.data ?? [];
+  const isLoading = connectionsQuery.isPending || flow.isLoadingJob;
+  const offersStreaming = isOnline && (isLoading || connections.length > 0);
+  const searchService = defaultService ?? FALLBACK_SEARCH_SERVICE;
+  const title = `Export ${formatCount(plan.tracks.length, 'song')}`;
+  const omissions = listOmissions(plan, playlist.mode).map(sentence => (
+    <Caption key={sentence}>{sentence}</Caption>
+  ));
+  const flowNotice = flow.connectingService ? (
+    <ConnectingNotice
+      service={flow.connectingService}
+      onCancel={flow.cancelConnection}
+    />
+  ) : (
+    <ErrorNotice error={flow.error} />
+  );
+
+  function showFiles(): void {
+    setPageName('files');
+  }
+
+  function replaceSongs(songIds: string[]): void {
+    onClose();
+    onReplaceSongs?.(songIds);
+  }
+
+  function createJobPage(job: ExportJob): SheetPage {
+    const hasResult = job.status === 'completed' || job.status === 'cancelled';
+    return {
+      title: formatJobTitle(job),
+      children: (
+        <>
+          {job.status === 'running' && <JobProgress job={job} />}
+          {job.status === 'failed' && <JobFailure job={job} />}
+          {hasResult && (
+            <JobResult
+              job={job}
+              target={playlist}
+              tracks={plan.tracks}
+              onReplaceSongs={onReplaceSongs && replaceSongs}
+            />
+          )}
+        </>
+      ),
+      footer: (
+        <>
+          {flowNotice}
+          <JobButtons job={job} flow={flow} onShowFiles={showFiles} />
+        </>
+      ),
+    };
+  }
+
+  function createDestinationPage(): SheetPage {
+    if (isLoading) {
+      return {
+        title,
+        children: <SkeletonRows label="Loading services" rowCount={4} />,
+        footer: <Button label="Save as a file" onPress={showFiles} />,
+      };
+    }
+    const connection = selectConnection(
+      connections,
+      destination ?? defaultService,
+    );
+    return {
+      title,
+      children: (
+        <>
+          {omissions}
+          <DestinationList
+            connections={connections}
+            defaultService={defaultService}
+            destination={connection?.service ?? 'file'}
+            disabled={flow.isPending}
+            onChange={setDestination}
+          />
+        </>
+      ),
+      footer: (
+        <>
+          {flowNotice}
+          <DestinationButton
+            connection={connection}
+            flow={flow}
+            onShowFiles={showFiles}
+          />
+        </>
+      ),
+    };
+  }
+
+  function createFilePage(): SheetPage {
+    return {
+      title,
+      children: (
+        <>
+          {!offersStreaming && (
+            <StreamingNotice
+              isOnline={isOnline}
+              error={connectionsQuery.error}
+              onRetry={connectionsQuery.refetch}
+            />
+          )}
+          {omissions}
+          <FileOptions
+            title={playlist.title}
+            tracks={plan.tracks}
+            searchService={searchService}
+            onShowLinks={() => setPageName('links')}
+          />
+        </>
+      ),
+      footer: offersStreaming && (
+        <Button
+          label="Back to services"
+          onPress={() => setPageName('destinations')}
+        />
+      ),
+    };
+  }
+
+  function createPage(): SheetPage {
+    if (plan.tracks.length === 0) {
+      return {
+        title: 'Export',
+        children: (
+          <EmptyState
+            illustration="lock-outline"
+            title="Nothing to export"
+            message="Private songs stay in Instep, and this playlist has no others."
+          />
+        ),
+      };
+    }
+    if (pageName === 'links') {
+      return {
+        title: 'Find each song',
+        children: (
+          <SongSearchLinks
+            tracks={plan.tracks}
+            initialService={searchService}
+          />
+        ),
+        footer: <Button label="Back to formats" onPress={showFiles} />,
+      };
+    }
+    if (pageName === 'files') {
+      return createFilePage();
+    }
+    if (flow.job) {
+      return createJobPage(flow.job);
+    }
+    return offersStreaming ? createDestinationPage() : createFilePage();
+  }
+
+  return <Sheet {...createPage()} onClose={onClose} />;
+}
+
+/** Falls back to a connected service, and then to the first one. Returns undefined for a file. */
+function selectConnection(
+  connections: Connection[],
+  destination: Destination | null,
+): Connection | undefined {
+  if (destination === 'file') {
+    return undefined;
+  }
   return (
-    <Sheet
-      title={`Export ${formatCount(tracks.length, 'song')}`}
-      onClose={onClose}
-    >
-      <FileOptions
-        title={playlist.title}
-        tracks={tracks}
-        searchService={FALLBACK_SEARCH_SERVICE}
-      />
-    </Sheet>
+    connections.find(({ service }) => service === destination) ??
+    connections.find(({ status }) => status === 'connected') ??
+    connections[0]
   );
 }

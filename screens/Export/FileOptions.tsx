@@ -23,6 +23,7 @@ interface FileOptionsProps {
   tracks: Track[];
   /** An M3U8 entry without audio links to a search on this service. */
   searchService: StreamingService;
+  onShowLinks(): void;
 }
 
 /** The ways to export that need neither a streaming service nor a connection. */
@@ -30,6 +31,7 @@ export function FileOptions({
   title,
   tracks,
   searchService,
+  onShowLinks,
 }: FileOptionsProps): ReactElement {
   const { api, shareService } = useServices();
 
@@ -81,6 +83,12 @@ export function FileOptions({
           label="Copy as text"
           detail="One song on each line"
           onPress={() => fileExport.mutate('text')}
+        />
+        <ListRow
+          icon="magnify"
+          label="Find each song"
+          detail="A search link for every song"
+          onPress={onShowLinks}
         />
       </DividedList>
       {fileExport.isSuccess && fileExport.variables === 'text' && (

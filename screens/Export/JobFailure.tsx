@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { TextButton } from '../../components/TextButton';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { formatCount } from '../../domain/format/numbers';
+import type { ExportJob } from '../../model/export';
+import { useServices } from '../../services/ServicesContext';
+import { describeFailure } from './exportText';
+
+export function JobFailure({ job }: { job: ExportJob }): ReactElement {
+  const { shareService } = useServices();
+  const { icon, title, message } = describeFailure(job);
+  const { url, addedCount } = job;
+  useAnnouncement(`${title}. ${message}`);
+  return (
+    <EmptyState illustration={icon} title={title} message={message}>
+      {url !== null && addedCount > 0 && (
+        <TextButton
+          label={`Open the ${formatCount(addedCount, 'song')} added so far`}
+          onPress={() => shareService.openUrl(url)}
+        />
+      )}
+    </EmptyState>
+  );
+}
