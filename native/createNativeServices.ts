@@ -6,6 +6,7 @@ import { createNativeAudioPlayer } from './audio/createNativeAudioPlayer';
 import { authBrowser } from './authBrowser';
 import { filePicker } from './filePicker';
 import { foregroundMonitor } from './foregroundMonitor';
+import { swingServices } from './golf/swingServices';
 import { GradientView } from './GradientView';
 import { createKeychainTokenStore } from './keychainTokenStore';
 import { createMmkvStore } from './mmkvStore';
@@ -17,6 +18,7 @@ export function createNativeServices(serverUrl: string): AppServices {
   const transport = new HttpTransport(serverUrl, createKeychainTokenStore());
   const keyValueStore = createMmkvStore('instep');
   return {
+    ...swingServices,
     api: new HttpApiClient(transport),
     audioPlayer: createNativeAudioPlayer(transport),
     authBrowser,

@@ -16,6 +16,9 @@ import { PlaylistDetailScreen } from '../screens/PlaylistDetail/PlaylistDetailSc
 import { SharedPlaylistScreen } from '../screens/SharedPlaylist/SharedPlaylistScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { SyncConflictScreen } from '../screens/SyncConflict/SyncConflictScreen';
+import { SwingCaptureScreen } from '../screens/SwingCapture/SwingCaptureScreen';
+import { SwingHistoryScreen } from '../screens/SwingHistory/SwingHistoryScreen';
+import { SwingResultScreen } from '../screens/SwingResult/SwingResultScreen';
 import { TuningScreen } from '../screens/Tuning/TuningScreen';
 import { useServices } from '../services/ServicesContext';
 import type { Theme } from '../theme/themes';
@@ -52,7 +55,10 @@ export function RootNavigator({ onReady }: { onReady?(): void }): ReactElement {
         <Stack.Screen name="PlaylistDetail" component={PlaylistDetailScreen} />
         <Stack.Screen name="ExportSettings" component={ExportSettingsScreen} />
         <Stack.Screen name="SharedPlaylist" component={SharedPlaylistScreen} />
+        <Stack.Screen name="SwingResult" component={SwingResultScreen} />
+        <Stack.Screen name="SwingHistory" component={SwingHistoryScreen} />
         <Stack.Group screenOptions={MODAL_OPTIONS}>
+          <Stack.Screen name="SwingCapture" component={SwingCaptureScreen} />
           <Stack.Screen name="Tuning" component={TuningScreen} />
           <Stack.Screen name="Listen" component={ListenScreen} />
           <Stack.Screen name="SignIn" component={SignInScreen} />

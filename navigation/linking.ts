@@ -28,6 +28,10 @@ export function createLinkingOptions(
         SharedPlaylist: 's/:shareId',
         SyncConflict: 'versions/:playlistId',
         DeleteAccount: 'delete-account',
+        SwingCapture:
+          'swing/measure/:method(phone|camera|watch)/:kind(full|putt)',
+        SwingResult: 'swing/result/:measureId',
+        SwingHistory: 'swing/history',
         SignIn: 'sign-in',
       },
     },

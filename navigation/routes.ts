@@ -3,6 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { CaptureMethod, SwingKind } from '../model/swing';
 
 export type TabParams = {
   Build: undefined;
@@ -21,6 +22,9 @@ export type StackParams = {
   Tuning: { playlistId?: string } | undefined;
   SharedPlaylist: { shareId: string };
   SyncConflict: { playlistId: string };
+  SwingCapture: { method: CaptureMethod; kind: SwingKind };
+  SwingResult: { measureId: string };
+  SwingHistory: undefined;
   DeleteAccount: undefined;
   ExportSettings: undefined;
   SignIn: { purpose?: SignInPurpose } | undefined;

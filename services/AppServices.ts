@@ -10,9 +10,10 @@ import type { KeyValueStore } from './KeyValueStore';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { PermissionService } from './PermissionService';
 import type { ShareService } from './ShareService';
+import type { SwingServices } from './SwingServices';
 
 /** Every platform capability that the app uses. An optional one is absent where the platform lacks it. */
-export interface AppServices {
+export interface AppServices extends SwingServices {
   api: ApiClient;
   audioPlayer: AudioPlayer;
   authBrowser: AuthBrowser;

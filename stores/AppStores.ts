@@ -5,6 +5,7 @@ import { createBuildStore, type BuildStore } from './buildStore';
 import { createDraftStore, type DraftStore } from './draftStore';
 import { followPlaylistEdits } from './player/followPlaylistEdits';
 import { createExportStore, type ExportStore } from './export/exportStore';
+import { createGolfStore, type GolfStore } from './golf/golfStore';
 import { createPlayer, type Player } from './player/Player';
 import { PlaylistEditor } from './PlaylistEditor';
 import { createQueryClient } from './queryClient';
@@ -15,6 +16,7 @@ export interface AppStores extends SyncedStores {
   appearance: AppearanceStore;
   build: BuildStore;
   draft: DraftStore;
+  golf: GolfStore;
   playlistEditor: PlaylistEditor;
   player: Player;
   queryClient: QueryClient;
@@ -39,6 +41,7 @@ export function createAppStores(services: AppServices): AppStores {
     player,
     build: createBuildStore(services.keyValueStore),
     draft,
+    golf: createGolfStore(services.keyValueStore),
     playlistEditor: new PlaylistEditor(
       services.api.generation,
       draft,

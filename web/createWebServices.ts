@@ -5,6 +5,7 @@ import { createHttpExportService } from '../services/httpExportService';
 import { createWebAudioPlayer } from './audio/createWebAudioPlayer';
 import { authBrowser } from './authBrowser';
 import { filePicker } from './filePicker';
+import { swingServices } from './golf/swingServices';
 import { GradientView } from './GradientView';
 import { createLocalStore } from './localStore';
 import { foregroundMonitor, networkMonitor } from './monitors';
@@ -16,6 +17,7 @@ export function createWebServices(): AppServices {
   const transport = new HttpTransport(window.location.origin, tokenStore);
   const keyValueStore = createLocalStore('instep');
   return {
+    ...swingServices,
     api: new HttpApiClient(transport),
     audioPlayer: createWebAudioPlayer(transport),
     authBrowser,

@@ -1,13 +1,16 @@
 import type { PermissionService } from '../services/PermissionService';
+import { requestMotionPermission } from './golf/requestMotionPermission';
 
-/** The web client uses only the microphone. */
 export const permissionService: PermissionService = {
   async requestPermission(permission) {
-    if (permission !== 'microphone') {
-      return 'unavailable';
+    if (permission === 'motion') {
+      return requestMotionPermission();
     }
     try {
-      const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
+      const stream = await navigator.mediaDevices.getUserMedia({
+        audio: permission === 'microphone',
+        video: permission === 'camera',
+      });
       stream.getTracks().forEach(track => track.stop());
       return 'granted';
     } catch (error) {

@@ -6,11 +6,12 @@ import { createNativeServices } from '../../native/createNativeServices';
 import { createMmkvStore } from '../../native/mmkvStore';
 import { createDevServices } from '../createDevServices';
 import { DEV_PORT } from '../devSettings';
+import { addSensorMenuItem } from '../golf/addSensorMenuItem';
 
 const metroUrl = new URL(NativeModules.SourceCode.getConstants().scriptURL);
 const serverUrl = `http://${metroUrl.hostname}:${DEV_PORT}`;
 const servicesPromise = createDevServices(
-  createNativeServices(serverUrl),
+  addSensorMenuItem(createNativeServices(serverUrl)),
   serverUrl,
   createMmkvStore,
 );

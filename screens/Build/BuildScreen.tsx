@@ -7,13 +7,14 @@ import { TabHeader } from '../../components/TabHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { MODE_OPTIONS } from '../../components/modeOptions';
 import { Gutter } from '../../theme/layout';
+import { GolfPanel } from './golf/GolfPanel';
 import { RunPanel } from './run/RunPanel';
 import { TempoPanel } from './tempo/TempoPanel';
 
 const PANELS: Record<Mode, ComponentType> = {
   tempo: TempoPanel,
   run: RunPanel,
-  golf: TempoPanel,
+  golf: GolfPanel,
   ride: TempoPanel,
 };
 

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { createFakeSensors } from '../../dev/golf/createFakeSensors';
 import { FakeApiClient } from '../../dev/fakeApi/FakeApiClient';
 import type { Song } from '../../model/song';
 import { ListenerSet } from '../../services/ListenerSet';
@@ -21,6 +22,8 @@ export function createTestServices({
 }: TestServicesOptions = {}) {
   const networkMonitor = new FakeNetworkMonitor();
   return {
+    ...createFakeSensors(),
+    keepScreenAwake: jest.fn(() => jest.fn()),
     api: new FakeApiClient(
       { serverUrl: 'https://instep.test', serverStore, networkMonitor },
       songs,
