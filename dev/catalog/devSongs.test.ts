@@ -28,6 +28,15 @@ function createRide(climbBpm: number): GenerateInput {
   };
 }
 
+const INTERVAL_SEGMENTS = createSegments([
+  { durationS: 300, bpm: 160 },
+  ...Array.from({ length: 6 }).flatMap(() => [
+    { durationS: 210, bpm: 176 },
+    { durationS: 120, bpm: 166 },
+  ]),
+  { durationS: 300, bpm: 160 },
+]);
+
 const GOLF_CASES = SWING_PRESETS.flatMap(preset =>
   swingKindSchema.options.map((kind): [string, GenerateInput] => {
     const swing = getPresetSwing(preset, kind);
@@ -60,6 +69,7 @@ describe('DEV_SONGS', () => {
     ['a fade', { shape: { curve: 'fade', startBpm: 160, endBpm: 120 } }],
     ['a ride with a climb at 75', createRide(75)],
     ['a ride with a climb at 80', createRide(80)],
+    ['the default intervals', { mode: 'run', segments: INTERVAL_SEGMENTS }],
     ...GOLF_CASES,
   ])('fills %s without widening', async (_name, input) => {
     const source = createMemorySongSource(DEV_SONGS);

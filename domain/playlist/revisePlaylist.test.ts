@@ -31,7 +31,7 @@ async function createPlaylist(input: GenerateInput = {}) {
   };
 }
 
-function revise(
+function applyChange(
   playlist: Awaited<ReturnType<typeof createPlaylist>>,
   change: PlaylistChange,
   newSongs: Song[],
@@ -56,7 +56,7 @@ describe('swap', () => {
     const playlist = await createPlaylist();
     const song = createSong();
 
-    const revised = await revise(playlist, SWAP, [song]);
+    const revised = await applyChange(playlist, SWAP, [song]);
 
     expect(getSongIds(revised)).toEqual(getSongIds(playlist).with(4, song.id));
   });
@@ -68,7 +68,7 @@ describe('swap', () => {
       const { artistIds } = findSong(playlist.tracks[position]);
 
       await expect(
-        revise(playlist, SWAP, [createSong({ artistIds })]),
+        applyChange(playlist, SWAP, [createSong({ artistIds })]),
       ).rejects.toMatchObject({ code: 'not_found' });
     },
   );
@@ -78,12 +78,12 @@ describe('swap', () => {
     const { workKey } = findSong(playlist.tracks[4]);
 
     await expect(
-      revise(playlist, SWAP, [createSong({ workKey })]),
+      applyChange(playlist, SWAP, [createSong({ workKey })]),
     ).rejects.toMatchObject({ code: 'not_found' });
   });
 
   it('keeps a complete playlist long enough', async () => {
-    const revised = await revise(
+    const revised = await applyChange(
       await createPlaylist(),
       SWAP,
       createSongs(2, { durationS: 100 }),
@@ -95,9 +95,9 @@ describe('swap', () => {
   it('does not lengthen a playlist that the user shortened', async () => {
     const playlist = removeTracks(await createPlaylist(), [songs[0].id]);
 
-    expect((await revise(playlist, SWAP, createSongs(5))).tracks).toHaveLength(
-      8,
-    );
+    expect(
+      (await applyChange(playlist, SWAP, createSongs(5))).tracks,
+    ).toHaveLength(8);
   });
 
   it('keeps tracks whose songs have left the catalogue', async () => {
@@ -127,7 +127,7 @@ describe('moreLikeThis', () => {
       acousticness: 0.9,
     });
 
-    const revised = await revise(await createPlaylist(), MORE, [
+    const revised = await applyChange(await createPlaylist(), MORE, [
       ...different,
       ...similar,
     ]);
@@ -140,7 +140,7 @@ describe('moreLikeThis', () => {
   it('keeps the other tracks', async () => {
     const playlist = await createPlaylist();
 
-    const revised = await revise(playlist, MORE, createSongs(5));
+    const revised = await applyChange(playlist, MORE, createSongs(5));
 
     expect(getSongIds(revised).toSpliced(1, 3)).toEqual(getSongIds(playlist));
   });
@@ -148,7 +148,7 @@ describe('moreLikeThis', () => {
   it('replaces the next three tracks of a ride', async () => {
     const playlist = await createPlaylist(RIDE);
 
-    const revised = await revise(playlist, MORE, createSongs(5));
+    const revised = await applyChange(playlist, MORE, createSongs(5));
 
     expect(
       getSongIds(revised).map(id => getSongIds(playlist).includes(id)),
@@ -159,7 +159,7 @@ describe('moreLikeThis', () => {
     const change = { ...MORE, position: 5 };
 
     await expect(
-      revise(await createPlaylist(RIDE), change, []),
+      applyChange(await createPlaylist(RIDE), change, []),
     ).rejects.toThrow('no time left');
   });
 });
@@ -172,7 +172,7 @@ describe('fill', () => {
     const playlist = removeTracks(run, [songs[0].id]);
     const song = createSong({ energy: 0.1 });
 
-    const revised = await revise(playlist, FILL, [song], [songs[0].id]);
+    const revised = await applyChange(playlist, FILL, [song], [songs[0].id]);
 
     expect(getSongIds(revised)).toEqual([...getSongIds(playlist), song.id]);
   });
@@ -180,7 +180,7 @@ describe('fill', () => {
   it('gives a segment tracks at its new tempo', async () => {
     const playlist = setSegmentBpm(await createPlaylist(RIDE), [1], 100);
 
-    const { tracks } = await revise(
+    const { tracks } = await applyChange(
       playlist,
       FILL,
       createSongs(5, { bpm: 100 }),
@@ -195,7 +195,7 @@ describe('fill', () => {
   it("leaves the other segments' tracks alone", async () => {
     const ride = await createPlaylist(RIDE);
 
-    const { tracks } = await revise(
+    const { tracks } = await applyChange(
       setSegmentBpm(ride, [1], 100),
       FILL,
       createSongs(5, { bpm: 100 }),

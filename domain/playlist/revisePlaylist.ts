@@ -82,9 +82,9 @@ async function spliceTracks(
   songs: Song[],
   { position, removeCount, insertCount }: Splice,
 ): Promise<GenerateResponse> {
-  const keptTracks = [...tracks];
-  const removedTracks = keptTracks.splice(position, removeCount);
-  const draft = new PlaylistDraft(keptTracks, songs);
+  const remainingTracks = [...tracks];
+  const removedTracks = remainingTracks.splice(position, removeCount);
+  const draft = new PlaylistDraft(remainingTracks, songs);
   const scheduler = new TrackScheduler(context, draft);
 
   let insertedCount = 0;
