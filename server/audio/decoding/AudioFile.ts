@@ -3,9 +3,9 @@ import { fileTypeFromBuffer } from 'file-type';
 import { UNSUPPORTED_AUDIO_MESSAGE } from '../../../model/bpm';
 import { ApiError } from '../../../model/errors';
 
-/** Each format is named by its file extension: `aac` is ADTS, `ogg` is Vorbis and `oga` is Ogg FLAC. */
+/** Each format is named by its file extension: `aac` is ADTS and `ogg` is Vorbis. */
 export type AudioFormat =
-  'aac' | 'aif' | 'flac' | 'm4a' | 'mp3' | 'oga' | 'ogg' | 'opus' | 'wav';
+  'aac' | 'aif' | 'flac' | 'm4a' | 'mp3' | 'ogg' | 'opus' | 'wav';
 
 export interface AudioFile {
   format: AudioFormat;
@@ -22,7 +22,6 @@ const FORMAT_BY_DETECTED_TYPE: Partial<Record<string, AudioFormat>> = {
   m4b: 'm4a',
   mp3: 'mp3',
   mp4: 'm4a',
-  oga: 'oga',
   ogg: 'ogg',
   opus: 'opus',
   wav: 'wav',

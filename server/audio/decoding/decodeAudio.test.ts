@@ -11,8 +11,13 @@ import {
   encodeMonoMp3,
   encodeVorbis,
 } from '../../../test/audio/encodeLossy';
-import { createSilentAacM4a, encodeAlac } from '../../../test/audio/encodeM4a';
+import {
+  createFragmentedAacM4a,
+  createSilentAacM4a,
+  encodeAlac,
+} from '../../../test/audio/encodeM4a';
 import { synthesizeMusic } from '../../../test/audio/synthesizeMusic';
+import { synthesizeNoise } from '../../../test/audio/synthesizeNoise';
 import { writeTemporaryFile } from '../../../test/server/writeTemporaryFile';
 import { ANALYSIS_SAMPLE_RATE_HZ } from '../signal/sampleRate';
 import { estimateTempo } from '../tempo/estimateTempo';
@@ -56,6 +61,7 @@ describe('decodeTrack', () => {
 
   it.each([
     ['AAC', createSilentAacM4a],
+    ['fragmented AAC', createFragmentedAacM4a],
     ['Opus', createSilentOpus],
   ])('preserves the duration of %s', async (_, createFile) => {
     expect(await decodeDurationS(createFile(4))).toBeCloseTo(4, 1);
@@ -92,6 +98,20 @@ describe('decodeTrack', () => {
       3,
       1,
     );
+  });
+
+  it('does not allocate by the packet count that an M4A declares', async () => {
+    const m4a = createSilentAacM4a(4);
+    m4a.writeUInt32BE(2 ** 31, m4a.indexOf('stsz') + 12);
+
+    expect(await decodeDurationS(m4a)).toBeCloseTo(4, 1);
+  });
+
+  it('rejects a FLAC whose decoder stops at a corrupt frame', async () => {
+    const flac = encodeFlac(synthesizeNoise(60), RATE_HZ);
+    flac[20_000] ^= 0xff;
+
+    await expect(decodeBytes(flac)).rejects.toThrow(DAMAGED_AUDIO_MESSAGE);
   });
 
   it.each([

@@ -13,6 +13,8 @@ import { openStream } from './openStream';
 
 const MIN_SAMPLE_RATE_HZ = 7000;
 const MAX_SAMPLE_RATE_HZ = 384_000;
+/** After a corrupt frame, a decoder may buffer the rest of the file without returning samples. */
+const MAX_EMPTY_BLOCK_COUNT = 500;
 
 /** Returns the whole file as mono samples at ANALYSIS_SAMPLE_RATE_HZ. */
 export async function decodeTrack(file: AudioFile): Promise<Float32Array> {
@@ -85,8 +87,16 @@ function* decodeBlocks({
   blocks,
 }: EncodedStream): Generator<PcmChunk> {
   try {
+    let emptyBlockCount = 0;
     for (const block of blocks) {
-      yield decoder.decode(block);
+      const chunk = decoder.decode(block);
+      emptyBlockCount = chunk.channelData[0]?.length ? 0 : emptyBlockCount + 1;
+      if (emptyBlockCount > MAX_EMPTY_BLOCK_COUNT) {
+        throw new Error(
+          `${emptyBlockCount} consecutive blocks have no samples`,
+        );
+      }
+      yield chunk;
     }
     if (decoder.flush) {
       yield decoder.flush();

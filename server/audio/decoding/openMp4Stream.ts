@@ -1,70 +1,104 @@
-import { decoder as createDecoder, type RawOptions } from '@audio/decode-aac';
+/**
+ * Demultiplexes MP4 one packet at a time. The AAC package would decode a file whose index comes
+ * last in one piece, and general MP4 parsers allocate by the counts that a damaged file declares.
+ */
 import {
-  createFile,
-  MP4BoxBuffer,
-  type BoxParser,
-  type ISOFile,
-  type SampleEntry,
-} from 'mp4box';
+  decoder as createDecoder,
+  gapless,
+  type RawOptions,
+} from '@audio/decode-aac';
 import { UNSUPPORTED_AUDIO_MESSAGE } from '../../../model/bpm';
 import { ApiError } from '../../../model/errors';
 import type { EncodedStream } from './EncodedStream';
+import { findBox, findBoxes, requireBox } from './mp4Boxes';
+import { listFragmentPackets, listTablePackets } from './mp4Packets';
 
-type Mp4Track = ReturnType<ISOFile['getTrackById']>;
-type AacSampleEntry = InstanceType<(typeof BoxParser)['sampleEntry']['mp4a']>;
-
-/** Descriptor tags of ISO/IEC 14496-1. */
-const DECODER_CONFIG_TAG = 4;
-const DECODER_SPECIFIC_INFO_TAG = 5;
+const SAMPLE_TABLE_PATH = ['mdia', 'minf', 'stbl'];
+/** In the body of `stsd`. */
+const CODEC_NAME_OFFSET = 12;
 /** The `alac` atom's type, version and ALACSpecificConfig. */
 const ALAC_COOKIE_BYTES = 32;
+/** The decoder allocates whatever the cookie declares. Encoders use 4,096 per channel. */
+const MAX_ALAC_PACKET_SAMPLES = 2 ** 17;
+/** The fixed fields of an ES_Descriptor and a DecoderConfigDescriptor (ISO/IEC 14496-1). */
+const STREAM_FIELD_BYTES = 3;
+const DECODER_FIELD_BYTES = 13;
 
-/** Demultiplexes the AAC or Apple Lossless track of a plain or fragmented MP4 file. */
-export async function openMp4Stream(bytes: Buffer): Promise<EncodedStream> {
-  const file = createFile();
-  file.appendBuffer(
-    MP4BoxBuffer.fromArrayBuffer(new Uint8Array(bytes).buffer, 0),
-  );
-  file.flush();
-  if (!file.moov) {
-    throw new Error('MP4 file has no complete moov box');
+/** Opens the AAC or Apple Lossless track of a plain or fragmented MP4 file. */
+export async function openMp4Stream(file: Buffer): Promise<EncodedStream> {
+  const movie = requireBox(file, 'moov');
+  for (const { body: track } of findBoxes(movie, 'trak')) {
+    const config = readCodecConfig(
+      requireBox(track, ...SAMPLE_TABLE_PATH, 'stsd'),
+    );
+    if (config) {
+      const metadata = findBox(movie, 'udta', 'meta');
+      const gaplessWindow = gapless({
+        ...config,
+        elst: findBox(track, 'edts', 'elst'),
+        mdhd: findBox(track, 'mdia', 'mdhd'),
+        ilst: metadata && findBox(metadata.subarray(4), 'ilst'),
+      });
+      return {
+        decoder: await createDecoder({
+          ...config,
+          gapless: gaplessWindow ?? undefined,
+        }),
+        blocks: readPackets(file, track),
+      };
+    }
   }
-  const track = file.moov.traks.find(candidate =>
-    ['mp4a', 'alac'].includes(getSampleEntry(candidate).type),
-  );
-  if (!track) {
-    throw new ApiError('unsupported_media', UNSUPPORTED_AUDIO_MESSAGE);
-  }
-  return {
-    decoder: await createDecoder({
-      ...getCodecConfig(getSampleEntry(track)),
-      gapless: { start: getEncoderDelayS(track) },
-    }),
-    blocks: track.samples
-      .filter(({ offset, size }) => offset + size <= bytes.length)
-      .map(({ offset, size }) => bytes.subarray(offset, offset + size)),
-  };
+  throw new ApiError('unsupported_media', UNSUPPORTED_AUDIO_MESSAGE);
 }
 
-function getSampleEntry(track: Mp4Track): SampleEntry {
-  return track.mdia.minf.stbl.stsd.entries[0];
-}
-
-function getCodecConfig(entry: SampleEntry): RawOptions {
-  if (entry.type === 'alac') {
-    const body = Buffer.from(entry.data);
-    const offset = body.indexOf('alac');
-    return { alac: body.subarray(offset, offset + ALAC_COOKIE_BYTES) };
+function readCodecConfig(descriptions: Buffer): RawOptions | null {
+  const nameEnd = CODEC_NAME_OFFSET + 4;
+  const codecName = descriptions.toString('latin1', CODEC_NAME_OFFSET, nameEnd);
+  if (codecName === 'alac') {
+    const offset = descriptions.indexOf('alac', nameEnd);
+    const alac = descriptions.subarray(offset, offset + ALAC_COOKIE_BYTES);
+    const frameLength = alac.readUInt32BE(8);
+    const channelCount = alac.readUInt8(17);
+    return frameLength * Math.max(1, channelCount) <= MAX_ALAC_PACKET_SAMPLES
+      ? { alac }
+      : null;
   }
-  const { esd } = (entry as AacSampleEntry).esds;
-  return {
-    asc: esd
-      .findDescriptor(DECODER_CONFIG_TAG)
-      .findDescriptor(DECODER_SPECIFIC_INFO_TAG).data,
-  };
+  if (codecName === 'mp4a') {
+    const stream = readDescriptor(
+      descriptions,
+      descriptions.indexOf('esds') + 8,
+    );
+    const decoderConfig = readDescriptor(stream, STREAM_FIELD_BYTES);
+    return { asc: readDescriptor(decoderConfig, DECODER_FIELD_BYTES) };
+  }
+  return null;
 }
 
-function getEncoderDelayS(track: Mp4Track): number {
-  const edit = track.edts?.elst?.entries.find(entry => entry.media_time >= 0);
-  return (edit?.media_time ?? 0) / track.mdia.mdhd.timescale;
+/** Returns the body of the descriptor at `tagOffset`, whose size has 7 bits per byte. */
+function readDescriptor(bytes: Buffer, tagOffset: number): Buffer {
+  let offset = tagOffset;
+  let size = 0;
+  do {
+    offset++;
+    size = (size << 7) | (bytes[offset] & 0x7f);
+  } while (bytes[offset] & 0x80);
+  return bytes.subarray(offset + 1, offset + 1 + size);
+}
+
+/** Stops at the first packet that a truncated file lacks. */
+function* readPackets(file: Buffer, track: Buffer): Generator<Buffer> {
+  const header = requireBox(track, 'tkhd');
+  const trackId = header.readUInt32BE(header[0] === 1 ? 20 : 12);
+  const packetLists = [
+    listTablePackets(requireBox(track, ...SAMPLE_TABLE_PATH)),
+    listFragmentPackets(file, trackId),
+  ];
+  for (const packets of packetLists) {
+    for (const { offset, size } of packets) {
+      if (offset + size > file.length) {
+        return;
+      }
+      yield file.subarray(offset, offset + size);
+    }
+  }
 }

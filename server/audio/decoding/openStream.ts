@@ -26,7 +26,6 @@ const CODECS = {
     loadCodec: () => import('@audio/decode-mp3'),
     splitBlocks: splitLossy,
   },
-  oga: { loadCodec: () => import('@audio/decode-flac'), splitBlocks: splitOgg },
   ogg: {
     loadCodec: () => import('@audio/decode-vorbis'),
     splitBlocks: splitOgg,
