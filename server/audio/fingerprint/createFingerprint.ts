@@ -10,6 +10,8 @@ import { selectStrongestPeaks, type SpectralPeak } from './spectralPeaks';
 
 /** 290 Hz. */
 const MIN_MIDRANGE_BIN = 27;
+/** A frame index has 16 bits, which cover 25 minutes. */
+const FRAME_LIMIT = 2 ** 16;
 
 export interface FingerprintDensity {
   anchorsPerS: number;
@@ -40,16 +42,11 @@ export function createFingerprint(
     peaks.filter(peak => peak.bin >= MIN_MIDRANGE_BIN),
   ].map(peakSet => selectStrongestPeaks(peakSet, peaksPerS));
   const selectedPeaks = [...new Set(peakSets.flat())];
-  const landmarks = removeDuplicates(
-    peakSets.flatMap(peakSet =>
-      createLandmarks(selectStrongestPeaks(peakSet, anchorsPerS), targetCount),
-    ),
+  const landmarks = peakSets.map(peakSet =>
+    createLandmarks(selectStrongestPeaks(peakSet, anchorsPerS), targetCount),
   );
   return {
-    landmarks: {
-      hashes: new Int32Array(landmarks.map(landmark => landmark.hash)),
-      frames: new Uint16Array(landmarks.map(landmark => landmark.frame)),
-    },
+    landmarks: mergeLandmarks([...landmarks[0], ...landmarks[1]]),
     peaks: {
       frames: new Uint16Array(selectedPeaks.map(peak => peak.frame)),
       bins: new Uint16Array(selectedPeaks.map(peak => peak.bin)),
@@ -57,16 +54,21 @@ export function createFingerprint(
   };
 }
 
-/** The result is in hash order, which is also the order of the index. */
-function removeDuplicates(landmarks: Landmark[]): Landmark[] {
-  return landmarks
-    .toSorted(compareLandmarks)
+/** Removes duplicates and sorts by hash, which is the order of the index. */
+function mergeLandmarks(landmarks: Landmark[]): Fingerprint['landmarks'] {
+  // One number per landmark allows the native sort, which is several times faster.
+  const keys = new Float64Array(
+    landmarks.map(({ hash, frame }) => hash * FRAME_LIMIT + frame),
+  )
+    .sort()
     .filter(
-      (landmark, index, sorted) =>
-        index === 0 || compareLandmarks(landmark, sorted[index - 1]) !== 0,
+      (key, index, sortedKeys) => index === 0 || key !== sortedKeys[index - 1],
     );
-}
-
-function compareLandmarks(a: Landmark, b: Landmark): number {
-  return a.hash - b.hash || a.frame - b.frame;
+  const hashes = new Int32Array(keys.length);
+  const frames = new Uint16Array(keys.length);
+  keys.forEach((key, index) => {
+    hashes[index] = Math.floor(key / FRAME_LIMIT);
+    frames[index] = key - hashes[index] * FRAME_LIMIT;
+  });
+  return { hashes, frames };
 }

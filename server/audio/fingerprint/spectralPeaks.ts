@@ -47,20 +47,7 @@ export function findSpectralPeaks(samples: Float32Array): SpectralPeak[] {
     riseRows.shift();
     riseRows.push(reusedRow);
     calculateRise(power, magnitudeHistory[frame % 2], reusedRow);
-
-    const centreRow = riseRows[PEAK_RADIUS_FRAMES];
-    for (let bin = MIN_BIN; bin <= MAX_BIN; bin++) {
-      const strength = centreRow[bin];
-      // The two adjacent bins reject most candidates before the full comparison.
-      if (
-        strength > 0 &&
-        strength > centreRow[bin - 1] &&
-        strength >= centreRow[bin + 1] &&
-        isLocalMaximum(riseRows, bin, strength)
-      ) {
-        peaks.push({ frame: frame - PEAK_RADIUS_FRAMES, bin, strength });
-      }
-    }
+    collectPeaks(riseRows, frame - PEAK_RADIUS_FRAMES, peaks);
   });
   return peaks.sort((a, b) => b.strength - a.strength);
 }
@@ -100,6 +87,27 @@ function calculateRise(
     const magnitude = Math.sqrt(power[bin] * bin);
     output[bin] = magnitude - SUSTAIN_SUPPRESSION * magnitudes[bin];
     magnitudes[bin] = magnitude;
+  }
+}
+
+/** Appends the local maxima of the middle row, which is at `frame`, to `peaks`. */
+function collectPeaks(
+  riseRows: Float32Array[],
+  frame: number,
+  peaks: SpectralPeak[],
+): void {
+  const centreRow = riseRows[PEAK_RADIUS_FRAMES];
+  for (let bin = MIN_BIN; bin <= MAX_BIN; bin++) {
+    const strength = centreRow[bin];
+    // The two adjacent bins reject most candidates before the full comparison.
+    if (
+      strength > 0 &&
+      strength > centreRow[bin - 1] &&
+      strength >= centreRow[bin + 1] &&
+      isLocalMaximum(riseRows, bin, strength)
+    ) {
+      peaks.push({ frame, bin, strength });
+    }
   }
 }
 

@@ -3,14 +3,14 @@ import { RealFft } from './RealFft';
 /** A short-time Fourier transform with a Hann window. Create each instance once, like RealFft. */
 export class ShortTimeFft {
   private readonly fft: RealFft;
-  private readonly window: Float32Array;
+  private readonly window: number[];
   private readonly hopSize: number;
 
   constructor(windowSize: number, hopSize: number) {
     this.fft = new RealFft(windowSize);
     this.hopSize = hopSize;
     // Scaled so that a sinusoid of amplitude 1 has power 1.
-    this.window = Float32Array.from(
+    this.window = Array.from(
       { length: windowSize },
       (_, index) =>
         (4 / windowSize) * Math.sin((Math.PI * index) / windowSize) ** 2,
@@ -44,7 +44,7 @@ export class ShortTimeFft {
 function applyWindow(
   samples: Float32Array,
   offset: number,
-  window: Float32Array,
+  window: number[],
   output: Float32Array,
 ): void {
   for (let index = 0; index < window.length; index++) {

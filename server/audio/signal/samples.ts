@@ -15,11 +15,19 @@ export function mixChannels(channels: Float32Array[]): Float32Array {
   const output = new Float32Array(channels[0].length);
   const gain = 1 / channels.length;
   for (const channel of channels) {
-    for (let index = 0; index < output.length; index++) {
-      output[index] += gain * channel[index];
-    }
+    addSamples(output, channel, gain);
   }
   return output;
+}
+
+function addSamples(
+  output: Float32Array,
+  samples: Float32Array,
+  gain: number,
+): void {
+  for (let index = 0; index < output.length; index++) {
+    output[index] += gain * samples[index];
+  }
 }
 
 export function calculateMeanPower(samples: Float32Array): number {

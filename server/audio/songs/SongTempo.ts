@@ -1,7 +1,7 @@
 import type { TempoAnalysis } from '../../../model/bpm';
 import type { Song } from '../../../model/song';
 
-export const MIN_VERIFIED_CONFIDENCE = 0.4;
+export const MIN_VERIFIED_CONFIDENCE = 0.5;
 /** 0.7 %, which covers rounding to a whole BPM. */
 const SAME_GRID_OCTAVES = 0.01;
 

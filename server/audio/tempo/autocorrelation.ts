@@ -1,7 +1,7 @@
 import { RealFft } from '../signal/RealFft';
 
 /** 12 s of onset frames, which holds eight beats at the slowest tempo. */
-const WINDOW_SIZE = 2048;
+const WINDOW_SIZE = 1024;
 
 /** Twice the window, so that the correlation is not circular. */
 const fft = new RealFft(2 * WINDOW_SIZE);

@@ -26,6 +26,8 @@ const OCTAVE_MODEL: ScoringModel = {
   beatLags: [1, 2, 4, 8],
   priorWidthOctaves: 0.5,
 };
+const ODD_BEAT_LAGS = [1, 3];
+
 /** Syllables correlate over a beat or two, but not over two bars. */
 const SALIENCE_BEAT_COUNT = 8;
 /** A repeated sentence correlates at its own period, but not at the beats between. */
@@ -76,7 +78,16 @@ export function selectOctave(
   const candidateBpms = factors
     .map(factor => factor * bpm)
     .filter(candidate => candidate >= MIN_BPM && candidate <= MAX_BPM);
-  return selectBestCandidate(autocorrelation, candidateBpms, OCTAVE_MODEL).bpm;
+  // The prior must not double a slow tempo that has no onsets between its beats.
+  const audibleBpms = candidateBpms.filter(
+    candidate =>
+      averageCorrelation(autocorrelation, candidate, ODD_BEAT_LAGS) > 0,
+  );
+  return selectBestCandidate(
+    autocorrelation,
+    audibleBpms.length > 0 ? audibleBpms : candidateBpms,
+    OCTAVE_MODEL,
+  ).bpm;
 }
 
 /** Returns the mean autocorrelation on the beat grid of `bpm`: 0 for noise, and at most 1. */

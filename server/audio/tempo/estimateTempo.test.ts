@@ -4,6 +4,7 @@ import {
   synthesizeNoise,
   synthesizeSpeech,
 } from '../../../test/audio/synthesizeNoise';
+import { ANALYSIS_SAMPLE_RATE_HZ } from '../signal/sampleRate';
 import { concatenateSamples, mixChannels } from '../signal/samples';
 import { MIN_VERIFIED_CONFIDENCE } from '../songs/SongTempo';
 import { estimateTempo } from './estimateTempo';
@@ -24,6 +25,14 @@ describe('estimateTempo', () => {
     expect([analysis.bpm, analysis.alternateBpm].map(Math.round)).toContain(
       bpm,
     );
+  });
+
+  it('does not double a slow metronome', () => {
+    const clicks = synthesizeNoise(20).map((sample, index) =>
+      index % ANALYSIS_SAMPLE_RATE_HZ < 100 ? sample : 0,
+    );
+
+    expect(estimateTempo(clicks)?.bpm).toBeCloseTo(60, 0);
   });
 
   it.each([0.05, 0.23, 0.41])(

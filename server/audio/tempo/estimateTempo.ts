@@ -23,6 +23,8 @@ const MIN_DURATION_S = 3;
 const MIN_SPECTRAL_CHANGE = 0.11;
 /** The salience that speech can reach by chance in one second. It falls with the root of the duration. */
 const CHANCE_SALIENCE = 0.075;
+/** A lag shortens the part of the recording that overlaps with itself. */
+const MEAN_LAG_S = 2;
 const MIN_SALIENCE = 0.01;
 /** A smaller lead over an unrelated tempo lowers the confidence in proportion. */
 const UNAMBIGUOUS_MARGIN = 0.2;
@@ -43,7 +45,7 @@ export function estimateTempo(samples: Float32Array): TempoAnalysis | null {
   const salience = measurePulseSalience(autocorrelation, pulse.bpm);
   const requiredSalience = Math.max(
     MIN_SALIENCE,
-    CHANCE_SALIENCE / Math.sqrt(durationS),
+    CHANCE_SALIENCE / Math.sqrt(durationS - MEAN_LAG_S),
   );
   if (salience < requiredSalience) {
     return null;

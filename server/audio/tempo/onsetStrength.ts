@@ -6,12 +6,12 @@ import {
 } from '../signal/samples';
 import { ShortTimeFft } from '../signal/ShortTimeFft';
 
-/** 23 ms and 5.8 ms. */
+/** 23 ms and 12 ms. */
 const WINDOW_SIZE = 256;
-const HOP_SIZE = 64;
+const HOP_SIZE = 128;
 export const ONSET_FRAME_RATE_HZ = ANALYSIS_SAMPLE_RATE_HZ / HOP_SIZE;
-/** The time of frame 0: the centre of its window. */
-export const ONSET_DELAY_S = WINDOW_SIZE / 2 / ANALYSIS_SAMPLE_RATE_HZ;
+/** The time of the flux at frame 0: a quarter of the way through its window, as measured on clicks. */
+export const ONSET_DELAY_S = WINDOW_SIZE / 4 / ANALYSIS_SAMPLE_RATE_HZ;
 
 /**
  * The edges of the sub-bands in each of four bands, as FFT bins of 43 Hz. Sub-bands are about a
@@ -27,7 +27,6 @@ const BAND_EDGES = [
 const RELATIVE_POWER_FLOOR = 3e-6;
 /** The floor for digital silence, -120 dBFS. */
 const MIN_POWER_FLOOR = 1e-12;
-const SMOOTHING_RADIUS_FRAMES = 1;
 /** Half a second: slower changes are dynamics, not rhythm. */
 const TREND_RADIUS_FRAMES = Math.round(ONSET_FRAME_RATE_HZ / 2);
 
@@ -35,7 +34,7 @@ const shortTimeFft = new ShortTimeFft(WINDOW_SIZE, HOP_SIZE);
 
 /** Returns the zero-mean onset strength signal of each band, at ONSET_FRAME_RATE_HZ. */
 export function calculateOnsetStrength(samples: Float32Array): Float32Array[] {
-  return calculateSpectralFlux(samples).map(applyBandPass);
+  return calculateSpectralFlux(samples).map(removeTrend);
 }
 
 /** Returns, for each band and frame, the sum of its sub-bands' rises in log power over two frames. */
@@ -54,27 +53,36 @@ function calculateSpectralFlux(samples: Float32Array): Float32Array[] {
   shortTimeFft.visitFrames(samples, (power, frame) => {
     const levels = levelHistory[frame % 2];
     for (let band = 0; band < BAND_EDGES.length; band++) {
-      const edges = BAND_EDGES[band];
-      let flux = 0;
-      for (let index = 1; index < edges.length; index++) {
-        const startBin = edges[index - 1];
-        const level = Math.log(
-          powerFloor + sumRange(power, startBin, edges[index]),
-        );
-        flux += Math.max(0, level - levels[startBin]);
-        levels[startBin] = level;
-      }
-      fluxByBand[band][frame] = flux;
+      fluxByBand[band][frame] = calculateBandFlux(
+        power,
+        powerFloor,
+        BAND_EDGES[band],
+        levels,
+      );
     }
   });
   return fluxByBand;
 }
 
-function applyBandPass(flux: Float32Array): Float32Array {
-  const output = calculateMovingAverage(flux, SMOOTHING_RADIUS_FRAMES);
-  const trend = calculateMovingAverage(flux, TREND_RADIUS_FRAMES);
-  for (let frame = 0; frame < output.length; frame++) {
-    output[frame] -= trend[frame];
+/** Returns the flux relative to `levels`, and replaces `levels` with this frame's. */
+function calculateBandFlux(
+  power: Float32Array,
+  powerFloor: number,
+  edges: number[],
+  levels: Float32Array,
+): number {
+  // The logarithm of a product of ratios replaces one logarithm per sub-band.
+  let product = 1;
+  for (let index = 1; index < edges.length; index++) {
+    const startBin = edges[index - 1];
+    const level = powerFloor + sumRange(power, startBin, edges[index]);
+    product *= Math.max(1, level / levels[startBin]);
+    levels[startBin] = level;
   }
-  return output;
+  return Math.log(product);
+}
+
+function removeTrend(flux: Float32Array): Float32Array {
+  const trend = calculateMovingAverage(flux, TREND_RADIUS_FRAMES);
+  return flux.map((value, frame) => value - trend[frame]);
 }
