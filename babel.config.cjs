@@ -9,4 +9,8 @@ module.exports = {
     ],
     'react-native-worklets/plugin',
   ],
+  env: {
+    // Jest has no module loader for `import()`.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

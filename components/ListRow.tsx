@@ -105,6 +105,7 @@ const LabelLine = styled.View`
   column-gap: ${SPACING.sm}px;
 `;
 
-const ListPanel = styled(Card)`
+/** A card for rows that have their own vertical padding. */
+export const ListPanel = styled(Card)`
   padding: 0 ${SPACING.md}px;
 `;

@@ -5,6 +5,7 @@ import { Column, Row } from '../theme/layout';
 import { Caption, Heading, Title } from '../theme/text';
 import { SIZES } from '../theme/themes';
 import { useLayoutSize } from '../theme/useLayoutSize';
+import { ElevationChart } from './ElevationChart';
 import { PlaylistCover } from './PlaylistCover';
 import { getTrackBars } from './tempoBars';
 import { TempoChart } from './TempoChart';
@@ -17,7 +18,10 @@ export function PlaylistSummary({
   playlist,
   children,
 }: PropsWithChildren<{ playlist: PublicPlaylist }>): ReactElement {
-  const { isNarrow } = useLayoutSize();
+  const { segments, elevation } = playlist;
+  const { isNarrow, isWide } = useLayoutSize();
+  const phoneCoverSize = isNarrow ? SIZES.coverLarge : SIZES.coverHero;
+  const chartHeight = isWide ? SIZES.illustration : SIZES.listRow;
   const bars = useMemo(() => getTrackBars(playlist.tracks), [playlist.tracks]);
   const TitleText =
     isNarrow || playlist.title.length > MAX_LARGE_TITLE_LENGTH
@@ -28,7 +32,7 @@ export function PlaylistSummary({
       <Row $gap="lg">
         <PlaylistCover
           tracks={playlist.tracks}
-          size={isNarrow ? SIZES.coverLarge : SIZES.coverHero}
+          size={isWide ? SIZES.coverTablet : phoneCoverSize}
         />
         <Column $grow $gap="xs">
           <TitleText>{playlist.title}</TitleText>
@@ -41,7 +45,16 @@ export function PlaylistSummary({
           </Row>
         </Column>
       </Row>
-      {bars.length > 0 && <TempoChart bars={bars} />}
+      {segments?.length && elevation?.length ? (
+        <ElevationChart
+          hasTempoLabels
+          segments={segments}
+          elevation={elevation}
+          height={chartHeight}
+        />
+      ) : (
+        bars.length > 0 && <TempoChart bars={bars} height={chartHeight} />
+      )}
     </>
   );
 }

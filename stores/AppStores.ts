@@ -1,5 +1,9 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { AppServices } from '../services/AppServices';
+import {
+  createActivityImportStore,
+  type ActivityImportStore,
+} from './activityImportStore';
 import { createAppearanceStore, type AppearanceStore } from './appearanceStore';
 import { createBuildStore, type BuildStore } from './buildStore';
 import { createDraftStore, type DraftStore } from './draftStore';
@@ -13,6 +17,7 @@ import { createSessionStore, type SessionStore } from './sessionStore';
 import { createSyncedStores, type SyncedStores } from './sync/SyncedStores';
 
 export interface AppStores extends SyncedStores {
+  activityImport: ActivityImportStore;
   appearance: AppearanceStore;
   build: BuildStore;
   draft: DraftStore;
@@ -27,6 +32,7 @@ export interface AppStores extends SyncedStores {
 export function createAppStores(services: AppServices): AppStores {
   const session = createSessionStore(services);
   const syncedStores = createSyncedStores(services, session);
+  const build = createBuildStore(services.keyValueStore);
   const draft = createDraftStore(services.keyValueStore, session);
   const player = createPlayer(services);
   followPlaylistEdits(player.listen, {
@@ -37,9 +43,13 @@ export function createAppStores(services: AppServices): AppStores {
   const queryClient = createQueryClient(services.networkMonitor, session);
   return {
     ...syncedStores,
+    activityImport: createActivityImportStore(services.filePicker, {
+      ...syncedStores,
+      build,
+    }),
     appearance: createAppearanceStore(services.keyValueStore),
     player,
-    build: createBuildStore(services.keyValueStore),
+    build,
     draft,
     golf: createGolfStore(services.keyValueStore),
     playlistEditor: new PlaylistEditor(

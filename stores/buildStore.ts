@@ -20,6 +20,8 @@ const buildSettingsSchema = z.object({
   /** The length of a tempo or golf playlist. */
   durationS: z.int().min(MIN_DURATION_S).max(MAX_DURATION_S),
   runKind: z.enum(['steady', 'intervals']),
+  /** Null, or the id of a deleted ride, selects the newest one. */
+  rideId: z.string().nullable(),
   tuning: tuningSchema,
 });
 export type BuildSettings = z.infer<typeof buildSettingsSchema>;
@@ -31,6 +33,7 @@ const DEFAULT_SETTINGS: BuildSettings = {
   shape: { curve: 'bell', startBpm: 120, endBpm: 160 },
   durationS: DEFAULT_DURATION_S,
   runKind: 'steady',
+  rideId: null,
   tuning: DEFAULT_TUNING,
 };
 

@@ -20,6 +20,7 @@ export const SIZES = {
   coverMedium: 52,
   coverLarge: 76,
   coverHero: 104,
+  coverTablet: 160,
   /** Below this window width, controls drop their decorative icons. */
   narrowBreakpoint: 360,
   /** From this window width, screens use two columns. */

@@ -3,10 +3,10 @@ import { formatClock } from './time';
 
 export const DISTANCE_UNITS: Record<
   Units,
-  { symbol: string; lengthM: number }
+  { symbol: string; speedSymbol: string; lengthM: number }
 > = {
-  metric: { symbol: 'km', lengthM: 1000 },
-  imperial: { symbol: 'mi', lengthM: 1609.344 },
+  metric: { symbol: 'km', speedSymbol: 'km/h', lengthM: 1000 },
+  imperial: { symbol: 'mi', speedSymbol: 'mph', lengthM: 1609.344 },
 };
 
 /** Returns kilometres or miles, rounded to `decimalCount` places. */
@@ -25,12 +25,11 @@ export function formatDistance(distanceM: number, units: Units): string {
   return `${convertDistance(distanceM, units, 1)} ${DISTANCE_UNITS[units].symbol}`;
 }
 
-/** Returns the factor from seconds per kilometre to seconds per distance unit. */
-export function getPaceFactor(units: Units): number {
+export function getKilometresPerUnit(units: Units): number {
   return DISTANCE_UNITS[units].lengthM / DISTANCE_UNITS.metric.lengthM;
 }
 
 /** Returns the time per kilometre or mile, as m:ss. */
 export function formatPace(paceSPerKm: number, units: Units): string {
-  return formatClock(paceSPerKm * getPaceFactor(units));
+  return formatClock(paceSPerKm * getKilometresPerUnit(units));
 }

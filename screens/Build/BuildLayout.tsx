@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
-import styled from 'styled-components/native';
+import { Keyboard } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import type { PlaylistTarget } from '../../model/playlist';
 import type { Navigation } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
 import { useAbortController } from '../../stores/useAbortController';
-import { Gutter } from '../../theme/layout';
-import { SPACING } from '../../theme/themes';
+import { PanelFrame } from './PanelFrame';
 import { TuningSummary } from './TuningSummary';
 import { UnsavedPlaylistNotice } from './UnsavedPlaylistNotice';
 
@@ -56,46 +54,31 @@ export function BuildLayout({
   });
 
   return (
-    <>
-      <ScrollView
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-      >
-        {children}
-        <TuningSummary onPress={() => navigation.navigate('Tuning')} />
-        <UnsavedPlaylistNotice />
-      </ScrollView>
-      <Footer $gap="sm">
-        <ErrorNotice error={generation.error} />
-        <ButtonRow>
-          <Button
-            icon="tune-variant"
-            label="Tune"
-            onPress={() => navigation.navigate('Tuning')}
-          />
-          <Button
-            grow
-            variant="primary"
-            label="Generate"
-            disabled={!fullTarget}
-            isLoading={generation.isPending}
-            onPress={() => fullTarget && generation.mutate(fullTarget)}
-          />
-        </ButtonRow>
-      </Footer>
-    </>
+    <PanelFrame
+      footer={
+        <>
+          <ErrorNotice error={generation.error} />
+          <ButtonRow>
+            <Button
+              icon="tune-variant"
+              label="Tune"
+              onPress={() => navigation.navigate('Tuning')}
+            />
+            <Button
+              grow
+              variant="primary"
+              label="Generate"
+              disabled={!fullTarget}
+              isLoading={generation.isPending}
+              onPress={() => fullTarget && generation.mutate(fullTarget)}
+            />
+          </ButtonRow>
+        </>
+      }
+    >
+      {children}
+      <TuningSummary onPress={() => navigation.navigate('Tuning')} />
+      <UnsavedPlaylistNotice />
+    </PanelFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
-  },
-});
-
-const Footer = styled(Gutter)`
-  margin: ${SPACING.sm}px 0 ${SPACING.md}px;
-`;

@@ -8,6 +8,8 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { MODE_OPTIONS } from '../../components/modeOptions';
 import { Gutter } from '../../theme/layout';
 import { GolfPanel } from './golf/GolfPanel';
+import { ImportQuestionSheet } from './import/ImportQuestionSheet';
+import { RidePanel } from './ride/RidePanel';
 import { RunPanel } from './run/RunPanel';
 import { TempoPanel } from './tempo/TempoPanel';
 
@@ -15,13 +17,19 @@ const PANELS: Record<Mode, ComponentType> = {
   tempo: TempoPanel,
   run: RunPanel,
   golf: GolfPanel,
-  ride: TempoPanel,
+  ride: RidePanel,
 };
 
 export function BuildScreen(): ReactElement {
-  const { build } = useStores();
+  const { activityImport, build } = useStores();
   const mode = useStore(build, state => state.settings.mode);
   const Panel = PANELS[mode];
+
+  function selectMode(nextMode: Mode): void {
+    activityImport.getState().resetImport();
+    build.getState().updateSettings({ mode: nextMode });
+  }
+
   return (
     <Screen
       hasTwoColumns
@@ -33,12 +41,11 @@ export function BuildScreen(): ReactElement {
           label="Mode"
           options={MODE_OPTIONS}
           value={mode}
-          onChange={nextMode =>
-            build.getState().updateSettings({ mode: nextMode })
-          }
+          onChange={selectMode}
         />
       </Gutter>
       <Panel />
+      <ImportQuestionSheet />
     </Screen>
   );
 }

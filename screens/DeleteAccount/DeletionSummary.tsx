@@ -20,7 +20,7 @@ export function DeletionSummary(): ReactElement {
     <ListCard>
       <Consequence
         icon="playlist-remove"
-        text={`${formatCount(playlists.length, 'playlist')} will be deleted`}
+        text={`${playlists.length > 0 ? formatCount(playlists.length, 'playlist') : 'Your Shelf'} will be deleted`}
       />
       {shareLinkCount > 0 && (
         <Consequence

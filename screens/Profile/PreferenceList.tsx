@@ -1,12 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { HeightSheet } from '../../components/HeightSheet';
 import { ListCard, ListRow } from '../../components/ListRow';
 import { formatHeight } from '../../domain/format/height';
-import { STREAMING_SERVICE_NAMES } from '../../model/streamingService';
 import type { Units } from '../../model/user';
-import type { Navigation } from '../../navigation/routes';
 import type { Appearance } from '../../stores/appearanceStore';
 import { useStores } from '../../stores/StoresContext';
 import { ChoiceRow, type Choice } from './ChoiceRow';
@@ -23,10 +20,9 @@ const APPEARANCE_CHOICES: Choice<Appearance>[] = [
 ];
 
 export function PreferenceList(): ReactElement {
-  const navigation = useNavigation<Navigation>();
   const stores = useStores();
   const {
-    value: { units, heightCm, defaultExport },
+    value: { units, heightCm },
     updateFields,
   } = useStore(stores.profile);
   const { appearance, setAppearance } = useStore(stores.appearance);
@@ -46,14 +42,6 @@ export function PreferenceList(): ReactElement {
           label="Height"
           value={heightCm === null ? 'Not set' : formatHeight(heightCm, units)}
           onPress={() => setIsEditingHeight(true)}
-        />
-        <ListRow
-          icon="export-variant"
-          label="Export to"
-          value={
-            defaultExport ? STREAMING_SERVICE_NAMES[defaultExport] : 'Not set'
-          }
-          onPress={() => navigation.navigate('ExportSettings')}
         />
         <ChoiceRow
           icon="theme-light-dark"

@@ -8,6 +8,7 @@ import type { Navigation } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
 import { useRequireSignIn } from '../SignIn/useRequireSignIn';
 import { AccountHeader } from './AccountHeader';
+import { LibraryList } from './LibraryList';
 import { PreferenceList } from './PreferenceList';
 import { SignInCard } from './SignInCard';
 import { SignOutButton } from './SignOutButton';
@@ -31,6 +32,7 @@ export function ProfileScreen(): ReactElement {
         <SignInCard onSignIn={requireSignIn} />
       )}
       <PreferenceList />
+      <LibraryList />
       {user && (
         <>
           <SignOutButton />

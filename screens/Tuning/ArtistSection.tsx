@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
+import { ListPanel, ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Slider } from '../../components/Slider';
 import { TextButton } from '../../components/TextButton';
@@ -11,7 +11,7 @@ import {
   type FavouredArtist,
 } from '../../model/tuning';
 import { useArtistSearch } from '../../stores/catalogQueries';
-import { Card, Column, Row } from '../../theme/layout';
+import { Column, Row } from '../../theme/layout';
 import { Body, Caption } from '../../theme/text';
 import { SearchSheet } from './SearchSheet';
 import type { TuningSectionProps } from './TuningSectionProps';
@@ -105,7 +105,7 @@ function ArtistCard({
 }: ArtistCardProps): ReactElement {
   const leanPct = Math.round(artist.weight * 100);
   return (
-    <Card $padding="md">
+    <ListPanel>
       <Row $gap="xs">
         <Body $weight="medium" $grow numberOfLines={2}>
           {artist.name}
@@ -125,6 +125,6 @@ function ArtistCard({
         {...LEAN_RANGE_PCT}
         onChange={value => onChangeWeight(value / 100)}
       />
-    </Card>
+    </ListPanel>
   );
 }

@@ -12,7 +12,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
 import { useAbortController } from '../../stores/useAbortController';
 import { usePlaylist } from '../../stores/usePlaylist';
-import { Row } from '../../theme/layout';
+import { Column, Row } from '../../theme/layout';
 import { ArtistSection } from './ArtistSection';
 import { FilterSwitches } from './FilterSwitches';
 import { FittingSongCount } from './FittingSongCount';
@@ -82,12 +82,14 @@ export function TuningScreen({
         </>
       }
     >
-      <GenreSection {...sectionProps} />
-      <ArtistSection {...sectionProps} />
-      <ToleranceSection {...sectionProps} />
-      <SeedSection {...sectionProps} />
-      <PopularitySection {...sectionProps} />
-      <FilterSwitches {...sectionProps} />
+      <Column $gap="lg">
+        <GenreSection {...sectionProps} />
+        <ArtistSection {...sectionProps} />
+        <ToleranceSection {...sectionProps} />
+        <SeedSection {...sectionProps} />
+        <PopularitySection {...sectionProps} />
+        <FilterSwitches {...sectionProps} />
+      </Column>
       <DiscardChangesGuard
         hasChanges={
           !submission.isSuccess &&

@@ -4,7 +4,10 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { SEGMENT_STYLES } from '../../../components/segmentStyles';
 import { Sheet } from '../../../components/Sheet';
 import { Stepper } from '../../../components/Stepper';
-import { DISTANCE_UNITS, getPaceFactor } from '../../../domain/format/distance';
+import {
+  DISTANCE_UNITS,
+  getKilometresPerUnit,
+} from '../../../domain/format/distance';
 import { formatClock } from '../../../domain/format/time';
 import {
   MAX_PHASE_DURATION_S,
@@ -43,8 +46,8 @@ export function PhaseSheet({
   onClose,
 }: PhaseSheetProps): ReactElement {
   const { label, color } = SEGMENT_STYLES[phase];
-  const paceFactor = getPaceFactor(units);
-  const paceS = Math.round(settings.paceSPerKm * paceFactor);
+  const kilometresPerUnit = getKilometresPerUnit(units);
+  const paceS = Math.round(settings.paceSPerKm * kilometresPerUnit);
   return (
     <Sheet
       title={label}
@@ -73,7 +76,7 @@ export function PhaseSheet({
         valueText={formatClock(paceS)}
         {...PACE_RANGE_S}
         onChange={nextPaceS =>
-          onChange({ ...settings, paceSPerKm: nextPaceS / paceFactor })
+          onChange({ ...settings, paceSPerKm: nextPaceS / kilometresPerUnit })
         }
       />
     </Sheet>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Platform, type KeyboardTypeOptions } from 'react-native';
+import { Button } from '../../../components/Button';
 import { NumberField } from '../../../components/NumberField';
 import { TileGroup } from '../../../components/TileGroup';
 import { TwoColumns } from '../../../components/TwoColumns';
@@ -19,6 +20,8 @@ import {
   parseGoalTimeS,
   RACES,
 } from '../../../domain/run/runInput';
+import { useStores } from '../../../stores/StoresContext';
+import { useDebouncedValue } from '../../../stores/useDebouncedValue';
 import { Row } from '../../../theme/layout';
 import { BuildLayout } from '../BuildLayout';
 import { RunKindSwitch } from './RunKindSwitch';
@@ -27,6 +30,9 @@ import { StrideSettings } from './StrideSettings';
 import { UnitToggle } from './UnitToggle';
 import { useParsedField } from './useParsedField';
 import { useRunSettings } from './useRunSettings';
+
+/** Half-typed text is not shown as an error until the user pauses this long. */
+const TYPING_PAUSE_MS = 800;
 
 const RACE_OPTIONS = RACES.map(({ name, distanceM }) => ({
   value: distanceM,
@@ -42,6 +48,7 @@ const TIME_KEYBOARD = Platform.select<KeyboardTypeOptions>({
 
 export function SteadyRunPanel(): ReactElement {
   const { settings, updateSettings, units, heightCm } = useRunSettings();
+  const { startImport } = useStores().activityImport.getState();
   const { distanceM, goalTimeS } = settings;
   const distanceField = useParsedField({
     value: distanceM,
@@ -63,7 +70,8 @@ export function SteadyRunPanel(): ReactElement {
     ? findGoalError(distanceM, goalTimeS)
     : 'Enter a time like 50:00 or 1:45:00.';
   const isValid = !distanceError && !timeError;
-  const isTyping = distanceField.isFocused || timeField.isFocused;
+  const formText = `${distanceField.inputProps.value} ${timeField.inputProps.value}`;
+  const isTyping = useDebouncedValue(formText, TYPING_PAUSE_MS) !== formText;
   const paceSPerKm = calculatePace(distanceM, goalTimeS);
   const cadenceSpm = Math.round(
     settings.importedCadenceSpm ?? estimateCadence(paceSPerKm, heightCm),
@@ -132,6 +140,11 @@ export function SteadyRunPanel(): ReactElement {
               options={RACE_OPTIONS}
               value={distanceM}
               onChange={selectRace}
+            />
+            <Button
+              icon="tray-arrow-down"
+              label="Import run"
+              onPress={() => startImport('run')}
             />
             <StrideSettings cadenceSpm={cadenceSpm} />
           </>

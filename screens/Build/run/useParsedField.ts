@@ -11,12 +11,9 @@ export interface ParsedField {
   inputProps: {
     value: string;
     onChangeText(text: string): void;
-    onFocus(): void;
     onBlur(): void;
   };
   isValid: boolean;
-  /** Half-typed text is not an error yet. */
-  isFocused: boolean;
   /** Shows the formatted value in place of the typed text. */
   resetText(): void;
 }
@@ -31,7 +28,6 @@ export function useParsedField({
   const [draft, setDraft] = useState<{ text: string; value: number } | null>(
     null,
   );
-  const [isFocused, setIsFocused] = useState(false);
   const typedText = draft?.value === value ? draft.text : null;
   const isValid = typedText === null || parseText(typedText) !== null;
 
@@ -45,16 +41,13 @@ export function useParsedField({
           onChange(parsedValue);
         }
       },
-      onFocus: () => setIsFocused(true),
       onBlur() {
-        setIsFocused(false);
         if (isValid) {
           setDraft(null);
         }
       },
     },
     isValid,
-    isFocused,
     resetText: () => setDraft(null),
   };
 }

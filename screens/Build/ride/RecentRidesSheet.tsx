@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { DividedList, ListRow } from '../../../components/ListRow';
+import { runAfterSheetCloses, Sheet } from '../../../components/Sheet';
+import { showToast } from '../../../components/ToastHost';
+import { createUuid } from '../../../domain/createUuid';
+import { formatRideSummary } from '../../../domain/format/activityText';
+import type { Ride } from '../../../model/ride';
+import type { Units } from '../../../model/user';
+import { useStores } from '../../../stores/StoresContext';
+import { Column, Row } from '../../../theme/layout';
+
+interface RecentRidesSheetProps {
+  selectedId: string;
+  units: Units;
+  onClose(): void;
+}
+
+export function RecentRidesSheet({
+  selectedId,
+  units,
+  onClose,
+}: RecentRidesSheetProps): ReactElement {
+  const { activityImport, build, rides } = useStores();
+  const { items, saveItem, deleteItem } = useStore(rides);
+
+  function importRide(): void {
+    onClose();
+    runAfterSheetCloses(() => activityImport.getState().startImport('ride'));
+  }
+
+  function selectRide(rideId: string): void {
+    onClose();
+    build.getState().updateSettings({ rideId });
+  }
+
+  function deleteRide(ride: Ride): void {
+    onClose();
+    if (deleteItem(ride.id)) {
+      // A deleted id cannot be used again.
+      showToast(`Deleted “${ride.name}”`, {
+        label: 'Undo',
+        onPress: () => saveItem({ ...ride, id: createUuid() }),
+      });
+    }
+  }
+
+  return (
+    <Sheet
+      title="Recent rides"
+      onClose={onClose}
+      footer={
+        <Button
+          variant="primary"
+          icon="tray-arrow-down"
+          label="Import ride"
+          onPress={importRide}
+        />
+      }
+    >
+      <DividedList>
+        {items.map(ride => (
+          <Row key={ride.id} $gap="xs">
+            <Column $grow>
+              <ListRow
+                label={ride.name}
+                detail={formatRideSummary(ride, units)}
+                isSelected={ride.id === selectedId}
+                onPress={() => selectRide(ride.id)}
+              />
+            </Column>
+            <IconButton
+              icon="trash-can-outline"
+              color="textSecondary"
+              label={`Delete ${ride.name}`}
+              onPress={() => deleteRide(ride)}
+            />
+          </Row>
+        ))}
+      </DividedList>
+    </Sheet>
+  );
+}

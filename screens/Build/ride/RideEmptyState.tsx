@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { useStores } from '../../../stores/StoresContext';
+import { Card } from '../../../theme/layout';
+import { Caption } from '../../../theme/text';
+import { PanelFrame } from '../PanelFrame';
+
+const EXPORT_STEPS = [
+  {
+    source: 'Garmin Connect',
+    step: 'open the ride on the web, then the gear and Export File.',
+  },
+  { source: 'Strava', step: 'open it on the web, then ··· and Export GPX.' },
+  {
+    source: 'Wahoo, Komoot and others',
+    step: 'share or download it as .fit, .gpx, .tcx or .zip.',
+  },
+];
+
+export function RideEmptyState(): ReactElement {
+  const { startImport } = useStores().activityImport.getState();
+  return (
+    <PanelFrame
+      footer={
+        <Button
+          variant="primary"
+          icon="tray-arrow-down"
+          label="Import ride"
+          onPress={() => startImport('ride')}
+        />
+      }
+    >
+      <EmptyState
+        illustration="image-filter-hdr-outline"
+        title="Music that follows the hills"
+        message="Import a ride or a planned route. Climbs, flats and descents each get their own tempo."
+      >
+        <Card $gap="md">
+          {EXPORT_STEPS.map(({ source, step }) => (
+            <Caption key={source}>
+              <Caption $color="textPrimary" $weight="semiBold">
+                {source}:
+              </Caption>{' '}
+              {step}
+            </Caption>
+          ))}
+        </Card>
+      </EmptyState>
+    </PanelFrame>
+  );
+}
