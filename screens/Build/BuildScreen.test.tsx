@@ -1,6 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getTotalDurationS, getTrackTempos } from '../../test/phone/playlistSteps';
-import { advanceTime, enterText, pressButton, pressByRole, renderApp, setOnline } from '../../test/phone/renderApp';
+import {
+  getTotalDurationS,
+  getTrackTempos,
+} from '../../test/phone/playlistSteps';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  pressByRole,
+  renderApp,
+  setOnline,
+} from '../../test/phone/renderApp';
 
 describe('Tempo mode', () => {
   it('generates tracks within 158–162 BPM for 160 ±2', async () => {
@@ -8,7 +18,9 @@ describe('Tempo mode', () => {
 
     await pressButton('Generate');
 
-    expect((await getTrackTempos()).filter(bpm => bpm < 158 || bpm > 162)).toEqual([]);
+    expect(
+      (await getTrackTempos()).filter(bpm => bpm < 158 || bpm > 162),
+    ).toEqual([]);
   });
 
   it('puts the fastest track of a Bell in the middle third', async () => {
@@ -19,7 +31,9 @@ describe('Tempo mode', () => {
 
     const tempos = await getTrackTempos();
     const thirdLength = Math.floor(tempos.length / 3);
-    expect(tempos.slice(thirdLength, -thirdLength)).toContain(Math.max(...tempos));
+    expect(tempos.slice(thirdLength, -thirdLength)).toContain(
+      Math.max(...tempos),
+    );
   });
 
   it('starts a Fade at the higher tempo', async () => {
@@ -27,13 +41,18 @@ describe('Tempo mode', () => {
 
     await pressByRole('radio', 'Fade');
 
-    expect(screen.getByRole('img', { name: /160 to 120 BPM/ })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('img', { name: /160 to 120 BPM/ }),
+    ).toBeOnTheScreen();
   });
 
   it('repeats a held stepper button until 200 BPM', async () => {
     await renderApp();
 
-    fireEvent(screen.getByRole('button', { name: 'Increase BPM' }), 'longPress');
+    fireEvent(
+      screen.getByRole('button', { name: 'Increase BPM' }),
+      'longPress',
+    );
     for (let repeatCount = 0; repeatCount < 42; repeatCount += 1) {
       await advanceTime(70);
     }
@@ -44,9 +63,15 @@ describe('Tempo mode', () => {
   it('changes the length through a screen reader', async () => {
     await renderApp();
 
-    fireEvent(screen.getByRole('slider', { name: 'Length' }), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    fireEvent(
+      screen.getByRole('slider', { name: 'Length' }),
+      'accessibilityAction',
+      { nativeEvent: { actionName: 'increment' } },
+    );
 
-    expect(screen.getByRole('slider', { name: 'Length' })).toHaveAccessibilityValue({ text: '35 min' });
+    expect(
+      screen.getByRole('slider', { name: 'Length' }),
+    ).toHaveAccessibilityValue({ text: '35 min' });
   });
 
   it('remembers the settings after a restart', async () => {
@@ -74,7 +99,9 @@ describe('Tempo mode', () => {
     screen.unmount();
     await renderApp(services);
 
-    expect(screen.getByRole('button', { name: 'Not saved yet' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Not saved yet' }),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -129,7 +156,9 @@ describe('Run mode', () => {
   it('explains an invalid time beside the field', async () => {
     await enterText('Goal time', '50:99');
 
-    expect(screen.getByRole('alert')).toHaveTextContent('Enter a time like 50:00 or 1:45:00.');
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      'Enter a time like 50:00 or 1:45:00.',
+    );
   });
 
   it('disables Generate while the distance is invalid', async () => {

@@ -1,6 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { createTestServices } from '../../test/phone/createTestServices';
-import { advanceTime, enterText, pressButton, pressByRole, renderApp, renderAppAtPath, setOnline, signInDevice } from '../../test/phone/renderApp';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  pressByRole,
+  renderApp,
+  renderAppAtPath,
+  setOnline,
+  signInDevice,
+} from '../../test/phone/renderApp';
 import { MemoryStore } from '../../test/fakes/MemoryStore';
 import { LIGHT_COLORS } from '../../theme/colors';
 
@@ -17,7 +26,9 @@ it('applies the light appearance', async () => {
   await pressByRole('radio', 'Light');
   await advanceTime(200);
 
-  expect(screen.getByRole('heading', { name: 'Profile' })).toHaveStyle({ color: LIGHT_COLORS.textPrimary });
+  expect(screen.getByRole('heading', { name: 'Profile' })).toHaveStyle({
+    color: LIGHT_COLORS.textPrimary,
+  });
 });
 
 it("uses the profile's height in Run mode", async () => {
@@ -34,14 +45,22 @@ it("uses the profile's height in Run mode", async () => {
 
 it("shows an edited name on the user's other device", async () => {
   const serverStore = new MemoryStore();
-  await renderAppAtPath('profile', await signInDevice(createTestServices({ serverStore })));
+  await renderAppAtPath(
+    'profile',
+    await signInDevice(createTestServices({ serverStore })),
+  );
   await renameUser('Trail runner');
   await advanceTime(5000);
   screen.unmount();
 
-  await renderAppAtPath('profile', await signInDevice(createTestServices({ serverStore })));
+  await renderAppAtPath(
+    'profile',
+    await signInDevice(createTestServices({ serverStore })),
+  );
 
-  expect(await screen.findByRole('heading', { name: 'Trail runner' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('heading', { name: 'Trail runner' }),
+  ).toBeOnTheScreen();
 });
 
 describe('Sign out', () => {
@@ -54,12 +73,17 @@ describe('Sign out', () => {
   });
 
   it('warns about an unsynced edit', async () => {
-    await setOnline(await renderAppAtPath('profile', await signInDevice()), false);
+    await setOnline(
+      await renderAppAtPath('profile', await signInDevice()),
+      false,
+    );
     await renameUser('Trail runner');
 
     await pressButton('Sign out');
 
-    expect(screen.getByRole('heading', { name: '1 change not synced' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('heading', { name: '1 change not synced' }),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -69,11 +93,16 @@ describe('Delete account', () => {
 
     await enterText('Type DELETE to confirm', 'DELET');
 
-    expect(screen.getByRole('button', { name: 'Delete account' })).toBeDisabled();
+    expect(
+      screen.getByRole('button', { name: 'Delete account' }),
+    ).toBeDisabled();
   });
 
   it('shows "Needs connection" while offline', async () => {
-    await setOnline(await renderAppAtPath('delete-account', await signInDevice()), false);
+    await setOnline(
+      await renderAppAtPath('delete-account', await signInDevice()),
+      false,
+    );
     await enterText('Type DELETE to confirm', 'DELETE');
 
     await pressButton('Delete account');
@@ -97,9 +126,13 @@ describe('Delete account', () => {
     await enterText('Type DELETE to confirm', 'DELETE');
     await pressButton('Delete account');
 
-    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Sign in' }),
+    ).toBeOnTheScreen();
     await pressByRole('tab', 'Shelf');
     expect(screen.getByText('No playlists yet')).toBeOnTheScreen();
-    await expect(api.share.getSharedPlaylist(shareId)).rejects.toThrow('Not available');
+    await expect(api.share.getSharedPlaylist(shareId)).rejects.toThrow(
+      'Not available',
+    );
   });
 });

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test as baseTest, type Page } from '@playwright/test';
+import {
+  expect,
+  test as baseTest,
+  type FileChooser,
+  type Page,
+} from '@playwright/test';
 import { startBackend, type Backend } from './startBackend';
 
 export { expect };
@@ -61,4 +66,15 @@ export async function completeSignIn(
 export async function signIn(page: Page, backend: Backend, email?: string) {
   await page.goto('/sign-in');
   return completeSignIn(page, backend, email);
+}
+
+/** Presses the button that opens the file picker, and picks `files`. */
+export async function pickFiles(
+  page: Page,
+  buttonName: string,
+  files: Parameters<FileChooser['setFiles']>[0],
+) {
+  const chooser = page.waitForEvent('filechooser');
+  await clickButton(page, buttonName);
+  await (await chooser).setFiles(files);
 }

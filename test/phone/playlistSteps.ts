@@ -14,8 +14,10 @@ export async function getTrackRows() {
   return rows;
 }
 
-async function getTracks() {
-  return (await getTrackRows()).map(row => parseTrackLabel(row.props.accessibilityLabel ?? row.props['aria-label']));
+export async function getTracks() {
+  return (await getTrackRows()).map(row =>
+    parseTrackLabel(row.props.accessibilityLabel ?? row.props['aria-label']),
+  );
 }
 
 export async function getTrackTitles() {
@@ -27,5 +29,8 @@ export async function getTrackTempos() {
 }
 
 export async function getTotalDurationS() {
-  return (await getTracks()).reduce((totalS, { durationS }) => totalS + durationS, 0);
+  return (await getTracks()).reduce(
+    (totalS, { durationS }) => totalS + durationS,
+    0,
+  );
 }

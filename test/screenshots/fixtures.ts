@@ -6,9 +6,9 @@ const ANIMATION_TIMEOUT_MS = 450;
 
 /** The last one is the viewport in which the scenes run. */
 const VIEWPORTS = [
-  { width: 1024, height: 768 },
-  { width: 320, height: 568 },
-  { width: 390, height: 844 },
+  { width: 1024, height: 768, insets: { top: 24, bottom: 20 } },
+  { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
+  { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
 ];
 
 export const test = e2eTest.extend<{
@@ -22,10 +22,12 @@ export const test = e2eTest.extend<{
         '{"version":1,"value":"system"}',
       ),
     );
+    const session = await page.context().newCDPSession(page);
     await provide(async name => {
       for (const colorScheme of ['light', 'dark'] as const) {
         await page.emulateMedia({ colorScheme });
-        for (const viewport of VIEWPORTS) {
+        for (const { insets, ...viewport } of VIEWPORTS) {
+          await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
           await page.setViewportSize(viewport);
           await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
           await page.screenshot({
