@@ -1,29 +1,28 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button, ButtonRow } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { showToast } from '../../components/ToastHost';
 import type { Playlist } from '../../model/playlist';
 import { useStores } from '../../stores/StoresContext';
-import { ExportSheet } from '../Export/ExportSheet';
 import { useStartListening } from '../Listen/useStartListening';
-import { ShareSheet } from '../Share/ShareSheet';
 import { useRequireSignIn } from '../SignIn/useRequireSignIn';
+
+export type SheetName = 'share' | 'export';
 
 interface PlaylistButtonsProps {
   playlist: Playlist;
-  onReplaceSongs(songIds: string[]): void;
+  onOpenSheet(sheetName: SheetName): void;
 }
 
 export function PlaylistButtons({
   playlist,
-  onReplaceSongs,
+  onOpenSheet,
 }: PlaylistButtonsProps): ReactElement {
   const { playlistEditor, session, shelf } = useStores();
   const isSaved = useStore(shelf, state => playlist.id in state.playlists);
   const requireSignIn = useRequireSignIn();
   const startListening = useStartListening();
-  const [openSheet, setOpenSheet] = useState<'share' | 'export' | null>(null);
   const isEmpty = playlist.tracks.length === 0;
 
   async function savePlaylist(): Promise<void> {
@@ -40,7 +39,7 @@ export function PlaylistButtons({
       (await requireSignIn('share')) &&
       playlistEditor.savePlaylist(playlist.id)
     ) {
-      setOpenSheet('share');
+      onOpenSheet('share');
     }
   }
 
@@ -75,21 +74,8 @@ export function PlaylistButtons({
         icon="export-variant"
         label="Export"
         disabled={isEmpty}
-        onPress={() => setOpenSheet('export')}
+        onPress={() => onOpenSheet('export')}
       />
-      {openSheet === 'share' && (
-        <ShareSheet
-          playlistId={playlist.id}
-          onClose={() => setOpenSheet(null)}
-        />
-      )}
-      {openSheet === 'export' && (
-        <ExportSheet
-          playlist={playlist}
-          onReplaceSongs={onReplaceSongs}
-          onClose={() => setOpenSheet(null)}
-        />
-      )}
     </ButtonRow>
   );
 }

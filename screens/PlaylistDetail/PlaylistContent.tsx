@@ -8,11 +8,13 @@ import type { Playlist } from '../../model/playlist';
 import { Column, Gutter, Row } from '../../theme/layout';
 import { SIZES, SPACING } from '../../theme/themes';
 import { useLayoutSize } from '../../theme/useLayoutSize';
+import { ExportSheet } from '../Export/ExportSheet';
+import { ShareSheet } from '../Share/ShareSheet';
 import {
   PlaylistSyncNotice,
   PlaylistSyncStatus,
 } from '../SyncConflict/PlaylistSyncStatus';
-import { PlaylistButtons } from './PlaylistButtons';
+import { PlaylistButtons, type SheetName } from './PlaylistButtons';
 import { PlaylistMenu } from './PlaylistMenu';
 import { PlaylistNotices } from './PlaylistNotices';
 import { TrackList } from './TrackList';
@@ -26,16 +28,15 @@ export function PlaylistContent({
   const { isWide } = useLayoutSize();
   const { edits, pendingEdit } = usePlaylistEdits(playlist.id);
   const [isSummaryHidden, setIsSummaryHidden] = useState(false);
+  // The summary remounts when a rotation changes the number of columns, so the sheets stay outside it.
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
 
   const summary = (
     <Summary $gap="md">
       <PlaylistSummary playlist={playlist}>
         <PlaylistSyncStatus playlistId={playlist.id} />
       </PlaylistSummary>
-      <PlaylistButtons
-        playlist={playlist}
-        onReplaceSongs={edits.replaceSongs}
-      />
+      <PlaylistButtons playlist={playlist} onOpenSheet={setOpenSheet} />
       <PlaylistSyncNotice playlistId={playlist.id} />
       <PlaylistNotices
         playlist={playlist}
@@ -78,6 +79,19 @@ export function PlaylistContent({
           />
         </Column>
       </Row>
+      {openSheet === 'share' && (
+        <ShareSheet
+          playlistId={playlist.id}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'export' && (
+        <ExportSheet
+          playlist={playlist}
+          onReplaceSongs={edits.replaceSongs}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
     </Screen>
   );
 }
