@@ -51,16 +51,21 @@ function getWarning({
 function getHint(
   playlist: PublicPlaylist,
   listen: ListenState,
-  { isClickOn, areCuesOn }: ListenSettings,
+  { isLocked, isClickOn, areCuesOn }: ListenSettings,
 ): string | null {
   const omittedCount = playlist.tracks.length - listen.queue.length;
   if (listen.mode === 'sequence' && listen.index === 0 && omittedCount > 0) {
     return `Skipping ${formatCount(omittedCount, 'song')} with no preview.`;
   }
+  const item = selectCurrentItem(listen);
+  if (!item || !listen.hasMusic) {
+    return null;
+  }
+  if (isLocked && Math.round(listen.bpm) !== item.targetBpm) {
+    return `This is as close to ${item.targetBpm} BPM as this song goes.`;
+  }
   const hasCues = playlist.swing !== null && areCuesOn;
-  const isBeatUnknown =
-    listen.hasMusic && selectCurrentItem(listen)?.source?.firstBeatS === null;
-  return isBeatUnknown && (hasCues || isClickOn)
+  return item.source?.firstBeatS === null && (hasCues || isClickOn)
     ? `On this song, the ${hasCues ? 'cues' : 'click'} may fall between the beats.`
     : null;
 }

@@ -17,6 +17,8 @@ export function SeekBar({ item }: { item: QueueItem }): ReactElement {
   const [draggedPositionS, setDraggedPositionS] = useState<number | null>(null);
   const durationS = Math.max(Math.round(listen.durationS), 1);
   const shownPositionS = Math.min(draggedPositionS ?? positionS, durationS);
+  const isDurationKnown =
+    item.hasFixedDuration || listen.clipStatus !== 'loading';
   return (
     <Column>
       <Slider
@@ -37,7 +39,7 @@ export function SeekBar({ item }: { item: QueueItem }): ReactElement {
         </Caption>
         <Caption>{describeSource(item, listen)}</Caption>
         <Caption aria-hidden $grow $align="right">
-          {formatClock(durationS)}
+          {isDurationKnown ? formatClock(durationS) : '–:––'}
         </Caption>
       </Labels>
     </Column>

@@ -71,7 +71,9 @@ export class Playhead {
     const current = this.createTimedItem(item, this.itemStartTimeS, positionS);
     const nextItem = this.getNextItem();
     const endTimeS = current.startTimeS + current.plan.durationS;
-    return nextItem && this.canStartOnTime(nextItem)
+    // A seek can pass the end while the clip's length is unknown. The excess is not carried over.
+    const isPastEnd = positionS >= current.plan.durationS;
+    return nextItem && !isPastEnd && this.canStartOnTime(nextItem)
       ? [current, this.createTimedItem(nextItem, endTimeS, 0)]
       : [current];
   }

@@ -1,0 +1,145 @@
+import {
+  createPlayableTrack,
+  createRidePlaylist,
+  INTERVAL_SEGMENTS,
+} from '../../test/factories/playback';
+import { createPlaylist, createTrack } from '../../test/factories/playlist';
+import { removeTracks } from '../playlist/playlistEdits';
+import { createQueue, getItemBpm } from './createQueue';
+import { getDefaultMode } from './playbackMode';
+
+const RISE = {
+  shape: { curve: 'rise', startBpm: 120, endBpm: 160 },
+  durationS: 120,
+};
+
+function createItem(trackOverrides, isLocked = true) {
+  const tracks = [createPlayableTrack('A', trackOverrides)];
+  return createQueue(createPlaylist({ tracks }), 'sequence', isLocked)[0];
+}
+
+describe('the audio of an item', () => {
+  const preview = { previewUrl: '/preview', previewFirstBeatS: 0.4 };
+
+  it('is the full recording when there is one', () => {
+    expect(createItem(preview).source.url).toBe('/A');
+  });
+
+  it('is otherwise the preview, with its own first beat', () => {
+    expect(createItem({ ...preview, audioUrl: null }).source).toEqual({
+      url: '/preview',
+      isPreview: true,
+      firstBeatS: 0.4,
+    });
+  });
+
+  it('is the preview of a recording longer than ten minutes', () => {
+    expect(createItem({ ...preview, durationS: 601 }).source.url).toBe(
+      '/preview',
+    );
+  });
+});
+
+describe('lock to a target of 160 BPM', () => {
+  it('puts a song exactly on the target', () => {
+    expect(getItemBpm(createItem({ bpm: 158.3 }))).toBeCloseTo(160, 9);
+  });
+
+  it('compares the matched tempo of a half-time song', () => {
+    expect(createItem({ bpm: 79, matchedBpm: 158 }).rate).toBe(160 / 158);
+  });
+
+  it.each([
+    [140, 1.08],
+    [180, 0.92],
+  ])('limits the rate of a %d BPM song to %d', (bpm, expectedRate) => {
+    expect(createItem({ bpm }).rate).toBeCloseTo(expectedRate, 9);
+  });
+
+  it('leaves the rate at 1 when it is off', () => {
+    expect(createItem({ bpm: 158 }, false).rate).toBe(1);
+  });
+});
+
+describe('a sequence', () => {
+  it('omits a track without audio', () => {
+    expect(createItem({ audioUrl: null })).toBeUndefined();
+  });
+
+  it("targets a shape at each track's midpoint in the whole playlist", () => {
+    const tracks = [
+      createTrack({ durationS: 60 }),
+      createPlayableTrack('B', { durationS: 60 }),
+    ];
+    const playlist = createPlaylist({ ...RISE, tracks });
+
+    expect(createQueue(playlist, 'sequence', true)[0].targetBpm).toBe(150);
+  });
+});
+
+describe('the segment clock', () => {
+  it('keeps a track without audio', () => {
+    const playlist = createRidePlaylist({ audioUrl: null });
+
+    expect(createQueue(playlist, 'segmentClock', true)).toHaveLength(3);
+  });
+
+  it('gives the unfilled time of a segment to the click', () => {
+    const ride = createRidePlaylist();
+    const playlist = removeTracks(ride, [ride.tracks[1].songId]);
+
+    expect(createQueue(playlist, 'segmentClock', true)).toMatchObject([
+      { startS: 0 },
+      { startS: 30, track: null, targetBpm: 90 },
+      { startS: 50, targetBpm: 75 },
+    ]);
+  });
+});
+
+describe('the click alone', () => {
+  it('lasts a run and five minutes when there are no tracks', () => {
+    const run = createPlaylist({ mode: 'run', goalTimeS: 3000, tracks: [] });
+
+    expect(createQueue(run, 'clickOnly', true)).toMatchObject([
+      { durationS: 3300, targetBpm: 160 },
+    ]);
+  });
+
+  it('follows a shape in steps of a minute', () => {
+    const playlist = createPlaylist({ ...RISE, tracks: [] });
+
+    const queue = createQueue(playlist, 'clickOnly', true);
+
+    expect(queue.map(getItemBpm)).toEqual([130, 150]);
+  });
+
+  it('has one item for each segment', () => {
+    const run = createPlaylist({ mode: 'run', segments: INTERVAL_SEGMENTS });
+
+    expect(createQueue(run, 'clickOnly', true)).toMatchObject(
+      INTERVAL_SEGMENTS.map(({ startS, bpm }) => ({ startS, targetBpm: bpm })),
+    );
+  });
+});
+
+describe('getDefaultMode', () => {
+  const previewOnly = { audioUrl: null, previewUrl: '/preview' };
+
+  it('is the segment clock for a ride with full audio', () => {
+    expect(getDefaultMode(createRidePlaylist())).toBe('segmentClock');
+  });
+
+  it('is null for a ride with only previews', () => {
+    expect(getDefaultMode(createRidePlaylist(previewOnly))).toBeNull();
+  });
+
+  it('is a sequence for previews without segments', () => {
+    const playlist = createPlaylist({ tracks: [createTrack(previewOnly)] });
+
+    expect(getDefaultMode(playlist)).toBe('sequence');
+  });
+
+  it('is null without any audio', () => {
+    expect(getDefaultMode(createPlaylist())).toBeNull();
+  });
+});

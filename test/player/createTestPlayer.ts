@@ -1,0 +1,37 @@
+import type { PlaybackMode } from '../../domain/playback/playbackMode';
+import type { Playlist } from '../../model/playlist';
+import { createPlayer } from '../../stores/player/Player';
+import { createPlayablePlaylist } from '../factories/playback';
+import { FakeAudioPlayer } from '../fakes/FakeAudioPlayer';
+import { FakeNetworkMonitor } from '../fakes/FakeNetworkMonitor';
+import { MemoryStore } from '../fakes/MemoryStore';
+
+/** The player's stores on a FakeAudioPlayer. */
+export function createTestPlayer(keyValueStore = new MemoryStore()) {
+  const networkMonitor = new FakeNetworkMonitor();
+  const audio = new FakeAudioPlayer(networkMonitor);
+  const player = createPlayer({
+    api: { serverUrl: 'https://instep.test' },
+    audioPlayer: audio,
+    keyValueStore,
+    networkMonitor,
+  });
+  return {
+    ...player,
+    audio,
+    networkMonitor,
+    getState: player.listen.getState,
+    changeSettings: player.settings.getState().changeSettings,
+
+    /** Starts `playlist`, and advances the audio clock by `durationS`. */
+    async playPlaylist(
+      durationS: number,
+      playlist: Playlist = createPlayablePlaylist(),
+      mode?: PlaybackMode,
+    ) {
+      player.listen.getState().startPlaylist(playlist, mode);
+      await audio.advanceClock(durationS);
+      return playlist;
+    },
+  };
+}
