@@ -58,7 +58,9 @@ export async function* decodeChunks(file: AudioFile): AsyncGenerator<PcmChunk> {
     if (error instanceof ApiError) {
       throw error;
     }
-    throw new ApiError('unsupported_media', DAMAGED_AUDIO_MESSAGE);
+    const apiError = new ApiError('unsupported_media', DAMAGED_AUDIO_MESSAGE);
+    apiError.cause = error;
+    throw apiError;
   }
 }
 
