@@ -33,6 +33,9 @@ export const DAMAGED_AUDIO_MESSAGE =
   'That audio file is damaged or incomplete. Try another copy.';
 export const NO_STEADY_BEAT_MESSAGE = 'No steady beat found';
 
+/** The confidence from which a measured tempo counts as verified. */
+export const MIN_VERIFIED_CONFIDENCE = 0.5;
+
 export const tempoAnalysisSchema = z.object({
   /** Unrounded. */
   bpm: z.number().positive(),

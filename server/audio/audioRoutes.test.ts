@@ -1,4 +1,4 @@
-import { encodeWav } from '../../dev/catalog/encodeWav';
+import { encodeWav } from '../../domain/encodeWav';
 import { postAudio } from '../../test/audio/postAudio';
 import {
   createMusicWav,

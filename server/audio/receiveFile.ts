@@ -1,3 +1,4 @@
+import querystring from 'node:querystring';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { AUDIO_TOO_LARGE_MESSAGE, MAX_AUDIO_FILE_BYTES } from '../../model/bpm';
 import { ApiError } from '../../model/errors';
@@ -58,7 +59,8 @@ export async function receiveFile(
   }
   return {
     filePath: files[0].filepath,
-    fileName: files[0].filename ?? '',
+    // React Native percent-encodes the name.
+    fileName: querystring.unescape(files[0].filename ?? ''),
     cancelSignal: cancellation.signal,
   };
 }

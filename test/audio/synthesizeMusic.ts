@@ -1,4 +1,4 @@
-import { encodeWav } from '../../dev/catalog/encodeWav';
+import { encodeWav } from '../../domain/encodeWav';
 import { createRandom } from '../../domain/playlist/createRandom';
 import { ANALYSIS_SAMPLE_RATE_HZ } from '../../server/audio/signal/sampleRate';
 

@@ -1,4 +1,4 @@
-import { encodeWav } from '../../../dev/catalog/encodeWav';
+import { encodeWav } from '../../../domain/encodeWav';
 import {
   DAMAGED_AUDIO_MESSAGE,
   UNSUPPORTED_AUDIO_MESSAGE,

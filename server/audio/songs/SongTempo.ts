@@ -1,7 +1,9 @@
-import type { TempoAnalysis } from '../../../model/bpm';
+import {
+  MIN_VERIFIED_CONFIDENCE,
+  type TempoAnalysis,
+} from '../../../model/bpm';
 import type { Song } from '../../../model/song';
 
-export const MIN_VERIFIED_CONFIDENCE = 0.5;
 /** 0.7 %, which covers rounding to a whole BPM. */
 const SAME_GRID_OCTAVES = 0.01;
 

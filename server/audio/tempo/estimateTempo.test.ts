@@ -1,3 +1,4 @@
+import { MIN_VERIFIED_CONFIDENCE } from '../../../model/bpm';
 import { synthesizeMusic } from '../../../test/audio/synthesizeMusic';
 import {
   synthesizeHum,
@@ -6,7 +7,6 @@ import {
 } from '../../../test/audio/synthesizeNoise';
 import { ANALYSIS_SAMPLE_RATE_HZ } from '../signal/sampleRate';
 import { concatenateSamples, mixChannels } from '../signal/samples';
-import { MIN_VERIFIED_CONFIDENCE } from '../songs/SongTempo';
 import { estimateTempo } from './estimateTempo';
 
 describe('estimateTempo', () => {

@@ -1,5 +1,5 @@
 import { writeFile } from 'node:fs/promises';
-import { encodeWav } from '../../../dev/catalog/encodeWav';
+import { encodeWav } from '../../../domain/encodeWav';
 import { UPLOAD_QUOTA_BYTES, type Upload } from '../../../model/upload';
 import { createId3Tag } from '../../../test/audio/createId3Tag';
 import { encodeMonoMp3 } from '../../../test/audio/encodeLossy';
@@ -26,7 +26,7 @@ let owner: Headers;
 async function keepFile(bytes: Buffer, query = '') {
   const response = await postAudio(`${testServer.url}/uploads${query}`, bytes, {
     headers: owner,
-    fileName: 'Café demo.mp3',
+    fileName: 'Café%20demo.mp3',
   });
   return (await response.json()) as Upload & { code?: string };
 }
