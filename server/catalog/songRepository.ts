@@ -91,18 +91,6 @@ export async function findSongsByIds(
   return rows.map(convertRowToSong);
 }
 
-export async function findPrivateSongs(
-  database: Database,
-  userId: string,
-): Promise<Song[]> {
-  const rows = await database
-    .selectFrom('songs')
-    .select(SONG_COLUMNS)
-    .where('ownerId', '=', userId)
-    .execute();
-  return rows.map(convertRowToSong);
-}
-
 export function findRowsByIdentityHashes(
   database: Database,
   identityHashes: string[],
