@@ -78,10 +78,9 @@ export function describeRhythm(swing: SwingTempo): string {
   if (beatCount < 1) {
     return `This ${KIND_NOUNS[swing.kind]} is shorter than the fastest beat, so impact falls between beats.`;
   }
-  const instruction = `Start on a beat. Impact is ${formatCount(beatCount, 'beat')} later`;
   return halfTimeBpm === null
-    ? `${instruction}.`
-    : `${instruction}, or 2 at half time (${halfTimeBpm} BPM).`;
+    ? `Start on a beat. Impact is ${formatCount(beatCount, 'beat')} later.`
+    : `4 beats to impact, or 2 at half time (${halfTimeBpm} BPM).`;
 }
 
 /** Compares the last of `durationsS` with the mean of those before it. */

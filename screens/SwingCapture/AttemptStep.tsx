@@ -12,6 +12,7 @@ import { Body, Title } from '../../theme/text';
 import { CameraStage } from './CameraStage';
 import { CaptureFrame, type CaptureStepProps } from './CaptureFrame';
 import { CaptureProgress } from './CaptureProgress';
+import { CaptureTips } from './CaptureTips';
 import { explainMiss, getInstruction, SWING_TITLES } from './captureText';
 import { PhaseRing } from './PhaseRing';
 import { SwingCard } from './SwingCard';
@@ -20,8 +21,7 @@ import { SwingTrace } from './SwingTrace';
 /** Fractions of the window height, so that the stage fits a small phone without scrolling. */
 const RING_SCALE = 0.28;
 const CAMERA_SCALE = 0.425;
-const CAMERA_RING_SCALE = 0.145;
-const MIN_RING_DIAMETER = 112;
+const CAMERA_RING_SCALE = 0.125;
 
 /** Counts down to each swing, and confirms the previous one. */
 export function AttemptStep({
@@ -39,10 +39,7 @@ export function AttemptStep({
   const isCamera = method === 'camera';
   const isRunning = isCaptureRunning(phase);
   const lastSwing = lastSwingIndex === null ? null : swings[lastSwingIndex];
-  const diameter = Math.max(
-    MIN_RING_DIAMETER,
-    height * (isCamera ? CAMERA_RING_SCALE : RING_SCALE),
-  );
+  const diameter = height * (isCamera ? CAMERA_RING_SCALE : RING_SCALE);
   const ring = (
     <PhaseRing phase={phase} method={method} kind={kind} diameter={diameter} />
   );
@@ -64,7 +61,7 @@ export function AttemptStep({
               onPress={() => capture.redoSwing(lastSwingIndex)}
             />
           ) : (
-            <Button grow label="Enter times" onPress={enterTimes} />
+            <Button label="Enter times" onPress={enterTimes} />
           )}
           {isRunning ? (
             <Button
@@ -122,6 +119,9 @@ export function AttemptStep({
         >
           <SwingTrace swing={lastSwing} />
         </SwingCard>
+      )}
+      {phase.name !== 'missed' && !swings.some(Boolean) && (
+        <CaptureTips method={method} />
       )}
     </CaptureFrame>
   );

@@ -83,7 +83,7 @@ const Frame = styled.View<{ $maxSize: number }>`
 
 const Overlay = styled.View`
   position: absolute;
-  top: ${SPACING.sm}px;
+  bottom: ${SPACING.sm}px;
   left: ${SPACING.sm}px;
 `;
 

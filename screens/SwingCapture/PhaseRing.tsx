@@ -24,6 +24,7 @@ const RADIUS = 47;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 /** Fractions of the diameter. */
 const ICON_SCALE = 0.32;
+const UNLABELLED_ICON_SCALE = 0.5;
 const NUMERAL_SCALE = 0.6;
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
@@ -94,7 +95,9 @@ function getRingContent({ phase, method, kind }: PhaseRingProps): RingContent {
 /** The countdown, and the state of the capture before and after it. */
 export function PhaseRing(props: PhaseRingProps): ReactElement {
   const { colors } = useTheme();
-  const { diameter } = props;
+  const { diameter, method } = props;
+  // Over the camera's preview the ring is small, and the golfer is too far away to read.
+  const hasLabel = method !== 'camera';
   const { icon, text, color, fraction } = getRingContent(props);
   const animatedFraction = useSharedValue(fraction);
   useEffect(
@@ -131,8 +134,12 @@ export function PhaseRing(props: PhaseRingProps): ReactElement {
       </Svg>
       {icon ? (
         <>
-          <Icon name={icon} color={color} size={ICON_SCALE * diameter} />
-          <Label allowFontScaling={false}>{text}</Label>
+          <Icon
+            name={icon}
+            color={color}
+            size={(hasLabel ? ICON_SCALE : UNLABELLED_ICON_SCALE) * diameter}
+          />
+          {hasLabel && <Label allowFontScaling={false}>{text}</Label>}
         </>
       ) : (
         <CountdownNumeral

@@ -129,13 +129,14 @@ export function explainMiss(
 ): string {
   const noun = KIND_NOUNS[kind];
   const isCamera = method === 'camera';
+  const sensor = method === 'phone' ? 'motion sensor' : method;
   const signalAdvice =
     method === 'watch'
       ? 'Keep the phone close by.'
       : 'Close other apps and try again.';
   const messages: Record<MissReason, string> = {
-    no_signal: `The ${method} stopped sending. ${signalAdvice}`,
-    signal_gap: `The ${method} lost part of that ${noun}. ${signalAdvice}`,
+    no_signal: `The ${sensor} stopped sending. ${signalAdvice}`,
+    signal_gap: `The ${sensor} lost part of that ${noun}. ${signalAdvice}`,
     no_movement: isCamera
       ? 'No swing seen. Stand inside the outline, in good light.'
       : `No ${noun} felt. Start within a few seconds of the high tone.`,

@@ -6,6 +6,7 @@ import { isCapturedMeasure } from '../../domain/golf/swingMeasure';
 import type { SwingMeasure } from '../../model/swing';
 import type { Navigation } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 
 export function ResultButtons({
   measure,
@@ -14,6 +15,7 @@ export function ResultButtons({
 }): ReactElement {
   const navigation = useNavigation<Navigation>();
   const { build, golf } = useStores();
+  const { isNarrow } = useLayoutSize();
   const [isEditing, setIsEditing] = useState(false);
 
   function applyTempo(): void {
@@ -28,7 +30,7 @@ export function ResultButtons({
       {isCapturedMeasure(measure) ? (
         <Button
           grow
-          label="Measure again"
+          label={isNarrow ? 'Remeasure' : 'Measure again'}
           onPress={() =>
             navigation.replace('SwingCapture', {
               method: measure.method,

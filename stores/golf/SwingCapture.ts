@@ -34,7 +34,7 @@ const POSITIONING_DURATIONS_MS: Record<CaptureMethod, number> = {
 };
 /** The time to return from the finish before the next countdown. */
 const RECOVERY_MS = 1500;
-const POLL_INTERVAL_MS = 250;
+export const POLL_INTERVAL_MS = 250;
 const SWING_TIMEOUT_MS = 8000;
 /** Four watch batches. */
 const SIGNAL_TIMEOUT_MS = 2000;

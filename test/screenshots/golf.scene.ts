@@ -55,7 +55,7 @@ test('golf capture with the phone', async ({ page, captureScreen }) => {
   }
 
   async function performSwing(swingIndex: number) {
-    await page.getByText('Swing now').waitFor();
+    await page.getByRole('timer', { name: 'Swing now' }).waitFor();
     await dispatchMotion(page, [SWINGS[swingIndex]]);
     await page
       .getByRole('group', { name: `Swing ${swingIndex + 1}` })
@@ -95,7 +95,7 @@ test('golf capture with the camera', async ({ page, captureScreen }) => {
   await clickButton(page, 'Start');
   await presentFrames(page, [], 0.1);
   for (const [swingIndex, swing] of SWINGS.entries()) {
-    await page.getByText('Swing now').waitFor();
+    await page.getByRole('timer', { name: 'Swing now' }).waitFor();
     await setTimePaused(page, true);
     if (swingIndex === 1) {
       await captureScreen('swing-camera-recording');
