@@ -21,8 +21,10 @@ import { measureSpectralChange } from './spectralChange';
 const MIN_DURATION_S = 3;
 /** Hum aliases with the frame rate into periodic flux, but changes no more than noise does. */
 const MIN_SPECTRAL_CHANGE = 0.11;
-/** The salience that speech can reach by chance in one second. It falls with the root of the duration. */
-const CHANCE_SALIENCE = 0.075;
+/** A bound on the salience that dense sound reaches by chance in one second. */
+const CHANCE_SALIENCE = 0.06;
+/** The spectral change of dense sound. Sparser sound, such as speech, correlates more by chance. */
+const DENSE_SPECTRAL_CHANGE = 0.25;
 /** A lag shortens the part of the recording that overlaps with itself. */
 const MEAN_LAG_S = 2;
 const MIN_SALIENCE = 0.01;
@@ -32,10 +34,8 @@ const UNAMBIGUOUS_MARGIN = 0.2;
 /** Returns the tempo of mono `samples` at ANALYSIS_SAMPLE_RATE_HZ, or null without a steady beat. */
 export function estimateTempo(samples: Float32Array): TempoAnalysis | null {
   const durationS = samples.length / ANALYSIS_SAMPLE_RATE_HZ;
-  if (
-    durationS < MIN_DURATION_S ||
-    measureSpectralChange(samples) < MIN_SPECTRAL_CHANGE
-  ) {
+  const spectralChange = measureSpectralChange(samples);
+  if (durationS < MIN_DURATION_S || spectralChange < MIN_SPECTRAL_CHANGE) {
     return null;
   }
 
@@ -43,10 +43,7 @@ export function estimateTempo(samples: Float32Array): TempoAnalysis | null {
   const autocorrelation = calculateAutocorrelation(bands);
   const pulse = findStrongestPulse(autocorrelation);
   const salience = measurePulseSalience(autocorrelation, pulse.bpm);
-  const requiredSalience = Math.max(
-    MIN_SALIENCE,
-    CHANCE_SALIENCE / Math.sqrt(durationS - MEAN_LAG_S),
-  );
+  const requiredSalience = calculateRequiredSalience(durationS, spectralChange);
   if (salience < requiredSalience) {
     return null;
   }
@@ -64,4 +61,15 @@ export function estimateTempo(samples: Float32Array): TempoAnalysis | null {
     firstBeatS,
     durationS,
   };
+}
+
+function calculateRequiredSalience(
+  durationS: number,
+  spectralChange: number,
+): number {
+  const sparsity = Math.max(1, spectralChange / DENSE_SPECTRAL_CHANGE);
+  return Math.max(
+    MIN_SALIENCE,
+    (CHANCE_SALIENCE * sparsity) / Math.sqrt(durationS - MEAN_LAG_S),
+  );
 }
