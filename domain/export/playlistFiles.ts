@@ -48,7 +48,9 @@ export function formatSongList(tracks: Track[]): string {
 }
 
 export function createFileName(title: string, extension: string): string {
-  const words = collapseWhitespace(title.replace(/[\\/:*?"<>|.%#]/g, ' '));
+  const words = collapseWhitespace(
+    title.replace(/[\\/:*?"<>|%#]/g, ' '),
+  ).replace(/^[. ]+/, '');
   const baseName = Array.from(words).slice(0, MAX_FILE_NAME_LENGTH).join('');
   return `${baseName.trim() || 'Playlist'}.${extension}`;
 }

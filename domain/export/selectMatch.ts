@@ -6,12 +6,17 @@ import { parseTitle } from '../song/parseTitle';
 import { listArtistNames, removeQualifiers } from './songNames';
 
 /** Releases of one recording differ by this much in their leading and trailing silence. */
-const SAME_RECORDING_TOLERANCE_S = 3;
+const SAME_RECORDING_TOLERANCE_S = 2;
 /** Allows another fade-out. A larger difference is often a re-recording that the title does not label. */
-const SAME_TITLE_TOLERANCE_S = 10;
+const SAME_TITLE_TOLERANCE_S = 4;
+/** A larger difference means that one side has the wrong ISRC. */
+const SAME_ISRC_TOLERANCE_S = 10;
 /** Albums whose tracks often lack the qualifier in their own titles. */
 const OTHER_VERSION_ALBUM =
   /\b(?:live (?:at|in|from)|unplugged|karaoke|instrumentals|in concert|ao vivo|en vivo)\b|[([]live\b|\s-\slive\b/i;
+/** A subtitle with one of these words names another recording. */
+const OTHER_VERSION_SUBTITLE =
+  /\b(?:live|flip|arr|piano|part|pt|reprise|session|cappella|acapella)\b/;
 
 export interface LocalSong extends Pick<
   Song,
@@ -43,7 +48,7 @@ export function selectIsrcMatch(
     candidates.filter(
       candidate =>
         parseTitle(candidate.title).version === version &&
-        getDurationErrorS(song, candidate) <= SAME_TITLE_TOLERANCE_S,
+        getDurationErrorS(song, candidate) <= SAME_ISRC_TOLERANCE_S,
     ),
   );
 }
@@ -69,41 +74,41 @@ function isSameRecording(song: LocalSong, candidate: RemoteSong): boolean {
   }
   const expected = parseTitle(song.title);
   const actual = parseTitle(candidate.title);
-  if (expected.version !== actual.version) {
+  if (expected.versionLabel !== actual.versionLabel) {
     return false;
   }
   const hasSameTitle =
-    removeSpaces(expected.baseTitle) === removeSpaces(actual.baseTitle) &&
-    expected.versionLabel === actual.versionLabel;
+    removeSpaces(expected.baseTitle) === removeSpaces(actual.baseTitle);
   const hasSameDuration =
     song.durationS !== null && durationErrorS <= SAME_RECORDING_TOLERANCE_S;
 
   if (candidate.isVideo || OTHER_VERSION_ALBUM.test(candidate.album ?? '')) {
     return hasSameTitle && hasSameDuration;
   }
+  if (hasSameTitle) {
+    return true;
+  }
   return (
-    hasSameTitle ||
-    (hasSameDuration && differsBySubtitle(song.title, candidate.title))
+    hasSameDuration &&
+    (addsSubtitle(song.title, candidate.title) ||
+      addsSubtitle(candidate.title, song.title))
   );
 }
 
-/** True for "Escape" and "Escape (The Piña Colada Song)", but not for two different subtitles. */
-function differsBySubtitle(firstTitle: string, secondTitle: string): boolean {
-  const first = parseTitle(firstTitle);
-  const second = parseTitle(secondTitle);
+/** True for "Escape (The Piña Colada Song)" and the `shortTitle` "Escape". */
+function addsSubtitle(longTitle: string, shortTitle: string): boolean {
+  const name = normalizeText(removeQualifiers(longTitle));
+  const subtitle = parseTitle(longTitle).baseTitle.replace(name, '');
   return (
-    first.versionLabel === second.versionLabel &&
-    (first.baseTitle === normalizeText(removeQualifiers(secondTitle)) ||
-      second.baseTitle === normalizeText(removeQualifiers(firstTitle)))
+    name === parseTitle(shortTitle).baseTitle &&
+    !OTHER_VERSION_SUBTITLE.test(subtitle)
   );
 }
 
-/** Services order the artists of a collaboration differently, so either main artist may be a guest. */
+/** Services order the artists of a collaboration differently, so any credited artist may come first. */
 function hasSameArtist(song: LocalSong, candidate: RemoteSong): boolean {
-  const expectedIds = listArtistIds(song.artist);
-  const actualIds = listArtistIds(candidate.artist);
-  return (
-    actualIds.includes(expectedIds[0]) || expectedIds.includes(actualIds[0])
+  return listArtistIds(song.artist).includes(
+    listArtistIds(candidate.artist)[0],
   );
 }
 

@@ -1,0 +1,46 @@
+import { createPlaylist, createTrack } from '../../test/factories/playlist';
+import { getExportShortfallS } from './getExportShortfallS';
+import { getSongSearchUrl } from './getSongSearchUrl';
+import { planExport } from './planExport';
+
+describe('planExport', () => {
+  it('removes private songs', () => {
+    const playlist = createPlaylist({
+      tracks: [createTrack(), createTrack({ isPrivate: true })],
+    });
+
+    expect(planExport(playlist)).toEqual({
+      tracks: [playlist.tracks[0]],
+      omittedCount: 0,
+      privateCount: 1,
+    });
+  });
+});
+
+describe('getExportShortfallS', () => {
+  it.each([
+    [600, 0],
+    [700, 100],
+  ])(
+    'for 600 s of songs and a goalTimeS of %i returns %i',
+    (goalTimeS, expected) => {
+      const playlist = createPlaylist({ mode: 'run', goalTimeS });
+
+      expect(getExportShortfallS(playlist, playlist.tracks)).toBe(expected);
+    },
+  );
+});
+
+describe('getSongSearchUrl', () => {
+  it('encodes the artist and title', () => {
+    expect(
+      getSongSearchUrl('spotify', createTrack({ artist: 'A/B', title: '#1?' })),
+    ).toBe('https://open.spotify.com/search/A%2FB%20%231%3F');
+  });
+
+  it('returns null for a private song', () => {
+    expect(
+      getSongSearchUrl('spotify', createTrack({ isPrivate: true })),
+    ).toBeNull();
+  });
+});
