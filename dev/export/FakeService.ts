@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import type { FastifyRequest } from 'fastify';
 import type { Server } from '../../server/ServerContext';
 import type { FakeCatalog } from './FakeCatalog';
@@ -54,6 +55,7 @@ export class FakeService {
   /** Clear this too to withdraw the grant. */
   readonly refreshTokens = new Set<string>();
   rotatesRefreshTokens = false;
+  latencyMs = 0;
   private readonly interceptors = new Map<string, Interceptor>();
 
   constructor(readonly catalog: FakeCatalog) {}
@@ -139,6 +141,7 @@ export class FakeService {
         const interceptor = this.interceptors.get(
           `${operation} ${this.listRequests(operation).length}`,
         );
+        await setTimeout(this.latencyMs);
         const handleRequest = (): unknown => handler(request);
         const response = await (interceptor
           ? interceptor(handleRequest)

@@ -25,8 +25,8 @@ export const APPLE_MUSIC_ERRORS = {
 const MAX_TOKEN_LIFETIME_S = 15_777_000;
 const PLAYLISTS_ROUTE = '/v1/me/library/playlists';
 const TRACKS_ROUTE = `${PLAYLISTS_ROUTE}/:id/tracks`;
-const ARTWORK_SVG =
-  '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 8 8"><path d="M0 0h8v8H0z" fill="#fa2d48"/><circle cx="4" cy="4" r="2" fill="#fff"/></svg>';
+/** A data URL, because the web client's content security policy blocks images from other http origins. */
+const ARTWORK_URL = `data:image/svg+xml;base64,${btoa('<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 8 8"><path d="M0 0h8v8H0z" fill="#fa2d48"/><circle cx="6" cy="2" r="3" fill="#fc8"/></svg>')}#{w}x{h}`;
 
 const listSchema = z
   .string()
@@ -88,9 +88,6 @@ function registerSiteRoutes(scope: Server, service: FakeService): void {
         getInstance: () => ({ authorize: async () => '${issueToken(service.accessTokens)}' }),
       };
       document.dispatchEvent(new Event('musickitloaded'));`),
-  );
-  scope.get('/artwork/:size', async (_request, reply) =>
-    reply.type('image/svg+xml').send(ARTWORK_SVG),
   );
   scope.get<{ Params: { id: string } }>('/song/:id', async (request, reply) =>
     sendPage(
@@ -255,7 +252,7 @@ function formatSong(song: FakeSong, siteUrl: string): object {
       isrc: song.isrc ?? undefined,
       url: `${siteUrl}/song/${song.id}`,
       previews: song.previewUrl ? [{ url: song.previewUrl }] : [],
-      artwork: { url: `${siteUrl}/artwork/{w}x{h}` },
+      artwork: { url: ARTWORK_URL },
     },
   };
 }

@@ -7,6 +7,7 @@ const STYLE = `
   main { display: grid; gap: 16px; width: min(328px, 100vw - 32px); }
   img { justify-self: center; }
   h1, p { margin: 0; }
+  h1 { font-size: 26px; }
   p { color: #a2abad; }
   button { min-height: 52px; border: 2px solid #5f9ea0; border-radius: 8px; background: none; color: inherit;
     font: 600 18px system-ui, sans-serif; cursor: pointer; }

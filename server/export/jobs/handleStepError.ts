@@ -26,9 +26,9 @@ export async function handleStepError(
     case 'token_rejected':
       return job.errorCount < MAX_ERROR_COUNT
         ? refreshToken(run)
-        : expireConnection(run);
+        : markFailed(job, 'expired');
     case 'expired':
-      return expireConnection(run);
+      return renewCredentials(run, async () => null);
     case 'refused':
     case 'quota_exceeded':
       return markFailed(job, kind);
@@ -57,10 +57,6 @@ async function refreshToken(run: JobRun): Promise<void> {
   } catch (error) {
     await handleStepError(run, error);
   }
-}
-
-function expireConnection(run: JobRun): Promise<void> {
-  return renewCredentials(run, async () => null);
 }
 
 async function renewCredentials(

@@ -61,7 +61,7 @@ export async function startJob(
       await queue.enqueueJob(transaction, jobId);
     }
   });
-  queue.notifyWorkers();
+  queue.pollQueue();
   return getOwnedJob(context, ownerId, jobId);
 }
 

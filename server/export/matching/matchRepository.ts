@@ -15,17 +15,36 @@ export async function findMatches(
   return new Map(rows.map(({ key, remoteSongId }) => [key, remoteSongId]));
 }
 
-export async function upsertMatch(
+export interface CacheEntry {
+  key: string;
+  remoteSongId: string | null;
+  lifetimeS: number;
+}
+
+/** The keys of `entries` must be distinct. */
+export async function upsertMatches(
   database: Database,
-  key: string,
-  remoteSongId: string | null,
-  lifetimeS: number,
+  entries: CacheEntry[],
 ): Promise<void> {
-  const values = { key, remoteSongId, expiresAt: getExpiryTime(lifetimeS) };
+  if (entries.length === 0) {
+    return;
+  }
+  // Concurrent upserts deadlock unless they lock their rows in the same order.
+  const rows = entries
+    .map(({ lifetimeS, ...row }) => ({
+      ...row,
+      expiresAt: getExpiryTime(lifetimeS),
+    }))
+    .sort((first, second) => first.key.localeCompare(second.key));
   await database
     .insertInto('exportMatches')
-    .values(values)
-    .onConflict(conflict => conflict.column('key').doUpdateSet(values))
+    .values(rows)
+    .onConflict(conflict =>
+      conflict.column('key').doUpdateSet(({ ref }) => ({
+        remoteSongId: ref('excluded.remoteSongId'),
+        expiresAt: ref('excluded.expiresAt'),
+      })),
+    )
     .execute();
 }
 

@@ -8,7 +8,12 @@ import {
 } from '../../../domain/export/selectMatch';
 import type { Database } from '../../database/Database';
 import type { RemoteCatalog } from '../providers/ExportProvider';
-import { deleteMatch, findMatches, upsertMatch } from './matchRepository';
+import {
+  deleteMatch,
+  findMatches,
+  upsertMatches,
+  type CacheEntry,
+} from './matchRepository';
 
 /** Short, because a service adds songs every day. */
 const MISS_LIFETIME_S = 24 * 3600;
@@ -25,23 +30,33 @@ export async function matchSongs(
 ): Promise<(string | null)[]> {
   const keys = songs.map(song => createCacheKey(catalog, song));
   const idsByKey = await findMatches(database, keys);
-  const uncachedSongs = songs.filter((_, index) => !idsByKey.has(keys[index]));
-  const candidatesByIsrc = await findByIsrcs(catalog, uncachedSongs);
+  const uncachedSongsByKey = new Map(
+    keys.map((key, index) => [key, songs[index]]),
+  );
+  idsByKey.forEach((_id, key) => uncachedSongsByKey.delete(key));
+  const candidatesByIsrc = await findByIsrcs(catalog, [
+    ...uncachedSongsByKey.values(),
+  ]);
 
-  const searches = uncachedSongs.map(async song => {
-    const key = createCacheKey(catalog, song);
+  const newEntries: CacheEntry[] = [];
+  const searches = [...uncachedSongsByKey].map(async ([key, song]) => {
     const match =
       selectIsrcMatch(song, candidatesByIsrc.get(song.isrc ?? '') ?? []) ??
       (await findByText(catalog, song));
     idsByKey.set(key, match?.id ?? null);
     if (match) {
-      await upsertMatch(database, key, match.id, catalog.cacheLifetimeS);
+      newEntries.push({
+        key,
+        remoteSongId: match.id,
+        lifetimeS: catalog.cacheLifetimeS,
+      });
     } else if (catalog.canCacheMisses) {
-      await upsertMatch(database, key, null, MISS_LIFETIME_S);
+      newEntries.push({ key, remoteSongId: null, lifetimeS: MISS_LIFETIME_S });
     }
   });
   // When one search fails, the others still reach the cache before the batch is retried.
   await Promise.allSettled(searches);
+  await upsertMatches(database, newEntries);
   await Promise.all(searches);
   return keys.map(key => idsByKey.get(key) ?? null);
 }
