@@ -38,9 +38,7 @@ export function ExportSettingsScreen(): ReactElement {
               />
             ))}
           </ListCard>
-          <Caption>
-            Export starts with this service, and song links open in it.
-          </Caption>
+          <Caption>Used for one-tap export and for song links.</Caption>
         </Column>
         <Column $gap="sm">
           <SectionHeader title="Connections" />

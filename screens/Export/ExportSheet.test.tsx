@@ -1,0 +1,271 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { ApiError } from '../../model/errors';
+import { playlistSchema } from '../../model/playlist';
+import { StoredValue } from '../../stores/StoredValue';
+import { createPlaylist, createTrack } from '../../test/factories/playlist';
+import {
+  FAKE_PLAYLIST_URL,
+  REFUSED_RESULT,
+} from '../../test/fakes/FakeExportService';
+import { createTestServices } from '../../test/phone/createTestServices';
+import {
+  advanceTime,
+  pressButton,
+  pressByRole,
+  renderAppAtPath,
+  setOnline,
+} from '../../test/phone/renderApp';
+
+const TRACKS = ['First Light', 'Overpass'].map(title =>
+  createTrack({ title, artist: 'Mona Vale', durationS: 300 }),
+);
+const PLAYLIST = createPlaylist({ tracks: TRACKS, durationS: 600 });
+const RUNNING_RESULT = {
+  status: 'running',
+  searchedCount: 1,
+  addedCount: 0,
+  url: null,
+} as const;
+
+let services: ReturnType<typeof createTestServices>;
+
+beforeEach(() => {
+  services = createTestServices();
+  services.authBrowser.runFlow.mockResolvedValue({
+    code: 'code',
+    verifier: 'verifier',
+  });
+});
+
+function openPlaylist(playlist = PLAYLIST) {
+  new StoredValue(services.keyValueStore, 'draft', playlistSchema).write(
+    playlist,
+  );
+  return renderAppAtPath(`playlist/${playlist.id}`, services);
+}
+
+async function openSheet(playlist = PLAYLIST) {
+  await openPlaylist(playlist);
+  await pressButton('Export');
+}
+
+async function exportToSpotify(result = {}) {
+  services.exportService.setStatus('spotify', 'connected');
+  services.exportService.result = result;
+  await openSheet();
+  await pressButton('Export to Spotify');
+}
+
+function listJobIds() {
+  return services.exportService.requests.map(({ jobId }) => jobId);
+}
+
+describe('streaming export', () => {
+  it('opens the new playlist', async () => {
+    await exportToSpotify();
+
+    await pressButton('Open in Spotify');
+
+    expect(services.shareService.openUrl).toHaveBeenCalledWith(
+      FAKE_PLAYLIST_URL,
+    );
+  });
+
+  it('makes the first connected service the default', async () => {
+    await openSheet();
+    await pressByRole('radio', /Apple Music/);
+
+    await pressButton('Connect Apple Music and export');
+    await pressButton('Export again');
+
+    expect(
+      await screen.findByText('Connected · your default'),
+    ).toBeOnTheScreen();
+  });
+
+  it('exports nothing when the user closes the browser', async () => {
+    services.authBrowser.runFlow.mockResolvedValue(null);
+    await openSheet();
+
+    await pressButton('Connect Spotify and export');
+
+    expect(listJobIds()).toEqual([]);
+  });
+
+  it('shows a running job again after a restart of the app', async () => {
+    await exportToSpotify(RUNNING_RESULT);
+    screen.unmount();
+
+    await openSheet();
+
+    expect(
+      await screen.findByLabelText('1 of 2 found so far'),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows the result of a job that ended while offline', async () => {
+    await exportToSpotify(RUNNING_RESULT);
+    await setOnline(services, false);
+    await screen.findByText('Needs connection');
+    services.exportService.result = {};
+
+    await setOnline(services, true);
+
+    expect(await screen.findByText('Ready in Spotify')).toBeOnTheScreen();
+  });
+
+  it('repeats the jobId after a lost response', async () => {
+    jest
+      .spyOn(services.exportService, 'getJob')
+      .mockRejectedValueOnce(
+        new ApiError('network_unavailable', 'Needs connection'),
+      );
+    await exportToSpotify();
+    await screen.findByText('Needs connection');
+
+    await pressButton('Export to Spotify');
+
+    expect(listJobIds()[1]).toBe(listJobIds()[0]);
+  });
+
+  it('returns to the services when a job is cancelled', async () => {
+    await exportToSpotify(RUNNING_RESULT);
+    await advanceTime(1000);
+
+    await pressButton('Cancel export');
+
+    expect(await screen.findByText('Export 2 songs')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['refused', 'Spotify refused'],
+    ['rate_limited', 'Spotify is busy'],
+    ['quota_exceeded', 'No more exports today'],
+  ])('explains the failure %s', async (failure, expectedText) => {
+    await exportToSpotify({ ...REFUSED_RESULT, failure });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('resumes the same job after reconnecting', async () => {
+    await exportToSpotify({ status: 'failed', failure: 'expired' });
+
+    await pressButton('Reconnect Spotify');
+
+    expect(listJobIds()[1]).toBe(listJobIds()[0]);
+  });
+
+  it('replaces a missing song that leaves the playlist short', async () => {
+    await exportToSpotify({
+      addedCount: 1,
+      missingSongIds: [TRACKS[1].songId],
+    });
+    await screen.findByText('5 min short of your workout.');
+
+    await pressButton('Replace');
+
+    await screen.findByText('Replaced the missing songs');
+    expect(screen.queryByLabelText(/^Overpass, Mona Vale/)).toBeNull();
+  });
+
+  it('sends only the songs that keep a ride on its segments', async () => {
+    const segments = [
+      { startS: 0, endS: 200, type: 'climb', gradePct: 5, bpm: 75 },
+      { startS: 200, endS: 400, type: 'descent', gradePct: -5, bpm: 100 },
+    ];
+    const tracks = [0, 0, 1].map(segmentRef =>
+      createTrack({ segmentRef, playDurationS: 100 + 100 * segmentRef }),
+    );
+    await openSheet(createPlaylist({ mode: 'ride', segments, tracks }));
+    await screen.findByText(/^Left out 1 song/);
+
+    await pressButton('Connect Spotify and export');
+
+    expect(services.exportService.requests[0].tracks).toHaveLength(2);
+  });
+});
+
+describe('files', () => {
+  it('saves a CSV file while offline', async () => {
+    services.networkMonitor.setOnline(false);
+    await openSheet();
+    await screen.findByText('Needs connection');
+
+    await pressButton(/CSV file/);
+
+    expect(services.shareService.saveFile).toHaveBeenCalledWith(
+      expect.objectContaining({
+        name: 'Steady 160.csv',
+        text: expect.stringContaining('"Overpass","Mona Vale"'),
+      }),
+    );
+  });
+
+  it('copies the songs when no service is configured', async () => {
+    services.exportService.connections = [];
+    await openSheet();
+
+    await pressButton(/Copy as text/);
+
+    expect(services.shareService.copyText).toHaveBeenCalledWith(
+      'Mona Vale - First Light\nMona Vale - Overpass',
+    );
+  });
+});
+
+describe('export settings', () => {
+  it('disconnects a service', async () => {
+    services.exportService.setStatus('spotify', 'connected');
+    await renderAppAtPath('export-settings', services);
+
+    await pressButton('Disconnect Spotify');
+    fireEvent.press(
+      within(screen.getByLabelText('Disconnect Spotify?')).getByText(
+        'Disconnect',
+      ),
+    );
+
+    expect(await screen.findByLabelText('Connect Spotify')).toBeOnTheScreen();
+  });
+
+  it('shows the default service in Profile', async () => {
+    await renderAppAtPath('profile', services);
+    await pressButton(/Export to/);
+
+    await pressByRole('radio', /YouTube Music/);
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: /Export to/ })).toHaveTextContent(
+      /YouTube Music/,
+    );
+  });
+});
+
+describe("Apple Music's preview", () => {
+  const preview = {
+    songId: TRACKS[0].songId,
+    songUrl: 'https://streaming.test/song',
+    previewUrl: 'https://streaming.test/preview.m4a',
+    artUrl: null,
+  };
+
+  beforeEach(async () => {
+    services.exportService.applePreviews = [preview];
+    await openPlaylist();
+    await screen.findByLabelText('Listen to First Light on Apple Music');
+  });
+
+  it('plays on a tap', async () => {
+    await pressButton('Preview First Light');
+
+    expect(services.audioPlayer.getAudibleUrls()).toEqual([preview.previewUrl]);
+  });
+
+  it('does not play in Listen', async () => {
+    const loadClip = jest.spyOn(services.audioPlayer, 'loadClip');
+
+    await pressButton('Listen');
+
+    expect(loadClip).not.toHaveBeenCalled();
+  });
+});
