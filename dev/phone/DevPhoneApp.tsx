@@ -11,10 +11,10 @@ import { addSensorMenuItem } from '../golf/addSensorMenuItem';
 const metroUrl = new URL(NativeModules.SourceCode.getConstants().scriptURL);
 const serverUrl = `http://${metroUrl.hostname}:${DEV_PORT}`;
 const servicesPromise = createDevServices(
-  addSensorMenuItem(createNativeServices(serverUrl)),
+  createNativeServices(serverUrl),
   serverUrl,
   createMmkvStore,
-);
+).then(addSensorMenuItem);
 
 export function DevPhoneApp(): ReactElement {
   return (

@@ -4,10 +4,10 @@ import { renderWebApp } from '../../web/renderWebApp';
 import { createDevServices } from '../createDevServices';
 import { addFakeSensors } from '../golf/addFakeSensors';
 
-renderWebApp(
-  await createDevServices(
-    addFakeSensors(createWebServices()),
-    window.location.origin,
-    createLocalStore,
-  ),
+const services = await createDevServices(
+  createWebServices(),
+  window.location.origin,
+  createLocalStore,
 );
+
+renderWebApp(addFakeSensors(services));
