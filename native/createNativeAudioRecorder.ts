@@ -1,0 +1,97 @@
+import { Buffer } from 'buffer';
+import AudioRecord from 'react-native-audio-record';
+import { CachesDirectoryPath, unlink, writeFile } from 'react-native-fs';
+import { createUuid } from '../domain/createUuid';
+import { encodeWav } from '../domain/encodeWav';
+import { CLIP_SAMPLE_RATE_HZ } from '../model/bpm';
+import type { AudioFile } from '../services/api/postAudioFile';
+import type { AudioRecorder } from '../services/AudioRecorder';
+import { appendFilePart } from './appendFilePart';
+
+/** Android applies neither noise suppression nor gain control to this source. */
+const VOICE_RECOGNITION_SOURCE = 6;
+const BYTES_PER_SAMPLE = 2;
+const FULL_SCALE = 0x8000;
+/** On Android, `stop` never settles if the recording thread has already ended. */
+const STOP_TIMEOUT_MS = 2000;
+
+/** `start` leaves the iOS audio category at record-only. The player sets it back before it plays. */
+export function createNativeAudioRecorder(): AudioRecorder {
+  let isInitialized = false;
+  let lastRecordingEnd = Promise.resolve();
+
+  return {
+    async startRecording(onSamples) {
+      // The library has one recorder, so a recording waits for the end of the one before it.
+      const previousRecordingEnd = lastRecordingEnd;
+      let signalEnd: () => void;
+      lastRecordingEnd = new Promise(resolve => {
+        signalEnd = resolve;
+      });
+      await previousRecordingEnd;
+
+      // On Android, each `init` creates a recorder that is never released, and needs the permission.
+      if (!isInitialized) {
+        AudioRecord.init({
+          sampleRate: CLIP_SAMPLE_RATE_HZ,
+          channels: 1,
+          bitsPerSample: 8 * BYTES_PER_SAMPLE,
+          audioSource: VOICE_RECOGNITION_SOURCE,
+          wavFile: 'microphone.wav',
+        });
+        isInitialized = true;
+      }
+      // `on` replaces the previous listener.
+      AudioRecord.on('data', base64 => onSamples(decodeSamples(base64)));
+      AudioRecord.start();
+
+      return {
+        sampleRateHz: CLIP_SAMPLE_RATE_HZ,
+        stopRecording: () => stopRecorder().then(signalEnd),
+        createClipFile,
+      };
+    },
+  };
+}
+
+/** The library also writes the recording to the documents directory, which the system backs up. */
+function stopRecorder(): Promise<void> {
+  return new Promise(resolve => {
+    setTimeout(resolve, STOP_TIMEOUT_MS);
+    AudioRecord.stop().then(deleteFile).then(resolve);
+  });
+}
+
+function decodeSamples(base64: string): Float32Array {
+  const bytes = Buffer.from(base64, 'base64');
+  const samples = new Float32Array(bytes.length / BYTES_PER_SAMPLE);
+  for (let index = 0; index < samples.length; index += 1) {
+    samples[index] = bytes.readInt16LE(index * BYTES_PER_SAMPLE) / FULL_SCALE;
+  }
+  return samples;
+}
+
+/** React Native's FormData sends binary data only from a file. */
+async function createClipFile(samples: Float32Array): Promise<AudioFile> {
+  const name = `${createUuid()}.wav`;
+  const path = `${CachesDirectoryPath}/${name}`;
+  const wav = encodeWav(samples, CLIP_SAMPLE_RATE_HZ);
+  await writeFile(path, wav.toString('base64'), 'base64');
+  return {
+    name,
+    sizeBytes: wav.length,
+    appendToFormData: async (formData, fieldName) =>
+      appendFilePart(formData, fieldName, {
+        uri: `file://${path}`,
+        name,
+        type: 'audio/wav',
+      }),
+    dispose: () => deleteFile(path),
+  };
+}
+
+function deleteFile(path: string): Promise<void> {
+  return unlink(path).catch(error =>
+    console.warn(`Failed to delete ${path}`, error),
+  );
+}

@@ -1,0 +1,53 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { AppServices } from '../../services/AppServices';
+import { CATALOG_QUERY_KEY } from '../catalogQueries';
+import type { Player } from '../player/Player';
+import { subscribeToAccountExit, type SessionStore } from '../sessionStore';
+import { createAnalysisStore, type AnalysisStore } from './analysisStore';
+import {
+  createIdentificationStore,
+  type IdentificationStore,
+} from './identificationStore';
+import {
+  createUploadQueueStore,
+  type UploadQueueStore,
+} from './uploadQueueStore';
+
+export interface BpmStores {
+  identification: IdentificationStore;
+  trackAnalysis: AnalysisStore;
+  uploadQueue: UploadQueueStore;
+  /** Refetches the list of uploads, and every other query whose result can contain one. */
+  invalidateUploads(): Promise<void>;
+}
+
+interface BpmDependencies {
+  player: Player;
+  queryClient: QueryClient;
+  session: SessionStore;
+}
+
+export function createBpmStores(
+  services: AppServices,
+  { player, queryClient, session }: BpmDependencies,
+): BpmStores {
+  const identification = createIdentificationStore(services, player);
+  const trackAnalysis = createAnalysisStore(services, invalidateUploads);
+  const uploadQueue = createUploadQueueStore(services, invalidateUploads);
+
+  function invalidateUploads(): Promise<void> {
+    return queryClient.invalidateQueries({ queryKey: [CATALOG_QUERY_KEY] });
+  }
+
+  // One user's files and private songs must not reach the next user of the device.
+  subscribeToAccountExit(session, () => {
+    identification.getState().resetIdentification();
+    trackAnalysis.getState().resetAnalysis();
+    const { cancelQueue, dismissTrack, rejectedTracks } =
+      uploadQueue.getState();
+    cancelQueue();
+    rejectedTracks.forEach(dismissTrack);
+  });
+
+  return { identification, trackAnalysis, uploadQueue, invalidateUploads };
+}

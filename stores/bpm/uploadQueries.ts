@@ -1,0 +1,50 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import type { Upload, UploadList } from '../../model/upload';
+import { useServices } from '../../services/ServicesContext';
+import { CATALOG_QUERY_KEY } from '../catalogQueries';
+import { selectIsSignedIn } from '../sessionStore';
+import { useStores } from '../StoresContext';
+
+/** Sends no request while the user is signed out. */
+export function useUploads(): UseQueryResult<UploadList> {
+  const { api } = useServices();
+  const isSignedIn = useStore(useStores().session, selectIsSignedIn);
+  return useQuery({
+    queryKey: [CATALOG_QUERY_KEY, 'uploads'],
+    queryFn: () => api.uploads.listUploads(),
+    enabled: isSignedIn,
+  });
+}
+
+export function useCorrectBpm(
+  songId: string,
+): UseMutationResult<Upload, Error, number> {
+  const { api } = useServices();
+  const { invalidateUploads } = useStores();
+  return useMutation({
+    mutationFn: bpm => api.uploads.correctBpm(songId, bpm),
+    onSettled: invalidateUploads,
+  });
+}
+
+export function useDeleteUpload(): UseMutationResult<void, Error, string> {
+  const { api } = useServices();
+  const { invalidateUploads, player, trackAnalysis } = useStores();
+  return useMutation({
+    mutationFn: songId => api.uploads.deleteUpload(songId),
+    onSuccess(_result, songId) {
+      player.preview.getState().stopSound();
+      const { upload, resetUpload } = trackAnalysis.getState();
+      if (upload.status === 'done' && upload.result.song.id === songId) {
+        resetUpload();
+      }
+    },
+    onSettled: invalidateUploads,
+  });
+}

@@ -1,0 +1,25 @@
+import { ApiError } from '../../model/errors';
+import type {
+  AudioFile,
+  TransferOptions,
+} from '../../services/api/postAudioFile';
+
+interface PendingRequest extends TransferOptions {
+  file: AudioFile;
+  bpm?: number;
+  resolve(result: unknown): void;
+  reject(error: unknown): void;
+}
+
+/** A multipart API call whose `requests` stay pending until the test settles or aborts them. */
+export function createPendingTransfers() {
+  const requests: PendingRequest[] = [];
+  const sendFile = (file: AudioFile, options: TransferOptions) =>
+    new Promise((resolve, reject) => {
+      requests.push({ ...options, file, resolve, reject });
+      options.signal.addEventListener('abort', () =>
+        reject(new ApiError('cancelled', 'Cancelled')),
+      );
+    });
+  return { requests, sendFile };
+}
