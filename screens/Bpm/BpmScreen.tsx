@@ -1,7 +1,50 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Screen } from '../../components/Screen';
+import {
+  SegmentedControl,
+  type SegmentOption,
+} from '../../components/SegmentedControl';
 import { TabHeader } from '../../components/TabHeader';
+import { Gutter } from '../../theme/layout';
+import { ListenPanel } from './listen/ListenPanel';
+import { SearchPanel } from './SearchPanel';
+import { TapPanel } from './tap/TapPanel';
+import { UploadPanel } from './upload/UploadPanel';
+
+type Tool = 'tap' | 'listen' | 'search' | 'upload';
+
+const TOOL_OPTIONS: SegmentOption<Tool>[] = [
+  { value: 'tap', label: 'Tap', icon: 'gesture-tap' },
+  { value: 'listen', label: 'Listen', icon: 'microphone-outline' },
+  { value: 'search', label: 'Search', icon: 'magnify' },
+  { value: 'upload', label: 'Upload', icon: 'tray-arrow-up' },
+];
 
 export function BpmScreen(): ReactElement {
-  return <Screen header={<TabHeader title="BPM" />} />;
+  const [tool, setTool] = useState<Tool>('tap');
+  const [searchText, setSearchText] = useState('');
+  const openTap = (): void => setTool('tap');
+  return (
+    <Screen isScrollable={false} header={<TabHeader title="BPM" />}>
+      <Gutter>
+        <SegmentedControl<Tool>
+          label="Tool"
+          options={TOOL_OPTIONS}
+          value={tool}
+          onChange={setTool}
+        />
+      </Gutter>
+      {tool === 'tap' && <TapPanel />}
+      {tool === 'listen' && (
+        <ListenPanel
+          onOpenTap={openTap}
+          onOpenSearch={() => setTool('search')}
+        />
+      )}
+      {tool === 'search' && (
+        <SearchPanel text={searchText} onChangeText={setSearchText} />
+      )}
+      {tool === 'upload' && <UploadPanel onOpenTap={openTap} />}
+    </Screen>
+  );
 }

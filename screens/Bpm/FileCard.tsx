@@ -1,0 +1,46 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { Icon } from '../../components/Icon';
+import { formatByteCount } from '../../domain/format/formatByteCount';
+import type { AudioFile } from '../../services/api/postAudioFile';
+import { Card, Column, Row } from '../../theme/layout';
+import { Body, Caption } from '../../theme/text';
+import { SIZES } from '../../theme/themes';
+
+interface FileCardProps extends PropsWithChildren {
+  /** Nothing is shown for null. */
+  file: AudioFile | null;
+  /** Replaces the file's size. */
+  detail?: string;
+  action?: ReactNode;
+}
+
+/** A picked file's name and size, above its progress or error (`children`). */
+export function FileCard({
+  file,
+  detail,
+  action,
+  children,
+}: FileCardProps): ReactElement | null {
+  if (!file) {
+    return null;
+  }
+  return (
+    <Card $padding="md" $gap="md">
+      <Row $gap="sm">
+        <Icon
+          name="file-music-outline"
+          color="accent"
+          size={SIZES.coverSmall}
+        />
+        <Column $grow>
+          <Body $weight="medium" numberOfLines={1} ellipsizeMode="middle">
+            {file.name}
+          </Body>
+          <Caption>{detail ?? formatByteCount(file.sizeBytes)}</Caption>
+        </Column>
+        {action}
+      </Row>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { TileGroup, type TileOption } from '../../components/TileGroup';
+import { MAX_BPM, MIN_BPM, targetBpmSchema } from '../../model/tempo';
+import { Column } from '../../theme/layout';
+import { Caption, Numeral } from '../../theme/text';
+
+interface OctavePickerProps {
+  /** Null until there is a measurement. */
+  measuredBpm: number | null;
+  /** The label of `measuredBpm` itself. */
+  measuredLabel: string;
+  /** 0.5, 1 or 2. */
+  factor: number;
+  onChange(factor: number): void;
+}
+
+/** Chooses between a measured tempo, its half and its double. */
+export function OctavePicker({
+  measuredBpm,
+  measuredLabel,
+  factor,
+  onChange,
+}: OctavePickerProps): ReactElement {
+  const isOutOfRange =
+    measuredBpm !== null &&
+    !targetBpmSchema.safeParse(Math.round(measuredBpm * factor)).success;
+
+  function createOption(value: number, label: string): TileOption<number> {
+    return {
+      value,
+      label,
+      renderGlyph: color => (
+        <Numeral $color={color}>
+          {measuredBpm === null ? '–' : Math.round(measuredBpm * value)}
+        </Numeral>
+      ),
+    };
+  }
+
+  return (
+    <Column $gap="sm">
+      <TileGroup
+        label="Tempo"
+        options={[
+          createOption(0.5, 'Half time'),
+          createOption(1, measuredLabel),
+          createOption(2, 'Double time'),
+        ]}
+        value={factor}
+        onChange={onChange}
+      />
+      {isOutOfRange && (
+        <Caption $align="center">
+          Playlists run from {MIN_BPM} to {MAX_BPM} BPM.
+        </Caption>
+      )}
+    </Column>
+  );
+}

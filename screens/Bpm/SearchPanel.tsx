@@ -1,0 +1,91 @@
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import styled from 'styled-components/native';
+import { ButtonRow } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ScrollPanel } from '../../components/ScrollPanel';
+import { SearchField } from '../../components/SearchField';
+import { SearchResults } from '../../components/SearchResults';
+import type { Song } from '../../model/song';
+import { useSongSearch } from '../../stores/catalogQueries';
+import { Gutter } from '../../theme/layout';
+import { SPACING } from '../../theme/themes';
+import { BuildButton } from './BuildButton';
+import { ExpandableSongRow } from './ExpandableSongRow';
+import { OctavePicker } from './OctavePicker';
+import { SeedChip } from './SeedChip';
+
+interface SearchPanelProps {
+  text: string;
+  onChangeText(text: string): void;
+}
+
+export function SearchPanel({
+  text,
+  onChangeText,
+}: SearchPanelProps): ReactElement {
+  const search = useSongSearch(text);
+  const [expandedSongId, setExpandedSongId] = useState<string | null>(null);
+
+  function expandSong(songId: string | null): void {
+    Keyboard.dismiss();
+    setExpandedSongId(songId);
+  }
+
+  return (
+    <>
+      <FieldArea>
+        <SearchField
+          label="Song or artist"
+          value={text}
+          onChange={onChangeText}
+        />
+      </FieldArea>
+      <ScrollPanel>
+        {text.trim() === '' ? (
+          <EmptyState
+            illustration="magnify"
+            title="Look up a song's tempo"
+            message="Type a title, an artist or both. The spelling doesn't have to be perfect."
+          />
+        ) : (
+          <SearchResults
+            search={search}
+            renderResult={song => (
+              <ExpandableSongRow
+                key={song.id}
+                song={song}
+                expandedSongId={expandedSongId}
+                onExpand={expandSong}
+              >
+                <SongActions song={song} />
+              </ExpandableSongRow>
+            )}
+          />
+        )}
+      </ScrollPanel>
+    </>
+  );
+}
+
+function SongActions({ song }: { song: Song }): ReactElement {
+  const [factor, setFactor] = useState(1);
+  return (
+    <>
+      <OctavePicker
+        measuredBpm={song.bpm}
+        measuredLabel="Original"
+        factor={factor}
+        onChange={setFactor}
+      />
+      <ButtonRow>
+        <SeedChip songId={song.id} />
+        <BuildButton bpm={song.bpm * factor} />
+      </ButtonRow>
+    </>
+  );
+}
+
+const FieldArea = styled(Gutter)`
+  margin-top: ${SPACING.md}px;
+`;

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { ProgressBar } from '../../components/ProgressBar';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { Column, Row } from '../../theme/layout';
+import { Caption } from '../../theme/text';
+
+/** The progress of sending a file, and after its last byte the wait for the server. */
+export function TransferProgress({
+  fraction,
+}: {
+  fraction: number;
+}): ReactElement {
+  const { colors } = useTheme();
+  const isSent = fraction === 1;
+  const label = isSent ? 'Analysing' : 'Uploading';
+  useAnnouncement(label);
+  return (
+    <Column $gap="sm">
+      <ProgressBar label={label} fraction={fraction} />
+      <Row $justify="space-between">
+        <Caption>{label}…</Caption>
+        {isSent ? (
+          <ActivityIndicator aria-hidden color={colors.accent} />
+        ) : (
+          <Caption>{Math.floor(fraction * 100)}%</Caption>
+        )}
+      </Row>
+    </Column>
+  );
+}

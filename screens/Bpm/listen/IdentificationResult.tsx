@@ -1,0 +1,64 @@
+import { useState, type ReactElement } from 'react';
+import { Button, ButtonRow } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { ResultCard } from '../../../components/ResultCard';
+import { ScrollPanel } from '../../../components/ScrollPanel';
+import { SongRow } from '../../../components/SongRow';
+import { useAnnouncement } from '../../../components/useAnnouncement';
+import type { Song } from '../../../model/song';
+import { useStores } from '../../../stores/StoresContext';
+import { Card } from '../../../theme/layout';
+import { BuildButton } from '../BuildButton';
+import { OctavePicker } from '../OctavePicker';
+import { SeedChip } from '../SeedChip';
+
+interface IdentificationResultProps {
+  song: Song | null;
+  measuredBpm: number;
+}
+
+export function IdentificationResult({
+  song,
+  measuredBpm,
+}: IdentificationResultProps): ReactElement {
+  const { startListening } = useStores().identification.getState();
+  const [factor, setFactor] = useState(1);
+  const bpm = measuredBpm * factor;
+  useAnnouncement(
+    `${song?.title ?? 'Unknown song'}, ${Math.round(measuredBpm)} BPM`,
+  );
+  return (
+    <ScrollPanel
+      footer={
+        <ButtonRow>
+          <Button
+            icon="microphone-outline"
+            label="Again"
+            accessibilityLabel="Listen again"
+            onPress={startListening}
+          />
+          <BuildButton bpm={bpm} />
+        </ButtonRow>
+      }
+    >
+      {song ? (
+        <Card $padding="md" $gap="sm">
+          <SongRow song={song} isExpanded />
+          <SeedChip songId={song.id} />
+        </Card>
+      ) : (
+        <Notice
+          message="Instep doesn't know this song"
+          detail="This is the tempo it heard."
+        />
+      )}
+      <ResultCard bpm={Math.round(bpm)} />
+      <OctavePicker
+        measuredBpm={measuredBpm}
+        measuredLabel={song ? 'Original' : 'As heard'}
+        factor={factor}
+        onChange={setFactor}
+      />
+    </ScrollPanel>
+  );
+}

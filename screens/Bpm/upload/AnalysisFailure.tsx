@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { Button, ButtonRow } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import type { IconName } from '../../../components/Icon';
+import { ScrollPanel } from '../../../components/ScrollPanel';
+import { useAnnouncement } from '../../../components/useAnnouncement';
+import { getErrorMessage, hasErrorCode } from '../../../model/errors';
+import type { AudioFile } from '../../../services/api/postAudioFile';
+import { isRetryableError } from '../../../stores/bpm/runTransfer';
+import { useStores } from '../../../stores/StoresContext';
+import { FileCard } from '../FileCard';
+
+interface AnalysisFailureProps {
+  file: AudioFile | null;
+  error: unknown;
+  onOpenTap(): void;
+}
+
+export function AnalysisFailure({
+  file,
+  error,
+  onOpenTap,
+}: AnalysisFailureProps): ReactElement {
+  const { analyseTrack, pickTrack } = useStores().trackAnalysis.getState();
+  const explanation = explainError(error);
+  useAnnouncement(getErrorMessage(error));
+  return (
+    <ScrollPanel
+      footer={
+        <ButtonRow>
+          {isRetryableError(error) && (
+            <Button label="Try again" onPress={analyseTrack} />
+          )}
+          {hasErrorCode(error, 'no_steady_beat') && (
+            <Button label="Tap instead" onPress={onOpenTap} />
+          )}
+          <Button
+            grow
+            variant="primary"
+            label="Choose a file"
+            onPress={pickTrack}
+          />
+        </ButtonRow>
+      }
+    >
+      <FileCard file={file} />
+      <EmptyState {...explanation} />
+    </ScrollPanel>
+  );
+}
+
+function explainError(error: unknown): {
+  illustration: IconName;
+  title: string;
+  message: string;
+} {
+  const errorMessage = getErrorMessage(error);
+  if (hasErrorCode(error, 'no_steady_beat')) {
+    return {
+      illustration: 'music-note-off-outline',
+      title: errorMessage,
+      message: 'If you can hear one, play the track and tap along.',
+    };
+  }
+  if (hasErrorCode(error, 'network_unavailable')) {
+    return {
+      illustration: 'cloud-off-outline',
+      title: errorMessage,
+      message: "Try again when you're back online.",
+    };
+  }
+  return {
+    illustration: 'file-alert-outline',
+    title: "Couldn't measure this file",
+    message: errorMessage,
+  };
+}

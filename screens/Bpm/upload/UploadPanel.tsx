@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Button, ButtonRow } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { ScrollPanel } from '../../../components/ScrollPanel';
+import { formatByteCount } from '../../../domain/format/formatByteCount';
+import { MAX_AUDIO_FILE_BYTES } from '../../../model/bpm';
+import type { Navigation } from '../../../navigation/routes';
+import { useStores } from '../../../stores/StoresContext';
+import { FileCard } from '../FileCard';
+import { TransferProgress } from '../TransferProgress';
+import { AnalysisFailure } from './AnalysisFailure';
+import { AnalysisResult } from './AnalysisResult';
+
+export function UploadPanel({
+  onOpenTap,
+}: {
+  onOpenTap(): void;
+}): ReactElement {
+  const navigation = useNavigation<Navigation>();
+  const { trackAnalysis } = useStores();
+  const file = useStore(trackAnalysis, state => state.file);
+  const analysis = useStore(trackAnalysis, state => state.analysis);
+  const { pickTrack, resetAnalysis } = trackAnalysis.getState();
+
+  if (analysis.status === 'done') {
+    return <AnalysisResult file={file} analysis={analysis.result} />;
+  }
+  if (analysis.status === 'failed') {
+    return (
+      <AnalysisFailure
+        file={file}
+        error={analysis.error}
+        onOpenTap={onOpenTap}
+      />
+    );
+  }
+  if (analysis.status === 'sending') {
+    return (
+      <ScrollPanel footer={<Button label="Cancel" onPress={resetAnalysis} />}>
+        <FileCard file={file}>
+          <TransferProgress fraction={analysis.fraction} />
+        </FileCard>
+        <EmptyState
+          illustration="waveform"
+          title="Finding the beat"
+          message="You can keep using Instep while you wait."
+        />
+      </ScrollPanel>
+    );
+  }
+  return (
+    <ScrollPanel
+      footer={
+        <ButtonRow>
+          <Button
+            label="My uploads"
+            onPress={() => navigation.navigate('Uploads')}
+          />
+          <Button
+            grow
+            variant="primary"
+            label="Choose a file"
+            onPress={pickTrack}
+          />
+        </ButtonRow>
+      }
+    >
+      <EmptyState
+        illustration="file-music-outline"
+        title="Measure your own track"
+        message={`MP3, M4A, FLAC, Ogg, Opus, WAV or AIFF, up to ${formatByteCount(MAX_AUDIO_FILE_BYTES)}. It isn't stored unless you keep it.`}
+      />
+    </ScrollPanel>
+  );
+}

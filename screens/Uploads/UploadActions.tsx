@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react';
+import { Button, ButtonRow } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { showToast } from '../../components/ToastHost';
+import { getErrorMessage } from '../../model/errors';
+import type { Song } from '../../model/song';
+import { useCorrectBpm, useDeleteUpload } from '../../stores/bpm/uploadQueries';
+import { SeedChip } from '../Bpm/SeedChip';
+import { TrackBpmSheet } from './TrackBpmSheet';
+
+/** The content of an expanded upload. */
+export function UploadActions({ song }: { song: Song }): ReactElement {
+  const correction = useCorrectBpm(song.id);
+  const deletion = useDeleteUpload();
+  const [openSheet, setOpenSheet] = useState<'bpm' | 'delete' | null>(null);
+
+  function closeSheet(): void {
+    setOpenSheet(null);
+    correction.reset();
+  }
+
+  async function deleteSong(): Promise<void> {
+    try {
+      await deletion.mutateAsync(song.id);
+      showToast(`Deleted “${song.title}”`);
+    } catch (error) {
+      showToast(`Not deleted. ${getErrorMessage(error)}`);
+    }
+  }
+
+  return (
+    <>
+      {!song.isPlaylistEligible && (
+        <Notice message="Not used in playlists, which take music from 1 to 10 minutes long." />
+      )}
+      <ButtonRow>
+        <Button grow label="Edit BPM" onPress={() => setOpenSheet('bpm')} />
+        <SeedChip songId={song.id} />
+        <IconButton
+          variant="danger"
+          icon="trash-can-outline"
+          label={`Delete ${song.title}`}
+          disabled={deletion.isPending}
+          onPress={() => setOpenSheet('delete')}
+        />
+      </ButtonRow>
+      {openSheet === 'bpm' && (
+        <TrackBpmSheet
+          trackName={song.title}
+          initialBpm={song.bpm}
+          isSaving={correction.isPending}
+          saveError={correction.error}
+          onSave={bpm => correction.mutate(bpm, { onSuccess: closeSheet })}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'delete' && (
+        <ConfirmSheet
+          title="Delete this track?"
+          message={`“${song.title}” will no longer play in your playlists. Your original file isn't touched.`}
+          confirmLabel="Delete"
+          onConfirm={deleteSong}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { ScrollPanel } from '../../components/ScrollPanel';
+import { SkeletonRows } from '../../components/Skeleton';
+import { formatByteCount } from '../../domain/format/formatByteCount';
+import { MAX_UPLOAD_COUNT, UPLOAD_QUOTA_BYTES } from '../../model/upload';
+import { useUploads } from '../../stores/bpm/uploadQueries';
+import { Gutter } from '../../theme/layout';
+import { SPACING } from '../../theme/themes';
+import { ExpandableSongRow } from '../Bpm/ExpandableSongRow';
+import { QuotaCard } from './QuotaCard';
+import { RejectedTrackList } from './RejectedTrackList';
+import { UploadActions } from './UploadActions';
+
+export function UploadList(): ReactElement {
+  const { data, error, isLoading, refetch } = useUploads();
+  const [expandedSongId, setExpandedSongId] = useState<string | null>(null);
+  const notices = (
+    <>
+      <ErrorNotice error={error} onRetry={refetch} />
+      <RejectedTrackList />
+    </>
+  );
+
+  if (!data?.uploads.length) {
+    return (
+      <ScrollPanel>
+        {notices}
+        {isLoading && <SkeletonRows label="Loading uploads" />}
+        {!isLoading && !error && (
+          <EmptyState
+            illustration="music-box-multiple-outline"
+            title="Bring your own music"
+            message={`Instep measures each track and fits it into your playlists. Keep up to ${MAX_UPLOAD_COUNT} tracks or ${formatByteCount(UPLOAD_QUOTA_BYTES)}. Only you can play them.`}
+          />
+        )}
+      </ScrollPanel>
+    );
+  }
+  return (
+    <FlashList
+      data={data.uploads}
+      keyExtractor={({ song }) => song.id}
+      // New uploads are inserted at the top, where they should come into view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      // The sheets are descendants of the list, which would otherwise take their first tap.
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={
+        <Header $gap="md">
+          <QuotaCard uploadList={data} />
+          {notices}
+        </Header>
+      }
+      renderItem={({ item: { song } }) => (
+        <Gutter>
+          <ExpandableSongRow
+            song={song}
+            expandedSongId={expandedSongId}
+            onExpand={setExpandedSongId}
+          >
+            <UploadActions song={song} />
+          </ExpandableSongRow>
+        </Gutter>
+      )}
+    />
+  );
+}
+
+const Header = styled(Gutter)`
+  margin: ${SPACING.xs}px 0 ${SPACING.md}px;
+`;

@@ -1,0 +1,87 @@
+import { act, screen } from '@testing-library/react-native';
+import { ApiError } from '../../model/errors';
+import { createSong } from '../../test/factories/song';
+import { createPendingTransfers } from '../../test/fakes/createPendingTransfers';
+import { FakePickedFile } from '../../test/fakes/FakePickedFile';
+import {
+  enterText,
+  pressButton,
+  renderAppAtPath,
+  setOnline,
+  signInDevice,
+} from '../../test/phone/renderApp';
+
+const UPLOAD_LIST = {
+  uploads: [
+    { song: createSong({ title: 'Towpath', bpm: 86, isPrivate: true }) },
+  ],
+  usedBytes: 12 * 1024 ** 2,
+  quotaBytes: 1024 ** 3,
+  maxUploadCount: 200,
+};
+
+let services;
+
+beforeEach(async () => {
+  services = await signInDevice();
+  services.api.uploads.listUploads = async () => UPLOAD_LIST;
+  await renderAppAtPath('profile', services);
+  await pressButton(/My uploads/);
+});
+
+async function saveBpm(text) {
+  await pressButton(/^Towpath,/);
+  await pressButton('Edit BPM');
+  await enterText('Beats per minute', text);
+  await pressButton('Save');
+}
+
+it('shows the used quota', () => {
+  expect(screen.getByLabelText('1 of 200 tracks')).toBeOnTheScreen();
+  expect(screen.getByLabelText('12 MB of 1 GB')).toBeOnTheScreen();
+});
+
+it('refuses a tempo above 300 BPM', async () => {
+  await saveBpm('301');
+
+  expect(
+    screen.getByText('Enter a tempo from 30 to 300 BPM.'),
+  ).toBeOnTheScreen();
+});
+
+it('keeps the typed tempo when saving fails', async () => {
+  await setOnline(services, false);
+
+  await saveBpm('171,5');
+
+  expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Beats per minute')).toHaveDisplayValue('171,5');
+});
+
+it('reports a failed deletion', async () => {
+  await setOnline(services, false);
+  await pressButton(/^Towpath,/);
+
+  await pressButton('Delete Towpath');
+  await pressButton('Delete');
+
+  expect(
+    await screen.findByText('Not deleted. Needs connection'),
+  ).toBeOnTheScreen();
+});
+
+it('sends a track without a steady beat again with a typed tempo', async () => {
+  const { requests, sendFile } = createPendingTransfers();
+  services.api.uploads.createUpload = sendFile;
+  services.filePicker.pickFiles.mockResolvedValue([new FakePickedFile()]);
+  await pressButton('Add tracks');
+  await act(async () =>
+    requests[0].reject(new ApiError('no_steady_beat', 'No steady beat found')),
+  );
+
+  await pressButton('Enter BPM');
+  await enterText('Beats per minute', '72');
+  await pressButton('Save');
+
+  expect(requests[1]).toMatchObject({ bpm: 72, file: { isDisposed: false } });
+});

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Button, ButtonRow } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { showToast } from '../../components/ToastHost';
+import { getErrorMessage } from '../../model/errors';
+import type { ScreenProps } from '../../navigation/routes';
+import { useUploads } from '../../stores/bpm/uploadQueries';
+import { selectIsSignedIn } from '../../stores/sessionStore';
+import { useStores } from '../../stores/StoresContext';
+import { QueueCard } from './QueueCard';
+import { UploadList } from './UploadList';
+
+export function UploadsScreen({
+  navigation,
+}: ScreenProps<'Uploads'>): ReactElement {
+  const { build, session, uploadQueue } = useStores();
+  const isSignedIn = useStore(session, selectIsSignedIn);
+  const hasUploads = Boolean(useUploads().data?.uploads.length);
+
+  function addTracks(): void {
+    uploadQueue
+      .getState()
+      .pickTracks()
+      .catch(error => showToast(getErrorMessage(error)));
+  }
+
+  function buildFromUploads(): void {
+    const { settings, updateSettings } = build.getState();
+    updateSettings({ tuning: { ...settings.tuning, privateSongsOnly: true } });
+    navigation.popTo('Tabs', { screen: 'Build' });
+  }
+
+  const buttons = isSignedIn ? (
+    <ButtonRow>
+      <Button
+        grow
+        variant={hasUploads ? 'outlined' : 'primary'}
+        icon="plus"
+        label="Add tracks"
+        onPress={addTracks}
+      />
+      {hasUploads && (
+        <Button
+          grow
+          variant="primary"
+          label="Build from these"
+          onPress={buildFromUploads}
+        />
+      )}
+    </ButtonRow>
+  ) : (
+    <Button
+      variant="primary"
+      label="Sign in to add tracks"
+      onPress={() => navigation.navigate('SignIn', { purpose: 'upload' })}
+    />
+  );
+  return (
+    <Screen
+      isScrollable={false}
+      header={<StackHeader title="My uploads" />}
+      footer={
+        <>
+          <QueueCard />
+          {buttons}
+        </>
+      }
+    >
+      <UploadList />
+    </Screen>
+  );
+}

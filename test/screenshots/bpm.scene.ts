@@ -1,0 +1,109 @@
+import {
+  createMusicFile,
+  FAKE_MICROPHONE_OPTIONS,
+  getSongRow,
+  MICROPHONE_MUSIC,
+  openTool,
+  selectTool,
+  SILENT_FILE,
+  TEXT_FILE,
+  touchPad,
+  writeMicrophoneFile,
+} from '../e2e/bpmSteps';
+import { clickButton, completeSignIn, pickFiles } from '../e2e/fixtures';
+import { test } from './fixtures';
+
+const LONG_TITLE =
+  'The Long Way Round the Reservoir Before Sunrise on the Coldest Sunday of the Year with Nobody Else Awake to See It';
+
+/** A route handler that leaves the request pending. */
+function holdRequest() {}
+
+test.use(FAKE_MICROPHONE_OPTIONS);
+test.beforeAll(writeMicrophoneFile);
+
+test('tap and search', async ({ page, captureScreen }) => {
+  await page.goto('/bpm');
+  await captureScreen('bpm-tap-empty');
+  await touchPad(page, 8, 0.5);
+  await captureScreen('bpm-tap');
+
+  await selectTool(page, 'Search');
+  await captureScreen('bpm-search-empty');
+  await page.getByRole('searchbox').fill('light');
+  await getSongRow(page, 'First Light').first().click();
+  await captureScreen('bpm-search');
+});
+
+test('upload and listen', async ({ page, backend, captureScreen }) => {
+  await openTool(page, 'Listen');
+  await captureScreen('bpm-listen-ready');
+  await clickButton(page, 'Start listening');
+  await captureScreen('bpm-listen-recording');
+  await page.getByText("Instep doesn't know this song").waitFor();
+  await captureScreen('bpm-listen-unknown');
+
+  await selectTool(page, 'Upload');
+  await captureScreen('bpm-upload-empty');
+  await pickFiles(page, 'Choose a file', TEXT_FILE);
+  await page.getByText("Couldn't measure this file").waitFor();
+  await captureScreen('bpm-upload-failed');
+
+  const file = createMusicFile('Garage Demo', MICROPHONE_MUSIC);
+  await page.route('**/bpm/analyse', holdRequest);
+  await pickFiles(page, 'Choose a file', file);
+  await captureScreen('bpm-upload-sending');
+  await clickButton(page, 'Cancel');
+  await page.unrouteAll();
+
+  await pickFiles(page, 'Choose a file', file);
+  await page.getByRole('status', { name: '128 BPM' }).waitFor();
+  await captureScreen('bpm-upload');
+  await clickButton(page, 'Keep in My uploads');
+  await completeSignIn(page, backend);
+  await page.getByText('Kept in My uploads').waitFor();
+
+  await selectTool(page, 'Listen');
+  await clickButton(page, 'Listen again');
+  await page.getByText('Garage Demo').waitFor();
+  await captureScreen('bpm-listen');
+
+  await page.context().clearPermissions();
+  await page.context().grantPermissions([]);
+  await clickButton(page, 'Listen again');
+  await page.getByText('Microphone access is off').waitFor();
+  await captureScreen('bpm-listen-denied');
+});
+
+test('my uploads', async ({ page, backend, captureScreen }) => {
+  await page.goto('/my-uploads');
+  await captureScreen('uploads-signed-out');
+  await clickButton(page, 'Sign in to add tracks');
+  await completeSignIn(page, backend);
+
+  await pickFiles(
+    page,
+    'Add tracks',
+    [LONG_TITLE, 'Towpath', 'Hill Repeats', 'Garage Demo'].map((title, index) =>
+      createMusicFile(title, {
+        seed: index,
+        bpm: 104 + 8 * index,
+        durationS: 64 + 7 * index,
+      }),
+    ),
+  );
+  await getSongRow(page, 'Garage Demo').click({ timeout: 60_000 });
+  await captureScreen('uploads');
+  await clickButton(page, 'Edit BPM');
+  await captureScreen('uploads-edit');
+  await clickButton(page, 'Save');
+
+  await pickFiles(page, 'Add tracks', [SILENT_FILE]);
+  await page.getByText('Not added').waitFor();
+  await page.context().setOffline(true);
+  await pickFiles(page, 'Add tracks', [
+    createMusicFile(LONG_TITLE, {}),
+    TEXT_FILE,
+  ]);
+  await captureScreen('uploads-failed');
+});
