@@ -1,6 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { Card, Row } from '../theme/layout';
 import { Numeral } from '../theme/text';
+import { SPACING } from '../theme/themes';
 
 interface ResultCardProps extends PropsWithChildren {
   /** Null while the input is incomplete. */
@@ -11,7 +13,7 @@ interface ResultCardProps extends PropsWithChildren {
 export function ResultCard({ bpm, children }: ResultCardProps): ReactElement {
   return (
     <Card $background="accentSurface" $padding="md">
-      <Row
+      <BpmRow
         accessible
         role="status"
         aria-label={bpm === null ? 'No tempo yet' : `${bpm} BPM`}
@@ -28,8 +30,13 @@ export function ResultCard({ bpm, children }: ResultCardProps): ReactElement {
         <Numeral $size="small" $color="textSecondary">
           BPM
         </Numeral>
-      </Row>
+      </BpmRow>
       {children}
     </Card>
   );
 }
+
+/** The font leaves space above its digits. */
+const BpmRow = styled(Row)`
+  margin-top: -${SPACING.md}px;
+`;

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Row } from '../theme/layout';
 import { Title } from '../theme/text';
-import { SPACING } from '../theme/themes';
+import { SIZES, SPACING } from '../theme/themes';
 
 /** The large title of a tab, with optional actions (`children`) at the other end. */
 export function TabHeader({
@@ -18,5 +18,6 @@ export function TabHeader({
 }
 
 const Container = styled(Row)`
-  padding: ${SPACING.md}px ${SPACING.lg}px;
+  min-height: ${SIZES.touchTarget + 2 * SPACING.sm}px;
+  padding: ${SPACING.sm}px ${SPACING.lg}px;
 `;

@@ -3,8 +3,9 @@ import type { Segment } from '../model/segment';
 import type { Track } from '../model/track';
 import { RADII, SPACING } from '../theme/themes';
 
-/** The scale spans at least this much, so that differences within a tolerance look steady. */
-const MIN_RANGE_BPM = 26;
+/** Up to this range, tempos differ only by the tolerance. They get a wide scale, so that they look steady. */
+const MAX_STEADY_RANGE_BPM = 8;
+const STEADY_SCALE_BPM = 50;
 const MIN_HEIGHT_FRACTION = 0.4;
 const MAX_GAP_FRACTION = 0.25;
 
@@ -41,7 +42,8 @@ export function layOutTempoBars(
   const tempos = bars.map(({ bpm }) => bpm);
   const minBpm = Math.min(...tempos);
   const maxBpm = Math.max(...tempos);
-  const rangeBpm = Math.max(maxBpm - minBpm, MIN_RANGE_BPM);
+  const rangeBpm =
+    maxBpm - minBpm > MAX_STEADY_RANGE_BPM ? maxBpm - minBpm : STEADY_SCALE_BPM;
   const totalS = bars.reduce((sumS, { durationS }) => sumS + durationS, 0);
   const gap = Math.min(SPACING.xs, (width / bars.length) * MAX_GAP_FRACTION);
   const widthPerSecond = (width - gap * (bars.length - 1)) / totalS;

@@ -189,7 +189,7 @@ describe('Run mode', () => {
   });
 
   describe('intervals', () => {
-    beforeEach(() => pressByRole('radio', 'Intervals'));
+    beforeEach(() => pressByRole('checkbox', 'Intervals'));
 
     it('outlasts a 43-minute workout by five minutes', async () => {
       await pressButton('Generate');

@@ -10,6 +10,7 @@ import { Gutter } from '../../theme/layout';
 import { GolfPanel } from './golf/GolfPanel';
 import { ImportQuestionSheet } from './import/ImportQuestionSheet';
 import { RidePanel } from './ride/RidePanel';
+import { IntervalsChip } from './run/IntervalsChip';
 import { RunPanel } from './run/RunPanel';
 import { TempoPanel } from './tempo/TempoPanel';
 
@@ -34,7 +35,11 @@ export function BuildScreen(): ReactElement {
     <Screen
       hasTwoColumns
       isScrollable={false}
-      header={<TabHeader title="Build" />}
+      header={
+        <TabHeader title="Build">
+          {mode === 'run' && <IntervalsChip />}
+        </TabHeader>
+      }
     >
       <Gutter>
         <SegmentedControl

@@ -27,7 +27,7 @@ test('run', async ({ page, captureScreen }) => {
   await captureScreen('build-run-errors');
 
   await clickButton(page, 'Close');
-  await page.getByRole('radio', { name: 'Intervals' }).click();
+  await page.getByRole('checkbox', { name: 'Intervals' }).click();
   await captureScreen('build-intervals');
 
   await clickButton(page, /Fast/);

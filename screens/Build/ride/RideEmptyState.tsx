@@ -34,7 +34,7 @@ export function RideEmptyState(): ReactElement {
       <EmptyState
         illustration="image-filter-hdr-outline"
         title="Music that follows the hills"
-        message="Import a ride or a planned route. Climbs, flats and descents each get their own tempo."
+        message="Import a ride or a route. Climbs, flats and descents each get a tempo."
       >
         <Card $gap="md">
           {EXPORT_STEPS.map(({ source, step }) => (

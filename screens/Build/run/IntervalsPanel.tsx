@@ -24,7 +24,6 @@ import {
 import { Card } from '../../../theme/layout';
 import { BuildLayout } from '../BuildLayout';
 import { PhaseSheet } from './PhaseSheet';
-import { RunKindSwitch } from './RunKindSwitch';
 import { useRunSettings } from './useRunSettings';
 
 export function IntervalsPanel(): ReactElement {
@@ -44,7 +43,6 @@ export function IntervalsPanel(): ReactElement {
       target={{ mode: 'run', segments }}
       title={`${workout.repeatCount} × ${formatClock(workout.fast.durationS)} intervals`}
     >
-      <RunKindSwitch />
       <TwoColumns
         first={
           <Card $background="accentSurface" $gap="md">

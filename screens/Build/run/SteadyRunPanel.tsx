@@ -24,7 +24,6 @@ import { useStores } from '../../../stores/StoresContext';
 import { useDebouncedValue } from '../../../stores/useDebouncedValue';
 import { Row } from '../../../theme/layout';
 import { BuildLayout } from '../BuildLayout';
-import { RunKindSwitch } from './RunKindSwitch';
 import { RunResultCard } from './RunResultCard';
 import { StrideSettings } from './StrideSettings';
 import { UnitToggle } from './UnitToggle';
@@ -106,7 +105,6 @@ export function SteadyRunPanel(): ReactElement {
       }
       title={`${distanceName} in ${formatClock(goalTimeS)}`}
     >
-      <RunKindSwitch />
       <TwoColumns
         first={
           <RunResultCard
@@ -141,12 +139,12 @@ export function SteadyRunPanel(): ReactElement {
               value={distanceM}
               onChange={selectRace}
             />
+            <StrideSettings cadenceSpm={cadenceSpm} />
             <Button
               icon="tray-arrow-down"
               label="Import run"
               onPress={() => startImport('run')}
             />
-            <StrideSettings cadenceSpm={cadenceSpm} />
           </>
         }
       />
