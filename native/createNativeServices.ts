@@ -4,6 +4,7 @@ import type { AppServices } from '../services/AppServices';
 import { createHttpExportService } from '../services/httpExportService';
 import { createNativeAudioPlayer } from './audio/createNativeAudioPlayer';
 import { authBrowser } from './authBrowser';
+import { createNativeAudioRecorder } from './createNativeAudioRecorder';
 import { filePicker } from './filePicker';
 import { foregroundMonitor } from './foregroundMonitor';
 import { swingServices } from './golf/swingServices';
@@ -21,6 +22,7 @@ export function createNativeServices(serverUrl: string): AppServices {
     ...swingServices,
     api: new HttpApiClient(transport),
     audioPlayer: createNativeAudioPlayer(transport),
+    audioRecorder: createNativeAudioRecorder(),
     authBrowser,
     exportService: createHttpExportService(transport, keyValueStore),
     filePicker,

@@ -20,6 +20,7 @@ import { SwingCaptureScreen } from '../screens/SwingCapture/SwingCaptureScreen';
 import { SwingHistoryScreen } from '../screens/SwingHistory/SwingHistoryScreen';
 import { SwingResultScreen } from '../screens/SwingResult/SwingResultScreen';
 import { TuningScreen } from '../screens/Tuning/TuningScreen';
+import { UploadsScreen } from '../screens/Uploads/UploadsScreen';
 import { useServices } from '../services/ServicesContext';
 import type { Theme } from '../theme/themes';
 import { createLinkingOptions } from './linking';
@@ -57,6 +58,7 @@ export function RootNavigator({ onReady }: { onReady?(): void }): ReactElement {
         <Stack.Screen name="SharedPlaylist" component={SharedPlaylistScreen} />
         <Stack.Screen name="SwingResult" component={SwingResultScreen} />
         <Stack.Screen name="SwingHistory" component={SwingHistoryScreen} />
+        <Stack.Screen name="Uploads" component={UploadsScreen} />
         <Stack.Group screenOptions={MODAL_OPTIONS}>
           <Stack.Screen name="SwingCapture" component={SwingCaptureScreen} />
           <Stack.Screen name="Tuning" component={TuningScreen} />

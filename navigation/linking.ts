@@ -32,6 +32,7 @@ export function createLinkingOptions(
           'swing/measure/:method(phone|camera|watch)/:kind(full|putt)',
         SwingResult: 'swing/result/:measureId',
         SwingHistory: 'swing/history',
+        Uploads: 'my-uploads',
         SignIn: 'sign-in',
       },
     },

@@ -25,6 +25,7 @@ export type StackParams = {
   SwingCapture: { method: CaptureMethod; kind: SwingKind };
   SwingResult: { measureId: string };
   SwingHistory: undefined;
+  Uploads: undefined;
   DeleteAccount: undefined;
   ExportSettings: undefined;
   SignIn: { purpose?: SignInPurpose } | undefined;

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { ApiClient } from './api/ApiClient';
 import type { AudioPlayer } from './AudioPlayer';
+import type { AudioRecorder } from './AudioRecorder';
 import type { AuthBrowser } from './AuthBrowser';
 import type { ExportService } from './ExportService';
 import type { FilePicker } from './FilePicker';
@@ -16,6 +17,7 @@ import type { SwingServices } from './SwingServices';
 export interface AppServices extends SwingServices {
   api: ApiClient;
   audioPlayer: AudioPlayer;
+  audioRecorder: AudioRecorder;
   authBrowser: AuthBrowser;
   exportService: ExportService;
   filePicker: FilePicker;

@@ -5,6 +5,7 @@ import {
   type ActivityImportStore,
 } from './activityImportStore';
 import { createAppearanceStore, type AppearanceStore } from './appearanceStore';
+import { createBpmStores, type BpmStores } from './bpm/BpmStores';
 import { createBuildStore, type BuildStore } from './buildStore';
 import { createDraftStore, type DraftStore } from './draftStore';
 import { followPlaylistEdits } from './player/followPlaylistEdits';
@@ -16,7 +17,7 @@ import { createQueryClient } from './queryClient';
 import { createSessionStore, type SessionStore } from './sessionStore';
 import { createSyncedStores, type SyncedStores } from './sync/SyncedStores';
 
-export interface AppStores extends SyncedStores {
+export interface AppStores extends BpmStores, SyncedStores {
   activityImport: ActivityImportStore;
   appearance: AppearanceStore;
   build: BuildStore;
@@ -43,6 +44,7 @@ export function createAppStores(services: AppServices): AppStores {
   const queryClient = createQueryClient(services.networkMonitor, session);
   return {
     ...syncedStores,
+    ...createBpmStores(services, { player, queryClient, session }),
     activityImport: createActivityImportStore(services.filePicker, {
       ...syncedStores,
       build,

@@ -3,6 +3,7 @@ import { HttpTransport } from '../services/api/HttpTransport';
 import type { AppServices } from '../services/AppServices';
 import { createHttpExportService } from '../services/httpExportService';
 import { createWebAudioPlayer } from './audio/createWebAudioPlayer';
+import { audioRecorder } from './audioRecorder';
 import { authBrowser } from './authBrowser';
 import { filePicker } from './filePicker';
 import { swingServices } from './golf/swingServices';
@@ -20,6 +21,7 @@ export function createWebServices(): AppServices {
     ...swingServices,
     api: new HttpApiClient(transport),
     audioPlayer: createWebAudioPlayer(transport),
+    audioRecorder,
     authBrowser,
     exportService: createHttpExportService(transport, keyValueStore),
     filePicker,

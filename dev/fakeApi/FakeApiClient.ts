@@ -1,11 +1,14 @@
 import type { Song } from '../../model/song';
 import type { ApiClient } from '../../services/api/ApiClient';
 import type { AuthApi } from '../../services/api/AuthApi';
+import type { BpmApi } from '../../services/api/BpmApi';
 import type { CatalogApi } from '../../services/api/CatalogApi';
 import type { GenerationApi } from '../../services/api/GenerationApi';
 import type { ShareApi } from '../../services/api/ShareApi';
 import type { SyncApi } from '../../services/api/SyncApi';
+import type { UploadApi } from '../../services/api/UploadApi';
 import { DEV_SONGS } from '../catalog/devSongs';
+import { createFakeBpmApi, createFakeUploadApi } from './fakeAudioApis';
 import { createFakeAuthApi } from './fakeAuthApi';
 import { FakeBackend, type FakeBackendOptions } from './FakeBackend';
 import { createFakeCatalogApi } from './fakeCatalogApi';
@@ -17,18 +20,22 @@ import { createFakeSyncApi } from './fakeSyncApi';
 export class FakeApiClient implements ApiClient {
   readonly serverUrl: string;
   readonly auth: AuthApi;
+  readonly bpm: BpmApi;
   readonly catalog: CatalogApi;
   readonly generation: GenerationApi;
   readonly share: ShareApi;
   readonly sync: SyncApi;
+  readonly uploads: UploadApi;
 
   constructor(options: FakeBackendOptions, songs: Song[] = DEV_SONGS) {
     const backend = new FakeBackend(options);
     this.serverUrl = options.serverUrl;
     this.auth = createFakeAuthApi(backend);
+    this.bpm = createFakeBpmApi(backend);
     this.catalog = createFakeCatalogApi(backend, songs);
     this.generation = createFakeGenerationApi(backend, songs);
     this.share = createFakeShareApi(backend, songs);
     this.sync = createFakeSyncApi(backend, songs);
+    this.uploads = createFakeUploadApi(backend);
   }
 }

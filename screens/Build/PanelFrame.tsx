@@ -1,40 +1,22 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import styled from 'styled-components/native';
-import { Gutter } from '../../theme/layout';
-import { SPACING } from '../../theme/themes';
+import { ScrollPanel } from '../../components/ScrollPanel';
 import { ImportStatus } from './import/ImportStatus';
 
-/** Scrolling content above a fixed footer, below the mode switch. */
+/** The panel below the mode switch, with the status of an import above its footer. */
 export function PanelFrame({
   footer,
   children,
 }: PropsWithChildren<{ footer: ReactNode }>): ReactElement {
   return (
-    <>
-      <ScrollView
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-      >
-        {children}
-      </ScrollView>
-      <Footer $gap="sm">
-        <ImportStatus />
-        {footer}
-      </Footer>
-    </>
+    <ScrollPanel
+      footer={
+        <>
+          <ImportStatus />
+          {footer}
+        </>
+      }
+    >
+      {children}
+    </ScrollPanel>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-});
-
-const Footer = styled(Gutter)`
-  margin: ${SPACING.sm}px 0 ${SPACING.md}px;
-`;

@@ -4,6 +4,7 @@ import { FakeApiClient } from '../../dev/fakeApi/FakeApiClient';
 import type { Song } from '../../model/song';
 import { ListenerSet } from '../../services/ListenerSet';
 import { FakeAudioPlayer } from '../fakes/FakeAudioPlayer';
+import { FakeAudioRecorder } from '../fakes/FakeAudioRecorder';
 import { FakeExportService } from '../fakes/FakeExportService';
 import { FakeNetworkMonitor } from '../fakes/FakeNetworkMonitor';
 import { MemoryStore } from '../fakes/MemoryStore';
@@ -29,6 +30,7 @@ export function createTestServices({
       songs,
     ),
     audioPlayer: new FakeAudioPlayer(networkMonitor),
+    audioRecorder: new FakeAudioRecorder(),
     authBrowser: { runFlow: jest.fn() },
     exportService: new FakeExportService(networkMonitor),
     filePicker: { pickFiles: jest.fn().mockResolvedValue([]) },
