@@ -14,6 +14,7 @@ import { SimulatedDevice, type ProtocolVariant } from './SimulatedDevice';
 
 const HALF_DAY_MS = 12 * 3600 * 1000;
 const CLOCK_OFFSETS_MS = [-HALF_DAY_MS, 0, HALF_DAY_MS];
+const MESSAGE_LOSS_RATE = 0.2;
 const OPERATIONS_PER_AUDIT = 250;
 /** More frequent, because the next edit of a duplicate hides it. */
 const OPERATIONS_PER_DUPLICATE_AUDIT = 10;
@@ -77,11 +78,10 @@ export class SyncSimulation {
       [3, device => this.editSettings(device)],
       [3, device => this.createOrDeleteMeasure(device)],
       [
-        20,
+        24,
         ({ app }) => app.clock.advanceTimers(drawInteger(random, 0, 10_000)),
       ],
-      [28, device => this.deliverMessages(device)],
-      [6, ({ connection }) => connection.failCall()],
+      [30, device => this.deliverMessages(device)],
       [2, ({ connection }) => connection.deliverLateRequests()],
       [6, device => device.setOnline(random() < 0.75)],
       [2, device => this.restartDevice(device)],
@@ -169,8 +169,9 @@ export class SyncSimulation {
   }
 
   private async deliverMessages({ connection }: SimulatedDevice) {
-    for (let count = drawInteger(this.random, 1, 7); count > 0; count -= 1) {
-      await connection.deliverMessage();
+    for (let count = drawInteger(this.random, 1, 12); count > 0; count -= 1) {
+      const isLost = this.random() < MESSAGE_LOSS_RATE;
+      await (isLost ? connection.failCall() : connection.deliverMessage());
     }
   }
 

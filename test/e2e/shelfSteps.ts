@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
+import { HttpApiClient } from '../../services/api/HttpApiClient';
+import { HttpTransport } from '../../services/api/HttpTransport';
+import { MemoryTokenStore } from '../fakes/MemoryTokenStore';
+import { clickButton } from './fixtures';
+import type { Backend } from './startBackend';
+
+const LONG_PRESS_MS = 900;
+
+/** Signs in outside the browser, as another device would. */
+export async function connectDevice(
+  { url, mailbox }: Backend,
+  email = `${randomUUID().slice(0, 8)}@example.com`,
+) {
+  const api = new HttpApiClient(new HttpTransport(url, new MemoryTokenStore()));
+  await api.auth.requestCode(email);
+  await api.auth.verifyCode({ email, code: mailbox.getLatestCode(email) });
+  return { api, email };
+}
+
+export function getPlaylistRows(page: Page) {
+  return page.getByRole('button', { name: /, \w+ playlist, / });
+}
+
+export async function renameFirstPlaylist(page: Page, title: string) {
+  await getPlaylistRows(page).first().click({ delay: LONG_PRESS_MS });
+  await clickButton(page, 'Rename');
+  await page.getByRole('textbox', { name: 'Name' }).fill(title);
+  await clickButton(page, 'Save name');
+}
