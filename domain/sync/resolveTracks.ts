@@ -85,7 +85,7 @@ function redactTrack(
     ...NO_MEDIA,
     songId: `ffffffff-ffff-4fff-bfff-${String(index).padStart(12, '0')}`,
     title: PRIVATE_TRACK_TITLE,
-    artist: '',
+    artist: 'Not shared',
     isrc: null,
     isPrivate: true,
     scores: null,

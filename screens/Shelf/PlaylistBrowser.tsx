@@ -33,7 +33,7 @@ const FIXED_SCROLL_POSITION = { disabled: true };
 /** The saved playlists, with their search, sort and filter. */
 export function PlaylistBrowser(): ReactElement {
   const { shelf, sync } = useStores();
-  const { isWide } = useLayoutSize();
+  const columnCount = useLayoutSize().isWide ? 2 : 1;
   const playlists = useStore(shelf, state => state.playlists);
   const listRef = useRef<FlashListRef<ShelfItem>>(null);
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
@@ -62,9 +62,11 @@ export function PlaylistBrowser(): ReactElement {
         <ShelfSearch filters={filters} onChange={changeFilters} />
       </Section>
       <FlashList
+        // FlashList keeps the row heights of a grid when `numColumns` changes.
+        key={columnCount}
         ref={listRef}
         data={items}
-        numColumns={isWide ? 2 : 1}
+        numColumns={columnCount}
         keyExtractor={({ playlist }) => playlist.id}
         renderItem={({ item }) => (
           <PlaylistRow {...item} onOpenMenu={openMenu} />

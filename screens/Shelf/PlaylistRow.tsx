@@ -67,7 +67,9 @@ export const PlaylistRow = memo(function PlaylistRowView({
               color="textSecondary"
               size={SIZES.iconSmall}
             />
-            <Caption numberOfLines={2}>{detail}</Caption>
+            <Caption numberOfLines={matchedTrack ? 1 : undefined}>
+              {detail}
+            </Caption>
           </Row>
           <TagLine $wrap>
             <TempoTag target={playlist} />

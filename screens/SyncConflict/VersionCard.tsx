@@ -81,9 +81,9 @@ function describeVersion(
 ): Record<string, string> {
   const movedTrack = findFirstMovedTrack(playlist, other);
   return {
+    Title: playlist.title,
     Songs: `${playlist.tracks.length} · ${formatMinutes(playlist.totalS)}`,
     Tempo: formatTempoTarget(playlist),
-    Title: playlist.title,
     'Only here': formatTrackTitles(listUniqueTracks(playlist, other)),
     ...(movedTrack && {
       Order: `${movedTrack.position + 1}. ${movedTrack.title}`,

@@ -1,5 +1,5 @@
-import type { z } from 'zod';
-import { createStore } from 'zustand';
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
 import { createUuid } from '../../domain/createUuid';
 import {
   createEntrySchema,
@@ -14,6 +14,9 @@ import { ListenerSet } from '../../services/ListenerSet';
 import { StoredValue } from '../StoredValue';
 import { StorageFullError } from './StorageFullError';
 
+/** Compiling the schema costs about as much as validating this many entries without it. */
+const MIN_COMPILED_ENTRY_COUNT = 60;
+
 export type Entries<Value> = ReadonlyMap<string, SyncEntry<Value>>;
 export type EntryUpdate<Value> = (entry: SyncEntry<Value>) => SyncEntry<Value>;
 
@@ -25,13 +28,13 @@ export class EntryTable<Value> {
   readonly cache = createStore<Entries<Value>>(() => new Map());
   /** Emits after each edit by the user. */
   readonly editListeners = new ListenerSet<{ isStored: boolean }>();
-  private readonly entrySchema: z.ZodType<SyncEntry<Value>>;
+  private entrySchema: z.ZodType<SyncEntry<Value>>;
   private keyPrefix = '';
 
   constructor(
     private readonly keyValueStore: KeyValueStore,
     private readonly name: string,
-    valueSchema: z.ZodType<Value>,
+    private readonly valueSchema: z.ZodType<Value>,
   ) {
     this.entrySchema = createEntrySchema(valueSchema);
     keyValueStore.subscribeToExternalChanges?.(key => {
@@ -46,6 +49,9 @@ export class EntryTable<Value> {
   load(ownerKeyPrefix: string): boolean {
     this.keyPrefix = `${ownerKeyPrefix}${this.name}/`;
     const ids = this.listStoredIds();
+    if (ids.length >= MIN_COMPILED_ENTRY_COUNT) {
+      this.entrySchema = z.compile(createEntrySchema(this.valueSchema));
+    }
     const entries = ids
       .map(id => [id, this.readEntry(id)] as const)
       .filter(([, entry]) => !isEmpty(entry));

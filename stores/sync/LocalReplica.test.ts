@@ -183,6 +183,13 @@ describe('two tabs', () => {
   });
 });
 
+it('loads a large Shelf unchanged after a restart', async () => {
+  const phone = await createSignedInDevice();
+  Array.from({ length: 100 }, () => phone.addPlaylist());
+
+  expect(createDevice(phone).listPlaylists()).toEqual(phone.listPlaylists());
+});
+
 describe('an invalid stored playlist', () => {
   async function launchWithInvalidPlaylist() {
     const { phone, id } = await createDevicePair();

@@ -33,10 +33,8 @@ export function createSyncedStores(
   session: SessionStore,
   clock: Clock = SYSTEM_CLOCK,
 ): SyncedStores {
-  const replica = new LocalReplica(
-    services.keyValueStore,
-    session.getState().user?.id ?? null,
-  );
+  const getUserId = (): string | null => session.getState().user?.id ?? null;
+  const replica = new LocalReplica(services.keyValueStore, getUserId());
   const undoablePlaylistIds = new Set<string>();
   const table = replica.records;
 
@@ -49,7 +47,7 @@ export function createSyncedStores(
   return {
     shelf: createShelfStore({
       table: replica.playlists,
-      session,
+      getUserId,
       undoablePlaylistIds,
       clock,
     }),

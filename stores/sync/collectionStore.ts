@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { createStore, type StoreApi } from 'zustand';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { getLocalValue, type SyncEntry } from '../../domain/sync/SyncEntry';
 import type { RecordFields, RecordKind, SettingsKind } from '../../model/sync';

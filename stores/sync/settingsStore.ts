@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { createStore, type StoreApi } from 'zustand';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isSameJson } from '../../domain/sync/isSameJson';
 import {
   EMPTY_ENTRY,

@@ -1,4 +1,4 @@
-import { createStore, type StoreApi } from 'zustand';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createUuid } from '../../domain/createUuid';
 import {
   applySnapshot,
@@ -8,7 +8,6 @@ import {
   type SyncEntry,
 } from '../../domain/sync/SyncEntry';
 import { playlistSchema, type Playlist } from '../../model/playlist';
-import type { SessionStore } from '../sessionStore';
 import type { Clock } from './Clock';
 import type { EntryTable } from './EntryTable';
 import {
@@ -39,14 +38,14 @@ export type ShelfStore = StoreApi<ShelfState>;
 
 interface ShelfStoreOptions {
   table: EntryTable<Playlist>;
-  session: SessionStore;
+  getUserId(): string | null;
   undoablePlaylistIds: Set<string>;
   clock: Clock;
 }
 
 export function createShelfStore({
   table,
-  session,
+  getUserId,
   undoablePlaylistIds,
   clock,
 }: ShelfStoreOptions): ShelfStore {
@@ -70,10 +69,6 @@ export function createShelfStore({
       });
     },
   }));
-
-  function getUserId(): string | undefined {
-    return session.getState().user?.id;
-  }
 
   function savePlaylist(playlist: Playlist): boolean {
     if (!getUserId()) {

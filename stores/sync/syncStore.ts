@@ -1,4 +1,4 @@
-import { createStore, type StoreApi } from 'zustand';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ApiError, getErrorMessage } from '../../model/errors';
 import type { AppServices } from '../../services/AppServices';
 import { selectIsSignedIn, type SessionStore } from '../sessionStore';

@@ -1,5 +1,5 @@
 import { clickButton, openTab, signIn } from '../e2e/fixtures';
-import { connectDevice, getPlaylistRows } from '../e2e/shelfSteps';
+import { connectDevice } from '../e2e/shelfSteps';
 import { createPutRequest } from '../factories/mutations';
 import { createTrack } from '../factories/playlist';
 import { storePlaylist } from '../sync/serverPlaylists';
@@ -14,7 +14,7 @@ test('share sheet', async ({ page, context, backend, captureScreen }) => {
   await storePlaylist(api, 'Tuesday tempo');
   await signIn(page, backend, email);
   await openTab(page, 'Shelf');
-  await getPlaylistRows(page).click();
+  await clickButton(page, 'More actions for Tuesday tempo');
 
   await context.setOffline(true);
   await clickButton(page, 'Share');
