@@ -1,6 +1,7 @@
 import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { z } from 'zod';
 import type { PlaylistChange } from '../../domain/sync/selectChangePage';
-import type { Playlist } from '../../model/playlist';
+import { playlistSchema, type Playlist } from '../../model/playlist';
 import type { Database, Tables } from '../database/Database';
 import {
   allocateChangeNumber,
@@ -8,6 +9,9 @@ import {
 } from '../sync/changeRepository';
 
 type PlaylistRow = Selectable<Tables['playlists']>;
+
+/** Parsing supplies the defaults of fields that are newer than the row. */
+const contentSchema = z.compile(playlistSchema.nullable());
 
 /** Returns null for an id that the user has never stored. */
 export async function findPlaylistChange(
@@ -135,5 +139,5 @@ function convertToChange({
   content,
   changeNumber,
 }: PlaylistRow): PlaylistChange {
-  return { id, playlist: content, changeNumber };
+  return { id, playlist: contentSchema.parse(content), changeNumber };
 }

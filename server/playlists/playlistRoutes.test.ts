@@ -127,6 +127,21 @@ it('pages GET /playlists', async () => {
   expect(lastPage).toMatchObject({ cursor: null, hasMore: false });
 });
 
+it('reads a playlist that was stored before a field existed', async () => {
+  const { sendRequest, user, playlists } = await createAccountWithPlaylists(1);
+  await testServer.database
+    .updateTable('playlists')
+    .set({
+      content: JSON.stringify({ ...playlists[0], shortfallS: undefined }),
+    })
+    .where('userId', '=', user.id)
+    .execute();
+
+  const response = await sendRequest('GET', '/playlists');
+
+  expect(response.json().playlists).toEqual(playlists);
+});
+
 describe('limits', () => {
   it('refuses a playlist beyond the account limit', async () => {
     const { sendRequest } =

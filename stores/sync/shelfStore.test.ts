@@ -134,6 +134,16 @@ describe('conflicts', () => {
     expect(phone.listPlaylists()).toMatchObject([{ syncState: 'synced' }]);
   });
 
+  it('makes the copy of a deleted playlist an ordinary one on its next edit', async () => {
+    const { phone, id } = await createConflict();
+    await phone.syncNow();
+    phone.deletePlaylist(id);
+
+    phone.renamePlaylist(phone.listPlaylists()[0].id, 'Kept');
+
+    expect(phone.listPlaylists()).toMatchObject([{ conflictOfId: null }]);
+  });
+
   it('keeps one copy of a version that is edited again during its upload', async () => {
     const { phone, id } = await createConflict();
     interceptNextResponse(phone, 'putPlaylist', () =>

@@ -75,9 +75,14 @@ export function createShelfStore({
       throw new Error('savePlaylist requires a session with a user');
     }
     const updatedAt = clock.getTimestamp();
+    // An edit makes the copy of a deleted playlist an ordinary playlist.
+    const hasOriginal =
+      playlist.conflictOfId !== null &&
+      playlist.conflictOfId in store.getState().playlists;
+    const conflictOfId = hasOriginal ? playlist.conflictOfId : null;
     return table.queueValue(
       playlist.id,
-      playlistSchema.parse({ ...playlist, updatedAt }),
+      playlistSchema.parse({ ...playlist, updatedAt, conflictOfId }),
       updatedAt,
     );
   }

@@ -143,6 +143,21 @@ describe('failures', () => {
     },
   );
 
+  it('reports why a record was refused', async () => {
+    const phone = await createSignedInDevice();
+    vi.spyOn(phone.api.sync, 'putRecord').mockRejectedValue(
+      new ApiError('quota_exceeded', 'Full.'),
+    );
+
+    phone.profile.getState().updateFields({ heightCm: 180 });
+    await phone.syncNow();
+
+    expect(phone.sync.getState()).toMatchObject({
+      errorMessage: 'Full.',
+      pendingCount: 1,
+    });
+  });
+
   it('sends a refused edit again in the next sync', async () => {
     const phone = await createSignedInDevice();
     vi.spyOn(phone.api.sync, 'putPlaylist').mockRejectedValueOnce(

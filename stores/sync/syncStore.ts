@@ -21,7 +21,7 @@ export interface SyncStoreState {
   pendingCount: number;
   /** The time of the last complete sync since launch or sign-in, in ISO 8601 format. */
   lastSuccessAt: string | null;
-  /** Why the last sync failed, or null if it succeeded. */
+  /** Why the last sync failed or a record was refused. A refused playlist has its own message. */
   errorMessage: string | null;
   /** Increases each time that an edit is refused because the storage is full. */
   storageFailureCount: number;
@@ -79,6 +79,13 @@ export function createSyncStore({
     );
   }
 
+  function findRecordRejection(): string | null {
+    const entries = [...replica.records.cache.getState().values()];
+    return (
+      entries.find(entry => entry.rejectionMessage)?.rejectionMessage ?? null
+    );
+  }
+
   function scheduleRun(delayMs: number): void {
     cancelTimer?.();
     const blockedStatus = getBlockedStatus();
@@ -118,7 +125,7 @@ export function createSyncStore({
       store.setState({
         status: getBlockedStatus() ?? 'idle',
         lastSuccessAt: clock.getTimestamp(),
-        errorMessage: null,
+        errorMessage: findRecordRejection(),
       });
     } catch (error) {
       if (!signal.aborted) {

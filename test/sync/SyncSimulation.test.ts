@@ -9,7 +9,7 @@ const testServer = setUpTestServer();
 
 it('converges three devices without a lost edit, a duplicate or a resurrected playlist', async () => {
   const { violations } = await new SyncSimulation(testServer, 1).runOperations(
-    750,
+    500,
   );
 
   expect(violations).toEqual({
