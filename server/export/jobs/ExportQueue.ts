@@ -24,7 +24,7 @@ export class ExportQueue {
   private readonly boss: PgBoss;
   private readonly activeRuns = new Map<AbortController, Promise<void>>();
   private pendingPoll = Promise.resolve();
-  private pollingTimer: NodeJS.Timeout | undefined;
+  private pollingTimer: ReturnType<typeof setInterval> | undefined;
 
   constructor(private readonly context: ServerContext) {
     this.boss = new PgBoss({
