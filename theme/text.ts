@@ -19,6 +19,7 @@ function createTextStyle(
   color: ColorName,
 ): ReturnType<typeof css<TextStyleProps>> {
   return css<TextStyleProps>`
+    min-width: 0px;
     font-size: ${fontSize}px;
     font-family: '${({ $weight = weight }) => FONTS[$weight]}';
     color: ${({ theme, $color = color }) => theme.colors[$color]};
