@@ -7,6 +7,7 @@ import {
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import { Buffer } from 'buffer';
+import { Platform } from 'react-native';
 import { read, stat, unlink } from 'react-native-fs';
 import type { FileKind, FilePicker, PickedFile } from '../services/FilePicker';
 import { appendFilePart } from './appendFilePart';
@@ -37,7 +38,7 @@ export const filePicker: FilePicker = {
   },
 };
 
-/** Copies the document on first use, so that a file over a size limit is refused without a copy. */
+/** On Android, copies the document on first use, so that a file over a size limit is refused without a copy. */
 async function createPickedFile(
   document: DocumentPickerResponse,
 ): Promise<PickedFile> {
@@ -48,14 +49,25 @@ async function createPickedFile(
   const getLocalPath = async (): Promise<string> =>
     decodeURIComponent((await getLocalUri()).replace('file://', ''));
 
+  // iOS has already imported the document into a temporary directory, which it may clear while the
+  // file waits in the upload queue. There, `keepLocalCopy` only moves the file.
+  if (Platform.OS === 'ios') {
+    await getLocalUri();
+  }
+
   return {
     name,
     sizeBytes: document.size ?? (await stat(await getLocalPath())).size,
-    readBytes: async (offset, length) =>
-      Buffer.from(
+    async readBytes(offset, length) {
+      // For a `length` of 0, `read` returns the rest of the file on iOS.
+      if (length <= 0) {
+        return new Uint8Array();
+      }
+      return Buffer.from(
         await read(await getLocalPath(), length, offset, 'base64'),
         'base64',
-      ),
+      );
+    },
     async appendToFormData(formData, fieldName) {
       appendFilePart(formData, fieldName, {
         uri: await getLocalUri(),

@@ -10,9 +10,11 @@ export const shareService: ShareService = {
   },
   copyText: async text => Clipboard.setString(text),
   async saveFile({ name, mimeType, text }) {
-    await writeFile(`${CachesDirectoryPath}/${name}`, text, 'utf8');
+    // On Android, react-native-fs parses the path as a URI and would write to another file.
+    const fileName = name.replace(/[#%:?]/g, '_');
+    await writeFile(`${CachesDirectoryPath}/${fileName}`, text, 'utf8');
     await Share.open({
-      url: `file://${CachesDirectoryPath}/${encodeURIComponent(name)}`,
+      url: `file://${CachesDirectoryPath}/${encodeURIComponent(fileName)}`,
       type: mimeType,
       failOnCancel: false,
     });
