@@ -1,0 +1,20 @@
+/** Runs after `npm run android`, which reverses only Metro's port. */
+import { execFileSync } from 'node:child_process';
+import path from 'node:path';
+import { DEV_PORT, IDENTITY_PORT, STREAMING_PORT } from '../devSettings';
+
+const adbPath = process.env.ANDROID_HOME
+  ? path.join(process.env.ANDROID_HOME, 'platform-tools', 'adb')
+  : 'adb';
+
+function listDeviceSerials(): string[] {
+  const output = execFileSync(adbPath, ['devices'], { encoding: 'utf8' });
+  return Array.from(output.matchAll(/^(.+)\tdevice$/gm), match => match[1]);
+}
+
+for (const serial of listDeviceSerials()) {
+  for (const port of [DEV_PORT, IDENTITY_PORT, STREAMING_PORT]) {
+    const socket = `tcp:${port}`;
+    execFileSync(adbPath, ['-s', serial, 'reverse', socket, socket]);
+  }
+}
