@@ -11,17 +11,23 @@ import { ToastHost } from './components/ToastHost';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { AppServices } from './services/AppServices';
 import { ServicesContext } from './services/ServicesContext';
-import { createAppStores } from './stores/AppStores';
+import { createAppStores, type AppStores } from './stores/AppStores';
 import { StoresContext } from './stores/StoresContext';
 
 interface AppProps {
   services: AppServices;
+  /** For an entry point that can mount App more than once. By default, each mount creates its own. */
+  existingStores?: AppStores;
   /** Called when the first screen has rendered. */
   onReady?(): void;
 }
 
-export function App({ services, onReady }: AppProps): ReactElement {
-  const [stores] = useState(() => createAppStores(services));
+export function App({
+  services,
+  existingStores,
+  onReady,
+}: AppProps): ReactElement {
+  const [stores] = useState(() => existingStores ?? createAppStores(services));
   return (
     <ServicesContext value={services}>
       <StoresContext value={stores}>
