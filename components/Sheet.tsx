@@ -104,7 +104,7 @@ export function Sheet({
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={dismissSheet}
     >
-      <GestureHandlerRootView>
+      <GestureHandlerRootView onAccessibilityEscape={dismissSheet}>
         <Animated.View
           style={[
             StyleSheet.absoluteFill,

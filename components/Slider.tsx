@@ -75,7 +75,8 @@ export function Slider({
   return (
     <View
       accessible
-      role="slider"
+      // On iOS, role="slider" does not set the trait that lets VoiceOver adjust the value.
+      accessibilityRole="adjustable"
       tabIndex={0}
       aria-label={label}
       aria-valuemin={min}

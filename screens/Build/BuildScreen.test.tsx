@@ -64,13 +64,13 @@ describe('Tempo mode', () => {
     await renderApp();
 
     fireEvent(
-      screen.getByRole('slider', { name: 'Length' }),
+      screen.getByRole('adjustable', { name: 'Length' }),
       'accessibilityAction',
       { nativeEvent: { actionName: 'increment' } },
     );
 
     expect(
-      screen.getByRole('slider', { name: 'Length' }),
+      screen.getByRole('adjustable', { name: 'Length' }),
     ).toHaveAccessibilityValue({ text: '35 min' });
   });
 

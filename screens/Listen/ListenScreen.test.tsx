@@ -101,7 +101,7 @@ it('renders the seek bar on progress, and no track list', async () => {
   const playlistRow = screen.getByRole('button', { name: /^A, / });
   await pressButton('Listen');
   await advanceClock(0.5);
-  const seekBar = screen.getByRole('slider', { name: 'Position' });
+  const seekBar = screen.getByRole('adjustable', { name: 'Position' });
   await pressButton('Queue');
   const queueRow = screen.getByRole('button', { name: /^Now playing, A/ });
 

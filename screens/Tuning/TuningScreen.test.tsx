@@ -1,6 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DEV_SONGS } from '../../dev/catalog/devSongs';
-import { advanceTime, enterText, pressButton, pressByRole, renderApp, setOnline } from '../../test/phone/renderApp';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  pressByRole,
+  renderApp,
+  setOnline,
+} from '../../test/phone/renderApp';
 
 async function openTuning() {
   const services = await renderApp();
@@ -16,7 +23,9 @@ async function addSeed({ title }) {
 }
 
 function incrementSlider(name) {
-  fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
 }
 
 async function getFittingSongCount() {
@@ -39,13 +48,18 @@ it('acceptance 8: a sixth seed is blocked with "Maximum 5"', async () => {
 
 it('generates with the applied tuning', async () => {
   const [song] = DEV_SONGS;
-  const generatePlaylist = jest.spyOn((await openTuning()).api.generation, 'generatePlaylist');
+  const generatePlaylist = jest.spyOn(
+    (await openTuning()).api.generation,
+    'generatePlaylist',
+  );
   await pressByRole('checkbox', 'Rock');
   await pressButton('Add artist');
   await enterText('Search artists', song.artist);
   await pressButton(song.artist);
   await addSeed(song);
-  ['Tolerance', 'Popularity', 'Taste', `Lean toward ${song.artist}`].forEach(incrementSlider);
+  ['Tolerance', 'Popularity', 'Taste', `Lean toward ${song.artist}`].forEach(
+    incrementSlider,
+  );
   await pressByRole('switch', 'Hide explicit songs');
   await pressByRole('switch', 'Allow half and double time');
 
@@ -89,7 +103,9 @@ it('restores the defaults on Reset', async () => {
 
   await pressButton('Reset');
 
-  expect(screen.getByRole('slider', { name: 'Tolerance' })).toHaveAccessibilityValue({ now: 2 });
+  expect(
+    screen.getByRole('adjustable', { name: 'Tolerance' }),
+  ).toHaveAccessibilityValue({ now: 2 });
 });
 
 it('loads the genres when the connection returns', async () => {
@@ -100,5 +116,7 @@ it('loads the genres when the connection returns', async () => {
 
   await setOnline(services, true);
 
-  expect(await screen.findByRole('checkbox', { name: 'Rock' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('checkbox', { name: 'Rock' }),
+  ).toBeOnTheScreen();
 });
