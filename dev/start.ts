@@ -6,11 +6,13 @@ import {
   DEV_PORT,
   DEV_STATUS_PATH,
   FAKE_SIGN_IN_CODE,
+  IDENTITY_PORT,
+  METRO_PORT,
+  STREAMING_PORT,
   type DevStatus,
 } from './devSettings';
+import { forwardToLoopback } from './phone/forwardToLoopback';
 import { createDevServer } from './server/createDevServer';
-
-const METRO_PORT = 8081;
 
 const databaseUrl = process.env.DATABASE_URL;
 const host = process.env.DEV_HOST ?? '127.0.0.1';
@@ -32,6 +34,10 @@ const viteServer = await createViteServer({
   server: { host, port: DEV_PORT, strictPort: true },
 });
 await viteServer.listen();
+if (!['127.0.0.1', 'localhost'].includes(host)) {
+  forwardToLoopback(host, IDENTITY_PORT);
+  forwardToLoopback(host, STREAMING_PORT);
+}
 startMetro();
 
 console.log(`Web client: ${publicUrl}`);

@@ -1,7 +1,12 @@
-/** Runs after `npm run android`, which reverses only Metro's port. */
+/** Makes the ports of `npm run dev` available on the loopback address of each Android device. */
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
-import { DEV_PORT, IDENTITY_PORT, STREAMING_PORT } from '../devSettings';
+import {
+  DEV_PORT,
+  IDENTITY_PORT,
+  METRO_PORT,
+  STREAMING_PORT,
+} from '../devSettings';
 
 const adbPath = process.env.ANDROID_HOME
   ? path.join(process.env.ANDROID_HOME, 'platform-tools', 'adb')
@@ -13,7 +18,7 @@ function listDeviceSerials(): string[] {
 }
 
 for (const serial of listDeviceSerials()) {
-  for (const port of [DEV_PORT, IDENTITY_PORT, STREAMING_PORT]) {
+  for (const port of [DEV_PORT, IDENTITY_PORT, METRO_PORT, STREAMING_PORT]) {
     const socket = `tcp:${port}`;
     execFileSync(adbPath, ['-s', serial, 'reverse', socket, socket]);
   }

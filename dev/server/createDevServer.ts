@@ -5,7 +5,7 @@ import { migrateDatabase } from '../../server/database/migrateDatabase';
 import { createDirectoryMediaStore } from '../../server/media/MediaStore';
 import type { Server } from '../../server/ServerContext';
 import { seedDevCatalog } from '../catalog/seedDevCatalog';
-import { DEV_PORT } from '../devSettings';
+import { IDENTITY_PORT, STREAMING_PORT } from '../devSettings';
 import { startFakeStreaming } from '../export/startFakeStreaming';
 import { claimDatabase } from './claimDatabase';
 import {
@@ -29,9 +29,11 @@ export async function createDevServer(
   await seedDevCatalog(database);
   const { issuer } = await startLocalIssuer(
     () => LOCAL_IDENTITY_CLAIMS,
-    DEV_PORT + 1,
+    IDENTITY_PORT,
   );
-  const streaming = await startFakeStreaming(publicUrl, { port: DEV_PORT + 2 });
+  const streaming = await startFakeStreaming(publicUrl, {
+    port: STREAMING_PORT,
+  });
 
   return createServer({
     config: {
