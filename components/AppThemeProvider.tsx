@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { useStores } from '../stores/StoresContext';
@@ -18,7 +18,6 @@ export function AppThemeProvider({
     (appearance === 'system' ? systemScheme : appearance) === 'light';
   return (
     <ThemeProvider theme={isLight ? LIGHT_THEME : DARK_THEME}>
-      <StatusBar barStyle={isLight ? 'dark-content' : 'light-content'} />
       {children}
     </ThemeProvider>
   );

@@ -51,7 +51,13 @@ export function RootNavigator({ onReady }: { onReady?(): void }): ReactElement {
       documentTitle={DOCUMENT_TITLE_OPTIONS}
       onReady={onReady}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          // React Native's StatusBar calls a UIApplication method that iOS 27 ignores.
+          statusBarStyle: theme.isDark ? 'light' : 'dark',
+        }}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="PlaylistDetail" component={PlaylistDetailScreen} />
         <Stack.Screen name="ExportSettings" component={ExportSettingsScreen} />
