@@ -4,7 +4,9 @@ import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
+import { TextButton } from '../../components/TextButton';
 import type { Navigation } from '../../navigation/routes';
+import { useServices } from '../../services/ServicesContext';
 import { useStores } from '../../stores/StoresContext';
 import { useRequireSignIn } from '../SignIn/useRequireSignIn';
 import { AccountHeader } from './AccountHeader';
@@ -15,6 +17,7 @@ import { SignOutButton } from './SignOutButton';
 
 export function ProfileScreen(): ReactElement {
   const navigation = useNavigation<Navigation>();
+  const { api, shareService } = useServices();
   const requireSignIn = useRequireSignIn();
   const user = useStore(useStores().session, state => state.user);
 
@@ -43,6 +46,10 @@ export function ProfileScreen(): ReactElement {
           />
         </>
       )}
+      <TextButton
+        label="Privacy"
+        onPress={() => shareService.openUrl(`${api.serverUrl}/privacy.html`)}
+      />
     </Screen>
   );
 }

@@ -1,0 +1,75 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <link rel="icon" href="/logo.svg" />
+    <title>Privacy · Instep</title>
+    <style>
+      body {
+        max-width: 560px;
+        margin: 0 auto;
+        padding: 32px 16px;
+        background: #000;
+        color: #a2abad;
+        font:
+          17px/1.5 system-ui,
+          sans-serif;
+      }
+      h1,
+      h2 {
+        color: #fff;
+        line-height: 1.2;
+      }
+      a {
+        color: #7fd6d6;
+      }
+    </style>
+  </head>
+  <body>
+    <main>
+      <a href="/"
+        ><img src="/logo.svg" alt="Instep" width="56" height="56"
+      /></a>
+      <h1>Privacy</h1>
+      <p>
+        Instep has no adverts and no tracking. You can build and play playlists
+        without an account.
+      </p>
+      <h2>What your account holds</h2>
+      <ul>
+        <li>Your email address, and your name, height and settings.</li>
+        <li>Your playlists, run settings and swing times.</li>
+        <li>The rides you import, including their route.</li>
+        <li>The songs you choose to keep. Only you can find or play them.</li>
+      </ul>
+      <h2>Camera, microphone and files</h2>
+      <p>
+        Swing video and motion are read on your device and never sent. A
+        recording or a track that you send to find its tempo is analysed and
+        discarded.
+      </p>
+      <h2>What others get</h2>
+      <p>
+        A share link shows a playlist's name, songs, tempos and hills. It never
+        shows who you are or where you rode, and you can turn it off.
+      </p>
+      <p>
+        When you export, the service that you pick gets the playlist's name and
+        songs. Instep keeps that connection, encrypted, until you disconnect it.
+        Export to YouTube Music uses YouTube API Services, under the
+        <a href="https://www.youtube.com/t/terms">YouTube Terms of Service</a>
+        and the
+        <a href="https://policies.google.com/privacy">Google Privacy Policy</a>.
+      </p>
+      <p>
+        Some artwork and previews load from the music service that hosts them.
+      </p>
+      <h2>Deleting it all</h2>
+      <p>
+        Open Profile and choose <a href="/profile">Delete account</a>. Your data
+        and files are removed, and your share links stop working.
+      </p>
+    </main>
+  </body>
+</html>
