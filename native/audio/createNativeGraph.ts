@@ -3,6 +3,7 @@ import {
   type AudioScheduledSourceNode,
 } from 'react-native-audio-api';
 import type { AudioGraph } from '../../services/audio/AudioGraph';
+import { createSourceChain } from '../../services/audio/createSourceChain';
 
 /**
  * The library's time stretcher emits nothing until it has 70 ms of input, and its search window
@@ -19,27 +20,36 @@ export interface NativeGraph extends AudioGraph {
 export function createNativeGraph(): NativeGraph {
   const context = new AudioContext();
   const endedListeners = new Map<AudioScheduledSourceNode, () => void>();
+
+  function setEndedListener(
+    source: AudioScheduledSourceNode,
+    listener: (() => void) | null,
+  ): void {
+    source.onEnded = listener;
+    if (listener) {
+      endedListeners.set(source, listener);
+    } else {
+      endedListeners.delete(source);
+    }
+  }
+
   return {
     context,
     decodeAudio: bytes => context.decodeAudioData(bytes),
 
-    createStretchedSource(rate) {
+    createStretchedSource(buffer, rate) {
       const source = context.createBufferSource({ pitchCorrection: true });
       source.playbackRate.value = rate;
       // The source reads up to 0.8 % faster than the stretcher plays, and would end that much too
       // early. A looping source runs until its stop time.
       source.loop = true;
-      return { source, output: source, latencyS: STRETCH_LATENCY_S };
+      return {
+        ...createSourceChain(source, buffer, setEndedListener),
+        latencyS: STRETCH_LATENCY_S,
+      };
     },
 
-    setEndedListener(source: AudioScheduledSourceNode, listener) {
-      source.onEnded = listener;
-      if (listener) {
-        endedListeners.set(source, listener);
-      } else {
-        endedListeners.delete(source);
-      }
-    },
+    setEndedListener,
 
     async suspendRendering() {
       await context.suspend();

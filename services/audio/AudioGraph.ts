@@ -6,11 +6,11 @@ interface GraphParam {
   linearRampToValueAtTime(value: number, timeS: number): unknown;
 }
 
-export interface GraphNode {
+interface GraphNode {
   connect(destination: GraphNode | GraphParam): unknown;
 }
 
-export interface SourceNode extends GraphNode {
+interface SourceNode extends GraphNode {
   start(timeS: number): void;
   stop(timeS: number): void;
 }
@@ -32,19 +32,20 @@ interface GraphContext {
   createOscillator(): SourceNode & { frequency: GraphParam };
 }
 
-/** A buffer source and the processing that follows it. */
+/** A source of one buffer, and the processing that follows it. */
 export interface SourceChain {
-  source: BufferSourceNode;
   output: GraphNode;
-  /** The delay from `source` to `output`. */
+  /** The delay from the source to `output`. */
   latencyS: number;
-  releaseNodes?(): void;
+  /** The buffer's position `offsetS` reaches `output` at `timeS + latencyS`. Output after `endTimeS` is unused. */
+  startSource(timeS: number, offsetS: number, endTimeS: number): void;
+  releaseSource(): void;
 }
 
 export interface AudioGraph {
   context: GraphContext;
   decodeAudio(bytes: ArrayBuffer): Promise<DecodedBuffer>;
   /** Returns a chain that plays at `rate` and at the original pitch. */
-  createStretchedSource(rate: number): SourceChain;
+  createStretchedSource(buffer: DecodedBuffer, rate: number): SourceChain;
   setEndedListener(source: SourceNode, listener: (() => void) | null): void;
 }

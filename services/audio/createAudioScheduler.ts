@@ -1,7 +1,8 @@
 import type { Tone } from '../../domain/playback/Tone';
 import type { HttpTransport } from '../api/HttpTransport';
 import type { AudioScheduler, Cancel, ClipSchedule } from '../AudioPlayer';
-import type { AudioGraph, DecodedBuffer, SourceChain } from './AudioGraph';
+import type { AudioGraph, DecodedBuffer } from './AudioGraph';
+import { createSourceChain } from './createSourceChain';
 
 /** Covers a whole song on a slow mobile connection. */
 const DOWNLOAD_TIMEOUT_MS = 90_000;
@@ -50,13 +51,15 @@ function scheduleBuffer(
   { startTimeS, endTimeS, offsetS, rate, fadeOutS }: ClipSchedule,
 ): Cancel {
   const { context } = graph;
-  const { source, output, latencyS, releaseNodes } = createSource(graph, rate);
-  // On a phone this copies the samples, which takes time, so the clock is read afterwards.
-  source.buffer = buffer;
-  graph.setEndedListener(source, () => {
-    graph.setEndedListener(source, null);
-    source.buffer = null;
-  });
+  // This can copy the samples, which takes time, so the clock is read afterwards.
+  const { output, latencyS, startSource, releaseSource } =
+    rate === 1
+      ? createSourceChain(
+          context.createBufferSource(),
+          buffer,
+          graph.setEndedListener,
+        )
+      : graph.createStretchedSource(buffer, rate);
 
   const audibleTimeS = Math.max(
     startTimeS,
@@ -75,23 +78,12 @@ function scheduleBuffer(
   output.connect(envelope);
   envelope.connect(context.destination);
 
-  source.start(
+  startSource(
     audibleTimeS - latencyS,
     offsetS + (audibleTimeS - startTimeS) * rate,
+    silentTimeS,
   );
-  source.stop(silentTimeS);
-  return () => {
-    source.stop(0);
-    releaseNodes?.();
-  };
-}
-
-function createSource(graph: AudioGraph, rate: number): SourceChain {
-  if (rate !== 1) {
-    return graph.createStretchedSource(rate);
-  }
-  const source = graph.context.createBufferSource();
-  return { source, output: source, latencyS: 0 };
+  return releaseSource;
 }
 
 function scheduleTone(

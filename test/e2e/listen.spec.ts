@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { generateDevPlaylist } from '../factories/playback';
 import { clickButton, expect, test } from './fixtures';
 import { getSeekBar, openDraft } from './listenSteps';
@@ -18,7 +19,7 @@ test('Listen moves to the next song when one ends', async ({ page }) => {
   ).toBeVisible();
 });
 
-test('the content security policy admits the pitch shifter', async ({
+test('the content security policy admits the time stretcher', async ({
   page,
 }) => {
   const messages: string[] = [];
@@ -30,3 +31,32 @@ test('the content security policy admits the pitch shifter', async ({
 
   expect(messages).toEqual([]);
 });
+
+test('at most two decoded songs remain after five', async ({ page }) => {
+  await openDraft(page, await generateDevPlaylist({}));
+  await clickButton(page, 'Listen');
+
+  for (let count = 0; count < 5; count += 1) {
+    await expect(page.getByText('Loading…')).toBeHidden();
+    await clickButton(page, 'Next');
+  }
+
+  await expect.poll(() => countAudioBuffers(page)).toBe(2);
+});
+
+/** `Runtime.queryObjects` collects garbage before it lists the instances. */
+async function countAudioBuffers(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  const prototype = await session.send('Runtime.evaluate', {
+    expression: 'AudioBuffer.prototype',
+  });
+  const { objects } = await session.send('Runtime.queryObjects', {
+    prototypeObjectId: prototype.result.objectId!,
+  });
+  const { result } = await session.send('Runtime.callFunctionOn', {
+    objectId: objects.objectId,
+    functionDeclaration: 'function () { return this.length; }',
+  });
+  await session.detach();
+  return result.value;
+}

@@ -1,5 +1,6 @@
 import type { AudioGraph } from '../../services/audio/AudioGraph';
-import { PitchShifterPool } from './PitchShifterPool';
+import { createSourceChain } from '../../services/audio/createSourceChain';
+import { StretcherPool } from './StretcherPool';
 
 export interface WebGraph<Context extends BaseAudioContext> extends AudioGraph {
   context: Context;
@@ -9,22 +10,36 @@ export interface WebGraph<Context extends BaseAudioContext> extends AudioGraph {
 export function createWebGraph<Context extends BaseAudioContext>(
   context: Context,
 ): WebGraph<Context> {
-  const pool = new PitchShifterPool(context);
+  const pool = new StretcherPool(context);
+  // Runs during the first download, so that it does not delay the first sound.
+  pool.loadStretchers();
   return {
     context,
 
     async decodeAudio(bytes) {
       const [buffer] = await Promise.all([
         context.decodeAudioData(bytes),
-        pool.loadShifters(),
+        pool.loadStretchers(),
       ]);
       return buffer;
     },
 
-    createStretchedSource: rate => pool.createStretchedSource(rate),
+    // Without a stretcher, as on an insecure origin, the tempo is right and the pitch follows it.
+    createStretchedSource: (buffer: AudioBuffer, rate) =>
+      pool.createSource(buffer, rate) ??
+      createSourceChain(
+        new AudioBufferSourceNode(context, { playbackRate: rate }),
+        buffer,
+        setEndedListener,
+      ),
 
-    setEndedListener(source: AudioScheduledSourceNode, listener) {
-      source.onended = listener;
-    },
+    setEndedListener,
   };
+}
+
+function setEndedListener(
+  source: AudioScheduledSourceNode,
+  listener: (() => void) | null,
+): void {
+  source.onended = listener;
 }

@@ -8,11 +8,16 @@ const COMMAND_ACTIONS = [
   ['previoustrack', 'previous'],
 ] as const;
 
+/** Absent in the Android WebView, where other apps open a share link. */
+const { mediaSession } = navigator as Partial<Navigator>;
+
 /** Sends media keys and the browser's media controls to `listener`. */
 export function setMediaActionListener(
   listener: (event: AudioEvent) => void,
 ): void {
-  const { mediaSession } = navigator;
+  if (!mediaSession) {
+    return;
+  }
   for (const [action, type] of COMMAND_ACTIONS) {
     mediaSession.setActionHandler(action, () => listener({ type }));
   }
@@ -22,7 +27,9 @@ export function setMediaActionListener(
 }
 
 export function setNowPlaying(nowPlaying: NowPlaying | null): void {
-  const { mediaSession } = navigator;
+  if (!mediaSession) {
+    return;
+  }
   if (!nowPlaying) {
     mediaSession.metadata = null;
     mediaSession.playbackState = 'none';
