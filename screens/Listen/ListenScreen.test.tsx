@@ -150,8 +150,9 @@ describe('missing audio', () => {
     expect(audio.tones[0]).toMatchObject(TONE_SOUNDS.click);
   });
 
-  it('offers Export when no song has audio', async () => {
-    await startListening(createPlaylist());
+  it('offers Export when every song fails', async () => {
+    audio.failingUrls.add('/A');
+    await startListening(createPlayablePlaylist(['A']));
 
     await pressButton('Export');
 

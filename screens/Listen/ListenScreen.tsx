@@ -6,12 +6,14 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { formatTempoTarget } from '../../domain/format/playlistText';
+import { getAudioAvailability } from '../../domain/playback/playbackMode';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectCurrentItem } from '../../stores/player/PlaybackState';
 import { useStores } from '../../stores/StoresContext';
-import { ModeChoice } from './ModeChoice';
+import { NoAudioOptions } from './NoAudioOptions';
 import { NowPlayingPanel } from './NowPlayingPanel';
 import { PlaybackNotice } from './PlaybackNotice';
+import { PreviewOptions } from './PreviewOptions';
 import { QueueSheet } from './QueueSheet';
 
 export function ListenScreen({
@@ -19,7 +21,7 @@ export function ListenScreen({
 }: ScreenProps<'Listen'>): ReactElement {
   const listen = useStore(useStores().player.listen);
   const [isQueueOpen, setIsQueueOpen] = useState(false);
-  const { playlist, mode } = listen;
+  const { playlist, mode, selectMode } = listen;
   const item = selectCurrentItem(listen);
 
   function renderContent(): ReactElement {
@@ -38,11 +40,15 @@ export function ListenScreen({
         </EmptyState>
       );
     }
-    if (!mode) {
-      return <ModeChoice playlist={playlist} onSelect={listen.selectMode} />;
-    }
     if (item) {
       return <NowPlayingPanel playlist={playlist} item={item} />;
+    }
+    if (!mode && getAudioAvailability(playlist) !== 'none') {
+      return <PreviewOptions playlist={playlist} onSelect={selectMode} />;
+    }
+    const playableCount = listen.queue.length - listen.skippedItems.length;
+    if (playableCount <= 0) {
+      return <NoAudioOptions playlist={playlist} onSelect={selectMode} />;
     }
     return (
       <EmptyState

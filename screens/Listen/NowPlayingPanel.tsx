@@ -37,8 +37,8 @@ export function NowPlayingPanel({
         <Column>
           <ItemHeading playlist={playlist} item={item} />
           <SeekBar item={item} />
+          <TransportControls />
         </Column>
-        <TransportControls />
         {segments && (
           <SegmentProgress
             playlist={playlist}
@@ -66,7 +66,7 @@ function Artwork({ item }: { item: QueueItem }): ReactElement {
       }
     >
       <Centered style={StyleSheet.absoluteFill}>
-        {size >= SIZES.coverLarge && (
+        {size >= SIZES.coverSmall && (
           <ItemCover item={item} size={size} radius={RADII.card} />
         )}
       </Centered>

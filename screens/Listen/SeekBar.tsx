@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { Slider } from '../../components/Slider';
 import { formatClock } from '../../domain/format/time';
@@ -8,7 +7,6 @@ import type { PlaybackState } from '../../stores/player/PlaybackState';
 import { useStores } from '../../stores/StoresContext';
 import { Column, Row } from '../../theme/layout';
 import { Caption } from '../../theme/text';
-import { SPACING } from '../../theme/themes';
 import { usePositionS } from './usePositionS';
 
 export function SeekBar({ item }: { item: QueueItem }): ReactElement {
@@ -33,7 +31,7 @@ export function SeekBar({ item }: { item: QueueItem }): ReactElement {
           listen.seekToPosition(value);
         }}
       />
-      <Labels $justify="space-between" $gap="sm">
+      <Row $justify="space-between" $gap="sm">
         <Caption aria-hidden $grow>
           {formatClock(shownPositionS)}
         </Caption>
@@ -41,7 +39,7 @@ export function SeekBar({ item }: { item: QueueItem }): ReactElement {
         <Caption aria-hidden $grow $align="right">
           {isDurationKnown ? formatClock(durationS) : '–:––'}
         </Caption>
-      </Labels>
+      </Row>
     </Column>
   );
 }
@@ -62,7 +60,3 @@ function describeSource(
   }
   return source.isPreview ? 'Preview' : '';
 }
-
-const Labels = styled(Row)`
-  margin-top: -${SPACING.sm}px;
-`;

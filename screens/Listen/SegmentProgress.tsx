@@ -1,4 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
+import { ElevationChart } from '../../components/ElevationChart';
 import { Icon } from '../../components/Icon';
 import { SEGMENT_STYLES } from '../../components/segmentStyles';
 import { getSegmentBars } from '../../components/tempoBars';
@@ -7,6 +8,7 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatClock } from '../../domain/format/time';
 import type { QueueItem } from '../../domain/playback/createQueue';
 import type { PublicPlaylist } from '../../model/playlist';
+import type { ElevationPoint } from '../../model/ride';
 import type { Segment } from '../../model/segment';
 import { Card, Column, Row } from '../../theme/layout';
 import { Caption, Label, Numeral } from '../../theme/text';
@@ -14,6 +16,7 @@ import { usePositionS } from './usePositionS';
 
 /** A run's music outlasts its last segment. */
 const FINISH_STYLE = { icon: 'flag-checkered', color: 'success' } as const;
+const NO_ELEVATION: ElevationPoint[] = [];
 
 interface SegmentProgressProps {
   playlist: PublicPlaylist;
@@ -23,6 +26,7 @@ interface SegmentProgressProps {
 
 /** The current segment, its remaining time and the position in the whole ride or workout. */
 export function SegmentProgress({
+  playlist,
   segments,
   item,
 }: SegmentProgressProps): ReactElement {
@@ -42,21 +46,29 @@ export function SegmentProgress({
       <Row $gap="md">
         <Icon name={icon} color={color} />
         <Column $grow>
-          <Label $color={color}>{title}</Label>
+          <Label>{title}</Label>
           <Caption>
             {nextSegment
               ? `Then ${SEGMENT_STYLES[nextSegment.type].label.toLowerCase()} · ${nextSegment.bpm} BPM`
               : `${formatClock(segment.endS)} in all`}
           </Caption>
         </Column>
-        {!isFinished && (
+        {item.hasFixedDuration && !isFinished && (
           <Row accessible role="timer" $gap="xs" $align="baseline">
             <Numeral>{formatClock(segment.endS - elapsedS)}</Numeral>
             <Caption>left</Caption>
           </Row>
         )}
       </Row>
-      <TempoChart bars={bars} activeIndex={index} />
+      {playlist.mode === 'ride' ? (
+        <ElevationChart
+          segments={segments}
+          elevation={playlist.elevation ?? NO_ELEVATION}
+          markerS={Math.min(elapsedS, segment.endS)}
+        />
+      ) : (
+        <TempoChart bars={bars} activeIndex={index} />
+      )}
     </Card>
   );
 }

@@ -38,7 +38,11 @@ export function TransportControls(): ReactElement {
           />
         )}
       </PlayButton>
-      <RoundButton aria-label="Next" onPress={listen.skipToNext}>
+      <RoundButton
+        aria-label="Next"
+        disabled={listen.queue.length === 1}
+        onPress={listen.skipToNext}
+      >
         <Icon name="skip-next" size={GLYPH_SIZE} />
       </RoundButton>
     </Row>

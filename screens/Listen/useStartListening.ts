@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { PlaybackMode } from '../../domain/playback/playbackMode';
 import type { Navigation } from '../../navigation/routes';
 import type { ListenPlaylist } from '../../stores/player/listenStore';
+import { selectCurrentItem } from '../../stores/player/PlaybackState';
 import { useStores } from '../../stores/StoresContext';
 
 /**
@@ -20,7 +21,7 @@ export function useStartListening(): (
       playlist.id === undefined
         ? playlist === listen.playlist
         : playlist.id === listen.playlist?.id;
-    if (isInPlayer && mode === undefined) {
+    if (isInPlayer && selectCurrentItem(listen) && mode === undefined) {
       listen.resumePlayback();
     } else {
       listen.startPlaylist(playlist, mode);
