@@ -107,6 +107,14 @@ describe('decodeTrack', () => {
     expect(await decodeDurationS(m4a)).toBeCloseTo(4, 1);
   });
 
+  it('rejects an Apple Lossless packet that declares more samples than a frame has', async () => {
+    const m4a = encodeAlac(music, RATE_HZ);
+    // Sets the flag for an explicit sample count, and a count of 2 ** 20.
+    m4a.set([0, 0, 0x12, 0, 0x20, 0, 0], m4a.indexOf('mdat') + 4);
+
+    await expect(decodeBytes(m4a)).rejects.toThrow(DAMAGED_AUDIO_MESSAGE);
+  });
+
   it('rejects a FLAC whose decoder stops at a corrupt frame', async () => {
     const flac = encodeFlac(synthesizeNoise(60), RATE_HZ);
     flac[20_000] ^= 0xff;
