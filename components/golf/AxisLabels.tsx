@@ -7,7 +7,7 @@ import { Caption, Footnote, LARGE_TEXT_MAX_SCALE } from '../../theme/text';
 const LABEL_WIDTH = 88;
 const ANCHOR_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 
-export interface AxisLabel {
+interface AxisLabel {
   text: string;
   /** A second line, below a larger `text`. */
   detail?: string;

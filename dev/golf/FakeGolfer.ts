@@ -5,7 +5,7 @@ import type { SimulatedSwing } from './swingModel';
 const REACTION_TIME_S = 0.3;
 const TIMER_INTERVAL_MS = 50;
 
-export interface SwingInterval {
+interface SwingInterval {
   swings: readonly SimulatedSwing[];
   startTimeS: number;
   endTimeS: number;

@@ -26,7 +26,7 @@ interface Limb {
   luma: number;
 }
 
-export interface FrameOptions {
+interface FrameOptions {
   swings: readonly SimulatedSwing[];
   startTimeS?: number;
   endTimeS: number;

@@ -10,7 +10,7 @@ const GRAVITY_M_PER_S2 = 9.81;
 const NOISE_RAD_PER_S = 0.01;
 const DERIVATIVE_STEP_S = 0.001;
 
-export interface MotionOptions {
+interface MotionOptions {
   swings: readonly SimulatedSwing[];
   startTimeS?: number;
   endTimeS: number;

@@ -12,7 +12,7 @@ export const SUBDIVISION_COUNTS: Record<SwingKind, number> = {
 /** Halving the three beats of a putt would put impact between two beats. */
 const BEAT_COUNT_DIVISORS: Record<SwingKind, number> = { full: 2, putt: 3 };
 
-export interface SwingRhythm {
+interface SwingRhythm {
   /** An integer from MIN_BPM to MAX_BPM. */
   bpm: number;
   /** Beats from takeaway to impact. Below 1 when the swing is shorter than a beat at MAX_BPM. */

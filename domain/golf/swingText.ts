@@ -53,7 +53,7 @@ export function formatSwingRatio(swing: SwingSample): string {
 }
 
 /** Returns "0.03 s slower" or "0.03 s quicker", or null for a difference that rounds to 0. */
-export function formatDurationDifference(differenceS: number): string | null {
+function formatDurationDifference(differenceS: number): string | null {
   if (Math.round(Math.abs(differenceS) * 100) === 0) {
     return null;
   }

@@ -8,15 +8,10 @@ import {
   formatSwingTimes,
   METHOD_NAMES,
 } from '../../domain/golf/swingText';
+import { formatEditTime } from '../../domain/shelf/formatEditTime';
 import type { SwingMeasure } from '../../model/swing';
 import { Column } from '../../theme/layout';
 import { Body, Caption, Footnote, Numeral } from '../../theme/text';
-
-const DATE_FORMAT = new Intl.DateTimeFormat('en-GB', {
-  day: 'numeric',
-  month: 'short',
-  year: 'numeric',
-});
 
 interface MeasureRowProps {
   measure: SwingMeasure;
@@ -36,7 +31,7 @@ export function MeasureRow({
           {formatSwingTimes(swing)} · {formatSwingRatio(swing)}
         </Body>
         <Caption>
-          {DATE_FORMAT.format(new Date(measure.createdAt))} ·{' '}
+          {formatEditTime(measure.createdAt, new Date())} ·{' '}
           {METHOD_NAMES[measure.method]}
         </Caption>
       </Column>
