@@ -77,7 +77,12 @@ export function ShareSheet({
             name={url ? 'link-variant' : 'lock-outline'}
             color={url ? 'accent' : 'textSecondary'}
           />
-          <Body $grow selectable $color={url ? 'textPrimary' : 'textSecondary'}>
+          <Body
+            $grow
+            selectable
+            numberOfLines={url ? 1 : undefined}
+            $color={url ? 'textPrimary' : 'textSecondary'}
+          >
             {url ?? placeholder}
           </Body>
         </Row>
