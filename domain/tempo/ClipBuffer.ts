@@ -26,12 +26,12 @@ export class ClipBuffer {
 
   /** Ignores the samples past the end of the clip. */
   appendSamples(samples: Float32Array): void {
-    const keptSamples = samples.subarray(
+    const truncatedSamples = samples.subarray(
       0,
       this.samples.length - this.sampleCount,
     );
-    this.samples.set(keptSamples, this.sampleCount);
-    this.sampleCount += keptSamples.length;
+    this.samples.set(truncatedSamples, this.sampleCount);
+    this.sampleCount += truncatedSamples.length;
 
     const windowCount = Math.floor(this.sampleCount / this.windowLength);
     while (this.levels.length < windowCount) {

@@ -1,15 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, type LayoutChangeEvent } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  type SharedValue,
-} from 'react-native-reanimated';
+import type { LayoutChangeEvent } from 'react-native';
 import styled from 'styled-components/native';
 import { Icon, type IconName } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { Centered } from '../../theme/layout';
 import { Label, LARGE_TEXT_MAX_SCALE, Numeral } from '../../theme/text';
-import { RADII, SIZES } from '../../theme/themes';
+import { RADII } from '../../theme/themes';
 
 const MIN_DIAMETER = 170;
 const MAX_DIAMETER = 400;
@@ -20,13 +16,6 @@ const FACE_SCALE = 0.78;
 const ICON_SCALE = 0.26;
 const NUMERAL_SCALE = 0.36;
 const NUMERAL_LINE_SCALE = 0.39;
-const RINGS = [
-  { scale: 0.89, restOpacity: 0.32 },
-  { scale: 1, restOpacity: 0.14 },
-];
-/** What a full pulse adds to a ring's opacity, and takes from its scale. */
-const PULSE_OPACITY = 0.6;
-const PULSE_SCALE = 0.05;
 
 /** The largest square that fits the free space. Its children are centred layers. */
 export function Dial({
@@ -73,42 +62,7 @@ export function DialLabel({ children }: { children: string }): ReactElement {
   );
 }
 
-/** Rings around the face, which spread and fade as `pulse` falls from 1 to 0. */
-export function DialRings({
-  pulse,
-}: {
-  pulse: SharedValue<number>;
-}): ReactElement {
-  return (
-    <>
-      {RINGS.map(ring => (
-        <Ring key={ring.scale} pulse={pulse} {...ring} />
-      ))}
-    </>
-  );
-}
-
-interface RingProps {
-  pulse: SharedValue<number>;
-  scale: number;
-  restOpacity: number;
-}
-
-function Ring({ pulse, scale, restOpacity }: RingProps): ReactElement {
-  const style = useAnimatedStyle(() => ({
-    opacity: restOpacity + PULSE_OPACITY * pulse.get(),
-    transform: [{ scale: scale - PULSE_SCALE * pulse.get() }],
-  }));
-  return (
-    <Animated.View style={[StyleSheet.absoluteFill, style]}>
-      <RingOutline />
-    </Animated.View>
-  );
-}
-
-/** It takes no touches, because a touch never ends if its target unmounts while the finger is down. */
 export const DialFace = styled.View`
-  pointer-events: none;
   align-items: center;
   justify-content: center;
   width: ${FACE_SCALE * 100}%;
@@ -148,11 +102,4 @@ const Square = styled.View<{ $size: number }>`
   justify-content: center;
   width: ${({ $size }) => $size}px;
   height: ${({ $size }) => $size}px;
-`;
-
-const RingOutline = styled.View`
-  flex: 1;
-  border-width: ${SIZES.border}px;
-  border-radius: ${RADII.round}px;
-  border-color: ${({ theme }) => theme.colors.accent};
 `;

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { Button, ButtonRow } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
@@ -36,15 +37,17 @@ export function UploadActions({ song }: { song: Song }): ReactElement {
         <Notice message="Not used in playlists, which take music from 1 to 10 minutes long." />
       )}
       <ButtonRow>
-        <Button grow label="Edit BPM" onPress={() => setOpenSheet('bpm')} />
         <SeedChip songId={song.id} />
-        <IconButton
-          variant="danger"
-          icon="trash-can-outline"
-          label={`Delete ${song.title}`}
-          disabled={deletion.isPending}
-          onPress={() => setOpenSheet('delete')}
-        />
+        <EditButtons>
+          <Button grow label="Edit BPM" onPress={() => setOpenSheet('bpm')} />
+          <IconButton
+            variant="danger"
+            icon="trash-can-outline"
+            label={`Delete ${song.title}`}
+            disabled={deletion.isPending}
+            onPress={() => setOpenSheet('delete')}
+          />
+        </EditButtons>
       </ButtonRow>
       {openSheet === 'bpm' && (
         <TrackBpmSheet
@@ -68,3 +71,8 @@ export function UploadActions({ song }: { song: Song }): ReactElement {
     </>
   );
 }
+
+/** These wrap to a second line together. */
+const EditButtons = styled(ButtonRow)`
+  flex-grow: 1;
+`;

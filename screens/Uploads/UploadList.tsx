@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
 import styled from 'styled-components/native';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorNotice } from '../../components/ErrorNotice';
@@ -14,6 +14,8 @@ import { ExpandableSongRow } from '../Bpm/ExpandableSongRow';
 import { QuotaCard } from './QuotaCard';
 import { RejectedTrackList } from './RejectedTrackList';
 import { UploadActions } from './UploadActions';
+
+const MOUNTED_VIEWPORT_COUNT = 5;
 
 export function UploadList(): ReactElement {
   const { data, error, isLoading, refetch } = useUploads();
@@ -41,11 +43,10 @@ export function UploadList(): ReactElement {
     );
   }
   return (
-    <FlashList
+    <FlatList
       data={data.uploads}
       keyExtractor={({ song }) => song.id}
-      // New uploads are inserted at the top, where they should come into view.
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={MOUNTED_VIEWPORT_COUNT}
       // The sheets are descendants of the list, which would otherwise take their first tap.
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={

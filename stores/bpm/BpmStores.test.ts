@@ -31,7 +31,7 @@ beforeEach(() => {
 
 const getSentFileNames = () => requests.map(({ file }) => file.name);
 
-async function resolveRequest() {
+async function completeRequest() {
   requests.at(-1).resolve({});
   await flushPromises();
 }
@@ -54,7 +54,7 @@ describe('uploadQueue', () => {
   it('disposes of each file after its upload', async () => {
     await getQueue().pickTracks();
 
-    await resolveRequest();
+    await completeRequest();
 
     expect(files.map(file => file.isDisposed)).toEqual([true, false]);
   });
@@ -108,7 +108,7 @@ describe('trackAnalysis', () => {
   beforeEach(async () => {
     getAnalysis().pickTrack();
     await flushPromises();
-    await resolveRequest();
+    await completeRequest();
   });
 
   it('keeps the result when the picker is closed', async () => {

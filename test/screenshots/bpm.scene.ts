@@ -16,8 +16,13 @@ import { test } from './fixtures';
 const LONG_TITLE =
   'The Long Way Round the Reservoir Before Sunrise on the Coldest Sunday of the Year with Nobody Else Awake to See It';
 
-/** A route handler that leaves the request pending. */
-function holdRequest() {}
+/** In bytes per second; -1 is unlimited. */
+const SLOW_UPLINK = {
+  offline: false,
+  latency: 0,
+  downloadThroughput: -1,
+  uploadThroughput: 20_000,
+};
 
 test.use(FAKE_MICROPHONE_OPTIONS);
 test.beforeAll(writeMicrophoneFile);
@@ -33,6 +38,11 @@ test('tap and search', async ({ page, captureScreen }) => {
   await page.getByRole('searchbox').fill('light');
   await getSongRow(page, 'First Light').first().click();
   await captureScreen('bpm-search');
+
+  await page.context().setOffline(true);
+  await selectTool(page, 'Listen');
+  await clickButton(page, 'Start listening');
+  await captureScreen('bpm-listen-offline');
 });
 
 test('upload and listen', async ({ page, backend, captureScreen }) => {
@@ -50,11 +60,15 @@ test('upload and listen', async ({ page, backend, captureScreen }) => {
   await captureScreen('bpm-upload-failed');
 
   const file = createMusicFile('Garage Demo', MICROPHONE_MUSIC);
-  await page.route('**/bpm/analyse', holdRequest);
+  const session = await page.context().newCDPSession(page);
+  await session.send('Network.emulateNetworkConditions', SLOW_UPLINK);
   await pickFiles(page, 'Choose a file', file);
   await captureScreen('bpm-upload-sending');
   await clickButton(page, 'Cancel');
-  await page.unrouteAll();
+  await session.send('Network.emulateNetworkConditions', {
+    ...SLOW_UPLINK,
+    uploadThroughput: -1,
+  });
 
   await pickFiles(page, 'Choose a file', file);
   await page.getByRole('status', { name: '128 BPM' }).waitFor();
@@ -106,4 +120,10 @@ test('my uploads', async ({ page, backend, captureScreen }) => {
     TEXT_FILE,
   ]);
   await captureScreen('uploads-failed');
+
+  await page.context().setOffline(false);
+  // The handler leaves the request pending.
+  await page.route(`${backend.url}/uploads`, () => {});
+  await page.reload();
+  await captureScreen('uploads-loading');
 });

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Button, ButtonRow } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
-import { ResultCard } from '../../../components/ResultCard';
 import { ScrollPanel } from '../../../components/ScrollPanel';
 import { SongRow } from '../../../components/SongRow';
 import { useAnnouncement } from '../../../components/useAnnouncement';
@@ -11,6 +10,7 @@ import { Card } from '../../../theme/layout';
 import { BuildButton } from '../BuildButton';
 import { OctavePicker } from '../OctavePicker';
 import { SeedChip } from '../SeedChip';
+import { TempoDial } from '../TempoDial';
 
 interface IdentificationResultProps {
   song: Song | null;
@@ -52,7 +52,7 @@ export function IdentificationResult({
           detail="This is the tempo it heard."
         />
       )}
-      <ResultCard bpm={Math.round(bpm)} />
+      <TempoDial bpm={bpm} />
       <OctavePicker
         measuredBpm={measuredBpm}
         measuredLabel={song ? 'Original' : 'As heard'}

@@ -1,21 +1,15 @@
-import { useEffect, type ReactElement } from 'react';
-import {
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import type { ReactElement } from 'react';
 import { CLIP_LEVEL_COUNT } from '../../../domain/tempo/ClipBuffer';
 import { CLIP_DURATION_S } from '../../../model/bpm';
 import type { IdentificationStep } from '../../../stores/bpm/identificationStore';
-import { DURATIONS_MS } from '../../../theme/themes';
 import {
   DialButton,
   DialFace,
   DialIcon,
   DialLabel,
   DialNumeral,
-  DialRings,
 } from '../Dial';
+import { ActivityRings } from '../DialRings';
 import { LevelRing } from './LevelRing';
 
 interface ListenDialProps {
@@ -29,28 +23,13 @@ export function ListenDial({
   diameter,
   onStart,
 }: ListenDialProps): ReactElement {
-  const pulse = useSharedValue(0);
-  const isSending = step.status === 'sending';
-  useEffect(
-    () =>
-      pulse.set(
-        isSending
-          ? withRepeat(
-              withTiming(1, { duration: DURATIONS_MS.pulse }),
-              -1,
-              true,
-            )
-          : 0,
-      ),
-    [isSending, pulse],
-  );
-
   if (step.status === 'recording') {
     return <RecordingDial levels={step.levels} diameter={diameter} />;
   }
+  const isSending = step.status === 'sending';
   const layers = (
     <>
-      <DialRings pulse={pulse} />
+      <ActivityRings isActive={isSending} />
       <DialFace>
         <DialIcon
           name={isSending ? 'waveform' : 'microphone-outline'}

@@ -20,7 +20,7 @@ const EXPLANATIONS: Record<
   denied: {
     illustration: 'microphone-off',
     title: 'Microphone access is off',
-    message: `Instep listens for ${CLIP_DURATION_S} seconds to name a song and its tempo. Allow the microphone in your settings.`,
+    message: `Instep listens for ${CLIP_DURATION_S} seconds to name a song and its tempo. Allow it in your settings.`,
   },
   unavailable: {
     illustration: 'microphone-off',

@@ -6,6 +6,7 @@ import {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
+import styled from 'styled-components/native';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { MIN_TAP_COUNT, TAP_TIMEOUT_MS } from '../../../domain/tempo/tapTempo';
 import { useDebouncedValue } from '../../../stores/useDebouncedValue';
@@ -17,8 +18,8 @@ import {
   DialIcon,
   DialLabel,
   DialNumeral,
-  DialRings,
 } from '../Dial';
+import { DialRings } from '../DialRings';
 
 const PULSE_TIMING = {
   duration: DURATIONS_MS.standard,
@@ -75,22 +76,27 @@ export function TapPad({ bpm, tapCount, onTap }: TapPadProps): ReactElement {
         >
           <DialRings pulse={pulse} />
           {bpm === null ? (
-            <DialFace>
+            <PadFace>
               <DialIcon name="gesture-tap" diameter={diameter} />
               <DialLabel>
                 {tapCount === 0
                   ? 'Tap the beat'
                   : `${MIN_TAP_COUNT - tapCount} more`}
               </DialLabel>
-            </DialFace>
+            </PadFace>
           ) : (
-            <DialFace>
+            <PadFace>
               <DialNumeral $diameter={diameter}>{Math.round(bpm)}</DialNumeral>
               <DialLabel>BPM</DialLabel>
-            </DialFace>
+            </PadFace>
           )}
         </DialButton>
       )}
     </Dial>
   );
 }
+
+/** It takes no touches, because a touch never ends if its target unmounts while the finger is down. */
+const PadFace = styled(DialFace)`
+  pointer-events: none;
+`;

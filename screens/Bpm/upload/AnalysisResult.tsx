@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Button, ButtonRow } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
-import { ResultCard } from '../../../components/ResultCard';
 import { ScrollPanel } from '../../../components/ScrollPanel';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { formatClock } from '../../../domain/format/time';
@@ -14,6 +13,7 @@ import { useStores } from '../../../stores/StoresContext';
 import { BuildButton } from '../BuildButton';
 import { FileCard } from '../FileCard';
 import { OctavePicker } from '../OctavePicker';
+import { TempoDial } from '../TempoDial';
 import { KeepTrackControl } from './KeepTrackControl';
 
 interface AnalysisResultProps {
@@ -38,8 +38,10 @@ export function AnalysisResult({
         </ButtonRow>
       }
     >
-      <FileCard file={file} detail={formatClock(analysis.durationS)} />
-      <ResultCard bpm={Math.round(bpm)} />
+      <FileCard file={file} detail={formatClock(analysis.durationS)}>
+        <KeepTrackControl correctedBpm={factor === 1 ? undefined : bpm} />
+      </FileCard>
+      <TempoDial bpm={bpm} />
       {analysis.confidence < MIN_VERIFIED_CONFIDENCE && (
         <Notice
           tone="warning"
@@ -52,7 +54,6 @@ export function AnalysisResult({
         factor={factor}
         onChange={setFactor}
       />
-      <KeepTrackControl correctedBpm={factor === 1 ? undefined : bpm} />
     </ScrollPanel>
   );
 }

@@ -7,8 +7,7 @@ import { Notice } from '../../../components/Notice';
 import { TextButton } from '../../../components/TextButton';
 import type { Navigation } from '../../../navigation/routes';
 import { useStores } from '../../../stores/StoresContext';
-import { Card, Column, Row } from '../../../theme/layout';
-import { Caption } from '../../../theme/text';
+import { Column, Row } from '../../../theme/layout';
 import { useRequireSignIn } from '../../SignIn/useRequireSignIn';
 import { TransferProgress } from '../TransferProgress';
 
@@ -31,17 +30,15 @@ export function KeepTrackControl({
 
   if (upload.status === 'sending') {
     return (
-      <Card $padding="md">
-        <Row $gap="lg">
-          <Column $grow>
-            <TransferProgress fraction={upload.fraction} />
-          </Column>
-          <TextButton
-            label="Cancel"
-            onPress={trackAnalysis.getState().resetUpload}
-          />
-        </Row>
-      </Card>
+      <Row $gap="lg">
+        <Column $grow>
+          <TransferProgress fraction={upload.fraction} />
+        </Column>
+        <TextButton
+          label="Cancel"
+          onPress={trackAnalysis.getState().resetUpload}
+        />
+      </Row>
     );
   }
   if (upload.status === 'done') {
@@ -49,6 +46,7 @@ export function KeepTrackControl({
       <Notice
         tone="success"
         message="Kept in My uploads"
+        detail={`${Math.round(upload.result.song.bpm)} BPM. Only you can play it.`}
         action={{
           label: 'Open',
           accessibilityLabel: 'Open My uploads',
@@ -65,9 +63,6 @@ export function KeepTrackControl({
         label="Keep in My uploads"
         onPress={keepTrack}
       />
-      <Caption $align="center">
-        Use it in your playlists. Only you can play it.
-      </Caption>
     </Column>
   );
 }

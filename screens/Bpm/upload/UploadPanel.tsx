@@ -8,6 +8,8 @@ import { formatByteCount } from '../../../domain/format/formatByteCount';
 import { MAX_AUDIO_FILE_BYTES } from '../../../model/bpm';
 import type { Navigation } from '../../../navigation/routes';
 import { useStores } from '../../../stores/StoresContext';
+import { Dial, DialFace, DialIcon } from '../Dial';
+import { ActivityRings } from '../DialRings';
 import { FileCard } from '../FileCard';
 import { TransferProgress } from '../TransferProgress';
 import { AnalysisFailure } from './AnalysisFailure';
@@ -42,11 +44,16 @@ export function UploadPanel({
         <FileCard file={file}>
           <TransferProgress fraction={analysis.fraction} />
         </FileCard>
-        <EmptyState
-          illustration="waveform"
-          title="Finding the beat"
-          message="You can keep using Instep while you wait."
-        />
+        <Dial>
+          {diameter => (
+            <>
+              <ActivityRings isActive />
+              <DialFace>
+                <DialIcon name="waveform" diameter={diameter} />
+              </DialFace>
+            </>
+          )}
+        </Dial>
       </ScrollPanel>
     );
   }
