@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 import { Centered, Column } from '../theme/layout';
 import { Body, Heading } from '../theme/text';
 import { RADII, SIZES, SPACING } from '../theme/themes';
+import { useLayoutSize } from '../theme/useLayoutSize';
 import { Icon, type IconName } from './Icon';
 
 interface EmptyStateProps extends PropsWithChildren {
@@ -19,11 +20,16 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
+  const { isNarrow } = useLayoutSize();
   return (
     <Container $gap="xl">
       {typeof illustration === 'string' ? (
-        <IconCircle>
-          <Icon name={illustration} color="accent" size={SIZES.iconLarge} />
+        <IconCircle $size={isNarrow ? SIZES.coverLarge : SIZES.illustration}>
+          <Icon
+            name={illustration}
+            color="accent"
+            size={isNarrow ? SIZES.coverSmall : SIZES.iconLarge}
+          />
         </IconCircle>
       ) : (
         illustration
@@ -48,11 +54,11 @@ const Section = styled(Column)`
   max-width: ${SIZES.narrowBreakpoint}px;
 `;
 
-const IconCircle = styled.View`
+const IconCircle = styled.View<{ $size: number }>`
   align-items: center;
   justify-content: center;
-  width: ${SIZES.illustration}px;
-  height: ${SIZES.illustration}px;
+  width: ${({ $size }) => $size}px;
+  height: ${({ $size }) => $size}px;
   border-width: ${SIZES.border}px;
   border-radius: ${RADII.round}px;
   border-color: ${({ theme }) => theme.colors.outline};

@@ -1,6 +1,6 @@
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { DEV_MEDIA_PATH, DEV_SONGS } from './devSongs';
-import { encodeWav } from './encodeWav';
+import { encodeWav } from '../../domain/encodeWav';
 import { SAMPLE_RATE_HZ, synthesizeSong } from './synthesizeSong';
 
 const PREVIEW_DURATION_S = 30;
