@@ -7,6 +7,7 @@ export const MAX_PLAYLIST_BODY_BYTES = 2_000_000;
 /** The limit on a user's rides, and separately on their swing measures. */
 export const MAX_RECORD_COUNT = 1000;
 export const SYNC_PAGE_SIZE = 50;
+export const MAX_PAGE_BYTES = 1_000_000;
 
 const revisionSchema = z.int32().nonnegative();
 

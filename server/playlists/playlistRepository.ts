@@ -1,4 +1,4 @@
-import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import type { PlaylistChange } from '../../domain/sync/selectChangePage';
 import { playlistSchema, type Playlist } from '../../model/playlist';
@@ -45,33 +45,44 @@ export async function findSharedPlaylist(
   return row ? convertToChange(row).playlist : null;
 }
 
-/** Returns up to `limit` playlists in id order, starting after `afterId`. */
-export async function findPlaylistsAfter(
+/** Returns the sizes of up to `limit` playlists in id order, starting after `afterId`. */
+export function findPlaylistSizes(
   database: Database,
   userId: string,
   afterId: string | undefined,
   limit: number,
-): Promise<Playlist[]> {
-  const query = selectUserRows(database, userId)
+): Promise<Pick<PlaylistRow, 'id' | 'sizeBytes'>[]> {
+  const query = database
+    .selectFrom('playlists')
+    .select(['id', 'sizeBytes'])
+    .where('userId', '=', userId)
     .where('content', 'is not', null)
     .orderBy('id')
     .limit(limit);
-  const rows = await (
-    afterId ? query.where('id', '>', afterId) : query
-  ).execute();
+  return (afterId ? query.where('id', '>', afterId) : query).execute();
+}
+
+export async function findPlaylistsByIds(
+  database: Database,
+  userId: string,
+  ids: string[],
+): Promise<Playlist[]> {
+  const rows = await selectUserRows(database, userId)
+    .where(sql<boolean>`id = ANY(${ids})`)
+    .orderBy('id')
+    .execute();
   return rows.flatMap(row => convertToChange(row).playlist ?? []);
 }
 
 export async function findPlaylistChanges(
   database: Database,
   userId: string,
-  { afterNumber, lastNumber, limit }: ChangeRange,
+  { afterNumber, lastNumber }: ChangeRange,
 ): Promise<PlaylistChange[]> {
   const rows = await selectUserRows(database, userId)
     .where('changeNumber', '>', afterNumber)
     .where('changeNumber', '<=', lastNumber)
     .orderBy('changeNumber')
-    .limit(limit)
     .execute();
   return rows.map(convertToChange);
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_PLAYLIST_COUNT } from '../../model/playlist';
+import { MAX_PLAYLIST_COUNT, MAX_TRACK_COUNT } from '../../model/playlist';
 import {
   MAX_PLAYLIST_BODY_BYTES,
   MAX_RECORD_COUNT,
@@ -9,7 +9,7 @@ import {
   createPutRequest,
   createRecordRequest,
 } from '../../test/factories/mutations';
-import { createPlaylist } from '../../test/factories/playlist';
+import { createPlaylist, createTrack } from '../../test/factories/playlist';
 import { createRideRecord } from '../../test/factories/records';
 import { setUpTestServer } from '../../test/server/setUpTestServer';
 import { createAccount } from '../../test/sync/createAccount';
@@ -143,6 +143,28 @@ it('reads a playlist that was stored before a field existed', async () => {
 });
 
 describe('limits', () => {
+  it.each(['/playlists', '/sync'])(
+    'ends a page of GET %s at its size limit',
+    async url => {
+      const { sendRequest } = await createAccount(testServer);
+      const track = createTrack({
+        title: 'x'.repeat(500),
+        artist: 'x'.repeat(500),
+      });
+      const tracks = Array(MAX_TRACK_COUNT).fill(track);
+      for (const playlist of [
+        createPlaylist({ tracks }),
+        createPlaylist({ tracks }),
+      ]) {
+        await sendRequest('PUT', '/playlists', createPutRequest(playlist));
+      }
+
+      const { playlists, hasMore } = (await sendRequest('GET', url)).json();
+
+      expect([playlists.length, hasMore]).toEqual([1, true]);
+    },
+  );
+
   it('refuses a playlist beyond the account limit', async () => {
     const { sendRequest } =
       await createAccountWithPlaylists(MAX_PLAYLIST_COUNT);

@@ -23,11 +23,13 @@ import type { Database } from '../database/Database';
 import type { ServerContext } from '../ServerContext';
 import { runMutation, runUserTransaction } from '../sync/changeRepository';
 import type { MutationOutcome } from '../sync/SyncTables';
+import { truncatePage } from '../sync/truncatePage';
 import {
   countPlaylists,
   findPlaylist,
   findPlaylistChange,
-  findPlaylistsAfter,
+  findPlaylistsByIds,
+  findPlaylistSizes,
   savePlaylist,
   saveTombstone,
 } from './playlistRepository';
@@ -37,17 +39,18 @@ export async function listPlaylists(
   userId: string,
   cursor?: string,
 ): Promise<PlaylistsResponse> {
-  const playlists = await findPlaylistsAfter(
+  const sizes = await findPlaylistSizes(
     database,
     userId,
     cursor,
     SYNC_PAGE_SIZE + 1,
   );
-  const page = playlists.slice(0, SYNC_PAGE_SIZE);
-  const hasMore = playlists.length > SYNC_PAGE_SIZE;
+  const ids = truncatePage(sizes).map(({ id }) => id);
+  const playlists = await findPlaylistsByIds(database, userId, ids);
+  const hasMore = sizes.length > ids.length;
   return {
-    playlists: await resolveOwnPlaylists(database, userId, page),
-    cursor: hasMore ? page[page.length - 1].id : null,
+    playlists: await resolveOwnPlaylists(database, userId, playlists),
+    cursor: hasMore ? ids[ids.length - 1] : null,
     hasMore,
   };
 }

@@ -1,4 +1,4 @@
-import type { JSONColumnType } from 'kysely';
+import type { GeneratedAlways, JSONColumnType } from 'kysely';
 import type { FieldVersion } from '../../domain/sync/resolveRecordWrite';
 import type { Playlist } from '../../model/playlist';
 import type { RecordFields, RecordKind } from '../../model/sync';
@@ -23,6 +23,7 @@ export interface SyncTables {
     id: string;
     /** Null in a tombstone. */
     content: NullableJson<Playlist>;
+    sizeBytes: GeneratedAlways<number>;
     /** Repeats `content.shareId`, for the index. */
     shareId: string | null;
     changeNumber: number;
@@ -34,8 +35,9 @@ export interface SyncTables {
     revision: number;
     /** Null in a tombstone. */
     value: NullableJson<RecordFields>;
+    sizeBytes: GeneratedAlways<number>;
     fieldVersions: JSONColumnType<Record<string, FieldVersion>>;
     changeNumber: number;
   };
-  mutations: MutationOutcome & { userId: string; id: string };
+  mutations: MutationOutcome & { userId: string; id: string; expiresAt: Date };
 }

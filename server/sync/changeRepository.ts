@@ -1,6 +1,10 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/Database';
+import { getExpiryTime } from '../database/timestamps';
 import type { MutationOutcome } from './SyncTables';
+
+/** A later repeat has a stale `baseRevision`, so at worst it adds a conflict copy. */
+const MUTATION_LIFETIME_S = 180 * 24 * 3600;
 
 /**
  * Runs `write` in a transaction that holds the lock on the user's change counter. The user's changes
@@ -37,7 +41,12 @@ export function runMutation(
     const outcome = await write(transaction);
     await transaction
       .insertInto('mutations')
-      .values({ userId, id: mutationId, ...outcome })
+      .values({
+        userId,
+        id: mutationId,
+        ...outcome,
+        expiresAt: getExpiryTime(MUTATION_LIFETIME_S),
+      })
       .execute();
     return outcome;
   });
@@ -72,11 +81,9 @@ async function addToChangeNumber(
     .insertInto('changeCounters')
     .values({ userId, changeNumber: increment })
     .onConflict(conflict =>
-      conflict
-        .column('userId')
-        .doUpdateSet({
-          changeNumber: sql`change_counters.change_number + ${increment}`,
-        }),
+      conflict.column('userId').doUpdateSet({
+        changeNumber: sql`change_counters.change_number + ${increment}`,
+      }),
     )
     .returning('changeNumber')
     .executeTakeFirstOrThrow();
@@ -87,5 +94,30 @@ async function addToChangeNumber(
 export interface ChangeRange {
   afterNumber: number;
   lastNumber: number;
-  limit: number;
+}
+
+interface ChangeSize {
+  changeNumber: number;
+  sizeBytes: number;
+}
+
+/** Returns the sizes of the first `limit` playlists and records in `range`. */
+export async function findChangeSizes(
+  database: Database,
+  userId: string,
+  { afterNumber, lastNumber }: ChangeRange,
+  limit: number,
+): Promise<ChangeSize[]> {
+  const { rows } = await sql<ChangeSize>`
+    SELECT change_number, size_bytes
+    FROM (
+      SELECT user_id, change_number, size_bytes FROM playlists
+      UNION ALL
+      SELECT user_id, change_number, size_bytes FROM records
+    ) AS changes
+    WHERE user_id = ${userId} AND change_number > ${afterNumber} AND change_number <= ${lastNumber}
+    ORDER BY change_number
+    LIMIT ${limit}
+  `.execute(database);
+  return rows;
 }

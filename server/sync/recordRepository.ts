@@ -32,7 +32,6 @@ export function findRecordChanges(
     .where('changeNumber', '>', range.afterNumber)
     .where('changeNumber', '<=', range.lastNumber)
     .orderBy('changeNumber')
-    .limit(range.limit)
     .execute();
 }
 

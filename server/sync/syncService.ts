@@ -15,7 +15,11 @@ import type { Database } from '../database/Database';
 import { findPlaylistChanges } from '../playlists/playlistRepository';
 import { resolveOwnPlaylists } from '../playlists/playlistService';
 import type { ServerContext } from '../ServerContext';
-import { findLatestChangeNumber, runMutation } from './changeRepository';
+import {
+  findChangeSizes,
+  findLatestChangeNumber,
+  runMutation,
+} from './changeRepository';
 import {
   countRecords,
   findRecord,
@@ -24,28 +28,34 @@ import {
   updateUserProfile,
 } from './recordRepository';
 import type { MutationOutcome } from './SyncTables';
+import { truncatePage } from './truncatePage';
 
 export async function getChanges(
   { database }: ServerContext,
   userId: string,
   cursor = '',
 ): Promise<SyncResponse> {
-  // Both queries stop at `lastNumber`, so a write that commits between them is left for the next page.
-  const range = {
-    afterNumber: Number(cursor),
-    lastNumber: await findLatestChangeNumber(database, userId),
-    limit: SYNC_PAGE_SIZE + 1,
-  };
-  if (range.afterNumber >= range.lastNumber) {
-    return selectChangePage([], [], range.lastNumber);
+  const afterNumber = Number(cursor);
+  const latestNumber = await findLatestChangeNumber(database, userId);
+  if (afterNumber >= latestNumber) {
+    return selectChangePage([], [], latestNumber);
   }
+  const sizes = await findChangeSizes(
+    database,
+    userId,
+    { afterNumber, lastNumber: latestNumber },
+    SYNC_PAGE_SIZE,
+  );
+  const lastNumber = truncatePage(sizes).at(-1)?.changeNumber ?? latestNumber;
+  // Both queries stop at `lastNumber`, so a write that commits between them is left for the next page.
   const page = selectChangePage(
-    await findPlaylistChanges(database, userId, range),
-    await findRecordChanges(database, userId, range),
-    range.afterNumber,
+    await findPlaylistChanges(database, userId, { afterNumber, lastNumber }),
+    await findRecordChanges(database, userId, { afterNumber, lastNumber }),
+    afterNumber,
   );
   return {
     ...page,
+    hasMore: lastNumber < latestNumber,
     playlists: await resolveOwnPlaylists(database, userId, page.playlists),
   };
 }

@@ -72,7 +72,7 @@ export class UnreliableConnection {
   }
 
   private holdCall<Response>(send: () => Promise<Response>) {
-    return new Promise(settle => {
+    return new Promise<unknown>(settle => {
       this.call = { send, settle };
     }) as Promise<Response>;
   }

@@ -13,6 +13,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
       id uuid NOT NULL,
       content json,
+      size_bytes integer GENERATED ALWAYS AS (coalesce(octet_length(content::text), 0)) STORED,
       share_id text UNIQUE,
       change_number integer NOT NULL,
       PRIMARY KEY (user_id, id)
@@ -25,6 +26,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       id text NOT NULL,
       revision integer NOT NULL,
       value json,
+      size_bytes integer GENERATED ALWAYS AS (coalesce(octet_length(value::text), 0)) STORED,
       field_versions json NOT NULL,
       change_number integer NOT NULL,
       PRIMARY KEY (user_id, kind, id)
@@ -36,7 +38,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       id uuid NOT NULL,
       accepted_revision integer,
       conflict_copy_id uuid,
+      expires_at timestamptz NOT NULL,
       PRIMARY KEY (user_id, id)
     );
+    CREATE INDEX ON mutations (expires_at);
   `.execute(database);
 }
