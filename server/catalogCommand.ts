@@ -11,7 +11,6 @@ program
   .addCommand(createLoadDumpsCommand())
   .parseAsync()
   .catch((error: Error) => {
-    // An AggregateError, such as a refused connection to localhost, has an empty message.
-    console.error(error.message || error);
+    console.error(error.message);
     process.exitCode = 1;
   });

@@ -1,13 +1,19 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
-import pg from 'pg';
 import type { AudioTables } from '../audio/AudioTables';
 import type { AuthTables } from '../auth/AuthTables';
 import type { CatalogTables } from '../catalog/CatalogTables';
 import type { ExportTables } from '../export/ExportTables';
 import type { RateLimitTables } from '../http/rateLimitRepository';
 import type { SyncTables } from '../sync/SyncTables';
+import { createConnectionPool } from './createConnectionPool';
 
+const MAX_CONNECTION_COUNT = 10;
+/** Limits both opening a connection and waiting for a free one. */
 const CONNECTION_TIMEOUT_MS = 5000;
+/** A new connection is slow until it has cached the definitions of the indexes on `songs`. */
+const IDLE_CONNECTION_TIMEOUT_MS = 300_000;
+/** The time that PostgreSQL has to report a statement timeout, before the connection counts as lost. */
+const RESPONSE_TIMEOUT_MARGIN_MS = 1000;
 
 export interface Tables
   extends
@@ -21,19 +27,27 @@ export interface Tables
 /** A connection pool or a transaction. Names are camelCase here and snake_case in PostgreSQL. */
 export type Database = Kysely<Tables>;
 
-export function createDatabase(databaseUrl: string): Database {
-  const pool = new pg.Pool({
+/**
+ * `queryTimeoutMs` limits each statement, and the pause between the statements of a transaction, so
+ * that an unreachable instance releases its locks. Migrations and imports run without it.
+ */
+export function createDatabase(
+  databaseUrl: string,
+  queryTimeoutMs?: number,
+): Database {
+  const pool = createConnectionPool({
     connectionString: databaseUrl,
+    fallback_application_name: 'instep',
+    max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
+    statement_timeout: queryTimeoutMs,
+    idle_in_transaction_session_timeout: queryTimeoutMs,
+    query_timeout:
+      queryTimeoutMs && queryTimeoutMs + RESPONSE_TIMEOUT_MARGIN_MS,
   });
-  // A lost connection emits `error`, which ends the process unless it has a listener. Its pending
-  // query rejects on its own, and the pool opens a new connection for the next one.
-  pool.on('error', ignoreConnectionError);
-  pool.on('connect', client => client.on('error', ignoreConnectionError));
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }
-
-function ignoreConnectionError(): void {}

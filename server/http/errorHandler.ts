@@ -6,6 +6,9 @@ import {
   UNEXPECTED_ERROR_MESSAGE,
   type ServerErrorCode,
 } from '../../model/errors';
+import { DatabaseUnavailableError } from '../database/DatabaseUnavailableError';
+
+const OUTAGE_RETRY_AFTER_S = 5;
 
 /** The SQLSTATEs that PostgreSQL reports for U+0000 in text and in JSON. */
 const INVALID_CHARACTER_SQLSTATES = ['22021', '22P05'];
@@ -30,6 +33,13 @@ export function handleError(
 function convertToApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) {
     return error;
+  }
+  if (error instanceof DatabaseUnavailableError) {
+    return new ApiError(
+      'service_unavailable',
+      "Instep isn't available right now. Try again in a moment.",
+      OUTAGE_RETRY_AFTER_S,
+    );
   }
   if (error.statusCode === 413) {
     return new ApiError('payload_too_large', 'That is too large to send.');

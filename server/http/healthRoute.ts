@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { ApiError } from '../../model/errors';
 import type { Server, ServerContext } from '../ServerContext';
 
 export function registerHealthRoute(
@@ -17,14 +16,7 @@ export function registerHealthRoute(
       config: { rateLimit: false },
     },
     async () => {
-      try {
-        await sql`SELECT 1`.execute(database);
-      } catch {
-        throw new ApiError(
-          'service_unavailable',
-          'The database is not answering.',
-        );
-      }
+      await sql`SELECT 1`.execute(database);
       return { status: 'ok' as const };
     },
   );
