@@ -5,7 +5,11 @@ import {
   SIGN_IN_CODE_LENGTH,
 } from '../../model/auth';
 import { ApiError } from '../../model/errors';
-import { enforceRateLimit, type RateLimit } from '../http/rateLimits';
+import {
+  enforceRateLimit,
+  refundRateLimit,
+  type RateLimit,
+} from '../http/rateLimits';
 import type { ServerContext } from '../ServerContext';
 import { consumeAttempt, consumeCode, saveCode } from './signInCodeRepository';
 import { createSignInMessage } from './signInMessage';
@@ -16,24 +20,23 @@ const LIMITS_PER_ADDRESS: RateLimit[] = [
   { maxRequestCount: 20, windowS: 24 * 3600 },
 ];
 
-/** Emails a new code. It does not read `users`, so neither response nor timing reveals an account. */
+/**
+ * Emails a new code. It does not read `users`, so neither response nor timing reveals an account.
+ * A failed delivery keeps the previous code valid and does not count against LIMITS_PER_ADDRESS.
+ */
 export async function sendSignInCode(
   context: ServerContext,
   email: string,
 ): Promise<void> {
   const { database, logger, mailer, secrets } = context;
+  const rateLimitKey = `sign-in code ${email}`;
   for (const limit of LIMITS_PER_ADDRESS) {
-    await enforceRateLimit(context, `sign-in code ${email}`, limit);
+    await enforceRateLimit(context, rateLimitKey, limit);
   }
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(
     SIGN_IN_CODE_LENGTH,
     '0',
-  );
-  await saveCode(
-    database,
-    secrets.hashValue(email),
-    secrets.hashValue(`${email} ${code}`),
   );
   try {
     await mailer.sendMail(createSignInMessage(email, code));
@@ -44,11 +47,19 @@ export async function sendSignInCode(
       responseCode?: number;
     };
     logger.error({ errorCode, responseCode }, 'sendMail failed');
+    for (const limit of LIMITS_PER_ADDRESS) {
+      await refundRateLimit(context, rateLimitKey, limit);
+    }
     throw new ApiError(
       'service_unavailable',
       "We couldn't send the email. Check the address, or try again in a few minutes.",
     );
   }
+  await saveCode(
+    database,
+    secrets.hashValue(email),
+    secrets.hashValue(`${email} ${code}`),
+  );
 }
 
 /** Consumes the code of `email`, or throws `invalid_code`. */

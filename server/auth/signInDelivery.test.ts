@@ -13,6 +13,12 @@ async function startInstance(options) {
   return instance;
 }
 
+async function startInstanceWithoutSmtp() {
+  const { url, stop } = await startLocalSmtpServer();
+  await stop();
+  return startInstance({ mailer: createSmtpMailer(url, 'mail@instep.test') });
+}
+
 function requestCode({ server }, email, remoteAddress = '127.0.0.1') {
   return server.inject({
     method: 'POST',
@@ -38,15 +44,36 @@ describe('SMTP', () => {
   });
 
   it('reports a stopped mail server', async () => {
-    const { url, stop } = await startLocalSmtpServer();
-    await stop();
-    const instance = await startInstance({
-      mailer: createSmtpMailer(url, 'mail@instep.test'),
-    });
+    const instance = await startInstanceWithoutSmtp();
 
     const response = await requestCode(instance, 'smtp@example.com');
 
     expect(response.json().message).toMatch("We couldn't send the email");
+  });
+
+  it('keeps the delivered code when a later delivery fails', async () => {
+    const email = 'delivered@example.com';
+    await requestCode(firstInstance, email);
+    await requestCode(await startInstanceWithoutSmtp(), email);
+
+    const response = await firstInstance.server.inject({
+      method: 'POST',
+      url: '/auth/verify',
+      body: { email, code: firstInstance.mailer.getLatestCode(email) },
+    });
+
+    expect(response.statusCode).toBe(200);
+  });
+
+  it('does not count failed deliveries against the address', async () => {
+    const instance = await startInstanceWithoutSmtp();
+    for (let index = 0; index < 5; index += 1) {
+      await requestCode(instance, 'outage@example.com');
+    }
+
+    const response = await requestCode(firstInstance, 'outage@example.com');
+
+    expect(response.statusCode).toBe(204);
   });
 });
 

@@ -35,3 +35,14 @@ export function incrementRequestCount(
     ])
     .executeTakeFirstOrThrow();
 }
+
+export async function decrementRequestCount(
+  database: Database,
+  key: string,
+): Promise<void> {
+  await database
+    .updateTable('rateLimits')
+    .set({ requestCount: sql`greatest(request_count - 1, 0)` })
+    .where('key', '=', key)
+    .execute();
+}

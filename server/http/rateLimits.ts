@@ -3,8 +3,10 @@ import rateLimit, {
   type FastifyRateLimitStoreCtor,
 } from '@fastify/rate-limit';
 import { ApiError } from '../../model/errors';
+import type { Secrets } from '../auth/secrets';
 import type { Server, ServerContext } from '../ServerContext';
 import {
+  decrementRequestCount,
   incrementRequestCount,
   type RateLimitWindow,
 } from './rateLimitRepository';
@@ -43,15 +45,28 @@ export async function enforceRateLimit(
   }
 }
 
+/** Reverts the count of one `enforceRateLimit` call. */
+export function refundRateLimit(
+  { database, secrets }: ServerContext,
+  key: string,
+  { windowS }: RateLimit,
+): Promise<void> {
+  return decrementRequestCount(database, hashKey(secrets, key, windowS));
+}
+
+/** `key` contains a client address or an email address, so only its hash is stored. */
+function hashKey(secrets: Secrets, key: string, windowS: number): string {
+  return secrets.hashValue(`${key} ${windowS}`);
+}
+
 async function countRequest(
   { config, database, secrets }: ServerContext,
   key: string,
   windowS: number,
 ): Promise<RateLimitWindow> {
-  // `key` contains a client address or an email address, so only its hash is stored.
   const { requestCount, remainingS } = await incrementRequestCount(
     database,
-    secrets.hashValue(`${key} ${windowS}`),
+    hashKey(secrets, key, windowS),
     windowS,
   );
   return {
