@@ -86,9 +86,11 @@ export async function findSongsByIds(
     .select(SONG_COLUMNS)
     .where(sql<boolean>`id = ANY(${ids})`)
     .where(sql<boolean>`(owner_id IS NULL OR owner_id = ${userId})`)
-    .orderBy(sql`array_position(${ids}::uuid[], id)`)
     .execute();
-  return rows.map(convertRowToSong);
+  // ORDER BY array_position would be quadratic, and a page of playlists has thousands of ids.
+  const songsById = new Map(rows.map(row => [row.id, convertRowToSong(row)]));
+  const distinctIds = new Set(ids.map(id => id.toLowerCase()));
+  return [...distinctIds].flatMap(id => songsById.get(id) ?? []);
 }
 
 export function findRowsByIdentityHashes(
