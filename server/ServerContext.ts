@@ -29,7 +29,8 @@ export interface ServerConfig {
   /** For the export queue, which has its own connections. */
   databaseUrl: string;
   tokenSecret: string;
-  trustProxy?: string;
+  /** The addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
+  trustProxy?: string[];
   rateLimitMultiplier: number;
   logLevel: string;
   /** The built web client. Without it, the server serves only the API. */
@@ -45,6 +46,8 @@ export interface ServerOptions {
   mediaStore: MediaStore;
   identityProviders: IdentityProvider[];
   exportProviders: ExportProvider[];
+  /** Receives each log line. The default is standard output. */
+  logStream?: { write(line: string): void };
 }
 
 /** What routes and services receive. */

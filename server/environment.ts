@@ -8,19 +8,28 @@ export const databaseEnvironmentSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
 });
 
+const proxyAddressSchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'must be an IP address or a CIDR range',
+);
+
 export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, abort: true })
     .refine(url => new URL(url).pathname === '/', 'must not have a path')
     .transform(url => new URL(url).origin),
-  TOKEN_SECRET: z.string().min(32),
+  TOKEN_SECRET: z.string().min(32, 'must have at least 32 characters'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
   MEDIA_DIRECTORY: z.string().min(1),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   /** The addresses or CIDR ranges of the reverse proxies, separated by commas. */
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform(text => text.split(',').map(address => address.trim()))
+    .pipe(z.array(proxyAddressSchema))
+    .optional(),
   RATE_LIMIT_MULTIPLIER: z.coerce.number().min(1).default(1),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'])

@@ -97,3 +97,20 @@ export function deleteSession(
       .execute();
   });
 }
+
+export async function deleteSessionsWithoutTokens(
+  database: Database,
+): Promise<void> {
+  await database
+    .deleteFrom('sessions')
+    .where(({ exists, not, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('refreshTokens')
+            .select('tokenHash')
+            .whereRef('sessionId', '=', 'sessions.id'),
+        ),
+      ),
+    )
+    .execute();
+}

@@ -14,17 +14,26 @@ export interface TemporaryDatabase {
 export async function createTemporaryDatabase(
   templateName?: string,
 ): Promise<TemporaryDatabase> {
+  if (templateName) {
+    return copyDatabase(templateName);
+  }
+  const temporaryDatabase = await createEmptyDatabase();
+  const database = createDatabase(temporaryDatabase.url);
+  await migrateDatabase(database).finally(() => database.destroy());
+  return temporaryDatabase;
+}
+
+/** Creates a database without tables. */
+export function createEmptyDatabase(): Promise<TemporaryDatabase> {
+  return copyDatabase('template0');
+}
+
+async function copyDatabase(templateName: string): Promise<TemporaryDatabase> {
   const name = `instep_test_${randomUUID().replaceAll('-', '')}`;
   const url = new URL(getDatabaseUrl());
   url.pathname = name;
 
-  await executeStatement(
-    `CREATE DATABASE ${name} TEMPLATE ${templateName ?? 'template0'}`,
-  );
-  if (!templateName) {
-    const database = createDatabase(url.href);
-    await migrateDatabase(database).finally(() => database.destroy());
-  }
+  await executeStatement(`CREATE DATABASE ${name} TEMPLATE ${templateName}`);
   return {
     name,
     url: url.href,
