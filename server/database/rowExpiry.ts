@@ -18,6 +18,7 @@ const EXPIRING_TABLES: Record<ExpiringTableName, true> = {
   exportMatches: true,
   exportOwners: true,
   exportPauses: true,
+  mutations: true,
   rateLimits: true,
   refreshTokens: true,
   signInCodes: true,

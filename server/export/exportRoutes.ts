@@ -1,12 +1,9 @@
 import type { Server, ServerContext } from '../ServerContext';
 import { registerConnectionRoutes } from './connections/connectionRoutes';
 import { registerMusicKitRoutes } from './connections/musicKitRoutes';
-import { deleteExpiredExportRows } from './deleteExpiredExportRows';
 import { ExportQueue } from './jobs/ExportQueue';
 import { registerJobRoutes } from './jobs/jobRoutes';
 import { registerApplePreviewRoutes } from './matching/applePreviewRoutes';
-
-const CLEANUP_INTERVAL_MS = 3600_000;
 
 export async function registerExportRoutes(
   server: Server,
@@ -16,7 +13,6 @@ export async function registerExportRoutes(
   if (context.exportProviders.length > 0) {
     await queue.startPolling();
     server.addHook('onClose', () => queue.stopPolling());
-    await scheduleCleanup(server, context);
   }
 
   await server.register(async (scope: Server) => {
@@ -29,17 +25,4 @@ export async function registerExportRoutes(
     registerJobRoutes(scope, context, queue);
     registerApplePreviewRoutes(scope, context);
   });
-}
-
-async function scheduleCleanup(
-  server: Server,
-  { database, logger }: ServerContext,
-): Promise<void> {
-  const deleteRows = (): Promise<void> =>
-    deleteExpiredExportRows(database).catch(error =>
-      logger.error({ err: error }, 'deleteExpiredExportRows failed'),
-    );
-  await deleteRows();
-  const timer = setInterval(deleteRows, CLEANUP_INTERVAL_MS);
-  server.addHook('onClose', async () => clearInterval(timer));
 }

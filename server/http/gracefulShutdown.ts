@@ -23,11 +23,11 @@ export function registerGracefulShutdown(server: Server): void {
     const idleTimer = setInterval(
       () => httpServer.closeIdleConnections(),
       IDLE_CHECK_INTERVAL_MS,
-    ).unref();
+    );
     const drainTimer = setTimeout(
       () => httpServer.closeAllConnections(),
       DRAIN_TIMEOUT_MS,
-    ).unref();
+    );
     httpServer.once('close', () => {
       clearInterval(idleTimer);
       clearTimeout(drainTimer);

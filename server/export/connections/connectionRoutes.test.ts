@@ -3,7 +3,7 @@ import { streamingServiceSchema } from '../../../model/streamingService';
 import { createExportTrack } from '../../../test/server/exportClient';
 import { setUpExportServer } from '../../../test/server/setUpExportServer';
 import { NOW } from '../../database/timestamps';
-import { deleteExpiredExportRows } from '../deleteExpiredExportRows';
+import { deleteExpiredRows } from '../../database/rowExpiry';
 
 const CONNECTED = { service: 'spotify', status: 'connected' };
 const server = setUpExportServer();
@@ -142,7 +142,7 @@ describe('a guest', () => {
     await (await server.createGuest()).connectService('spotify');
     await expireGuests();
 
-    await deleteExpiredExportRows(server.getContext().database);
+    await deleteExpiredRows(server.getContext().database);
 
     expect(await listRows('exportConnections')).toEqual([]);
   });
