@@ -1,7 +1,7 @@
 import type { PeakList } from './Fingerprint';
 
-/** Well above the best score of a wrong song, which `npm run bench -- identify` prints. */
-export const MIN_MATCH_SCORE = 22;
+/** Above the best score of a wrong song, which `npm run bench -- identify` prints. */
+export const MIN_MATCH_SCORE = 25;
 
 /** The frames of a clip and of a song start at different instants. */
 const FRAME_SHIFTS = [-1, 0, 1];

@@ -2,7 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/Database';
 import type { Fingerprint, PeakList } from './Fingerprint';
 
-const MAX_CANDIDATE_COUNT = 40;
+const MAX_CANDIDATE_COUNT = 60;
 
 /** A song, with the offsets at which landmarks of a clip agree with it. */
 export interface Candidate {
