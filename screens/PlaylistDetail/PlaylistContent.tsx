@@ -1,10 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
+import { MiniPlayer } from '../../components/player/MiniPlayer';
 import { PlaylistSummary } from '../../components/PlaylistSummary';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import type { Playlist } from '../../model/playlist';
+import type { Navigation } from '../../navigation/routes';
 import { Column, Gutter, Row } from '../../theme/layout';
 import { SIZES, SPACING } from '../../theme/themes';
 import { useLayoutSize } from '../../theme/useLayoutSize';
@@ -25,6 +28,7 @@ export function PlaylistContent({
 }: {
   playlist: Playlist;
 }): ReactElement {
+  const navigation = useNavigation<Navigation>();
   const { isWide } = useLayoutSize();
   const { edits, pendingEdit } = usePlaylistEdits(playlist.id);
   const [isSummaryHidden, setIsSummaryHidden] = useState(false);
@@ -79,6 +83,7 @@ export function PlaylistContent({
           />
         </Column>
       </Row>
+      <MiniPlayer onOpen={() => navigation.navigate('Listen')} />
       {openSheet === 'share' && (
         <ShareSheet
           playlistId={playlist.id}
