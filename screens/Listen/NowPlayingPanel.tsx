@@ -27,18 +27,18 @@ export function NowPlayingPanel({
   playlist,
   item,
 }: NowPlayingPanelProps): ReactElement {
-  const { isWide } = useLayoutSize();
+  const { isNarrow, isWide } = useLayoutSize();
   const segments = getSegments(playlist);
   return (
     <Container $isWide={isWide}>
       <Artwork item={item} />
-      <Column $gap="md" $grow={isWide} $justify="center">
+      <Column $gap={isNarrow ? 'sm' : 'md'} $grow={isWide} $justify="center">
         <PlaybackNotice playlist={playlist} />
         <Column>
           <ItemHeading playlist={playlist} item={item} />
           <SeekBar item={item} />
-          <TransportControls />
         </Column>
+        <TransportControls />
         {segments && (
           <SegmentProgress
             playlist={playlist}

@@ -49,7 +49,7 @@ export function SegmentProgress({
           <Label>{title}</Label>
           <Caption>
             {nextSegment
-              ? `Then ${SEGMENT_STYLES[nextSegment.type].label.toLowerCase()} · ${nextSegment.bpm} BPM`
+              ? `Then ${SEGMENT_STYLES[nextSegment.type].label.toLowerCase()} · ${nextSegment.bpm}\u00a0BPM`
               : `${formatClock(segment.endS)} in all`}
           </Caption>
         </Column>

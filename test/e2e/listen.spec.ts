@@ -33,7 +33,9 @@ test('the content security policy admits the time stretcher', async ({
 });
 
 test('at most two decoded songs remain after five', async ({ page }) => {
-  await openDraft(page, await generateDevPlaylist({}));
+  const playlist = await generateDevPlaylist({});
+  const tracks = playlist.tracks.map(track => ({ ...track, audioUrl: null }));
+  await openDraft(page, { ...playlist, tracks });
   await clickButton(page, 'Listen');
 
   for (let count = 0; count < 5; count += 1) {
