@@ -14,6 +14,7 @@ const storedSessionSchema = z.object({
 });
 type StoredSession = z.infer<typeof storedSessionSchema>;
 
+const STORAGE_KEY = 'session';
 const SIGNED_OUT: StoredSession = { user: null, isExpired: false };
 
 export interface SessionState extends StoredSession {
@@ -53,11 +54,11 @@ export function createSessionStore({
 }: Pick<AppServices, 'api' | 'authBrowser' | 'keyValueStore'>): SessionStore {
   const storedSession = new StoredValue(
     keyValueStore,
-    'session',
+    STORAGE_KEY,
     storedSessionSchema,
   );
   const store = createStore<SessionState>(() => ({
-    ...(storedSession.read() ?? SIGNED_OUT),
+    ...SIGNED_OUT,
 
     requestCode: email => api.auth.requestCode(email),
 
@@ -95,6 +96,14 @@ export function createSessionStore({
     },
   }));
 
+  function loadSession(): void {
+    const session = storedSession.read() ?? SIGNED_OUT;
+    if (session.user && !session.isExpired) {
+      api.auth.resumeSession(session.user.id);
+    }
+    store.setState(session);
+  }
+
   function saveSession(session: StoredSession): void {
     store.setState(session);
     storedSession.write(session);
@@ -116,14 +125,23 @@ export function createSessionStore({
   api.auth.subscribeToSessionEnd(reason => {
     if (reason === 'account_deleted') {
       eraseAccountData();
+      return;
+    }
+    const { user } = store.getState();
+    if (storedSession.read()?.user?.id === user?.id) {
+      saveSession({ user, isExpired: true });
     } else {
-      saveSession({ user: store.getState().user, isExpired: true });
+      // The tokens are gone because another browser tab signed out.
+      loadSession();
     }
   });
 
-  const initialState = store.getState();
-  if (initialState.user && !initialState.isExpired) {
-    api.auth.resumeSession(initialState.user.id);
-  }
+  keyValueStore.subscribeToExternalChanges?.(key => {
+    if (key === STORAGE_KEY) {
+      loadSession();
+    }
+  });
+
+  loadSession();
   return store;
 }

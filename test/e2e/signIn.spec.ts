@@ -1,4 +1,4 @@
-import { clickButton, expect, signIn, test } from './fixtures';
+import { clickButton, expect, openTab, signIn, test } from './fixtures';
 
 test('a code sent over SMTP creates the account', async ({ page, backend }) => {
   const email = await signIn(page, backend);
@@ -30,4 +30,19 @@ test('a server that does not answer shows "Needs connection"', async ({
   await expect(page.getByText('Needs connection')).toBeVisible({
     timeout: 30_000,
   });
+});
+
+test('signing out in one tab signs the other tab out', async ({
+  page,
+  context,
+  backend,
+}) => {
+  await signIn(page, backend);
+  await openTab(page, 'Profile');
+  const otherTab = await context.newPage();
+  await otherTab.goto('/profile');
+
+  await clickButton(otherTab, 'Sign out');
+
+  await expect(page.getByText('Keep your tempo')).toBeVisible();
 });
