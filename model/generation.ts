@@ -84,8 +84,8 @@ export const playlistChangeSchema = z.discriminatedUnion('type', [
   /** Replaces the track at `position`. */
   z.object({ type: z.literal('swap'), position: positionSchema }),
   /**
-   * Inserts songs that sound like the track at `position` after it. Segments have a fixed
-   * length, so there the new songs replace the tracks that follow.
+   * Inserts songs that sound like the track at `position` after it. Shapes and segments have a
+   * fixed length, so there the new songs replace the tracks that follow.
    */
   z.object({ type: z.literal('moreLikeThis'), position: positionSchema }),
 ]);

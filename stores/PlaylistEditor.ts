@@ -79,7 +79,7 @@ export class PlaylistEditor {
 
   /** Returns false when the storage is full or the playlist was deleted. */
   updatePlaylist(playlistId: string, changes: Partial<Playlist>): boolean {
-    const { playlist, setPlaylist } = this.draft.getState();
+    const { playlist, editPlaylist } = this.draft.getState();
     if (playlist?.id !== playlistId) {
       return this.shelf
         .getState()
@@ -88,8 +88,29 @@ export class PlaylistEditor {
           ...changes,
         }));
     }
-    setPlaylist({ ...playlist, ...changes });
+    editPlaylist({ ...playlist, ...changes });
     return true;
+  }
+
+  /** Returns a function that restores the songs and the tuning that the playlist has now. */
+  createUndo(playlistId: string): () => void {
+    const {
+      tracks,
+      totalS,
+      segments,
+      tuning,
+      appliedToleranceBpm,
+      shortfallS,
+    } = this.getPlaylist(playlistId);
+    return () =>
+      this.updatePlaylist(playlistId, {
+        tracks,
+        totalS,
+        segments,
+        tuning,
+        appliedToleranceBpm,
+        shortfallS,
+      });
   }
 
   /** Works offline. */
@@ -123,9 +144,15 @@ export class PlaylistEditor {
     return this.replaceSongs(playlistId, []);
   }
 
-  replaceSongs(playlistId: string, songIds: string[]): Promise<void> {
+  async replaceSongs(playlistId: string, songIds: string[]): Promise<void> {
     this.excludeSongs(playlistId, songIds);
-    return this.revisePlaylist(playlistId, playlist => ({
+    // A fill appends, which would move the tracks of a shape off their part of the curve.
+    if (this.getPlaylist(playlistId).shape) {
+      for (const songId of songIds) {
+        await this.reviseTrack(playlistId, songId, 'swap');
+      }
+    }
+    await this.revisePlaylist(playlistId, playlist => ({
       playlist: removeTracks(playlist, songIds),
       change: { type: 'fill' },
     }));
@@ -190,6 +217,9 @@ export class PlaylistEditor {
     this.updatePlaylist(playlistId, {
       ...response,
       segments: playlist.segments,
+      // Only a fill shows that the catalogue has run out. Any other shortfall comes from removed tracks.
+      shortfallS:
+        change.type === 'fill' ? response.shortfallS : playlist.shortfallS,
       appliedToleranceBpm: Math.max(
         response.appliedToleranceBpm,
         playlist.appliedToleranceBpm ?? 0,

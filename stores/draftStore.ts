@@ -7,7 +7,10 @@ import { StoredValue } from './StoredValue';
 export interface DraftState {
   /** The last generated playlist, until it is saved or replaced. */
   playlist: Playlist | null;
+  /** True when the user has changed `playlist` since the app started. */
+  isEdited: boolean;
   setPlaylist(playlist: Playlist | null): void;
+  editPlaylist(playlist: Playlist): void;
 }
 
 export type DraftStore = StoreApi<DraftState>;
@@ -24,11 +27,11 @@ export function createDraftStore(
   );
   const store = createStore<DraftState>(set => ({
     playlist: storedDraft.read(),
-    setPlaylist(playlist) {
-      set({ playlist });
-      storedDraft.writeIfPossible(playlist);
-    },
+    isEdited: false,
+    setPlaylist: playlist => set({ playlist, isEdited: false }),
+    editPlaylist: playlist => set({ playlist, isEdited: true }),
   }));
+  store.subscribe(({ playlist }) => storedDraft.writeIfPossible(playlist));
   // The draft can contain the account's private songs.
   subscribeToAccountExit(session, () => store.getState().setPlaylist(null));
   return store;

@@ -9,7 +9,7 @@ import {
 } from './GenerationContext';
 import { PlaylistDraft } from './PlaylistDraft';
 import type { SongSource } from './SongSource';
-import { getSegments } from './TempoTarget';
+import { getSegments, getShape } from './TempoTarget';
 import { getPlayDurationS, getShortfallS, layOutTracks } from './trackLayout';
 import { TrackScheduler } from './TrackScheduler';
 
@@ -65,8 +65,9 @@ export async function revisePlaylist(
   return fillPlaylist(context, tracks, trackSongs);
 }
 
+/** Where the tempo depends on the time, an insertion would move the later tracks off their target. */
 function planSimilarTracks(request: ReviseRequest, position: number): Splice {
-  if (!getSegments(request)) {
+  if (!getSegments(request) && !getShape(request)) {
     return { position, removeCount: 0, insertCount: SIMILAR_TRACK_COUNT };
   }
   const count = Math.min(SIMILAR_TRACK_COUNT, request.tracks.length - position);
