@@ -83,6 +83,18 @@ describe('streaming export', () => {
     ).toBeOnTheScreen();
   });
 
+  it('exports another playlist to the connected default with one tap', async () => {
+    await openSheet();
+    await pressButton('Connect Spotify and export');
+    screen.unmount();
+
+    await openSheet(createPlaylist());
+
+    expect(
+      await screen.findByRole('button', { name: 'Open in Spotify' }),
+    ).toBeOnTheScreen();
+  });
+
   it('exports nothing when the user closes the browser', async () => {
     services.authBrowser.runFlow.mockResolvedValue(null);
     await openSheet();

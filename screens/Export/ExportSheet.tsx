@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -32,6 +32,8 @@ type SheetPage = Pick<SheetProps, 'title' | 'children' | 'footer'>;
 
 interface ExportSheetProps {
   playlist: PublicPlaylist;
+  /** Starts the export at once if the default service is connected and the playlist has no job. */
+  startsWithDefault?: boolean;
   onClose(): void;
   /** Replaces the songs that a service lacks. Absent where the playlist is read-only. */
   onReplaceSongs?(songIds: string[]): void;
@@ -39,6 +41,7 @@ interface ExportSheetProps {
 
 export function ExportSheet({
   playlist,
+  startsWithDefault = false,
   onClose,
   onReplaceSongs,
 }: ExportSheetProps): ReactElement {
@@ -71,6 +74,24 @@ export function ExportSheet({
   ) : (
     <ErrorNotice error={flow.error} />
   );
+
+  const mayStartRef = useRef(startsWithDefault);
+  useEffect(() => {
+    if (mayStartRef.current && !isLoading) {
+      mayStartRef.current = false;
+      const connection = connections.find(
+        ({ service }) => service === defaultService,
+      );
+      if (
+        connection?.status === 'connected' &&
+        isOnline &&
+        !flow.job &&
+        plan.tracks.length > 0
+      ) {
+        flow.startExport(connection.service);
+      }
+    }
+  });
 
   function showFiles(): void {
     setPageName('files');

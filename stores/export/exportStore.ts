@@ -60,9 +60,9 @@ interface ExportDependencies extends Pick<SyncedStores, 'profile'> {
   session: SessionStore;
 }
 
-/** Identifies a playlist by its content, because a shared playlist has no id. */
-export function getPlaylistKey({ title, tracks }: PublicPlaylist): string {
-  return [title, ...tracks.map(({ songId }) => songId)].join(' ');
+/** Identifies a playlist by its songs, because a shared playlist has no id. */
+export function getPlaylistKey({ tracks }: PublicPlaylist): string {
+  return tracks.map(({ songId }) => songId).join(' ');
 }
 
 export function createExportStore(
