@@ -33,7 +33,7 @@ export interface AppStores extends BpmStores, SyncedStores {
 export function createAppStores(services: AppServices): AppStores {
   const session = createSessionStore(services);
   const syncedStores = createSyncedStores(services, session);
-  const build = createBuildStore(services.keyValueStore);
+  const build = createBuildStore(services.keyValueStore, session);
   const draft = createDraftStore(services.keyValueStore, session);
   const player = createPlayer(services);
   followPlaylistEdits(player.listen, {

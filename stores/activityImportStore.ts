@@ -115,7 +115,7 @@ export function createActivityImportStore(
     let reportedPercent = -1;
     function reportProgress(fraction: number): void {
       const percent = Math.round(fraction * 100);
-      if (percent !== reportedPercent) {
+      if (!signal.aborted && percent !== reportedPercent) {
         reportedPercent = percent;
         store.setState({
           step: { name: 'reading', fileName: file.name, percent },

@@ -9,6 +9,7 @@ import { modeSchema, type PlaylistTarget } from '../model/playlist';
 import { shapeSchema, targetBpmSchema } from '../model/tempo';
 import { DEFAULT_TUNING, MAX_SEED_COUNT, tuningSchema } from '../model/tuning';
 import type { KeyValueStore } from '../services/KeyValueStore';
+import { subscribeToAccountExit, type SessionStore } from './sessionStore';
 import { StoredValue } from './StoredValue';
 
 const buildSettingsSchema = z.object({
@@ -48,13 +49,16 @@ export interface BuildState {
 
 export type BuildStore = StoreApi<BuildState>;
 
-export function createBuildStore(keyValueStore: KeyValueStore): BuildStore {
+export function createBuildStore(
+  keyValueStore: KeyValueStore,
+  session: SessionStore,
+): BuildStore {
   const storedSettings = new StoredValue(
     keyValueStore,
     'build',
     buildSettingsSchema,
   );
-  return createStore<BuildState>((set, get) => ({
+  const store = createStore<BuildState>((set, get) => ({
     settings: storedSettings.read() ?? DEFAULT_SETTINGS,
     target: null,
 
@@ -75,4 +79,9 @@ export function createBuildStore(keyValueStore: KeyValueStore): BuildStore {
       return true;
     },
   }));
+  // The tuning can refer to the account's private songs.
+  subscribeToAccountExit(session, () =>
+    store.getState().updateSettings({ tuning: DEFAULT_TUNING }),
+  );
+  return store;
 }

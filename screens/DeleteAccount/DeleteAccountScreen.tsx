@@ -9,6 +9,7 @@ import { showToast } from '../../components/ToastHost';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
 import { Title } from '../../theme/text';
+import { useRequireSignIn } from '../SignIn/useRequireSignIn';
 import { DeletionSummary } from './DeletionSummary';
 
 const CONFIRMATION_TEXT = 'DELETE';
@@ -17,6 +18,7 @@ export function DeleteAccountScreen({
   navigation,
 }: ScreenProps<'DeleteAccount'>): ReactElement {
   const { session } = useStores();
+  const requireSignIn = useRequireSignIn();
   const [text, setText] = useState('');
   const deletion = useMutation({
     mutationFn: session.getState().deleteAccount,
@@ -25,6 +27,12 @@ export function DeleteAccountScreen({
       showToast('Your account was deleted');
     },
   });
+
+  async function deleteAccount(): Promise<void> {
+    if (await requireSignIn()) {
+      deletion.mutate();
+    }
+  }
 
   return (
     <Screen
@@ -40,7 +48,7 @@ export function DeleteAccountScreen({
               label="Delete account"
               disabled={text.trim() !== CONFIRMATION_TEXT}
               isLoading={deletion.isPending}
-              onPress={deletion.mutate}
+              onPress={deleteAccount}
             />
           </ButtonRow>
         </>

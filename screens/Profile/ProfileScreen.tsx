@@ -21,12 +21,6 @@ export function ProfileScreen(): ReactElement {
   const requireSignIn = useRequireSignIn();
   const user = useStore(useStores().session, state => state.user);
 
-  async function openAccountDeletion(): Promise<void> {
-    if (await requireSignIn()) {
-      navigation.navigate('DeleteAccount');
-    }
-  }
-
   return (
     <Screen header={<TabHeader title="Profile" />}>
       {user ? (
@@ -42,7 +36,7 @@ export function ProfileScreen(): ReactElement {
           <Button
             variant="danger"
             label="Delete account"
-            onPress={openAccountDeletion}
+            onPress={() => navigation.navigate('DeleteAccount')}
           />
         </>
       )}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
 import { useServices } from '../../services/ServicesContext';
 import { useSwingCapture } from '../../stores/golf/useSwingCapture';
 import { AttemptStep } from './AttemptStep';
@@ -8,14 +9,31 @@ import { PROBLEM_EXPLANATIONS } from './captureText';
 import { ProblemStep } from './ProblemStep';
 import { ReviewStep } from './ReviewStep';
 
-/** Runs one capture, and shows the step for its phase. */
+/** Runs one capture, and asks before its swings are discarded. */
 export function CaptureSteps({
   isFocused,
+  isSaved,
   ...props
-}: CaptureStepProps & { isFocused: boolean }): ReactElement {
-  const { method, kind } = props;
+}: CaptureStepProps & { isFocused: boolean; isSaved: boolean }): ReactElement {
+  const session = useSwingCapture(props.method, props.kind, isFocused);
+  const hasSwings = useStore(session.capture.store, state =>
+    state.swings.some(swing => swing !== null),
+  );
+  return (
+    <>
+      <PhaseStep {...props} {...session} />
+      <DiscardChangesGuard hasChanges={hasSwings && !isSaved} />
+    </>
+  );
+}
+
+function PhaseStep({
+  capture,
+  onCameraEvent,
+  ...props
+}: CaptureStepProps & ReturnType<typeof useSwingCapture>): ReactElement {
+  const { method } = props;
   const { permissionService } = useServices();
-  const { capture, onCameraEvent } = useSwingCapture(method, kind, isFocused);
   const phase = useStore(capture.store, state => state.phase);
 
   if (phase.name === 'complete') {

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { EnterTimesSheet } from '../../components/golf/EnterTimesSheet';
 import { runAfterSheetCloses } from '../../components/Sheet';
 import type { ScreenProps } from '../../navigation/routes';
@@ -17,25 +17,35 @@ export function SwingCaptureScreen({
   const isFocused = useIsFocused();
   const explanation = explainUnsupportedMethod(method, kind, useServices());
   const [isEnteringTimes, setIsEnteringTimes] = useState(false);
+  const [measureId, setMeasureId] = useState<string | null>(null);
   const stepProps: CaptureStepProps = {
     method,
     kind,
     onEnterTimes: () => setIsEnteringTimes(true),
-    onSaved: measureId => navigation.replace('SwingResult', { measureId }),
+    onSaved: setMeasureId,
   };
+  // An effect, so that DiscardChangesGuard is released before the screen is replaced.
+  useEffect(() => {
+    if (measureId) {
+      navigation.replace('SwingResult', { measureId });
+    }
+  }, [measureId, navigation]);
   return (
     <>
       {explanation ? (
         <ProblemStep {...stepProps} explanation={explanation} />
       ) : (
-        <CaptureSteps key={method} {...stepProps} isFocused={isFocused} />
+        <CaptureSteps
+          key={method}
+          {...stepProps}
+          isFocused={isFocused}
+          isSaved={measureId !== null}
+        />
       )}
       {isEnteringTimes && (
         <EnterTimesSheet
           kind={kind}
-          onSaved={measureId =>
-            runAfterSheetCloses(() => stepProps.onSaved(measureId))
-          }
+          onSaved={id => runAfterSheetCloses(() => setMeasureId(id))}
           onClose={() => setIsEnteringTimes(false)}
         />
       )}

@@ -45,7 +45,7 @@ export function createGolfStore(keyValueStore: KeyValueStore): GolfStore {
   return createStore<GolfState>((set, get) => {
     function updateSettings(changes: Partial<GolfSettings>): void {
       set({ settings: { ...get().settings, ...changes } });
-      storedSettings.write(get().settings);
+      storedSettings.writeIfPossible(get().settings);
     }
 
     return {
