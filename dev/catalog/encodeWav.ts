@@ -1,1 +1,0 @@
-export { encodeWav } from '../../domain/encodeWav';
