@@ -7,6 +7,7 @@ import type { PlaylistDraft } from './PlaylistDraft';
 import { selectCandidates, type Candidate } from './selectCandidates';
 import type { Slot } from './Slot';
 import { getSegmentDurationsS, getSegments } from './TempoTarget';
+import { TimeSlicer } from './TimeSlicer';
 import {
   getShortfallS,
   getTotalS,
@@ -21,6 +22,7 @@ export class TrackScheduler {
   private readonly context: GenerationContext;
   private readonly draft: PlaylistDraft;
   private readonly filterCandidates: CandidateFilter;
+  private readonly timeSlicer = new TimeSlicer();
   private appliedToleranceBpm: number;
 
   constructor(
@@ -98,6 +100,7 @@ export class TrackScheduler {
     let position = firstPosition;
     let remainingS = gapS;
     while (remainingS > 0) {
+      await this.timeSlicer.yieldIfExpired();
       const track = await this.fillSlot({ position, segmentRef, remainingS });
       if (!track) {
         break;
