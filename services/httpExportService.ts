@@ -16,7 +16,7 @@ export function createHttpExportService(
   transport: HttpTransport,
   keyValueStore: KeyValueStore,
 ): ExportService {
-  /** The server ignores the guest token of a signed-in user. */
+  /** When a signed-in user sends the guest token, the server moves the guest's connections to the account. */
   function getGuestHeaders(): Record<string, string | undefined> {
     return { [GUEST_TOKEN_HEADER]: keyValueStore.getString(GUEST_TOKEN_KEY) };
   }

@@ -10,6 +10,7 @@ import {
   upsertGuestOwner,
   upsertUserOwner,
 } from './ownerRepository';
+import { transferGuestRows } from './transferGuestRows';
 
 /** A browser may be on a shared computer. */
 const GUEST_LIFETIMES_S: Record<ClientKind, number> = {
@@ -23,15 +24,19 @@ export interface Caller {
   guestToken: string | null;
 }
 
+/** A request with both tokens is from a guest who has signed in, and moves the guest's data to the user. */
 export async function identifyCaller(
   context: ServerContext,
   request: FastifyRequest,
 ): Promise<Caller> {
   const header = request.headers[GUEST_TOKEN_HEADER];
-  return {
-    userId: await getOptionalUserId(context, request),
-    guestToken: typeof header === 'string' ? header : null,
-  };
+  const guestToken = typeof header === 'string' ? header : null;
+  const userId = await getOptionalUserId(context, request);
+  if (userId !== null && guestToken !== null) {
+    const { database, secrets } = context;
+    await transferGuestRows(database, secrets.hashValue(guestToken), userId);
+  }
+  return { userId, guestToken };
 }
 
 /** Returns null for a caller who has never connected a service, and for an expired guest. */
