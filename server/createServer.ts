@@ -16,6 +16,7 @@ import { registerGenerationRoutes } from './generation/generationRoutes';
 import { handleError } from './http/errorHandler';
 import { registerGracefulShutdown } from './http/gracefulShutdown';
 import { registerHealthRoute } from './http/healthRoute';
+import { registerJsonParser } from './http/jsonParser';
 import { LOG_SERIALIZERS, RequestLogController } from './http/logging';
 import { registerOpenApi } from './http/openApi';
 import { registerRateLimits } from './http/rateLimits';
@@ -57,6 +58,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);
+  registerJsonParser(server);
   registerGracefulShutdown(server);
   scheduleRowExpiry(server, context);
   await server.register(compress, { globalDecompression: false });

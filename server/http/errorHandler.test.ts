@@ -66,3 +66,17 @@ describe('handleError', () => {
     expect(response.json().code).toBe('not_found');
   });
 });
+
+describe('a route without a body', () => {
+  it('accepts a JSON content type', async () => {
+    const { headers } = await testServer.signIn();
+
+    const response = await testServer.server.inject({
+      method: 'DELETE',
+      url: '/me',
+      headers: { ...headers, 'content-type': 'application/json' },
+    });
+
+    expect(response.statusCode).toBe(204);
+  });
+});
