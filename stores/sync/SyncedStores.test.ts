@@ -106,6 +106,23 @@ describe("a guest's data", () => {
     });
   });
 
+  it('keeps its goal time with its distance', async () => {
+    const tablet = await createSignedInDevice();
+    tablet.runSettings
+      .getState()
+      .updateFields({ distanceM: 21_100, goalTimeS: 6300 });
+    await tablet.syncNow();
+    const phone = createDevice({ serverStore: tablet.serverStore });
+    phone.runSettings.getState().updateFields({ goalTimeS: 2700 });
+
+    await phone.signIn();
+
+    expect(phone.runSettings.getState().value).toMatchObject({
+      distanceM: 10_000,
+      goalTimeS: 2700,
+    });
+  });
+
   it('is gone for the next guest after sign-out', async () => {
     const phone = createDevice();
     phone.rides.getState().saveItem(createRideRecord());

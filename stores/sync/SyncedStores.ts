@@ -63,6 +63,12 @@ export function createSyncedStores(
       clock,
       kind: 'runSettings',
       schema: runSettingsSchema,
+      linkedFieldNames: [
+        'distanceM',
+        'goalTimeS',
+        'importedCadenceSpm',
+        'source',
+      ],
       getDefaults: () => DEFAULT_RUN_SETTINGS,
     }),
     rides: createCollectionStore({

@@ -28,6 +28,8 @@ interface SettingsStoreOptions<Settings> {
   clock: Clock;
   kind: SettingsKind;
   schema: z.ZodType<Settings>;
+  /** Fields that depend on each other. A change to one of them stores them all. */
+  linkedFieldNames?: (keyof Settings & string)[];
   /** Supplies the fields that the user has never set. */
   getDefaults(): Settings;
 }
@@ -38,6 +40,7 @@ export function createSettingsStore<Settings extends RecordFields>({
   clock,
   kind,
   schema,
+  linkedFieldNames = [],
   getDefaults,
 }: SettingsStoreOptions<Settings>): SettingsStore<Settings> {
   const entryId = formatRecordKey({ kind, id: SETTINGS_RECORD_ID });
@@ -54,17 +57,20 @@ export function createSettingsStore<Settings extends RecordFields>({
     value: parseEntry(table.cache.getState().get(entryId)),
     updateFields(changes) {
       const { value } = get();
-      const changedFields = Object.entries(
-        schema.parse({ ...value, ...changes }),
-      ).filter(([name, field]) => !isSameJson(field, value[name]));
-      return (
-        changedFields.length === 0 ||
-        table.queueValue(
-          entryId,
-          Object.fromEntries(changedFields),
-          clock.getTimestamp(),
-        )
+      const nextValue = schema.parse({ ...value, ...changes });
+      const names = Object.keys(nextValue).filter(
+        name => !isSameJson(nextValue[name], value[name]),
       );
+      if (names.length === 0) {
+        return true;
+      }
+      if (linkedFieldNames.some(name => names.includes(name))) {
+        names.push(...linkedFieldNames);
+      }
+      const fields = Object.fromEntries(
+        names.map(name => [name, nextValue[name]]),
+      );
+      return table.queueValue(entryId, fields, clock.getTimestamp());
     },
   }));
 

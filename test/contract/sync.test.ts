@@ -40,6 +40,20 @@ describeApiContract(({ signIn }) => {
       ]);
     });
 
+    it.each([
+      ['tempo', { durationS: 1800 }],
+      ['run', { goalTimeS: 1500 }],
+    ] as const)(
+      'derives the missing length of a %s playlist',
+      async (mode, expectedLength) => {
+        const { playlist } = await storePlaylist(
+          createPlaylist({ mode, totalS: 1800 }),
+        );
+
+        expect(playlist).toMatchObject(expectedLength);
+      },
+    );
+
     it('caps updatedAt at the server time', async () => {
       const { playlist } = await storePlaylist(
         createPlaylist({ updatedAt: '2999-01-01T00:00:00Z' }),

@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 import { listServerTitles, storePlaylist } from '../sync/serverPlaylists';
-import { parseTrackLabel } from '../trackLabel';
 import {
   clickButton,
   completeSignIn,
@@ -9,7 +8,7 @@ import {
   signIn,
   test,
 } from './fixtures';
-import { getTrackLabels, getTrackRows } from './playlistSteps';
+import { getTrackRows, getTracks } from './playlistSteps';
 import {
   connectDevice,
   getPlaylistRows,
@@ -28,10 +27,10 @@ async function generateAndSave(page: Page, backend: Backend) {
   await page.getByText('Synced', { exact: true }).waitFor();
   const { playlists } = await api.sync.getChanges(null);
   await expect(getTrackRows(page)).toHaveCount(playlists[0].tracks.length);
-  const labels = await getTrackLabels(page);
+  const tracks = await getTracks(page);
   await clickButton(page, 'Back');
   await openTab(page, 'Shelf');
-  return labels.map(label => parseTrackLabel(label).bpm);
+  return tracks.map(({ bpm }) => bpm);
 }
 
 async function openShelfWithPlaylist(page: Page, backend: Backend) {
