@@ -27,7 +27,11 @@ export function relocateCursor(
     ? findPlaylistTime(nextQueue, item.startS + cursor.positionS)
     : findRemainingSong(cursor, queue, nextQueue);
   const nextItem = nextQueue[nextCursor.index];
-  if (!nextItem || !isSameSong(item, nextItem)) {
+  // A restart ends the current item, and adds another for the same song after it.
+  const previousItem = nextQueue[nextCursor.index - 1];
+  const isRestart =
+    previousItem?.startS === item.startS && isSameSong(item, previousItem);
+  if (!nextItem || !isSameSong(item, nextItem) || isRestart) {
     return nextCursor;
   }
   const recordingOffsetS = (cursor.positionS - cursor.audioStartS) * item.rate;
@@ -37,11 +41,17 @@ export function relocateCursor(
   };
 }
 
+/** Returns the index of the last item that starts by the playlist time `timeS`, or -1. */
+export function findItemIndex(queue: QueueItem[], timeS: number): number {
+  return queue.filter(({ startS }) => startS <= timeS).length - 1;
+}
+
 function findPlaylistTime(queue: QueueItem[], timeS: number): Cursor {
-  const index = queue.findIndex(item => timeS < item.startS + item.durationS);
-  return index === -1
-    ? createCursor(queue.length)
-    : createCursor(index, timeS - queue[index].startS);
+  const index = findItemIndex(queue, timeS);
+  const item = queue[index];
+  return item && timeS < item.startS + item.durationS
+    ? createCursor(index, timeS - item.startS)
+    : createCursor(index + 1);
 }
 
 /** Finds the current song in `nextQueue`, or else the start of the first later song that remains. */

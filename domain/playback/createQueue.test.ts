@@ -77,6 +77,16 @@ describe('a sequence', () => {
   });
 });
 
+it.each([
+  ['a shape without durationS', { shape: RISE.shape }],
+  ['a ride without segments', { mode: 'ride' }],
+])("targets each track's own tempo for %s", (_description, overrides) => {
+  const tracks = [createPlayableTrack('A', { bpm: 133 })];
+  const playlist = createPlaylist({ ...overrides, targetBpm: null, tracks });
+
+  expect(createQueue(playlist, 'sequence', true)[0].targetBpm).toBe(133);
+});
+
 describe('the segment clock', () => {
   it('keeps a track without audio', () => {
     const playlist = createRidePlaylist({ audioUrl: null });

@@ -1,4 +1,5 @@
 import type { PublicPlaylist } from '../../model/playlist';
+import { MIN_BPM } from '../../model/tempo';
 import type { Track } from '../../model/track';
 import {
   getRequiredDurationS,
@@ -52,7 +53,7 @@ export function createQueue(
     const startS = endS;
     endS += durationS;
     const targetBpm = Math.round(
-      getTargetBpm(playlist, startS + durationS / 2),
+      findTargetBpm(playlist, track, startS + durationS / 2),
     );
     return {
       ...slot,
@@ -75,6 +76,19 @@ export function getItemBpm({
   targetBpm,
 }: QueueItem): number {
   return track && source ? track.matchedBpm * rate : targetBpm;
+}
+
+/** A playlist that was stored without a complete target follows its tracks. */
+function findTargetBpm(
+  playlist: PublicPlaylist,
+  track: Track | null,
+  timeS: number,
+): number {
+  const fallbackBpm = (track ?? playlist.tracks.at(0))?.matchedBpm ?? MIN_BPM;
+  return getTargetBpm(
+    { ...playlist, targetBpm: playlist.targetBpm ?? fallbackBpm },
+    timeS,
+  );
 }
 
 /** Returns the rate that brings `matchedBpm` nearest to `targetBpm`. */

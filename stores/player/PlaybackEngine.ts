@@ -123,6 +123,12 @@ export class PlaybackEngine {
     }
   }
 
+  /** Returns null at the end of the queue. */
+  getPlaylistTimeS(): number | null {
+    const item = this.playhead.getItem();
+    return item ? item.startS + this.playhead.getCursor().positionS : null;
+  }
+
   replaceQueue(queue: QueueItem[], toneSettings: ToneSettings): void {
     this.toneSettings = toneSettings;
     this.playhead.updatePosition();

@@ -35,7 +35,7 @@ export function createListenSettingsStore(
     ...(storedSettings.read() ?? listenSettingsSchema.parse({})),
     changeSettings(changes) {
       set(changes);
-      storedSettings.write(listenSettingsSchema.parse(get()));
+      storedSettings.writeIfPossible(listenSettingsSchema.parse(get()));
     },
   }));
 }

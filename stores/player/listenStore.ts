@@ -1,5 +1,9 @@
 import { createStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
+import {
+  applySongChanges,
+  type SongChange,
+} from '../../domain/playback/applySongChanges';
 import { createQueue } from '../../domain/playback/createQueue';
 import type { ToneSettings } from '../../domain/playback/listTones';
 import {
@@ -50,6 +54,7 @@ export function createListenStore(
   stopOtherSounds: () => void,
 ): ListenStore {
   let engine: PlaybackEngine | null = null;
+  let songChanges: SongChange[] = [];
 
   const store = createStore<ListenState>((set, get) => ({
     ...IDLE_PLAYBACK,
@@ -69,6 +74,7 @@ export function createListenStore(
     },
 
     selectMode(mode) {
+      songChanges = [];
       set({ mode });
       configureEngine();
       get().resumePlayback();
@@ -83,6 +89,7 @@ export function createListenStore(
       stopOtherSounds();
       engine?.dispose();
       engine = null;
+      songChanges = [];
       progressStore.setState(ZERO_PROGRESS);
       set({ ...IDLE_PLAYBACK, playlist: null, mode: null });
     },
@@ -90,9 +97,21 @@ export function createListenStore(
     pausePlayback: () => engine?.pausePlayback(),
     seekToPosition: positionS => engine?.seekToPosition(positionS),
     skipToIndex: index => engine?.skipToIndex(index),
-    skipToNext: () => engine?.skipToNext(),
-    skipToPrevious: () => engine?.skipToPrevious(),
+    skipToNext: () =>
+      get().mode === 'segmentClock' ? changeSong('skip') : engine?.skipToNext(),
+    skipToPrevious: () =>
+      get().mode === 'segmentClock'
+        ? changeSong('restart')
+        : engine?.skipToPrevious(),
   }));
+
+  function changeSong(type: SongChange['type']): void {
+    const timeS = engine?.getPlaylistTimeS() ?? null;
+    if (timeS !== null) {
+      songChanges.push({ type, timeS });
+      configureEngine();
+    }
+  }
 
   function configureEngine(): void {
     const { playlist, mode } = store.getState();
@@ -100,7 +119,10 @@ export function createListenStore(
       return;
     }
     const settings = settingsStore.getState();
-    const queue = createQueue(playlist, mode, settings.isLocked);
+    const queue = applySongChanges(
+      createQueue(playlist, mode, settings.isLocked),
+      songChanges,
+    );
     const toneSettings = getToneSettings(playlist, settings);
     if (engine) {
       engine.replaceQueue(queue, toneSettings);

@@ -94,6 +94,58 @@ describe('a ride', () => {
   });
 });
 
+describe('Next and Previous on a ride', () => {
+  beforeEach(() => player.playPlaylist(10.3, createRidePlaylist()));
+
+  it.each([
+    ['skipToNext', '/B'],
+    ['skipToPrevious', '/A'],
+  ])('%s plays %s from its start', (command, url) => {
+    player.getState()[command]();
+
+    expect(audio.clips[1]).toMatchObject({ url, offsetS: expect.closeTo(0) });
+  });
+
+  it.each(['skipToNext', 'skipToPrevious'])(
+    '%s keeps the time of the next segment',
+    async command => {
+      player.getState()[command]();
+      await audio.advanceClock(50);
+
+      expect(getElapsedS(findClip('/C').startTimeS)).toBe(50);
+    },
+  );
+
+  it('keeps the new song when a setting changes', async () => {
+    player.getState().skipToNext();
+    await audio.advanceClock(5);
+
+    player.changeSettings({ isClickOn: true });
+
+    expect(audio.clips.map(({ url }) => url)).toEqual(['/A', '/B']);
+  });
+
+  it('clicks when every song of the tempo was skipped', () => {
+    player.getState().skipToNext();
+    player.getState().skipToNext();
+
+    expect(player.getState()).toMatchObject({ hasMusic: false, bpm: 90 });
+  });
+});
+
+it('takes a song from a later segment after the last song of this one', async () => {
+  const playlist = await generateDevPlaylist({
+    mode: 'run',
+    segments: INTERVAL_SEGMENTS,
+  });
+  await player.playPlaylist(805, playlist);
+
+  player.getState().skipToNext();
+
+  const { title } = playlist.tracks.find(track => track.segmentRef === 3);
+  expect(audio.nowPlaying.title).toBe(title);
+});
+
 describe('6 × (3:30 fast, 2:00 easy)', () => {
   let tempoChanges;
 

@@ -41,6 +41,11 @@ async function startListening(page: Page, playlist: Playlist, skipCount = 0) {
   }
 }
 
+async function playQueueRow(page: Page, name: RegExp) {
+  await clickButton(page, 'Queue');
+  await page.getByRole('button', { name }).nth(1).click();
+}
+
 async function seekForward(page: Page) {
   await page.getByText('Loading…').waitFor({ state: 'detached' });
   for (let count = 0; count < 5; count += 1) {
@@ -68,7 +73,8 @@ test('songs', async ({ page, captureScreen }) => {
 });
 
 test('segments', async ({ page, captureScreen }) => {
-  await startListening(page, await generateIntervals(), 5);
+  await startListening(page, await generateIntervals());
+  await playQueueRow(page, /Fast$/);
   await seekForward(page);
   await captureScreen('listen-intervals');
 
@@ -86,7 +92,8 @@ test('segments', async ({ page, captureScreen }) => {
     { mode: 'ride', segments },
     { title: 'Sunday hills', elevation },
   );
-  await startListening(page, ride, 3);
+  await startListening(page, ride);
+  await playQueueRow(page, /Climb$/);
   await seekForward(page);
   await captureScreen('listen-ride');
 });
