@@ -1,10 +1,9 @@
-import { act } from '@testing-library/react-native/pure';
 import { setUpTests } from 'react-native-reanimated';
 
 /** react-native-sortables logs these on every mount under Jest. */
 const SORTABLES_WARNINGS =
   /Dependencies should only be used on the web|animatedRef is not initialized/;
-const FRAME_DURATION_MS = 17;
+const FRAME_DURATION_MS = 16;
 
 jest.mock(
   'react-native-safe-area-context',
@@ -13,12 +12,14 @@ jest.mock(
 jest.useFakeTimers();
 setUpTests();
 
+// The mock of react-native-worklets has a delay of 0, which fake timers run 1,000 times a second and out of order.
+global.requestAnimationFrame = callback =>
+  setTimeout(() => callback(performance.now()), FRAME_DURATION_MS);
+global.cancelAnimationFrame = timer => clearTimeout(timer);
+
 const logWarning = console.warn;
 console.warn = (message, ...details) => {
   if (!SORTABLES_WARNINGS.test(message)) {
     logWarning(message, ...details);
   }
 };
-
-// Runs the worklets that the last render scheduled, before Testing Library unmounts the app.
-afterEach(() => act(() => jest.advanceTimersByTimeAsync(FRAME_DURATION_MS)));
