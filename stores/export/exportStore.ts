@@ -191,6 +191,13 @@ export function createExportStore(
     if (user?.id !== previousUser?.id) {
       saveRecords([]);
     }
+    if (user && !previousUser) {
+      // This request moves the guest's connections to the account.
+      queryClient.prefetchQuery({
+        queryKey: CONNECTIONS_QUERY_KEY,
+        queryFn: () => exportService.listConnections(),
+      });
+    }
   });
   return store;
 }
