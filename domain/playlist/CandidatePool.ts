@@ -2,7 +2,7 @@ import type { Song } from '../../model/song';
 import type { Tuning } from '../../model/tuning';
 import { countValues } from './countValues';
 import type { Stratum } from './samplePlan';
-import { getBpmBucket, type SongSource } from './SongSource';
+import { getBpmBucket, type SongSource, type SongSummary } from './SongSource';
 
 const MIN_EXPANDED_SAMPLE_SIZE = 16;
 const EXPANSION_FACTOR = 4;
@@ -12,16 +12,16 @@ const EXPANSION_FACTOR = 4;
  */
 export const MAX_SAMPLE_LIMIT = 4000;
 
-export interface CandidatePoolOptions {
-  source: SongSource;
+export interface CandidatePoolOptions<Item extends SongSummary> {
+  source: SongSource<Item>;
   tuning: Tuning;
   strata: Stratum[];
   /** No version of these songs is a candidate. */
   excludedSongs: Song[];
 }
 
-interface Bucket {
-  songs: Song[];
+interface Bucket<Item> {
+  songs: Item[];
   /** 0 until the bucket is first read. */
   sampleSize: number;
   hasAllSongs: boolean;
@@ -32,20 +32,20 @@ interface Bucket {
  * The songs read so far that pass the tuning's filters, by BPM bucket. A bucket starts as a small
  * sample and can expand until it holds every song, so sampling never hides the last one that fits.
  */
-export class CandidatePool {
-  private readonly options: CandidatePoolOptions;
+export class CandidatePool<Item extends SongSummary = Song> {
+  private readonly options: CandidatePoolOptions<Item>;
   private readonly excludedWorkKeys: Set<string>;
-  private readonly buckets = new Map<number, Bucket>();
+  private readonly buckets = new Map<number, Bucket<Item>>();
   private readonly songIds = new Set<string>();
 
-  constructor(options: CandidatePoolOptions) {
+  constructor(options: CandidatePoolOptions<Item>) {
     this.options = options;
     this.excludedWorkKeys = new Set(
       options.excludedSongs.map(song => song.workKey),
     );
   }
 
-  getSongs(bpmBucket: number): Song[] {
+  getSongs(bpmBucket: number): Item[] {
     return this.getBucket(bpmBucket).songs;
   }
 
@@ -89,7 +89,7 @@ export class CandidatePool {
     this.addSongs(songLists.flat());
   }
 
-  private async findPersonalSongs(bpmBuckets: number[]): Promise<Song[]> {
+  private async findPersonalSongs(bpmBuckets: number[]): Promise<Item[]> {
     const { source, tuning } = this.options;
     const artistIds = tuning.artists.map(artist => artist.id);
     return bpmBuckets.length > 0
@@ -98,7 +98,7 @@ export class CandidatePool {
   }
 
   /** Reads each bucket at its `sampleSize`, and records whether it has more songs. */
-  private async sampleCatalog(bpmBuckets: number[]): Promise<Song[]> {
+  private async sampleCatalog(bpmBuckets: number[]): Promise<Item[]> {
     const { source, strata } = this.options;
     const buckets = bpmBuckets.map(bpmBucket => ({
       bpmBucket,
@@ -125,7 +125,7 @@ export class CandidatePool {
     return samples.flat();
   }
 
-  private addSongs(songs: Song[]): void {
+  private addSongs(songs: Item[]): void {
     // Sorting makes the playlist independent of the order in which the source returns rows.
     songs.sort((first, second) => (first.id < second.id ? -1 : 1));
     for (const song of songs) {
@@ -136,7 +136,7 @@ export class CandidatePool {
     }
   }
 
-  private passesFilters(song: Song): boolean {
+  private passesFilters(song: Item): boolean {
     const { genres, artists, hideExplicit, privateSongsOnly } =
       this.options.tuning;
     const passesGenres =
@@ -151,7 +151,7 @@ export class CandidatePool {
     );
   }
 
-  private getBucket(bpmBucket: number): Bucket {
+  private getBucket(bpmBucket: number): Bucket<Item> {
     let bucket = this.buckets.get(bpmBucket);
     if (!bucket) {
       bucket = {
@@ -166,6 +166,6 @@ export class CandidatePool {
   }
 }
 
-function countSongsByBucket(songs: Song[]): Map<number, number> {
+function countSongsByBucket(songs: SongSummary[]): Map<number, number> {
   return countValues(songs.map(song => getBpmBucket(song.bpm)));
 }

@@ -23,11 +23,24 @@ export interface SampleQuery {
   startId: string;
 }
 
+/** The fields that filtering and counting read. */
+export type SongSummary = Pick<
+  Song,
+  | 'id'
+  | 'artistIds'
+  | 'workKey'
+  | 'genres'
+  | 'bpm'
+  | 'verified'
+  | 'explicit'
+  | 'isPrivate'
+>;
+
 /** The songs that one user can reach: the shared catalogue and their own uploads. Results are unordered. */
-export interface SongSource {
+export interface SongSource<Item extends SongSummary = Song> {
   findSongs(songIds: string[]): Promise<Song[]>;
   /** Samples the playlist-eligible songs of the shared catalogue. */
-  sampleSongs(query: SampleQuery): Promise<Song[]>;
+  sampleSongs(query: SampleQuery): Promise<Item[]>;
   /** Returns the playlist-eligible songs in `bpmBuckets` that the user uploaded or that credit one of `artistIds`. */
-  findPersonalSongs(bpmBuckets: number[], artistIds: string[]): Promise<Song[]>;
+  findPersonalSongs(bpmBuckets: number[], artistIds: string[]): Promise<Item[]>;
 }

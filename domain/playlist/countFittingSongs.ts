@@ -7,7 +7,7 @@ import { MAX_BPM, MIN_BPM } from '../../model/tempo';
 import { CandidatePool } from './CandidatePool';
 import { createRandom } from './createRandom';
 import { getTempoDemands, planStrata } from './samplePlan';
-import type { SongSource } from './SongSource';
+import type { SongSource, SongSummary } from './SongSource';
 import {
   createTempoRule,
   findMatchedBpm,
@@ -21,7 +21,7 @@ const FIRST_SAMPLE_SIZE = 3.5 * MAX_FITTING_SONG_COUNT;
 
 /** Counts the songs that generation could use at the requested tolerance. Versions of a song count once. */
 export async function countFittingSongs(
-  source: SongSource,
+  source: SongSource<SongSummary>,
   { tuning, target }: SongCountRequest,
 ): Promise<SongCountResponse> {
   const rule = createTempoRule(target, tuning);

@@ -2,6 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import {
   MAX_SHORT_SONG_DURATION_S,
   type SampleQuery,
+  type SongSummary,
 } from '../../domain/playlist/SongSource';
 import type { Song } from '../../model/song';
 import { SONG_COLUMNS } from '../catalog/songRepository';
@@ -12,50 +13,63 @@ const IS_SHARED_CANDIDATE = sql.raw(
   'is_playlist_eligible AND owner_id IS NULL',
 );
 
-/** The aliases are raw, because CamelCasePlugin would convert identifiers to snake_case. */
-const SONG_FIELDS = sql.join([
-  ...SONG_COLUMNS.filter(column => column !== 'ownerId').map(
-    column => sql`${sql.ref(column)} AS ${sql.raw(`"${column}"`)}`,
-  ),
-  sql`owner_id IS NOT NULL AS "isPrivate"`,
+const SONG_FIELDS = createFieldList(
+  SONG_COLUMNS.filter(column => column !== 'ownerId'),
+);
+const SUMMARY_FIELDS = createFieldList([
+  'id',
+  'artistIds',
+  'workKey',
+  'genres',
+  'bpm',
+  'verified',
+  'explicit',
 ]);
+
+export function sampleSongs(
+  database: Database,
+  query: SampleQuery,
+): Promise<Song[]> {
+  return selectFields(database, SONG_FIELDS, createSampleRows(query));
+}
+
+export function sampleSongSummaries(
+  database: Database,
+  query: SampleQuery,
+): Promise<SongSummary[]> {
+  return selectFields(database, SUMMARY_FIELDS, createSampleRows(query));
+}
 
 /**
  * For each bucket, reads one index range after another in the order of `SampleQuery`, and stops at
  * the bucket's limit. It reads no row that it does not return, whatever the size of the catalogue.
  */
-export function sampleSongs(
-  database: Database,
-  query: SampleQuery,
-): Promise<Song[]> {
+function createSampleRows(query: SampleQuery): RawBuilder<unknown> {
   const { buckets, popularityBands, startId } = query;
   const tiers = [true, false].flatMap(verified =>
     popularityBands.map(popularityBand => ({ verified, popularityBand })),
   );
-  return selectSongs(
-    database,
-    sql`
-      SELECT sample.*
+  return sql`
+    SELECT sample.*
+    FROM unnest(
+      ${buckets.map(bucket => bucket.bpmBucket)}::integer[],
+      ${buckets.map(bucket => bucket.limit)}::integer[]
+    ) AS bucket (bpm_bucket, row_limit)
+    CROSS JOIN LATERAL (
+      SELECT song.*
       FROM unnest(
-        ${buckets.map(bucket => bucket.bpmBucket)}::integer[],
-        ${buckets.map(bucket => bucket.limit)}::integer[]
-      ) AS bucket (bpm_bucket, row_limit)
+        ${tiers.map(tier => tier.verified)}::boolean[],
+        ${tiers.map(tier => tier.popularityBand)}::smallint[]
+      ) WITH ORDINALITY AS tier (verified, popularity_band)
       CROSS JOIN LATERAL (
-        SELECT song.*
-        FROM unnest(
-          ${tiers.map(tier => tier.verified)}::boolean[],
-          ${tiers.map(tier => tier.popularityBand)}::smallint[]
-        ) WITH ORDINALITY AS tier (verified, popularity_band)
-        CROSS JOIN LATERAL (
-          ${createIndexScan(query, sql`id >= ${startId}`)}
-          UNION ALL
-          ${createIndexScan(query, sql`id < ${startId}`)}
-        ) AS song
-        ORDER BY tier.ordinality
-        LIMIT bucket.row_limit
-      ) AS sample
-    `,
-  );
+        ${createIndexScan(query, sql`id >= ${startId}`)}
+        UNION ALL
+        ${createIndexScan(query, sql`id < ${startId}`)}
+      ) AS song
+      ORDER BY tier.ordinality
+      LIMIT bucket.row_limit
+    ) AS sample
+  `;
 }
 
 export async function findPersonalSongs(
@@ -68,8 +82,9 @@ export async function findPersonalSongs(
     return [];
   }
   // With bpm_bucket in place of floor(bpm), the planner could read those buckets' whole index ranges.
-  return selectSongs(
+  return selectFields(
     database,
+    SONG_FIELDS,
     sql`
       SELECT * FROM songs
       WHERE floor(bpm) = ANY(${bpmBuckets}) AND (
@@ -102,12 +117,23 @@ function createIndexScan(
 }
 
 /** Returns `rows` as one JSON value, which decodes several times faster than separate rows. */
-async function selectSongs(
+async function selectFields<Item>(
   database: Database,
+  fields: RawBuilder<unknown>,
   rows: RawBuilder<unknown>,
-): Promise<Song[]> {
-  const result = await sql<{ songs: Song[] | null }>`
-    SELECT json_agg(song) AS songs FROM (SELECT ${SONG_FIELDS} FROM (${rows}) AS song_row) AS song
+): Promise<Item[]> {
+  const result = await sql<{ songs: Item[] | null }>`
+    SELECT json_agg(song) AS songs FROM (SELECT ${fields} FROM (${rows}) AS song_row) AS song
   `.execute(database);
   return result.rows[0].songs ?? [];
+}
+
+/** The aliases are raw, because CamelCasePlugin would convert identifiers to snake_case. */
+function createFieldList(columns: (keyof Song)[]): RawBuilder<unknown> {
+  return sql.join([
+    ...columns.map(
+      column => sql`${sql.ref(column)} AS ${sql.raw(`"${column}"`)}`,
+    ),
+    sql`owner_id IS NOT NULL AS "isPrivate"`,
+  ]);
 }

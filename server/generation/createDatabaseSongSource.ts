@@ -1,7 +1,11 @@
-import type { SongSource } from '../../domain/playlist/SongSource';
+import type { SongSource, SongSummary } from '../../domain/playlist/SongSource';
 import { findSongsByIds } from '../catalog/songRepository';
 import type { Database } from '../database/Database';
-import { findPersonalSongs, sampleSongs } from './candidateRepository';
+import {
+  findPersonalSongs,
+  sampleSongs,
+  sampleSongSummaries,
+} from './candidateRepository';
 
 /** Returns the shared catalogue and the private songs of `userId`, who is null when signed out. */
 export function createDatabaseSongSource(
@@ -13,5 +17,16 @@ export function createDatabaseSongSource(
     sampleSongs: query => sampleSongs(database, query),
     findPersonalSongs: (bpmBuckets, artistIds) =>
       findPersonalSongs(database, bpmBuckets, artistIds, userId),
+  };
+}
+
+/** Returns the same songs with fewer fields, for counting, which reads thousands of them. */
+export function createDatabaseSummarySource(
+  database: Database,
+  userId: string | null,
+): SongSource<SongSummary> {
+  return {
+    ...createDatabaseSongSource(database, userId),
+    sampleSongs: query => sampleSongSummaries(database, query),
   };
 }

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { countFittingSongs } from '../../domain/playlist/countFittingSongs';
 import { createMemorySongSource } from '../../domain/playlist/createMemorySongSource';
 import { generatePlaylist } from '../../domain/playlist/generatePlaylist';
 import type { GenerateResponse } from '../../model/generation';
@@ -152,6 +153,19 @@ describe('POST /playlists/song-count', () => {
     const response = await sendPost('/playlists/song-count', {});
 
     expect(response.json()).toEqual({ songCount: 1000, isCapped: true });
+  });
+
+  it('agrees with the in-memory source', async () => {
+    const target = createRequest({
+      tuning: { genres: ['rock'], hideExplicit: true },
+    });
+    const request = { target, tuning: target.tuning };
+
+    const response = await sendPost('/playlists/song-count', request);
+
+    expect(response.json()).toEqual(
+      await countFittingSongs(createMemorySongSource(songs), request),
+    );
   });
 });
 

@@ -12,7 +12,10 @@ import {
 } from '../../model/generation';
 import { getOptionalUserId } from '../auth/authentication';
 import type { Server, ServerContext } from '../ServerContext';
-import { createDatabaseSongSource } from './createDatabaseSongSource';
+import {
+  createDatabaseSongSource,
+  createDatabaseSummarySource,
+} from './createDatabaseSongSource';
 
 /** Enough for a playlist of MAX_TRACK_COUNT tracks with long titles and URLs. */
 const REVISE_BODY_LIMIT_BYTES = 4 * 1024 * 1024;
@@ -64,7 +67,10 @@ export function registerGenerationRoutes(
       },
       config: { rateLimit: { max: 240, timeWindow: '1 minute' } },
     },
-    async request =>
-      countFittingSongs(await getSongSource(request), request.body),
+    async request => {
+      const userId = await getOptionalUserId(context, request);
+      const source = createDatabaseSummarySource(context.database, userId);
+      return countFittingSongs(source, request.body);
+    },
   );
 }
