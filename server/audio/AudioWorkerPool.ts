@@ -100,7 +100,7 @@ export class AudioWorkerPool {
   }
 }
 
-function createBusyError(): ApiError {
+export function createBusyError(): ApiError {
   return new ApiError(
     'service_unavailable',
     'Instep is busy with other tracks. Try again in a moment.',

@@ -11,6 +11,7 @@ import {
   MULTIPART_LIMITS,
   receiveFile,
 } from './receiveFile';
+import { registerTransferLimit } from './registerTransferLimit';
 import { registerUploadRoutes } from './uploads/uploadRoutes';
 
 export async function registerAudioRoutes(
@@ -23,6 +24,7 @@ export async function registerAudioRoutes(
   // The scope keeps the multipart parser and `sendFile` from the other routes.
   await server.register(async (scope: Server) => {
     await scope.register(multipart, { limits: MULTIPART_LIMITS });
+    registerTransferLimit(scope);
     registerBpmRoutes(scope, context);
     registerUploadRoutes(scope, context);
     await registerMediaRoutes(scope, context);

@@ -14,6 +14,7 @@ import { createSilentAacM4a } from '../../test/audio/encodeM4a';
 import { postAudio } from '../../test/audio/postAudio';
 import { createMusicWav } from '../../test/audio/synthesizeMusic';
 import { setUpTestServer } from '../../test/server/setUpTestServer';
+import { MAX_TRANSFERS_PER_CLIENT } from './registerTransferLimit';
 
 const MEGABYTE = 1024 * 1024;
 /** Decoding the 20 minutes of FLAC in one piece takes over 800 MB. */
@@ -33,6 +34,15 @@ let initialMemoryBytes: number;
 async function listTemporaryFiles() {
   const entries = await readdir(temporaryDirectory, { withFileTypes: true });
   return entries.filter(entry => entry.isFile());
+}
+
+function startUnfinishedUpload() {
+  const upload = request(analyseUrl, {
+    method: 'POST',
+    headers: MULTIPART_HEADERS,
+  });
+  upload.on('error', () => {}).write(PART_HEADER + 'x'.repeat(1000));
+  return upload;
 }
 
 beforeAll(async () => {
@@ -133,15 +143,27 @@ describe('receiveFile', () => {
   });
 
   it('deletes the temporary file when the client cancels the upload', async () => {
-    const upload = request(analyseUrl, {
-      method: 'POST',
-      headers: MULTIPART_HEADERS,
-    });
-    upload.on('error', () => {}).write(PART_HEADER + 'x'.repeat(1000));
+    const upload = startUnfinishedUpload();
     await expect.poll(listTemporaryFiles, POLL_OPTIONS).toHaveLength(1);
 
     upload.destroy();
 
+    await expect.poll(listTemporaryFiles, POLL_OPTIONS).toEqual([]);
+  });
+
+  it('refuses a client that has too many unfinished uploads', async () => {
+    const uploads = Array.from(
+      { length: MAX_TRANSFERS_PER_CLIENT },
+      startUnfinishedUpload,
+    );
+    await expect
+      .poll(listTemporaryFiles, POLL_OPTIONS)
+      .toHaveLength(uploads.length);
+
+    const response = await postAudio(analyseUrl, createMusicWav());
+    uploads.forEach(upload => upload.destroy());
+
+    expect(response.status).toBe(503);
     await expect.poll(listTemporaryFiles, POLL_OPTIONS).toEqual([]);
   });
 
