@@ -1,4 +1,9 @@
-import { parseEnvironment, serverEnvironmentSchema } from './environment';
+import { generateKeyPairSync } from 'node:crypto';
+import {
+  parseEnvironment,
+  privateKeySchema,
+  serverEnvironmentSchema,
+} from './environment';
 
 const REQUIRED_VARIABLES = {
   DATABASE_URL: 'postgres://instep@localhost/instep',
@@ -64,6 +69,17 @@ describe('the server environment', () => {
   it('does not quote an invalid value, which may be a secret', () => {
     expect(() => parseVariables({ SMTP_URL: 'user:password@host' })).toThrow(
       /^Invalid environment:\n {2}SMTP_URL: Invalid URL$/,
+    );
+  });
+});
+
+describe('privateKeySchema', () => {
+  it('rejects a key whose line breaks are escaped', () => {
+    const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+    const text = privateKey.export({ type: 'pkcs8', format: 'pem' });
+
+    expect(() => privateKeySchema.parse(text.replaceAll('\n', '\\n'))).toThrow(
+      'with its line breaks',
     );
   });
 });

@@ -1,3 +1,4 @@
+import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
 
 export type Environment = Record<string, string | undefined>;
@@ -7,6 +8,10 @@ export const databaseEnvironmentSchema = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
 });
+
+export const privateKeySchema = z
+  .string()
+  .refine(isPrivateKey, 'must be the text of a .p8 file, with its line breaks');
 
 const proxyAddressSchema = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
@@ -65,4 +70,13 @@ export function parseOptionalEnvironment<Schema extends z.ZodObject>(
     name => environment[name],
   );
   return isConfigured ? parseEnvironment(schema, environment) : null;
+}
+
+function isPrivateKey(text: string): boolean {
+  try {
+    createPrivateKey(text);
+    return true;
+  } catch {
+    return false;
+  }
 }

@@ -1,7 +1,11 @@
 import { createPrivateKey } from 'node:crypto';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
-import { parseOptionalEnvironment, type Environment } from '../environment';
+import {
+  parseOptionalEnvironment,
+  privateKeySchema,
+  type Environment,
+} from '../environment';
 import type { IdentityProvider } from './IdentityProvider';
 import { createOidcProvider, type OidcOptions } from './oidcProvider';
 
@@ -18,7 +22,7 @@ const appleEnvironmentSchema = z.object({
   APPLE_SIGN_IN_CLIENT_ID: z.string(),
   APPLE_SIGN_IN_TEAM_ID: z.string(),
   APPLE_SIGN_IN_KEY_ID: z.string(),
-  APPLE_SIGN_IN_PRIVATE_KEY: z.string().includes('BEGIN PRIVATE KEY'),
+  APPLE_SIGN_IN_PRIVATE_KEY: privateKeySchema,
 });
 
 const googleEnvironmentSchema = z.object({

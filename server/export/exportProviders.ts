@@ -5,7 +5,11 @@ import {
   STREAMING_SERVICE_NAMES,
   type StreamingService,
 } from '../../model/streamingService';
-import { parseOptionalEnvironment, type Environment } from '../environment';
+import {
+  parseOptionalEnvironment,
+  privateKeySchema,
+  type Environment,
+} from '../environment';
 import type { ServerContext } from '../ServerContext';
 import { createAppleMusicProvider } from './providers/appleMusicProvider';
 import type { ExportProvider } from './providers/ExportProvider';
@@ -20,7 +24,7 @@ const spotifyEnvironmentSchema = z.object({
 const appleMusicEnvironmentSchema = z.object({
   APPLE_MUSIC_TEAM_ID: z.string(),
   APPLE_MUSIC_KEY_ID: z.string(),
-  APPLE_MUSIC_PRIVATE_KEY: z.string().includes('BEGIN PRIVATE KEY'),
+  APPLE_MUSIC_PRIVATE_KEY: privateKeySchema,
   APPLE_MUSIC_STOREFRONT: z
     .string()
     .regex(/^[a-z]{2}$/, 'must be a lower-case country code')
