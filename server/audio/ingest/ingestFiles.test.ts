@@ -11,7 +11,7 @@ import { ingestFiles } from './ingestFiles';
 const testServer = setUpTestServer();
 const workerPool = new AudioWorkerPool(1);
 const musicMp3 = await encodeMonoMp3(
-  synthesizeMusic({ durationS: 5, sampleRateHz: 16_000 }),
+  synthesizeMusic({ durationS: 8, sampleRateHz: 16_000 }),
   16_000,
 );
 

@@ -17,7 +17,7 @@ type Headers = Record<string, string>;
 
 const testServer = setUpTestServer();
 const musicMp3 = await encodeMonoMp3(
-  synthesizeMusic({ durationS: 5, sampleRateHz: 16_000 }),
+  synthesizeMusic({ durationS: 8, sampleRateHz: 16_000 }),
   16_000,
 );
 const silentWav = encodeWav(new Float32Array(8000), 8000);
