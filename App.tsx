@@ -1,25 +1,17 @@
-import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import {
-  initialWindowMetrics,
-  SafeAreaProvider,
-} from 'react-native-safe-area-context';
-import { AppThemeProvider } from './components/AppThemeProvider';
-import { ErrorBoundary } from './components/ErrorBoundary';
-import { ToastHost } from './components/ToastHost';
+import { AppProviders } from './components/AppProviders';
 import { RootNavigator } from './navigation/RootNavigator';
+import type { RootNavigation } from './navigation/routes';
 import type { AppServices } from './services/AppServices';
-import { ServicesContext } from './services/ServicesContext';
 import { createAppStores, type AppStores } from './stores/AppStores';
-import { StoresContext } from './stores/StoresContext';
 
 interface AppProps {
   services: AppServices;
   /** For an entry point that can mount App more than once. By default, each mount creates its own. */
   existingStores?: AppStores;
   /** Called when the first screen has rendered. */
-  onReady?(): void;
+  onReady?(navigation: RootNavigation): void;
 }
 
 export function App({
@@ -29,21 +21,10 @@ export function App({
 }: AppProps): ReactElement {
   const [stores] = useState(() => existingStores ?? createAppStores(services));
   return (
-    <ServicesContext value={services}>
-      <StoresContext value={stores}>
-        <QueryClientProvider client={stores.queryClient}>
-          <GestureHandlerRootView>
-            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <AppThemeProvider>
-                <ErrorBoundary>
-                  <RootNavigator onReady={onReady} />
-                </ErrorBoundary>
-                <ToastHost />
-              </AppThemeProvider>
-            </SafeAreaProvider>
-          </GestureHandlerRootView>
-        </QueryClientProvider>
-      </StoresContext>
-    </ServicesContext>
+    <GestureHandlerRootView>
+      <AppProviders services={services} stores={stores}>
+        <RootNavigator onReady={onReady} />
+      </AppProviders>
+    </GestureHandlerRootView>
   );
 }

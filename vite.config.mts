@@ -1,6 +1,7 @@
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
+import { writeWebFonts } from './scripts/writeWebFonts.ts';
 
 // Libraries ship their browser code in .web.js files.
 const extensions = [
@@ -58,7 +59,11 @@ export default defineConfig(({ mode }) => ({
   root: 'web',
   publicDir: `${import.meta.dirname}/web/public`,
   cacheDir: `${import.meta.dirname}/build/vite`,
-  plugins: [createWorkletsPlugin(), react()],
+  plugins: [
+    { name: 'fonts', buildStart: writeWebFonts },
+    createWorkletsPlugin(),
+    react(),
+  ],
   define: {
     __DEV__: JSON.stringify(mode !== 'production'),
     global: 'globalThis',
@@ -70,6 +75,7 @@ export default defineConfig(({ mode }) => ({
   // The slider is CommonJS with `exports.default`, which Metro imports as the default export.
   legacy: { inconsistentCjsInterop: true },
   optimizeDeps: {
+    entries: ['index.html'],
     rolldownOptions: {
       resolve: { extensions },
       moduleTypes,
@@ -79,6 +85,13 @@ export default defineConfig(({ mode }) => ({
   build: {
     outDir: '../build/web',
     emptyOutDir: true,
-    rolldownOptions: { moduleTypes },
+    // The content security policy refuses a font in a data: URL.
+    assetsInlineLimit: 0,
+    rolldownOptions: {
+      input: ['index', 'share'].map(
+        name => `${import.meta.dirname}/web/${name}.html`,
+      ),
+      moduleTypes,
+    },
   },
 }));

@@ -1,6 +1,7 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import {
@@ -24,7 +25,7 @@ import { UploadsScreen } from '../screens/Uploads/UploadsScreen';
 import { useServices } from '../services/ServicesContext';
 import type { Theme } from '../theme/themes';
 import { createLinkingOptions } from './linking';
-import type { StackParams } from './routes';
+import type { RootNavigation, StackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -40,16 +41,23 @@ const DOCUMENT_TITLE_OPTIONS = {
     options?.title ? `${options.title} · Instep` : 'Instep',
 };
 
-export function RootNavigator({ onReady }: { onReady?(): void }): ReactElement {
+interface RootNavigatorProps {
+  onReady?(navigation: RootNavigation): void;
+}
+
+/** With `getComponent` and Metro's inline requires, the phone loads a screen when it first opens. */
+export function RootNavigator({ onReady }: RootNavigatorProps): ReactElement {
   const { api } = useServices();
   const theme = useTheme();
+  const navigation = useNavigationContainerRef<StackParams>();
   const linking = useMemo(() => createLinkingOptions(api.serverUrl), [api]);
   return (
     <NavigationContainer
+      ref={navigation}
       linking={linking}
       theme={createNavigationTheme(theme)}
       documentTitle={DOCUMENT_TITLE_OPTIONS}
-      onReady={onReady}
+      onReady={() => onReady?.(navigation)}
     >
       <Stack.Navigator
         screenOptions={{
@@ -59,19 +67,43 @@ export function RootNavigator({ onReady }: { onReady?(): void }): ReactElement {
         }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="PlaylistDetail" component={PlaylistDetailScreen} />
-        <Stack.Screen name="ExportSettings" component={ExportSettingsScreen} />
-        <Stack.Screen name="SharedPlaylist" component={SharedPlaylistScreen} />
-        <Stack.Screen name="SwingResult" component={SwingResultScreen} />
-        <Stack.Screen name="SwingHistory" component={SwingHistoryScreen} />
-        <Stack.Screen name="Uploads" component={UploadsScreen} />
+        <Stack.Screen
+          name="PlaylistDetail"
+          getComponent={() => PlaylistDetailScreen}
+        />
+        <Stack.Screen
+          name="ExportSettings"
+          getComponent={() => ExportSettingsScreen}
+        />
+        <Stack.Screen
+          name="SharedPlaylist"
+          getComponent={() => SharedPlaylistScreen}
+        />
+        <Stack.Screen
+          name="SwingResult"
+          getComponent={() => SwingResultScreen}
+        />
+        <Stack.Screen
+          name="SwingHistory"
+          getComponent={() => SwingHistoryScreen}
+        />
+        <Stack.Screen name="Uploads" getComponent={() => UploadsScreen} />
         <Stack.Group screenOptions={MODAL_OPTIONS}>
-          <Stack.Screen name="SwingCapture" component={SwingCaptureScreen} />
-          <Stack.Screen name="Tuning" component={TuningScreen} />
-          <Stack.Screen name="Listen" component={ListenScreen} />
-          <Stack.Screen name="SignIn" component={SignInScreen} />
-          <Stack.Screen name="SyncConflict" component={SyncConflictScreen} />
-          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          <Stack.Screen
+            name="SwingCapture"
+            getComponent={() => SwingCaptureScreen}
+          />
+          <Stack.Screen name="Tuning" getComponent={() => TuningScreen} />
+          <Stack.Screen name="Listen" getComponent={() => ListenScreen} />
+          <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+          <Stack.Screen
+            name="SyncConflict"
+            getComponent={() => SyncConflictScreen}
+          />
+          <Stack.Screen
+            name="DeleteAccount"
+            getComponent={() => DeleteAccountScreen}
+          />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

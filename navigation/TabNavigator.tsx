@@ -23,13 +23,17 @@ export function TabNavigator(): ReactElement {
       />
       <Tab.Screen
         name="Shelf"
-        component={ShelfScreen}
+        getComponent={() => ShelfScreen}
         options={{ title: 'Shelf' }}
       />
-      <Tab.Screen name="Bpm" component={BpmScreen} options={{ title: 'BPM' }} />
+      <Tab.Screen
+        name="Bpm"
+        getComponent={() => BpmScreen}
+        options={{ title: 'BPM' }}
+      />
       <Tab.Screen
         name="Profile"
-        component={ProfileScreen}
+        getComponent={() => ProfileScreen}
         options={{ title: 'Profile' }}
       />
     </Tab.Navigator>

@@ -1,4 +1,7 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NavigationContainerRef,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
@@ -36,3 +39,6 @@ export type ScreenProps<Name extends keyof StackParams> =
 
 /** The type argument of `useNavigation`. */
 export type Navigation = NativeStackNavigationProp<StackParams>;
+
+/** Navigates from outside any screen. */
+export type RootNavigation = NavigationContainerRef<StackParams>;

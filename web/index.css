@@ -1,22 +1,23 @@
+/* scripts/writeWebFonts.ts writes these fonts when Vite starts. */
 @font-face {
   font-family: Barlow-Regular;
-  src: url('../assets/fonts/Barlow-Regular.ttf');
+  src: url('../build/fonts/Barlow-Regular.woff2');
 }
 @font-face {
   font-family: Barlow-Medium;
-  src: url('../assets/fonts/Barlow-Medium.ttf');
+  src: url('../build/fonts/Barlow-Medium.woff2');
 }
 @font-face {
   font-family: Barlow-SemiBold;
-  src: url('../assets/fonts/Barlow-SemiBold.ttf');
+  src: url('../build/fonts/Barlow-SemiBold.woff2');
 }
 @font-face {
   font-family: BarlowCondensed-SemiBold;
-  src: url('../assets/fonts/BarlowCondensed-SemiBold.ttf');
+  src: url('../build/fonts/BarlowCondensed-SemiBold.woff2');
 }
 @font-face {
   font-family: MaterialDesignIcons;
-  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+  src: url('../build/fonts/MaterialDesignIcons.woff2');
 }
 
 html,
@@ -33,6 +34,11 @@ body {
 
 #root {
   display: flex;
+}
+
+/* Visible until the app renders. */
+.splash {
+  margin: auto;
 }
 
 :focus-visible {

@@ -1,6 +1,7 @@
 import { createWebServices } from '../../web/createWebServices';
 import { createLocalStore } from '../../web/localStore';
 import { renderWebApp } from '../../web/renderWebApp';
+import { renderLinkPage } from '../../web/share/renderLinkPage';
 import { createDevServices } from '../createDevServices';
 import { addFakeSensors } from '../golf/addFakeSensors';
 
@@ -10,4 +11,9 @@ const services = await createDevServices(
   createLocalStore,
 );
 
-renderWebApp(addFakeSensors(services));
+// Vite serves this one page for every path. In a release, the server sends share.html for a share link.
+if (window.location.pathname.startsWith('/s/')) {
+  renderLinkPage(services);
+} else {
+  renderWebApp(addFakeSensors(services));
+}

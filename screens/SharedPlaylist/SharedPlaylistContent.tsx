@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Platform, ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import { Button, ButtonRow } from '../../components/Button';
@@ -16,21 +16,21 @@ import { Column, Gutter, Row } from '../../theme/layout';
 import { Caption } from '../../theme/text';
 import { SIZES, SPACING } from '../../theme/themes';
 import { useLayoutSize } from '../../theme/useLayoutSize';
-import { ExportSheet } from '../Export/ExportSheet';
 
 interface SharedPlaylistContentProps {
   playlist: PublicPlaylist;
   shareId: string;
+  onExport(): void;
 }
 
 export function SharedPlaylistContent({
   playlist,
   shareId,
+  onExport,
 }: SharedPlaylistContentProps): ReactElement {
   const { shareService } = useServices();
   const { player } = useStores();
   const { isWide } = useLayoutSize();
-  const [isExporting, setIsExporting] = useState(false);
   const hasPreviews = playlist.tracks.some(track => getPreviewSource(track));
 
   const summary = (
@@ -54,7 +54,7 @@ export function SharedPlaylistContent({
           icon="export-variant"
           label="Export"
           disabled={playlist.tracks.length === 0}
-          onPress={() => setIsExporting(true)}
+          onPress={onExport}
         />
       </ButtonRow>
     </Summary>
@@ -89,12 +89,6 @@ export function SharedPlaylistContent({
             }
           />
         </AppBanner>
-      )}
-      {isExporting && (
-        <ExportSheet
-          playlist={playlist}
-          onClose={() => setIsExporting(false)}
-        />
       )}
     </>
   );

@@ -8,6 +8,7 @@ import {
   hasErrorCode,
   NEEDS_CONNECTION_MESSAGE,
 } from '../../model/errors';
+import type { PublicPlaylist } from '../../model/playlist';
 import { NOT_AVAILABLE_MESSAGE } from '../../model/share';
 import { useSharedPlaylist } from '../../stores/sync/useSharedPlaylist';
 import { Column, Gutter, Row } from '../../theme/layout';
@@ -17,16 +18,24 @@ import { SharedPlaylistContent } from './SharedPlaylistContent';
 interface SharedPlaylistPageProps {
   shareId: string;
   onBuild(): void;
+  onExport(playlist: PublicPlaylist): void;
 }
 
 /** What a share link shows, in each of its states. It fills its parent and needs no navigator. */
 export function SharedPlaylistPage({
   shareId,
   onBuild,
+  onExport,
 }: SharedPlaylistPageProps): ReactElement {
   const { data: playlist, error, refetch } = useSharedPlaylist(shareId);
   if (playlist) {
-    return <SharedPlaylistContent playlist={playlist} shareId={shareId} />;
+    return (
+      <SharedPlaylistContent
+        playlist={playlist}
+        shareId={shareId}
+        onExport={() => onExport(playlist)}
+      />
+    );
   }
   return (
     <ScrollView contentContainerStyle={styles.scrollContent}>

@@ -1,10 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { MiniPlayer } from '../../components/player/MiniPlayer';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
+import type { PublicPlaylist } from '../../model/playlist';
 import type { ScreenProps } from '../../navigation/routes';
 import { useSharedPlaylist } from '../../stores/sync/useSharedPlaylist';
+import { ExportSheet } from '../Export/ExportSheet';
 import { BrandHeader } from './BrandHeader';
 import { SharedPlaylistPage } from './SharedPlaylistPage';
 
@@ -14,6 +16,8 @@ export function SharedPlaylistScreen({
 }: ScreenProps<'SharedPlaylist'>): ReactElement {
   const { shareId } = route.params;
   const title = useSharedPlaylist(shareId).data?.title;
+  const [exportedPlaylist, setExportedPlaylist] =
+    useState<PublicPlaylist | null>(null);
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   function openBuild(): void {
@@ -32,8 +36,18 @@ export function SharedPlaylistScreen({
         )
       }
     >
-      <SharedPlaylistPage shareId={shareId} onBuild={openBuild} />
+      <SharedPlaylistPage
+        shareId={shareId}
+        onBuild={openBuild}
+        onExport={setExportedPlaylist}
+      />
       <MiniPlayer onOpen={() => navigation.navigate('Listen')} />
+      {exportedPlaylist && (
+        <ExportSheet
+          playlist={exportedPlaylist}
+          onClose={() => setExportedPlaylist(null)}
+        />
+      )}
     </Screen>
   );
 }

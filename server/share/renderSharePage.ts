@@ -4,16 +4,18 @@ import {
   formatTempoTarget,
 } from '../../domain/format/playlistText';
 import type { PublicPlaylist } from '../../model/playlist';
-import { NOT_AVAILABLE_MESSAGE } from '../../model/share';
+import { getShareUrl, NOT_AVAILABLE_MESSAGE } from '../../model/share';
 
 const PREVIEW_IMAGE_PATH = '/link-preview.png';
 
-/** Replaces the title of `template`, the web client's HTML, with a title and Open Graph tags. */
+/** Replaces the title of `template`, the link page's HTML, with the tags of `playlist`. */
 export function renderSharePage(
   template: string,
   playlist: PublicPlaylist | null,
-  pageUrl: string,
+  publicUrl: string,
+  shareId: string,
 ): string {
+  const pageUrl = getShareUrl(publicUrl, shareId);
   const title = playlist?.title ?? NOT_AVAILABLE_MESSAGE;
   const properties = {
     'og:type': 'music.playlist',
@@ -32,6 +34,8 @@ export function renderSharePage(
       ([property, content]) =>
         `<meta property="${property}" content="${escapeHtml(content)}" />`,
     ),
+    // The playlist then loads in parallel with the script that requests it.
+    `<link rel="preload" as="fetch" crossorigin href="/share/${encodeURIComponent(shareId)}" />`,
   ];
   // A replacer function, because a replacement string would expand a "$&" in the title.
   return template.replace(/<title>[^<]*<\/title>/, () => tags.join('\n'));

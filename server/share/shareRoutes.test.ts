@@ -12,7 +12,7 @@ const FINGERPRINT = Array(32).fill('AB').join(':');
 
 const webDirectory = mkdtempSync(path.join(tmpdir(), 'instep-web-'));
 mkdirSync(path.join(webDirectory, 'assets'));
-copyFileSync('web/index.html', path.join(webDirectory, 'index.html'));
+copyFileSync('web/share.html', path.join(webDirectory, 'share.html'));
 afterAll(() => rmSync(webDirectory, { recursive: true }));
 
 const testServer = setUpTestServer(() => ({

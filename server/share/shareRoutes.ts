@@ -2,7 +2,6 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { ApiError } from '../../model/errors';
 import {
-  getShareUrl,
   NOT_AVAILABLE_MESSAGE,
   sharedPlaylistResponseSchema,
   shareLinkSchema,
@@ -112,7 +111,7 @@ function registerSharePage(server: Server, context: ServerContext): void {
     },
     async ({ params: { shareId } }, reply) => {
       const template = await readFile(
-        path.join(webDirectory, 'index.html'),
+        path.join(webDirectory, 'share.html'),
         'utf8',
       );
       const playlist = await findPublicPlaylist(context, shareId);
@@ -120,9 +119,7 @@ function registerSharePage(server: Server, context: ServerContext): void {
         .status(playlist ? 200 : 404)
         .headers(VIEWER_HEADERS)
         .type('text/html; charset=utf-8')
-        .send(
-          renderSharePage(template, playlist, getShareUrl(publicUrl, shareId)),
-        );
+        .send(renderSharePage(template, playlist, publicUrl, shareId));
     },
   );
 }

@@ -1,0 +1,4 @@
+import { createWebServices } from '../createWebServices';
+import { renderLinkPage } from './renderLinkPage';
+
+renderLinkPage(createWebServices());

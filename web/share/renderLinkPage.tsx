@@ -1,0 +1,30 @@
+import { createRoot } from 'react-dom/client';
+import { AppProviders } from '../../components/AppProviders';
+import type { RootNavigation } from '../../navigation/routes';
+import type { AppServices } from '../../services/AppServices';
+import { createAppStores } from '../../stores/AppStores';
+import '../index.css';
+import { LinkPage } from './LinkPage';
+
+/** Renders /s/:shareId without the navigator and the other screens, which load when the visitor asks for one. */
+export function renderLinkPage(services: AppServices): void {
+  const root = createRoot(document.getElementById('root')!);
+  const stores = createAppStores(services);
+  const shareId = decodeURIComponent(window.location.pathname.split('/')[2]);
+
+  async function openApp(
+    onReady: (navigation: RootNavigation) => void,
+  ): Promise<void> {
+    const { App } = await import('../../App');
+    // With the same stores, playback continues.
+    root.render(
+      <App services={services} existingStores={stores} onReady={onReady} />,
+    );
+  }
+
+  root.render(
+    <AppProviders services={services} stores={stores}>
+      <LinkPage shareId={shareId} openApp={openApp} />
+    </AppProviders>,
+  );
+}
