@@ -21,10 +21,10 @@ export function DiscardChangesGuard({
   return (
     blockedAction && (
       <ConfirmSheet
-        title="Discard changes?"
-        message="You haven't applied them yet."
+        title="Leave without saving?"
+        message="What you did on this screen will be lost."
         confirmLabel="Discard"
-        cancelLabel="Keep editing"
+        cancelLabel="Stay"
         onConfirm={() => navigation.dispatch(blockedAction)}
         onClose={() => setBlockedAction(null)}
       />

@@ -151,9 +151,9 @@ export function Sheet({
               </Header>
             </GestureDetector>
             <Animated.ScrollView keyboardShouldPersistTaps="handled">
-              <Section>{children}</Section>
+              <Content $hasFooter={Boolean(footer)}>{children}</Content>
             </Animated.ScrollView>
-            {footer && <Section>{footer}</Section>}
+            {footer && <Footer>{footer}</Footer>}
           </Animated.View>
         </KeyboardArea>
       </GestureHandlerRootView>
@@ -191,7 +191,13 @@ const DragHandle = styled.View`
   background-color: ${({ theme }) => theme.colors.surfaceRaised};
 `;
 
-const Section = styled.View`
+const Content = styled.View<{ $hasFooter: boolean }>`
   gap: ${SPACING.md}px;
-  padding: 0 ${SPACING.lg}px ${SPACING.lg}px;
+  padding: 0 ${SPACING.lg}px;
+  padding-bottom: ${({ $hasFooter }) => ($hasFooter ? SPACING.sm : SPACING.lg)}px;
+`;
+
+const Footer = styled.View`
+  gap: ${SPACING.md}px;
+  padding: ${SPACING.sm}px ${SPACING.lg}px ${SPACING.lg}px;
 `;

@@ -4,7 +4,8 @@ import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
-import type { PlaylistTarget } from '../../model/playlist';
+import { showToast } from '../../components/ToastHost';
+import type { Playlist, PlaylistTarget } from '../../model/playlist';
 import type { Navigation } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
 import { useAbortController } from '../../stores/useAbortController';
@@ -36,18 +37,36 @@ export function BuildLayout({
   children,
 }: BuildLayoutProps): ReactElement {
   const navigation = useNavigation<Navigation>();
-  const { build, playlistEditor } = useStores();
+  const { build, draft, playlistEditor } = useStores();
   const { createSignal } = useAbortController();
   const fullTarget = target && { ...UNUSED_TARGET_FIELDS, ...target };
 
   useEffect(() => build.setState({ target: fullTarget }));
 
+  async function generateDraft(
+    requestedTarget: PlaylistTarget,
+  ): Promise<string> {
+    const { playlist: previousDraft, isEdited } = draft.getState();
+    const playlistId = await playlistEditor.generateDraft(
+      { ...requestedTarget, title, tuning: build.getState().settings.tuning },
+      createSignal(),
+    );
+    if (previousDraft && isEdited) {
+      showToast(`Replaced “${previousDraft.title}”`, {
+        label: 'Undo',
+        onPress: () => restoreDraft(previousDraft),
+      });
+    }
+    return playlistId;
+  }
+
+  function restoreDraft(playlist: Playlist): void {
+    draft.getState().editPlaylist(playlist);
+    navigation.navigate('PlaylistDetail', { playlistId: playlist.id });
+  }
+
   const generation = useMutation({
-    mutationFn: (requestedTarget: PlaylistTarget) =>
-      playlistEditor.generateDraft(
-        { ...requestedTarget, title, tuning: build.getState().settings.tuning },
-        createSignal(),
-      ),
+    mutationFn: generateDraft,
     onMutate: () => Keyboard.dismiss(),
     onSuccess: playlistId =>
       navigation.navigate('PlaylistDetail', { playlistId }),

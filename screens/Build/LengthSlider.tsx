@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Slider } from '../../components/Slider';
@@ -10,7 +10,7 @@ import { Column } from '../../theme/layout';
 const STEP_S = 5 * 60;
 
 /** Edits `settings.durationS` of the build store. */
-export function LengthSlider(): ReactElement {
+export const LengthSlider = memo(function LengthSliderView(): ReactElement {
   const { build } = useStores();
   const durationS = useStore(build, state => state.settings.durationS);
   const valueText = formatMinutes(durationS);
@@ -30,4 +30,4 @@ export function LengthSlider(): ReactElement {
       />
     </Column>
   );
-}
+});

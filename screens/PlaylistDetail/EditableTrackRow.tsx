@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Sortable from 'react-native-sortables';
 import styled from 'styled-components/native';
+import { shallow } from 'zustand/shallow';
 import { Icon } from '../../components/Icon';
 import { TrackRow } from '../../components/TrackRow';
 import type { Track } from '../../model/track';
@@ -64,7 +65,25 @@ export const EditableTrackRow = memo(function EditableTrackRowView({
       </Backdrop>
     </Swipeable>
   );
-});
+}, hasSameContent);
+
+/** An edit replaces every Track object, because it renumbers the tracks and validates the playlist. */
+function hasSameContent(
+  previous: EditableTrackRowProps,
+  next: EditableTrackRowProps,
+): boolean {
+  return next.isExpanded
+    ? shallow(previous, next)
+    : shallow(getCollapsedFields(previous), getCollapsedFields(next));
+}
+
+/** Only an expanded row uses `position` and `scores`. */
+function getCollapsedFields({
+  track,
+  ...props
+}: EditableTrackRowProps): object {
+  return { ...props, ...track, position: null, scores: null };
+}
 
 function renderRemoveLabel(): ReactElement {
   return (

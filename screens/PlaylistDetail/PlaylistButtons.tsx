@@ -8,7 +8,7 @@ import { useStores } from '../../stores/StoresContext';
 import { useStartListening } from '../Listen/useStartListening';
 import { useRequireSignIn } from '../SignIn/useRequireSignIn';
 
-export type SheetName = 'share' | 'export';
+export type SheetName = 'share' | 'defaultExport' | 'exportChoice';
 
 interface PlaylistButtonsProps {
   playlist: Playlist;
@@ -74,7 +74,7 @@ export function PlaylistButtons({
         icon="export-variant"
         label="Export"
         disabled={isEmpty}
-        onPress={() => onOpenSheet('export')}
+        onPress={() => onOpenSheet('defaultExport')}
       />
     </ButtonRow>
   );

@@ -61,6 +61,7 @@ export function PlaylistContent({
           <PlaylistMenu
             playlist={playlist}
             onRegenerate={edits.regenerateTracks}
+            onExport={() => setOpenSheet('exportChoice')}
           />
         </StackHeader>
       }
@@ -90,9 +91,10 @@ export function PlaylistContent({
           onClose={() => setOpenSheet(null)}
         />
       )}
-      {openSheet === 'export' && (
+      {(openSheet === 'defaultExport' || openSheet === 'exportChoice') && (
         <ExportSheet
           playlist={playlist}
+          startsWithDefault={openSheet === 'defaultExport'}
           onReplaceSongs={edits.replaceSongs}
           onClose={() => setOpenSheet(null)}
         />

@@ -1,8 +1,21 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createSong } from '../../test/factories/song';
 import { createTestServices } from '../../test/phone/createTestServices';
-import { getTotalDurationS, getTrackRows, getTrackTitles } from '../../test/phone/playlistSteps';
-import { advanceTime, enterText, pressButton, pressByRole, renderApp, renderAppAtPath, setOnline } from '../../test/phone/renderApp';
+import {
+  getTotalDurationS,
+  getTrackRows,
+  getTrackTitles,
+} from '../../test/phone/playlistSteps';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  pressByRole,
+  renderApp,
+  renderAppAtPath,
+  setOnline,
+  signInDevice,
+} from '../../test/phone/renderApp';
 import { TRACK_LABEL_PATTERN } from '../../test/trackLabel';
 
 async function generatePlaylist(songs?) {
@@ -52,13 +65,19 @@ describe('editing', () => {
 
     await pressButton('Move down');
 
-    expect(await getTrackTitles()).toEqual([titles[1], titles[0], ...titles.slice(2)]);
+    expect(await getTrackTitles()).toEqual([
+      titles[1],
+      titles[0],
+      ...titles.slice(2),
+    ]);
   });
 
   it('shows why an expanded track was chosen', async () => {
     await expandFirstTrack();
 
-    expect(screen.getByRole('progressbar', { name: 'Tempo fit' })).toHaveAccessibilityValue({ now: 100 });
+    expect(
+      screen.getByRole('progressbar', { name: 'Tempo fit' }),
+    ).toHaveAccessibilityValue({ now: 100 });
   });
 
   it('swaps only the expanded track', async () => {
@@ -66,7 +85,10 @@ describe('editing', () => {
 
     await pressButton('Swap');
 
-    expect(await getTrackTitles()).toEqual([expect.not.stringMatching(`^${titles[0]}$`), ...titles.slice(1)]);
+    expect(await getTrackTitles()).toEqual([
+      expect.not.stringMatching(`^${titles[0]}$`),
+      ...titles.slice(1),
+    ]);
   });
 
   it('adds three tracks for More like this', async () => {
@@ -95,6 +117,51 @@ describe('editing', () => {
     expect(await getTrackTitles()).toEqual(titles);
   });
 
+  it('offers Undo after regenerating with another tuning', async () => {
+    await pressButton('More actions');
+    await pressButton(/^Change tuning/);
+    await pressByRole('switch', 'Hide explicit songs');
+    await pressButton('Regenerate');
+
+    await pressButton('Undo');
+
+    expect(await getTrackTitles()).toEqual(titles);
+  });
+
+  it('offers Undo when Generate replaces an edited draft', async () => {
+    await swipeFirstTrack();
+    await pressButton('Back');
+    await pressButton('Generate');
+    await screen.findByText('Replaced “Steady 160”');
+
+    await pressButton('Undo');
+
+    expect(await getTrackTitles()).toEqual(titles.slice(1));
+  });
+
+  it('moves a track from its new position after a removal', async () => {
+    await swipeFirstTrack();
+    await expandFirstTrack();
+
+    await pressButton('Move down');
+
+    expect(await getTrackTitles()).toEqual([
+      titles[2],
+      titles[1],
+      ...titles.slice(3),
+    ]);
+  });
+
+  it('lists the export destinations from the menu', async () => {
+    await pressButton('More actions');
+
+    await pressButton(/^Export to…/);
+
+    expect(
+      await screen.findByRole('radio', { name: /Spotify/ }),
+    ).toBeOnTheScreen();
+  });
+
   it('renames the playlist', async () => {
     await pressButton('More actions');
     await pressButton('Rename');
@@ -102,7 +169,9 @@ describe('editing', () => {
 
     await pressButton('Save name');
 
-    expect(screen.getByRole('heading', { name: 'Track night' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('heading', { name: 'Track night' }),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -110,17 +179,36 @@ describe('notices', () => {
   it('states a widened tolerance', async () => {
     await generatePlaylist(createSongs(12, { bpm: 164 }));
 
-    expect(await screen.findByText('Widened to ±4 BPM to fill 30 min.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Widened to ±4 BPM to fill 30 min.'),
+    ).toBeOnTheScreen();
   });
 
   it('says how few songs were found', async () => {
     await generatePlaylist(createSongs(3));
 
-    expect(await screen.findByText('Only 3 songs found; widen genres')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Only 3 songs found; widen genres'),
+    ).toBeOnTheScreen();
+  });
+
+  it('says that My music only limits the songs', async () => {
+    await renderApp(await signInDevice());
+    await pressButton('Tune');
+    await pressByRole('switch', 'My music only');
+    await pressButton('Apply');
+
+    await pressButton('Generate');
+
+    expect(await screen.findByText(/My music only is on\./)).toBeOnTheScreen();
   });
 
   it('adds songs to a run playlist that an edit left short', async () => {
-    await renderApp(createTestServices({ songs: createSongs(20, { bpm: 170, durationS: 560 }) }));
+    await renderApp(
+      createTestServices({
+        songs: createSongs(20, { bpm: 170, durationS: 560 }),
+      }),
+    );
     await pressByRole('radio', 'Run');
     await pressButton('Generate');
     await swipeFirstTrack();
@@ -132,15 +220,23 @@ describe('notices', () => {
 });
 
 it('links a song without audio to a streaming service', async () => {
-  const { shareService } = await generatePlaylist([createSong({ title: 'Overpass' })]);
+  const { shareService } = await generatePlaylist([
+    createSong({ title: 'Overpass' }),
+  ]);
 
   await pressButton(/^Find Overpass on/);
 
-  expect(shareService.openUrl).toHaveBeenCalledWith(expect.stringContaining('Overpass'));
+  expect(shareService.openUrl).toHaveBeenCalledWith(
+    expect.stringContaining('Overpass'),
+  );
 });
 
 it('opens a 120-track playlist with one batch of rows', async () => {
-  await renderApp(createTestServices({ songs: createSongs(130, { bpm: 170, durationS: 108 }) }));
+  await renderApp(
+    createTestServices({
+      songs: createSongs(130, { bpm: 170, durationS: 108 }),
+    }),
+  );
   await pressByRole('radio', 'Run');
   await pressByRole('radio', 'Marathon');
 

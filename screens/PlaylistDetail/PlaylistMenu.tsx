@@ -10,14 +10,22 @@ import type { Navigation } from '../../navigation/routes';
 interface PlaylistMenuProps {
   playlist: Playlist;
   onRegenerate(): void;
+  onExport(): void;
 }
 
 export function PlaylistMenu({
   playlist,
   onRegenerate,
+  onExport,
 }: PlaylistMenuProps): ReactElement {
   const navigation = useNavigation<Navigation>();
   const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | null>(null);
+  const exportAction = {
+    icon: 'export-variant',
+    label: 'Export to…',
+    detail: 'Another service or a file',
+    onPress: onExport,
+  } as const;
   return (
     <>
       <IconButton
@@ -47,6 +55,7 @@ export function PlaylistMenu({
               onPress: () =>
                 navigation.navigate('Tuning', { playlistId: playlist.id }),
             },
+            ...(playlist.tracks.length > 0 ? [exportAction] : []),
           ]}
           onClose={() => setOpenSheet(null)}
         />

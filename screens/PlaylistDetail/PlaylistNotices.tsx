@@ -34,11 +34,12 @@ export function PlaylistNotices({
   const shortfallText = `${formatMinutes(shortfallMin * 60)} short of ${describeRequiredLength(playlist)}.`;
 
   if (shortfallMin > 0 && playlist.shortfallS > 0) {
+    const filterText = tuning.privateSongsOnly ? ' My music only is on.' : '';
     return (
       <Notice
         tone="warning"
         message={`Only ${formatCount(tracks.length, 'song')} found; widen genres`}
-        detail={`Even at ±${MAX_TOLERANCE_BPM} BPM, this is ${shortfallText}`}
+        detail={`Even at ±${MAX_TOLERANCE_BPM} BPM, this is ${shortfallText}${filterText}`}
         action={{
           label: 'Tune',
           onPress: () => navigation.navigate('Tuning', { playlistId: id }),

@@ -3,7 +3,6 @@ import { hideToast, showToast } from '../../components/ToastHost';
 import { canMoveTrack, moveTrack } from '../../domain/playlist/playlistEdits';
 import { findUnfilledSegmentRefs } from '../../domain/playlist/trackLayout';
 import { getErrorMessage } from '../../model/errors';
-import type { Playlist } from '../../model/playlist';
 import type { Track } from '../../model/track';
 import type { PlaylistEditor } from '../../stores/PlaylistEditor';
 import { useStores } from '../../stores/StoresContext';
@@ -43,33 +42,16 @@ function createPlaylistEdits(
   playlistId: string,
   setPendingEdit: (edit: PendingEdit) => void,
 ): PlaylistEdits {
-  function offerUndo(
-    message: string,
-    { tracks, totalS, segments, appliedToleranceBpm, shortfallS }: Playlist,
-  ): void {
-    showToast(message, {
-      label: 'Undo',
-      onPress: () =>
-        editor.updatePlaylist(playlistId, {
-          tracks,
-          totalS,
-          segments,
-          appliedToleranceBpm,
-          shortfallS,
-        }),
-    });
-  }
-
   async function runEdit(
     edit: PendingEdit,
     successMessage: string,
     sendRequest: () => Promise<void>,
   ): Promise<void> {
-    const previousPlaylist = editor.getPlaylist(playlistId);
+    const undoEdit = editor.createUndo(playlistId);
     setPendingEdit(edit);
     try {
       await sendRequest();
-      offerUndo(successMessage, previousPlaylist);
+      showToast(successMessage, { label: 'Undo', onPress: undoEdit });
     } catch (error) {
       showToast(getErrorMessage(error));
     }
@@ -88,9 +70,9 @@ function createPlaylistEdits(
 
   return {
     removeTrack({ songId, title }) {
-      const previousPlaylist = editor.getPlaylist(playlistId);
+      const undoEdit = editor.createUndo(playlistId);
       if (editor.removeSong(playlistId, songId)) {
-        offerUndo(`Removed “${title}”`, previousPlaylist);
+        showToast(`Removed “${title}”`, { label: 'Undo', onPress: undoEdit });
         refillSegments();
       }
     },

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { ListPanel, ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -19,10 +19,10 @@ import type { TuningSectionProps } from './TuningSectionProps';
 const DEFAULT_WEIGHT = 0.7;
 const LEAN_RANGE_PCT = { min: 10, max: 100, step: 10 };
 
-export function ArtistSection({
-  tuning: { artists },
+export const ArtistSection = memo(function ArtistSectionView({
+  artists,
   onChange,
-}: TuningSectionProps): ReactElement {
+}: TuningSectionProps<'artists'>): ReactElement {
   const [isSearching, setIsSearching] = useState(false);
 
   function openSearch(): void {
@@ -90,7 +90,7 @@ export function ArtistSection({
       )}
     </Column>
   );
-}
+});
 
 interface ArtistCardProps {
   artist: FavouredArtist;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { ListCard } from '../../components/ListRow';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -6,32 +6,36 @@ import { selectIsSignedIn } from '../../stores/sessionStore';
 import { useStores } from '../../stores/StoresContext';
 import type { TuningSectionProps } from './TuningSectionProps';
 
-export function FilterSwitches({
-  tuning,
+export const FilterSwitches = memo(function FilterSwitchesView({
+  hideExplicit,
+  allowHalfAndDouble,
+  privateSongsOnly,
   onChange,
-}: TuningSectionProps): ReactElement {
+}: TuningSectionProps<
+  'hideExplicit' | 'allowHalfAndDouble' | 'privateSongsOnly'
+>): ReactElement {
   const isSignedIn = useStore(useStores().session, selectIsSignedIn);
   return (
     <ListCard>
       <SwitchRow
         label="Hide explicit songs"
-        value={tuning.hideExplicit}
-        onChange={hideExplicit => onChange({ hideExplicit })}
+        value={hideExplicit}
+        onChange={value => onChange({ hideExplicit: value })}
       />
       <SwitchRow
         label="Allow half and double time"
         detail="An 80 BPM song also fits 160."
-        value={tuning.allowHalfAndDouble}
-        onChange={allowHalfAndDouble => onChange({ allowHalfAndDouble })}
+        value={allowHalfAndDouble}
+        onChange={value => onChange({ allowHalfAndDouble: value })}
       />
-      {(isSignedIn || tuning.privateSongsOnly) && (
+      {(isSignedIn || privateSongsOnly) && (
         <SwitchRow
           label="My music only"
           detail="Use only the songs you uploaded."
-          value={tuning.privateSongsOnly}
-          onChange={privateSongsOnly => onChange({ privateSongsOnly })}
+          value={privateSongsOnly}
+          onChange={value => onChange({ privateSongsOnly: value })}
         />
       )}
     </ListCard>
   );
-}
+});

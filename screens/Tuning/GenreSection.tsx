@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Chip } from '../../components/Chip';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -13,10 +13,10 @@ import type { TuningSectionProps } from './TuningSectionProps';
 
 const COLLAPSED_GENRE_COUNT = 7;
 
-export function GenreSection({
-  tuning,
+export const GenreSection = memo(function GenreSectionView({
+  genres: selectedIds,
   onChange,
-}: TuningSectionProps): ReactElement {
+}: TuningSectionProps<'genres'>): ReactElement {
   const {
     data: catalogGenres = [],
     error,
@@ -29,21 +29,21 @@ export function GenreSection({
   const genres = [
     ...catalogGenres,
     ...getGenres(
-      tuning.genres.filter(
+      selectedIds.filter(
         genreId => !catalogGenres.some(({ id }) => id === genreId),
       ),
     ),
   ];
   const visibleGenres = genres.filter(
     ({ id }, index) =>
-      isExpanded || index < COLLAPSED_GENRE_COUNT || tuning.genres.includes(id),
+      isExpanded || index < COLLAPSED_GENRE_COUNT || selectedIds.includes(id),
   );
 
   function selectGenre(genreId: string, isSelected: boolean): void {
     onChange({
       genres: isSelected
-        ? [...tuning.genres, genreId]
-        : tuning.genres.filter(id => id !== genreId),
+        ? [...selectedIds, genreId]
+        : selectedIds.filter(id => id !== genreId),
     });
   }
 
@@ -74,11 +74,11 @@ export function GenreSection({
           <Chip
             key={id}
             label={name}
-            isSelected={tuning.genres.includes(id)}
+            isSelected={selectedIds.includes(id)}
             onChange={isSelected => selectGenre(id, isSelected)}
           />
         ))}
       </Row>
     </Column>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Slider } from '../../components/Slider';
 import { formatPopularity } from '../../domain/format/tuningText';
@@ -7,22 +7,22 @@ import type { TuningSectionProps } from './TuningSectionProps';
 
 const POPULARITY_RANGE = { min: -100, max: 100, step: 20 };
 
-export function PopularitySection({
-  tuning,
+export const PopularitySection = memo(function PopularitySectionView({
+  popularity,
   onChange,
-}: TuningSectionProps): ReactElement {
-  const valueText = formatPopularity(tuning.popularity);
+}: TuningSectionProps<'popularity'>): ReactElement {
+  const valueText = formatPopularity(popularity);
   return (
     <Column>
       <SectionHeader title="Popularity" value={valueText} />
       <Slider
         label="Popularity"
         valueText={valueText}
-        value={tuning.popularity}
+        value={popularity}
         {...POPULARITY_RANGE}
         scaleLabels={['Obscure', 'Both', 'Popular']}
-        onChange={popularity => onChange({ popularity })}
+        onChange={value => onChange({ popularity: value })}
       />
     </Column>
   );
-}
+});

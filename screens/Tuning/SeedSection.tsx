@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { CoverArt } from '../../components/CoverArt';
 import { IconButton } from '../../components/IconButton';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -17,10 +17,11 @@ import type { TuningSectionProps } from './TuningSectionProps';
 
 const TASTE_RANGE_PCT = { min: 0, max: 100, step: 5 };
 
-export function SeedSection({
-  tuning: { seedSongIds, tastePct },
+export const SeedSection = memo(function SeedSectionView({
+  seedSongIds,
+  tastePct,
   onChange,
-}: TuningSectionProps): ReactElement {
+}: TuningSectionProps<'seedSongIds' | 'tastePct'>): ReactElement {
   const { data: songs } = useSongs(seedSongIds);
   const [isSearching, setIsSearching] = useState(false);
 
@@ -100,7 +101,7 @@ export function SeedSection({
       )}
     </Column>
   );
-}
+});
 
 interface SeedRowProps {
   song: Pick<Song, 'id' | 'title' | 'artist' | 'artUrl'>;

@@ -1,27 +1,27 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Slider } from '../../components/Slider';
 import { MAX_TOLERANCE_BPM, MIN_TOLERANCE_BPM } from '../../model/tuning';
 import { Column } from '../../theme/layout';
 import type { TuningSectionProps } from './TuningSectionProps';
 
-export function ToleranceSection({
-  tuning,
+export const ToleranceSection = memo(function ToleranceSectionView({
+  toleranceBpm,
   onChange,
-}: TuningSectionProps): ReactElement {
-  const valueText = `±${tuning.toleranceBpm} BPM`;
+}: TuningSectionProps<'toleranceBpm'>): ReactElement {
+  const valueText = `±${toleranceBpm} BPM`;
   return (
     <Column>
       <SectionHeader title="Tolerance" value={valueText} />
       <Slider
         label="Tolerance"
         valueText={valueText}
-        value={tuning.toleranceBpm}
+        value={toleranceBpm}
         min={MIN_TOLERANCE_BPM}
         max={MAX_TOLERANCE_BPM}
         scaleLabels={['Tight', 'Loose']}
-        onChange={toleranceBpm => onChange({ toleranceBpm })}
+        onChange={value => onChange({ toleranceBpm: value })}
       />
     </Column>
   );
-}
+});

@@ -97,6 +97,16 @@ it('leaves the tuning unchanged when the draft is discarded', async () => {
   expect(await screen.findByText('All genres · ±2 BPM')).toBeOnTheScreen();
 });
 
+it('keeps the draft when the user stays', async () => {
+  await openTuning();
+  await pressByRole('checkbox', 'Rock');
+  await pressButton('Close');
+
+  await pressButton('Stay');
+
+  expect(await screen.findByRole('checkbox', { name: 'Rock' })).toBeChecked();
+});
+
 it('restores the defaults on Reset', async () => {
   await openTuning();
   incrementSlider('Tolerance');

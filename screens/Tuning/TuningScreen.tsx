@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
@@ -7,6 +7,7 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { TextButton } from '../../components/TextButton';
+import { showToast } from '../../components/ToastHost';
 import { DEFAULT_TUNING, type Tuning } from '../../model/tuning';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
@@ -36,11 +37,13 @@ export function TuningScreen({
   const submission = useMutation({
     async mutationFn() {
       if (playlist) {
+        const undoEdit = playlistEditor.createUndo(playlist.id);
         await playlistEditor.regenerateTracks(
           playlist.id,
           tuning,
           createSignal(),
         );
+        showToast('Picked new songs', { label: 'Undo', onPress: undoEdit });
       } else {
         updateSettings({ tuning });
       }
@@ -53,11 +56,11 @@ export function TuningScreen({
     }
   }, [submission.isSuccess, navigation]);
 
-  const sectionProps = {
-    tuning,
-    onChange: (changes: Partial<Tuning>) =>
+  const changeTuning = useCallback(
+    (changes: Partial<Tuning>) =>
       setTuning(current => ({ ...current, ...changes })),
-  };
+    [],
+  );
 
   return (
     <Screen
@@ -83,12 +86,27 @@ export function TuningScreen({
       }
     >
       <Column $gap="lg">
-        <GenreSection {...sectionProps} />
-        <ArtistSection {...sectionProps} />
-        <ToleranceSection {...sectionProps} />
-        <SeedSection {...sectionProps} />
-        <PopularitySection {...sectionProps} />
-        <FilterSwitches {...sectionProps} />
+        <GenreSection genres={tuning.genres} onChange={changeTuning} />
+        <ArtistSection artists={tuning.artists} onChange={changeTuning} />
+        <ToleranceSection
+          toleranceBpm={tuning.toleranceBpm}
+          onChange={changeTuning}
+        />
+        <SeedSection
+          seedSongIds={tuning.seedSongIds}
+          tastePct={tuning.tastePct}
+          onChange={changeTuning}
+        />
+        <PopularitySection
+          popularity={tuning.popularity}
+          onChange={changeTuning}
+        />
+        <FilterSwitches
+          hideExplicit={tuning.hideExplicit}
+          allowHalfAndDouble={tuning.allowHalfAndDouble}
+          privateSongsOnly={tuning.privateSongsOnly}
+          onChange={changeTuning}
+        />
       </Column>
       <DiscardChangesGuard
         hasChanges={

@@ -1,6 +1,9 @@
 import type { Tuning } from '../../model/tuning';
 
-export interface TuningSectionProps {
-  tuning: Tuning;
-  onChange(changes: Partial<Tuning>): void;
-}
+/** A section is memoised and takes only its own fields, so a slider drag renders no other section. */
+export type TuningSectionProps<Field extends keyof Tuning> = Pick<
+  Tuning,
+  Field
+> & {
+  onChange(changes: Partial<Pick<Tuning, Field>>): void;
+};

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { IconButton } from '../../../components/IconButton';
 import { formatMinutes } from '../../../domain/format/time';
@@ -33,7 +33,10 @@ interface ShapeCardProps {
   durationS: number;
 }
 
-export function ShapeCard({ shape, durationS }: ShapeCardProps): ReactElement {
+export const ShapeCard = memo(function ShapeCardView({
+  shape,
+  durationS,
+}: ShapeCardProps): ReactElement {
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const { title, help } = CURVE_TEXT[shape?.curve ?? 'none'];
   return (
@@ -65,7 +68,7 @@ export function ShapeCard({ shape, durationS }: ShapeCardProps): ReactElement {
       </Row>
     </Card>
   );
-}
+});
 
 const Header = styled(Row)`
   margin: -${SPACING.sm}px -${SPACING.sm}px -${SPACING.xs}px 0;
