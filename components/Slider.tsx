@@ -2,6 +2,7 @@ import CommunitySlider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
+import { clampNumber } from '../domain/math/clampNumber';
 import { Row } from '../theme/layout';
 import { Footnote } from '../theme/text';
 import { SIZES } from '../theme/themes';
@@ -56,7 +57,7 @@ export function Slider({
   const offset = step - min;
 
   function moveBySteps(stepCount: number): void {
-    const nextValue = Math.min(max, Math.max(min, value + stepCount * step));
+    const nextValue = clampNumber(value + stepCount * step, min, max);
     onChange(nextValue);
     onChangeEnd?.(nextValue);
   }

@@ -1,4 +1,5 @@
 import { Buffer } from 'buffer';
+import { clampNumber } from './math/clampNumber';
 
 const HEADER_BYTE_COUNT = 44;
 const BYTES_PER_SAMPLE = 2;
@@ -8,7 +9,7 @@ const MAX_SAMPLE_VALUE = 0x7fff;
 export function encodeWav(samples: Float32Array, sampleRateHz: number): Buffer {
   const pcm = new Int16Array(samples.length);
   for (let index = 0; index < samples.length; index += 1) {
-    pcm[index] = Math.max(-1, Math.min(1, samples[index])) * MAX_SAMPLE_VALUE;
+    pcm[index] = clampNumber(samples[index], -1, 1) * MAX_SAMPLE_VALUE;
   }
   const header = Buffer.alloc(HEADER_BYTE_COUNT);
   header.write('RIFF', 0);

@@ -2,7 +2,7 @@ import {
   createRandom,
   drawItem,
   type Random,
-} from '../../domain/playlist/createRandom';
+} from '../../domain/math/createRandom';
 import type { Song } from '../../model/song';
 import {
   createHiHat,

@@ -1,5 +1,5 @@
 /** The fictional catalogue. The phone's dev entry imports this file, so it uses no Node module. */
-import { createRandom, type Random } from '../../domain/playlist/createRandom';
+import { createRandom, type Random } from '../../domain/math/createRandom';
 import { deriveSongIdentity } from '../../domain/song/deriveSongIdentity';
 import type { GenreId } from '../../model/genre';
 import type { Song } from '../../model/song';

@@ -1,5 +1,5 @@
 /** Each instrument is a waveform: its amplitude `timeS` seconds after the note starts. */
-import type { Random } from '../../domain/playlist/createRandom';
+import type { Random } from '../../domain/math/createRandom';
 
 export type Waveform = (timeS: number) => number;
 

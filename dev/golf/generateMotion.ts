@@ -2,7 +2,7 @@ import type {
   MotionSample,
   Vector3,
 } from '../../domain/golf/motion/MotionSample';
-import { createRandom } from '../../domain/playlist/createRandom';
+import { createRandom } from '../../domain/math/createRandom';
 import { calculateArmAngle, type SimulatedSwing } from './swingModel';
 
 const ARM_LENGTH_M = 0.6;

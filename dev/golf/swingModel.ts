@@ -1,4 +1,5 @@
 import type { SwingEvents } from '../../domain/golf/DetectedSwing';
+import { clampNumber } from '../../domain/math/clampNumber';
 import type { SwingKind, SwingTempo } from '../../model/swing';
 
 const TOP_ANGLES_RAD: Record<SwingKind, number> = { full: 2.5, putt: 0.22 };
@@ -27,7 +28,7 @@ export function getSwingEvents({
 
 /** Rises smoothly from 0 to 1 while `progress` does. */
 function applyEasing(progress: number): number {
-  return (1 - Math.cos(Math.PI * Math.min(1, Math.max(0, progress)))) / 2;
+  return (1 - Math.cos(Math.PI * clampNumber(progress, 0, 1))) / 2;
 }
 
 /** Returns the angle of the arms from address in radians, negative in a right-hander's backswing. */

@@ -1,5 +1,5 @@
+import { calculateMedian } from '../math/statistics';
 import { type Interval, isMoving } from './measureIntervals';
-import { calculateMedian } from './statistics';
 
 /** A stored median below this counts the steps of one foot. */
 const MIN_BOTH_FEET_SPM = 130;
@@ -20,15 +20,18 @@ export function calculateCadence(
   intervals: Interval[],
   averageCadences: number[],
 ): number | null {
-  const cadences = intervals
+  const sampleCadences = intervals
     .filter(isMoving)
-    .map(interval => interval.sample.cadence);
-  const median =
-    calculateMedian(cadences.filter(isMeasured)) ??
-    calculateMedian(averageCadences.filter(isMeasured));
-  if (median === null) {
+    .map(interval => interval.sample.cadence)
+    .filter(isMeasured);
+  const cadences =
+    sampleCadences.length > 0
+      ? sampleCadences
+      : averageCadences.filter(isMeasured);
+  if (cadences.length === 0) {
     return null;
   }
+  const median = calculateMedian(cadences);
   const cadenceSpm = Math.round(
     median < MIN_BOTH_FEET_SPM ? median * 2 : median,
   );

@@ -1,4 +1,5 @@
 import type { Activity, ActivityPoint } from '../../model/activity';
+import { calculateSum } from '../math/statistics';
 import { calculateCadence } from './calculateCadence';
 import {
   type Interval,
@@ -10,7 +11,6 @@ import {
 import { hasPosition } from './position';
 import type { Recording, Sample } from './Recording';
 import { inferSport } from './sport';
-import { calculateSum } from './statistics';
 
 /** Samples that cover less of the device's total time than this ratio allows are not stretched to it. */
 const MAX_TIME_SCALE = 1.25;

@@ -1,10 +1,10 @@
+import { calculateMean, calculateSum } from '../math/statistics';
 import {
   calculateDistanceM,
   hasPosition,
   type PositionedSample,
 } from './position';
 import type { Sample } from './Recording';
-import { calculateSum } from './statistics';
 
 /** A gap is an unmarked pause when it exceeds both this duration and this multiple of the usual interval. */
 const MIN_PAUSE_GAP_S = 300;
@@ -59,9 +59,7 @@ function measureTimeGaps(samples: Sample[]): number[] {
 function findPauses(samples: Sample[], gapsS: number[]): boolean[] {
   const shortGapsS = gapsS.filter(gapS => gapS > 0 && gapS <= MIN_PAUSE_GAP_S);
   const usualGapS =
-    shortGapsS.length > 0
-      ? calculateSum(shortGapsS) / shortGapsS.length
-      : Infinity;
+    shortGapsS.length > 0 ? calculateMean(shortGapsS) : Infinity;
   const maxGapS = Math.max(MIN_PAUSE_GAP_S, usualGapS * MIN_PAUSE_GAP_RATIO);
   return samples.map(
     (sample, index) => sample.isAfterPause || gapsS[index] > maxGapS,

@@ -1,10 +1,11 @@
 import type { PlaylistTarget } from '../../model/playlist';
 import type { Track } from '../../model/track';
+import { calculateSum } from '../math/statistics';
 import { getRequiredDurationS, RUN_MARGIN_S } from '../playlist/TempoTarget';
 
 /** A service plays whole songs, so `playDurationS` does not apply. */
 export function sumWholeDurationsS(tracks: Track[]): number {
-  return tracks.reduce((totalS, { durationS }) => totalS + durationS, 0);
+  return calculateSum(tracks.map(track => track.durationS));
 }
 
 /** Returns the time of the workout that `exportedTracks` leave silent. A run's margin may be used up. */

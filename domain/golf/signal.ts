@@ -1,4 +1,7 @@
 /** Operations on a uniformly sampled signal. Index ranges include the start and exclude the end. */
+import { clampNumber } from '../math/clampNumber';
+import { calculateSum } from '../math/statistics';
+
 export type Signal = readonly number[];
 
 /** Interpolates linearly to `rateHz`, from the first time. `timesS` must be increasing and have two or more elements. */
@@ -32,7 +35,7 @@ export function smoothSignal(signal: Signal, sigma: number): number[] {
   const kernel = Array.from({ length: 2 * radius + 1 }, (_, index) =>
     Math.exp(-0.5 * ((index - radius) / sigma) ** 2),
   );
-  const kernelSum = kernel.reduce((sum, weight) => sum + weight, 0);
+  const kernelSum = calculateSum(kernel);
   const padded: number[] = Array(radius)
     .fill(signal[0])
     .concat(signal, Array(radius).fill(signal[signal.length - 1]));
@@ -71,7 +74,7 @@ export function findMaximumIndex(
   startIndex: number,
   endIndex: number,
 ): number {
-  let maximumIndex = Math.min(Math.max(0, startIndex), signal.length - 1);
+  let maximumIndex = clampNumber(startIndex, 0, signal.length - 1);
   for (
     let index = maximumIndex;
     index < Math.min(endIndex, signal.length);

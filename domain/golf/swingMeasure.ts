@@ -4,7 +4,7 @@ import type {
   SwingSample,
   SwingTempo,
 } from '../../model/swing';
-import { calculateMean, calculateStandardDeviation } from './statistics';
+import { calculateMean, calculateStandardDeviation } from '../math/statistics';
 import {
   calculateSwingDuration,
   calculateSwingRatio,

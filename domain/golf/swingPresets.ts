@@ -1,4 +1,5 @@
 import type { SwingKind, SwingSample, SwingTempo } from '../../model/swing';
+import { clampNumber } from '../math/clampNumber';
 import { calculateSwingDuration, SUBDIVISION_COUNTS } from './swingTempo';
 
 /** In order of increasing duration. */
@@ -42,5 +43,5 @@ export function findNearestPreset(durationS: number): SwingPreset {
 export function calculateScalePosition(durationS: number): number {
   const startS = getPresetDuration('quick') - SCALE_MARGIN_S;
   const endS = getPresetDuration('smooth') + SCALE_MARGIN_S;
-  return Math.min(1, Math.max(0, (durationS - startS) / (endS - startS)));
+  return clampNumber((durationS - startS) / (endS - startS), 0, 1);
 }

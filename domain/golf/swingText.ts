@@ -5,7 +5,7 @@ import type {
   SwingTempo,
 } from '../../model/swing';
 import { formatCount } from '../format/numbers';
-import { calculateMean } from './statistics';
+import { calculateMean } from '../math/statistics';
 import {
   findNearestPreset,
   getPresetDuration,

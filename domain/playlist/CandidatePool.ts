@@ -1,6 +1,6 @@
 import type { Song } from '../../model/song';
 import type { Tuning } from '../../model/tuning';
-import { countValues } from './countValues';
+import { countValues } from '../math/countValues';
 import type { Stratum } from './samplePlan';
 import { getBpmBucket, type SongSource, type SongSummary } from './SongSource';
 

@@ -2,7 +2,7 @@ import type { GenerateRequest } from '../../model/generation';
 import type { Song } from '../../model/song';
 import type { TrackScores } from '../../model/track';
 import { MAX_TOLERANCE_BPM } from '../../model/tuning';
-import type { Random } from './createRandom';
+import type { Random } from '../math/createRandom';
 import { interpolateScore } from './interpolateScore';
 import type { PlaylistDraft } from './PlaylistDraft';
 import { getTargetPopularity, scorePopularity } from './popularity';

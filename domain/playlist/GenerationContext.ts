@@ -1,8 +1,8 @@
 import type { GenerateRequest } from '../../model/generation';
 import type { Song } from '../../model/song';
+import { createRandom } from '../math/createRandom';
 import { CandidatePool } from './CandidatePool';
 import { CandidateRanker } from './CandidateRanker';
-import { createRandom } from './createRandom';
 import {
   addShortSongStrata,
   getTempoDemands,

@@ -1,6 +1,6 @@
 import type { Song } from '../../model/song';
 import type { Track } from '../../model/track';
-import { countValues } from './countValues';
+import { countValues } from '../math/countValues';
 
 /** The number of other tracks between two by the same artist. */
 export const ARTIST_SPACING = 3;

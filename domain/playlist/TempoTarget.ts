@@ -1,6 +1,7 @@
 import type { PlaylistTarget } from '../../model/playlist';
 import type { Segment } from '../../model/segment';
 import type { Shape } from '../../model/tempo';
+import { clampNumber } from '../math/clampNumber';
 
 /** A run playlist outlasts its run by this much. */
 export const RUN_MARGIN_S = 5 * 60;
@@ -32,7 +33,7 @@ export function getTargetBpm(target: TempoTarget, timeS: number): number {
 
 /** `progress` is the elapsed share of the playlist, and is clamped to 0–1. */
 export function getShapeBpm(shape: Shape, progress: number): number {
-  const clampedProgress = Math.min(Math.max(progress, 0), 1);
+  const clampedProgress = clampNumber(progress, 0, 1);
   const level =
     shape.curve === 'bell'
       ? Math.sin(Math.PI * clampedProgress)

@@ -4,8 +4,8 @@ import {
   type SongCountResponse,
 } from '../../model/generation';
 import { MAX_BPM, MIN_BPM } from '../../model/tempo';
+import { createRandom } from '../math/createRandom';
 import { CandidatePool } from './CandidatePool';
-import { createRandom } from './createRandom';
 import { getTempoDemands, planStrata } from './samplePlan';
 import type { SongSource, SongSummary } from './SongSource';
 import {

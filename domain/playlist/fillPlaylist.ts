@@ -1,7 +1,7 @@
 import type { GenerateResponse } from '../../model/generation';
 import type { Song } from '../../model/song';
 import type { Track } from '../../model/track';
-import { countValues } from './countValues';
+import { countValues } from '../math/countValues';
 import type { GenerationContext } from './GenerationContext';
 import { PlaylistDraft } from './PlaylistDraft';
 import type { Candidate } from './selectCandidates';

@@ -1,8 +1,8 @@
 /** Decides which songs to read, and how many, before any track is chosen. */
 import type { Song } from '../../model/song';
 import type { Tuning } from '../../model/tuning';
-import { countValues } from './countValues';
-import { drawInteger, type Random } from './createRandom';
+import { countValues } from '../math/countValues';
+import { drawInteger, type Random } from '../math/createRandom';
 import { getPopularityBandOrders } from './popularity';
 import type { SampleQuery } from './SongSource';
 import {

@@ -1,4 +1,5 @@
 import type { Track } from '../../model/track';
+import { calculateSum } from '../math/statistics';
 import {
   getRequiredDurationS,
   getSegmentDurationsS,
@@ -12,7 +13,7 @@ export function getPlayDurationS(track: Track): number {
 }
 
 export function getTotalS(tracks: Track[]): number {
-  return tracks.reduce((sumS, track) => sumS + getPlayDurationS(track), 0);
+  return calculateSum(tracks.map(getPlayDurationS));
 }
 
 /** Returns the required time that `tracks` do not cover. For a run, that includes its margin. */
@@ -65,10 +66,7 @@ export function layOutTracks(target: TempoTarget, tracks: Track[]): Track[] {
  * shortened in proportion instead, so that the edit loses no track.
  */
 function layOutSegment(tracks: Track[], segmentDurationS: number): Track[] {
-  const fullDurationS = tracks.reduce(
-    (sumS, track) => sumS + track.durationS,
-    0,
-  );
+  const fullDurationS = calculateSum(tracks.map(track => track.durationS));
   const lastIndex = tracks.length - 1;
   const lastStartS = fullDurationS - (tracks[lastIndex]?.durationS ?? 0);
   const scale =

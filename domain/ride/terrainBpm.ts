@@ -1,5 +1,7 @@
 import { type Segment, type Terrain, terrainSchema } from '../../model/segment';
 import { MAX_BPM, MIN_BPM } from '../../model/tempo';
+import { clampNumber } from '../math/clampNumber';
+import { calculateSum } from '../math/statistics';
 
 export const DEFAULT_BPM_BY_TERRAIN: Record<Terrain, number> = {
   climb: 75,
@@ -18,11 +20,11 @@ export interface TerrainSummary {
 }
 
 function clampBpm(bpm: number): number {
-  return Math.min(MAX_BPM, Math.max(MIN_BPM, Math.round(bpm)));
+  return clampNumber(Math.round(bpm), MIN_BPM, MAX_BPM);
 }
 
 function sumDurations(segments: Segment[]): number {
-  return segments.reduce((sum, { startS, endS }) => sum + endS - startS, 0);
+  return calculateSum(segments.map(({ startS, endS }) => endS - startS));
 }
 
 function findPrevailingBpm(segments: Segment[]): number {

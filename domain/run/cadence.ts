@@ -1,4 +1,5 @@
 import { MAX_BPM, MIN_BPM } from '../../model/tempo';
+import { clampNumber } from '../math/clampNumber';
 
 const METRES_PER_KILOMETRE = 1000;
 
@@ -31,9 +32,10 @@ export function estimateCadence(
   const paceCadenceSpm =
     REFERENCE_CADENCE_SPM +
     (REFERENCE_PACE_S_PER_KM - paceSPerKm) * SPM_PER_PACE_SECOND;
-  const clampedSpm = Math.min(
+  const clampedSpm = clampNumber(
+    paceCadenceSpm,
+    MIN_ESTIMATE_SPM,
     MAX_ESTIMATE_SPM,
-    Math.max(MIN_ESTIMATE_SPM, paceCadenceSpm),
   );
   const extraHeightCm = heightCm === null ? 0 : heightCm - REFERENCE_HEIGHT_CM;
   return Math.round(clampedSpm - extraHeightCm * SPM_PER_HEIGHT_CM);

@@ -1,4 +1,5 @@
 import { CLIP_DURATION_S } from '../../model/bpm';
+import { clampNumber } from '../math/clampNumber';
 
 /** The number of levels in a full clip. */
 export const CLIP_LEVEL_COUNT = 80;
@@ -49,5 +50,5 @@ function calculateLevel(samples: Float32Array): number {
     samples.reduce((sum, sample) => sum + sample * sample, 0) / samples.length;
   const level =
     (10 * Math.log10(power) - MIN_LEVEL_DB) / (MAX_LEVEL_DB - MIN_LEVEL_DB);
-  return Math.max(0, Math.min(1, level));
+  return clampNumber(level, 0, 1);
 }

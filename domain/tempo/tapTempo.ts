@@ -1,3 +1,5 @@
+import { calculateMean, calculateQuantile } from '../math/statistics';
+
 export const MIN_TAP_COUNT = 4;
 /** A longer gap between two taps starts a new measurement. */
 export const TAP_TIMEOUT_MS = 2500;
@@ -35,8 +37,7 @@ function assignBeatIndexes(tapTimesMs: readonly number[]): number[] {
   const intervalsMs = tapTimesMs
     .slice(1)
     .map((timeMs, index) => timeMs - tapTimesMs[index]);
-  const sortedIntervalsMs = [...intervalsMs].sort((a, b) => a - b);
-  const medianMs = sortedIntervalsMs[Math.floor(intervalsMs.length / 2)];
+  const medianMs = calculateQuantile(intervalsMs, 0.5);
 
   const beatIndexes = [0];
   intervalsMs.forEach((intervalMs, index) => {
@@ -46,7 +47,7 @@ function assignBeatIndexes(tapTimesMs: readonly number[]): number[] {
 }
 
 function fitSlope(xs: readonly number[], ys: readonly number[]): number {
-  const meanX = xs.reduce((sum, x) => sum + x, 0) / xs.length;
+  const meanX = calculateMean(xs);
   let covariance = 0;
   let variance = 0;
   xs.forEach((x, index) => {

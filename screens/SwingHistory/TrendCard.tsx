@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StatisticRow } from '../../components/StatisticRow';
-import { calculateMean } from '../../domain/golf/statistics';
 import {
   calculateMeanSwing,
   isCapturedMeasure,
@@ -11,6 +10,7 @@ import {
   formatSeconds,
   formatSwingRatio,
 } from '../../domain/golf/swingText';
+import { calculateMean } from '../../domain/math/statistics';
 import type { SwingMeasure } from '../../model/swing';
 import { Card, Column } from '../../theme/layout';
 import { Caption, Label } from '../../theme/text';

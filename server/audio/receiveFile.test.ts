@@ -2,7 +2,7 @@ import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createRandom } from '../../domain/playlist/createRandom';
+import { createRandom } from '../../domain/math/createRandom';
 import {
   AUDIO_TOO_LARGE_MESSAGE,
   AUDIO_TOO_LONG_MESSAGE,

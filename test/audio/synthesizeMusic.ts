@@ -1,5 +1,5 @@
 import { encodeWav } from '../../domain/encodeWav';
-import { createRandom } from '../../domain/playlist/createRandom';
+import { createRandom, drawItem } from '../../domain/math/createRandom';
 import { ANALYSIS_SAMPLE_RATE_HZ } from '../../server/audio/signal/sampleRate';
 
 const SCALE_SEMITONES = [0, 2, 4, 5, 7, 9, 11, 12, 14, 16];
@@ -42,10 +42,7 @@ export function synthesizeMusic({
   }
 
   function selectPitch(rootHz: number) {
-    return (
-      rootHz *
-      2 ** (SCALE_SEMITONES[Math.floor(random() * SCALE_SEMITONES.length)] / 12)
-    );
+    return rootHz * 2 ** (drawItem(random, SCALE_SEMITONES) / 12);
   }
 
   const stepS = 30 / bpm;

@@ -1,4 +1,4 @@
-import { createRandom } from '../../domain/playlist/createRandom';
+import { createRandom } from '../../domain/math/createRandom';
 import { ANALYSIS_SAMPLE_RATE_HZ } from '../../server/audio/signal/sampleRate';
 
 export function synthesizeNoise(durationS: number, amplitude = 0.5) {

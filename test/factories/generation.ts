@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { createRandom } from '../../domain/playlist/createRandom';
+import { createRandom } from '../../domain/math/createRandom';
 import { generateRequestSchema } from '../../model/generation';
 import type { Segment } from '../../model/segment';
 import type { Song } from '../../model/song';

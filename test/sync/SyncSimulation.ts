@@ -5,7 +5,7 @@ import {
   drawInteger,
   drawItem,
   type Random,
-} from '../../domain/playlist/createRandom';
+} from '../../domain/math/createRandom';
 import { createPlaylist, createTrack } from '../factories/playlist';
 import { createSwingMeasureRecord } from '../factories/records';
 import type { TestServer } from '../server/testServer';

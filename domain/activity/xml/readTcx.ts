@@ -1,8 +1,8 @@
 import type { ReadableFile } from '../../../model/readableFile';
+import { calculateSum } from '../../math/statistics';
 import type { ProgressReporter } from '../progressReporter';
 import { createRecording, type Recording, type Sample } from '../Recording';
 import { parseSportName } from '../sport';
-import { calculateSum } from '../statistics';
 import type { XmlElement } from './parseXmlFragment';
 import { createElementReader, readXmlDocument } from './readXmlDocument';
 import { parseNumber, parseTime } from './xmlValues';

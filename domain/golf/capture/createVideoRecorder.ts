@@ -1,4 +1,4 @@
-import { calculateMean } from '../statistics';
+import { calculateMean } from '../../math/statistics';
 import { detectVideoSwings } from '../video/detectVideoSwings';
 import { FrameMotionMeter } from '../video/FrameMotionMeter';
 import type { LumaFrame } from '../video/LumaFrame';

@@ -4,6 +4,7 @@
  * (the backswing) followed by a fast positive lobe (the downswing).
  */
 import type { SwingKind } from '../../../model/swing';
+import { calculateMean } from '../../math/statistics';
 import {
   createDetectedSwing,
   type DetectedSwing,
@@ -17,7 +18,6 @@ import {
   sliceSignal,
 } from '../signal';
 import { splitAtGaps } from '../splitAtGaps';
-import { calculateMean } from '../statistics';
 import type { MotionSample } from './MotionSample';
 import {
   countMotionSamples,

@@ -1,10 +1,10 @@
+import { calculateQuantile } from '../../math/statistics';
 import {
   resampleSignal,
   type Signal,
   sliceSignal,
   smoothSignal,
 } from '../signal';
-import { calculateQuantile } from '../statistics';
 import type { MotionSample } from './MotionSample';
 
 export const MOTION_RATE_HZ = 200;
@@ -36,7 +36,7 @@ function removeBias(rotation: Signal[]): Signal[] {
     const restRates = axis.filter(
       (_, index) => magnitudes[index] < MAX_BIAS_RAD_PER_S,
     );
-    const bias = restRates.length > 0 ? calculateQuantile(restRates, 0.5) : 0;
+    const bias = calculateQuantile(restRates, 0.5);
     return axis.map(rate => rate - bias);
   });
 }

@@ -3,6 +3,7 @@
  * top, which is a minimum of the speed. Impact is the next time that the motion is lowest in the
  * frame, which is a maximum of the vertical centroid. Each such pair is scored for the shape of a swing.
  */
+import { calculateMean } from '../../math/statistics';
 import {
   createDetectedSwing,
   type DetectedSwing,
@@ -15,7 +16,6 @@ import {
   sliceSignal,
 } from '../signal';
 import { splitAtGaps } from '../splitAtGaps';
-import { calculateMean } from '../statistics';
 import { estimateRestSpeed, findTakeaway } from './findTakeaway';
 import type { FrameMotion } from './measureFrameMotion';
 import {

@@ -1,10 +1,10 @@
+import { calculateMean, calculateQuantile } from '../../math/statistics';
 import {
   findMaximumIndex,
   findPreviousIndexBelow,
   type Signal,
   sliceSignal,
 } from '../signal';
-import { calculateMean, calculateQuantile } from '../statistics';
 import { countVideoSamples } from './videoSignals';
 
 const PEAK_WINDOW_S = 1;

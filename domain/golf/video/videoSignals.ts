@@ -1,10 +1,10 @@
+import { calculateQuantile } from '../../math/statistics';
 import {
   removeSpikes,
   resampleSignal,
   type Signal,
   smoothSignal,
 } from '../signal';
-import { calculateQuantile } from '../statistics';
 import { BAND_COUNT, type FrameMotion } from './measureFrameMotion';
 
 export const VIDEO_RATE_HZ = 120;

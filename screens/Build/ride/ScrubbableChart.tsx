@@ -10,6 +10,7 @@ import { ElevationChart } from '../../../components/ElevationChart';
 import { useMeasuredWidth } from '../../../components/useMeasuredWidth';
 import { formatElevation } from '../../../domain/format/activityText';
 import { formatClock } from '../../../domain/format/time';
+import { clampNumber } from '../../../domain/math/clampNumber';
 import { interpolateElevation } from '../../../domain/ride/interpolateElevation';
 import type { ElevationPoint } from '../../../model/ride';
 import type { Segment } from '../../../model/segment';
@@ -38,7 +39,7 @@ export function ScrubbableChart({
   const durationS = segments[segments.length - 1].endS;
 
   function moveMarker({ x }: { x: number }): void {
-    onScrub(Math.min(1, Math.max(0, x / width)) * durationS);
+    onScrub(clampNumber(x / width, 0, 1) * durationS);
   }
 
   function describeMarker(timeS: number): string {

@@ -1,3 +1,4 @@
+import { clampNumber } from '../../../domain/math/clampNumber';
 import { calculateMeanPower } from '../signal/samples';
 
 /** The RMS level of a quiet acoustic recording and of a loud master. */
@@ -30,5 +31,5 @@ function calculateDifferencePower(samples: Float32Array): number {
 
 function scalePower(power: number, [minDb, maxDb]: number[]): number {
   const fraction = (10 * Math.log10(power) - minDb) / (maxDb - minDb);
-  return Math.min(1, Math.max(0, fraction));
+  return clampNumber(fraction, 0, 1);
 }

@@ -1,4 +1,4 @@
-import { calculateQuantile } from './calculateQuantile';
+import { calculateQuantile } from '../../../domain/math/statistics';
 import { getCell, type Column, type ColumnMap } from './mapColumns';
 import { parseDecimal } from './parseCells';
 import { detectDurationFormat, type DurationFormat } from './parseDuration';

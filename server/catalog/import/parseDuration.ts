@@ -1,4 +1,4 @@
-import { calculateQuantile } from './calculateQuantile';
+import { calculateQuantile } from '../../../domain/math/statistics';
 import { parseDecimal } from './parseCells';
 
 const GROUPED_INTEGER = /^\d{1,3}(?:[\s,.'’]\d{3})+$/;

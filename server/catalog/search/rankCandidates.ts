@@ -1,3 +1,4 @@
+import { calculateMean } from '../../../domain/math/statistics';
 import { parseTitle } from '../../../domain/song/parseTitle';
 import type { Candidate } from './searchRepository';
 import type { SearchTerm } from './SearchTerm';
@@ -77,8 +78,4 @@ function scoreWord(term: SearchTerm, word: string): number {
     return PREFIX_SCORE;
   }
   return term.corrections.includes(word) ? CORRECTION_SCORE : 0;
-}
-
-function calculateMean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
 }

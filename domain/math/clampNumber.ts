@@ -1,0 +1,4 @@
+/** Returns the number from `min` to `max` that is nearest to `value`. */
+export function clampNumber(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}
