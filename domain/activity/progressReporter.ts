@@ -1,7 +1,8 @@
+import { TimeSlicer } from '../TimeSlicer';
 import { ActivityFileError } from './ActivityFileError';
 
 /** A timer can cost a frame in React Native, so the import does not yield after every chunk. */
-const YIELD_INTERVAL_MS = 25;
+const TIME_SLICE_MS = 25;
 
 export interface ImportOptions {
   signal?: Pick<AbortSignal, 'aborted'>;
@@ -16,13 +17,10 @@ export function createProgressReporter({
   signal,
   onProgress,
 }: ImportOptions): ProgressReporter {
-  let lastYieldMs = Date.now();
+  const timeSlicer = new TimeSlicer(TIME_SLICE_MS);
   return async fraction => {
     onProgress?.(fraction);
-    if (Date.now() - lastYieldMs >= YIELD_INTERVAL_MS) {
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
-      lastYieldMs = Date.now();
-    }
+    await timeSlicer.yieldIfExpired();
     if (signal?.aborted) {
       throw new ActivityFileError('cancelled');
     }

@@ -1,4 +1,5 @@
 import type { Song } from '../../model/song';
+import { truncateText } from '../format/truncateText';
 import { parseTitle } from '../song/parseTitle';
 import { listArtistNames, removeQualifiers } from './songNames';
 
@@ -30,10 +31,9 @@ export function createSongQuery(
 
 /** Lower case keeps "NOT" and "OR" from being operators. */
 function formatField(text: string): string {
-  return text
+  const words = text
     .toLowerCase()
     .replace(SEARCH_OPERATORS, ' ')
-    .replace(/\s+/g, ' ')
-    .slice(0, MAX_FIELD_LENGTH)
-    .trim();
+    .replace(/\s+/g, ' ');
+  return truncateText(words, MAX_FIELD_LENGTH).trim();
 }

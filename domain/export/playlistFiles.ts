@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import type { Track } from '../../model/track';
+import { truncateText } from '../format/truncateText';
 
 /** Makes Excel read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -51,7 +52,7 @@ export function createFileName(title: string, extension: string): string {
   const words = collapseWhitespace(
     title.replace(/[\\/:*?"<>|%#]/g, ' '),
   ).replace(/^[. ]+/, '');
-  const baseName = Array.from(words).slice(0, MAX_FILE_NAME_LENGTH).join('');
+  const baseName = truncateText(words, MAX_FILE_NAME_LENGTH);
   return `${baseName.trim() || 'Playlist'}.${extension}`;
 }
 

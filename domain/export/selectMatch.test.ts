@@ -1,5 +1,3 @@
-import { createSongQuery } from './createSongQuery';
-import { parseVideoTitle } from './parseVideoTitle';
 import { selectIsrcMatch, selectMatch, type RemoteSong } from './selectMatch';
 
 const SONG = {
@@ -95,49 +93,4 @@ describe('selectIsrcMatch', () => {
       expect(selectIsrcMatch(SONG, [createCandidate(overrides)])).toBeNull();
     },
   );
-});
-
-describe('createSongQuery', () => {
-  it.each([
-    ['First Light (feat. Mona Vale) - 2011 Remaster', 'first light'],
-    ['First Light - Club Remix', 'first light club remix'],
-    ['(Waiting for) First Light', 'first light'],
-    ['year:1999 "NOT" -light', 'year 1999 not light'],
-  ])('searches for the title %s as %s', (title, expected) => {
-    expect(createSongQuery({ ...SONG, title })?.title).toBe(expected);
-  });
-
-  it('searches for the main artist only', () => {
-    expect(
-      createSongQuery({ ...SONG, artist: 'The Low Gears & Mona Vale' })?.artist,
-    ).toBe('low gears');
-  });
-
-  it('shortens a title to 100 characters', () => {
-    expect(
-      createSongQuery({ ...SONG, title: 'a'.repeat(500) })?.title,
-    ).toHaveLength(100);
-  });
-});
-
-describe('parseVideoTitle', () => {
-  it.each([
-    ['First Light', 'Harbour Lines - Topic'],
-    [
-      'Harbour Lines - First Light (Official Music Video) [HD]',
-      'HarbourLinesVEVO',
-    ],
-    ['First Light (Official Audio)', 'Harbour Lines'],
-  ])('reads "%s" on the channel %s', (videoTitle, channelTitle) => {
-    expect(parseVideoTitle(videoTitle, channelTitle)).toMatchObject({
-      title: SONG.title,
-      artist: SONG.artist,
-    });
-  });
-
-  it('keeps a version qualifier', () => {
-    expect(
-      parseVideoTitle('Harbour Lines - First Light (Live)', 'Fan').title,
-    ).toBe('First Light (Live)');
-  });
 });

@@ -1,19 +1,22 @@
 import type { GenerateResponse } from '../../model/generation';
 import { MAX_TRACK_COUNT } from '../../model/playlist';
 import type { Track } from '../../model/track';
+import { TimeSlicer } from '../TimeSlicer';
 import { createTrack } from './createTrack';
 import type { GenerationContext } from './GenerationContext';
 import type { PlaylistDraft } from './PlaylistDraft';
 import { selectCandidates, type Candidate } from './selectCandidates';
 import type { Slot } from './Slot';
 import { getSegmentDurationsS, getSegments } from './TempoTarget';
-import { TimeSlicer } from './TimeSlicer';
 import {
   getShortfallS,
   getTotalS,
   groupTracksBySegment,
   layOutTracks,
 } from './trackLayout';
+
+/** Bounds the time for which one generation delays the server's other requests. */
+const TIME_SLICE_MS = 10;
 
 export type CandidateFilter = (candidates: Candidate[]) => Candidate[];
 
@@ -22,7 +25,7 @@ export class TrackScheduler {
   private readonly context: GenerationContext;
   private readonly draft: PlaylistDraft;
   private readonly filterCandidates: CandidateFilter;
-  private readonly timeSlicer = new TimeSlicer();
+  private readonly timeSlicer = new TimeSlicer(TIME_SLICE_MS);
   private appliedToleranceBpm: number;
 
   constructor(

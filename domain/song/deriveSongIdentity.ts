@@ -1,5 +1,5 @@
 import type { Artist, Song } from '../../model/song';
-import { truncateText } from './extractSearchWords';
+import { truncateText } from '../format/truncateText';
 import { normalizeText } from './normalizeText';
 import { parseTitle, type SongVersion } from './parseTitle';
 import { splitArtistCredit } from './splitArtistCredit';

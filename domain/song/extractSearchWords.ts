@@ -1,3 +1,4 @@
+import { truncateText } from '../format/truncateText';
 import { normalizeText } from './normalizeText';
 
 /** Keeps a word within PostgreSQL's limits on a lexeme and an index entry. */
@@ -22,11 +23,4 @@ export function extractSearchWords(...texts: string[]): string[] {
     }
   }
   return [...new Set(words)];
-}
-
-/** Counts code points, so that it never splits a surrogate pair. */
-export function truncateText(text: string, maxLength: number): string {
-  return text.length <= maxLength
-    ? text
-    : Array.from(text).slice(0, maxLength).join('');
 }

@@ -1,9 +1,7 @@
 import { hash, randomUUID } from 'node:crypto';
+import { truncateText } from '../../domain/format/truncateText';
 import { deriveSongIdentity } from '../../domain/song/deriveSongIdentity';
-import {
-  extractSearchWords,
-  truncateText,
-} from '../../domain/song/extractSearchWords';
+import { extractSearchWords } from '../../domain/song/extractSearchWords';
 import { mapGenreLabels } from '../../domain/song/mapGenreLabels';
 import {
   hasExcludedContent,

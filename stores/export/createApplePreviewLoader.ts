@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { waitForTimeout } from '../../domain/waitForTimeout';
 import { MAX_APPLE_PREVIEW_COUNT, type ApplePreview } from '../../model/export';
 import type { ExportService } from '../../services/ExportService';
 import { CONNECTIONS_QUERY_KEY } from './exportQueries';
@@ -18,7 +19,7 @@ export function createApplePreviewLoader(
   let openBatch: Batch | null = null;
 
   async function sendBatch(songIds: string[]): Promise<ApplePreview[]> {
-    await new Promise<void>(resolve => setTimeout(resolve, BATCH_WINDOW_MS));
+    await waitForTimeout(BATCH_WINDOW_MS);
     if (openBatch?.songIds === songIds) {
       openBatch = null;
     }

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
+import { waitForTimeout } from '../../domain/waitForTimeout';
 import { ApiError, NEEDS_CONNECTION_MESSAGE } from '../../model/errors';
 import { getShareUrl } from '../../model/share';
 import { useServices } from '../../services/ServicesContext';
@@ -57,7 +58,7 @@ async function uploadPlaylist(
   }
   await Promise.race([
     sync.getState().syncNow(),
-    new Promise<void>(resolve => setTimeout(resolve, UPLOAD_TIMEOUT_MS)),
+    waitForTimeout(UPLOAD_TIMEOUT_MS),
   ]);
 
   const playlist = shelf.getState().playlists[playlistId];

@@ -1,5 +1,6 @@
 import type { StretchNode } from 'signalsmith-stretch';
 import stretchModuleUrl from 'signalsmith-stretch?url';
+import { waitForTimeout } from '../../domain/waitForTimeout';
 import type { SourceChain } from '../../services/audio/AudioGraph';
 
 /** The library never settles its promise when WebAssembly is disabled. */
@@ -24,7 +25,7 @@ export class StretcherPool {
   loadStretchers(): Promise<void> {
     this.loading ??= Promise.race([
       this.fillPool(),
-      new Promise<void>(resolve => setTimeout(resolve, LOAD_TIMEOUT_MS)),
+      waitForTimeout(LOAD_TIMEOUT_MS),
     ]).catch(error => {
       this.loading = null;
       console.warn('Failed to load the time stretcher', error);

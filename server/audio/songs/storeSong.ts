@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { truncateText } from '../../../domain/song/extractSearchWords';
+import { truncateText } from '../../../domain/format/truncateText';
 import { ApiError } from '../../../model/errors';
 import { MAX_SONG_TEXT_LENGTH } from '../../../model/song';
 import type { SongInput } from '../../catalog/createSongRow';
