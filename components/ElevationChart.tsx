@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { formatCount } from '../domain/format/numbers';
-import { summariseTerrain } from '../domain/ride/terrainBpm';
+import { summarizeTerrain } from '../domain/ride/terrainBpm';
 import type { ElevationPoint } from '../model/ride';
 import type { Segment } from '../model/segment';
 import { FONT_SIZES, FONTS, OPACITIES, SIZES } from '../theme/themes';
@@ -141,7 +141,7 @@ function TempoStrip({
 }
 
 function describeTerrain(segments: Segment[]): string {
-  const parts = summariseTerrain(segments).map(
+  const parts = summarizeTerrain(segments).map(
     ({ type, segmentCount, bpm }) =>
       `${formatCount(segmentCount, type)} at ${bpm} BPM`,
   );

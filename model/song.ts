@@ -3,7 +3,7 @@ import { z } from 'zod';
 export const MAX_SONG_TEXT_LENGTH = 500;
 
 export const artistSchema = z.object({
-  /** The normalised name, so that two spellings of one artist share an id. */
+  /** The normalized name, so that two spellings of one artist share an id. */
   id: z.string().min(1).max(MAX_SONG_TEXT_LENGTH),
   name: z.string().max(MAX_SONG_TEXT_LENGTH),
 });

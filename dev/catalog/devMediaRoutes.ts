@@ -5,7 +5,7 @@ import { SAMPLE_RATE_HZ, synthesizeSong } from './synthesizeSong';
 
 const PREVIEW_DURATION_S = 30;
 
-/** Serves the `previewUrl` and `audioUrl` of each dev song, synthesised on request. */
+/** Serves the `previewUrl` and `audioUrl` of each dev song, synthesized on request. */
 export function registerDevMediaRoutes(server: FastifyInstance): void {
   server.get<{ Params: { songId: string; kind: 'preview' | 'full' } }>(
     `${DEV_MEDIA_PATH}/:songId/:kind(preview|full).wav`,

@@ -5,7 +5,7 @@ import { createServerRequiredError, type FakeBackend } from './FakeBackend';
 
 export function createFakeBpmApi(backend: FakeBackend): BpmApi {
   return {
-    analyseTrack: () => rejectRequest(backend),
+    analyzeTrack: () => rejectRequest(backend),
     identifyClip: () => rejectRequest(backend),
   };
 }

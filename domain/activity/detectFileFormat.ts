@@ -15,7 +15,7 @@ const UTF16_BYTE_ORDER_MARKS = ['fffe', 'feff'];
 const XML_COMMENT = /<!--[\s\S]*?-->/g;
 const XML_START_TAG = /<(?:[\w.-]+:)?(\w+)/;
 
-/** Recognises the format by content, because pickers and mail apps change file names. */
+/** Recognizes the format by content, because pickers and mail apps change file names. */
 export async function detectFileFormat(
   file: ReadableFile,
 ): Promise<FileFormat> {

@@ -52,7 +52,7 @@ async function parseOrRefuse(content) {
 }
 
 describe('parseActivityFile', () => {
-  it('recognises the format by content, not by extension', async () => {
+  it('recognizes the format by content, not by extension', async () => {
     expect(
       await parseActivityFile(createSampleFile('run.gpx', FIT.bytes)),
     ).toMatchObject([{ fileType: 'fit' }]);

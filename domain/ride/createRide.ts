@@ -56,7 +56,7 @@ function createFlatTerrain(durationS: number): RideTerrain {
   };
 }
 
-function analyseTerrain(activity: Activity, durationS: number): RideTerrain {
+function analyzeTerrain(activity: Activity, durationS: number): RideTerrain {
   const recordedProfile = createProfile(activity.points);
   if (recordedProfile.length === 0) {
     return createFlatTerrain(durationS);
@@ -88,7 +88,7 @@ export function createRide(
     fileType: activity.isFromZip ? 'zip' : activity.fileType,
     distanceM:
       activity.distanceM === null ? null : Math.round(activity.distanceM),
-    ...analyseTerrain(activity, durationS),
+    ...analyzeTerrain(activity, durationS),
     createdAt,
   };
 }

@@ -1,4 +1,4 @@
-import { setSegmentBpm, setTerrainBpm, summariseTerrain } from './terrainBpm';
+import { setSegmentBpm, setTerrainBpm, summarizeTerrain } from './terrainBpm';
 
 const SEGMENTS = [
   { startS: 0, endS: 100, type: 'climb', gradePct: 5, bpm: 75 },
@@ -30,9 +30,9 @@ describe('setSegmentBpm', () => {
   });
 });
 
-describe('summariseTerrain', () => {
+describe('summarizeTerrain', () => {
   it('totals each terrain that occurs', () => {
-    expect(summariseTerrain(SEGMENTS)).toEqual([
+    expect(summarizeTerrain(SEGMENTS)).toEqual([
       {
         type: 'climb',
         segmentCount: 2,
@@ -51,7 +51,7 @@ describe('summariseTerrain', () => {
   });
 
   it('reports the BPM that covers the most time', () => {
-    expect(summariseTerrain(setSegmentBpm(SEGMENTS, 0, 70))[0]).toMatchObject({
+    expect(summarizeTerrain(setSegmentBpm(SEGMENTS, 0, 70))[0]).toMatchObject({
       bpm: 75,
       hasMixedBpm: true,
     });

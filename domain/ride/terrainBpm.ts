@@ -58,7 +58,7 @@ export function setSegmentBpm<Item extends Segment>(
 }
 
 /** Returns a summary of each terrain that occurs in `segments`, in the order climb, cruise, descent. */
-export function summariseTerrain(segments: Segment[]): TerrainSummary[] {
+export function summarizeTerrain(segments: Segment[]): TerrainSummary[] {
   return terrainSchema.options.flatMap(type => {
     const matchingSegments = segments.filter(segment => segment.type === type);
     if (matchingSegments.length === 0) {

@@ -4,7 +4,7 @@ import { normalizeText } from './normalizeText';
 import { parseTitle, type SongVersion } from './parseTitle';
 import { splitArtistCredit } from './splitArtistCredit';
 
-/** Normalisation can lengthen a name, and an id has to fit `artistSchema` and an index entry. */
+/** Normalization can lengthen a name, and an id has to fit `artistSchema` and an index entry. */
 const MAX_ARTIST_ID_LENGTH = 200;
 
 export interface SongIdentity {

@@ -4,7 +4,7 @@ import { normalizeText } from './normalizeText';
 /** Keeps a word within PostgreSQL's limits on a lexeme and an index entry. */
 const MAX_WORD_LENGTH = 40;
 
-/** Returns the normalised words of `text`, in order. */
+/** Returns the normalized words of `text`, in order. */
 export function splitWords(text: string): string[] {
   return normalizeText(text)
     .split(' ')

@@ -1,7 +1,7 @@
 import { GENRE_IDS, type GenreId } from '../../model/genre';
 import { normalizeText } from './normalizeText';
 
-/** The normalised terms of each genre, separated by commas. */
+/** The normalized terms of each genre, separated by commas. */
 const TERMS_BY_GENRE: Record<GenreId, string> = {
   pop: 'pop, electropop, synthpop, europop, poptimism, boy band, girl group, neo mellow, new romantic, schlager, top 40',
   rock: 'rock, rockabilly, rock n roll, rock and roll, prog, merseybeat, british invasion, mellow gold, psychedelic',

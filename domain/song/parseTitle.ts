@@ -14,10 +14,10 @@ export type SongVersion =
   | 'alternate';
 
 export interface ParsedTitle {
-  /** The normalised title without featured artists, edition qualifiers and version qualifiers. */
+  /** The normalized title without featured artists, edition qualifiers and version qualifiers. */
   baseTitle: string;
   version: SongVersion;
-  /** The normalised version qualifiers, such as "live at wembley". Empty for the studio version. */
+  /** The normalized version qualifiers, such as "live at wembley". Empty for the studio version. */
   versionLabel: string;
   featuredArtists: string[];
 }

@@ -162,7 +162,7 @@ describe('Upload', () => {
   async function pickFile(file = new FakePickedFile()) {
     const services = await openTool('Upload', await signInDevice());
     const { requests, sendFile } = createPendingTransfers();
-    services.api.bpm.analyseTrack = sendFile;
+    services.api.bpm.analyzeTrack = sendFile;
     services.api.uploads.createUpload = sendFile;
     services.filePicker.pickFiles.mockResolvedValue([file]);
     await pressButton('Choose a file');
@@ -210,7 +210,7 @@ describe('Upload', () => {
 
   it('does not retry when the connection returns', async () => {
     const services = await openTool('Upload');
-    const analyseTrack = jest.spyOn(services.api.bpm, 'analyseTrack');
+    const analyzeTrack = jest.spyOn(services.api.bpm, 'analyzeTrack');
     services.filePicker.pickFiles.mockResolvedValue([new FakePickedFile()]);
     await setOnline(services, false);
     await pressButton('Choose a file');
@@ -218,6 +218,6 @@ describe('Upload', () => {
     await setOnline(services, true);
 
     expect(screen.getByText('Needs connection')).toBeOnTheScreen();
-    expect(analyseTrack).toHaveBeenCalledTimes(1);
+    expect(analyzeTrack).toHaveBeenCalledTimes(1);
   });
 });

@@ -9,15 +9,15 @@ describe('AudioWorkerPool', () => {
     onTestFinished(() => pool.close());
     const shortPath = await writeTemporaryFile('a.wav', createMusicWav());
     const longPath = await writeTemporaryFile('b.flac', createSilentFlac(600));
-    await pool.runJob({ name: 'analyseTrack', input: shortPath });
+    await pool.runJob({ name: 'analyzeTrack', input: shortPath });
     const cancellation = new AbortController();
 
     const outcomes = Promise.allSettled([
       pool.runJob(
-        { name: 'analyseTrack', input: longPath },
+        { name: 'analyzeTrack', input: longPath },
         cancellation.signal,
       ),
-      pool.runJob({ name: 'analyseTrack', input: shortPath }),
+      pool.runJob({ name: 'analyzeTrack', input: shortPath }),
     ]);
     cancellation.abort('cancelled');
 

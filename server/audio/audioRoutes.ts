@@ -47,7 +47,7 @@ function registerBpmRoutes(server: Server, context: AudioContext): void {
     async (request, reply) => {
       const file = await receiveFile(request, reply, workerPool);
       return workerPool.runJob(
-        { name: 'analyseTrack', input: file.filePath },
+        { name: 'analyzeTrack', input: file.filePath },
         file.cancelSignal,
       );
     },

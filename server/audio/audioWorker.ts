@@ -29,8 +29,8 @@ interface ClipAnalysis {
 }
 
 export interface AudioJobs {
-  analyseTrack: { input: string; output: TempoAnalysis };
-  analyseClip: { input: string; output: ClipAnalysis };
+  analyzeTrack: { input: string; output: TempoAnalysis };
+  analyzeClip: { input: string; output: ClipAnalysis };
   prepareSong: { input: SongRequest; output: PreparedSong };
 }
 export type JobName = keyof AudioJobs;
@@ -49,7 +49,7 @@ const JOB_HANDLERS: {
   [Name in JobName]: (
     input: AudioJobs[Name]['input'],
   ) => Promise<AudioJobs[Name]['output']>;
-} = { analyseTrack, analyseClip, prepareSong };
+} = { analyzeTrack, analyzeClip, prepareSong };
 
 export async function handleJob<Name extends JobName>({
   name,
@@ -65,7 +65,7 @@ export async function handleJob<Name extends JobName>({
   }
 }
 
-async function analyseTrack(filePath: string): Promise<TempoAnalysis> {
+async function analyzeTrack(filePath: string): Promise<TempoAnalysis> {
   const analysis = estimateTempo(
     await decodeTrack(await readAudioFile(filePath)),
   );
@@ -75,7 +75,7 @@ async function analyseTrack(filePath: string): Promise<TempoAnalysis> {
   return analysis;
 }
 
-async function analyseClip(filePath: string): Promise<ClipAnalysis> {
+async function analyzeClip(filePath: string): Promise<ClipAnalysis> {
   const samples = await decodeClip(
     await readAudioFile(filePath),
     MAX_CLIP_DURATION_S,

@@ -12,7 +12,7 @@ export async function identifyClip(
   { filePath, cancelSignal }: ReceivedFile,
 ): Promise<Identification> {
   const clip = await workerPool.runJob(
-    { name: 'analyseClip', input: filePath },
+    { name: 'analyzeClip', input: filePath },
     cancelSignal,
   );
   const matches = await rankMatches(database, clip.fingerprint, userId);

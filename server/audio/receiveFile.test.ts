@@ -27,7 +27,7 @@ const PART_HEADER =
 const testServer = setUpTestServer();
 const random = createRandom(1);
 const longFlac = createSilentFlac(20 * 60);
-let analyseUrl: string;
+let analyzeUrl: string;
 let temporaryDirectory: string;
 let initialMemoryBytes: number;
 
@@ -37,7 +37,7 @@ async function listTemporaryFiles() {
 }
 
 function startUnfinishedUpload() {
-  const upload = request(analyseUrl, {
+  const upload = request(analyzeUrl, {
     method: 'POST',
     headers: MULTIPART_HEADERS,
   });
@@ -46,8 +46,8 @@ function startUnfinishedUpload() {
 }
 
 beforeAll(async () => {
-  analyseUrl = `${testServer.url}/bpm/analyse`;
-  await postAudio(analyseUrl, createMusicWav());
+  analyzeUrl = `${testServer.url}/bpm/analyse`;
+  await postAudio(analyzeUrl, createMusicWav());
   initialMemoryBytes = process.memoryUsage.rss();
   temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'instep-uploads-'));
   vi.stubEnv('TMPDIR', temporaryDirectory);
@@ -87,7 +87,7 @@ describe.each([
   let response: Response;
 
   beforeAll(async () => {
-    response = await postAudio(analyseUrl, createFile());
+    response = await postAudio(analyzeUrl, createFile());
   });
 
   it('gets a message that names the cause', async () => {
@@ -110,7 +110,7 @@ describe.each([
 
 describe('receiveFile', () => {
   it('answers /health while a worker decodes', async () => {
-    const analysis = postAudio(analyseUrl, longFlac);
+    const analysis = postAudio(analyzeUrl, longFlac);
     await expect.poll(listTemporaryFiles, POLL_OPTIONS).toHaveLength(1);
 
     const firstResponse = await Promise.race([
@@ -129,7 +129,7 @@ describe('receiveFile', () => {
       '\r\n--x--\r\n',
     ]).stream();
 
-    const response = await fetch(analyseUrl, {
+    const response = await fetch(analyzeUrl, {
       method: 'POST',
       headers: MULTIPART_HEADERS,
       body,
@@ -160,7 +160,7 @@ describe('receiveFile', () => {
       .poll(listTemporaryFiles, POLL_OPTIONS)
       .toHaveLength(uploads.length);
 
-    const response = await postAudio(analyseUrl, createMusicWav());
+    const response = await postAudio(analyzeUrl, createMusicWav());
     uploads.forEach(upload => upload.destroy());
 
     expect(response.status).toBe(503);
@@ -170,7 +170,7 @@ describe('receiveFile', () => {
   it('answers 503 with Retry-After, ahead of every job, when the queue is full', async () => {
     const cancellation = new AbortController();
     const requests = Array.from({ length: 40 }, () =>
-      postAudio(analyseUrl, longFlac, { signal: cancellation.signal }),
+      postAudio(analyzeUrl, longFlac, { signal: cancellation.signal }),
     );
 
     const firstResponse = await Promise.any(requests);

@@ -10,7 +10,7 @@ export interface SongsTable extends Omit<Song, 'isPrivate'> {
   source: SongSource;
   /** True for speech, noise and children's tracks. */
   hasExcludedContent: boolean;
-  /** The normalised title without qualifiers. */
+  /** The normalized title without qualifiers. */
   searchName: string;
   searchWords: string[];
 }

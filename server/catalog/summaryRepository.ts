@@ -1,4 +1,4 @@
-/** Maintains the tables that summarise the shared songs: artists, genre counts and vocabulary. */
+/** Maintains the tables that summarize the shared songs: artists, genre counts and vocabulary. */
 import { sql } from 'kysely';
 import { extractSearchWords } from '../../domain/song/extractSearchWords';
 import type { Database } from '../database/Database';

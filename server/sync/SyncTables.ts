@@ -16,7 +16,7 @@ export interface MutationOutcome {
 }
 
 export interface SyncTables {
-  /** The number of the user's latest change. Its row lock serialises the user's writes. */
+  /** The number of the user's latest change. Its row lock serializes the user's writes. */
   changeCounters: { userId: string; changeNumber: number };
   playlists: {
     userId: string;

@@ -12,7 +12,7 @@ import {
 } from './postAudioFile';
 
 export interface BpmApi {
-  analyseTrack(
+  analyzeTrack(
     file: AudioFile,
     options: TransferOptions,
   ): Promise<TempoAnalysis>;
@@ -24,7 +24,7 @@ export interface BpmApi {
 
 export function createHttpBpmApi(transport: HttpTransport): BpmApi {
   return {
-    analyseTrack: (file, options) =>
+    analyzeTrack: (file, options) =>
       postAudioFile(transport, tempoAnalysisSchema, {
         url: '/bpm/analyse',
         file,

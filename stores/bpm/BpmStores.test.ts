@@ -17,7 +17,7 @@ beforeEach(() => {
   session = createStore(() => ({ user: { id: 'user-1' } }));
   const services = {
     api: {
-      bpm: { analyseTrack: transfers.sendFile },
+      bpm: { analyzeTrack: transfers.sendFile },
       uploads: { createUpload: transfers.sendFile },
     },
     filePicker: { pickFiles: async () => files },

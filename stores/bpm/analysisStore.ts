@@ -6,14 +6,14 @@ import type { AppServices } from '../../services/AppServices';
 import { IDLE_TRANSFER, runTransfer, type Transfer } from './runTransfer';
 
 export interface AnalysisState {
-  /** Held until the next reset, because the server discards what it analyses. */
+  /** Held until the next reset, because the server discards what it analyzes. */
   file: AudioFile | null;
   analysis: Transfer<TempoAnalysis>;
   /** The request that keeps `file` as a private song. */
   upload: Transfer<Upload>;
-  /** Opens the file picker and analyses the file. Closing the picker changes nothing. */
+  /** Opens the file picker and analyzes the file. Closing the picker changes nothing. */
   pickTrack(): Promise<void>;
-  analyseTrack(): Promise<void>;
+  analyzeTrack(): Promise<void>;
   /** `bpm` replaces the measured tempo. */
   keepTrack(bpm?: number): Promise<void>;
   /** Cancels `upload`, or dismisses its outcome. */
@@ -47,7 +47,7 @@ export function createAnalysisStore(
         if (file) {
           get().resetAnalysis();
           set({ file });
-          await get().analyseTrack();
+          await get().analyzeTrack();
         }
       } catch (error) {
         get().resetAnalysis();
@@ -55,13 +55,13 @@ export function createAnalysisStore(
       }
     },
 
-    async analyseTrack() {
+    async analyzeTrack() {
       const { file } = get();
       if (file) {
         await runTransfer({
           file,
           signal: createSignal(),
-          sendFile: api.bpm.analyseTrack,
+          sendFile: api.bpm.analyzeTrack,
           onChange: analysis => set({ analysis }),
         });
       }

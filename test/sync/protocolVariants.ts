@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Database } from '../../server/database/Database';
 import type { ProtocolVariant } from './SimulatedDevice';
 
-/** The server cannot recognise a retry. */
+/** The server cannot recognize a retry. */
 export const omitMutationIds: ProtocolVariant = api => ({
   ...api,
   putPlaylist: request =>

@@ -52,7 +52,7 @@ export const SWING_LIMITS: Record<SwingKind, SwingLimits> = {
 };
 
 const PEAK_SEPARATION_S = 1;
-/** The analysed range around a peak: the longest swing with its address, and the follow-through. */
+/** The analyzed range around a peak: the longest swing with its address, and the follow-through. */
 const WINDOW_BEFORE_PEAK_S = 3.5;
 const WINDOW_AFTER_PEAK_S = 0.8;
 const AXIS_WINDOW_S = 1.2;
@@ -174,7 +174,7 @@ function isPlausibleSwing(
   );
 }
 
-function analyseCandidate(
+function analyzeCandidate(
   signals: MotionSignals,
   peakIndex: number,
   kind: SwingKind,
@@ -251,7 +251,7 @@ function detectInRun(
       acceleration: sliceWindow(signals.acceleration),
     };
     const startTimeS = samples[0].timeS + startIndex / MOTION_RATE_HZ;
-    const swing = analyseCandidate(
+    const swing = analyzeCandidate(
       windowSignals,
       peakIndex - startIndex,
       kind,

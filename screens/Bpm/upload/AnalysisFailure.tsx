@@ -21,7 +21,7 @@ export function AnalysisFailure({
   error,
   onOpenTap,
 }: AnalysisFailureProps): ReactElement {
-  const { analyseTrack, pickTrack } = useStores().trackAnalysis.getState();
+  const { analyzeTrack, pickTrack } = useStores().trackAnalysis.getState();
   const explanation = explainError(error);
   useAnnouncement(getErrorMessage(error));
   return (
@@ -29,7 +29,7 @@ export function AnalysisFailure({
       footer={
         <ButtonRow>
           {isRetryableError(error) && (
-            <Button label="Try again" onPress={analyseTrack} />
+            <Button label="Try again" onPress={analyzeTrack} />
           )}
           {hasErrorCode(error, 'no_steady_beat') && (
             <Button label="Tap instead" onPress={onOpenTap} />

@@ -5,7 +5,7 @@ import { formatCount } from '../../../domain/format/numbers';
 import { formatMinutes } from '../../../domain/format/time';
 import {
   setTerrainBpm,
-  summariseTerrain,
+  summarizeTerrain,
 } from '../../../domain/ride/terrainBpm';
 import type { RideSegment } from '../../../model/segment';
 import { TerrainTempoRow } from './TerrainTempoRow';
@@ -21,7 +21,7 @@ export function TerrainTempoList({
 }: TerrainTempoListProps): ReactElement {
   return (
     <ListCard>
-      {summariseTerrain(segments).map(
+      {summarizeTerrain(segments).map(
         ({ type, segmentCount, durationS, bpm, hasMixedBpm }) => (
           <TerrainTempoRow
             key={type}

@@ -113,7 +113,7 @@ describe('ingestFiles', () => {
     expect(statuses).toEqual(['skipped', 'skipped', 'added']);
   });
 
-  it('does not analyse a file again on a later run', async () => {
+  it('does not analyze a file again on a later run', async () => {
     const filePath = await writeSong({ title: 'Resumed' });
     await runIngest([filePath]);
 

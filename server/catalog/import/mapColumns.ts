@@ -29,7 +29,7 @@ export type ColumnOverrides = Partial<Record<Field, string>>;
 
 export interface Column {
   index: number;
-  /** Normalised. */
+  /** Normalized. */
   header: string;
 }
 export type ColumnMap = Partial<Record<Field, Column>>;

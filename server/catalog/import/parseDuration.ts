@@ -7,7 +7,7 @@ const MILLISECOND_S = 0.001;
 const MINUTE_S = 60;
 const MAX_DURATION_S = 86_400;
 
-/** Each pattern matches the end of a normalised header or of a cell. */
+/** Each pattern matches the end of a normalized header or of a cell. */
 const UNITS = [
   { pattern: /(?:ms|milliseconds)$/i, unitS: MILLISECOND_S },
   { pattern: /(?:mins?|minutes)$/i, unitS: MINUTE_S },

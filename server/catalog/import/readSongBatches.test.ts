@@ -155,7 +155,7 @@ describe('cell values', () => {
     ]);
   });
 
-  it('normalises an ISRC', async () => {
+  it('normalizes an ISRC', async () => {
     expect((await readColumn('ISRC', 'zz-abc-24-00001')).isrc).toBe(
       'ZZABC2400001',
     );

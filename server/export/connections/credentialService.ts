@@ -10,7 +10,7 @@ import {
 } from './connectionRepository';
 import { findUserOwnerId } from './ownerRepository';
 
-/** Returns null when the user must authorise again. */
+/** Returns null when the user must authorize again. */
 export async function loadCredentials(
   context: ServerContext,
   key: ConnectionKey,

@@ -181,7 +181,7 @@ function getNextBatch({ job, provider }: JobRun): string[] {
   return listPendingSongIds(job).slice(0, provider.maxSongsPerWrite);
 }
 
-/** The text in the description by which a job recognises its playlist. */
+/** The text in the description by which a job recognizes its playlist. */
 function getMarker(job: JobRow): string {
   return `Instep ${job.id.slice(-8)}`;
 }

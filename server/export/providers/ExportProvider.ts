@@ -70,7 +70,7 @@ export interface ExportProvider {
   writeVisibilityDelayS: number;
   dailyQuota?: DailyQuota;
   previewCatalog?: PreviewCatalog;
-  /** Present where the user authorises on a page that this server hosts. */
+  /** Present where the user authorizes on a page that this server hosts. */
   musicKit?: {
     scriptUrl: string;
     createPageToken(origin: string): Promise<string>;

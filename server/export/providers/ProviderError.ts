@@ -1,7 +1,7 @@
 export type ProviderErrorKind =
   /** The access token needs a refresh. */
   | 'token_rejected'
-  /** The user must authorise again. */
+  /** The user must authorize again. */
   | 'expired'
   | 'refused'
   | 'rate_limited'
