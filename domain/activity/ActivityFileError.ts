@@ -1,4 +1,5 @@
 import { ApiError, type ErrorCode } from '../../model/errors';
+import { truncateText } from '../format/truncateText';
 import {
   MAX_ARCHIVE_ENTRY_COUNT,
   MAX_EXPANDED_SIZE_MB,
@@ -96,7 +97,7 @@ export class ActivityFileError extends ApiError {
       code,
       invalidText === undefined
         ? message
-        : `${message} “${invalidText.slice(0, MAX_QUOTED_LENGTH)}”. Export it again.`,
+        : `${message} “${truncateText(invalidText, MAX_QUOTED_LENGTH)}”. Export it again.`,
     );
     this.name = 'ActivityFileError';
     this.reason = reason;

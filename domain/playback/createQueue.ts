@@ -1,6 +1,7 @@
 import type { PublicPlaylist } from '../../model/playlist';
 import { MIN_BPM } from '../../model/tempo';
 import type { Track } from '../../model/track';
+import { clampNumber } from '../math/clampNumber';
 import {
   getRequiredDurationS,
   getSegmentDurationsS,
@@ -93,8 +94,9 @@ function findTargetBpm(
 
 /** Returns the rate that brings `matchedBpm` nearest to `targetBpm`. */
 function calculateLockRate(matchedBpm: number, targetBpm: number): number {
-  return Math.min(
-    Math.max(targetBpm / matchedBpm, 1 - MAX_RATE_CHANGE),
+  return clampNumber(
+    targetBpm / matchedBpm,
+    1 - MAX_RATE_CHANGE,
     1 + MAX_RATE_CHANGE,
   );
 }

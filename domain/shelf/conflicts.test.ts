@@ -36,3 +36,11 @@ it('marks a copy with the same title, within the title limit', () => {
     /^x{113} \(copy\)$/,
   );
 });
+
+it('does not split a surrogate pair at the title limit', () => {
+  const playlist = createPlaylist({ title: `${'x'.repeat(112)}🎵🎵` });
+
+  expect(getCopyTitle({ latest: playlist, copy: playlist })).toBe(
+    `${'x'.repeat(112)}🎵 (copy)`,
+  );
+});

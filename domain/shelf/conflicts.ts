@@ -1,5 +1,6 @@
 import { MAX_TITLE_LENGTH, type Playlist } from '../../model/playlist';
 import type { Track } from '../../model/track';
+import { truncateText } from '../format/truncateText';
 
 const COPY_SUFFIX = ' (copy)';
 
@@ -37,7 +38,8 @@ export function findFirstMovedTrack(
 /** Returns a title for the copy that differs from the latest version's. */
 export function getCopyTitle({ latest, copy }: Conflict): string {
   return copy.title === latest.title
-    ? copy.title.slice(0, MAX_TITLE_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX
+    ? truncateText(copy.title, MAX_TITLE_LENGTH - COPY_SUFFIX.length) +
+        COPY_SUFFIX
     : copy.title;
 }
 

@@ -5,6 +5,7 @@ import {
 } from '../../model/generation';
 import type { Playlist } from '../../model/playlist';
 import type { SentPlaylist } from '../../model/sync';
+import { clampNumber } from '../math/clampNumber';
 import {
   getSegments,
   getShape,
@@ -40,15 +41,13 @@ export function normalizeSentPlaylist(
 function deriveMissingLength(sent: SentPlaylist): SentPlaylist {
   const { mode, totalS } = sent;
   if (mode === 'tempo' || mode === 'golf') {
-    const durationS = Math.min(
-      Math.max(totalS, MIN_DURATION_S),
-      MAX_DURATION_S,
-    );
+    const durationS = clampNumber(totalS, MIN_DURATION_S, MAX_DURATION_S);
     return { ...sent, durationS: sent.durationS ?? durationS };
   }
   if (mode === 'run' && !getSegments(sent)) {
-    const goalTimeS = Math.min(
-      Math.max(totalS - RUN_MARGIN_S, 1),
+    const goalTimeS = clampNumber(
+      totalS - RUN_MARGIN_S,
+      1,
       MAX_ACTIVITY_DURATION_S,
     );
     return { ...sent, goalTimeS: sent.goalTimeS ?? goalTimeS };
