@@ -10,6 +10,7 @@ const ORIGINAL = deriveIdentity('Harbour');
 describe('deriveSongIdentity', () => {
   it.each([
     'HÁRBOUR!',
+    'Harbour ❤️',
     'Harbour - 2011 Remaster',
     'Harbour (Remastered 2009)',
     'Harbour - Single Version; Mono',
@@ -27,6 +28,11 @@ describe('deriveSongIdentity', () => {
     ['Harbour - Live', 'live'],
     ['Harbour - Live at the Pier / 2011 Remaster', 'live'],
     ['Harbour (Ao Vivo)', 'live'],
+    ['Harbour - From "The Long Voyage" / Live', 'live'],
+    [
+      'Harbour - From "The Long Voyage" Soundtrack/Instrumental',
+      'instrumental',
+    ],
     ['Harbour - Gull Remix', 'remix'],
     ['Harbour (Acoustic)', 'acoustic'],
     ['Harbour (Karaoke Version)', 'karaoke'],

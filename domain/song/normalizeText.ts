@@ -12,6 +12,7 @@ const ASCII_BY_LETTER: Record<string, string> = {
 };
 
 const PLAIN_WORDS = /^[a-z\d]+(?: [a-z\d]+)*$/i;
+const ACCENTS_AND_VARIATION_SELECTORS = /[\u0300-\u036f]|[\ufe00-\ufe0f]/g;
 const APOSTROPHES = /['‘’`´]/g;
 /** The dots inside "R.E.M." and "U.S.A". */
 const INITIALISM_DOTS = /\b([a-z])\.(?=[a-z]\b)/g;
@@ -43,7 +44,7 @@ function foldLetters(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(ACCENTS_AND_VARIATION_SELECTORS, '')
     .replace(/[æđðıłøœßþ]/g, letter => ASCII_BY_LETTER[letter])
     .normalize('NFC');
 }

@@ -25,6 +25,9 @@ export interface ParsedTitle {
 /** A qualifier is in brackets, follows a spaced dash or a semicolon, or starts with "feat.". */
 const QUALIFIER_SEPARATOR =
   /[()[\]]|\s[-–—]\s|;\s|\s(?=(?:feat\.?|ft\.|featuring)\s)/i;
+/** The slash in `From "Carousel" / Live`, which is not part of the edition phrase before it. */
+const VERSION_SEPARATOR =
+  /\/(?= ?(?:live|instrumental|karaoke)(?: version)?$)/i;
 const FEATURING_PREFIX = /^(?:feat\.\s*|ft\.\s*|(?:feat|ft|featuring)\s+)/i;
 /** Case-sensitive: "(with Sia)" is a credit, and "(With You)" is part of a title. */
 const WITH_PREFIX = /^with\s+/;
@@ -52,6 +55,7 @@ const VERSION_PATTERNS: [SongVersion, RegExp][] = [
 export function parseTitle(title: string): ParsedTitle {
   const [name = title, ...qualifiers] = title
     .split(QUALIFIER_SEPARATOR)
+    .flatMap(part => part.split(VERSION_SEPARATOR))
     .map(part => part.trim())
     .filter(part => part !== '');
   const titleParts = [normalizeText(name)];
