@@ -40,6 +40,10 @@ export class FrameMotionMeter {
     const isOldEnough = ({ timeS }: LumaFrame): boolean =>
       frame.timeS - timeS >= MIN_FRAME_DISTANCE_S;
 
+    // After the camera's clock restarts, the stored frames would never be old enough.
+    this.recentFrames = this.recentFrames.filter(
+      ({ timeS }) => timeS < frame.timeS,
+    );
     this.recentFrames.push(analysisFrame);
     while (this.recentFrames.length > 1 && isOldEnough(this.recentFrames[1])) {
       this.recentFrames.shift();
