@@ -4,7 +4,7 @@ import { songSchema } from './song';
 export const UPLOAD_QUOTA_BYTES = 1024 * 1024 * 1024;
 export const MAX_UPLOAD_COUNT = 200;
 export const UPLOAD_QUOTA_MESSAGE =
-  'Your uploads are full: the limit is 200 tracks or 1 GB. Delete one to make room.';
+  'Your uploads are full: the limit is 200 songs or 1 GB. Delete one to make room.';
 
 export const MIN_UPLOAD_BPM = 30;
 export const MAX_UPLOAD_BPM = 300;
