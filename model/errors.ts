@@ -55,3 +55,8 @@ export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
 export function getErrorMessage(error: unknown): string {
   return error instanceof ApiError ? error.message : UNEXPECTED_ERROR_MESSAGE;
 }
+
+/** The error of a request that did not reach the server. */
+export function createNetworkError(): ApiError {
+  return new ApiError('network_unavailable', NEEDS_CONNECTION_MESSAGE);
+}

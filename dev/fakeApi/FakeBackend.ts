@@ -1,5 +1,5 @@
 import { SIGN_IN_REQUIRED_MESSAGE } from '../../model/auth';
-import { ApiError, NEEDS_CONNECTION_MESSAGE } from '../../model/errors';
+import { ApiError, createNetworkError } from '../../model/errors';
 import type { SessionEndReason } from '../../services/api/HttpTransport';
 import {
   removeKeysWithPrefix,
@@ -27,7 +27,7 @@ export class FakeBackend {
   /** Starts every fake request. Throws while offline, and returns the signed-in user's id. */
   beginRequest(): string | null {
     if (!this.options.networkMonitor.isOnline()) {
-      throw new ApiError('network_unavailable', NEEDS_CONNECTION_MESSAGE);
+      throw createNetworkError();
     }
     if (this.userId !== null && !this.readUserValue(this.userId, 'user')) {
       this.userId = null;

@@ -3,6 +3,7 @@ import {
   CAMERA_FRAME_SIZE,
   type LumaFrame,
 } from '../../domain/golf/video/LumaFrame';
+import { clampNumber } from '../../domain/math/clampNumber';
 import { calculateArmAngle, type SimulatedSwing } from './swingModel';
 
 const HORIZON_Y = 0.62;
@@ -89,12 +90,12 @@ function drawLimb(
       const projection =
         ((x - startX) * deltaX + (y - startY) * deltaY) /
         (deltaX ** 2 + deltaY ** 2);
-      const position = min(1, max(0, projection));
+      const position = clampNumber(projection, 0, 1);
       const distance = sqrt(
         (x - startX - position * deltaX) ** 2 +
           (y - startY - position * deltaY) ** 2,
       );
-      const coverage = min(1, max(0, radiusPx + 0.5 - distance));
+      const coverage = clampNumber(radiusPx + 0.5 - distance, 0, 1);
       pixels[y * size + x] += coverage * (luma - pixels[y * size + x]);
     }
   }

@@ -8,9 +8,9 @@ import type { z } from 'zod';
 import { tokensSchema, type Session } from '../../model/auth';
 import {
   ApiError,
+  createNetworkError,
   errorResponseSchema,
   hasErrorCode,
-  NEEDS_CONNECTION_MESSAGE,
   UNEXPECTED_ERROR_MESSAGE,
 } from '../../model/errors';
 import { ListenerSet } from '../ListenerSet';
@@ -195,7 +195,7 @@ function convertToApiError(error: unknown): unknown {
   }
   // A 5xx status without the server's error body comes from a proxy that cannot reach it.
   if (!response || response.status >= 500) {
-    return new ApiError('network_unavailable', NEEDS_CONNECTION_MESSAGE);
+    return createNetworkError();
   }
   // The body of a binary response is not parsed, so only its status is known.
   return new ApiError(

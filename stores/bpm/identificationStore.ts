@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { Identification } from '../../model/bpm';
-import { ApiError, NEEDS_CONNECTION_MESSAGE } from '../../model/errors';
+import { createNetworkError } from '../../model/errors';
 import type { AppServices } from '../../services/AppServices';
 import type { Player } from '../player/Player';
 import { recordClip } from './recordClip';
@@ -44,11 +44,7 @@ export function createIdentificationStore(
       get().resetIdentification();
       const { signal } = controller;
       if (!networkMonitor.isOnline()) {
-        const error = new ApiError(
-          'network_unavailable',
-          NEEDS_CONNECTION_MESSAGE,
-        );
-        setStep(signal, { status: 'failed', error });
+        setStep(signal, { status: 'failed', error: createNetworkError() });
         return;
       }
       try {

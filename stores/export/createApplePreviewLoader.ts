@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { waitForTimeout } from '../../domain/waitForTimeout';
 import { MAX_APPLE_PREVIEW_COUNT, type ApplePreview } from '../../model/export';
 import type { ExportService } from '../../services/ExportService';
-import { CONNECTIONS_QUERY_KEY } from './exportQueries';
+import { getConnectionsQuery } from './exportQueries';
 
 /** Rows that mount within this time share one request. */
 const BATCH_WINDOW_MS = 100;
@@ -23,10 +23,9 @@ export function createApplePreviewLoader(
     if (openBatch?.songIds === songIds) {
       openBatch = null;
     }
-    const connections = await queryClient.ensureQueryData({
-      queryKey: CONNECTIONS_QUERY_KEY,
-      queryFn: () => exportService.listConnections(),
-    });
+    const connections = await queryClient.ensureQueryData(
+      getConnectionsQuery(exportService),
+    );
     const isConfigured = connections.some(
       ({ service }) => service === 'appleMusic',
     );

@@ -5,12 +5,21 @@ import {
 } from '@tanstack/react-query';
 import { hasErrorCode } from '../../model/errors';
 import type { Connection, ExportJob } from '../../model/export';
+import type { ExportService } from '../../services/ExportService';
 import { useServices } from '../../services/ServicesContext';
-
-export const CONNECTIONS_QUERY_KEY = ['exportConnections'];
 
 const POLLING_INTERVAL_MS = 500;
 const MAX_POLLING_INTERVAL_MS = 10_000;
+
+export function getConnectionsQuery(exportService: ExportService): {
+  queryKey: string[];
+  queryFn(): Promise<Connection[]>;
+} {
+  return {
+    queryKey: ['exportConnections'],
+    queryFn: () => exportService.listConnections(),
+  };
+}
 
 export function getJobQueryKey(jobId: string | undefined): unknown[] {
   return ['exportJob', jobId];
@@ -20,8 +29,7 @@ export function getJobQueryKey(jobId: string | undefined): unknown[] {
 export function useConnections(): UseQueryResult<Connection[]> {
   const { exportService } = useServices();
   return useQuery({
-    queryKey: CONNECTIONS_QUERY_KEY,
-    queryFn: () => exportService.listConnections(),
+    ...getConnectionsQuery(exportService),
     staleTime: 0,
   });
 }

@@ -20,7 +20,7 @@ import type { SessionStore } from '../sessionStore';
 import { StoredValue } from '../StoredValue';
 import type { SyncedStores } from '../sync/SyncedStores';
 import { createApplePreviewLoader } from './createApplePreviewLoader';
-import { CONNECTIONS_QUERY_KEY, getJobQueryKey } from './exportQueries';
+import { getConnectionsQuery, getJobQueryKey } from './exportQueries';
 
 const MAX_RECORD_COUNT = 10;
 
@@ -183,7 +183,7 @@ export function createExportStore(
   }
 
   function reloadConnections(): Promise<void> {
-    return queryClient.invalidateQueries({ queryKey: CONNECTIONS_QUERY_KEY });
+    return queryClient.invalidateQueries(getConnectionsQuery(exportService));
   }
 
   // A job belongs to the user or the guest who started it.
@@ -193,10 +193,7 @@ export function createExportStore(
     }
     if (user && !previousUser) {
       // This request moves the guest's connections to the account.
-      queryClient.prefetchQuery({
-        queryKey: CONNECTIONS_QUERY_KEY,
-        queryFn: () => exportService.listConnections(),
-      });
+      queryClient.prefetchQuery(getConnectionsQuery(exportService));
     }
   });
   return store;

@@ -1,4 +1,5 @@
 import { createUuid } from '../../domain/createUuid';
+import { getTotalS } from '../../domain/playlist/trackLayout';
 import { playlistSchema, type Playlist } from '../../model/playlist';
 import { trackSchema, type Track } from '../../model/track';
 import { createSong } from './song';
@@ -30,10 +31,7 @@ export function createPlaylist(overrides: Partial<Playlist> = {}): Playlist {
     mode: 'tempo',
     targetBpm: 160,
     tuning: {},
-    totalS: tracks.reduce(
-      (totalS, track) => totalS + (track.playDurationS ?? track.durationS),
-      0,
-    ),
+    totalS: getTotalS(tracks),
     updatedAt: '2026-01-01T00:00:00.000Z',
     ...overrides,
     tracks: tracks.map((track, position) => ({ ...track, position })),

@@ -1,5 +1,5 @@
 import type { Tone } from '../../domain/playback/Tone';
-import { ApiError, NEEDS_CONNECTION_MESSAGE } from '../../model/errors';
+import { createNetworkError } from '../../model/errors';
 import type {
   AudioClip,
   AudioEvent,
@@ -98,7 +98,7 @@ export class FakeAudioPlayer implements AudioPlayer {
     this.requestedUrls.push(url);
     await this.pendingDownloads.get(url);
     if (!this.networkMonitor.isOnline()) {
-      throw new ApiError('network_unavailable', NEEDS_CONNECTION_MESSAGE);
+      throw createNetworkError();
     }
     if (this.failingUrls.has(url)) {
       throw new Error(`Cannot decode ${url}`);

@@ -1,4 +1,4 @@
-import { ApiError, NEEDS_CONNECTION_MESSAGE } from '../../model/errors';
+import { ApiError, createNetworkError } from '../../model/errors';
 import type {
   ApplePreview,
   Connection,
@@ -101,7 +101,7 @@ export class FakeExportService implements ExportService {
 
   private assertOnline() {
     if (!this.networkMonitor.isOnline()) {
-      throw new ApiError('network_unavailable', NEEDS_CONNECTION_MESSAGE);
+      throw createNetworkError();
     }
   }
 }

@@ -1,3 +1,4 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import type { Clock } from '../../stores/sync/Clock';
 
 /** A device clock that is `offsetMs` away from the real time. Its timers fire only in `advanceTimers`. */
@@ -30,8 +31,4 @@ export class ManualClock implements Clock {
     }
     await flushPromises();
   }
-}
-
-export function flushPromises() {
-  return new Promise(resolve => setImmediate(resolve));
 }

@@ -1,3 +1,4 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import { HttpApiClient } from '../../services/api/HttpApiClient';
 import { HttpTransport } from '../../services/api/HttpTransport';
 import type { SyncApi } from '../../services/api/SyncApi';
@@ -8,7 +9,7 @@ import { FakeNetworkMonitor } from '../fakes/FakeNetworkMonitor';
 import { MemoryStore } from '../fakes/MemoryStore';
 import { MemoryTokenStore } from '../fakes/MemoryTokenStore';
 import type { TestServer } from '../server/testServer';
-import { flushPromises, ManualClock } from './ManualClock';
+import { ManualClock } from './ManualClock';
 import { UnreliableConnection } from './UnreliableConnection';
 
 /** Changes what a device sends, to compare the protocol with a simpler one. */

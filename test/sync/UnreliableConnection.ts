@@ -1,6 +1,6 @@
-import { ApiError, NEEDS_CONNECTION_MESSAGE } from '../../model/errors';
+import { setImmediate as flushPromises } from 'node:timers/promises';
+import { createNetworkError } from '../../model/errors';
 import type { SyncApi } from '../../services/api/SyncApi';
-import { flushPromises } from './ManualClock';
 
 interface PendingCall {
   send(): Promise<unknown>;
@@ -44,11 +44,7 @@ export class UnreliableConnection {
 
   /** The device sees a timeout. */
   async failCall() {
-    this.abandonCall()?.settle(
-      Promise.reject(
-        new ApiError('network_unavailable', NEEDS_CONNECTION_MESSAGE),
-      ),
-    );
+    this.abandonCall()?.settle(Promise.reject(createNetworkError()));
     await flushPromises();
   }
 

@@ -1,6 +1,6 @@
 import { FAKE_SIGN_IN_CODE } from '../../dev/devSettings';
 import { FakeApiClient } from '../../dev/fakeApi/FakeApiClient';
-import { ApiError, NEEDS_CONNECTION_MESSAGE } from '../../model/errors';
+import { createNetworkError } from '../../model/errors';
 import type { Playlist } from '../../model/playlist';
 import type { SyncApi } from '../../services/api/SyncApi';
 import { ListenerSet } from '../../services/ListenerSet';
@@ -111,8 +111,6 @@ export function interceptNextResponse(
 
 export function dropNextResponse(device: Device, methodName: keyof SyncApi) {
   interceptNextResponse(device, methodName, () =>
-    Promise.reject(
-      new ApiError('network_unavailable', NEEDS_CONNECTION_MESSAGE),
-    ),
+    Promise.reject(createNetworkError()),
   );
 }
