@@ -5,7 +5,7 @@ import { StoredValue } from './StoredValue';
 function readStoredText(text) {
   const keyValueStore = new MemoryStore();
   keyValueStore.setString('bpm', text);
-  return new StoredValue(keyValueStore, 'bpm', z.int()).read();
+  return new StoredValue(keyValueStore, 'bpm', z.int()).readValue();
 }
 
 it('reads format version 1', () => {

@@ -18,7 +18,7 @@ export class StoredValue<Value> {
   ) {}
 
   /** Returns null for a missing or invalid value. An invalid value stays in the storage. */
-  read(): Value | null {
+  readValue(): Value | null {
     const text = this.keyValueStore.getString(this.key);
     if (text === undefined) {
       return null;
@@ -30,7 +30,7 @@ export class StoredValue<Value> {
     }
   }
 
-  write(value: Value): void {
+  writeValue(value: Value): void {
     this.keyValueStore.setString(
       this.key,
       JSON.stringify({ version: STORAGE_VERSION, value }),
@@ -38,15 +38,15 @@ export class StoredValue<Value> {
   }
 
   /** For a value that the app also holds in memory and can afford to forget: a full storage is ignored. */
-  writeIfPossible(value: Value): void {
+  writeValueIfPossible(value: Value): void {
     try {
-      this.write(value);
+      this.writeValue(value);
     } catch {
-      this.remove();
+      this.removeValue();
     }
   }
 
-  remove(): void {
+  removeValue(): void {
     this.keyValueStore.removeKey(this.key);
   }
 }

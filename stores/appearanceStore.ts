@@ -23,10 +23,10 @@ export function createAppearanceStore(
     appearanceSchema,
   );
   return createStore<AppearanceState>(set => ({
-    appearance: storedAppearance.read() ?? 'dark',
+    appearance: storedAppearance.readValue() ?? 'dark',
     setAppearance(appearance) {
       set({ appearance });
-      storedAppearance.writeIfPossible(appearance);
+      storedAppearance.writeValueIfPossible(appearance);
     },
   }));
 }

@@ -59,12 +59,12 @@ export function createBuildStore(
     buildSettingsSchema,
   );
   const store = createStore<BuildState>((set, get) => ({
-    settings: storedSettings.read() ?? DEFAULT_SETTINGS,
+    settings: storedSettings.readValue() ?? DEFAULT_SETTINGS,
     target: null,
 
     updateSettings(changes) {
       set({ settings: { ...get().settings, ...changes } });
-      storedSettings.writeIfPossible(get().settings);
+      storedSettings.writeValueIfPossible(get().settings);
     },
 
     addSeed(songId) {

@@ -26,12 +26,12 @@ export function createDraftStore(
     playlistSchema.nullable(),
   );
   const store = createStore<DraftState>(set => ({
-    playlist: storedDraft.read(),
+    playlist: storedDraft.readValue(),
     isEdited: false,
     setPlaylist: playlist => set({ playlist, isEdited: false }),
     editPlaylist: playlist => set({ playlist, isEdited: true }),
   }));
-  store.subscribe(({ playlist }) => storedDraft.writeIfPossible(playlist));
+  store.subscribe(({ playlist }) => storedDraft.writeValueIfPossible(playlist));
   // The draft can contain the account's private songs.
   subscribeToAccountExit(session, () => store.getState().setPlaylist(null));
   return store;

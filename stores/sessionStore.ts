@@ -97,7 +97,7 @@ export function createSessionStore({
   }));
 
   function loadSession(): void {
-    const session = storedSession.read() ?? SIGNED_OUT;
+    const session = storedSession.readValue() ?? SIGNED_OUT;
     if (session.user && !session.isExpired) {
       api.auth.resumeSession(session.user.id);
     }
@@ -106,7 +106,7 @@ export function createSessionStore({
 
   function saveSession(session: StoredSession): void {
     store.setState(session);
-    storedSession.write(session);
+    storedSession.writeValue(session);
   }
 
   function saveUser(user: User): void {
@@ -128,7 +128,7 @@ export function createSessionStore({
       return;
     }
     const { user } = store.getState();
-    if (storedSession.read()?.user?.id === user?.id) {
+    if (storedSession.readValue()?.user?.id === user?.id) {
       saveSession({ user, isExpired: true });
     } else {
       // The tokens are gone because another browser tab signed out.

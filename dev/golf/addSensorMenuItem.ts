@@ -11,9 +11,9 @@ export function addSensorMenuItem(services: AppServices): AppServices {
     'dev/hasFakeSensors',
     z.boolean(),
   );
-  const hasFakeSensors = storedChoice.read() ?? false;
+  const hasFakeSensors = storedChoice.readValue() ?? false;
   DevSettings.addMenuItem('Switch real or simulated golf sensors', () => {
-    storedChoice.write(!hasFakeSensors);
+    storedChoice.writeValue(!hasFakeSensors);
     DevSettings.reload();
   });
   return hasFakeSensors ? addFakeSensors(services) : services;

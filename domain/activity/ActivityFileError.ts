@@ -105,7 +105,7 @@ export class ActivityFileError extends ApiError {
 }
 
 /** Returns `error` if it is an ActivityFileError, and otherwise a new one with `fallbackReason`. */
-export function toActivityFileError(
+export function convertToActivityFileError(
   error: unknown,
   fallbackReason: FailureReason,
 ): ActivityFileError {

@@ -11,7 +11,7 @@ import {
 } from '../../dev/activities/sampleActivities';
 import { rideSchema } from '../../model/ride';
 import { parseContent } from '../../test/factories/activity';
-import { createUuid } from '../../test/factories/song';
+import { createIndexedUuid } from '../../test/factories/song';
 import { createRide } from '../ride/createRide';
 import { ActivityFileError } from './ActivityFileError';
 import { BYTES_PER_MB } from './importLimits';
@@ -247,7 +247,7 @@ describe.each([FIT, GPX, TCX, GZIP, ZIP])('a damaged copy of $name', file => {
 
   it('is refused or gives a valid ride when one byte is overwritten', async () => {
     const options = {
-      id: createUuid(1),
+      id: createIndexedUuid(1),
       createdAt: '2026-05-17T08:00:00Z',
       averageSpeedKmh: 20,
     };

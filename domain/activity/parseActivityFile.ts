@@ -3,7 +3,7 @@ import type { ReadableFile } from '../../model/readableFile';
 import {
   ActivityFileError,
   type FailureReason,
-  toActivityFileError,
+  convertToActivityFileError,
 } from './ActivityFileError';
 import { ArchiveBudget } from './archive/ArchiveBudget';
 import { expandGzip } from './archive/expandGzip';
@@ -57,13 +57,13 @@ function createActivities(
 }
 
 async function readCompressedFile(
-  expand: (reportProgress: ProgressReporter) => Promise<ReadableFile>,
+  expandFile: (reportProgress: ProgressReporter) => Promise<ReadableFile>,
   { budget, depth, reportProgress }: ImportContext,
 ): Promise<Activity[]> {
   if (depth === MAX_ARCHIVE_DEPTH) {
     throw new ActivityFileError('archiveTooDeep');
   }
-  const file = await expand(
+  const file = await expandFile(
     scaleProgress(reportProgress, 0, EXPANSION_PROGRESS),
   );
   return readActivities(file, {
@@ -89,13 +89,13 @@ async function readZip(
     );
     try {
       activities.push(
-        ...(await readCompressedFile(entry.expand, {
+        ...(await readCompressedFile(entry.expandFile, {
           ...context,
           reportProgress,
         })),
       );
     } catch (error) {
-      const entryError = toActivityFileError(error, 'damagedFile');
+      const entryError = convertToActivityFileError(error, 'damagedFile');
       if (entryError.code !== 'unsupported_media') {
         throw entryError;
       }

@@ -50,11 +50,13 @@ export class CandidatePool<Item extends SongSummary = Song> {
   }
 
   hasAllSongs(bpmBuckets: number[]): boolean {
-    return bpmBuckets.every(each => this.getBucket(each).hasAllSongs);
+    return bpmBuckets.every(bpmBucket => this.getBucket(bpmBucket).hasAllSongs);
   }
 
   hasAllVerifiedSongs(bpmBuckets: number[]): boolean {
-    return bpmBuckets.every(each => this.getBucket(each).hasAllVerifiedSongs);
+    return bpmBuckets.every(
+      bpmBucket => this.getBucket(bpmBucket).hasAllVerifiedSongs,
+    );
   }
 
   expandBuckets(bpmBuckets: number[]): Promise<void> {

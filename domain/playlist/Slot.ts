@@ -31,7 +31,11 @@ export function getSlotBpmRange(target: TempoTarget, slot: Slot): BpmRange {
   // A song of this duration has its midpoint at the middle of the playlist, where a bell peaks.
   const centredDurationS = (target.durationS ?? 0) - 2 * slot.startS;
   const bpms = [MIN_SONG_DURATION_S, centredDurationS, MAX_SONG_DURATION_S]
-    .filter(each => each >= MIN_SONG_DURATION_S && each <= MAX_SONG_DURATION_S)
+    .filter(
+      songDurationS =>
+        songDurationS >= MIN_SONG_DURATION_S &&
+        songDurationS <= MAX_SONG_DURATION_S,
+    )
     .map(durationS => getSlotBpm(target, slot, durationS));
   return { minBpm: Math.min(...bpms), maxBpm: Math.max(...bpms) };
 }

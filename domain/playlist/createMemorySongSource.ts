@@ -10,7 +10,9 @@ import {
 /** The private songs among `songs` count as the user's own. */
 export function createMemorySongSource(songs: Song[]): SongSource {
   const songsByBucket = new Map<number, Song[]>();
-  for (const song of songs.filter(each => each.isPlaylistEligible)) {
+  for (const song of songs.filter(
+    ({ isPlaylistEligible }) => isPlaylistEligible,
+  )) {
     const bpmBucket = getBpmBucket(song.bpm);
     const bucketSongs = songsByBucket.get(bpmBucket) ?? [];
     bucketSongs.push(song);

@@ -45,11 +45,11 @@ const swing = fc
     backswingS: phaseS,
     downswingS: phaseS,
   })
-  .filter(each => manualSwingSchema.safeParse(each).success)
-  .map(each => ({
+  .filter(swingTempo => manualSwingSchema.safeParse(swingTempo).success)
+  .map(swingTempo => ({
     mode: 'golf' as const,
-    targetBpm: calculateSwingRhythm(each).bpm,
-    swingDurationS: calculateSwingDuration(each),
+    targetBpm: calculateSwingRhythm(swingTempo).bpm,
+    swingDurationS: calculateSwingDuration(swingTempo),
   }))
   .filter(({ swingDurationS }) => swingDurationS >= 0.3);
 const shape = fc
@@ -93,16 +93,16 @@ const input = fc.record({
 
 /** The seeds come from a first playlist for the same request, so they would otherwise be chosen. */
 const cases = await Promise.all(
-  fc.sample(input, { seed: SEED, numRuns: 150 }).map(async each => {
-    const { source, songsById } = CATALOGS[each.catalogIndex];
+  fc.sample(input, { seed: SEED, numRuns: 150 }).map(async sample => {
+    const { source, songsById } = CATALOGS[sample.catalogIndex];
     const request = createRequest({
-      ...each.target,
-      tuning: each.tuning,
-      randomSeed: each.randomSeed,
+      ...sample.target,
+      tuning: sample.tuning,
+      randomSeed: sample.randomSeed,
     });
     const { tracks } = await generatePlaylist(source, request);
     request.tuning.seedSongIds = tracks
-      .slice(0, each.seedCount)
+      .slice(0, sample.seedCount)
       .map(track => track.songId);
     return {
       source,
@@ -115,9 +115,10 @@ const cases = await Promise.all(
 
 function findFailingRequest(
   checkedCases: GenerationCase[],
-  holds: (each: GenerationCase) => boolean,
+  isSatisfied: (generationCase: GenerationCase) => boolean,
 ) {
-  return checkedCases.find(each => !holds(each))?.request;
+  return checkedCases.find(generationCase => !isSatisfied(generationCase))
+    ?.request;
 }
 
 describe('generatePlaylist, for any request', () => {
@@ -137,7 +138,10 @@ describe('generatePlaylist, for any request', () => {
 
   it('widens, takes an unverified song or stops only when no better song qualifies', () => {
     expect(
-      findFailingRequest(cases, each => findOverlookedSongs(each).length === 0),
+      findFailingRequest(
+        cases,
+        generationCase => findOverlookedSongs(generationCase).length === 0,
+      ),
     ).toBeUndefined();
   });
 

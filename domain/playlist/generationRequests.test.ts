@@ -4,7 +4,7 @@ import {
 } from '../../model/generation';
 import { playlistTargetSchema } from '../../model/playlist';
 import { DEFAULT_TUNING } from '../../model/tuning';
-import { createUuid } from '../../test/factories/song';
+import { createIndexedUuid } from '../../test/factories/song';
 import {
   createGenerateRequest,
   createReviseRequest,
@@ -30,7 +30,7 @@ describe('createGenerateRequest', () => {
 describe('createReviseRequest', () => {
   it('keeps the latest excluded songs within the limit', () => {
     const songIds = Array.from({ length: 1001 }, (_value, index) =>
-      createUuid(index),
+      createIndexedUuid(index),
     );
     const playlist = { ...target, tuning: DEFAULT_TUNING, tracks: [] };
 

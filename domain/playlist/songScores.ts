@@ -78,6 +78,6 @@ function scoreGenreOverlap(genres: string[], seedGenres: string[]): number {
   if (genres.length === 0 || seedGenres.length === 0) {
     return NEUTRAL_SCORE;
   }
-  const sharedCount = genres.filter(each => seedGenres.includes(each)).length;
+  const sharedCount = genres.filter(genre => seedGenres.includes(genre)).length;
   return sharedCount / Math.sqrt(genres.length * seedGenres.length);
 }

@@ -4,10 +4,10 @@ import {
   createActivityPoints,
   createRideActivity,
 } from '../../test/factories/activity';
-import { createUuid } from '../../test/factories/song';
+import { createIndexedUuid } from '../../test/factories/song';
 import { createRide, getElevationPoints, getRideDurationS } from './createRide';
 
-const OPTIONS = { id: createUuid(1), createdAt: '2026-05-17T08:00:00Z' };
+const OPTIONS = { id: createIndexedUuid(1), createdAt: '2026-05-17T08:00:00Z' };
 
 function createLeg(gradePct, durationS = 600) {
   return { durationS, speedMps: 5, gradePct };

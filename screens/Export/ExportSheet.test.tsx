@@ -38,7 +38,7 @@ beforeEach(() => {
 });
 
 function openPlaylist(playlist = PLAYLIST) {
-  new StoredValue(services.keyValueStore, 'draft', playlistSchema).write(
+  new StoredValue(services.keyValueStore, 'draft', playlistSchema).writeValue(
     playlist,
   );
   return renderAppAtPath(`playlist/${playlist.id}`, services);

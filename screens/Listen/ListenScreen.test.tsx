@@ -28,7 +28,7 @@ beforeEach(() => {
 });
 
 async function openPlaylist(playlist = createPlayablePlaylist()) {
-  new StoredValue(services.keyValueStore, 'draft', playlistSchema).write(
+  new StoredValue(services.keyValueStore, 'draft', playlistSchema).writeValue(
     playlist,
   );
   await renderAppAtPath(`playlist/${playlist.id}`, services);

@@ -1,11 +1,11 @@
-import { createUuid } from '../../test/factories/song';
+import { createIndexedUuid } from '../../test/factories/song';
 import { setUpTestServer } from '../../test/server/setUpTestServer';
 import { saveSongs } from './saveSongs';
 
 const testServer = setUpTestServer();
 const DEFAULTS = { source: 'import', bpm: 120, durationS: 200 };
-const SHARED_ID = createUuid(1);
-const PRIVATE_ID = createUuid(2);
+const SHARED_ID = createIndexedUuid(1);
+const PRIVATE_ID = createIndexedUuid(2);
 const SONGS = [
   {
     id: SHARED_ID,
@@ -129,7 +129,7 @@ describe('GET /songs/search', () => {
 });
 
 describe('GET /songs', () => {
-  const ids = [PRIVATE_ID, SHARED_ID, createUuid(999)].join(',');
+  const ids = [PRIVATE_ID, SHARED_ID, createIndexedUuid(999)].join(',');
 
   it("returns shared songs and the caller's own", async () => {
     const { songs } = await getJson('/songs', { ids }, owner.headers);

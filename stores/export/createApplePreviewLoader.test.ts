@@ -1,5 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
-import { createUuid } from '../../test/factories/song';
+import { createIndexedUuid } from '../../test/factories/song';
 import { FakeExportService } from '../../test/fakes/FakeExportService';
 import { FakeNetworkMonitor } from '../../test/fakes/FakeNetworkMonitor';
 import { createApplePreviewLoader } from './createApplePreviewLoader';
@@ -15,7 +15,7 @@ async function listBatchSizes(
   );
   await Promise.all(
     Array.from({ length: songCount }, (_, index) =>
-      loadPreview(createUuid(index)),
+      loadPreview(createIndexedUuid(index)),
     ),
   );
   return getApplePreviews.mock.calls.map(([songIds]) => songIds.length);

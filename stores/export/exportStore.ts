@@ -80,7 +80,7 @@ export function createExportStore(
   );
 
   const store = createStore<ExportState>((_set, get) => ({
-    records: storedRecords.read() ?? [],
+    records: storedRecords.readValue() ?? [],
     loadApplePreview: createApplePreviewLoader(exportService, queryClient),
 
     async connectService(service, signal) {
@@ -158,7 +158,7 @@ export function createExportStore(
 
   function saveRecords(records: ExportRecord[]): void {
     store.setState({ records });
-    storedRecords.writeIfPossible(records);
+    storedRecords.writeValueIfPossible(records);
   }
 
   function replaceRecord(

@@ -45,11 +45,11 @@ export function createGolfStore(keyValueStore: KeyValueStore): GolfStore {
   return createStore<GolfState>((set, get) => {
     function updateSettings(changes: Partial<GolfSettings>): void {
       set({ settings: { ...get().settings, ...changes } });
-      storedSettings.writeIfPossible(get().settings);
+      storedSettings.writeValueIfPossible(get().settings);
     }
 
     return {
-      settings: storedSettings.read() ?? DEFAULT_SETTINGS,
+      settings: storedSettings.readValue() ?? DEFAULT_SETTINGS,
       selectKind: kind => updateSettings({ kind }),
       selectPreset(preset) {
         const { kind, measureIds } = get().settings;

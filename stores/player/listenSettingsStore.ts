@@ -32,10 +32,10 @@ export function createListenSettingsStore(
     listenSettingsSchema,
   );
   return createStore<ListenSettingsState>((set, get) => ({
-    ...(storedSettings.read() ?? listenSettingsSchema.parse({})),
+    ...(storedSettings.readValue() ?? listenSettingsSchema.parse({})),
     changeSettings(changes) {
       set(changes);
-      storedSettings.writeIfPossible(listenSettingsSchema.parse(get()));
+      storedSettings.writeValueIfPossible(listenSettingsSchema.parse(get()));
     },
   }));
 }

@@ -46,7 +46,7 @@ export class EntryTable<Value> {
   }
 
   /** Loads the entries under `ownerKeyPrefix`. Returns false if any of them is invalid. */
-  load(ownerKeyPrefix: string): boolean {
+  loadEntries(ownerKeyPrefix: string): boolean {
     this.keyPrefix = `${ownerKeyPrefix}${this.name}/`;
     const ids = this.listStoredIds();
     if (ids.length >= MIN_COMPILED_ENTRY_COUNT) {
@@ -60,7 +60,7 @@ export class EntryTable<Value> {
   }
 
   readEntry(id: string): SyncEntry<Value> {
-    return this.getStoredEntry(id).read() ?? EMPTY_ENTRY;
+    return this.getStoredEntry(id).readValue() ?? EMPTY_ENTRY;
   }
 
   /** Queues an edit by the user; a null `value` is a deletion. Returns false when the storage is full. */
@@ -111,9 +111,9 @@ export class EntryTable<Value> {
   removeSyncedEntries(): void {
     for (const id of this.listStoredIds()) {
       const storedEntry = this.getStoredEntry(id);
-      const entry = storedEntry.read();
+      const entry = storedEntry.readValue();
       if (entry && !isPending(entry)) {
-        storedEntry.remove();
+        storedEntry.removeValue();
       }
     }
   }
@@ -135,11 +135,11 @@ export class EntryTable<Value> {
 
   private writeEntry(id: string, entry: SyncEntry<Value>): void {
     if (isEmpty(entry)) {
-      this.getStoredEntry(id).remove();
+      this.getStoredEntry(id).removeValue();
       return;
     }
     try {
-      this.getStoredEntry(id).write(entry);
+      this.getStoredEntry(id).writeValue(entry);
     } catch {
       throw new StorageFullError();
     }

@@ -37,14 +37,14 @@ export class LocalReplica {
   /** Removes the current account's synced data. Its pending edits stay for its next sign-in. */
   switchAccount(userId: string | null): void {
     // The cursor goes first: without it, the next sync restores whatever an interruption leaves out.
-    this.getStoredCursor().remove();
+    this.getStoredCursor().removeValue();
     this.playlists.removeSyncedEntries();
     this.records.removeSyncedEntries();
     this.loadAccount(userId);
   }
 
   readCursor(): string | null {
-    return this.getStoredCursor().read();
+    return this.getStoredCursor().readValue();
   }
 
   /** Stores a page of the server's changes, and then its cursor. Throws StorageFullError. */
@@ -68,7 +68,7 @@ export class LocalReplica {
       ),
     );
     try {
-      this.getStoredCursor().write(cursor);
+      this.getStoredCursor().writeValue(cursor);
     } catch {
       throw new StorageFullError();
     }
@@ -77,11 +77,11 @@ export class LocalReplica {
   private loadAccount(userId: string | null): void {
     this.keyPrefix =
       userId === null ? GUEST_KEY_PREFIX : getAccountKeyPrefix(userId);
-    const arePlaylistsValid = this.playlists.load(this.keyPrefix);
-    const areRecordsValid = this.records.load(this.keyPrefix);
+    const arePlaylistsValid = this.playlists.loadEntries(this.keyPrefix);
+    const areRecordsValid = this.records.loadEntries(this.keyPrefix);
     if (!arePlaylistsValid || !areRecordsValid) {
       // A sync from the start replaces an invalid entry with the server's version.
-      this.getStoredCursor().remove();
+      this.getStoredCursor().removeValue();
     }
     if (userId !== null) {
       this.moveGuestRecords();
@@ -91,7 +91,7 @@ export class LocalReplica {
   /** A guest's entry holds only the fields that the guest changed, so no default reaches the account. */
   private moveGuestRecords(): void {
     const guestRecords = createRecordTable(this.keyValueStore);
-    guestRecords.load(GUEST_KEY_PREFIX);
+    guestRecords.loadEntries(GUEST_KEY_PREFIX);
     for (const [id, { queued }] of guestRecords.cache.getState()) {
       if (
         queued &&

@@ -38,7 +38,7 @@ export class SyncRun {
   constructor(private readonly options: SyncRunOptions) {}
 
   /** Rejects when the run must be repeated. A refused edit is marked on its entry instead. */
-  async execute(): Promise<void> {
+  async exchangeChanges(): Promise<void> {
     const { replica, undoablePlaylistIds } = this.options;
     for (const id of listPendingIds(replica.playlists)) {
       await this.pushEntry(

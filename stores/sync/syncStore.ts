@@ -120,7 +120,7 @@ export function createSyncStore({
         replica,
         undoablePlaylistIds,
         signal,
-      }).execute();
+      }).exchangeChanges();
       failureCount = 0;
       store.setState({
         status: getBlockedStatus() ?? 'idle',

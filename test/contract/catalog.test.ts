@@ -1,5 +1,5 @@
 import { DEV_SONGS } from '../../dev/catalog/devSongs';
-import { createUuid } from '../factories/song';
+import { createIndexedUuid } from '../factories/song';
 import { describeApiContract } from './describeApiContract';
 
 const [song] = DEV_SONGS;
@@ -27,7 +27,7 @@ describeApiContract(({ createClient }) => {
 
   it('omits unknown ids from getSongs', async () => {
     const songs = await createClient().catalog.getSongs([
-      createUuid(999_999),
+      createIndexedUuid(999_999),
       song.id,
     ]);
 

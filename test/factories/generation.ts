@@ -1,9 +1,9 @@
 import type { z } from 'zod';
-import { createRandom } from '../../domain/math/createRandom';
+import { createRandom, drawItem } from '../../domain/math/createRandom';
 import { generateRequestSchema } from '../../model/generation';
 import type { Segment } from '../../model/segment';
 import type { Song } from '../../model/song';
-import { createSong, createUuid } from './song';
+import { createSong, createIndexedUuid } from './song';
 
 export type GenerateInput = Partial<z.input<typeof generateRequestSchema>>;
 
@@ -44,35 +44,37 @@ export function createRandomCatalog({
   seed = 1,
 }) {
   const random = createRandom(seed);
-  const drawInteger = (limit: number) => Math.floor(random() * limit);
-  const drawFeature = () => (random() < 0.1 ? null : drawInteger(101) / 100);
-  const drawList = (maxLength: number, drawItem: () => string) => [
-    ...new Set(Array.from({ length: drawInteger(maxLength + 1) }, drawItem)),
+  const drawIntegerBelow = (limit: number) => Math.floor(random() * limit);
+  const drawFeature = () =>
+    random() < 0.1 ? null : drawIntegerBelow(101) / 100;
+  const drawList = (maxLength: number, drawValue: () => string) => [
+    ...new Set(
+      Array.from({ length: drawIntegerBelow(maxLength + 1) }, drawValue),
+    ),
   ];
 
   return Array.from({ length: songCount }, (_value, index) => {
-    const idPrefix = drawInteger(2 ** 32)
+    const idPrefix = drawIntegerBelow(2 ** 32)
       .toString(16)
       .padStart(8, '0');
-    const workIndex = drawInteger(4 * songCount);
+    const workIndex = drawIntegerBelow(4 * songCount);
     return createSong({
-      id: idPrefix + createUuid(index).slice(idPrefix.length),
+      id: idPrefix + createIndexedUuid(index).slice(idPrefix.length),
       title: `Song ${workIndex}`,
       artist: `Artist ${workIndex % artistCount}`,
       artistIds: [
         `artist ${workIndex % artistCount}`,
-        ...drawList(1, () => `guest ${drawInteger(artistCount)}`),
+        ...drawList(1, () => `guest ${drawIntegerBelow(artistCount)}`),
       ],
       workKey: `work ${workIndex}`,
-      genres: drawList(
-        2,
-        () => CATALOG_GENRES[drawInteger(CATALOG_GENRES.length)],
-      ),
-      bpm: minBpm + drawInteger(4 * (maxBpm - minBpm)) / 4,
+      genres: drawList(2, () => drawItem(random, CATALOG_GENRES)),
+      bpm: minBpm + drawIntegerBelow(4 * (maxBpm - minBpm)) / 4,
       verified: random() < 0.7,
-      popularity: random() < 0.1 ? null : drawInteger(101),
+      popularity: random() < 0.1 ? null : drawIntegerBelow(101),
       durationS:
-        random() < 0.1 ? 60 + drawInteger(541) : 150 + drawInteger(150),
+        random() < 0.1
+          ? 60 + drawIntegerBelow(541)
+          : 150 + drawIntegerBelow(150),
       explicit: random() < 0.2,
       energy: drawFeature(),
       danceability: drawFeature(),

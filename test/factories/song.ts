@@ -3,7 +3,7 @@ import type { Song } from '../../model/song';
 let songCount = 0;
 
 /** Returns a valid UUID that depends only on `index`. */
-export function createUuid(index: number): string {
+export function createIndexedUuid(index: number): string {
   return `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;
 }
 
@@ -11,7 +11,7 @@ export function createUuid(index: number): string {
 export function createSong(overrides: Partial<Song> = {}): Song {
   songCount += 1;
   return {
-    id: createUuid(songCount),
+    id: createIndexedUuid(songCount),
     recordingId: null,
     isrc: null,
     title: `Song ${songCount}`,

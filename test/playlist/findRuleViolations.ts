@@ -13,7 +13,7 @@ export interface GenerationCase {
 /** Each rule returns whether it holds. */
 export const GENERATION_RULES: Record<
   string,
-  (each: GenerationCase) => boolean
+  (generationCase: GenerationCase) => boolean
 > = {
   'matches every track within the applied tolerance': generationCase =>
     generationCase.response.tracks.every(
@@ -41,7 +41,9 @@ export const GENERATION_RULES: Record<
   'fills each segment exactly': ({ request, response }) =>
     (request.segments ?? []).every(({ startS }, index, segments) => {
       const endS = segments[index + 1]?.startS ?? getRequiredS(request);
-      const tracks = response.tracks.filter(each => each.segmentRef === index);
+      const tracks = response.tracks.filter(
+        track => track.segmentRef === index,
+      );
       const gapS = endS - startS - sumPlayTime(tracks);
       return gapS >= 0 && gapS <= response.shortfallS;
     }),

@@ -4,7 +4,7 @@ import {
   createMemoryFile,
   type ReadableFile,
 } from '../../../model/readableFile';
-import { toActivityFileError } from '../ActivityFileError';
+import { convertToActivityFileError } from '../ActivityFileError';
 import type { ProgressReporter } from '../progressReporter';
 import { readFileChunks, readFileRange } from '../readFileChunks';
 import { type ArchiveBudget, assertEntrySize } from './ArchiveBudget';
@@ -56,6 +56,6 @@ export async function expandGzip(
     budget.addExpandedBytes(bytes.length);
     return createMemoryFile(file.name, bytes);
   } catch (error) {
-    throw toActivityFileError(error, 'damagedFile');
+    throw convertToActivityFileError(error, 'damagedFile');
   }
 }

@@ -5,7 +5,10 @@ import {
   createMemoryFile,
   type ReadableFile,
 } from '../../../model/readableFile';
-import { ActivityFileError, toActivityFileError } from '../ActivityFileError';
+import {
+  ActivityFileError,
+  convertToActivityFileError,
+} from '../ActivityFileError';
 import type { ProgressReporter } from '../progressReporter';
 import { readFileRange } from '../readFileChunks';
 import type { ArchiveBudget } from './ArchiveBudget';
@@ -21,7 +24,7 @@ declare module 'jszip' {
 const MACOS_METADATA_PATH = /(?:^|\/)(?:__MACOSX\/|\._)/;
 
 export interface ZipEntry {
-  expand(reportProgress: ProgressReporter): Promise<ReadableFile>;
+  expandFile(reportProgress: ProgressReporter): Promise<ReadableFile>;
 }
 
 /**
@@ -81,7 +84,7 @@ export async function openZip(
     return zip
       .filter((path, entry) => !entry.dir && !MACOS_METADATA_PATH.test(path))
       .map(entry => ({
-        expand: reportProgress =>
+        expandFile: reportProgress =>
           inflateEntry(entry, async (sizeBytes, fraction) => {
             remainingBytes -= sizeBytes;
             // The directory understates the sizes.
@@ -92,6 +95,6 @@ export async function openZip(
           }),
       }));
   } catch (error) {
-    throw toActivityFileError(error, 'unreadableArchive');
+    throw convertToActivityFileError(error, 'unreadableArchive');
   }
 }

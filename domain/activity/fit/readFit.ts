@@ -7,7 +7,7 @@ import { readFileRange } from '../readFileChunks';
 import { createRecording, type Recording, type Sample } from '../Recording';
 import { parseSportName } from '../sport';
 import { type DecodedFit, decodeFitFiles } from './decodeFitFiles';
-import { readFitSamples, toEpochSeconds } from './readFitSamples';
+import { readFitSamples, convertToEpochSeconds } from './readFitSamples';
 
 type FitSession = NonNullable<ParsedFit['sessions']>[number];
 
@@ -24,7 +24,7 @@ function readSport({
 }
 
 function getStartS(session: FitSession): number {
-  return toEpochSeconds(session.start_time) ?? 0;
+  return convertToEpochSeconds(session.start_time) ?? 0;
 }
 
 /** Selects by time, because session messages can precede or follow their records. */

@@ -9,7 +9,7 @@ interface Pause {
   endS: number;
 }
 
-export function toEpochSeconds(
+export function convertToEpochSeconds(
   timestamp: Date | string | undefined,
 ): number | null {
   return timestamp instanceof Date ? timestamp.getTime() / 1000 : null;
@@ -17,7 +17,7 @@ export function toEpochSeconds(
 
 function readSample(record: FitRecord): Sample {
   return {
-    timeS: toEpochSeconds(record.timestamp),
+    timeS: convertToEpochSeconds(record.timestamp),
     lat: record.position_lat ?? null,
     lon: record.position_long ?? null,
     eleM: record.enhanced_altitude ?? record.altitude ?? null,
@@ -34,7 +34,7 @@ function mergeSimultaneousRecords(records: FitRecord[]): FitRecord[] {
   const merged: FitRecord[] = [];
   let previousTimeS: number | null = null;
   for (const record of records) {
-    const timeS = toEpochSeconds(record.timestamp);
+    const timeS = convertToEpochSeconds(record.timestamp);
     const isSimultaneous = timeS !== null && timeS === previousTimeS;
     merged.push(isSimultaneous ? { ...merged.pop(), ...record } : record);
     previousTimeS = timeS;
@@ -47,7 +47,7 @@ function findPauses(timerEvents: FitEvent[]): Pause[] {
   const pauses: Pause[] = [];
   let stopTimeS: number | null = null;
   for (const event of timerEvents) {
-    const timeS = toEpochSeconds(event.timestamp);
+    const timeS = convertToEpochSeconds(event.timestamp);
     if (String(event.event_type).startsWith('stop')) {
       stopTimeS ??= timeS;
     } else if (

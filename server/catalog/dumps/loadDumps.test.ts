@@ -1,4 +1,4 @@
-import { createUuid } from '../../../test/factories/song';
+import { createIndexedUuid } from '../../../test/factories/song';
 import { setUpTestServer } from '../../../test/server/setUpTestServer';
 import { writeTemporaryFile } from '../../../test/server/writeTemporaryFile';
 import { findDumpFiles } from './findDumpFiles';
@@ -7,9 +7,9 @@ import { loadDumps } from './loadDumps';
 const testServer = setUpTestServer();
 const RHYTHM_HEADER =
   'mbid,submission_offset,bpm,bpm_histogram_first_peak_bpm_mean,bpm_histogram_first_peak_bpm_median,bpm_histogram_second_peak_bpm_mean,bpm_histogram_second_peak_bpm_median,danceability,onset_rate';
-const CANONICAL_ID = createUuid(1);
-const REDIRECTED_ID = createUuid(2);
-const OTHER_ID = createUuid(3);
+const CANONICAL_ID = createIndexedUuid(1);
+const REDIRECTED_ID = createIndexedUuid(2);
+const OTHER_ID = createIndexedUuid(3);
 
 /** Loads dumps of one song, with a rhythm row for each `[mbid, bpm]`, and returns the stored songs. */
 async function loadSubmissions(
