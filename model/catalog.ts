@@ -4,7 +4,7 @@ import { artistSchema, songSchema } from './song';
 
 export const MAX_SEARCH_QUERY_LENGTH = 200;
 export const MAX_SEARCH_RESULT_COUNT = 20;
-export const MAX_SONG_ID_COUNT = 100;
+const MAX_SONG_ID_COUNT = 100;
 
 export const searchQuerySchema = z.object({
   q: z

@@ -50,7 +50,7 @@ export type GenerationTarget = z.infer<typeof targetFieldsSchema>;
  * - golf: `targetBpm`, `swingDurationS` and `durationS`
  * - ride: `segments`
  */
-export const generationTargetSchema = targetFieldsSchema.superRefine(
+const generationTargetSchema = targetFieldsSchema.superRefine(
   (target, context) => {
     const message = findTargetError(target);
     if (message) {

@@ -6,8 +6,8 @@ export const MAX_UPLOAD_COUNT = 200;
 export const UPLOAD_QUOTA_MESSAGE =
   'Your uploads are full: the limit is 200 songs or 1 GB. Delete one to make room.';
 
-export const MIN_UPLOAD_BPM = 30;
-export const MAX_UPLOAD_BPM = 300;
+const MIN_UPLOAD_BPM = 30;
+const MAX_UPLOAD_BPM = 300;
 const UPLOAD_BPM_MESSAGE = `Enter a tempo from ${MIN_UPLOAD_BPM} to ${MAX_UPLOAD_BPM} BPM.`;
 
 export const uploadBpmSchema = z

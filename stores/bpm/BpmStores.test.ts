@@ -59,12 +59,19 @@ describe('uploadQueue', () => {
     expect(files.map(file => file.isDisposed)).toEqual([true, false]);
   });
 
-  it('rejects an oversized file without sending it, and continues', async () => {
+  it('rejects an oversized file', async () => {
     files[0] = new FakePickedFile('large.wav', MAX_AUDIO_FILE_BYTES + 1);
 
     await getQueue().pickTracks();
 
     expect(getQueue().rejectedTracks[0].error.code).toBe('payload_too_large');
+  });
+
+  it('sends the next file instead of an oversized one', async () => {
+    files[0] = new FakePickedFile('large.wav', MAX_AUDIO_FILE_BYTES + 1);
+
+    await getQueue().pickTracks();
+
     expect(getSentFileNames()).toEqual(['second.mp3']);
   });
 
@@ -89,16 +96,29 @@ describe('uploadQueue', () => {
     expect(getSentFileNames()).toEqual(['first.mp3', 'first.mp3']);
   });
 
-  it('aborts and disposes of every file at sign-out', async () => {
-    await getQueue().pickTracks();
-    await rejectRequest('no_steady_beat');
+  describe('at sign-out', () => {
+    beforeEach(async () => {
+      await getQueue().pickTracks();
+      await rejectRequest('no_steady_beat');
 
-    session.setState({ user: null });
-    await flushPromises();
+      session.setState({ user: null });
+      await flushPromises();
+    });
 
-    expect(requests[1].signal.aborted).toBe(true);
-    expect(files.map(file => file.isDisposed)).toEqual([true, true]);
-    expect(getQueue()).toMatchObject({ queuedTracks: [], rejectedTracks: [] });
+    it('aborts the request', () => {
+      expect(requests[1].signal.aborted).toBe(true);
+    });
+
+    it('disposes of every file', () => {
+      expect(files.map(file => file.isDisposed)).toEqual([true, true]);
+    });
+
+    it('empties the queue', () => {
+      expect(getQueue()).toMatchObject({
+        queuedTracks: [],
+        rejectedTracks: [],
+      });
+    });
   });
 });
 

@@ -176,12 +176,20 @@ describe('failures', () => {
 });
 
 describe('a full storage', () => {
-  it('refuses an edit and reports it', async () => {
+  it('refuses an edit', async () => {
     const { phone, id } = await createDevicePair();
     phone.keyValueStore.isFull = true;
 
     expect(phone.renamePlaylist(id, 'Renamed')).toBe(false);
     expect(phone.listTitles()).toEqual(['Original']);
+  });
+
+  it('counts a refused edit as a storage failure', async () => {
+    const { phone, id } = await createDevicePair();
+    phone.keyValueStore.isFull = true;
+
+    phone.renamePlaylist(id, 'Renamed');
+
     expect(phone.sync.getState().storageFailureCount).toBe(1);
   });
 

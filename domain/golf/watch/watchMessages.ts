@@ -23,7 +23,6 @@ const envelopeSchema = z.object({
 });
 
 const endReasonSchema = z.enum(['stopped', 'permission_denied', 'no_sensor']);
-export type WatchEndReason = z.infer<typeof endReasonSchema>;
 
 /** A message from the watch to the phone. */
 export const watchMessageSchema = z.discriminatedUnion('type', [
