@@ -4,7 +4,7 @@ import { ShortTimeFft } from '../signal/ShortTimeFft';
 /** 93 ms and 23 ms, with bins of 10.8 Hz. */
 const WINDOW_SIZE = 1024;
 const HOP_SIZE = 256;
-export const BIN_COUNT = WINDOW_SIZE / 2;
+const BIN_COUNT = WINDOW_SIZE / 2;
 export const PEAK_FRAME_RATE_HZ = ANALYSIS_SAMPLE_RATE_HZ / HOP_SIZE;
 
 /** 86 Hz to 4.8 kHz. */

@@ -6,7 +6,7 @@ import { formatTsquery, type SearchTerm } from './SearchTerm';
 export const POPULAR_TIERS = [0, 1, 2];
 export const ALL_TIERS = [...POPULAR_TIERS, 3];
 
-export const MAX_CANDIDATE_COUNT = 40;
+const MAX_CANDIDATE_COUNT = 40;
 /** Bounds the rows that one query reads, however many match. */
 const MAX_SCANNED_ROW_COUNT = 600;
 const LAST_CODE_POINT = '\u{10ffff}';
