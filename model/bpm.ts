@@ -26,7 +26,7 @@ export const AUDIO_FILE_EXTENSIONS = [
 export const AUDIO_TOO_LARGE_MESSAGE =
   'That file is over 50 MB. Choose a smaller one.';
 export const AUDIO_TOO_LONG_MESSAGE =
-  'That track is over 15 minutes long. Choose a shorter one.';
+  'That song is over 15 minutes long. Choose a shorter one.';
 export const UNSUPPORTED_AUDIO_MESSAGE =
   "That isn't audio that Instep can read. Choose an MP3, M4A, FLAC, Ogg, Opus, WAV or AIFF file.";
 export const DAMAGED_AUDIO_MESSAGE =

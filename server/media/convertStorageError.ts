@@ -8,7 +8,7 @@ export function convertStorageError(error: unknown): unknown {
   return STORAGE_FULL_CODES.includes(code)
     ? new ApiError(
         'service_unavailable',
-        "Instep's storage is full, so the track wasn't saved. Try again later.",
+        "Instep's storage is full, so the song wasn't saved. Try again later.",
       )
     : error;
 }

@@ -123,7 +123,7 @@ function changeUploads<Result>(
 function requireUpload(uploads: StoredUpload[], songId: string): StoredUpload {
   const upload = uploads.find(({ song }) => song.id === songId);
   if (!upload) {
-    throw new ApiError('not_found', 'That track is no longer in your uploads.');
+    throw new ApiError('not_found', 'That song is no longer in your uploads.');
   }
   return upload;
 }
