@@ -1,7 +1,7 @@
 import pg from 'pg';
 import type { Database } from '../../database/Database';
+import { cleanText } from '../cleanText';
 import type { SongInput } from '../createSongRow';
-import { cleanText } from '../import/cleanText';
 import { findSkipReason } from '../import/findSkipReason';
 import {
   ImportReport,

@@ -1,5 +1,5 @@
+import { cleanText } from '../cleanText';
 import type { SongInput } from '../createSongRow';
-import { cleanText } from './cleanText';
 import type { Feature, Scales } from './detectScales';
 import { getCell, type ColumnMap } from './mapColumns';
 import {
