@@ -12,6 +12,7 @@ import {
 } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { SIZES, SPACING } from '../theme/themes';
+import { BottomBar } from './BottomBar';
 
 interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
@@ -50,7 +51,11 @@ export function Screen({
         ) : (
           <ListArea $maxWidth={maxWidth}>{children}</ListArea>
         )}
-        {footer && <Footer $maxWidth={maxWidth}>{footer}</Footer>}
+        {footer && (
+          <BottomBar>
+            <Footer $maxWidth={maxWidth}>{footer}</Footer>
+          </BottomBar>
+        )}
       </KeyboardArea>
     </SafeArea>
   );

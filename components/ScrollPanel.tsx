@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
-import { Gutter } from '../theme/layout';
 import { SPACING } from '../theme/themes';
+import { BottomBar } from './BottomBar';
 
 /** Scrolling content above a fixed footer, in a Screen that is not scrollable. */
 export function ScrollPanel({
@@ -17,7 +17,7 @@ export function ScrollPanel({
       >
         {children}
       </ScrollView>
-      {footer && <Footer $gap="sm">{footer}</Footer>}
+      {footer && <Footer>{footer}</Footer>}
     </>
   );
 }
@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
   },
 });
 
-const Footer = styled(Gutter)`
-  margin: ${SPACING.sm}px 0 ${SPACING.md}px;
+const Footer = styled(BottomBar)`
+  gap: ${SPACING.sm}px;
+  padding: ${SPACING.sm}px ${SPACING.lg}px ${SPACING.md}px;
 `;

@@ -7,9 +7,9 @@ import {
 import {
   Keyboard,
   Modal,
-  Pressable,
   StyleSheet,
   useWindowDimensions,
+  View,
 } from 'react-native';
 import {
   GestureDetector,
@@ -112,11 +112,12 @@ export function Sheet({
             scrimStyle,
           ]}
         >
-          <Pressable
+          {/* In a browser, the Modal would put the keyboard focus on a Pressable here. */}
+          <View
             aria-hidden
-            tabIndex={-1}
             style={StyleSheet.absoluteFill}
-            onPress={() =>
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={() =>
               hasUnsavedInput ? Keyboard.dismiss() : dismissSheet()
             }
           />

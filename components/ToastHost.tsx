@@ -8,6 +8,7 @@ import { useStores } from '../stores/StoresContext';
 import { STORAGE_FULL_MESSAGE } from '../stores/sync/StorageFullError';
 import { Body } from '../theme/text';
 import { RADII, SIZES, SPACING } from '../theme/themes';
+import { useTotalBottomBarHeight } from './BottomBar';
 import { TextButton } from './TextButton';
 
 const MESSAGE_DURATION_MS = 3000;
@@ -17,6 +18,8 @@ interface ToastAction {
   label: string;
   onPress(): void;
 }
+
+type ToastParams = ToastConfigParams<{ action?: ToastAction }>;
 
 /** Shows a short confirmation. Pass `{label: 'Undo', onPress}` after a removal. */
 export function showToast(message: string, action?: ToastAction): void {
@@ -32,7 +35,7 @@ export function hideToast(): void {
   Toast.hide();
 }
 
-/** Renders toasts above the tab bar or a screen's footer. */
+/** Renders toasts above the tab bar, the mini player and the screen's footer. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   const storageFailureCount = useStore(
@@ -49,23 +52,21 @@ export function ToastHost(): ReactElement {
       type="message"
       config={{ message: renderToast }}
       position="bottom"
-      bottomOffset={insets.bottom + SIZES.listRow + SPACING.xl}
+      bottomOffset={insets.bottom + SPACING.sm}
     />
   );
 }
 
-function renderToast({
-  text1,
-  isVisible,
-  hide,
-  props,
-}: ToastConfigParams<{ action?: ToastAction }>): ReactElement | null {
+function renderToast(params: ToastParams): ReactElement | null {
+  return params.isVisible ? <ToastPanel {...params} /> : null;
+}
+
+function ToastPanel({ text1, hide, props }: ToastParams): ReactElement {
   const { action } = props;
-  if (!isVisible) {
-    return null;
-  }
+  // The library reads `bottomOffset` once for each toast, but the screen can change while it shows.
+  const marginBottom = useTotalBottomBarHeight();
   return (
-    <Panel>
+    <Panel style={{ marginBottom }}>
       <Message role="alert" numberOfLines={3} $grow>
         {text1}
       </Message>

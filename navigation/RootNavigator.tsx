@@ -25,6 +25,7 @@ import { UploadsScreen } from '../screens/Uploads/UploadsScreen';
 import { useServices } from '../services/ServicesContext';
 import type { Theme } from '../theme/themes';
 import { createLinkingOptions } from './linking';
+import { renderScreenLayout } from './renderScreenLayout';
 import type { RootNavigation, StackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -60,6 +61,7 @@ export function RootNavigator({ onReady }: RootNavigatorProps): ReactElement {
       onReady={() => onReady?.(navigation)}
     >
       <Stack.Navigator
+        screenLayout={renderScreenLayout}
         screenOptions={{
           headerShown: false,
           // React Native's StatusBar calls a UIApplication method that iOS 27 ignores.
@@ -70,39 +72,63 @@ export function RootNavigator({ onReady }: RootNavigatorProps): ReactElement {
         <Stack.Screen
           name="PlaylistDetail"
           getComponent={() => PlaylistDetailScreen}
+          options={{ title: 'Playlist' }}
         />
         <Stack.Screen
           name="ExportSettings"
           getComponent={() => ExportSettingsScreen}
+          options={{ title: 'Export to' }}
         />
         <Stack.Screen
           name="SharedPlaylist"
           getComponent={() => SharedPlaylistScreen}
+          options={{ title: 'Shared playlist' }}
         />
         <Stack.Screen
           name="SwingResult"
           getComponent={() => SwingResultScreen}
+          options={{ title: 'Your swing' }}
         />
         <Stack.Screen
           name="SwingHistory"
           getComponent={() => SwingHistoryScreen}
+          options={{ title: 'Swing history' }}
         />
-        <Stack.Screen name="Uploads" getComponent={() => UploadsScreen} />
+        <Stack.Screen
+          name="Uploads"
+          getComponent={() => UploadsScreen}
+          options={{ title: 'My uploads' }}
+        />
         <Stack.Group screenOptions={MODAL_OPTIONS}>
           <Stack.Screen
             name="SwingCapture"
             getComponent={() => SwingCaptureScreen}
+            options={{ title: 'Measure your swing' }}
           />
-          <Stack.Screen name="Tuning" getComponent={() => TuningScreen} />
-          <Stack.Screen name="Listen" getComponent={() => ListenScreen} />
-          <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+          <Stack.Screen
+            name="Tuning"
+            getComponent={() => TuningScreen}
+            options={{ title: 'Tuning' }}
+          />
+          <Stack.Screen
+            name="Listen"
+            getComponent={() => ListenScreen}
+            options={{ title: 'Listen' }}
+          />
+          <Stack.Screen
+            name="SignIn"
+            getComponent={() => SignInScreen}
+            options={{ title: 'Sign in' }}
+          />
           <Stack.Screen
             name="SyncConflict"
             getComponent={() => SyncConflictScreen}
+            options={{ title: 'Two versions' }}
           />
           <Stack.Screen
             name="DeleteAccount"
             getComponent={() => DeleteAccountScreen}
+            options={{ title: 'Delete account' }}
           />
         </Stack.Group>
       </Stack.Navigator>

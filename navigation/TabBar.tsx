@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
+import { BottomBar } from '../components/BottomBar';
 import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { Footnote, LARGE_TEXT_MAX_SCALE } from '../theme/text';
@@ -21,41 +22,46 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   return (
-    <Bar role="tablist" $bottomInset={insets.bottom}>
-      {state.routes.map((route, index) => {
-        const isSelected = index === state.index;
-        const color = isSelected ? 'accent' : 'textSecondary';
-        const { title } = descriptors[route.key].options;
-        return (
-          <TabButton
-            key={route.key}
-            role="tab"
-            aria-label={title}
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(route.name)}
-          >
-            <Icon
-              name={TAB_ICONS[route.name as keyof TabParams]}
-              color={color}
-            />
-            <Footnote
-              $color={color}
-              maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
+    <Background $bottomInset={insets.bottom}>
+      <Bar role="tablist">
+        {state.routes.map((route, index) => {
+          const isSelected = index === state.index;
+          const color = isSelected ? 'accent' : 'textSecondary';
+          const { title } = descriptors[route.key].options;
+          return (
+            <TabButton
+              key={route.key}
+              role="tab"
+              aria-label={title}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(route.name)}
             >
-              {title}
-            </Footnote>
-          </TabButton>
-        );
-      })}
-    </Bar>
+              <Icon
+                name={TAB_ICONS[route.name as keyof TabParams]}
+                color={color}
+              />
+              <Footnote
+                $color={color}
+                maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
+              >
+                {title}
+              </Footnote>
+            </TabButton>
+          );
+        })}
+      </Bar>
+    </Background>
   );
 }
 
-const Bar = styled.View<{ $bottomInset: number }>`
-  flex-direction: row;
-  justify-content: center;
+const Background = styled.View<{ $bottomInset: number }>`
   padding-bottom: ${({ $bottomInset }) => $bottomInset}px;
   background-color: ${({ theme }) => theme.colors.surface};
+`;
+
+const Bar = styled(BottomBar)`
+  flex-direction: row;
+  justify-content: center;
 `;
 
 const TabButton = styled(Touchable)`

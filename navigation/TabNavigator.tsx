@@ -8,6 +8,7 @@ import { BpmScreen } from '../screens/Bpm/BpmScreen';
 import { BuildScreen } from '../screens/Build/BuildScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
 import { ShelfScreen } from '../screens/Shelf/ShelfScreen';
+import { renderScreenLayout } from './renderScreenLayout';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
 
@@ -15,7 +16,11 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactElement {
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false }}
+    >
       <Tab.Screen
         name="Build"
         component={BuildScreen}

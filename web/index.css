@@ -46,6 +46,13 @@ body {
   outline-offset: 2px;
 }
 
+/* A list row clips what is outside it, and text adjoins a slider. */
+[aria-expanded]:focus-visible,
+[role='slider']:focus-visible {
+  border-radius: 8px;
+  outline-offset: -2px;
+}
+
 /* The frame around an input shows its focus. */
 input:focus-visible {
   outline: none;

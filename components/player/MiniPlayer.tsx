@@ -10,6 +10,7 @@ import { useStores } from '../../stores/StoresContext';
 import { Column, Row } from '../../theme/layout';
 import { Body, Caption, LARGE_TEXT_MAX_SCALE } from '../../theme/text';
 import { RADII, SIZES, SPACING } from '../../theme/themes';
+import { BottomBar } from '../BottomBar';
 import { IconButton } from '../IconButton';
 import { Touchable } from '../Touchable';
 import { ItemCover } from './ItemCover';
@@ -77,7 +78,7 @@ function ProgressLine({ durationS }: { durationS: number }): ReactElement {
   return <Line style={{ width: `${percent}%` }} />;
 }
 
-const Container = styled.View`
+const Container = styled(BottomBar)`
   align-self: center;
   width: 100%;
   max-width: ${SIZES.oneColumnMaxWidth}px;

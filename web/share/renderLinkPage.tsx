@@ -3,6 +3,7 @@ import { AppProviders } from '../../components/AppProviders';
 import type { RootNavigation } from '../../navigation/routes';
 import type { AppServices } from '../../services/AppServices';
 import { createAppStores } from '../../stores/AppStores';
+import { handleControlKey } from '../handleControlKey';
 import '../index.css';
 import { LinkPage } from './LinkPage';
 
@@ -22,6 +23,7 @@ export function renderLinkPage(services: AppServices): void {
     );
   }
 
+  document.addEventListener('keydown', handleControlKey);
   root.render(
     <AppProviders services={services} stores={stores}>
       <LinkPage shareId={shareId} openApp={openApp} />
