@@ -1,15 +1,11 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { useStore } from 'zustand';
-import {
-  FALLBACK_SEARCH_SERVICE,
-  getSongSearchUrl,
-} from '../domain/export/getSongSearchUrl';
+import { getSongSearchUrl } from '../domain/export/getSongSearchUrl';
 import { getPreviewSource } from '../domain/playback/audioSource';
 import type { Song, SongMedia } from '../model/song';
 import { STREAMING_SERVICE_NAMES } from '../model/streamingService';
 import { useServices } from '../services/ServicesContext';
-import { useStores } from '../stores/StoresContext';
+import { useSearchService } from '../stores/export/useSearchService';
 import { RADII, SIZES } from '../theme/themes';
 import { CoverArt } from './CoverArt';
 import { Icon } from './Icon';
@@ -22,10 +18,7 @@ export type CoverSong = SongMedia &
 /** A cover that plays the song's preview or, without one, opens it in the default streaming service. */
 export function SongCover({ song }: { song: CoverSong }): ReactElement {
   const { shareService } = useServices();
-  const service = useStore(
-    useStores().profile,
-    state => state.value.defaultExport ?? FALLBACK_SEARCH_SERVICE,
-  );
+  const service = useSearchService();
   const searchUrl = getPreviewSource(song)
     ? null
     : getSongSearchUrl(service, song);

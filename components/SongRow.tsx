@@ -27,6 +27,8 @@ export interface SongRowProps extends PropsWithChildren {
   matchedBpm?: number;
   onPress?(): void;
   isExpanded?: boolean;
+  /** A TrackLegend explains the cover's link badge, so the row omits "No preview" until it is expanded. */
+  hasLegend?: boolean;
 }
 
 /** A song: cover, title, artist, length and tempo, then `children`. */
@@ -35,6 +37,7 @@ export function SongRow({
   matchedBpm = song.bpm,
   onPress,
   isExpanded,
+  hasLegend,
   children,
 }: SongRowProps): ReactElement {
   const isPlaying = useIsSongPlaying(song.id);
@@ -42,10 +45,11 @@ export function SongRow({
   const coverSong = { ...song, ...applePreview };
   const artist = song.artist || 'Unknown artist';
   const tempo = describeSongTempo({ ...song, matchedBpm });
-  const details = [
-    song.durationS !== null && formatClock(song.durationS),
-    !getPreviewSource(coverSong) && 'No preview',
-  ].filter(Boolean);
+  const duration = song.durationS !== null && formatClock(song.durationS);
+  const previewText = !getPreviewSource(coverSong) && 'No preview';
+  const details = [duration, previewText].filter(Boolean);
+  // One line has room for the artist and one detail.
+  const collapsedDetail = (!hasLegend && previewText) || duration;
   const label = [song.title, artist, ...details, tempo.spokenText].join(', ');
 
   const content = (
@@ -58,12 +62,18 @@ export function SongRow({
         >
           {song.title}
         </Body>
-        <Row>
-          <Caption numberOfLines={1}>{artist}</Caption>
-          <Details numberOfLines={1}>
-            {details.map(detail => `\u00A0· ${detail}`).join('')}
-          </Details>
-        </Row>
+        {isExpanded ? (
+          <Caption>{[artist, ...details].join('\u00A0· ')}</Caption>
+        ) : (
+          <Row>
+            <Caption numberOfLines={1}>{artist}</Caption>
+            {collapsedDetail && (
+              <Details
+                numberOfLines={1}
+              >{`\u00A0· ${collapsedDetail}`}</Details>
+            )}
+          </Row>
+        )}
       </Column>
       <Column $align="flex-end">
         <Numeral $size="small">{tempo.value}</Numeral>

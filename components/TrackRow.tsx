@@ -7,12 +7,13 @@ interface TrackRowProps extends Omit<SongRowProps, 'song' | 'matchedBpm'> {
   track: Track;
 }
 
-/** A song with the time and the tempo that it has in its playlist. */
+/** A song with the time and the tempo that it has in its playlist. Put a TrackLegend above the list. */
 export function TrackRow({ track, ...props }: TrackRowProps): ReactElement {
   return (
     <SongRow
       song={{ ...track, id: track.songId, durationS: getPlayDurationS(track) }}
       matchedBpm={track.matchedBpm}
+      hasLegend={!track.isPrivate}
       {...props}
     />
   );

@@ -9,6 +9,7 @@ export const ICON_GLYPHS = {
   'account-outline': 0xf0013,
   'alert-circle-outline': 0xf05d6,
   apple: 0xf0035,
+  'approximately-equal': 0xf0f9e,
   'arrow-down': 0xf0045,
   'arrow-expand-horizontal': 0xf084e,
   'arrow-left': 0xf004d,

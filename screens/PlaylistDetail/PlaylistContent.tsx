@@ -6,6 +6,7 @@ import { MiniPlayer } from '../../components/player/MiniPlayer';
 import { PlaylistSummary } from '../../components/PlaylistSummary';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
+import { TrackLegend } from '../../components/TrackLegend';
 import type { Playlist } from '../../model/playlist';
 import type { Navigation } from '../../navigation/routes';
 import { Column, Gutter, Row } from '../../theme/layout';
@@ -47,6 +48,7 @@ export function PlaylistContent({
         isFilling={pendingEdit === 'fill'}
         onFill={edits.fillPlaylist}
       />
+      <TrackLegend tracks={playlist.tracks} />
     </Summary>
   );
 

@@ -2,9 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { Platform, ScrollView } from 'react-native';
 import styled from 'styled-components/native';
+import { BottomBar } from '../../components/BottomBar';
 import { Button, ButtonRow } from '../../components/Button';
 import { PlaylistSummary } from '../../components/PlaylistSummary';
 import { TextButton } from '../../components/TextButton';
+import { TrackLegend } from '../../components/TrackLegend';
 import { TrackRow } from '../../components/TrackRow';
 import { getPreviewSource } from '../../domain/playback/audioSource';
 import { APP_SCHEME } from '../../model/browserFlow';
@@ -57,6 +59,7 @@ export function SharedPlaylistContent({
           onPress={onExport}
         />
       </ButtonRow>
+      <TrackLegend tracks={playlist.tracks} />
     </Summary>
   );
 
@@ -77,7 +80,7 @@ export function SharedPlaylistContent({
         </Column>
       </Row>
       {Platform.OS === 'web' && (
-        <AppBanner $justify="space-between" $gap="sm">
+        <AppBanner>
           <Caption>Have Instep?</Caption>
           <TextButton
             icon="cellphone"
@@ -106,7 +109,11 @@ const Summary = styled(Gutter)`
   padding-bottom: ${SPACING.md}px;
 `;
 
-const AppBanner = styled(Row)`
+const AppBanner = styled(BottomBar)`
+  flex-direction: row;
+  align-items: center;
+  justify-content: space-between;
+  gap: ${SPACING.sm}px;
   padding: ${SPACING.xs}px ${SPACING.lg}px;
   border-top-width: ${SIZES.hairline}px;
   border-top-color: ${({ theme }) => theme.colors.surfaceRaised};
