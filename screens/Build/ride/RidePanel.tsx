@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { Notice } from '../../../components/Notice';
 import { TwoColumns } from '../../../components/TwoColumns';
 import { listRideNotices } from '../../../domain/activity/importNotices';
+import { formatRideTitle } from '../../../domain/format/formatRideTitle';
 import { getElevationPoints } from '../../../domain/ride/createRide';
 import type { RideSegment } from '../../../model/segment';
 import { useStores } from '../../../stores/StoresContext';
@@ -12,7 +13,8 @@ import { RideEmptyState } from './RideEmptyState';
 import { TerrainTempoList } from './TerrainTempoList';
 
 export function RidePanel(): ReactElement {
-  const { build, rides } = useStores();
+  const { build, profile, rides } = useStores();
+  const units = useStore(profile, state => state.value.units);
   const rideId = useStore(build, state => state.settings.rideId);
   const ride = useStore(
     rides,
@@ -32,7 +34,7 @@ export function RidePanel(): ReactElement {
   return (
     <BuildLayout
       target={{ mode: 'ride', segments: ride.segments, elevation }}
-      title={ride.name.trim() || 'Ride'}
+      title={formatRideTitle(ride, units)}
     >
       <TwoColumns
         first={
