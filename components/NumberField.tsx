@@ -3,7 +3,8 @@ import type { TextInputProps } from 'react-native';
 import styled from 'styled-components/native';
 import { Column } from '../theme/layout';
 import { Caption } from '../theme/text';
-import { SPACING } from '../theme/themes';
+import { SIZES, SPACING } from '../theme/themes';
+import { useScaledWidth } from '../theme/useScaledWidth';
 import { FieldError } from './FieldError';
 import { InputFrame } from './InputFrame';
 
@@ -12,7 +13,7 @@ interface NumberFieldProps extends TextInputProps {
   error?: string | null;
   /** A unit, or a control that switches units. */
   trailing?: ReactNode;
-  /** Takes the free space of a row. */
+  /** Takes the free space of a wrapping row. */
   grow?: boolean;
 }
 
@@ -23,8 +24,9 @@ export function NumberField({
   grow,
   ...inputProps
 }: NumberFieldProps): ReactElement {
+  const minWidth = useScaledWidth(SIZES.fieldMinWidth);
   return (
-    <Column $gap="xs" $grow={grow}>
+    <Column $gap="xs" $grow={grow} style={{ minWidth }}>
       <InputFrame
         isNumeral
         selectTextOnFocus

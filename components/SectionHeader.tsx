@@ -1,6 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { Row } from '../theme/layout';
 import { Body, Caption, Label } from '../theme/text';
+import { SPACING } from '../theme/themes';
 
 interface SectionHeaderProps extends PropsWithChildren {
   title: string;
@@ -18,17 +20,25 @@ export function SectionHeader({
   children,
 }: SectionHeaderProps): ReactElement {
   return (
-    <Row $gap="sm">
-      <Row $grow $wrap $gap="sm" $align="baseline">
+    <Container $wrap $justify="space-between">
+      <TitleRow $wrap $gap="sm" $align="baseline">
         <Label role="heading">{title}</Label>
         {detail !== undefined && <Caption>{detail}</Caption>}
-      </Row>
+      </TitleRow>
       {value !== undefined && (
         <Body $color="accent" $weight="medium">
           {value}
         </Body>
       )}
       {children}
-    </Row>
+    </Container>
   );
 }
+
+const Container = styled(Row)`
+  column-gap: ${SPACING.sm}px;
+`;
+
+const TitleRow = styled(Row)`
+  flex-shrink: 1;
+`;

@@ -21,6 +21,8 @@ export const SIZES = {
   coverLarge: 76,
   coverHero: 104,
   coverTablet: 160,
+  labelMinWidth: 72,
+  fieldMinWidth: 104,
   /** Below this window width, controls drop their decorative icons. */
   narrowBreakpoint: 360,
   /** From this window width, screens use two columns. */

@@ -86,7 +86,7 @@ export function EnterTimesSheet({
         Timed your {KIND_NOUNS[kind]} with another device? Copy its two times
         here.
       </Body>
-      <Row $gap="sm" $align="flex-start">
+      <Row $gap="sm" $align="flex-start" $wrap>
         {FIELDS.map(({ field, label }, index) => (
           <NumberField
             key={field}

@@ -13,7 +13,8 @@ import {
 import { useStores } from '../../stores/StoresContext';
 import { Row } from '../../theme/layout';
 import { Body } from '../../theme/text';
-import { SPACING } from '../../theme/themes';
+import { SIZES, SPACING } from '../../theme/themes';
+import { useScaledWidth } from '../../theme/useScaledWidth';
 
 export function CueControls({
   playlist,
@@ -23,6 +24,7 @@ export function CueControls({
   const { listen, settings } = useStores().player;
   const { mode, selectMode } = useStore(listen);
   const { areCuesOn, cuePauseS, changeSettings } = useStore(settings);
+  const minWidth = useScaledWidth(SIZES.labelMinWidth);
   return (
     <ListCard>
       <SwitchRow
@@ -32,8 +34,8 @@ export function CueControls({
         onChange={value => changeSettings({ areCuesOn: value })}
       />
       {areCuesOn && (
-        <PauseRow $gap="sm">
-          <Body $weight="medium" $grow>
+        <PauseRow $gap="sm" $justify="flex-end" $wrap>
+          <Body $weight="medium" $grow style={{ minWidth }}>
             Between swings
           </Body>
           <Stepper

@@ -80,7 +80,7 @@ export function SyncConflictScreen({
         This playlist was edited on two devices. We kept both, so nothing is
         lost.
       </Body>
-      <Row $gap="sm" $align="stretch">
+      <Row $gap="sm" $align="stretch" $wrap>
         <VersionCard
           name="Latest"
           playlist={latest}

@@ -14,6 +14,8 @@ import type { Playlist } from '../../model/playlist';
 import type { Track } from '../../model/track';
 import { Card, Column } from '../../theme/layout';
 import { Body, Caption, Label } from '../../theme/text';
+import { SIZES } from '../../theme/themes';
+import { useScaledWidth } from '../../theme/useScaledWidth';
 
 const MAX_LISTED_TRACK_COUNT = 3;
 
@@ -32,6 +34,7 @@ export function VersionCard({
   onKeep,
 }: VersionCardProps): ReactElement {
   const { width, onLayout } = useMeasuredWidth();
+  const minWidth = useScaledWidth(SIZES.fieldMinWidth);
   const otherFields = describeVersion(other, playlist);
   return (
     <Card
@@ -41,6 +44,7 @@ export function VersionCard({
       $gap="md"
       $padding="md"
       $justify="space-between"
+      style={{ minWidth }}
     >
       <Column $gap="sm">
         <Column>

@@ -7,7 +7,8 @@ import type { Terrain } from '../../../model/segment';
 import { MAX_BPM, MIN_BPM } from '../../../model/tempo';
 import { Column, Row } from '../../../theme/layout';
 import { Body, Caption } from '../../../theme/text';
-import { SPACING } from '../../../theme/themes';
+import { SIZES, SPACING } from '../../../theme/themes';
+import { useScaledWidth } from '../../../theme/useScaledWidth';
 
 interface TerrainTempoRowProps {
   type: Terrain;
@@ -25,10 +26,11 @@ export function TerrainTempoRow({
   onChange,
 }: TerrainTempoRowProps): ReactElement {
   const { label, icon, color } = SEGMENT_STYLES[type];
+  const minWidth = useScaledWidth(SIZES.labelMinWidth);
   return (
-    <Container $gap="sm">
+    <Container $gap="sm" $justify="flex-end" $wrap>
       <Icon name={icon} color={color} />
-      <Column $grow>
+      <Column $grow style={{ minWidth }}>
         <Body $weight="medium">{label}</Body>
         <Caption>{detail}</Caption>
       </Column>

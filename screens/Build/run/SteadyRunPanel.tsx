@@ -114,7 +114,7 @@ export function SteadyRunPanel(): ReactElement {
         }
         second={
           <>
-            <Row $gap="sm" $align="flex-start">
+            <Row $gap="sm" $align="flex-start" $wrap>
               <NumberField
                 grow
                 label="Distance"
