@@ -1,4 +1,4 @@
-import { clickButton, completeSignIn } from '../e2e/fixtures';
+import { clickButton, completeSignIn, openTab, signIn } from '../e2e/fixtures';
 import { test } from './fixtures';
 
 test('profile', async ({ page, backend, captureScreen }) => {
@@ -12,4 +12,17 @@ test('profile', async ({ page, backend, captureScreen }) => {
   await clickButton(page, 'Delete account');
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
   await captureScreen('delete-account');
+});
+
+test('expired sign-in', async ({ page, backend, captureScreen }) => {
+  await signIn(page, backend);
+  await clickButton(page, 'Generate');
+  await page.evaluate(() => window.localStorage.removeItem('instep-tokens'));
+  await clickButton(page, 'Save');
+  await page.goto('/shelf');
+  await page.getByText(/Your sign-in has expired/).waitFor();
+  await captureScreen('shelf-expired');
+
+  await openTab(page, 'Profile');
+  await captureScreen('profile-expired');
 });

@@ -1,0 +1,9 @@
+import { addFakeSensors } from '../../../dev/golf/addFakeSensors';
+import { createWebServices } from '../../../web/createWebServices';
+import { renderWebApp } from '../../../web/renderWebApp';
+
+const services = addFakeSensors(createWebServices());
+
+// The scene controls FakeWatchLink through `window.services.watchLink`.
+Object.assign(window, { services });
+renderWebApp(services);
