@@ -14,7 +14,7 @@ export function SeedChip({ songId }: { songId: string }): ReactElement {
     const isAdded = build.getState().addSeed(songId);
     showToast(
       isAdded
-        ? 'New playlists will lean toward this song'
+        ? 'New playlists will lean towards this song'
         : `Maximum ${MAX_SEED_COUNT}`,
     );
   }

@@ -7,6 +7,7 @@ import { TabHeader } from '../../components/TabHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { MODE_OPTIONS } from '../../components/modeOptions';
 import { Gutter } from '../../theme/layout';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 import { GolfPanel } from './golf/GolfPanel';
 import { ImportQuestionSheet } from './import/ImportQuestionSheet';
 import { RidePanel } from './ride/RidePanel';
@@ -21,10 +22,19 @@ const PANELS: Record<Mode, ComponentType> = {
   ride: RidePanel,
 };
 
+const SUBTITLES: Record<Mode, string> = {
+  tempo: 'a playlist at your tempo',
+  run: 'a running playlist',
+  golf: 'a playlist for your swing',
+  ride: 'a playlist for your ride',
+};
+
 export function BuildScreen(): ReactElement {
   const { activityImport, build } = useStores();
   const mode = useStore(build, state => state.settings.mode);
+  const { isNarrow } = useLayoutSize();
   const Panel = PANELS[mode];
+  const hasIntervalsChip = mode === 'run';
 
   function selectMode(nextMode: Mode): void {
     activityImport.getState().resetImport();
@@ -36,8 +46,11 @@ export function BuildScreen(): ReactElement {
       hasTwoColumns
       isScrollable={false}
       header={
-        <TabHeader title="Build">
-          {mode === 'run' && <IntervalsChip />}
+        <TabHeader
+          title="Build"
+          subtitle={isNarrow && hasIntervalsChip ? undefined : SUBTITLES[mode]}
+        >
+          {hasIntervalsChip && <IntervalsChip />}
         </TabHeader>
       }
     >

@@ -28,7 +28,7 @@ export function LibraryList(): ReactElement {
       <ListRow
         icon="music-box-multiple-outline"
         label="My uploads"
-        value={uploads ? formatCount(uploads.length, 'track') : ''}
+        value={uploads ? formatCount(uploads.length, 'song') : ''}
         onPress={() => navigation.navigate('Uploads')}
       />
       <ListRow

@@ -53,7 +53,7 @@ export const ArtistSection = memo(function ArtistSectionView({
       </SectionHeader>
       <Column $gap="sm">
         {artists.length === 0 && (
-          <Caption>Lean the mix toward artists you love.</Caption>
+          <Caption>Lean the mix towards artists you love.</Caption>
         )}
         {artists.map(artist => (
           <ArtistCard
@@ -119,7 +119,7 @@ function ArtistCard({
         />
       </Row>
       <Slider
-        label={`Lean toward ${artist.name}`}
+        label={`Lean towards ${artist.name}`}
         valueText={`${leanPct}%`}
         value={leanPct}
         {...LEAN_RANGE_PCT}

@@ -57,7 +57,7 @@ it('generates with the applied tuning', async () => {
   await enterText('Search artists', song.artist);
   await pressButton(song.artist);
   await addSeed(song);
-  ['Tolerance', 'Popularity', 'Taste', `Lean toward ${song.artist}`].forEach(
+  ['Tolerance', 'Popularity', 'Taste', `Lean towards ${song.artist}`].forEach(
     incrementSlider,
   );
   await pressByRole('switch', 'Hide explicit songs');

@@ -23,7 +23,7 @@ export function QuotaCard({
         statistics={[
           {
             value: String(uploads.length),
-            label: `of ${maxUploadCount} tracks`,
+            label: `of ${maxUploadCount} songs`,
           },
           {
             value: formatByteCount(usedBytes),

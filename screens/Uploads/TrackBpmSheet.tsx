@@ -48,7 +48,7 @@ export function TrackBpmSheet({
 
   return (
     <Sheet
-      title="Track tempo"
+      title="Song tempo"
       hasUnsavedInput={text !== initialText}
       onClose={onClose}
       footer={

@@ -61,7 +61,7 @@ export function UploadActions({ song }: { song: Song }): ReactElement {
       )}
       {openSheet === 'delete' && (
         <ConfirmSheet
-          title="Delete this track?"
+          title="Delete this song?"
           message={`“${song.title}” will no longer play in your playlists. Your original file isn't touched.`}
           confirmLabel="Delete"
           onConfirm={deleteSong}

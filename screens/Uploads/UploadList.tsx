@@ -36,7 +36,7 @@ export function UploadList(): ReactElement {
           <EmptyState
             illustration="music-box-multiple-outline"
             title="Bring your own music"
-            message={`Instep measures each track and fits it into your playlists. Keep up to ${MAX_UPLOAD_COUNT} tracks or ${formatByteCount(UPLOAD_QUOTA_BYTES)}. Only you can play them.`}
+            message={`Instep measures each song and fits it into your playlists. Keep up to ${MAX_UPLOAD_COUNT} songs or ${formatByteCount(UPLOAD_QUOTA_BYTES)}. Only you can play them.`}
           />
         )}
       </ScrollPanel>

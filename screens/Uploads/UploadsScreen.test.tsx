@@ -37,7 +37,7 @@ async function saveBpm(text) {
 }
 
 it('shows the used quota', () => {
-  expect(screen.getByLabelText('1 of 200 tracks')).toBeOnTheScreen();
+  expect(screen.getByLabelText('1 of 200 songs')).toBeOnTheScreen();
   expect(screen.getByLabelText('12 MB of 1 GB')).toBeOnTheScreen();
 });
 
@@ -74,7 +74,7 @@ it('sends a track without a steady beat again with a typed tempo', async () => {
   const { requests, sendFile } = createPendingTransfers();
   services.api.uploads.createUpload = sendFile;
   services.filePicker.pickFiles.mockResolvedValue([new FakePickedFile()]);
-  await pressButton('Add tracks');
+  await pressButton('Add songs');
   await act(async () =>
     requests[0].reject(new ApiError('no_steady_beat', 'No steady beat found')),
   );

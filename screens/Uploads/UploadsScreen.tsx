@@ -38,7 +38,7 @@ export function UploadsScreen({
         grow
         variant={hasUploads ? 'outlined' : 'primary'}
         icon="plus"
-        label="Add tracks"
+        label="Add songs"
         onPress={addTracks}
       />
       {hasUploads && (
@@ -53,7 +53,7 @@ export function UploadsScreen({
   ) : (
     <Button
       variant="primary"
-      label="Sign in to add tracks"
+      label="Sign in to add songs"
       onPress={() => navigation.navigate('SignIn', { purpose: 'upload' })}
     />
   );

@@ -100,14 +100,14 @@ test('Listen identifies a kept track through the microphone', async ({
 test.describe('My uploads', () => {
   test.beforeEach(async ({ page, backend }) => {
     await page.goto('/my-uploads');
-    await clickButton(page, 'Sign in to add tracks');
+    await clickButton(page, 'Sign in to add songs');
     await completeSignIn(page, backend);
   });
 
   test('builds a playlist from a corrected track, without a deleted one', async ({
     page,
   }) => {
-    await pickFiles(page, 'Add tracks', [
+    await pickFiles(page, 'Add songs', [
       createMusicFile('Corrected', { seed: 1, bpm: 120, durationS: 61 }),
       createMusicFile('Deleted', { seed: 2, bpm: 160, durationS: 61 }),
     ]);
@@ -129,7 +129,7 @@ test.describe('My uploads', () => {
   test('names the reason for each refused file and keeps the rest', async ({
     page,
   }) => {
-    await pickFiles(page, 'Add tracks', [
+    await pickFiles(page, 'Add songs', [
       TEXT_FILE,
       SILENT_FILE,
       createMusicFile('Demo', {}),

@@ -92,12 +92,12 @@ test('upload and listen', async ({ page, backend, captureScreen }) => {
 test('my uploads', async ({ page, backend, captureScreen }) => {
   await page.goto('/my-uploads');
   await captureScreen('uploads-signed-out');
-  await clickButton(page, 'Sign in to add tracks');
+  await clickButton(page, 'Sign in to add songs');
   await completeSignIn(page, backend);
 
   await pickFiles(
     page,
-    'Add tracks',
+    'Add songs',
     [LONG_TITLE, 'Towpath', 'Hill Repeats', 'Garage Demo'].map((title, index) =>
       createMusicFile(title, {
         seed: index,
@@ -112,10 +112,10 @@ test('my uploads', async ({ page, backend, captureScreen }) => {
   await captureScreen('uploads-edit');
   await clickButton(page, 'Save');
 
-  await pickFiles(page, 'Add tracks', [SILENT_FILE]);
+  await pickFiles(page, 'Add songs', [SILENT_FILE]);
   await page.getByText('Not added').waitFor();
   await page.context().setOffline(true);
-  await pickFiles(page, 'Add tracks', [
+  await pickFiles(page, 'Add songs', [
     createMusicFile(LONG_TITLE, {}),
     TEXT_FILE,
   ]);

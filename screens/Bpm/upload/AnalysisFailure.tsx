@@ -59,7 +59,7 @@ function explainError(error: unknown): {
     return {
       illustration: 'music-note-off-outline',
       title: errorMessage,
-      message: 'If you can hear one, play the track and tap along.',
+      message: 'If you can hear one, play the song and tap along.',
     };
   }
   if (hasErrorCode(error, 'network_unavailable')) {

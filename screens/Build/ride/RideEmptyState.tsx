@@ -11,7 +11,10 @@ const EXPORT_STEPS = [
     source: 'Garmin Connect',
     step: 'open the ride on the web, then the gear and Export File.',
   },
-  { source: 'Strava', step: 'open it on the web, then ··· and Export GPX.' },
+  {
+    source: 'Strava',
+    step: 'open the ride on the web, then the three dots and Export GPX.',
+  },
   {
     source: 'Wahoo, Komoot and others',
     step: 'share or download it as .fit, .gpx, .tcx or .zip.',
