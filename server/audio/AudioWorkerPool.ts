@@ -15,6 +15,8 @@ const MAX_JOBS_PER_WORKER = 8;
 const JOB_TIMEOUT_MS = 180_000;
 const IDLE_TIMEOUT_MS = 600_000;
 const MAX_WORKER_HEAP_MB = 256;
+/** On Linux, gives the event loop and PostgreSQL priority over the workers. */
+const NICE_INCREMENT = 5;
 const RETRY_AFTER_S = 5;
 
 /** `.ts` when the server runs from source, and `.js` in the build. */
@@ -89,6 +91,7 @@ export class AudioWorkerPool {
       // With a minimum of 0, nothing replaces a terminated worker, and queued jobs never start.
       minThreads: 1,
       maxThreads: this.workerCount,
+      niceIncrement: NICE_INCREMENT,
       idleTimeout: IDLE_TIMEOUT_MS,
       resourceLimits: { maxOldGenerationSizeMb: MAX_WORKER_HEAP_MB },
     });
