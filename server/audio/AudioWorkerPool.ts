@@ -106,7 +106,7 @@ export class AudioWorkerPool {
 export function createBusyError(): ApiError {
   return new ApiError(
     'service_unavailable',
-    'Instep is busy with other tracks. Try again in a moment.',
+    'Instep is busy with other songs. Try again in a moment.',
     RETRY_AFTER_S,
   );
 }

@@ -1,4 +1,5 @@
 import * as oidc from 'openid-client';
+import { truncateText } from '../../domain/format/truncateText';
 import { emailSchema, type IdentityProviderSummary } from '../../model/auth';
 import { MAX_DISPLAY_NAME_LENGTH } from '../../model/user';
 import type { IdentityProvider, OidcChecks } from './IdentityProvider';
@@ -74,7 +75,7 @@ export function createOidcProvider(options: OidcOptions): IdentityProvider {
         email,
         isEmailAuthoritative:
           isEmailVerified && options.isMailboxHost(email, claims),
-        displayName: displayName.slice(0, MAX_DISPLAY_NAME_LENGTH),
+        displayName: truncateText(displayName, MAX_DISPLAY_NAME_LENGTH),
         revocationToken: options.requiresRevocation
           ? (tokens.refresh_token ?? null)
           : null,
