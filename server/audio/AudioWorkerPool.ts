@@ -6,17 +6,17 @@ import { ApiError } from '../../model/errors';
 import type { AudioJobs, Job, JobName, JobResult } from './audioWorker';
 
 /** One core stays free for the event loop, and the cap bounds the memory of a large host. */
-const DEFAULT_WORKER_COUNT = Math.max(
+export const DEFAULT_WORKER_COUNT = Math.max(
   1,
   Math.min(4, availableParallelism() - 1),
 );
 /** Counts running and queued jobs. */
-const MAX_JOBS_PER_WORKER = 8;
+export const MAX_JOBS_PER_WORKER = 8;
 const JOB_TIMEOUT_MS = 180_000;
 const IDLE_TIMEOUT_MS = 600_000;
 const MAX_WORKER_HEAP_MB = 256;
-/** On Linux, gives the event loop and PostgreSQL priority over the workers. */
-const NICE_INCREMENT = 5;
+/** On Linux, gives the event loop and PostgreSQL priority, without starving the workers. */
+const NICE_INCREMENT = 8;
 const RETRY_AFTER_S = 5;
 
 /** `.ts` when the server runs from source, and `.js` in the build. */
