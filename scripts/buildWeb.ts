@@ -13,7 +13,7 @@ for (const fileName of await readdir(ASSET_DIRECTORY)) {
   const filePath = path.join(ASSET_DIRECTORY, fileName);
   if (fileName.endsWith('.map')) {
     await rm(filePath);
-  } else {
+  } else if (/\.(css|m?js)$/.test(fileName)) {
     // The server sends these in place of the original to a browser that accepts them.
     const content = await readFile(filePath);
     await writeFile(`${filePath}.br`, brotliCompressSync(content));

@@ -61,4 +61,3 @@ export const COVER_PALETTES = [
   { background: '#263D3C', foreground: '#E9E2D0' },
   { background: '#161C3F', foreground: '#6FB1FF' },
 ];
-export type CoverPalette = (typeof COVER_PALETTES)[number];

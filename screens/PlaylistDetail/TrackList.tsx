@@ -1,4 +1,10 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, {
@@ -70,28 +76,32 @@ export function TrackList({
     }
   }
 
-  function renderItem({ item }: { item: TrackListItem }): ReactElement {
-    if (item.kind === 'segment') {
+  // A new renderItem makes the grid update every mounted row.
+  const renderItem = useCallback(
+    ({ item }: { item: TrackListItem }): ReactElement => {
+      if (item.kind === 'segment') {
+        return (
+          <SegmentHeading
+            segment={item.segment}
+            segmentRef={item.segmentRef}
+            onEdit={setEditedSegmentRef}
+          />
+        );
+      }
+      const isExpanded = item.track.songId === expandedSongId;
       return (
-        <SegmentHeading
-          segment={item.segment}
-          segmentRef={item.segmentRef}
-          onEdit={setEditedSegmentRef}
+        <EditableTrackRow
+          track={item.track}
+          isLast={item.track === playlist.tracks.at(-1)}
+          isExpanded={isExpanded}
+          edits={edits}
+          pendingEdit={isExpanded ? pendingEdit : null}
+          onExpand={setExpandedSongId}
         />
       );
-    }
-    const isExpanded = item.track.songId === expandedSongId;
-    return (
-      <EditableTrackRow
-        track={item.track}
-        isLast={item.track === playlist.tracks.at(-1)}
-        isExpanded={isExpanded}
-        edits={edits}
-        pendingEdit={isExpanded ? pendingEdit : null}
-        onExpand={setExpandedSongId}
-      />
-    );
-  }
+    },
+    [edits, expandedSongId, pendingEdit, playlist.tracks],
+  );
 
   return (
     <Animated.ScrollView

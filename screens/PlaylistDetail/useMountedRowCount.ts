@@ -4,12 +4,12 @@ import { SIZES, SPACING } from '../../theme/themes';
 
 const ESTIMATED_ROW_HEIGHT = SIZES.coverMedium + SPACING.md;
 const ROW_BATCH_SIZE = 8;
-const BATCH_INTERVAL_MS = 50;
-const MOUNTED_SCREEN_COUNT = 2;
+const BATCH_INTERVAL_MS = 16;
+const MOUNTED_SCREEN_COUNT = 3;
 
 /**
  * A sortable grid is not virtualised, and mounting a long playlist at once blocks the JavaScript thread.
- * Rows are mounted in small batches instead, up to two screens below the scroll offset.
+ * Rows are mounted in small batches instead, up to three screens below the scroll offset.
  */
 export function useMountedRowCount(rowCount: number): {
   mountedCount: number;
