@@ -5,7 +5,8 @@ import { SPACING } from '../theme/themes';
 import { useLayoutSize } from '../theme/useLayoutSize';
 
 interface TwoColumnsProps {
-  first: ReactNode;
+  /** Omit it to align `second` with the second column of the content above. */
+  first?: ReactNode;
   second: ReactNode;
 }
 
@@ -14,9 +15,11 @@ export function TwoColumns({ first, second }: TwoColumnsProps): ReactElement {
   const { isWide } = useLayoutSize();
   return (
     <Container $isWide={isWide}>
-      <Column $gap="md" $grow={isWide}>
-        {first}
-      </Column>
+      {(isWide || first !== undefined) && (
+        <Column $gap="md" $grow={isWide}>
+          {first}
+        </Column>
+      )}
       <Column $gap="md" $grow={isWide}>
         {second}
       </Column>

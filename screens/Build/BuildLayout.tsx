@@ -1,10 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useEffect,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Keyboard } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { showToast } from '../../components/ToastHost';
+import { TwoColumns } from '../../components/TwoColumns';
 import type { Playlist, PlaylistTarget } from '../../model/playlist';
 import type { Navigation } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
@@ -28,12 +34,15 @@ interface BuildLayoutProps extends PropsWithChildren {
   target: (Pick<PlaylistTarget, 'mode'> & Partial<PlaylistTarget>) | null;
   /** The name of the generated playlist. */
   title: string;
+  /** The large number or chart. A tablet shows it beside the controls. */
+  overview: ReactNode;
 }
 
 /** The frame of a mode's panel: its scrolling controls (`children`) above Tune and Generate. */
 export function BuildLayout({
   target,
   title,
+  overview,
   children,
 }: BuildLayoutProps): ReactElement {
   const navigation = useNavigation<Navigation>();
@@ -77,27 +86,38 @@ export function BuildLayout({
       footer={
         <>
           <ErrorNotice error={generation.error} />
-          <ButtonRow>
-            <Button
-              icon="tune-variant"
-              label="Tune"
-              onPress={() => navigation.navigate('Tuning')}
-            />
-            <Button
-              grow
-              variant="primary"
-              label="Generate"
-              disabled={!fullTarget}
-              isLoading={generation.isPending}
-              onPress={() => fullTarget && generation.mutate(fullTarget)}
-            />
-          </ButtonRow>
+          <TwoColumns
+            second={
+              <ButtonRow>
+                <Button
+                  icon="tune-variant"
+                  label="Tune"
+                  onPress={() => navigation.navigate('Tuning')}
+                />
+                <Button
+                  grow
+                  variant="primary"
+                  label="Generate"
+                  disabled={!fullTarget}
+                  isLoading={generation.isPending}
+                  onPress={() => fullTarget && generation.mutate(fullTarget)}
+                />
+              </ButtonRow>
+            }
+          />
         </>
       }
     >
-      {children}
-      <TuningSummary onPress={() => navigation.navigate('Tuning')} />
-      <UnsavedPlaylistNotice />
+      <TwoColumns
+        first={overview}
+        second={
+          <>
+            {children}
+            <TuningSummary onPress={() => navigation.navigate('Tuning')} />
+            <UnsavedPlaylistNotice />
+          </>
+        }
+      />
     </PanelFrame>
   );
 }

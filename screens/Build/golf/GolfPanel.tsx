@@ -5,7 +5,6 @@ import { ResultCard } from '../../../components/ResultCard';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { TextButton } from '../../../components/TextButton';
 import { TileGroup } from '../../../components/TileGroup';
-import { TwoColumns } from '../../../components/TwoColumns';
 import { calculateMeanSwing } from '../../../domain/golf/swingMeasure';
 import {
   getPresetSwing,
@@ -53,66 +52,63 @@ export function GolfPanel(): ReactElement {
   const title = `${selectedMeasure ? 'My' : PRESET_NAMES[preset]} ${KIND_NOUNS[kind]}`;
 
   return (
-    <BuildLayout target={target} title={title}>
-      <TwoColumns
-        first={
-          <>
-            <ResultCard bpm={bpm}>
-              <Column $gap="sm">
-                <BeatDiagram swing={swing} />
-                <Caption $align="center">{describeRhythm(swing)}</Caption>
-              </Column>
-            </ResultCard>
-            <SegmentedControl
-              label="Stroke"
-              options={KIND_OPTIONS}
-              value={kind}
-              onChange={selectKind}
-            />
-          </>
-        }
-        second={
-          <>
-            <TileGroup
-              label="Preset"
-              options={SWING_PRESETS.map(value => ({
-                value,
-                label: PRESET_NAMES[value],
-                detail: formatSwingTimes(getPresetSwing(value, kind)),
-              }))}
-              value={selectedMeasure ? null : preset}
-              onChange={selectPreset}
-            />
-            {offeredMeasure && (
-              <TileGroup
-                label="Measured tempo"
-                options={[
-                  {
-                    value: offeredMeasure.id,
-                    label: `Your ${KIND_NOUNS[kind]}`,
-                    detail: `${formatSwingTimes(calculateMeanSwing(offeredMeasure))} · ${METHOD_NAMES[offeredMeasure.method]}`,
-                  },
-                ]}
-                value={measureIds[kind]}
-                onChange={() => selectMeasure(offeredMeasure)}
-              />
-            )}
-            <MeasureButtons kind={kind}>
-              <TextButton
-                icon="metronome"
-                label="Hear the tempo"
-                onPress={() =>
-                  startListening(
-                    { ...target, title, tracks: [], totalS: 0 },
-                    'clickOnly',
-                  )
-                }
-              />
-            </MeasureButtons>
-            <LengthSlider />
-          </>
-        }
+    <BuildLayout
+      target={target}
+      title={title}
+      overview={
+        <>
+          <ResultCard bpm={bpm}>
+            <Column $gap="sm">
+              <BeatDiagram swing={swing} />
+              <Caption $align="center">{describeRhythm(swing)}</Caption>
+            </Column>
+          </ResultCard>
+          <SegmentedControl
+            label="Stroke"
+            options={KIND_OPTIONS}
+            value={kind}
+            onChange={selectKind}
+          />
+        </>
+      }
+    >
+      <TileGroup
+        label="Preset"
+        options={SWING_PRESETS.map(value => ({
+          value,
+          label: PRESET_NAMES[value],
+          detail: formatSwingTimes(getPresetSwing(value, kind)),
+        }))}
+        value={selectedMeasure ? null : preset}
+        onChange={selectPreset}
       />
+      {offeredMeasure && (
+        <TileGroup
+          label="Measured tempo"
+          options={[
+            {
+              value: offeredMeasure.id,
+              label: `Your ${KIND_NOUNS[kind]}`,
+              detail: `${formatSwingTimes(calculateMeanSwing(offeredMeasure))} · ${METHOD_NAMES[offeredMeasure.method]}`,
+            },
+          ]}
+          value={measureIds[kind]}
+          onChange={() => selectMeasure(offeredMeasure)}
+        />
+      )}
+      <MeasureButtons kind={kind}>
+        <TextButton
+          icon="metronome"
+          label="Hear the tempo"
+          onPress={() =>
+            startListening(
+              { ...target, title, tracks: [], totalS: 0 },
+              'clickOnly',
+            )
+          }
+        />
+      </MeasureButtons>
+      <LengthSlider />
     </BuildLayout>
   );
 }

@@ -1,7 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Notice } from '../../../components/Notice';
-import { TwoColumns } from '../../../components/TwoColumns';
 import { listRideNotices } from '../../../domain/activity/importNotices';
 import { formatRideTitle } from '../../../domain/format/formatRideTitle';
 import { getElevationPoints } from '../../../domain/ride/createRide';
@@ -35,28 +34,19 @@ export function RidePanel(): ReactElement {
     <BuildLayout
       target={{ mode: 'ride', segments: ride.segments, elevation }}
       title={formatRideTitle(ride, units)}
+      overview={
+        <RideCard
+          key={ride.id}
+          ride={ride}
+          elevation={elevation}
+          onChangeSegments={saveSegments}
+        />
+      }
     >
-      <TwoColumns
-        first={
-          <RideCard
-            key={ride.id}
-            ride={ride}
-            elevation={elevation}
-            onChangeSegments={saveSegments}
-          />
-        }
-        second={
-          <>
-            {listRideNotices(ride).map(message => (
-              <Notice key={message} message={message} />
-            ))}
-            <TerrainTempoList
-              segments={ride.segments}
-              onChange={saveSegments}
-            />
-          </>
-        }
-      />
+      {listRideNotices(ride).map(message => (
+        <Notice key={message} message={message} />
+      ))}
+      <TerrainTempoList segments={ride.segments} onChange={saveSegments} />
     </BuildLayout>
   );
 }

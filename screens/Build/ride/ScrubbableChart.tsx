@@ -18,6 +18,7 @@ import type { Units } from '../../../model/user';
 import { Column, Row } from '../../../theme/layout';
 import { Footnote } from '../../../theme/text';
 import { SIZES, SPACING } from '../../../theme/themes';
+import { useLayoutSize } from '../../../theme/useLayoutSize';
 
 interface ScrubbableChartProps {
   segments: Segment[];
@@ -35,6 +36,8 @@ export function ScrubbableChart({
   markerS,
   onScrub,
 }: ScrubbableChartProps): ReactElement {
+  const { isWide } = useLayoutSize();
+  const profileHeight = isWide ? SIZES.chartTablet : SIZES.coverHero;
   const { width, onLayout } = useMeasuredWidth();
   const durationS = segments[segments.length - 1].endS;
 
@@ -71,7 +74,7 @@ export function ScrubbableChart({
             segments={segments}
             elevation={elevation}
             markerS={markerS}
-            height={elevation.length > 0 ? SIZES.coverHero : SIZES.touchTarget}
+            height={elevation.length > 0 ? profileHeight : SIZES.touchTarget}
           />
         </View>
       </GestureDetector>

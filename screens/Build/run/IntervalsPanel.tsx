@@ -6,7 +6,6 @@ import { StatisticRow } from '../../../components/StatisticRow';
 import { Stepper } from '../../../components/Stepper';
 import { getSegmentBars } from '../../../components/tempoBars';
 import { TempoChart } from '../../../components/TempoChart';
-import { TwoColumns } from '../../../components/TwoColumns';
 import { DISTANCE_UNITS, formatPace } from '../../../domain/format/distance';
 import { formatClock } from '../../../domain/format/time';
 import {
@@ -42,47 +41,41 @@ export function IntervalsPanel(): ReactElement {
     <BuildLayout
       target={{ mode: 'run', segments }}
       title={`${workout.repeatCount} × ${formatClock(workout.fast.durationS)} intervals`}
+      overview={
+        <Card $background="accentSurface" $gap="md">
+          <TempoChart bars={getSegmentBars(segments)} />
+          <StatisticRow
+            statistics={[
+              { value: String(getPhaseBpm('fast')), label: 'BPM fast' },
+              { value: String(getPhaseBpm('easy')), label: 'BPM easy' },
+              {
+                value: formatClock(segments.at(-1)?.endS ?? 0),
+                label: 'workout',
+              },
+            ]}
+          />
+        </Card>
+      }
     >
-      <TwoColumns
-        first={
-          <Card $background="accentSurface" $gap="md">
-            <TempoChart bars={getSegmentBars(segments)} />
-            <StatisticRow
-              statistics={[
-                { value: String(getPhaseBpm('fast')), label: 'BPM fast' },
-                { value: String(getPhaseBpm('easy')), label: 'BPM easy' },
-                {
-                  value: formatClock(segments.at(-1)?.endS ?? 0),
-                  label: 'workout',
-                },
-              ]}
-            />
-          </Card>
-        }
-        second={
-          <>
-            <SectionHeader title="Repeats">
-              <Stepper
-                label="Repeats"
-                value={workout.repeatCount}
-                min={1}
-                max={MAX_REPEAT_COUNT}
-                onChange={repeatCount => updateWorkout({ repeatCount })}
-              />
-            </SectionHeader>
-            <ListCard>
-              {intervalPhaseSchema.options.map(phase => (
-                <ListRow
-                  key={phase}
-                  {...SEGMENT_STYLES[phase]}
-                  value={`${formatClock(workout[phase].durationS)} at ${formatPace(workout[phase].paceSPerKm, units)} /${DISTANCE_UNITS[units].symbol}`}
-                  onPress={() => setEditedPhase(phase)}
-                />
-              ))}
-            </ListCard>
-          </>
-        }
-      />
+      <SectionHeader title="Repeats">
+        <Stepper
+          label="Repeats"
+          value={workout.repeatCount}
+          min={1}
+          max={MAX_REPEAT_COUNT}
+          onChange={repeatCount => updateWorkout({ repeatCount })}
+        />
+      </SectionHeader>
+      <ListCard>
+        {intervalPhaseSchema.options.map(phase => (
+          <ListRow
+            key={phase}
+            {...SEGMENT_STYLES[phase]}
+            value={`${formatClock(workout[phase].durationS)} at ${formatPace(workout[phase].paceSPerKm, units)} /${DISTANCE_UNITS[units].symbol}`}
+            onPress={() => setEditedPhase(phase)}
+          />
+        ))}
+      </ListCard>
       {editedPhase && (
         <PhaseSheet
           phase={editedPhase}

@@ -3,7 +3,6 @@ import { Platform, type KeyboardTypeOptions } from 'react-native';
 import { Button } from '../../../components/Button';
 import { NumberField } from '../../../components/NumberField';
 import { TileGroup } from '../../../components/TileGroup';
-import { TwoColumns } from '../../../components/TwoColumns';
 import {
   convertDistance,
   formatDistance,
@@ -104,49 +103,43 @@ export function SteadyRunPanel(): ReactElement {
           : null
       }
       title={`${distanceName} in ${formatClock(goalTimeS)}`}
+      overview={
+        <RunResultCard
+          run={isValid ? { paceSPerKm, cadenceSpm, goalTimeS } : null}
+          units={units}
+        />
+      }
     >
-      <TwoColumns
-        first={
-          <RunResultCard
-            run={isValid ? { paceSPerKm, cadenceSpm, goalTimeS } : null}
-            units={units}
-          />
-        }
-        second={
-          <>
-            <Row $gap="sm" $align="flex-start" $wrap>
-              <NumberField
-                grow
-                label="Distance"
-                maxLength={7}
-                error={isTyping ? null : distanceError}
-                trailing={<UnitToggle onToggle={distanceField.resetText} />}
-                {...distanceField.inputProps}
-              />
-              <NumberField
-                grow
-                label="Goal time"
-                maxLength={9}
-                placeholder="h:mm:ss"
-                keyboardType={TIME_KEYBOARD}
-                error={isTyping ? null : timeError}
-                {...timeField.inputProps}
-              />
-            </Row>
-            <TileGroup
-              label="Race"
-              options={RACE_OPTIONS}
-              value={distanceM}
-              onChange={selectRace}
-            />
-            <StrideSettings cadenceSpm={cadenceSpm} />
-            <Button
-              icon="tray-arrow-down"
-              label="Import run"
-              onPress={() => startImport('run')}
-            />
-          </>
-        }
+      <Row $gap="sm" $align="flex-start" $wrap>
+        <NumberField
+          grow
+          label="Distance"
+          maxLength={7}
+          error={isTyping ? null : distanceError}
+          trailing={<UnitToggle onToggle={distanceField.resetText} />}
+          {...distanceField.inputProps}
+        />
+        <NumberField
+          grow
+          label="Goal time"
+          maxLength={9}
+          placeholder="h:mm:ss"
+          keyboardType={TIME_KEYBOARD}
+          error={isTyping ? null : timeError}
+          {...timeField.inputProps}
+        />
+      </Row>
+      <TileGroup
+        label="Race"
+        options={RACE_OPTIONS}
+        value={distanceM}
+        onChange={selectRace}
+      />
+      <StrideSettings cadenceSpm={cadenceSpm} />
+      <Button
+        icon="tray-arrow-down"
+        label="Import run"
+        onPress={() => startImport('run')}
       />
     </BuildLayout>
   );

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { TwoColumns } from '../../../components/TwoColumns';
 import type { Shape } from '../../../model/tempo';
 import { useStores } from '../../../stores/StoresContext';
 import { BuildLayout } from '../BuildLayout';
@@ -36,32 +35,26 @@ export function TempoPanel(): ReactElement {
           ? `${TITLE_PREFIXES[shape.curve]} ${shape.endBpm}`
           : `Steady ${targetBpm}`
       }
+      overview={
+        <>
+          {!isShaped && (
+            <SteadyTempoCard
+              bpm={targetBpm}
+              onChange={bpm => updateSettings({ targetBpm: bpm })}
+            />
+          )}
+          <ShapeCard shape={isShaped ? shape : null} durationS={durationS} />
+        </>
+      }
     >
-      <TwoColumns
-        first={
-          <>
-            {!isShaped && (
-              <SteadyTempoCard
-                bpm={targetBpm}
-                onChange={bpm => updateSettings({ targetBpm: bpm })}
-              />
-            )}
-            <ShapeCard shape={isShaped ? shape : null} durationS={durationS} />
-          </>
-        }
-        second={
-          <>
-            {isShaped && (
-              <ShapeSteppers
-                shape={shape}
-                onChange={nextShape => updateSettings({ shape: nextShape })}
-              />
-            )}
-            <ShapePicker />
-            <LengthSlider />
-          </>
-        }
-      />
+      {isShaped && (
+        <ShapeSteppers
+          shape={shape}
+          onChange={nextShape => updateSettings({ shape: nextShape })}
+        />
+      )}
+      <ShapePicker />
+      <LengthSlider />
     </BuildLayout>
   );
 }
