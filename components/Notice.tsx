@@ -49,7 +49,7 @@ export function Notice({
           </Caption>
           {detail !== undefined && <Caption>{detail}</Caption>}
         </Message>
-        {isNarrow && button}
+        {isNarrow && button && <ButtonLine>{button}</ButtonLine>}
       </Column>
       {!isNarrow && button}
     </Frame>
@@ -64,6 +64,11 @@ const Frame = styled.View<{ $color: ColorName }>`
   border-width: ${SIZES.hairline}px;
   border-radius: ${RADII.control}px;
   border-color: ${({ theme, $color }) => theme.colors[$color]};
+`;
+
+/** The button's touch target already leaves space above its label. */
+const ButtonLine = styled.View`
+  margin-top: -${SPACING.lg}px;
 `;
 
 const Message = styled.View`

@@ -2,7 +2,7 @@ import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { formatPlaylistLength } from '../domain/format/playlistText';
 import type { PublicPlaylist } from '../model/playlist';
 import { Column, Row } from '../theme/layout';
-import { Caption, Heading, Title } from '../theme/text';
+import { Caption, Heading, Label, Title } from '../theme/text';
 import { SIZES } from '../theme/themes';
 import { useLayoutSize } from '../theme/useLayoutSize';
 import { ElevationChart } from './ElevationChart';
@@ -12,6 +12,7 @@ import { TempoChart } from './TempoChart';
 import { TempoTag } from './TempoTag';
 
 const MAX_LARGE_TITLE_LENGTH = 16;
+const MAX_MEDIUM_TITLE_LENGTH = 48;
 
 /** A playlist's cover, title, length, tempo and chart. `children` appear beside the tempo tag. */
 export function PlaylistSummary({
@@ -23,10 +24,6 @@ export function PlaylistSummary({
   const phoneCoverSize = isNarrow ? SIZES.coverLarge : SIZES.coverHero;
   const chartHeight = isWide ? SIZES.illustration : SIZES.listRow;
   const bars = useMemo(() => getTrackBars(playlist.tracks), [playlist.tracks]);
-  const TitleText =
-    isNarrow || playlist.title.length > MAX_LARGE_TITLE_LENGTH
-      ? Heading
-      : Title;
   return (
     <>
       <Row $gap="lg">
@@ -35,7 +32,7 @@ export function PlaylistSummary({
           size={isWide ? SIZES.coverTablet : phoneCoverSize}
         />
         <Column $grow $gap="xs">
-          <TitleText>{playlist.title}</TitleText>
+          <PlaylistTitle title={playlist.title} />
           <Caption>{formatPlaylistLength(playlist)}</Caption>
           <Row $gap="sm" $wrap>
             <Column>
@@ -57,4 +54,16 @@ export function PlaylistSummary({
       )}
     </>
   );
+}
+
+/** A longer title gets smaller type, so that the buttons below it stay in view. */
+function PlaylistTitle({ title }: { title: string }): ReactElement {
+  const { isNarrow } = useLayoutSize();
+  if (title.length > MAX_MEDIUM_TITLE_LENGTH) {
+    return <Label role="heading">{title}</Label>;
+  }
+  if (isNarrow || title.length > MAX_LARGE_TITLE_LENGTH) {
+    return <Heading>{title}</Heading>;
+  }
+  return <Title>{title}</Title>;
 }

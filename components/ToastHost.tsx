@@ -90,7 +90,9 @@ const Panel = styled.View`
   width: 92%;
   max-width: ${SIZES.oneColumnMaxWidth}px;
   padding: 0 ${SPACING.lg}px;
+  border-width: ${SIZES.hairline}px;
   border-radius: ${RADII.card}px;
+  border-color: ${({ theme }) => theme.colors.outline};
   background-color: ${({ theme }) => theme.colors.surfaceRaised};
 `;
 

@@ -62,20 +62,22 @@ export function PlaylistButtons({
           onPress={savePlaylist}
         />
       )}
-      <IconButton
-        variant="outlined"
-        icon="share-variant-outline"
-        label="Share"
-        disabled={isEmpty && !isSaved}
-        onPress={sharePlaylist}
-      />
-      <IconButton
-        variant="outlined"
-        icon="export-variant"
-        label="Export"
-        disabled={isEmpty}
-        onPress={() => onOpenSheet('defaultExport')}
-      />
+      <ButtonRow>
+        <IconButton
+          variant="outlined"
+          icon="share-variant-outline"
+          label="Share"
+          disabled={isEmpty && !isSaved}
+          onPress={sharePlaylist}
+        />
+        <IconButton
+          variant="outlined"
+          icon="export-variant"
+          label="Export"
+          disabled={isEmpty}
+          onPress={() => onOpenSheet('defaultExport')}
+        />
+      </ButtonRow>
     </ButtonRow>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import styled from 'styled-components/native';
 import { Icon, type IconName } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
 import type { TrackScores } from '../../model/track';
@@ -7,6 +6,7 @@ import type { ColorName } from '../../theme/colors';
 import { Column, Row } from '../../theme/layout';
 import { Caption } from '../../theme/text';
 import { SIZES, SPACING } from '../../theme/themes';
+import { useScaledWidth } from '../../theme/useScaledWidth';
 
 const SCORE_STYLES: {
   name: keyof TrackScores;
@@ -36,6 +36,7 @@ export function TrackScoreBars({
 }: {
   scores: TrackScores;
 }): ReactElement {
+  const minWidth = useScaledWidth(SIZES.fieldMinWidth);
   return (
     <Column $gap="sm">
       {SCORE_STYLES.map(({ name, label, icon, color }) => {
@@ -44,7 +45,9 @@ export function TrackScoreBars({
           score !== null && (
             <Row key={name} $gap="sm">
               <Icon name={icon} color={color} size={SIZES.iconSmall} />
-              <ScoreLabel aria-hidden>{label}</ScoreLabel>
+              <Caption aria-hidden style={{ minWidth }}>
+                {label}
+              </Caption>
               <Column $grow>
                 <ProgressBar
                   label={label}
@@ -60,7 +63,3 @@ export function TrackScoreBars({
     </Column>
   );
 }
-
-const ScoreLabel = styled(Caption)`
-  min-width: ${SIZES.coverHero}px;
-`;

@@ -1,6 +1,8 @@
 import { DEV_SONGS } from '../../dev/catalog/devSongs';
 import { clickButton } from '../e2e/fixtures';
+import { openDraft } from '../e2e/listenSteps';
 import { getTrackRows } from '../e2e/playlistSteps';
+import { createPlaylist, createTrack } from '../factories/playlist';
 import { test } from './fixtures';
 
 const LONG_TITLE =
@@ -48,4 +50,23 @@ test('too few songs and a long title', async ({ page, captureScreen }) => {
   await page.getByRole('textbox', { name: 'Name' }).fill(LONG_TITLE);
   await clickButton(page, 'Save name');
   await captureScreen('playlist-short');
+});
+
+test('songs from a table', async ({ page, captureScreen }) => {
+  const tracks = [
+    ['The Long Way Round (Extended Club Mix) - 2019 Remaster', 'Kite Season'],
+    ['Overpass', 'The Low Gears, Mona Vale, Odessa Drive & Palm Static'],
+    ['Tidewater', 'June Arcade'],
+  ].map(([title, artist]) =>
+    createTrack({
+      title,
+      artist,
+      verified: false,
+      previewUrl: null,
+      audioUrl: null,
+    }),
+  );
+  await openDraft(page, createPlaylist({ tracks }));
+  await getTrackRows(page).nth(1).click();
+  await captureScreen('playlist-no-previews');
 });
