@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const transformedPackages = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
@@ -25,5 +27,6 @@ const createProject = platform => ({
 
 module.exports = {
   testTimeout: 120000,
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: ['ios', 'android'].map(createProject),
 };

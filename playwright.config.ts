@@ -6,6 +6,7 @@ export default defineConfig({
   outputDir: 'build/e2e/results',
   reporter: 'list',
   forbidOnly: true,
+  workers: 2,
   expect: { timeout: 15_000 },
   use: {
     viewport: { width: 390, height: 844 },

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { parseTrackLabel, TRACK_LABEL_PATTERN } from '../trackLabel';
 import { advanceTime } from './renderApp';
 
-/** Returns the rows of Playlist Detail, once all that fit in two screens have mounted. */
+/** Returns the rows of Playlist Detail, once all that fit in three screens have mounted. */
 export async function getTrackRows() {
   let rowCount = 0;
   let rows = await screen.findAllByLabelText(TRACK_LABEL_PATTERN);
