@@ -11,11 +11,25 @@ const MAX_TERM_COUNT = 12;
 const MIN_SINGLE_WORD_MATCH_COUNT = 10;
 
 /** Returns the best matches for `query` among the shared rows of `table` and `privateCandidates`. */
-export async function searchCatalog(
+export function searchCatalog(
   database: Database,
   table: SearchTable,
   query: string,
   privateCandidates: Candidate[] = [],
+): Promise<Candidate[]> {
+  // A search runs many short queries in sequence, and under load each would wait for the pool again.
+  return database
+    .connection()
+    .execute(connection =>
+      findBestMatches(connection, table, query, privateCandidates),
+    );
+}
+
+async function findBestMatches(
+  database: Database,
+  table: SearchTable,
+  query: string,
+  privateCandidates: Candidate[],
 ): Promise<Candidate[]> {
   const privateWords = new Set(
     privateCandidates.flatMap(candidate => candidate.searchWords),
