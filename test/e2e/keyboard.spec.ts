@@ -1,4 +1,5 @@
 import { clickButton, expect, openTab, test } from './fixtures';
+import { getTrackRows, getTrackTitles } from './playlistSteps';
 
 for (const { role, name, path } of [
   { role: 'radio', name: 'Run', path: '/' },
@@ -35,6 +36,21 @@ test('the focus order omits the controls of an inactive tab', async ({
   await page.keyboard.press('Shift+Tab');
 
   await expect(generateButton).toBeFocused();
+});
+
+test('Move down keeps the focus, so that it can be repeated', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await clickButton(page, 'Generate');
+  const [title] = await getTrackTitles(page);
+  await getTrackRows(page).first().press('Enter');
+  await page.getByRole('button', { name: 'Move down' }).press('Enter');
+  await expect(getTrackRows(page).nth(1)).toContainText(title);
+
+  await page.keyboard.press('Enter');
+
+  await expect(getTrackRows(page).nth(2)).toContainText(title);
 });
 
 test.describe('a sheet', () => {
