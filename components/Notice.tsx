@@ -9,6 +9,9 @@ import { Icon, type IconName } from './Icon';
 import { TextButton, type TextButtonProps } from './TextButton';
 import { useAnnouncement } from './useAnnouncement';
 
+/** An action such as "OK" fits beside the message on any screen. */
+const MAX_SHORT_LABEL_LENGTH = 4;
+
 type NoticeTone = 'info' | 'success' | 'warning' | 'error';
 
 const TONES: Record<NoticeTone, { color: ColorName; icon: IconName }> = {
@@ -38,6 +41,10 @@ export function Notice({
   const { isNarrow } = useLayoutSize();
   const { color } = TONES[tone];
   const button = action && <TextButton {...action} />;
+  const isButtonBelow =
+    isNarrow &&
+    action !== undefined &&
+    action.label.length > MAX_SHORT_LABEL_LENGTH;
   useAnnouncement(message);
   return (
     <Frame $color={color}>
@@ -49,9 +56,9 @@ export function Notice({
           </Caption>
           {detail !== undefined && <Caption>{detail}</Caption>}
         </Message>
-        {isNarrow && button && <ButtonLine>{button}</ButtonLine>}
+        {isButtonBelow && <ButtonLine>{button}</ButtonLine>}
       </Column>
-      {!isNarrow && button}
+      {!isButtonBelow && button}
     </Frame>
   );
 }

@@ -3,23 +3,15 @@ import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../components/IconButton';
 import { NameSheet } from '../../components/NameSheet';
-import { Notice } from '../../components/Notice';
 import { profileSchema } from '../../model/user';
 import { useStores } from '../../stores/StoresContext';
 import { Column, Row } from '../../theme/layout';
 import { Caption, Heading, Numeral } from '../../theme/text';
 import { RADII, SIZES } from '../../theme/themes';
+import { ExpiredSignInNotice } from '../SignIn/ExpiredSignInNotice';
 import { SyncSummary } from './SyncSummary';
 
-interface AccountHeaderProps {
-  email: string;
-  onSignIn(): void;
-}
-
-export function AccountHeader({
-  email,
-  onSignIn,
-}: AccountHeaderProps): ReactElement {
+export function AccountHeader({ email }: { email: string }): ReactElement {
   const stores = useStores();
   const isExpired = useStore(stores.session, state => state.isExpired);
   const { value: profile, updateFields } = useStore(stores.profile);
@@ -47,13 +39,7 @@ export function AccountHeader({
           onPress={() => setIsEditingName(true)}
         />
       </Row>
-      {isExpired && (
-        <Notice
-          tone="warning"
-          message="Your sign-in has expired. Your changes are kept on this device."
-          action={{ label: 'Sign in', onPress: onSignIn }}
-        />
-      )}
+      {isExpired && <ExpiredSignInNotice />}
       {isEditingName && (
         <NameSheet
           title="Your name"

@@ -24,7 +24,7 @@ export function ProfileScreen(): ReactElement {
   return (
     <Screen header={<TabHeader title="Profile" />}>
       {user ? (
-        <AccountHeader email={user.email} onSignIn={requireSignIn} />
+        <AccountHeader email={user.email} />
       ) : (
         <SignInCard onSignIn={requireSignIn} />
       )}

@@ -6,6 +6,7 @@ import { listConflicts } from '../../domain/shelf/conflicts';
 import { NEEDS_CONNECTION_MESSAGE } from '../../model/errors';
 import type { Navigation } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
+import { ExpiredSignInNotice } from '../SignIn/ExpiredSignInNotice';
 
 /** Says why the Shelf is not syncing or, if it is, points to the first conflict. */
 export function SyncNotice(): ReactElement | null {
@@ -19,17 +20,7 @@ export function SyncNotice(): ReactElement | null {
   );
 
   if (isExpired) {
-    return (
-      <Notice
-        tone="warning"
-        icon="account-clock-outline"
-        message="Your sign-in has expired. Changes stay on this device until you sign in."
-        action={{
-          label: 'Sign in',
-          onPress: () => navigation.navigate('SignIn'),
-        }}
-      />
-    );
+    return <ExpiredSignInNotice />;
   }
   if (status === 'offline') {
     return (
