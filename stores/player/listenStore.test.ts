@@ -17,6 +17,10 @@ beforeEach(() => {
   audio = player.audio;
 });
 
+afterEach(() => {
+  vi.useRealTimers();
+});
+
 describe('a sequence', () => {
   it('starts each song exactly where the previous one ends', async () => {
     await player.playPlaylist(100);
