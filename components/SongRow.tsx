@@ -27,8 +27,6 @@ export interface SongRowProps extends PropsWithChildren {
   matchedBpm?: number;
   onPress?(): void;
   isExpanded?: boolean;
-  /** A TrackLegend explains the cover's link badge, so the row omits "No preview" until it is expanded. */
-  hasLegend?: boolean;
 }
 
 /** A song: cover, title, artist, length and tempo, then `children`. */
@@ -37,7 +35,6 @@ export function SongRow({
   matchedBpm = song.bpm,
   onPress,
   isExpanded,
-  hasLegend,
   children,
 }: SongRowProps): ReactElement {
   const isPlaying = useIsSongPlaying(song.id);
@@ -47,10 +44,9 @@ export function SongRow({
   const tempo = describeSongTempo({ ...song, matchedBpm });
   const duration = song.durationS !== null && formatClock(song.durationS);
   const previewText = !getPreviewSource(coverSong) && 'No preview';
-  const details = [duration, previewText].filter(Boolean);
-  // One line has room for the artist and one detail.
-  const collapsedDetail = (!hasLegend && previewText) || duration;
-  const label = [song.title, artist, ...details, tempo.spokenText].join(', ');
+  const label = [song.title, artist, duration, previewText, tempo.spokenText]
+    .filter(Boolean)
+    .join(', ');
 
   const content = (
     <>
@@ -63,17 +59,18 @@ export function SongRow({
           {song.title}
         </Body>
         {isExpanded ? (
-          <Caption>{[artist, ...details].join('\u00A0· ')}</Caption>
+          <Caption>
+            {[artist, duration].filter(Boolean).join('\u00A0· ')}
+          </Caption>
         ) : (
           <Row>
             <Caption numberOfLines={1}>{artist}</Caption>
-            {collapsedDetail && (
-              <Details
-                numberOfLines={1}
-              >{`\u00A0· ${collapsedDetail}`}</Details>
+            {duration && (
+              <Details numberOfLines={1}>{`\u00A0· ${duration}`}</Details>
             )}
           </Row>
         )}
+        {previewText && <Footnote $weight="regular">{previewText}</Footnote>}
       </Column>
       <Column $align="flex-end">
         <Numeral $size="small">{tempo.value}</Numeral>

@@ -27,7 +27,7 @@ export function TrackLegend({
       {hasLinkBadge && (
         <LegendEntry
           icon="open-in-new"
-          text={`No preview. Tap the cover to open ${serviceName}.`}
+          text={`Tap a cover to find the song on ${serviceName}.`}
         />
       )}
       {hasUnverifiedTempo && (

@@ -7,13 +7,12 @@ interface TrackRowProps extends Omit<SongRowProps, 'song' | 'matchedBpm'> {
   track: Track;
 }
 
-/** A song with the time and the tempo that it has in its playlist. Put a TrackLegend above the list. */
+/** A song with the time and the tempo that it has in its playlist. */
 export function TrackRow({ track, ...props }: TrackRowProps): ReactElement {
   return (
     <SongRow
       song={{ ...track, id: track.songId, durationS: getPlayDurationS(track) }}
       matchedBpm={track.matchedBpm}
-      hasLegend={!track.isPrivate}
       {...props}
     />
   );
