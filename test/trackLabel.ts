@@ -3,5 +3,9 @@ export const TRACK_LABEL_PATTERN = /^(.+?), .+, (\d+):(\d\d), \D*(\d+) BPM/;
 
 export function parseTrackLabel(label: string) {
   const [, title, minutes, seconds, bpm] = label.match(TRACK_LABEL_PATTERN)!;
-  return { title, durationS: Number(minutes) * 60 + Number(seconds), bpm: Number(bpm) };
+  return {
+    title,
+    durationS: Number(minutes) * 60 + Number(seconds),
+    bpm: Number(bpm),
+  };
 }
