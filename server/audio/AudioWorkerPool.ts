@@ -5,10 +5,10 @@ import { DAMAGED_AUDIO_MESSAGE } from '../../model/bpm';
 import { ApiError } from '../../model/errors';
 import type { AudioJobs, Job, JobName, JobResult } from './audioWorker';
 
-/** One core stays free for the event loop, and the cap bounds the memory of a large host. */
+/** A third of the cores leaves room for PostgreSQL and a second instance. The cap bounds memory. */
 export const DEFAULT_WORKER_COUNT = Math.max(
   1,
-  Math.min(4, availableParallelism() - 1),
+  Math.min(4, Math.floor(availableParallelism() / 3)),
 );
 /** Counts running and queued jobs. */
 export const MAX_JOBS_PER_WORKER = 8;
