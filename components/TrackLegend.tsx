@@ -27,7 +27,7 @@ export function TrackLegend({
       {hasLinkBadge && (
         <LegendEntry
           icon="open-in-new"
-          text={`Tap a cover to find the song on ${serviceName}.`}
+          text={`Tap a cover to open ${serviceName}.`}
         />
       )}
       {hasUnverifiedTempo && (

@@ -1,6 +1,7 @@
 import { FakeError } from '../../dev/export/FakeService';
 import { SPOTIFY_ERRORS } from '../../dev/export/fakeSpotify';
 import { YOUTUBE_ERRORS } from '../../dev/export/fakeYoutube';
+import { saveSongs } from '../../server/catalog/saveSongs';
 import {
   allowAccess,
   clickToOpenWindow,
@@ -12,7 +13,6 @@ import {
 import { clickButton } from '../e2e/fixtures';
 import { createPlaylist, createTrack } from '../factories/playlist';
 import { createSong } from '../factories/song';
-import { insertSongs } from '../server/insertSongs';
 import { test } from './fixtures';
 
 test.beforeEach(async ({ backend }) => {
@@ -98,7 +98,11 @@ test('Apple Music previews', async ({ page, backend, captureScreen }) => {
   const songs = ['First Light', 'Paper Satellites', 'Overpass'].map(title =>
     createSong({ title, artist: 'Salt Meridian', isPlaylistEligible: false }),
   );
-  await insertSongs(backend.database, songs);
+  // Any other source would remove the dev songs, which the worker's later scenes need.
+  await saveSongs(
+    backend.database,
+    songs.map(song => ({ ...song, source: 'seed' })),
+  );
   const [{ previewUrl }] = backend.streaming.catalog.findByIds(['song1']);
   backend.streaming.catalog.addSongs(
     songs.slice(1).map(({ title, artist }, index) => ({
