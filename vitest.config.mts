@@ -1,8 +1,13 @@
 import { availableParallelism } from 'node:os';
 import { defaultExclude, defineConfig } from 'vitest/config';
 
-/** These call `vi.mock`, so they need their own module graph. */
-const MODULE_MOCK_FILES = ['server/audio/uploads/uploadRoutes.test.ts'];
+/** Each of these needs its own process. */
+const ISOLATED_FILES = [
+  // Reads the peak memory of the process.
+  'server/audio/receiveFile.test.ts',
+  // Calls `vi.mock`.
+  'server/audio/uploads/uploadRoutes.test.ts',
+];
 
 const projectOptions = {
   globals: true,
@@ -24,7 +29,7 @@ export default defineConfig({
           include: [
             '{bench,dev,domain,model,server,services,stores,test,theme,web}/**/*.test.ts',
           ],
-          exclude: [...defaultExclude, ...MODULE_MOCK_FILES],
+          exclude: [...defaultExclude, ...ISOLATED_FILES],
           // Loading the server's modules again for each file costs more than most tests.
           isolate: false,
           restoreMocks: true,
@@ -34,7 +39,7 @@ export default defineConfig({
         test: {
           ...projectOptions,
           name: 'isolated',
-          include: MODULE_MOCK_FILES,
+          include: ISOLATED_FILES,
         },
       },
     ],
