@@ -79,7 +79,9 @@ describe.each([
   },
   {
     name: 'a 51 MB file',
-    createFile: () => Buffer.alloc(51 * MEGABYTE),
+    // The client shares the measured process, and would copy one large buffer several times.
+    createFile: () =>
+      new Blob(Array(51).fill(new Blob([Buffer.alloc(MEGABYTE)]))),
     status: 413,
     message: AUDIO_TOO_LARGE_MESSAGE,
   },

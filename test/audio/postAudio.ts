@@ -7,7 +7,7 @@ interface PostOptions {
 /** Sends `bytes` as the multipart field `file`. */
 export function postAudio(
   url: string,
-  bytes: Uint8Array,
+  bytes: Uint8Array | Blob,
   { fileName = 'track.wav', ...options }: PostOptions = {},
 ) {
   const body = new FormData();
