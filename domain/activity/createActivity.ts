@@ -10,12 +10,13 @@ import {
 } from './measureIntervals';
 import { hasPosition } from './position';
 import type { Recording, Sample } from './Recording';
+import { sortSamples } from './sortSamples';
 import { inferSport } from './sport';
 
 /** Samples that cover less of the device's total time than this ratio allows are not stretched to it. */
 const MAX_TIME_SCALE = 1.25;
-/** 108 km/h. */
-const MAX_AVERAGE_SPEED_MPS = 30;
+/** 72 km/h. */
+const MAX_AVERAGE_SPEED_MPS = 20;
 const DIRECTORY_AND_EXTENSIONS = /^.*[/\\]|(?:\.(?:fit|gpx|tcx|gz|xml))+$/gi;
 
 /** A total of 0 means that the value was not measured. */
@@ -86,7 +87,8 @@ export function createActivity(
   recording: Recording,
   fileName: string,
 ): Activity | null {
-  const intervals = measurePlausibleIntervals(recording.samples);
+  const samples = sortSamples(recording.samples);
+  const intervals = measurePlausibleIntervals(samples);
   const durationsS = selectDurations(intervals, recording);
   const sampledTimeS = calculateSum(durationsS);
   const totalTimeS = Math.round(
@@ -110,7 +112,7 @@ export function createActivity(
     recording.declaredSport === 'unknown'
       ? inferSport(recordedName, intervals, cadenceSpm)
       : recording.declaredSport;
-  const startS = recording.samples.find(sample => sample.timeS !== null)?.timeS;
+  const startS = samples.find(sample => sample.timeS !== null)?.timeS;
   return {
     name: recordedName || fileName.replace(DIRECTORY_AND_EXTENSIONS, ''),
     fileType: recording.fileType,

@@ -11,7 +11,7 @@ const MIN_PAUSE_GAP_S = 300;
 const MIN_PAUSE_GAP_RATIO = 60;
 
 /** A jump is a sensor error when it exceeds both this distance and this speed. */
-const MIN_JUMP_DISTANCE_M = 500;
+const MIN_JUMP_DISTANCE_M = 100;
 const MIN_JUMP_SPEED_MPS = 70;
 
 /** Speed is judged over a window, because positions repeat while moving and drift while standing. */
@@ -81,6 +81,7 @@ function rejectJump(distanceM: number, from: Sample, to: Sample): number {
     : distanceM;
 }
 
+/** A receiver without a fix can repeat its position, so each step starts where the position last changed. */
 function measureGpsDistances(samples: Sample[], pauses: boolean[]): number[] {
   let previous: PositionedSample | null = null;
   return samples.map((sample, index) => {
@@ -91,8 +92,9 @@ function measureGpsDistances(samples: Sample[], pauses: boolean[]): number[] {
       return 0;
     }
     const from = previous ?? sample;
-    previous = sample;
-    return rejectJump(calculateDistanceM(from, sample), from, sample);
+    const distanceM = calculateDistanceM(from, sample);
+    previous = distanceM === 0 ? from : sample;
+    return rejectJump(distanceM, from, sample);
   });
 }
 
@@ -113,9 +115,9 @@ function measureDeviceDistances(
       return 0;
     }
     const from = previous ?? sample;
-    previous = sample;
-    const distanceM = Math.max(0, sample.distanceM - (from.distanceM ?? 0));
-    return rejectJump(distanceM, from, sample);
+    const distanceM = sample.distanceM - (from.distanceM ?? 0);
+    previous = distanceM === 0 ? from : sample;
+    return rejectJump(Math.max(0, distanceM), from, sample);
   });
 }
 
@@ -131,9 +133,13 @@ function assignSpeeds(intervals: Interval[], usesGps: boolean): void {
     }
     durationS += intervals[index].durationS;
     pathM += intervals[index].distanceM;
-    const isLast =
-      index === intervals.length - 1 || intervals[index + 1].isPause;
-    if (durationS < MOVEMENT_WINDOW_S && !isLast) {
+    const next = intervals.at(index + 1);
+    // A long gap can be an automatic pause, so it is not averaged with the movement before it.
+    const isWindowEnd =
+      !next ||
+      next.isPause ||
+      Math.max(durationS, next.durationS) >= MOVEMENT_WINDOW_S;
+    if (!isWindowEnd) {
       continue;
     }
     const from = intervals[startIndex].sample;
