@@ -23,8 +23,10 @@ export interface Recording {
   totalDistanceM: number | null;
   totalTimeS: number | null;
   totalAscentM: number | null;
-  /** The average cadence of each lap or of the session, as stored. */
-  averageCadences: number[];
+  /** Steps of both feet. */
+  totalStepCount: number | null;
+  /** As stored, like a sample's cadence. */
+  averageCadence: number | null;
   /** True when the file logs its timer, so that `isAfterPause` marks every pause. */
   hasTimerEvents: boolean;
   isTruncated: boolean;
@@ -39,7 +41,8 @@ export function createRecording(fileType: ActivityFileType): Recording {
     totalDistanceM: null,
     totalTimeS: null,
     totalAscentM: null,
-    averageCadences: [],
+    totalStepCount: null,
+    averageCadence: null,
     hasTimerEvents: false,
     isTruncated: false,
   };

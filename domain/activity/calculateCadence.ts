@@ -1,7 +1,8 @@
 import { calculateMedian } from '../math/statistics';
 import { type Interval, isMoving } from './measureIntervals';
+import type { Recording } from './Recording';
 
-/** A stored median below this counts the steps of one foot. */
+/** A stored cadence below this counts the steps of one foot. */
 const MIN_BOTH_FEET_SPM = 130;
 const MIN_PLAUSIBLE_SPM = 60;
 const MAX_PLAUSIBLE_SPM = 260;
@@ -12,29 +13,36 @@ function isMeasured(cadence: number | null): cadence is number {
   return cadence !== null && cadence > 0 && cadence !== INVALID_CADENCE;
 }
 
-/**
- * Returns the median of the moving, non-zero samples, in steps of both feet per
- * minute. `averageCadences` applies only when no sample has a cadence.
- */
-export function calculateCadence(
+function convertToBothFeet(cadence: number): number {
+  return cadence < MIN_BOTH_FEET_SPM ? cadence * 2 : cadence;
+}
+
+function selectCadenceSpm(
   intervals: Interval[],
-  averageCadences: number[],
-): number | null {
+  { averageCadence, totalStepCount, totalTimeS }: Recording,
+): number {
   const sampleCadences = intervals
     .filter(isMoving)
     .map(interval => interval.sample.cadence)
     .filter(isMeasured);
-  const cadences =
-    sampleCadences.length > 0
-      ? sampleCadences
-      : averageCadences.filter(isMeasured);
-  if (cadences.length === 0) {
-    return null;
+  if (sampleCadences.length > 0) {
+    return convertToBothFeet(calculateMedian(sampleCadences));
   }
-  const median = calculateMedian(cadences);
-  const cadenceSpm = Math.round(
-    median < MIN_BOTH_FEET_SPM ? median * 2 : median,
-  );
+  if (isMeasured(averageCadence)) {
+    return convertToBothFeet(averageCadence);
+  }
+  return totalStepCount && totalTimeS ? (totalStepCount * 60) / totalTimeS : 0;
+}
+
+/**
+ * Returns the median of the moving, non-zero samples, in steps of both feet per
+ * minute. The summary of `recording` applies only when no sample has a cadence.
+ */
+export function calculateCadence(
+  intervals: Interval[],
+  recording: Recording,
+): number | null {
+  const cadenceSpm = Math.round(selectCadenceSpm(intervals, recording));
   return cadenceSpm >= MIN_PLAUSIBLE_SPM && cadenceSpm <= MAX_PLAUSIBLE_SPM
     ? cadenceSpm
     : null;

@@ -107,10 +107,13 @@ export function createActivity(
   }
 
   const recordedName = recording.name?.replace(/\s+/g, ' ').trim() ?? '';
-  const cadenceSpm = calculateCadence(intervals, recording.averageCadences);
+  const cadenceSpm = calculateCadence(intervals, recording);
   const sport =
     recording.declaredSport === 'unknown'
-      ? inferSport(recordedName, intervals, cadenceSpm)
+      ? inferSport(
+          { name: recordedName, distanceM, movingTimeS, cadenceSpm },
+          intervals,
+        )
       : recording.declaredSport;
   const startS = samples.find(sample => sample.timeS !== null)?.timeS;
   return {

@@ -1,10 +1,5 @@
-import type { Sport } from '../../model/activity';
-import {
-  type Interval,
-  isMoving,
-  sumDistances,
-  sumDurations,
-} from './measureIntervals';
+import type { Activity, Sport } from '../../model/activity';
+import { type Interval, isMoving, sumDurations } from './measureIntervals';
 
 /** In order of precedence. The numbers are Strava's activity codes. */
 const SPORT_PATTERNS: { sport: Sport; pattern: RegExp }[] = [
@@ -38,18 +33,21 @@ export function parseSportName(name: string): Sport {
 
 /** Infers the sport of a file that declares none: by speed, then by name, then by step length. */
 export function inferSport(
-  name: string,
+  {
+    name,
+    distanceM,
+    movingTimeS,
+    cadenceSpm,
+  }: Pick<Activity, 'name' | 'distanceM' | 'movingTimeS' | 'cadenceSpm'>,
   intervals: Interval[],
-  cadenceSpm: number | null,
 ): Sport {
   const movingIntervals = intervals.filter(isMoving);
-  const movingTimeS = sumDurations(movingIntervals);
   const sprintTimeS = sumDurations(
     movingIntervals.filter(
       ({ speedMps }) => (speedMps ?? 0) > SPRINT_SPEED_MPS,
     ),
   );
-  if (sprintTimeS > movingTimeS * MAX_RUN_SPRINT_SHARE) {
+  if (sprintTimeS > sumDurations(movingIntervals) * MAX_RUN_SPRINT_SHARE) {
     return 'ride';
   }
   // A name that is only a number is not one of Strava's codes.
@@ -57,10 +55,9 @@ export function inferSport(
   if (namedSport === 'run' || namedSport === 'ride') {
     return namedSport;
   }
-  if (cadenceSpm === null || movingTimeS === 0) {
+  if (cadenceSpm === null || movingTimeS === null) {
     return 'unknown';
   }
-  const distanceM = sumDistances(movingIntervals);
   const stepCount = (cadenceSpm * movingTimeS) / 60;
-  return distanceM / stepCount > MAX_STEP_LENGTH_M ? 'ride' : 'run';
+  return (distanceM ?? 0) / stepCount > MAX_STEP_LENGTH_M ? 'ride' : 'run';
 }

@@ -78,7 +78,7 @@ function readRecordings({ messages, isTruncated }: DecodedFit): Recording[] {
     totalDistanceM: session.total_distance ?? null,
     totalTimeS: session.total_timer_time ?? null,
     totalAscentM: session.total_ascent ?? null,
-    averageCadences: session.avg_cadence ? [session.avg_cadence] : [],
+    averageCadence: session.avg_cadence ?? null,
   }));
 }
 

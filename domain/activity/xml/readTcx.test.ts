@@ -7,6 +7,7 @@ import { parseContent } from '../../../test/factories/activity';
 
 const POINTS = simulateTrack([{ durationS: 1000, speedMps: 3, cadence: 85 }]);
 const TCX = encodeTcx('Running', [{ points: POINTS }]);
+const TCX_WITHOUT_CADENCE = TCX.replaceAll('<Cadence>85</Cadence>', '');
 const ACTIVITY_ELEMENT = /<Activity [\s\S]*<\/Activity>/;
 
 describe('TCX import', () => {
@@ -40,12 +41,28 @@ describe('TCX import', () => {
     expect(await parseContent(tcx)).toMatchObject([{ cadenceSpm: 176 }]);
   });
 
-  it('uses the lap average when no point has a cadence', async () => {
-    const tcx = TCX.replaceAll('<Cadence>85</Cadence>', '').replace(
-      '</Lap>',
-      '<Extensions><LX><AvgRunCadence>81</AvgRunCadence></LX></Extensions></Lap>',
-    );
+  it.each([
+    '<Extensions><LX><AvgRunCadence>81</AvgRunCadence></LX></Extensions>',
+    '<Cadence>81</Cadence>',
+    '<Steps>2700</Steps>',
+  ])('reads %s from the lap when no point has a cadence', async markup => {
+    const tcx = TCX_WITHOUT_CADENCE.replace('</Lap>', `${markup}</Lap>`);
     expect(await parseContent(tcx)).toMatchObject([{ cadenceSpm: 162 }]);
+  });
+
+  it('weights the average cadence of each lap by its time', async () => {
+    const tcx = TCX_WITHOUT_CADENCE.replace(
+      '</Lap>',
+      '<Cadence>88</Cadence></Lap><Lap><TotalTimeSeconds>100</TotalTimeSeconds><Cadence>55</Cadence></Lap>',
+    );
+    expect(await parseContent(tcx)).toMatchObject([{ cadenceSpm: 170 }]);
+  });
+
+  it('infers a run from the steps of a lap without points', async () => {
+    const tcx = encodeTcx('Other', [
+      { points: [], totalTimeS: 1000, totalDistanceM: 3000 },
+    ]).replace('</Lap>', '<Steps>2700</Steps></Lap>');
+    expect(await parseContent(tcx)).toMatchObject([{ sport: 'run' }]);
   });
 
   it('reads a treadmill run without positions', async () => {

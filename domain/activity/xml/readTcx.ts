@@ -35,6 +35,8 @@ const CONTAINER_NAMES = [
 interface Lap {
   timeS: number | null;
   distanceM: number | null;
+  stepCount: number | null;
+  averageCadence: number | null;
   trackCount: number;
 }
 
@@ -44,7 +46,13 @@ interface TcxActivity {
 }
 
 function createLap(): Lap {
-  return { timeS: null, distanceM: null, trackCount: 0 };
+  return {
+    timeS: null,
+    distanceM: null,
+    stepCount: null,
+    averageCadence: null,
+    trackCount: 0,
+  };
 }
 
 function createTcxActivity(sportName: string): TcxActivity {
@@ -75,11 +83,26 @@ function sumLapValues(values: (number | null)[]): number | null {
   return values.every(value => value !== null) ? calculateSum(values) : null;
 }
 
+/** Weights each lap that has a cadence by its time. */
+function calculateAverageCadence(laps: Lap[]): number | null {
+  let weightedSum = 0;
+  let totalTimeS = 0;
+  for (const { averageCadence, timeS } of laps) {
+    if (averageCadence && timeS) {
+      weightedSum += averageCadence * timeS;
+      totalTimeS += timeS;
+    }
+  }
+  return totalTimeS > 0 ? weightedSum / totalTimeS : null;
+}
+
 function addLapTotals({ recording, laps }: TcxActivity): Recording {
   return {
     ...recording,
     totalTimeS: sumLapValues(laps.map(lap => lap.timeS)),
     totalDistanceM: sumLapValues(laps.map(lap => lap.distanceM)),
+    totalStepCount: sumLapValues(laps.map(lap => lap.stepCount)),
+    averageCadence: calculateAverageCadence(laps),
   };
 }
 
@@ -124,8 +147,12 @@ export async function readTcx(
       case 'DistanceMeters':
         lap.distanceM = parseNumber(element.text);
         break;
+      case 'Steps':
+        lap.stepCount = parseNumber(element.text);
+        break;
+      case 'Cadence':
       case 'AvgRunCadence':
-        activity.recording.averageCadences.push(parseNumber(element.text) ?? 0);
+        lap.averageCadence ||= parseNumber(element.text);
         break;
       case 'Name':
         activity.recording.name ??= element.text;
