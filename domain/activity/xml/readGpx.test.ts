@@ -50,6 +50,7 @@ describe('GPX import', () => {
     ],
     ['decimal commas', GPX.replace(/(lat="|lon="|<ele>)(-?\d+)\./g, '$1$2,')],
     ['times without an offset', GPX.replace(/T(.{8})\.000Z/g, ' $1')],
+    ['times that omit zero seconds', GPX.replaceAll(':00.000Z', 'Z')],
     ['times with an offset', GPX.replace(/T08(.{6})\.000Z/g, 'T10$1+0200')],
     [
       'comments inside points',

@@ -20,6 +20,7 @@ const CDATA = '<!\\[CDATA\\[([\\s\\S]*?)(?:\\]\\]>|$)';
 const PREFIX = '(?:[\\w.-]+:)?';
 const POINT_START_TAG = `<(${PREFIX}(trkpt|rtept|wpt|Trackpoint|CoursePoint))(?:[\\s/][^<>]*)?>`;
 const COMMENT_OR_CDATA = new RegExp(`${COMMENT}|${CDATA}`, 'g');
+const NAME_END = /[\s>]/;
 const ROOT_END_TAG = new RegExp(
   `</${PREFIX}(?:gpx|TrainingCenterDatabase)\\s*>`,
 );
@@ -57,6 +58,39 @@ function visitFragment(binaryText: string, visitor: XmlVisitor): void {
   }
 }
 
+function endsInCommentOrCdata(markup: string): boolean {
+  return (
+    markup.includes('<!') &&
+    (markup.lastIndexOf('<!--') > markup.lastIndexOf('-->') ||
+      markup.lastIndexOf('<![CDATA[') > markup.lastIndexOf(']]>'))
+  );
+}
+
+/** Returns the index of the end tag of `qualifiedName`, or -1 when `text` does not reach it. */
+function findEndTag(
+  text: string,
+  qualifiedName: string,
+  contentStart: number,
+): number {
+  const tagStart = `</${qualifiedName}`;
+  let index = text.indexOf(tagStart, contentStart);
+  while (index !== -1) {
+    const isWholeName = NAME_END.test(text.charAt(index + tagStart.length));
+    if (isWholeName && !endsInCommentOrCdata(text.slice(contentStart, index))) {
+      break;
+    }
+    index = text.indexOf(tagStart, index + 1);
+  }
+  return index;
+}
+
+/** Removes comments, and replaces each CDATA section with its escaped text. */
+function resolveCommentsAndCdata(markup: string): string {
+  return markup.replace(COMMENT_OR_CDATA, (_, cdataText: string = '') =>
+    cdataText.replace(/</g, '&lt;'),
+  );
+}
+
 /** Visits everything up to the end of the last complete point, and returns the rest. */
 function visitCompletePoints(binaryText: string, visitor: XmlVisitor): string {
   const tokenPattern = new RegExp(
@@ -73,8 +107,10 @@ function visitCompletePoints(binaryText: string, visitor: XmlVisitor): string {
     if (qualifiedName === undefined) {
       continue;
     }
-    const endTag = match[0].endsWith('/>') ? '' : `</${qualifiedName}`;
-    const contentEnd = binaryText.indexOf(endTag, tokenPattern.lastIndex);
+    const contentStart = tokenPattern.lastIndex;
+    const contentEnd = match[0].endsWith('/>')
+      ? contentStart - '/>'.length
+      : findEndTag(binaryText, qualifiedName, contentStart);
     if (contentEnd === -1) {
       break;
     }
@@ -82,9 +118,9 @@ function visitCompletePoints(binaryText: string, visitor: XmlVisitor): string {
     const markup = binaryText.slice(match.index, contentEnd);
     visitor.visitPoint(
       match[2],
-      markup.includes('<!') ? markup.replace(COMMENT_OR_CDATA, '$1') : markup,
+      markup.includes('<!') ? resolveCommentsAndCdata(markup) : markup,
     );
-    visitedLength = contentEnd + endTag.length;
+    visitedLength = binaryText.indexOf('>', contentEnd) + 1;
     tokenPattern.lastIndex = visitedLength;
   }
   return binaryText.slice(visitedLength);

@@ -3,7 +3,7 @@ import { ActivityFileError } from '../ActivityFileError';
 /** What exporters write for a value that the sensor did not deliver. */
 const MISSING_VALUE = /^(?:nan|null|none|undefined|n\/a|-?inf(?:inity)?)$/i;
 const DATE_TIME =
-  /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d)(\.\d+)? ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/;
+  /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d)?)(\.\d+)? ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/;
 
 /** Accepts a decimal comma, which exporters write when they format in the phone's locale. */
 export function parseNumber(text: string | undefined): number | null {
