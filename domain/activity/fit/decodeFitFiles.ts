@@ -1,3 +1,4 @@
+import { Buffer } from 'buffer';
 import FitParser, { type ParsedFit } from 'fit-file-parser';
 import { ActivityFileError } from '../ActivityFileError';
 
@@ -6,6 +7,9 @@ const DATA_SIZE_OFFSET = 4;
 const SIGNATURE_OFFSET = 8;
 const SIGNATURE = '.FIT';
 const CRC_SIZE_BYTES = 2;
+/** The names of the measurements that are read from records and sessions. */
+const NATIVE_FIELD_NAME =
+  /^(?:avg_|enhanced_|total_)?(?:altitude|ascent|cadence|distance|timer_time)$/;
 
 export interface DecodedFit {
   messages: ParsedFit;
@@ -24,8 +28,17 @@ export function hasFitHeader(bytes: Uint8Array): boolean {
   );
 }
 
+/** Changes the first letter of each occurrence of `name`. */
+function renameField(bytes: Buffer, name: string): void {
+  let index = bytes.indexOf(name);
+  while (index !== -1) {
+    bytes.write('_', index);
+    index = bytes.indexOf(name, index);
+  }
+}
+
 /** Decodes everything after the header as records, whatever data size the header states. */
-function decodeRecords(bytes: Uint8Array): Promise<ParsedFit> {
+async function decodeRecords(bytes: Uint8Array): Promise<ParsedFit> {
   const { buffer } = new Uint8Array(bytes);
   const headerSize = bytes[0];
   new DataView(buffer).setUint32(
@@ -33,7 +46,20 @@ function decodeRecords(bytes: Uint8Array): Promise<ParsedFit> {
     bytes.length - headerSize,
     true,
   );
-  return new FitParser({ force: true, mode: 'list' }).parseAsync(buffer);
+  const parser = new FitParser({ force: true, mode: 'list' });
+  const messages = await parser.parseAsync(buffer);
+
+  // The parser replaces a native field with a developer field of the same name, whose unit can differ.
+  const conflictingNames = (messages.field_descriptions ?? [])
+    .map(description => description.field_name ?? '')
+    .filter(name => NATIVE_FIELD_NAME.test(name));
+  if (conflictingNames.length === 0) {
+    return messages;
+  }
+  new Set(conflictingNames).forEach(name =>
+    renameField(Buffer.from(buffer), name),
+  );
+  return parser.parseAsync(buffer);
 }
 
 /** Keeps the records that precede the first corrupt one. */

@@ -32,6 +32,24 @@ describe('FIT import', () => {
     expect(activity.points[0].eleM).toBe(120);
   });
 
+  it('ignores a developer field that has the name of a native field', async () => {
+    const records = encodeFit([RUN], { summaries: 'none' })
+      .slice(0, -2)
+      .fill(0, 4, 8);
+    // Each message is a definition followed by its data.
+    const fieldDescription = [
+      '400000ce0004000102010102020102030f07',
+      `00000002${Buffer.from('total_distance\0').toString('hex')}`,
+    ];
+    // The native total_distance is 3,100 m, and the developer field is 3.
+    const session = ['60000012000109048601000100', '00f0ba040003'];
+    const fit = Buffer.concat([
+      records,
+      Buffer.from([...fieldDescription, ...session].join(''), 'hex'),
+    ]);
+    expect(await parseContent(fit)).toMatchObject([{ distanceM: 3100 }]);
+  });
+
   it('reads a session without records', async () => {
     const fit = encodeFit([
       {
