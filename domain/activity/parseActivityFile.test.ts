@@ -95,7 +95,7 @@ describe('parseActivityFile', () => {
     await expect(parseActivityFile(file)).rejects.toThrow('couldn’t be opened');
   });
 
-  it('reports progress that rises to 1', async () => {
+  it('reports progress that never decreases', async () => {
     const fractions = [];
     await parseActivityFile(createZipWithSeveralActivities(), {
       onProgress: fraction => fractions.push(fraction),
@@ -103,7 +103,25 @@ describe('parseActivityFile', () => {
     expect(fractions).toEqual(
       fractions.toSorted((first, second) => first - second),
     );
-    expect(fractions.at(-1)).toBe(1);
+  });
+
+  it('reports a progress of 1 at the end', async () => {
+    const onProgress = vi.fn();
+    await parseActivityFile(FIT, { onProgress });
+    expect(onProgress).toHaveBeenLastCalledWith(1);
+  });
+
+  it('handles a pending cancellation before it decodes a large FIT file', async () => {
+    const file = createSampleFile(
+      'large.fit',
+      Buffer.concat([FIT.bytes], BYTES_PER_MB),
+    );
+    const controller = new AbortController();
+    const onProgress = vi.fn(() => setTimeout(() => controller.abort()));
+    await expect(
+      parseActivityFile(file, { signal: controller.signal, onProgress }),
+    ).rejects.toMatchObject({ code: 'cancelled' });
+    expect(onProgress).not.toHaveBeenCalledWith(1);
   });
 
   it.each([TCX, GZIP, ZIP])(

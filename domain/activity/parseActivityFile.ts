@@ -116,7 +116,10 @@ async function readActivities(
 ): Promise<Activity[]> {
   switch (await detectFileFormat(file)) {
     case 'fit':
-      return createActivities(await readFit(file), file.name);
+      return createActivities(
+        await readFit(file, context.reportProgress),
+        file.name,
+      );
     case 'gpx':
       return createActivities(
         await readGpx(file, context.reportProgress),

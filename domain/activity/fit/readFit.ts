@@ -1,8 +1,10 @@
 import type { ParsedFit } from 'fit-file-parser';
 import type { Sport } from '../../../model/activity';
 import type { ReadableFile } from '../../../model/readableFile';
+import { waitForTimeout } from '../../waitForTimeout';
 import { ActivityFileError } from '../ActivityFileError';
 import { BYTES_PER_MB, MAX_FIT_SIZE_MB } from '../importLimits';
+import type { ProgressReporter } from '../progressReporter';
 import { readFileRange } from '../readFileChunks';
 import { createRecording, type Recording, type Sample } from '../Recording';
 import { parseSportName } from '../sport';
@@ -12,6 +14,9 @@ import { readFitSamples, convertToEpochSeconds } from './readFitSamples';
 type FitSession = NonNullable<ParsedFit['sessions']>[number];
 
 const UNSPECIFIC_SPORTS = ['generic', 'all', 'multisport'];
+/** Decoding a larger file blocks the thread noticeably, so the screen first gets a few frames. */
+const MAX_IMMEDIATE_SIZE_BYTES = 128 * 1024;
+const RENDER_DELAY_MS = 50;
 
 function readSport({
   sport = 'generic',
@@ -83,10 +88,17 @@ function readRecordings({ messages, isTruncated }: DecodedFit): Recording[] {
 }
 
 /** Returns one recording for each session, or for each chained file that has no session. */
-export async function readFit(file: ReadableFile): Promise<Recording[]> {
+export async function readFit(
+  file: ReadableFile,
+  reportProgress: ProgressReporter,
+): Promise<Recording[]> {
   if (file.sizeBytes > MAX_FIT_SIZE_MB * BYTES_PER_MB) {
     throw new ActivityFileError('fitTooLarge');
   }
   const bytes = await readFileRange(file, 0, file.sizeBytes);
+  if (bytes.length > MAX_IMMEDIATE_SIZE_BYTES) {
+    await waitForTimeout(RENDER_DELAY_MS);
+    await reportProgress(0);
+  }
   return (await decodeFitFiles(bytes)).flatMap(readRecordings);
 }
