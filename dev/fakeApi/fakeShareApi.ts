@@ -40,7 +40,11 @@ export function createFakeShareApi(
           new FakeSyncTables(backend, userId).listPlaylistRows(),
         )
         .find(({ playlist }) => playlist?.shareId === shareId);
-      return createPublicPlaylist(requirePlaylist(row?.playlist), songsById);
+      return createPublicPlaylist(
+        requirePlaylist(row?.playlist),
+        songsById,
+        new Set(),
+      );
     },
   };
 }

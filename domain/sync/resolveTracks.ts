@@ -1,4 +1,4 @@
-/** A track's media and privacy come from the catalogue at the time of reading, never from a client. */
+/** A track's media comes from the catalogue at the time of reading, never from a client. */
 import {
   publicPlaylistSchema,
   type Playlist,
@@ -25,30 +25,32 @@ export function resolveOwnPlaylist(
 ): Playlist {
   return {
     ...playlist,
-    tracks: playlist.tracks.map(track => {
-      const song = songs.get(track.songId);
-      return song ? resolveTrack(track, song) : track;
-    }),
+    tracks: playlist.tracks.map(track => resolveTrack(track, songs)),
   };
 }
 
-/** A song that is missing from `songs` may have been private, so its track is redacted too. */
+/** Redacts each track that is in `uploadIds` or that its owner's client marked as private. */
 export function createPublicPlaylist(
   playlist: Playlist,
   songs: SongsById,
+  uploadIds: ReadonlySet<string>,
 ): PublicPlaylist {
   return publicPlaylistSchema.parse({
     ...playlist,
-    tracks: playlist.tracks.map((track, index) => {
-      const song = songs.get(track.songId);
-      return song && !song.isPrivate
-        ? resolveTrack(track, song)
-        : redactTrack(track, index);
-    }),
+    tracks: playlist.tracks.map((track, index) =>
+      track.isPrivate || uploadIds.has(track.songId)
+        ? redactTrack(track, index)
+        : resolveTrack(track, songs),
+    ),
   });
 }
 
-function resolveTrack(track: Track, song: Song): Track {
+/** A track whose song is not in `songs` stays as it is stored, without media. */
+function resolveTrack(track: Track, songs: SongsById): Track {
+  const song = songs.get(track.songId);
+  if (!song) {
+    return track;
+  }
   const {
     isPrivate,
     previewUrl,

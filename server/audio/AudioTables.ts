@@ -22,6 +22,8 @@ interface FingerprintsTable {
 
 export interface AudioTables {
   audioFiles: AudioFilesTable;
+  /** Deleted uploads, whose titles stay private in the playlists that still have them. */
+  uploadTombstones: { songId: string; ownerId: string };
   fingerprints: FingerprintsTable;
   landmarks: { hash: number; frame: number; fingerprintId: number };
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { createMusicWav } from '../../test/audio/synthesizeMusic';
 import {
@@ -6,6 +7,7 @@ import {
 } from '../../test/factories/mutations';
 import { arrangeExportJob } from '../../test/server/arrangeExportJob';
 import { setUpExportServer } from '../../test/server/setUpExportServer';
+import { replaceSongWithTombstone } from '../audio/uploads/uploadRepository';
 import { saveIdentity } from './identityRepository';
 
 /** Tables that no request of `createFullAccount` leaves a row in. */
@@ -44,7 +46,9 @@ async function createFullAccount() {
   ]) {
     await transport.sendRequest(request);
   }
-  await saveIdentity(server.getContext().database, {
+  const { database } = server.getContext();
+  await replaceSongWithTombstone(database, userId, randomUUID());
+  await saveIdentity(database, {
     issuer: 'https://issuer.test',
     subject: userId,
     userId,

@@ -6,6 +6,7 @@ import { createSong } from '../../test/factories/song';
 import { insertSongs } from '../../test/server/insertSongs';
 import { setUpTestServer } from '../../test/server/setUpTestServer';
 import { createAccount } from '../../test/sync/createAccount';
+import { replaceSongWithTombstone } from '../audio/uploads/uploadRepository';
 import { parseAppLinksConfig } from './appLinks';
 
 const FINGERPRINT = Array(32).fill('AB').join(':');
@@ -69,12 +70,13 @@ describe('GET /share/:shareId', () => {
     expect(response.body).not.toMatch(secrets);
   });
 
-  it('reveals nothing of a private song that has been deleted', async () => {
-    const { song, url, secrets } = await sharePrivateSong();
-    await testServer.database
-      .deleteFrom('songs')
-      .where('id', '=', song.id)
-      .execute();
+  it('reveals nothing of a deleted upload, even when a client omits isPrivate', async () => {
+    const { account, song, url, secrets } = await sharePrivateSong();
+    await replaceSongWithTombstone(
+      testServer.database,
+      account.user.id,
+      song.id,
+    );
 
     const response = await testServer.server.inject(url);
 

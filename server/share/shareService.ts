@@ -7,6 +7,7 @@ import {
   NOT_AVAILABLE_MESSAGE,
   type ShareLink,
 } from '../../model/share';
+import { findUploadIds } from '../audio/uploads/uploadRepository';
 import type { Database } from '../database/Database';
 import {
   findPlaylist,
@@ -53,12 +54,14 @@ export async function findPublicPlaylist(
   shareId: string,
 ): Promise<PublicPlaylist | null> {
   const playlist = await findSharedPlaylist(database, shareId);
-  return (
-    playlist &&
-    createPublicPlaylist(
-      playlist,
-      await findTrackSongs(database, null, [playlist]),
-    )
+  if (!playlist) {
+    return null;
+  }
+  const songIds = playlist.tracks.map(track => track.songId);
+  return createPublicPlaylist(
+    playlist,
+    await findTrackSongs(database, null, [playlist]),
+    await findUploadIds(database, songIds),
   );
 }
 

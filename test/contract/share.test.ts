@@ -5,12 +5,10 @@ import { createPlaylist, createTrack } from '../factories/playlist';
 import { describeApiContract } from './describeApiContract';
 
 describeApiContract(({ createClient, signIn }) => {
-  async function sharePlaylist() {
+  async function sharePlaylist(track = createTrack({}, DEV_SONGS[0])) {
     const { api } = await signIn();
     const { playlist } = await api.sync.putPlaylist(
-      createPutRequest(
-        createPlaylist({ tracks: [createTrack({}, DEV_SONGS[0])] }),
-      ),
+      createPutRequest(createPlaylist({ tracks: [track] })),
     );
     const link = await api.share.createLink(playlist.id);
     return {
@@ -25,6 +23,19 @@ describeApiContract(({ createClient, signIn }) => {
     const { playlist, openLink } = await sharePlaylist();
 
     expect(await openLink()).toEqual(publicPlaylistSchema.parse(playlist));
+  });
+
+  it('keeps the title and artist of a song that is not in the catalogue', async () => {
+    const track = createTrack({ title: 'Withdrawn', artist: 'Former band' });
+    const { openLink } = await sharePlaylist(track);
+
+    expect((await openLink()).tracks).toEqual([track]);
+  });
+
+  it('redacts a track that is marked as private', async () => {
+    const { openLink } = await sharePlaylist(createTrack({ isPrivate: true }));
+
+    expect((await openLink()).tracks[0].title).toBe('Private track');
   });
 
   it('returns the same link for a playlist that is already shared', async () => {

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Upload } from '../../../model/upload';
 import { convertRowToSong, SONG_COLUMNS } from '../../catalog/songRepository';
 import type { Database } from '../../database/Database';
@@ -61,9 +62,27 @@ export async function updateSongTempo(
     .execute();
 }
 
-export async function deleteSong(
-  database: Database,
+export async function replaceSongWithTombstone(
+  transaction: Database,
+  ownerId: string,
   songId: string,
 ): Promise<void> {
-  await database.deleteFrom('songs').where('id', '=', songId).execute();
+  await transaction.deleteFrom('songs').where('id', '=', songId).execute();
+  await transaction
+    .insertInto('uploadTombstones')
+    .values({ songId, ownerId })
+    .execute();
+}
+
+/** Returns those of `songIds` that are or were an upload of any user. */
+export async function findUploadIds(
+  database: Database,
+  songIds: string[],
+): Promise<Set<string>> {
+  const { rows } = await sql<{ id: string }>`
+    SELECT id FROM songs WHERE id = ANY(${songIds}) AND owner_id IS NOT NULL
+    UNION ALL
+    SELECT song_id FROM upload_tombstones WHERE song_id = ANY(${songIds})
+  `.execute(database);
+  return new Set(rows.map(row => row.id));
 }

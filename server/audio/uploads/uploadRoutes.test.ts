@@ -10,6 +10,7 @@ import {
   synthesizeMusic,
 } from '../../../test/audio/synthesizeMusic';
 import { setUpTestServer } from '../../../test/server/setUpTestServer';
+import { findUploadIds } from './uploadRepository';
 
 vi.mock('node:fs/promises', { spy: true });
 
@@ -163,7 +164,17 @@ describe('my uploads', () => {
     expect(await countStoredItems()).toBe(0);
   });
 
-  it('deletes them with the account', async () => {
+  it('keeps the id of a deleted song marked as an upload', async () => {
+    const { song } = await keepFile(musicMp3);
+
+    await sendRequest('DELETE', `/uploads/${song.id}`, owner);
+
+    expect(await findUploadIds(testServer.database, [song.id])).toContain(
+      song.id,
+    );
+  });
+
+  it('deletes the song, its fingerprint and its files with the account', async () => {
     await keepFile(musicMp3);
     expect(await countStoredItems()).toBeGreaterThan(0);
 

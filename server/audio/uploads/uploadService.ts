@@ -14,9 +14,9 @@ import { hashFile } from '../songs/hashFile';
 import { correctTempo } from '../songs/SongTempo';
 import { storeSong, sumMediaBytes } from '../songs/storeSong';
 import {
-  deleteSong,
   findUploads,
   lockUploads,
+  replaceSongWithTombstone,
   updateSongTempo,
   type StoredUpload,
 } from './uploadRepository';
@@ -100,7 +100,7 @@ export function deleteUpload(
 ): Promise<void> {
   return changeUploads(database, userId, async (transaction, uploads) => {
     const { contentHash } = requireUpload(uploads, songId);
-    await deleteSong(transaction, songId);
+    await replaceSongWithTombstone(transaction, userId, songId);
     // If deleteFiles fails, the rollback keeps the song, so that the user can retry.
     await mediaStore.deleteFiles({ ownerId: userId, contentHash });
   });

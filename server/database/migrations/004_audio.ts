@@ -10,6 +10,12 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     CREATE INDEX ON audio_files (content_hash);
 
+    CREATE TABLE upload_tombstones (
+      song_id uuid PRIMARY KEY,
+      owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE
+    );
+    CREATE INDEX ON upload_tombstones (owner_id);
+
     CREATE TABLE fingerprints (
       id integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
       song_id uuid NOT NULL UNIQUE REFERENCES songs ON DELETE CASCADE,

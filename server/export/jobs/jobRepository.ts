@@ -1,5 +1,4 @@
 import { sql, type Selectable } from 'kysely';
-import type { Song } from '../../../model/song';
 import type { Database } from '../../database/Database';
 import { getExpiryTime } from '../../database/timestamps';
 import type { ExportTables, JobProgress } from '../ExportTables';
@@ -135,20 +134,14 @@ export async function markJobCancelled(
     .execute();
 }
 
-/** Covers every user's uploads, so that no request can pass one off as a catalogue song. */
-export async function findSongFlags(
+export async function findExplicitFlags(
   database: Database,
   songIds: string[],
-): Promise<Map<string, Pick<Song, 'explicit' | 'isPrivate'>>> {
+): Promise<Map<string, boolean>> {
   const rows = await database
     .selectFrom('songs')
-    .select(['id', 'explicit', 'ownerId'])
+    .select(['id', 'explicit'])
     .where('id', 'in', songIds)
     .execute();
-  return new Map(
-    rows.map(({ id, explicit, ownerId }) => [
-      id,
-      { explicit, isPrivate: ownerId !== null },
-    ]),
-  );
+  return new Map(rows.map(({ id, explicit }) => [id, explicit]));
 }

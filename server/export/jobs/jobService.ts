@@ -8,6 +8,7 @@ import {
   STREAMING_SERVICE_NAMES,
   type StreamingService,
 } from '../../../model/streamingService';
+import { findUploadIds } from '../../audio/uploads/uploadRepository';
 import type { ServerContext } from '../../ServerContext';
 import { lockConnection } from '../connections/connectionRepository';
 import { findOwnerId, type Caller } from '../connections/ownerService';
@@ -15,8 +16,8 @@ import { requireProvider } from '../exportProviders';
 import type { JobTrack } from '../ExportTables';
 import type { ExportQueue } from './ExportQueue';
 import {
+  findExplicitFlags,
   findJob,
-  findSongFlags,
   insertOrResumeJob,
   markJobCancelled,
   type JobRow,
@@ -103,15 +104,14 @@ async function prepareTracks(
   { database }: ServerContext,
   tracks: ExportTrack[],
 ): Promise<JobTrack[]> {
-  const flagsBySongId = await findSongFlags(
-    database,
-    tracks.map(({ songId }) => songId),
-  );
+  const songIds = tracks.map(({ songId }) => songId);
+  const uploadIds = await findUploadIds(database, songIds);
+  const explicitFlags = await findExplicitFlags(database, songIds);
   return tracks.map(({ isPrivate, ...track }) => {
-    const flags = flagsBySongId.get(track.songId.toLowerCase());
-    return isPrivate || flags?.isPrivate
+    const songId = track.songId.toLowerCase();
+    return isPrivate || uploadIds.has(songId)
       ? { ...track, title: '', artist: '', isrc: null }
-      : { ...track, explicit: flags?.explicit };
+      : { ...track, explicit: explicitFlags.get(songId) };
   });
 }
 
