@@ -73,6 +73,8 @@ export const generateResponseSchema = z.object({
   appliedToleranceBpm: z.int(),
   /** The required time that the tracks do not cover. */
   shortfallS: z.int().nonnegative(),
+  /** The number of songs that only the artist spacing rule kept out of a short playlist. */
+  blockedSongCount: z.int().nonnegative(),
 });
 export type GenerateResponse = z.infer<typeof generateResponseSchema>;
 

@@ -57,6 +57,8 @@ export const playlistSchema = publicPlaylistSchema.extend({
   appliedToleranceBpm: z.int().nullable().default(null),
   /** The time for which the last generation found no songs. */
   shortfallS: z.int().nonnegative().default(0),
+  /** The number of songs that only the artist spacing rule kept out of that time. */
+  blockedSongCount: z.int().nonnegative().default(0),
   updatedAt: z.iso.datetime({ offset: true }),
   /** On a conflict copy, the id of the version that won. The server sets it; a client can only clear it. */
   conflictOfId: z.uuid().nullable().default(null),

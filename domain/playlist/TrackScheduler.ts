@@ -1,5 +1,6 @@
 import type { GenerateResponse } from '../../model/generation';
 import { MAX_TRACK_COUNT } from '../../model/playlist';
+import type { Song } from '../../model/song';
 import type { Track } from '../../model/track';
 import { TimeSlicer } from '../TimeSlicer';
 import { createTrack } from './createTrack';
@@ -26,6 +27,8 @@ export class TrackScheduler {
   private readonly draft: PlaylistDraft;
   private readonly filterCandidates: CandidateFilter;
   private readonly timeSlicer = new TimeSlicer(TIME_SLICE_MS);
+  /** The songs that would have filled an empty slot without the spacing rule. */
+  private readonly blockedSongs = new Set<Song>();
   private appliedToleranceBpm: number;
 
   constructor(
@@ -40,19 +43,25 @@ export class TrackScheduler {
   }
 
   /** Returns the inserted track, or null when no song fits or the playlist is at its limit. */
-  async fillSlot(location: Omit<Slot, 'startS'>): Promise<Track | null> {
+  async fillSlot(
+    location: Pick<Slot, 'position' | 'segmentRef' | 'remainingS'>,
+  ): Promise<Track | null> {
     const { context, draft } = this;
     if (draft.tracks.length >= MAX_TRACK_COUNT) {
       return null;
     }
-    const startS = getTotalS(draft.tracks.slice(0, location.position));
-    const slot = { ...location, startS };
+    const slot = {
+      ...location,
+      startS: getTotalS(draft.tracks.slice(0, location.position)),
+      blockedArtistIds: draft.getNearbyArtistIds(location.position),
+    };
     const candidate = context.ranker.findBestCandidate(
       this.filterCandidates(await selectCandidates(context, draft, slot)),
       draft,
       slot,
     );
     if (!candidate) {
+      await this.recordBlockedSongs(slot);
       return null;
     }
     const scores = context.ranker.getTrackScores(candidate);
@@ -91,7 +100,24 @@ export class TrackScheduler {
       totalS: getTotalS(tracks),
       appliedToleranceBpm: this.appliedToleranceBpm,
       shortfallS: getShortfallS(request, tracks),
+      blockedSongCount: this.countBlockedSongs(),
     };
+  }
+
+  /** Versions of a song count once, and a song that a later slot took does not count. */
+  countBlockedSongs(): number {
+    const unusedSongs = [...this.blockedSongs].filter(
+      song => !this.draft.hasVersionOf(song),
+    );
+    return new Set(unusedSongs.map(song => song.workKey)).size;
+  }
+
+  private async recordBlockedSongs(emptySlot: Slot): Promise<void> {
+    const candidates = await selectCandidates(this.context, this.draft, {
+      ...emptySlot,
+      blockedArtistIds: new Set(),
+    });
+    candidates.forEach(({ song }) => this.blockedSongs.add(song));
   }
 
   /** Returns the number of tracks inserted. */

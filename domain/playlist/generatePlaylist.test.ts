@@ -108,6 +108,24 @@ describe('matching', () => {
   );
 });
 
+describe('artist spacing', () => {
+  it('does not keep songs without an artist apart', async () => {
+    const songs = createSongs(9, { artist: '', artistIds: [] });
+
+    expect((await generateFromSongs(songs)).shortfallS).toBe(0);
+  });
+
+  it('counts the songs that it kept out of a short playlist', async () => {
+    const songs = createSongs(9, { artistIds: ['only artist'] });
+
+    expect((await generateFromSongs(songs)).blockedSongCount).toBe(8);
+  });
+
+  it('counts none when the songs ran out', async () => {
+    expect((await generateFromSongs(createSongs(2))).blockedSongCount).toBe(0);
+  });
+});
+
 describe('length', () => {
   it('fills a 24-hour run', async () => {
     const { totalS } = await generateFromSongs(createSongs(500), {

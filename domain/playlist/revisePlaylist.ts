@@ -102,7 +102,12 @@ async function spliceTracks(
     insertedCount += 1;
   }
   if (insertedCount === 0 || insertedCount < removeCount) {
-    throw new ApiError('not_found', 'No other song fits here; widen genres.');
+    throw new ApiError(
+      'not_found',
+      scheduler.countBlockedSongs() > 0
+        ? 'Every other song that fits here is by an artist who plays nearby.'
+        : 'No other song fits here; widen genres.',
+    );
   }
 
   // A shorter song must not leave a complete playlist short. One that the user shortened stays so.

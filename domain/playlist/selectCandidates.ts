@@ -55,7 +55,6 @@ async function selectAtTolerance(
 ): Promise<Candidate[]> {
   const { pool, request } = context;
   const buckets = getMatchingBuckets(getSlotBpmRange(request, slot), rule);
-  const nearbyArtistIds = draft.getNearbyArtistIds(slot.position);
   const verified: Candidate[] = [];
   const unverified: Candidate[] = [];
 
@@ -65,7 +64,7 @@ async function selectAtTolerance(
       if (
         candidate &&
         !draft.hasVersionOf(song) &&
-        !song.artistIds.some(id => nearbyArtistIds.has(id))
+        !song.artistIds.some(id => slot.blockedArtistIds.has(id))
       ) {
         (song.verified ? verified : unverified).push(candidate);
       }

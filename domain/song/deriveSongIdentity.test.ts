@@ -72,6 +72,8 @@ describe('deriveSongIdentity', () => {
     ['Tides;Gull', ['tides', 'gull']],
     ['Tides Featuring Gull & Tern', ['tides', 'gull', 'tern']],
     ['Salt, Sand & Sea', ['salt sand and sea']],
+    ['', []],
+    ['Unknown Artist', []],
   ])('reads the credit %j as %j', (artist, expectedIds) => {
     expect(deriveIdentity('Harbour', artist).artistIds).toEqual(expectedIds);
   });

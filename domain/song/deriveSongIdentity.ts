@@ -6,6 +6,8 @@ import { splitArtistCredit } from './splitArtistCredit';
 
 /** Normalization can lengthen a name, and an id has to fit `artistSchema` and an index entry. */
 const MAX_ARTIST_ID_LENGTH = 200;
+/** CD rippers write these credits when the artist is not known. */
+const PLACEHOLDER_ARTIST_IDS = ['unknown', 'unknown artist', 'various artists'];
 
 export interface SongIdentity {
   /** Every artist in the credit and the title, the main one first. */
@@ -28,7 +30,7 @@ export function deriveSongIdentity({
   const artistsById = new Map<string, Artist>();
   for (const name of [...splitArtistCredit(artist), ...featuredArtists]) {
     const id = deriveArtistId(name);
-    if (!artistsById.has(id)) {
+    if (!artistsById.has(id) && !PLACEHOLDER_ARTIST_IDS.includes(id)) {
       artistsById.set(id, { id, name });
     }
   }

@@ -73,7 +73,6 @@ function createSongInput(song: PreparedSong, origin: SongOrigin): SongInput {
       cleanName(tags.title) ||
       cleanName(path.parse(origin.fileName).name) ||
       'Untitled',
-    // A placeholder would make all untagged songs one artist, whom playlists keep apart.
     artist: cleanName(tags.artist),
     genres: tags.genres,
     isrc: tags.isrc,
