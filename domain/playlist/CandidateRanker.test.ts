@@ -1,5 +1,5 @@
 import type { Song } from '../../model/song';
-import { createSongs } from '../../test/factories/generation';
+import { createSegments, createSongs } from '../../test/factories/generation';
 import { createSong } from '../../test/factories/song';
 import {
   generateFromSongs,
@@ -17,6 +17,28 @@ describe('ranking', () => {
     });
 
     expect(await measureShare(ballads, createSongs(20), RUN)).toBe(0);
+  });
+
+  it.each([
+    'Santa on a Scooter',
+    'Harbour (In the Style of Tides)',
+    'Harbour - Reprise',
+  ])('keeps the novelty title %j out of a run', async title => {
+    const novelty = createSong({ title, energy: 1, popularity: 100 });
+
+    expect(await measureShare([novelty], createSongs(20), RUN)).toBe(0);
+  });
+
+  it('keeps a skit out of a segment that it fits exactly', async () => {
+    const skit = createSong({ title: 'Skit', durationS: 60 });
+    const segments = createSegments([{ durationS: 60, bpm: 160 }]);
+
+    expect(
+      await measureShare([skit], createSongs(3, { durationS: 240 }), {
+        mode: 'ride',
+        segments,
+      }),
+    ).toBe(0);
   });
 
   it('prefers a direct match to half time', async () => {

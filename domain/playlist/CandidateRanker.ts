@@ -34,7 +34,8 @@ const WEIGHTS = {
   popularity: 3,
   /** With the energy that it lacks, this outweighs a favoured artist. */
   workoutBallad: -5,
-  novelty: -8,
+  /** Outweighs a boundary fit, at which intros and skits would win short segments. */
+  novelty: -20,
   genreBalance: 3,
   boundaryFit: 2,
   tempoFit: 1.5,

@@ -11,16 +11,20 @@ const GENRE_SIMILARITY_SHARE = 0.4;
 /** Just below the score of a song without features. */
 const MAX_BALLAD_SCORE = 0.45;
 
-const NOVELTY_TITLE =
-  /\b(?:christmas|xmas|santa claus|jingle bell|sleigh|navidad|weihnacht|happy birthday|karaoke|medley|interlude|skit\b|intro\b|outro\b)/i;
+const SEASONAL_TITLE =
+  /\b(?:christmas|xmas|santa\b|jingle|sleigh|rudolph|reindeer|snowman|mistletoe|let it snow|winter wonderland|(?:silent|holy) night|deck the hall|drummer boy|noël|navidad|weihnacht|halloween|happy birthday)/i;
+const IMITATION_TITLE =
+  /\b(?:karaoke|backing track|originally performed|in the style of|parody|ringtone)\b/i;
+const FRAGMENT_TITLE =
+  /\b(?:medley|interlude|skit|intro|outro|reprise|overture|snippet|background score)\b/i;
+const NOVELTY_TITLES = [SEASONAL_TITLE, IMITATION_TITLE, FRAGMENT_TITLE];
 
 export function isBallad(song: Song): boolean {
   return scoreWorkoutEnergy(song) < MAX_BALLAD_SCORE;
 }
 
-/** Returns true for seasonal songs, karaoke, medleys and interludes. */
 export function isNovelty({ title }: Song): boolean {
-  return NOVELTY_TITLE.test(title);
+  return NOVELTY_TITLES.some(pattern => pattern.test(title));
 }
 
 /** Returns the similarity to the nearest seed, so that unlike seeds each attract their own songs. */

@@ -5,6 +5,7 @@ const SONG = { title: 'Harbour', artist: 'Tides' };
 describe('hasExcludedContent', () => {
   it.each([
     { labels: ["Children's Music"] },
+    { labels: ['disney'] },
     { labels: ['comedy'] },
     { speechiness: 0.9 },
     { title: 'Soft White Noise for Sleep' },

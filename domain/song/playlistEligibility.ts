@@ -4,7 +4,7 @@ const MAX_DURATION_S = 600;
 const MAX_SPEECHINESS = 0.66;
 
 const EXCLUDED_LABEL =
-  /\b(?:children|childrens|kids|nursery|lullab(?:y|ies)|comedy|sleep|white noise|asmr|spoken|speech|audiobook|podcast)\b/i;
+  /\b(?:children|childrens|kids|disney|nursery|lullab(?:y|ies)|comedy|sleep|white noise|asmr|spoken|speech|audiobook|podcast)\b/i;
 /** "White noise" alone is also a song title, so it counts only beside other words. */
 const EXCLUDED_NAME =
   /\b(?:(?:white|pink|brown) noise(?=:| \w)|\w (?:white|pink|brown) noise|(?:rain|nature|ocean|sleep|fan|womb) (?:sounds?|noise)|asmr|binaural|sound effects?|nursery rhymes?|kidz bop|\d+ ?hz)\b/i;
