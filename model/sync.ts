@@ -99,7 +99,7 @@ export type PutRecordResponse = z.infer<typeof putRecordResponseSchema>;
 export const syncQuerySchema = z.object({
   since: z
     .string()
-    .regex(/^\d{0,15}$/, 'must be the cursor of an earlier response')
+    .regex(/^\d{0,15}$/, 'since: must be the cursor of an earlier response')
     .optional(),
 });
 

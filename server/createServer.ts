@@ -2,7 +2,6 @@ import compress from '@fastify/compress';
 import Fastify from 'fastify';
 import {
   serializerCompiler,
-  validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import { registerAudioRoutes } from './audio/audioRoutes';
@@ -13,6 +12,7 @@ import { registerCatalogRoutes } from './catalog/catalogRoutes';
 import { scheduleRowExpiry } from './database/rowExpiry';
 import { registerExportRoutes } from './export/exportRoutes';
 import { registerGenerationRoutes } from './generation/generationRoutes';
+import { compileValidator } from './http/compileValidator';
 import { handleError } from './http/errorHandler';
 import { registerGracefulShutdown } from './http/gracefulShutdown';
 import { registerHealthRoute } from './http/healthRoute';
@@ -55,7 +55,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     logger: server.log,
   };
 
-  server.setValidatorCompiler(validatorCompiler);
+  server.setValidatorCompiler(compileValidator);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);
   registerJsonParser(server);

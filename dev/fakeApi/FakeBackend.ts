@@ -7,7 +7,6 @@ import {
 } from '../../services/KeyValueStore';
 import { ListenerSet } from '../../services/ListenerSet';
 import type { NetworkMonitor } from '../../services/NetworkMonitor';
-import type { z } from 'zod';
 
 export interface FakeBackendOptions {
   /** Where the dev process serves media and the web client. */
@@ -69,18 +68,6 @@ export class FakeBackend {
   deleteUser(userId: string): void {
     removeKeysWithPrefix(this.options.serverStore, `${userId}/`);
   }
-}
-
-/** Validates a request as the server does. */
-export function parseRequest<Schema extends z.ZodType>(
-  schema: Schema,
-  request: unknown,
-): z.output<Schema> {
-  const result = schema.safeParse(request);
-  if (!result.success) {
-    throw new ApiError('invalid_request', result.error.issues[0].message);
-  }
-  return result.data;
 }
 
 /** The error of a feature that only the real server has. */

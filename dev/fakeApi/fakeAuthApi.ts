@@ -6,14 +6,11 @@ import {
   verifyRequestSchema,
 } from '../../model/auth';
 import { ApiError } from '../../model/errors';
+import { parseRequest } from '../../model/parseRequest';
 import { DEFAULT_PROFILE, type User } from '../../model/user';
 import type { AuthApi } from '../../services/api/AuthApi';
 import { FAKE_SIGN_IN_CODE } from '../devSettings';
-import {
-  createServerRequiredError,
-  parseRequest,
-  type FakeBackend,
-} from './FakeBackend';
+import { createServerRequiredError, type FakeBackend } from './FakeBackend';
 
 export function createFakeAuthApi(backend: FakeBackend): AuthApi {
   const emailsWithCode = new Set<string>();

@@ -7,9 +7,10 @@ import {
   reviseRequestSchema,
   songCountRequestSchema,
 } from '../../model/generation';
+import { parseRequest } from '../../model/parseRequest';
 import type { Song } from '../../model/song';
 import type { GenerationApi } from '../../services/api/GenerationApi';
-import { parseRequest, type FakeBackend } from './FakeBackend';
+import type { FakeBackend } from './FakeBackend';
 
 export function createFakeGenerationApi(
   backend: FakeBackend,

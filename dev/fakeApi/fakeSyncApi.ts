@@ -12,6 +12,7 @@ import {
 import { resolveOwnPlaylist } from '../../domain/sync/resolveTracks';
 import { selectChangePage } from '../../domain/sync/selectChangePage';
 import { ApiError } from '../../model/errors';
+import { parseRequest } from '../../model/parseRequest';
 import type { Playlist } from '../../model/playlist';
 import { NOT_AVAILABLE_MESSAGE } from '../../model/share';
 import type { Song } from '../../model/song';
@@ -24,7 +25,7 @@ import {
   type PutRecordRequest,
 } from '../../model/sync';
 import type { SyncApi } from '../../services/api/SyncApi';
-import { parseRequest, type FakeBackend } from './FakeBackend';
+import type { FakeBackend } from './FakeBackend';
 import {
   openUserTables,
   type FakeSyncTables,

@@ -1,5 +1,6 @@
 /** The server's validation and conflict rules for records. */
 import { ApiError } from '../../model/errors';
+import { parseRequest } from '../../model/parseRequest';
 import { rideSchema } from '../../model/ride';
 import {
   DEFAULT_RUN_SETTINGS,
@@ -105,15 +106,8 @@ function parseChanges({
     return null;
   }
   const { schema, defaults } = DEFINITION_BY_KIND[kind];
-  const result = schema.safeParse({ ...defaults, ...value });
-  if (!result.success) {
-    const [{ path, message }] = result.error.issues;
-    throw new ApiError(
-      'invalid_request',
-      `value.${path.join('.')}: ${message}`,
-    );
-  }
+  const fields = parseRequest(schema, { ...defaults, ...value });
   return Object.fromEntries(
-    Object.entries(result.data).filter(([name]) => name in value),
+    Object.entries(fields).filter(([name]) => name in value),
   );
 }

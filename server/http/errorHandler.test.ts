@@ -26,13 +26,19 @@ describe('handleError', () => {
     ]);
   });
 
-  it('names the invalid field', async () => {
+  it("sends a schema's message for the user as it is", async () => {
     const response = await postCodeRequest('{"email": "runner"}');
 
     expect(response.json()).toEqual({
       code: 'invalid_request',
-      message: 'email: Enter an email address like name@example.com.',
+      message: 'Enter an email address like name@example.com.',
     });
+  });
+
+  it('names the invalid field where the schema has no message', async () => {
+    const response = await postCodeRequest('{"email": 1}');
+
+    expect(response.json().message).toMatch(/^email: .*expected string/);
   });
 
   it.each([

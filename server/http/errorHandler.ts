@@ -1,5 +1,4 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import {
   ApiError,
   STATUS_BY_ERROR_CODE,
@@ -52,11 +51,6 @@ function convertToApiError(error: FastifyError): ApiError {
   }
   const isClientError =
     error.statusCode !== undefined && error.statusCode < 500;
-  if (hasZodFastifySchemaValidationErrors(error)) {
-    const [{ instancePath, message }] = error.validation;
-    const fieldName = instancePath.slice(1).replaceAll('/', '.') || 'request';
-    return new ApiError('invalid_request', `${fieldName}: ${message}`);
-  }
   return isClientError
     ? new ApiError('invalid_request', "That request couldn't be read.")
     : new ApiError('internal_error', UNEXPECTED_ERROR_MESSAGE);
