@@ -39,11 +39,19 @@ export async function findSessionUserId(
   return row?.userId ?? null;
 }
 
-export function findRefreshToken(
-  database: Database,
+/** Locks the token's session first, so that the result holds until `transaction` ends. */
+export async function lockRefreshToken(
+  transaction: Database,
   tokenHash: string,
 ): Promise<RefreshTokenRow | undefined> {
-  return database
+  await transaction
+    .selectFrom('sessions')
+    .innerJoin('refreshTokens', 'sessionId', 'sessions.id')
+    .select('sessions.id')
+    .where('tokenHash', '=', tokenHash)
+    .forUpdate('sessions')
+    .execute();
+  return transaction
     .selectFrom('refreshTokens')
     .select(['tokenHash', 'sessionId', 'generation'])
     .where('tokenHash', '=', tokenHash)
@@ -74,28 +82,19 @@ export async function deleteRefreshTokensBefore(
     .execute();
 }
 
-export function deleteSession(
-  database: Database,
+/** Deletes the tokens too, because a token that outlives its session means a deleted account. */
+export async function deleteSession(
+  transaction: Database,
   sessionId: string,
 ): Promise<void> {
-  return database.transaction().execute(async transaction => {
-    // A token that outlives its session means a deleted account. The lock keeps a concurrent
-    // refresh from inserting one between the two deletions.
-    await transaction
-      .selectFrom('sessions')
-      .select('id')
-      .where('id', '=', sessionId)
-      .forUpdate()
-      .execute();
-    await transaction
-      .deleteFrom('refreshTokens')
-      .where('sessionId', '=', sessionId)
-      .execute();
-    await transaction
-      .deleteFrom('sessions')
-      .where('id', '=', sessionId)
-      .execute();
-  });
+  await transaction
+    .deleteFrom('refreshTokens')
+    .where('sessionId', '=', sessionId)
+    .execute();
+  await transaction
+    .deleteFrom('sessions')
+    .where('id', '=', sessionId)
+    .execute();
 }
 
 export async function deleteSessionsWithoutTokens(

@@ -12,9 +12,9 @@ import { createRandomToken } from './secrets';
 import {
   deleteRefreshTokensBefore,
   deleteSession,
-  findRefreshToken,
   insertRefreshToken,
   insertSession,
+  lockRefreshToken,
 } from './sessionRepository';
 
 export async function createSession(
@@ -38,38 +38,48 @@ export async function createSession(
  * Rotates `refreshToken`. The successor is a keyed hash of the token, and a token stays valid until
  * its successor is used. Concurrent calls, and a retry after a lost response, thus get the same one.
  */
-export async function refreshSession(
+export function refreshSession(
   { database, secrets }: ServerContext,
   refreshToken: string,
 ): Promise<Tokens> {
-  const row = await findRefreshToken(database, secrets.hashValue(refreshToken));
-  if (!row) {
-    throw new ApiError('session_expired', SESSION_EXPIRED_MESSAGE);
-  }
-  const { sessionId, generation } = row;
-  if (sessionId === null) {
-    throw new ApiError('account_deleted', ACCOUNT_DELETED_MESSAGE);
-  }
+  return database.transaction().execute(async transaction => {
+    const row = await lockRefreshToken(
+      transaction,
+      secrets.hashValue(refreshToken),
+    );
+    if (!row) {
+      throw new ApiError('session_expired', SESSION_EXPIRED_MESSAGE);
+    }
+    const { sessionId, generation } = row;
+    if (sessionId === null) {
+      throw new ApiError('account_deleted', ACCOUNT_DELETED_MESSAGE);
+    }
 
-  const successorToken = secrets.hashValue(`successor ${refreshToken}`);
-  await insertRefreshToken(database, {
-    tokenHash: secrets.hashValue(successorToken),
-    sessionId,
-    generation: generation + 1,
+    const successorToken = secrets.hashValue(`successor ${refreshToken}`);
+    await insertRefreshToken(transaction, {
+      tokenHash: secrets.hashValue(successorToken),
+      sessionId,
+      generation: generation + 1,
+    });
+    await deleteRefreshTokensBefore(transaction, sessionId, generation);
+    return {
+      accessToken: await signAccessToken(secrets, sessionId),
+      refreshToken: successorToken,
+    };
   });
-  await deleteRefreshTokensBefore(database, sessionId, generation);
-  return {
-    accessToken: await signAccessToken(secrets, sessionId),
-    refreshToken: successorToken,
-  };
 }
 
-export async function endSession(
+export function endSession(
   { database, secrets }: ServerContext,
   refreshToken: string,
 ): Promise<void> {
-  const row = await findRefreshToken(database, secrets.hashValue(refreshToken));
-  if (row?.sessionId) {
-    await deleteSession(database, row.sessionId);
-  }
+  return database.transaction().execute(async transaction => {
+    const row = await lockRefreshToken(
+      transaction,
+      secrets.hashValue(refreshToken),
+    );
+    if (row?.sessionId) {
+      await deleteSession(transaction, row.sessionId);
+    }
+  });
 }

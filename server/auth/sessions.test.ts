@@ -1,7 +1,10 @@
 import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
+import { sql } from 'kysely';
+import { createPutRequest } from '../../test/factories/mutations';
 import { setUpTestServer } from '../../test/server/setUpTestServer';
+import { deleteUser } from './userRepository';
 
 const testServer = setUpTestServer();
 
@@ -170,5 +173,53 @@ describe('DELETE /me', () => {
     expect(await refreshTokens(otherUser.refreshToken)).toHaveProperty(
       'accessToken',
     );
+  });
+});
+
+describe('a request during account deletion', () => {
+  /** Commits the deletion of `userId` once the request waits for one of its locks. */
+  async function sendDuringDeletion(userId, sendRequest) {
+    const { database } = testServer;
+    let result;
+    await database.transaction().execute(async transaction => {
+      await deleteUser(transaction, userId);
+      result = sendRequest();
+      await vi.waitUntil(
+        async () => {
+          const { rows } = await sql`
+            SELECT FROM pg_stat_activity
+            WHERE datname = current_database() AND wait_event_type = 'Lock'
+          `.execute(database);
+          return rows.length > 0;
+        },
+        { timeout: 10_000 },
+      );
+    });
+    return result;
+  }
+
+  it('answers account_deleted to a refresh', async () => {
+    const { user, refreshToken } = await testServer.signIn();
+
+    const body = await sendDuringDeletion(user.id, () =>
+      refreshTokens(refreshToken),
+    );
+
+    expect(body.code).toBe('account_deleted');
+  });
+
+  it('answers unauthorized to a write', async () => {
+    const { user, headers } = await testServer.signIn();
+
+    const response = await sendDuringDeletion(user.id, async () =>
+      testServer.server.inject({
+        method: 'PUT',
+        url: '/playlists',
+        headers,
+        body: createPutRequest(),
+      }),
+    );
+
+    expect(response.json().code).toBe('unauthorized');
   });
 });

@@ -34,6 +34,20 @@ export async function findUserByIdentity(
   return row ? convertToUser(row) : null;
 }
 
+/** Locks the user's row until `transaction` ends. Returns false when the account no longer exists. */
+export async function lockUser(
+  transaction: Database,
+  userId: string,
+): Promise<boolean> {
+  const row = await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
 /** Every table with user data references `users` with ON DELETE CASCADE. */
 export async function deleteUser(
   database: Database,

@@ -18,10 +18,11 @@ import {
   type PutPlaylistRequest,
   type PutPlaylistResponse,
 } from '../../model/sync';
+import { runUserTransaction } from '../auth/runUserTransaction';
 import { findSongsByIds } from '../catalog/songRepository';
 import type { Database } from '../database/Database';
 import type { ServerContext } from '../ServerContext';
-import { runMutation, runUserTransaction } from '../sync/changeRepository';
+import { runMutation } from '../sync/changeRepository';
 import type { MutationOutcome } from '../sync/SyncTables';
 import { truncatePage } from '../sync/truncatePage';
 import {

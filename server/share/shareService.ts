@@ -8,6 +8,7 @@ import {
   type ShareLink,
 } from '../../model/share';
 import { findUploadIds } from '../audio/uploads/uploadRepository';
+import { runUserTransaction } from '../auth/runUserTransaction';
 import type { Database } from '../database/Database';
 import {
   findPlaylist,
@@ -16,7 +17,6 @@ import {
 } from '../playlists/playlistRepository';
 import { findTrackSongs } from '../playlists/playlistService';
 import type { ServerContext } from '../ServerContext';
-import { runUserTransaction } from '../sync/changeRepository';
 
 const SHARE_ID_LENGTH_BYTES = 16;
 

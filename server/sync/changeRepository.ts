@@ -1,25 +1,11 @@
 import { sql } from 'kysely';
+import { runUserTransaction } from '../auth/runUserTransaction';
 import type { Database } from '../database/Database';
 import { getExpiryTime } from '../database/timestamps';
 import type { MutationOutcome } from './SyncTables';
 
 /** A later repeat has a stale `baseRevision`, so at worst it adds a conflict copy. */
 const MUTATION_LIFETIME_S = 180 * 24 * 3600;
-
-/**
- * Runs `write` in a transaction that holds the lock on the user's change counter. The user's changes
- * therefore commit in the order of their numbers, and a cursor never skips one.
- */
-export function runUserTransaction<Result>(
-  database: Database,
-  userId: string,
-  write: (transaction: Database) => Promise<Result>,
-): Promise<Result> {
-  return database.transaction().execute(async transaction => {
-    await addToChangeNumber(transaction, userId, 0);
-    return write(transaction);
-  });
-}
 
 /** Runs `write` as a user transaction, unless `mutationId` has run before. Returns the first outcome. */
 export function runMutation(
@@ -52,11 +38,21 @@ export function runMutation(
   });
 }
 
-export function allocateChangeNumber(
+export async function allocateChangeNumber(
   transaction: Database,
   userId: string,
 ): Promise<number> {
-  return addToChangeNumber(transaction, userId, 1);
+  const { changeNumber } = await transaction
+    .insertInto('changeCounters')
+    .values({ userId, changeNumber: 1 })
+    .onConflict(conflict =>
+      conflict.column('userId').doUpdateSet({
+        changeNumber: sql`change_counters.change_number + 1`,
+      }),
+    )
+    .returning('changeNumber')
+    .executeTakeFirstOrThrow();
+  return changeNumber;
 }
 
 /** Every change up to the returned number is committed. */
@@ -70,24 +66,6 @@ export async function findLatestChangeNumber(
     .where('userId', '=', userId)
     .executeTakeFirst();
   return row?.changeNumber ?? 0;
-}
-
-async function addToChangeNumber(
-  transaction: Database,
-  userId: string,
-  increment: number,
-): Promise<number> {
-  const { changeNumber } = await transaction
-    .insertInto('changeCounters')
-    .values({ userId, changeNumber: increment })
-    .onConflict(conflict =>
-      conflict.column('userId').doUpdateSet({
-        changeNumber: sql`change_counters.change_number + ${increment}`,
-      }),
-    )
-    .returning('changeNumber')
-    .executeTakeFirstOrThrow();
-  return changeNumber;
 }
 
 /** The change numbers above `afterNumber`, up to and including `lastNumber`. */

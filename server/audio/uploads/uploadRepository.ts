@@ -33,23 +33,6 @@ export async function findUploads(
   }));
 }
 
-/**
- * Makes the user's other upload changes, and the deletion of the account, wait until `transaction`
- * ends. Returns false when the account no longer exists.
- */
-export async function lockUploads(
-  transaction: Database,
-  userId: string,
-): Promise<boolean> {
-  const row = await transaction
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  return row !== undefined;
-}
-
 export async function updateSongTempo(
   database: Database,
   songId: string,

@@ -1,4 +1,3 @@
-import { SIGN_IN_REQUIRED_MESSAGE } from '../../../model/auth';
 import { ApiError } from '../../../model/errors';
 import {
   MAX_UPLOAD_COUNT,
@@ -7,6 +6,7 @@ import {
   type Upload,
   type UploadList,
 } from '../../../model/upload';
+import { runUserTransaction } from '../../auth/runUserTransaction';
 import type { Database } from '../../database/Database';
 import type { AudioContext } from '../AudioContext';
 import type { ReceivedFile } from '../receiveFile';
@@ -15,7 +15,6 @@ import { correctTempo } from '../songs/SongTempo';
 import { storeSong, sumMediaBytes } from '../songs/storeSong';
 import {
   findUploads,
-  lockUploads,
   replaceSongWithTombstone,
   updateSongTempo,
   type StoredUpload,
@@ -112,12 +111,9 @@ function changeUploads<Result>(
   userId: string,
   change: (transaction: Database, uploads: StoredUpload[]) => Promise<Result>,
 ): Promise<Result> {
-  return database.transaction().execute(async transaction => {
-    if (!(await lockUploads(transaction, userId))) {
-      throw new ApiError('unauthorized', SIGN_IN_REQUIRED_MESSAGE);
-    }
-    return change(transaction, await findUploads(transaction, userId));
-  });
+  return runUserTransaction(database, userId, async transaction =>
+    change(transaction, await findUploads(transaction, userId)),
+  );
 }
 
 function requireUpload(uploads: StoredUpload[], songId: string): StoredUpload {
