@@ -189,6 +189,18 @@ describe('sampling', () => {
     );
   });
 
+  it('does not sample an unknown genre', async () => {
+    const source = createMemorySongSource(createSongs(9));
+    const sampleSongs = vi.spyOn(source, 'sampleSongs');
+
+    await generatePlaylist(
+      source,
+      createRequest({ tuning: { genres: ['unknown'] } }),
+    );
+
+    expect(sampleSongs).not.toHaveBeenCalled();
+  });
+
   it('stops reading a large bucket in which no song matches', async () => {
     const songs = createSongs(2 * MAX_SAMPLE_LIMIT, { bpm: 162.3 });
 

@@ -1,4 +1,5 @@
 /** Decides which songs to read, and how many, before any track is chosen. */
+import { GENRE_IDS } from '../../model/genre';
 import type { Song } from '../../model/song';
 import type { Tuning } from '../../model/tuning';
 import { countValues } from '../math/countValues';
@@ -42,9 +43,10 @@ export function planStrata(
   if (tuning.privateSongsOnly) {
     return [];
   }
+  // An unknown genre has no songs and no index, so sampling it would read whole buckets.
   const genres =
     tuning.genres.length > 0
-      ? [...new Set(tuning.genres)]
+      ? GENRE_IDS.filter(genreId => tuning.genres.includes(genreId))
       : [null, ...getMainGenres(seedSongs)];
   return genres.flatMap(genre =>
     getPopularityBandOrders(tuning).map(popularityBands => ({
