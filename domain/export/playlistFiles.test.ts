@@ -51,6 +51,12 @@ describe('formatM3u8', () => {
 });
 
 describe('formatSongList', () => {
+  it('lists a song without an artist by its title', () => {
+    expect(formatSongList([createTrack({ title: 'Demo', artist: '' })])).toBe(
+      'Demo',
+    );
+  });
+
   it('keeps a pasted line from becoming a formula', () => {
     expect(
       formatSongList([createTrack({ artist: '=1+1', title: 'A\t=2' })]),

@@ -57,7 +57,7 @@ export function createFileName(title: string, extension: string): string {
 }
 
 function formatSongName({ artist, title }: Track): string {
-  return collapseWhitespace(`${artist} - ${title}`);
+  return collapseWhitespace(artist ? `${artist} - ${title}` : title);
 }
 
 function collapseWhitespace(text: string): string {
