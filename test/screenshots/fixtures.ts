@@ -1,4 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
 import { expect, test as e2eTest } from '../e2e/fixtures';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
@@ -11,10 +12,20 @@ const VIEWPORTS = [
   { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
 ];
 
+/** A string outside a Text renders in a browser, but not on a phone. react-native-web gives each Text a `dir`. */
+function findRawStrings(page: Page) {
+  return page.locator('#root div:not([dir], [dir=auto] *)').evaluateAll(views =>
+    views
+      .flatMap(view => [...view.childNodes])
+      .filter(node => node.nodeType === Node.TEXT_NODE)
+      .map(node => node.textContent),
+  );
+}
+
 export const test = e2eTest.extend<{
   captureScreen(name: string): Promise<void>;
 }>({
-  /** Saves the current screen in both themes and every viewport, and fails on a serious axe finding. */
+  /** Saves the current screen in both themes and every viewport, and fails on a raw string or a serious axe finding. */
   captureScreen: async ({ page }, provide) => {
     await page.addInitScript(() =>
       window.localStorage.setItem(
@@ -24,6 +35,7 @@ export const test = e2eTest.extend<{
     );
     const session = await page.context().newCDPSession(page);
     await provide(async name => {
+      expect.soft(await findRawStrings(page), name).toEqual([]);
       for (const colorScheme of ['light', 'dark'] as const) {
         await page.emulateMedia({ colorScheme });
         for (const { insets, ...viewport } of VIEWPORTS) {
