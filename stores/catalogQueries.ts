@@ -64,8 +64,9 @@ export function useFittingSongCount(
   tuning: Tuning,
 ): UseQueryResult<SongCountResponse> {
   const { api } = useServices();
+  const debouncedTarget = useDebouncedValue(target);
   const request = {
-    target: target && createGenerationTarget(target),
+    target: debouncedTarget && createGenerationTarget(debouncedTarget),
     tuning: useDebouncedValue(tuning),
   };
   return useQuery({

@@ -15,24 +15,36 @@ export function formatPopularity(popularity: number): string {
   return popularity < -STRONG_POPULARITY ? 'Deep cuts' : 'Less known';
 }
 
+/** The text of each setting. It is empty where the setting has no effect. */
+interface TuningTexts {
+  source: string;
+  genres: string;
+  artists: string;
+  tolerance: string;
+  seeds: string;
+  popularity: string;
+  explicitSongs: string;
+}
+
+export function describeTuning(tuning: Tuning): TuningTexts {
+  const genreNames = getGenres(tuning.genres).map(({ name }) => name);
+  const artistNames = tuning.artists.map(({ name }) => name);
+  const seedCount = tuning.seedSongIds.length;
+  return {
+    source: tuning.privateSongsOnly ? 'My music only' : '',
+    genres: formatNames(genreNames, 'genre') || 'All genres',
+    artists: formatNames(artistNames, 'artist'),
+    tolerance: `±${tuning.toleranceBpm} BPM`,
+    seeds: seedCount > 0 ? formatCount(seedCount, 'seed song') : '',
+    popularity:
+      tuning.popularity === 0 ? '' : formatPopularity(tuning.popularity),
+    explicitSongs: tuning.hideExplicit ? 'No explicit songs' : '',
+  };
+}
+
 /** Returns, for example, "Indie, Electronic · ±3 BPM · 2 seed songs". */
 export function formatTuning(tuning: Tuning): string {
-  const genreNames = getGenres(tuning.genres).map(({ name }) => name);
-  return [
-    tuning.privateSongsOnly && 'My music only',
-    formatNames(genreNames, 'genre') || 'All genres',
-    formatNames(
-      tuning.artists.map(({ name }) => name),
-      'artist',
-    ),
-    `±${tuning.toleranceBpm} BPM`,
-    tuning.seedSongIds.length > 0 &&
-      formatCount(tuning.seedSongIds.length, 'seed song'),
-    tuning.popularity !== 0 && formatPopularity(tuning.popularity),
-    tuning.hideExplicit && 'No explicit songs',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  return Object.values(describeTuning(tuning)).filter(Boolean).join(' · ');
 }
 
 function formatNames(names: string[], noun: string): string {

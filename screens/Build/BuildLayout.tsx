@@ -1,21 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import {
-  useEffect,
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
+import { ScrollPanel } from '../../components/ScrollPanel';
 import { showToast } from '../../components/ToastHost';
-import { TwoColumns } from '../../components/TwoColumns';
 import type { Playlist, PlaylistTarget } from '../../model/playlist';
 import type { Navigation } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
 import { useAbortController } from '../../stores/useAbortController';
-import { PanelFrame } from './PanelFrame';
+import { Column, Row } from '../../theme/layout';
+import { useLayoutSize } from '../../theme/useLayoutSize';
+import { ImportStatus } from './import/ImportStatus';
+import { TuningOverview } from './TuningOverview';
 import { TuningSummary } from './TuningSummary';
 import { UnsavedPlaylistNotice } from './UnsavedPlaylistNotice';
 
@@ -34,20 +32,18 @@ interface BuildLayoutProps extends PropsWithChildren {
   target: (Pick<PlaylistTarget, 'mode'> & Partial<PlaylistTarget>) | null;
   /** The name of the generated playlist. */
   title: string;
-  /** The large number or chart. A tablet shows it beside the controls. */
-  overview: ReactNode;
 }
 
-/** The frame of a mode's panel: its scrolling controls (`children`) above Tune and Generate. */
+/** The frame of a mode's panel: its scrolling controls (`children`) above Tune and Generate, or beside them on a tablet. */
 export function BuildLayout({
   target,
   title,
-  overview,
   children,
 }: BuildLayoutProps): ReactElement {
   const navigation = useNavigation<Navigation>();
   const { build, draft, playlistEditor } = useStores();
   const { createSignal } = useAbortController();
+  const { isWide } = useLayoutSize();
   const fullTarget = target && { ...UNUSED_TARGET_FIELDS, ...target };
 
   useEffect(() => build.setState({ target: fullTarget }));
@@ -74,6 +70,10 @@ export function BuildLayout({
     navigation.navigate('PlaylistDetail', { playlistId: playlist.id });
   }
 
+  function openTuning(): void {
+    navigation.navigate('Tuning');
+  }
+
   const generation = useMutation({
     mutationFn: generateDraft,
     onMutate: () => Keyboard.dismiss(),
@@ -81,43 +81,45 @@ export function BuildLayout({
       navigation.navigate('PlaylistDetail', { playlistId }),
   });
 
+  const footer = (
+    <>
+      <ImportStatus />
+      <ErrorNotice error={generation.error} />
+      <ButtonRow>
+        <Button icon="tune-variant" label="Tune" onPress={openTuning} />
+        <Button
+          grow
+          variant="primary"
+          label="Generate"
+          disabled={!fullTarget}
+          isLoading={generation.isPending}
+          onPress={() => fullTarget && generation.mutate(fullTarget)}
+        />
+      </ButtonRow>
+    </>
+  );
+
   return (
-    <PanelFrame
-      footer={
-        <>
-          <ErrorNotice error={generation.error} />
-          <TwoColumns
-            second={
-              <ButtonRow>
-                <Button
-                  icon="tune-variant"
-                  label="Tune"
-                  onPress={() => navigation.navigate('Tuning')}
-                />
-                <Button
-                  grow
-                  variant="primary"
-                  label="Generate"
-                  disabled={!fullTarget}
-                  isLoading={generation.isPending}
-                  onPress={() => fullTarget && generation.mutate(fullTarget)}
-                />
-              </ButtonRow>
-            }
-          />
-        </>
-      }
-    >
-      <TwoColumns
-        first={overview}
-        second={
-          <>
-            {children}
-            <TuningSummary onPress={() => navigation.navigate('Tuning')} />
+    <Row $grow $align="stretch">
+      <Column $grow>
+        <ScrollPanel footer={!isWide && footer}>
+          {children}
+          {!isWide && (
+            <>
+              <TuningSummary onPress={openTuning} />
+              <UnsavedPlaylistNotice />
+            </>
+          )}
+        </ScrollPanel>
+      </Column>
+      {isWide && (
+        <Column $grow>
+          <ScrollPanel footer={footer}>
             <UnsavedPlaylistNotice />
-          </>
-        }
-      />
-    </PanelFrame>
+            <TuningOverview target={fullTarget} onPress={openTuning} />
+          </ScrollPanel>
+        </Column>
+      )}
+    </Row>
   );
 }

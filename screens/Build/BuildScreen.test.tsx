@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import {
   getTotalDurationS,
   getTrackTempos,
@@ -204,5 +205,30 @@ describe('Run mode', () => {
 
       expect(screen.getByLabelText('177 BPM fast')).toBeOnTheScreen();
     });
+  });
+});
+
+describe('on a tablet', () => {
+  const phoneWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...phoneWindow, width: 1024 } }));
+  afterAll(() => Dimensions.set({ window: phoneWindow }));
+
+  it('recounts the fitting songs when the tempo changes', async () => {
+    await renderApp();
+    await screen.findByText('20 songs');
+
+    await pressByRole('radio', 'Bell');
+
+    expect(await screen.findByText('89 songs')).toBeOnTheScreen();
+  });
+
+  it('shows an applied setting beside the tempo', async () => {
+    await renderApp();
+    await pressButton(/Filters/);
+    await pressByRole('switch', /Hide explicit songs/);
+
+    await pressButton('Apply');
+
+    expect(await screen.findByText('No explicit songs')).toBeOnTheScreen();
   });
 });

@@ -52,26 +52,20 @@ export function GolfPanel(): ReactElement {
   const title = `${selectedMeasure ? 'My' : PRESET_NAMES[preset]} ${KIND_NOUNS[kind]}`;
 
   return (
-    <BuildLayout
-      target={target}
-      title={title}
-      overview={
-        <>
-          <ResultCard bpm={bpm}>
-            <Column $gap="sm">
-              <BeatDiagram swing={swing} />
-              <Caption $align="center">{describeRhythm(swing)}</Caption>
-            </Column>
-          </ResultCard>
-          <SegmentedControl
-            label="Stroke"
-            options={KIND_OPTIONS}
-            value={kind}
-            onChange={selectKind}
-          />
-        </>
-      }
-    >
+    <BuildLayout target={target} title={title}>
+      <ResultCard bpm={bpm}>
+        <Column $gap="sm">
+          <BeatDiagram swing={swing} />
+          <Caption $align="center">{describeRhythm(swing)}</Caption>
+        </Column>
+      </ResultCard>
+      <SegmentedControl
+        label="Stroke"
+        options={KIND_OPTIONS}
+        value={kind}
+        onChange={selectKind}
+      />
+
       <TileGroup
         label="Preset"
         options={SWING_PRESETS.map(value => ({

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { ScrollPanel } from '../../../components/ScrollPanel';
 import { useStores } from '../../../stores/StoresContext';
 import { Card } from '../../../theme/layout';
 import { Caption } from '../../../theme/text';
-import { PanelFrame } from '../PanelFrame';
+import { ImportStatus } from '../import/ImportStatus';
 
 const EXPORT_STEPS = [
   {
@@ -24,14 +25,17 @@ const EXPORT_STEPS = [
 export function RideEmptyState(): ReactElement {
   const { startImport } = useStores().activityImport.getState();
   return (
-    <PanelFrame
+    <ScrollPanel
       footer={
-        <Button
-          variant="primary"
-          icon="tray-arrow-down"
-          label="Import ride"
-          onPress={() => startImport('ride')}
-        />
+        <>
+          <ImportStatus />
+          <Button
+            variant="primary"
+            icon="tray-arrow-down"
+            label="Import ride"
+            onPress={() => startImport('ride')}
+          />
+        </>
       }
     >
       <EmptyState
@@ -50,6 +54,6 @@ export function RideEmptyState(): ReactElement {
           ))}
         </Card>
       </EmptyState>
-    </PanelFrame>
+    </ScrollPanel>
   );
 }

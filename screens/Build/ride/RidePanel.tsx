@@ -34,15 +34,13 @@ export function RidePanel(): ReactElement {
     <BuildLayout
       target={{ mode: 'ride', segments: ride.segments, elevation }}
       title={formatRideTitle(ride, units)}
-      overview={
-        <RideCard
-          key={ride.id}
-          ride={ride}
-          elevation={elevation}
-          onChangeSegments={saveSegments}
-        />
-      }
     >
+      <RideCard
+        key={ride.id}
+        ride={ride}
+        elevation={elevation}
+        onChangeSegments={saveSegments}
+      />
       {listRideNotices(ride).map(message => (
         <Notice key={message} message={message} />
       ))}

@@ -41,22 +41,20 @@ export function IntervalsPanel(): ReactElement {
     <BuildLayout
       target={{ mode: 'run', segments }}
       title={`${workout.repeatCount} × ${formatClock(workout.fast.durationS)} intervals`}
-      overview={
-        <Card $background="accentSurface" $gap="md">
-          <TempoChart bars={getSegmentBars(segments)} />
-          <StatisticRow
-            statistics={[
-              { value: String(getPhaseBpm('fast')), label: 'BPM fast' },
-              { value: String(getPhaseBpm('easy')), label: 'BPM easy' },
-              {
-                value: formatClock(segments.at(-1)?.endS ?? 0),
-                label: 'workout',
-              },
-            ]}
-          />
-        </Card>
-      }
     >
+      <Card $background="accentSurface" $gap="md">
+        <TempoChart bars={getSegmentBars(segments)} />
+        <StatisticRow
+          statistics={[
+            { value: String(getPhaseBpm('fast')), label: 'BPM fast' },
+            { value: String(getPhaseBpm('easy')), label: 'BPM easy' },
+            {
+              value: formatClock(segments.at(-1)?.endS ?? 0),
+              label: 'workout',
+            },
+          ]}
+        />
+      </Card>
       <SectionHeader title="Repeats">
         <Stepper
           label="Repeats"

@@ -103,13 +103,11 @@ export function SteadyRunPanel(): ReactElement {
           : null
       }
       title={`${distanceName} in ${formatClock(goalTimeS)}`}
-      overview={
-        <RunResultCard
-          run={isValid ? { paceSPerKm, cadenceSpm, goalTimeS } : null}
-          units={units}
-        />
-      }
     >
+      <RunResultCard
+        run={isValid ? { paceSPerKm, cadenceSpm, goalTimeS } : null}
+        units={units}
+      />
       <Row $gap="sm" $align="flex-start" $wrap>
         <NumberField
           grow

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import type { Shape } from '../../../model/tempo';
 import { useStores } from '../../../stores/StoresContext';
+import { useLayoutSize } from '../../../theme/useLayoutSize';
 import { BuildLayout } from '../BuildLayout';
 import { LengthSlider } from '../LengthSlider';
 import { ShapeCard } from './ShapeCard';
@@ -22,6 +23,7 @@ export function TempoPanel(): ReactElement {
     state => state.settings,
   );
   const { updateSettings } = build.getState();
+  const { isNarrow } = useLayoutSize();
 
   return (
     <BuildLayout
@@ -35,25 +37,25 @@ export function TempoPanel(): ReactElement {
           ? `${TITLE_PREFIXES[shape.curve]} ${shape.endBpm}`
           : `Steady ${targetBpm}`
       }
-      overview={
-        <>
-          {!isShaped && (
-            <SteadyTempoCard
-              bpm={targetBpm}
-              onChange={bpm => updateSettings({ targetBpm: bpm })}
-            />
-          )}
-          <ShapeCard shape={isShaped ? shape : null} durationS={durationS} />
-        </>
-      }
     >
+      {!isShaped && (
+        <SteadyTempoCard
+          bpm={targetBpm}
+          onChange={bpm => updateSettings({ targetBpm: bpm })}
+        />
+      )}
+      {(isShaped || !isNarrow) && (
+        <ShapeCard shape={isShaped ? shape : null} durationS={durationS} />
+      )}
+      {/* A small phone has room for one card above the picker without scrolling. */}
+      {isNarrow && <ShapePicker />}
       {isShaped && (
         <ShapeSteppers
           shape={shape}
           onChange={nextShape => updateSettings({ shape: nextShape })}
         />
       )}
-      <ShapePicker />
+      {!isNarrow && <ShapePicker />}
       <LengthSlider />
     </BuildLayout>
   );

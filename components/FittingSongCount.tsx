@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { formatCount } from '../../domain/format/numbers';
-import type { PlaylistTarget } from '../../model/playlist';
-import type { Tuning } from '../../model/tuning';
-import { useFittingSongCount } from '../../stores/catalogQueries';
-import { Caption, Numeral } from '../../theme/text';
+import { formatCount } from '../domain/format/numbers';
+import type { PlaylistTarget } from '../model/playlist';
+import type { Tuning } from '../model/tuning';
+import { useFittingSongCount } from '../stores/catalogQueries';
+import { Caption, Numeral } from '../theme/text';
 
 interface FittingSongCountProps {
   target: PlaylistTarget | null;
