@@ -1,7 +1,12 @@
+import path from 'node:path';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
-import { defineConfig, type Plugin } from 'vite';
-import { writeWebFonts } from './scripts/writeWebFonts.ts';
+import { defineConfig, normalizePath, type Plugin } from 'vite';
+import {
+  FONT_SOURCES,
+  getWebFontPath,
+  writeWebFonts,
+} from './scripts/writeWebFonts.ts';
 
 // Libraries ship their browser code in .web.js files.
 const extensions = [
@@ -55,12 +60,37 @@ function createWorkletsPlugin(): Plugin {
   };
 }
 
+/** Without a preload, a browser requests a font only after the script has rendered text. */
+function createFontPreloadPlugin(): Plugin {
+  return {
+    name: 'fontPreload',
+    apply: 'build',
+    transformIndexHtml: {
+      order: 'pre',
+      handler: (_html, { filename }) =>
+        FONT_SOURCES.map(({ fontPath }) => ({
+          tag: 'link',
+          injectTo: 'head',
+          attrs: {
+            rel: 'preload',
+            as: 'font',
+            crossorigin: true,
+            href: normalizePath(
+              path.relative(path.dirname(filename), getWebFontPath(fontPath)),
+            ),
+          },
+        })),
+    },
+  };
+}
+
 export default defineConfig(({ mode }) => ({
   root: 'web',
   publicDir: `${import.meta.dirname}/web/public`,
   cacheDir: `${import.meta.dirname}/build/vite`,
   plugins: [
     { name: 'fonts', buildStart: writeWebFonts },
+    createFontPreloadPlugin(),
     createWorkletsPlugin(),
     react(),
   ],

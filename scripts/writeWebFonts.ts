@@ -23,13 +23,17 @@ export const FONT_SOURCES = [
     })),
 ];
 
+export function getWebFontPath(fontPath: string): string {
+  return `${OUTPUT_DIRECTORY}/${path.parse(fontPath).name}.woff2`;
+}
+
 /** Writes the WOFF2 fonts that web/index.css refers to. */
 export async function writeWebFonts(): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   for (const { fontPath, codePoints } of FONT_SOURCES) {
     const text = codePoints.map(value => String.fromCodePoint(value)).join('');
     await writeFile(
-      path.join(OUTPUT_DIRECTORY, `${path.parse(fontPath).name}.woff2`),
+      getWebFontPath(fontPath),
       await subsetFont(await readFile(fontPath), text, {
         targetFormat: 'woff2',
       }),

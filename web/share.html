@@ -9,36 +9,6 @@
     <meta name="theme-color" content="#000000" />
     <meta name="description" content="Music that keeps your tempo" />
     <link rel="icon" href="/logo.svg" />
-    <link
-      rel="preload"
-      as="font"
-      crossorigin
-      href="../build/fonts/Barlow-Regular.woff2"
-    />
-    <link
-      rel="preload"
-      as="font"
-      crossorigin
-      href="../build/fonts/Barlow-Medium.woff2"
-    />
-    <link
-      rel="preload"
-      as="font"
-      crossorigin
-      href="../build/fonts/Barlow-SemiBold.woff2"
-    />
-    <link
-      rel="preload"
-      as="font"
-      crossorigin
-      href="../build/fonts/BarlowCondensed-SemiBold.woff2"
-    />
-    <link
-      rel="preload"
-      as="font"
-      crossorigin
-      href="../build/fonts/MaterialDesignIcons.woff2"
-    />
     <title>Instep</title>
   </head>
   <body>
