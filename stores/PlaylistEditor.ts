@@ -101,6 +101,7 @@ export class PlaylistEditor {
       tuning,
       appliedToleranceBpm,
       shortfallS,
+      blockedSongCount,
     } = this.getPlaylist(playlistId);
     return () =>
       this.updatePlaylist(playlistId, {
@@ -110,6 +111,7 @@ export class PlaylistEditor {
         tuning,
         appliedToleranceBpm,
         shortfallS,
+        blockedSongCount,
       });
   }
 
@@ -214,12 +216,14 @@ export class PlaylistEditor {
       await this.revisePlaylist(playlistId, createRevision);
       return;
     }
+    // Only a fill shows that the catalogue has run out. Any other shortfall comes from removed tracks.
+    const { shortfallS, blockedSongCount } =
+      change.type === 'fill' ? response : playlist;
     this.updatePlaylist(playlistId, {
       ...response,
       segments: playlist.segments,
-      // Only a fill shows that the catalogue has run out. Any other shortfall comes from removed tracks.
-      shortfallS:
-        change.type === 'fill' ? response.shortfallS : playlist.shortfallS,
+      shortfallS,
+      blockedSongCount,
       appliedToleranceBpm: Math.max(
         response.appliedToleranceBpm,
         playlist.appliedToleranceBpm ?? 0,

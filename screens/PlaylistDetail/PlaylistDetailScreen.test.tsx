@@ -192,6 +192,12 @@ describe('notices', () => {
     ).toBeOnTheScreen();
   });
 
+  it('says how many songs the artist spacing left out', async () => {
+    await generatePlaylist(createSongs(9, { artistIds: ['only artist'] }));
+
+    expect(await screen.findByText(/left out 8 songs/)).toBeOnTheScreen();
+  });
+
   it('says that My music only limits the songs', async () => {
     await renderApp(await signInDevice());
     await pressButton('Tune');

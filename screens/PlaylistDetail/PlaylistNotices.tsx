@@ -25,7 +25,7 @@ export function PlaylistNotices({
   onFill,
 }: PlaylistNoticesProps): ReactElement {
   const navigation = useNavigation<Navigation>();
-  const { id, tracks, tuning } = playlist;
+  const { id, tracks, tuning, blockedSongCount } = playlist;
   const appliedToleranceBpm =
     playlist.appliedToleranceBpm ?? tuning.toleranceBpm;
   const shortfallMin = isFilling
@@ -35,11 +35,15 @@ export function PlaylistNotices({
 
   if (shortfallMin > 0 && playlist.shortfallS > 0) {
     const filterText = tuning.privateSongsOnly ? ' My music only is on.' : '';
+    const spacingText =
+      blockedSongCount > 0
+        ? ` Keeping each artist's songs apart left out ${formatCount(blockedSongCount, 'song')}.`
+        : '';
     return (
       <Notice
         tone="warning"
         message={`Only ${formatCount(tracks.length, 'song')} found; widen genres`}
-        detail={`Even at ±${MAX_TOLERANCE_BPM} BPM, this is ${shortfallText}${filterText}`}
+        detail={`Even at ±${MAX_TOLERANCE_BPM} BPM, this is ${shortfallText}${spacingText}${filterText}`}
         action={{
           label: 'Tune',
           onPress: () => navigation.navigate('Tuning', { playlistId: id }),

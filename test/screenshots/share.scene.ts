@@ -38,7 +38,7 @@ test('shared playlist', async ({ page, backend, captureScreen }) => {
   });
   const tracks = playlist.tracks.map(track =>
     track.position === 3
-      ? createTrack({ bpm: track.matchedBpm, position: 3 })
+      ? createTrack({ bpm: track.matchedBpm, position: 3, isPrivate: true })
       : track,
   );
   await api.sync.putPlaylist(createPutRequest(playlist, { tracks }));
