@@ -15,7 +15,7 @@ export interface ClipSchedule {
   fadeOutS: number;
 }
 
-/** A decoded recording. Four minutes of stereo take about 90 MB. */
+/** A decoded recording. Four minutes of stereo take 85 MB. */
 export interface AudioClip {
   durationS: number;
   schedulePlayback(schedule: ClipSchedule): Cancel;

@@ -1,6 +1,6 @@
 import type { SongMedia } from '../../model/song';
 
-/** A recording is decoded whole, and ten minutes take about 230 MB. */
+/** A recording is decoded whole, and ten minutes take about 210 MB. */
 const MAX_FULL_AUDIO_DURATION_S = 600;
 
 /** The fields that a Song and a Track share. */

@@ -37,7 +37,7 @@ export function createNativeAudioPlayer(transport: HttpTransport): AudioPlayer {
   }
 
   async function suspendSession(): Promise<void> {
-    await graph?.suspendRendering();
+    await graph?.context.suspend();
   }
 
   async function releaseSession(): Promise<void> {

@@ -19,15 +19,9 @@ export interface DecodedBuffer {
   duration: number;
 }
 
-export interface BufferSourceNode extends SourceNode {
-  buffer: DecodedBuffer | null;
-  start(timeS: number, offsetS?: number): void;
-}
-
 interface GraphContext {
   currentTime: number;
   destination: GraphNode;
-  createBufferSource(): BufferSourceNode;
   createGain(): GraphNode & { gain: GraphParam };
   createOscillator(): SourceNode & { frequency: GraphParam };
 }
@@ -46,6 +40,6 @@ export interface AudioGraph {
   context: GraphContext;
   decodeAudio(bytes: ArrayBuffer): Promise<DecodedBuffer>;
   /** Returns a chain that plays at `rate` and at the original pitch. */
-  createStretchedSource(buffer: DecodedBuffer, rate: number): SourceChain;
+  createSource(buffer: DecodedBuffer, rate: number): SourceChain;
   setEndedListener(source: SourceNode, listener: (() => void) | null): void;
 }

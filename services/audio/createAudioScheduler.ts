@@ -2,7 +2,6 @@ import type { Tone } from '../../domain/playback/Tone';
 import type { HttpTransport } from '../api/HttpTransport';
 import type { AudioScheduler, Cancel, ClipSchedule } from '../AudioPlayer';
 import type { AudioGraph, DecodedBuffer } from './AudioGraph';
-import { createSourceChain } from './createSourceChain';
 
 /** Covers a whole song on a slow mobile connection. */
 const DOWNLOAD_TIMEOUT_MS = 90_000;
@@ -52,14 +51,10 @@ function scheduleBuffer(
 ): Cancel {
   const { context } = graph;
   // This can copy the samples, which takes time, so the clock is read afterwards.
-  const { output, latencyS, startSource, releaseSource } =
-    rate === 1
-      ? createSourceChain(
-          context.createBufferSource(),
-          buffer,
-          graph.setEndedListener,
-        )
-      : graph.createStretchedSource(buffer, rate);
+  const { output, latencyS, startSource, releaseSource } = graph.createSource(
+    buffer,
+    rate,
+  );
 
   const audibleTimeS = Math.max(
     startTimeS,

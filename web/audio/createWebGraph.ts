@@ -1,5 +1,5 @@
 import type { AudioGraph } from '../../services/audio/AudioGraph';
-import { createSourceChain } from '../../services/audio/createSourceChain';
+import { createBufferSource } from './createBufferSource';
 import { StretcherPool } from './StretcherPool';
 
 export interface WebGraph<Context extends BaseAudioContext> extends AudioGraph {
@@ -24,22 +24,15 @@ export function createWebGraph<Context extends BaseAudioContext>(
       return buffer;
     },
 
-    // Without a stretcher, as on an insecure origin, the tempo is right and the pitch follows it.
-    createStretchedSource: (buffer: AudioBuffer, rate) =>
-      pool.createSource(buffer, rate) ??
-      createSourceChain(
-        new AudioBufferSourceNode(context, { playbackRate: rate }),
-        buffer,
-        setEndedListener,
-      ),
+    createSource(buffer: AudioBuffer, rate) {
+      // The pool is empty on an insecure origin.
+      const stretchedSource =
+        rate === 1 ? null : pool.createSource(buffer, rate);
+      return stretchedSource ?? createBufferSource(context, buffer, rate);
+    },
 
-    setEndedListener,
+    setEndedListener(source: AudioScheduledSourceNode, listener) {
+      source.onended = listener;
+    },
   };
-}
-
-function setEndedListener(
-  source: AudioScheduledSourceNode,
-  listener: (() => void) | null,
-): void {
-  source.onended = listener;
 }
