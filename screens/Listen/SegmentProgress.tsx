@@ -12,6 +12,7 @@ import type { ElevationPoint } from '../../model/ride';
 import type { Segment } from '../../model/segment';
 import { Card, Column, Row } from '../../theme/layout';
 import { Caption, Label, Numeral } from '../../theme/text';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 import { usePositionS } from './usePositionS';
 
 /** A run's music outlasts its last segment. */
@@ -30,6 +31,7 @@ export function SegmentProgress({
   segments,
   item,
 }: SegmentProgressProps): ReactElement {
+  const { isNarrow } = useLayoutSize();
   const elapsedS = item.startS + usePositionS();
   const bars = useMemo(() => getSegmentBars(segments), [segments]);
   const index = item.segmentRef ?? 0;
@@ -44,7 +46,7 @@ export function SegmentProgress({
   return (
     <Card $padding="md" $gap="sm">
       <Row $gap="md">
-        <Icon name={icon} color={color} />
+        {!isNarrow && <Icon name={icon} color={color} />}
         <Column $grow>
           <Label>{title}</Label>
           <Caption>
