@@ -174,29 +174,28 @@ describe('shareService', () => {
     );
   });
 
-  it('shares a written file by its percent-encoded URL', async () => {
-    await shareService.saveFile({
-      name: 'Long run.csv',
-      mimeType: 'text/csv',
-      text: 'Title',
-    });
+  const file = { name: 'Long run.csv', mimeType: 'text/csv', text: 'Title' };
+
+  it('writes a file to the caches directory', async () => {
+    await shareService.saveFile(file);
 
     expect(writeFile).toHaveBeenCalledWith(
       '/caches/Long run.csv',
       'Title',
       'utf8',
     );
+  });
+
+  it('shares a file by its percent-encoded URL', async () => {
+    await shareService.saveFile(file);
+
     expect(Share.open).toHaveBeenCalledWith(
       expect.objectContaining({ url: 'file:///caches/Long%20run.csv' }),
     );
   });
 
   it('replaces URI delimiters in a file name', async () => {
-    await shareService.saveFile({
-      name: 'Run #2 at 90%.csv',
-      mimeType: 'text/csv',
-      text: 'Title',
-    });
+    await shareService.saveFile({ ...file, name: 'Run #2 at 90%.csv' });
 
     expect(writeFile).toHaveBeenCalledWith(
       '/caches/Run _2 at 90_.csv',
