@@ -6,7 +6,7 @@ import {
 import type { AudioGraph } from '../../services/audio/AudioGraph';
 import { createChunkedSource } from './createChunkedSource';
 
-/** Runs a full garbage collection. Hermes defines it in every build. */
+/** Runs a full garbage collection. Hermes defines it together with `HermesInternal`, in release builds too. */
 declare function gc(): void;
 
 /** The rate of most songs. The default is the output's rate, at which a decoded song can be twice as large. */
