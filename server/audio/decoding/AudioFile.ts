@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { fileTypeFromBuffer } from 'file-type';
+import { fileTypeFromBuffer, type FileTypeResult } from 'file-type';
 import { UNSUPPORTED_AUDIO_MESSAGE } from '../../../model/bpm';
 import { ApiError } from '../../../model/errors';
 
@@ -32,13 +32,29 @@ const ID3_FOOTER_FLAG = 0x10;
 
 /** Detects the format from the content. Throws `unsupported_media` for anything but audio. */
 export async function readAudioFile(filePath: string): Promise<AudioFile> {
-  const bytes = skipId3Tags(await readFile(filePath));
+  const content = await readFile(filePath);
+  const bytes = skipId3Tags(content);
   const detectedType = await fileTypeFromBuffer(bytes);
+  const hasId3Tag = bytes.length < content.length;
+  if (hasId3Tag && !detectedType) {
+    // An MP3 that was cut starts inside a frame. The decoder finds the next one.
+    return { format: 'mp3', bytes };
+  }
   const format = detectedType && FORMAT_BY_DETECTED_TYPE[detectedType.ext];
   if (!format) {
-    throw new ApiError('unsupported_media', UNSUPPORTED_AUDIO_MESSAGE);
+    throw new ApiError(
+      'unsupported_media',
+      describeUnsupportedType(detectedType),
+    );
   }
   return { format, bytes };
+}
+
+/** Names the format of a media file, because its extension can claim a supported one. */
+function describeUnsupportedType(type: FileTypeResult | undefined): string {
+  return type && /^(?:audio|video)/.test(type.mime)
+    ? `That file is in ${type.ext.toUpperCase()} format, which Instep can't read. Convert it to MP3.`
+    : UNSUPPORTED_AUDIO_MESSAGE;
 }
 
 /** Taggers prepend ID3v2 to any format, and some pad it beyond its declared size. */

@@ -85,6 +85,31 @@ describe('decodeTrack', () => {
     ).toBe(await decodeDurationS(mp3));
   });
 
+  it('decodes a tagged MP3 that starts inside a frame', async () => {
+    const mp3 = await encodeMonoMp3(music, RATE_HZ);
+
+    expect(await decodeDurationS(largeTag, mp3.subarray(100))).toBeCloseTo(
+      6,
+      0,
+    );
+  });
+
+  it('preserves the tempo of stereo whose channels are out of phase', async () => {
+    const interleaved = [...music].flatMap(sample => [sample, -sample]);
+    const wav = Buffer.from(encodeWav(new Float32Array(interleaved), RATE_HZ));
+    // Sets the channel count and the bytes per frame.
+    wav.writeUInt16LE(2, 22);
+    wav.writeUInt16LE(4, 32);
+
+    expect(estimateTempo(await decodeBytes(wav))?.bpm).toBeCloseTo(120, 0);
+  });
+
+  it('names an audio format that it cannot decode', async () => {
+    await expect(decodeBytes(Buffer.from('#!AMR\n'))).rejects.toThrow(
+      'in AMR format',
+    );
+  });
+
   it('does not decode the ID3 chunk of AIFF as samples', async () => {
     expect(
       await decodeDurationS(encodeAiff(music, RATE_HZ, largeTag)),
@@ -125,13 +150,13 @@ describe('decodeTrack', () => {
   it.each([
     ['an empty file', Buffer.alloc(0)],
     ['text', Buffer.from('Not audio')],
-    ['a tag without audio', largeTag],
     ['a protected M4A', createSilentAacM4a(1, 'drms')],
   ])('rejects %s as unsupported', async (_, bytes) => {
     await expect(decodeBytes(bytes)).rejects.toThrow(UNSUPPORTED_AUDIO_MESSAGE);
   });
 
   it.each([
+    ['a tag without audio', largeTag],
     ['a WAV without samples', encodeWav(new Float32Array(), RATE_HZ)],
     ['a WAV with a sample rate of 1 Hz', encodeWav(music, 1)],
     ['a FLAC with half a header', createSilentFlac(1).subarray(0, 20)],

@@ -6,7 +6,11 @@ import {
 import { ApiError } from '../../../model/errors';
 import { Resampler } from '../signal/Resampler';
 import { ANALYSIS_SAMPLE_RATE_HZ } from '../signal/sampleRate';
-import { concatenateSamples, mixChannels } from '../signal/samples';
+import {
+  calculateMeanPower,
+  concatenateSamples,
+  mixChannels,
+} from '../signal/samples';
 import type { AudioFile } from './AudioFile';
 import type { EncodedStream, PcmChunk } from './EncodedStream';
 import { openStream } from './openStream';
@@ -15,6 +19,8 @@ const MIN_SAMPLE_RATE_HZ = 7000;
 const MAX_SAMPLE_RATE_HZ = 384_000;
 /** After a corrupt frame, a decoder may buffer the rest of the file without returning samples. */
 const MAX_EMPTY_BLOCK_COUNT = 500;
+/** With a silent right channel, the mix has 0.25 of the left one's power. Less needs opposite phase. */
+const MIN_MIX_POWER_RATIO = 0.2;
 
 /** Returns the whole file as mono samples at ANALYSIS_SAMPLE_RATE_HZ. */
 export async function decodeTrack(file: AudioFile): Promise<Float32Array> {
@@ -74,7 +80,7 @@ async function decodeMonoChunks(
   for await (const { channelData, sampleRate } of decodeChunks(file)) {
     resampler ??= new Resampler(sampleRate, ANALYSIS_SAMPLE_RATE_HZ);
     chunks.push(
-      zeroNonFiniteSamples(resampler.resampleChunk(mixChannels(channelData))),
+      zeroNonFiniteSamples(resampler.resampleChunk(convertToMono(channelData))),
     );
     sampleCount += channelData[0].length;
     if (sampleCount > maxDurationS * sampleRate) {
@@ -82,6 +88,16 @@ async function decodeMonoChunks(
     }
   }
   return { chunks, isComplete: true };
+}
+
+/** Returns the left channel of stereo whose channels cancel each other, and otherwise the mix. */
+function convertToMono(channels: Float32Array[]): Float32Array {
+  const mix = mixChannels(channels);
+  const isOutOfPhase =
+    channels.length === 2 &&
+    calculateMeanPower(mix) <
+      calculateMeanPower(channels[0]) * MIN_MIX_POWER_RATIO;
+  return isOutOfPhase ? channels[0] : mix;
 }
 
 function* decodeBlocks({
