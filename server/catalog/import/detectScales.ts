@@ -11,16 +11,23 @@ const FEATURES = [
   'speechiness',
 ] as const;
 
+/** Both are spelled with "(s)". */
+const ARTIST_LIST_HEADERS = ['artistnames', 'artistsname'];
+/** Under 5 % of the names in a table contain a comma, and about a quarter of songs have several artists. */
+const MIN_COMMA_CREDIT_SHARE = 0.1;
+const MIN_COMMA_CREDIT_COUNT = 5;
+
 export type Feature = (typeof FEATURES)[number];
 
 export interface Scales {
   durationFormat: DurationFormat;
+  joinsArtistsWithCommas: boolean;
   maxPopularity: number;
   /** Null for a scale that has no linear mapping, such as AcousticBrainz's danceability of 0 to 3. */
   maxByFeature: Record<Feature, number | null>;
 }
 
-/** Detects the unit or range of each numeric column from its header and from `sample`. */
+/** Detects the unit, range or list separator of each column from its header and from `sample`. */
 export function detectScales(columns: ColumnMap, sample: string[][]): Scales {
   const popularities = readNumbers(sample, columns.popularity);
   const isPopularityFraction =
@@ -37,6 +44,7 @@ export function detectScales(columns: ColumnMap, sample: string[][]): Scales {
       columns.duration?.header ?? '',
       sample.map(record => getCell(record, columns.duration)),
     ),
+    joinsArtistsWithCommas: detectCommaSeparator(sample, columns.artist),
     maxPopularity: isPopularityFraction ? 1 : 100,
     maxByFeature: Object.fromEntries(
       FEATURES.map((feature, index) => [
@@ -45,6 +53,23 @@ export function detectScales(columns: ColumnMap, sample: string[][]): Scales {
       ]),
     ) as Scales['maxByFeature'],
   };
+}
+
+function detectCommaSeparator(
+  sample: string[][],
+  column: Column | undefined,
+): boolean {
+  const credits = [...new Set(sample.map(record => getCell(record, column)))];
+  const commaCount = credits.filter(credit => credit.includes(',')).length;
+  const semicolonCount = credits.filter(credit => credit.includes(';')).length;
+  if (semicolonCount > commaCount) {
+    return false;
+  }
+  return (
+    ARTIST_LIST_HEADERS.includes(column?.header ?? '') ||
+    commaCount >=
+      Math.max(MIN_COMMA_CREDIT_COUNT, credits.length * MIN_COMMA_CREDIT_SHARE)
+  );
 }
 
 function detectFeatureMax(

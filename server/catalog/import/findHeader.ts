@@ -95,7 +95,7 @@ function describeRejection(
     .join(', ')
     .slice(0, MAX_QUOTED_HEADER_LENGTH);
   if (header.names.length === 1) {
-    return `No known separator in the header ${quotedNames}. Pass it with --separator.`;
+    return `No known separator in the header ${quotedNames}. Pass it with --separator, or export the table as CSV.`;
   }
   const missingFields = listMissingFields(header, options);
   const columnOptions = missingFields.map(field => `--column ${field}=HEADER`);

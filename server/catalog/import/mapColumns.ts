@@ -2,21 +2,22 @@
 const HEADERS_BY_FIELD = {
   title: 'trackname tracktitle songname songtitle title song name track',
   artist:
-    'artistnames artistname trackartist trackartists artists artist performer',
+    'artistnames artistsname artistname trackartist trackartists artists artist performer',
   bpm: 'bpm tempo tempobpm tracktempo trackbpm beatsperminute beatsperminutebpm',
   duration:
     'durationms trackdurationms lengthms durations durationsec durationsecs durationseconds lengths lengthseconds durationmin durationmins durationminutes duration trackduration length tracklength lengthduration totaltime time dur',
-  genres: 'trackgenre genres genre topgenre artistgenres playlistgenre',
+  genres:
+    'trackgenre genres genre topgenre artistgenres playlistgenre musicgenre',
   popularity: 'trackpopularity songpopularity popularity songhotttnesss pop',
   explicit: 'explicit isexplicit',
   energy: 'energy nrgy',
-  danceability: 'danceability dnce',
-  valence: 'valence val',
-  acousticness: 'acousticness acous',
-  speechiness: 'speechiness spch',
+  danceability: 'danceability dance dnce',
+  valence: 'valence happiness happy val',
+  acousticness: 'acousticness acoustic acous',
+  speechiness: 'speechiness speech spch',
   isrc: 'isrc',
   recordingId: 'recordingmbid recordingid musicbrainzid mbid',
-  previewUrl: 'previewurl trackpreviewurl',
+  previewUrl: 'previewurl trackpreviewurl songpreview',
   artUrl: 'arturl albumimageurl artworkurl coverurl imageurl',
 };
 
@@ -58,7 +59,7 @@ export function getCell(record: string[], column: Column | undefined): string {
   return column ? (record[column.index] ?? '').trim() : '';
 }
 
-function normalizeHeader(header: string): string {
+export function normalizeHeader(header: string): string {
   return header
     .normalize('NFC')
     .toLowerCase()

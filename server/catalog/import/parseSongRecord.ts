@@ -48,7 +48,7 @@ export function parseSongRecord(
   return {
     source: 'import',
     title: cleanName(getCell(record, columns.title)),
-    artist: parseArtistCredit(record, columns),
+    artist: parseArtistCredit(getCell(record, columns.artist), scales),
     bpm: parseDecimal(getCell(record, columns.bpm)) ?? 0,
     durationS: parseDuration(
       getCell(record, columns.duration),
@@ -75,13 +75,16 @@ function cleanName(cell: string): string {
 }
 
 /** Returns the credit with semicolons between artists. */
-function parseArtistCredit(record: string[], { artist }: ColumnMap): string {
-  const credit = cleanName(getCell(record, artist));
-  // Exportify's "Artist Name(s)" joins names with commas and escapes a comma inside a name.
-  if (artist?.header === 'artistnames' && !credit.includes(';')) {
-    return credit.replace(/(?<!\\),/g, ';').replaceAll('\\,', ',');
+function parseArtistCredit(cell: string, scales: Scales): string {
+  const credit = cleanName(cell);
+  const names = parseListLiteral(credit);
+  if (names) {
+    return names.join(';');
   }
-  return parseListLiteral(credit)?.join(';') ?? credit;
+  // Exportify escapes a comma inside a name.
+  return scales.joinsArtistsWithCommas && !credit.includes(';')
+    ? credit.replace(/(?<!\\),/g, ';').replaceAll('\\,', ',')
+    : credit;
 }
 
 function parseGenreLabels(record: string[], { genres }: ColumnMap): string[] {

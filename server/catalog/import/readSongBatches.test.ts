@@ -35,6 +35,7 @@ describe('table formats', () => {
       'other header spellings',
       'Tempo,Track Name,artist_name\n120.5,Café,Tides',
     ],
+    ['a track number', 'Track #,title,artist,bpm\nA1,Café,Tides,120.5'],
     ['double-encoded text', TABLE.replace('é', 'Ã©')],
     ['a NUL character', TABLE.replace('Tides', 'Tides\0')],
     [
@@ -84,6 +85,12 @@ describe.each([
     TABLE.replace('bpm', 'Speed'),
     /"Speed".*--column bpm=/,
     { columnOverrides: { bpm: 'Speed' } },
+  ],
+  [
+    'title column',
+    'Track,Title,artist,bpm\nCafé,Tides - Café (Video),Tides,120.5',
+    /--column title=Track/,
+    { columnOverrides: { title: 'Track' } },
   ],
   [
     'separator',
@@ -167,12 +174,52 @@ describe('cell values', () => {
     ).toBeNull();
   });
 
-  it('splits Exportify artists at unescaped commas', async () => {
-    const { rows } = await readRows(
-      'Track Name,Artist Name(s),Tempo\nA,"Salt\\, Sand, Tides",120',
-    );
+  it('notes a duration that it cannot read', async () => {
+    const { notes } = await readRows('title,artist,bpm,time\nA,B,120,3m 30s');
 
-    expect(rows[0].artistIds).toEqual(['salt sand', 'tides']);
+    expect(notes).toEqual([expect.stringContaining('format it as 3:30')]);
+  });
+});
+
+describe('artist credits', () => {
+  async function readFirstArtistIds(header, credits) {
+    const lines = credits.map(credit => `A,"${credit}",120`);
+    const { rows } = await readRows(
+      [`title,${header},bpm`, ...lines].join('\n'),
+    );
+    return rows[0].artistIds;
+  }
+
+  it('splits at commas when many credits have one', async () => {
+    const credits = [1, 2, 3, 4, 5].map(index => `Salt, Sand ${index}`);
+
+    expect(await readFirstArtistIds('artist', credits)).toEqual([
+      'salt',
+      'sand 1',
+    ]);
+  });
+
+  it('keeps a comma inside a name when few credits have one', async () => {
+    expect(await readFirstArtistIds('artist', ['Salt, Sand', 'Tides'])).toEqual(
+      ['salt sand'],
+    );
+  });
+
+  it('keeps a comma inside a name when the table joins artists with semicolons', async () => {
+    const credits = ['Salt, Sand', 'Tides;Reef', 'Tides;Dune'];
+
+    expect(await readFirstArtistIds('Artist Name(s)', credits)).toEqual([
+      'salt sand',
+    ]);
+  });
+
+  it('splits Exportify artists at unescaped commas', async () => {
+    const credits = ['Salt\\, Sand, Tides'];
+
+    expect(await readFirstArtistIds('Artist Name(s)', credits)).toEqual([
+      'salt sand',
+      'tides',
+    ]);
   });
 });
 

@@ -4,7 +4,7 @@ import { detectScales, type Scales } from './detectScales';
 import type { TableHeader } from './findHeader';
 import { findSkipReason } from './findSkipReason';
 import { NO_DURATION_NOTE, type ImportReport } from './ImportReport';
-import { getCell } from './mapColumns';
+import { getCell, normalizeHeader } from './mapColumns';
 import { openTables } from './openTables';
 import { parseSongRecord } from './parseSongRecord';
 import { readTable, type Table, type TableOptions } from './readTable';
@@ -33,16 +33,16 @@ export async function* readSongBatches(
 
 async function* parseSongs(
   { header, batches }: Table,
-  { verified }: ReadOptions,
+  { verified, columnOverrides }: ReadOptions,
   report: ImportReport,
 ): AsyncGenerator<CreditedSongRow[]> {
-  const noDurationNote = header.columns.duration
-    ? NO_DURATION_NOTE
-    : `${NO_DURATION_NOTE}; if the table has one, pass --column duration=HEADER`;
   let scales: Scales | undefined;
   let rowNumber = header.lineNumber;
 
   for await (const records of batches) {
+    if (!scales && !columnOverrides?.title) {
+      assertOneTitleColumn(records, header);
+    }
     scales ??= detectScales(header.columns, records);
     const songs: CreditedSongRow[] = [];
     for (const record of records) {
@@ -63,12 +63,43 @@ async function* parseSongs(
         continue;
       }
       if (song.durationS === null) {
-        report.recordNote(noDurationNote, `row ${rowNumber}`);
+        report.recordNote(
+          describeMissingDuration(record, header),
+          `row ${rowNumber}`,
+        );
       }
       song.verified = verified;
       songs.push(createSongRow(song));
     }
     yield songs;
+  }
+}
+
+function describeMissingDuration(
+  record: string[],
+  { columns }: TableHeader,
+): string {
+  if (!columns.duration) {
+    return `${NO_DURATION_NOTE}; if the table has one, pass --column duration=HEADER`;
+  }
+  return /[1-9]/.test(getCell(record, columns.duration))
+    ? `${NO_DURATION_NOTE}; the cell is unreadable, so format it as 3:30 or as seconds`
+    : NO_DURATION_NOTE;
+}
+
+/** Beside "Title", "Track" is usually a number. Where it holds words, either can name the song. */
+function assertOneTitleColumn(
+  sample: string[][],
+  { columns, names }: TableHeader,
+): void {
+  const trackIndex = names.map(normalizeHeader).indexOf('track');
+  const textCount = sample.filter(record =>
+    /\p{L}{3}/u.test(record[trackIndex] ?? ''),
+  ).length;
+  if (columns.title?.header === 'title' && textCount > sample.length / 2) {
+    throw new Error(
+      'Both "Title" and "Track" hold text. Pass --column title=Title or --column title=Track.',
+    );
   }
 }
 
