@@ -112,7 +112,7 @@ describe('distance', () => {
 
   it('excludes a GPS jump', () => {
     const samples = createSamples();
-    samples[50].lat += 0.004;
+    samples[50].lat += 0.1;
     expect(measureSamples(samples).distanceM).toBeCloseTo(2970, 0);
   });
 

@@ -15,8 +15,8 @@ import { inferSport } from './sport';
 
 /** Samples that cover less of the device's total time than this ratio allows are not stretched to it. */
 const MAX_TIME_SCALE = 1.25;
-/** 72 km/h. */
-const MAX_AVERAGE_SPEED_MPS = 20;
+/** 108 km/h. */
+const MAX_AVERAGE_SPEED_MPS = 30;
 const DIRECTORY_AND_EXTENSIONS = /^.*[/\\]|(?:\.(?:fit|gpx|tcx|gz|xml))+$/gi;
 
 /** A total of 0 means that the value was not measured. */

@@ -11,7 +11,7 @@ const MIN_PAUSE_GAP_S = 300;
 const MIN_PAUSE_GAP_RATIO = 60;
 
 /** A jump is a sensor error when it exceeds both this distance and this speed. */
-const MIN_JUMP_DISTANCE_M = 100;
+const MIN_JUMP_DISTANCE_M = 500;
 const MIN_JUMP_SPEED_MPS = 70;
 
 /** Speed is judged over a window, because positions repeat while moving and drift while standing. */
