@@ -95,8 +95,8 @@ describe('the import command', { timeout: 60_000 }, () => {
     ]);
   });
 
-  it('prints the totals of the other files and exits with 1 when a file fails', async () => {
-    const { status, stdout } = runImport(
+  it('prints the totals of the other files when a file fails', async () => {
+    const { stdout } = runImport(
       await writeTemporaryFile('empty.csv', ''),
       await writeTemporaryFile('a.csv', TABLE),
       await writeTemporaryFile('corrupt.zip', 'not an archive'),
@@ -107,6 +107,11 @@ describe('the import command', { timeout: 60_000 }, () => {
       mergedCount: 2,
       skippedCount: 1,
     });
+  });
+
+  it('exits with 1 when a file fails', async () => {
+    const { status } = runImport(await writeTemporaryFile('empty.csv', ''));
+
     expect(status).toBe(1);
   });
 });
