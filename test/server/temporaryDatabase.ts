@@ -37,8 +37,17 @@ async function copyDatabase(templateName: string): Promise<TemporaryDatabase> {
   return {
     name,
     url: url.href,
-    drop: () => executeStatement(`DROP DATABASE ${name} WITH (FORCE)`),
+    drop: () => dropDatabase(name),
   };
+}
+
+/** WITH (FORCE) fails while autovacuum is connected, unless the role is a superuser. A plain DROP stops it. */
+async function dropDatabase(name: string): Promise<void> {
+  await executeStatement(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+  await executeStatement(
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = '${name}' AND usename = current_user`,
+  );
+  await executeStatement(`DROP DATABASE ${name}`);
 }
 
 function getDatabaseUrl(): string {
