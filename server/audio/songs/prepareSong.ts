@@ -102,10 +102,10 @@ function determineTempo(
 
 async function createFullLengthFile(
   file: AudioFile,
-  { isLossless }: Tags,
+  { isLossless, hasVideo }: Tags,
   durationS: number,
 ): Promise<MediaFile> {
-  if (PLAYABLE_FORMATS.includes(file.format) && !isLossless) {
+  if (PLAYABLE_FORMATS.includes(file.format) && !isLossless && !hasVideo) {
     return { name: `audio.${file.format}`, bytes: file.bytes };
   }
   return {

@@ -20,6 +20,7 @@ export interface Tags {
   isrc: string | null;
   cover: MediaFile | null;
   isLossless: boolean;
+  hasVideo: boolean;
 }
 
 /** Unreadable tags count as absent, because the decoder decides whether a file is valid. */
@@ -49,6 +50,7 @@ export async function readTags(
         .find(code => ISRC_PATTERN.test(code)) ?? null,
     cover: picture && (await createCoverFile(picture.data)),
     isLossless: metadata?.format.lossless ?? false,
+    hasVideo: metadata?.format.hasVideo ?? false,
   };
 }
 
