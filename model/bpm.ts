@@ -21,6 +21,7 @@ export const AUDIO_FILE_EXTENSIONS = [
   'wav',
   'aif',
   'aiff',
+  'aifc',
 ];
 
 export const AUDIO_TOO_LARGE_MESSAGE =
