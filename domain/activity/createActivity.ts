@@ -10,6 +10,7 @@ import {
 } from './measureIntervals';
 import { hasPosition } from './position';
 import type { Recording, Sample } from './Recording';
+import { removePositionSpikes } from './removePositionSpikes';
 import { sortSamples } from './sortSamples';
 import { inferSport } from './sport';
 
@@ -22,6 +23,15 @@ const DIRECTORY_AND_EXTENSIONS = /^.*[/\\]|(?:\.(?:fit|gpx|tcx|gz|xml))+$/gi;
 /** A total of 0 means that the value was not measured. */
 function keepPositive(value: number | null): number | null {
   return value !== null && value > 0 ? value : null;
+}
+
+/** Returns null for a time in which nobody covers the total distance, as when an app writes it in the wrong unit. */
+function getPlausibleTotalTimeS({
+  totalTimeS,
+  totalDistanceM,
+}: Recording): number | null {
+  const minTimeS = (totalDistanceM ?? 0) / MAX_AVERAGE_SPEED_MPS;
+  return totalTimeS !== null && totalTimeS > minTimeS ? totalTimeS : null;
 }
 
 /** Some planners give a route's points equal or consecutive timestamps. Those are not times. */
@@ -40,7 +50,8 @@ function measurePlausibleIntervals(samples: Sample[]): Interval[] {
  */
 function selectDurations(
   intervals: Interval[],
-  { totalTimeS, hasTimerEvents }: Recording,
+  totalTimeS: number | null,
+  hasTimerEvents: boolean,
 ): number[] {
   const timerDurationsS = intervals.map(interval => interval.durationS);
   const movingDurationsS = intervals.map(interval =>
@@ -87,13 +98,16 @@ export function createActivity(
   recording: Recording,
   fileName: string,
 ): Activity | null {
-  const samples = sortSamples(recording.samples);
+  const samples = removePositionSpikes(sortSamples(recording.samples));
   const intervals = measurePlausibleIntervals(samples);
-  const durationsS = selectDurations(intervals, recording);
-  const sampledTimeS = calculateSum(durationsS);
-  const totalTimeS = Math.round(
-    keepPositive(recording.totalTimeS) ?? sampledTimeS,
+  const deviceTimeS = getPlausibleTotalTimeS(recording);
+  const durationsS = selectDurations(
+    intervals,
+    deviceTimeS,
+    recording.hasTimerEvents,
   );
+  const sampledTimeS = calculateSum(durationsS);
+  const totalTimeS = Math.round(deviceTimeS ?? sampledTimeS);
   const timeScale =
     totalTimeS < sampledTimeS * MAX_TIME_SCALE ? totalTimeS / sampledTimeS : 1;
   const points = createPoints(intervals, durationsS, timeScale);

@@ -21,6 +21,15 @@ describe('FIT import', () => {
     ]);
   });
 
+  it('measures the records when the total time is in the wrong unit', async () => {
+    const fit = encodeFit([{ ...RUN, totalTimeS: 1, totalDistanceM: 3000 }]);
+    expect(await parseContent(fit)).toMatchObject([{ movingTimeS: 1000 }]);
+  });
+
+  it('lists a repeated session once', async () => {
+    expect(await parseContent(encodeFit([RUN, RUN]))).toHaveLength(1);
+  });
+
   it('adds fractional_cadence before doubling', async () => {
     expect(await parseContent(encodeFit([RUN]))).toMatchObject([
       { cadenceSpm: 171 },

@@ -32,6 +32,22 @@ function getStartS(session: FitSession): number {
   return convertToEpochSeconds(session.start_time) ?? 0;
 }
 
+/** Some apps write the same session twice. */
+function isFirstCopy(
+  session: FitSession,
+  index: number,
+  sessions: FitSession[],
+): boolean {
+  return (
+    index ===
+    sessions.findIndex(
+      other =>
+        getStartS(other) === getStartS(session) &&
+        other.total_timer_time === session.total_timer_time,
+    )
+  );
+}
+
 /** Selects by time, because session messages can precede or follow their records. */
 function selectSessionSamples(
   samples: Sample[],
@@ -72,6 +88,7 @@ function readRecordings({ messages, isTruncated }: DecodedFit): Recording[] {
   // A multisport session beside others only sums them up.
   const sortedSessions = sessions
     .filter(session => session.sport !== 'multisport' || sessions.length === 1)
+    .filter(isFirstCopy)
     .sort((first, second) => getStartS(first) - getStartS(second));
   return sortedSessions.map((session, index) => ({
     ...recording,

@@ -33,6 +33,36 @@ describe('TCX import', () => {
     },
   );
 
+  it('measures the points when one lap has no totals', async () => {
+    const tcx = encodeTcx('Running', [
+      { points: POINTS.slice(0, 100) },
+      { points: POINTS.slice(100), totalTimeS: 0, totalDistanceM: 0 },
+    ]);
+    expect(await parseContent(tcx)).toMatchObject([
+      { movingTimeS: 1000, distanceM: 3000 },
+    ]);
+  });
+
+  it('takes the last lap when the laps have running totals', async () => {
+    const tcx = encodeTcx('Running', [
+      { points: POINTS.slice(0, 100), totalTimeS: 490, totalDistanceM: 1550 },
+      { points: POINTS.slice(100), totalTimeS: 970, totalDistanceM: 3110 },
+    ]);
+    expect(await parseContent(tcx)).toMatchObject([
+      { movingTimeS: 970, distanceM: 3110 },
+    ]);
+  });
+
+  it('sums laps that get longer and have no points', async () => {
+    const tcx = encodeTcx('Running', [
+      { points: [], totalTimeS: 300, totalDistanceM: 1000 },
+      { points: [], totalTimeS: 310, totalDistanceM: 1000 },
+    ]);
+    expect(await parseContent(tcx)).toMatchObject([
+      { movingTimeS: 610, distanceM: 2000 },
+    ]);
+  });
+
   it('reads RunCadence from an extension', async () => {
     const tcx = TCX.replaceAll(
       '<Cadence>85</Cadence>',

@@ -1,10 +1,10 @@
 import type { ReadableFile } from '../../../model/readableFile';
-import { calculateSum } from '../../math/statistics';
 import type { ProgressReporter } from '../progressReporter';
 import { createRecording, type Recording, type Sample } from '../Recording';
 import { parseSportName } from '../sport';
 import type { XmlElement } from './parseXmlFragment';
 import { createElementReader, readXmlDocument } from './readXmlDocument';
+import { addLapTotals, createLap, type Lap } from './tcxLaps';
 import { parseNumber, parseTime } from './xmlValues';
 
 const readTime = createElementReader('Time');
@@ -32,27 +32,9 @@ const CONTAINER_NAMES = [
   'LX',
 ];
 
-interface Lap {
-  timeS: number | null;
-  distanceM: number | null;
-  stepCount: number | null;
-  averageCadence: number | null;
-  trackCount: number;
-}
-
 interface TcxActivity {
   recording: Recording;
   laps: Lap[];
-}
-
-function createLap(): Lap {
-  return {
-    timeS: null,
-    distanceM: null,
-    stepCount: null,
-    averageCadence: null,
-    trackCount: 0,
-  };
 }
 
 function createTcxActivity(sportName: string): TcxActivity {
@@ -78,34 +60,6 @@ function readSample(markup: string, isAfterPause: boolean): Sample {
   };
 }
 
-/** Returns null unless every lap has a value. */
-function sumLapValues(values: (number | null)[]): number | null {
-  return values.every(value => value !== null) ? calculateSum(values) : null;
-}
-
-/** Weights each lap that has a cadence by its time. */
-function calculateAverageCadence(laps: Lap[]): number | null {
-  let weightedSum = 0;
-  let totalTimeS = 0;
-  for (const { averageCadence, timeS } of laps) {
-    if (averageCadence && timeS) {
-      weightedSum += averageCadence * timeS;
-      totalTimeS += timeS;
-    }
-  }
-  return totalTimeS > 0 ? weightedSum / totalTimeS : null;
-}
-
-function addLapTotals({ recording, laps }: TcxActivity): Recording {
-  return {
-    ...recording,
-    totalTimeS: sumLapValues(laps.map(lap => lap.timeS)),
-    totalDistanceM: sumLapValues(laps.map(lap => lap.distanceM)),
-    totalStepCount: sumLapValues(laps.map(lap => lap.stepCount)),
-    averageCadence: calculateAverageCadence(laps),
-  };
-}
-
 /** Returns the activities and courses of a TCX file. */
 export async function readTcx(
   file: ReadableFile,
@@ -118,7 +72,10 @@ export async function readTcx(
 
   function visitPoint(name: string, markup: string): void {
     if (name === 'Trackpoint') {
-      activity.recording.samples.push(readSample(markup, isAfterPause));
+      const sample = readSample(markup, isAfterPause);
+      activity.recording.samples.push(sample);
+      lap.firstPointTimeS ??= sample.timeS;
+      lap.lastPointTimeS = sample.timeS ?? lap.lastPointTimeS;
       isAfterPause = false;
     }
   }
@@ -168,7 +125,9 @@ export async function readTcx(
     { visitElement, visitPoint },
     reportProgress,
   );
-  const recordings = activities.map(addLapTotals);
+  const recordings = activities.map(({ recording, laps }) =>
+    addLapTotals(recording, laps),
+  );
   if (isTruncated) {
     // A lap's totals precede its points, so they include the part that is cut off.
     recordings[recordings.length - 1] = { ...activity.recording, isTruncated };
