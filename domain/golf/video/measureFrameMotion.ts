@@ -1,7 +1,9 @@
 /**
- * Measures where two frames differ. Camera shake is removed with a Lucas-Kanade fit of one global
- * translation, iteratively reweighted so that the golfer does not influence the fit.
+ * Measures where two frames differ. A change of exposure or lighting is removed as one global gain.
+ * Camera shake is removed with a Lucas-Kanade fit of one global translation, iteratively reweighted
+ * so that the golfer does not influence the fit.
  */
+import { calculateMedian } from '../../math/statistics';
 import type { LumaFrame } from './LumaFrame';
 
 export const BAND_COUNT = 16;
@@ -9,6 +11,8 @@ export const BAND_COUNT = 16;
 const NOISE_THRESHOLD = 3;
 /** A shift below this is residual shake, which is visible at every edge of the background. */
 const SHIFT_THRESHOLD_PX = 0.15;
+/** Gives about 250 samples of a frame of 64 × 64 pixels. It is odd, so that they cover every column. */
+const GAIN_STRIDE_PX = 17;
 const FIT_ITERATION_COUNT = 3;
 const FIT_STRIDE_PX = 2;
 /** The luma residual at which a pixel has half its weight in the fit. */
@@ -33,11 +37,22 @@ interface Shift {
   y: number;
 }
 
+/** Returns the factor by which the background, which is most of the frame, has become brighter. */
+function estimateGain(before: Uint8Array, after: Uint8Array): number {
+  const ratios: number[] = [];
+  for (let index = 0; index < before.length; index += GAIN_STRIDE_PX) {
+    // The offset keeps the ratio defined for a black pixel.
+    ratios.push((after[index] + 1) / (before[index] + 1));
+  }
+  return calculateMedian(ratios);
+}
+
 /** The derivatives of the border pixels remain 0. */
 function calculateDerivatives(
   { pixels: before, size }: LumaFrame,
   { pixels: after }: LumaFrame,
 ): Derivatives {
+  const gain = estimateGain(before, after);
   const horizontal = new Float32Array(size * size);
   const vertical = new Float32Array(size * size);
   const temporal = new Float32Array(size * size);
@@ -56,7 +71,7 @@ function calculateDerivatives(
           after[index + size] -
           after[index - size]) /
         4;
-      temporal[index] = after[index] - before[index];
+      temporal[index] = after[index] - gain * before[index];
     }
   }
   return { size, horizontal, vertical, temporal };
