@@ -47,6 +47,14 @@ describe.each([FULL_SWING, PUTT])('detectMotionSwings of kind $kind', swing => {
     ]);
   });
 
+  it('finds a slow swing', () => {
+    const slowSwing = { ...swing, backswingS: 1.3, downswingS: 0.5 };
+
+    expect(
+      detectMotionSwings(createSamples(slowSwing), swing.kind),
+    ).toMatchObject([matchSwing(slowSwing)]);
+  });
+
   it('counts a pause at the top as backswing', () => {
     const pausedSwing = { ...swing, backswingS: 1.3, pauseS: 0.5 };
 
@@ -146,6 +154,23 @@ describe('detectMotionSwings', () => {
     );
 
     expect(detectMotionSwings(samples, 'full')).toEqual([]);
+  });
+
+  it('rejects a putt during which the phone turns about another axis', () => {
+    const samples = createSamples(PUTT, { axis: [1, 0, 0] }).map(sample => {
+      const phaseRad = 30 * sample.timeS;
+      const amplitude = sample.timeS > PUTT.takeawayTimeS ? 0.65 : 0;
+      return {
+        ...sample,
+        rotationRadPerS: [
+          sample.rotationRadPerS[0],
+          amplitude * Math.sin(phaseRad),
+          amplitude * Math.cos(phaseRad),
+        ],
+      };
+    });
+
+    expect(detectMotionSwings(samples, 'putt')).toEqual([]);
   });
 
   it('rejects a swing whose takeaway precedes the recording', () => {

@@ -67,6 +67,8 @@ const TAKEAWAY_THRESHOLD = 0.08;
 const IMPACT_THRESHOLD = 0.8;
 /** The mean speed at address as a fraction of the backswing's peak. A waggle stays below it. */
 const MAX_ADDRESS_SPEED_RATIO = 0.35;
+/** The part of a backswing's rotation that is backwards about one axis. Handling a phone turns it back and forth. */
+const MIN_BACKWARD_FRACTION = 0.5;
 /** The speed against the direction of impact during the finish, as a fraction of the peak. */
 const MAX_REBOUND_RATIO = 0.6;
 
@@ -151,6 +153,10 @@ function isPlausibleSwing(
   const backswingS = (topIndex - takeawayIndex) / MOTION_RATE_HZ;
   const downswingS = (impactIndex - topIndex) / MOTION_RATE_HZ;
   const backswingRate = rate.slice(takeawayIndex, topIndex);
+  const meanBackwardRate = -calculateMean(backswingRate);
+  const meanBackswingSpeed = calculateMean(
+    angularSpeed.slice(takeawayIndex, topIndex),
+  );
   const backswingPeak = -Math.min(...backswingRate);
   const downswingPeak = Math.max(...rate.slice(topIndex, impactIndex + 1));
   const addressSpeed = calculateMean(
@@ -164,10 +170,8 @@ function isPlausibleSwing(
     takeawayIndex >= countMotionSamples(MIN_ADDRESS_S) &&
     isInRange(backswingS, limits.backswingS) &&
     isInRange(downswingS, limits.downswingS) &&
-    isInRange(
-      -calculateMean(backswingRate) * backswingS,
-      limits.backswingAngleRad,
-    ) &&
+    isInRange(meanBackwardRate * backswingS, limits.backswingAngleRad) &&
+    meanBackwardRate > MIN_BACKWARD_FRACTION * meanBackswingSpeed &&
     downswingS < backswingS &&
     downswingPeak > backswingPeak &&
     addressSpeed < MAX_ADDRESS_SPEED_RATIO * backswingPeak
