@@ -2,8 +2,6 @@ import type { DetectedSwing } from '../DetectedSwing';
 import type { LumaFrame } from '../video/LumaFrame';
 import type { TimeBuffer } from './TimeBuffer';
 
-/** The detectors need this much data after impact before their result is final. */
-const FOLLOW_THROUGH_S = 0.8;
 /** Interpolation over a longer gap can move an event by more than a frame. */
 const MAX_GAP_S = 0.12;
 
@@ -31,14 +29,15 @@ export interface SwingRecorder<Sample> {
 
 type SampleBuffer = TimeBuffer<{ timeS: number }>;
 
-/** Returns the first of `swings` once its follow-through is in `buffer`. */
+/** Returns the first of `swings` once `buffer` extends `lookaheadS` past its impact. */
 export function selectCompleteSwing(
   swings: DetectedSwing[],
   buffer: SampleBuffer,
+  lookaheadS: number,
   frames: LumaFrame[] = [],
 ): CapturedSwing | 'signal_gap' | null {
   const swing = swings.at(0);
-  if (!swing || buffer.getEndTime() < swing.impactTimeS + FOLLOW_THROUGH_S) {
+  if (!swing || buffer.getEndTime() < swing.impactTimeS + lookaheadS) {
     return null;
   }
   if (

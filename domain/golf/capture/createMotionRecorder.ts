@@ -11,6 +11,8 @@ import { TimeBuffer } from './TimeBuffer';
 
 /** Below this angular speed, the movement is the tremor of hands at rest. */
 const REST_SPEED_RAD_PER_S = 0.15;
+/** The detector needs the follow-through to tell a swing from waving. */
+const LOOKAHEAD_S = 0.8;
 
 function classifyMovement(
   peakSpeedRadPerS: number,
@@ -41,7 +43,11 @@ export function createMotionRecorder(
       );
     },
     findSwing: () =>
-      selectCompleteSwing(detectMotionSwings(samples.items, kind), samples),
+      selectCompleteSwing(
+        detectMotionSwings(samples.items, kind),
+        samples,
+        LOOKAHEAD_S,
+      ),
     explainMiss: () =>
       findSignalFault(samples) ?? classifyMovement(peakSpeedRadPerS, kind),
   };

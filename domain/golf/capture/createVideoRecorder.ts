@@ -12,6 +12,8 @@ import { TimeBuffer } from './TimeBuffer';
 
 /** About a fifth of the energy of the faintest downswing that the detector finds. */
 const REST_ENERGY = 0.1;
+/** A waggle followed by a takeaway resembles a swing, until the real downswing outscores it. */
+const LOOKAHEAD_S = 1;
 
 export function createVideoRecorder(): SwingRecorder<LumaFrame> {
   const meter = new FrameMotionMeter();
@@ -31,6 +33,7 @@ export function createVideoRecorder(): SwingRecorder<LumaFrame> {
       selectCompleteSwing(
         detectVideoSwings(motions.items),
         frames,
+        LOOKAHEAD_S,
         frames.items,
       ),
     explainMiss: () =>

@@ -1,4 +1,5 @@
 import { generateFrames } from '../../../dev/golf/generateFrames';
+import { createRandom } from '../../math/createRandom';
 import { convertToSwingSample } from '../DetectedSwing';
 import { detectVideoSwings } from './detectVideoSwings';
 import { measureClipMotion } from './FrameMotionMeter';
@@ -18,6 +19,12 @@ const createFrames = (swing, options = {}) =>
     size: 64,
     ...options,
   });
+
+const mapLuma = (frames, convertLuma) =>
+  frames.map(frame => ({
+    ...frame,
+    pixels: frame.pixels.map(luma => convertLuma(luma, frame.timeS)),
+  }));
 
 const detectDurations = frames =>
   detectVideoSwings(measureClipMotion(frames)).map(convertToSwingSample);
@@ -43,7 +50,7 @@ describe('detectVideoSwings', () => {
     ['a slow swing', { ...SWING, backswingS: 1.3, downswingS: 0.45 }],
     [
       'a swing with a pause at the top',
-      { ...SWING, backswingS: 1.2, pauseS: 0.4 },
+      { ...SWING, backswingS: 1.5, pauseS: 0.7 },
     ],
   ])('measures %s', (_, swing) => {
     expect(detectDurations(createFrames(swing))).toEqual([
@@ -54,6 +61,26 @@ describe('detectVideoSwings', () => {
   it('measures a swing when the camera drops frames', () => {
     const frames = createFrames(SWING, { fps: 60 }).filter(
       (_, index) => index % 7 !== 0,
+    );
+
+    expect(detectDurations(frames)).toEqual([matchDurations(SWING)]);
+  });
+
+  it('measures a swing under flickering light', () => {
+    const frames = mapLuma(
+      createFrames(SWING),
+      (luma, timeS) =>
+        luma * (0.9 + 0.08 * Math.sin(2 * Math.PI * 100 * timeS)),
+    );
+
+    expect(detectDurations(frames)).toEqual([matchDurations(SWING)]);
+  });
+
+  it('measures a swing in dim light with sensor noise', () => {
+    const random = createRandom(1);
+    const frames = mapLuma(
+      createFrames(SWING),
+      luma => luma / 3 + 5 * random(),
     );
 
     expect(detectDurations(frames)).toEqual([matchDurations(SWING)]);

@@ -13,11 +13,12 @@ import {
   findMaximumIndex,
   findPeakIndices,
   findPreviousIndexBelow,
-  sliceSignal,
+  type Signal,
 } from '../signal';
 import { splitAtGaps } from '../splitAtGaps';
-import { estimateRestSpeed, findTakeaway } from './findTakeaway';
+import { findTakeaway } from './findTakeaway';
 import type { FrameMotion } from './measureFrameMotion';
+import { scoreSwingShape, type SwingCandidate } from './scoreSwingShape';
 import {
   countVideoSamples,
   createVideoSignals,
@@ -30,68 +31,34 @@ const MIN_DESCENT_S = 0.15;
 const MAX_DESCENT_S = 0.7;
 const MIN_DOWNSWING_S = 0.1;
 const MIN_BACKSWING_S = 0.35;
-const BACKSWING_WINDOW_S = 0.5;
-const TOP_RADIUS_S = 0.12;
-const FOLLOW_THROUGH_S = 0.4;
 /** The downswing starts when the speed has risen by this fraction of its range. */
 const TOP_THRESHOLD = 0.1;
-const MIN_SCORE = 0.008;
+/** Below this fraction of the downswing's mean speed, the golfer is pausing at the top. */
+const PAUSE_THRESHOLD = 0.3;
+/** Above the scores of waggles, rehearsals and camera movements, which reach 0.1. */
+const MIN_SCORE = 0.12;
 /** The swings of one video score alike. A much lower score is a waggle or the recovery. */
 const MIN_RELATIVE_SCORE = 0.4;
 const SWING_SEPARATION_S = 2.5;
+/** The trace changes sign over about this time, because speed itself has no direction. */
+const TRACE_REVERSAL_S = 0.12;
 
-interface Candidate {
-  reversalIndex: number;
-  impactIndex: number;
-  score: number;
-}
-
-/** Returns a product of factors, which is 0 when any property of a swing is absent. */
-function scoreCandidate(
-  { speed, centroid }: VideoSignals,
+function createCandidate(
+  speed: Signal,
   reversalIndex: number,
   impactIndex: number,
-): number {
-  const backswingIndex = Math.max(
-    0,
-    reversalIndex - countVideoSamples(BACKSWING_WINDOW_S),
-  );
-  const finishIndex = impactIndex + countVideoSamples(FOLLOW_THROUGH_S);
-  const topRadius = countVideoSamples(TOP_RADIUS_S);
-
-  const backswingSpeed = calculateMean(
-    speed.slice(backswingIndex, reversalIndex),
-  );
-  const downswingSpeed = calculateMean(speed.slice(reversalIndex, impactIndex));
-  const followThroughSpeed = calculateMean(
-    speed.slice(impactIndex, finishIndex),
-  );
-
-  const slowdown = downswingSpeed - speed[reversalIndex];
-  const sustainedSpeed =
-    Math.min(backswingSpeed, downswingSpeed, followThroughSpeed) -
-    estimateRestSpeed(speed, backswingIndex);
-  const descent =
-    centroid[impactIndex] -
-    Math.min(
-      ...sliceSignal(
-        centroid,
-        reversalIndex - topRadius,
-        reversalIndex + topRadius,
-      ),
-    );
-  const descentRate = (descent * VIDEO_RATE_HZ) / (impactIndex - reversalIndex);
-  const ascent =
-    centroid[impactIndex] -
-    Math.min(...centroid.slice(impactIndex, finishIndex));
-  return [slowdown, sustainedSpeed, descentRate, ascent].reduce(
-    (product, factor) => product * Math.max(0, factor),
-    1,
-  );
+): SwingCandidate {
+  const pauseSpeed =
+    PAUSE_THRESHOLD * calculateMean(speed.slice(reversalIndex, impactIndex));
+  let backswingEndIndex = reversalIndex;
+  while (backswingEndIndex > 0 && speed[backswingEndIndex] < pauseSpeed) {
+    backswingEndIndex--;
+  }
+  return { backswingEndIndex, reversalIndex, impactIndex };
 }
 
 /** Returns the candidates that score high enough, best first. */
-function findCandidates(signals: VideoSignals): Candidate[] {
+function findCandidates(signals: VideoSignals): SwingCandidate[] {
   const impactIndices = findPeakIndices(signals.centroid);
   const candidates = findPeakIndices(signals.speed.map(value => -value))
     .flatMap(reversalIndex =>
@@ -100,12 +67,14 @@ function findCandidates(signals: VideoSignals): Candidate[] {
           const descentS = (impactIndex - reversalIndex) / VIDEO_RATE_HZ;
           return descentS >= MIN_DESCENT_S && descentS <= MAX_DESCENT_S;
         })
-        .map(impactIndex => ({
-          reversalIndex,
-          impactIndex,
-          score: scoreCandidate(signals, reversalIndex, impactIndex),
-        })),
+        .map(impactIndex =>
+          createCandidate(signals.speed, reversalIndex, impactIndex),
+        ),
     )
+    .map(candidate => ({
+      ...candidate,
+      score: scoreSwingShape(signals, candidate),
+    }))
     .sort((left, right) => right.score - left.score);
   return candidates.filter(
     ({ score }) =>
@@ -115,14 +84,14 @@ function findCandidates(signals: VideoSignals): Candidate[] {
 
 function locateEvents(
   { speed, lowSpeed }: VideoSignals,
-  { reversalIndex, impactIndex }: Candidate,
+  { backswingEndIndex, reversalIndex, impactIndex }: SwingCandidate,
 ): SwingIndices {
   const peakIndex = findMaximumIndex(speed, reversalIndex, impactIndex);
   const topSpeed =
     speed[reversalIndex] +
     TOP_THRESHOLD * (speed[peakIndex] - speed[reversalIndex]);
   return {
-    takeawayIndex: findTakeaway(lowSpeed, reversalIndex),
+    takeawayIndex: findTakeaway(lowSpeed, backswingEndIndex),
     topIndex: findPreviousIndexBelow(speed, peakIndex, topSpeed),
     impactIndex,
   };
@@ -162,7 +131,9 @@ function detectInRun(motions: readonly FrameMotion[]): DetectedSwing[] {
       const signedSpeed = signals.speed.map(
         (value, index) =>
           value *
-          Math.tanh((index - swing.topIndex) / countVideoSamples(TOP_RADIUS_S)),
+          Math.tanh(
+            (index - swing.topIndex) / countVideoSamples(TRACE_REVERSAL_S),
+          ),
       );
       return createDetectedSwing(
         swing,

@@ -46,16 +46,21 @@ export function estimateRestSpeed(speed: Signal, endIndex: number): number {
   );
 }
 
+/** Returns the index of the fastest low motion in the backswing that ends at `endIndex`. */
+export function findTakeawayPeak(lowSpeed: Signal, endIndex: number): number {
+  return findMaximumIndex(
+    lowSpeed,
+    endIndex - countVideoSamples(PEAK_WINDOW_S),
+    endIndex - countVideoSamples(TOP_MARGIN_S),
+  );
+}
+
 /**
- * Returns the index at which the backswing that ends at `topIndex` starts. The rise of the speed is
+ * Returns the index at which the backswing that ends at `endIndex` starts. The rise of the speed is
  * extrapolated back to rest, because a threshold also responds to a waggle or a forward press.
  */
-export function findTakeaway(lowSpeed: Signal, topIndex: number): number {
-  const peakIndex = findMaximumIndex(
-    lowSpeed,
-    topIndex - countVideoSamples(PEAK_WINDOW_S),
-    topIndex - countVideoSamples(TOP_MARGIN_S),
-  );
+export function findTakeaway(lowSpeed: Signal, endIndex: number): number {
+  const peakIndex = findTakeawayPeak(lowSpeed, endIndex);
   const restSpeed = estimateRestSpeed(lowSpeed, peakIndex);
   const rampEndSpeed =
     restSpeed + RAMP_END_THRESHOLD * (lowSpeed[peakIndex] - restSpeed);

@@ -1,3 +1,4 @@
+import { createRandom } from '../../math/createRandom';
 import { measureFrameMotion } from './measureFrameMotion';
 
 const SIZE = 64;
@@ -20,6 +21,16 @@ describe('measureFrameMotion', () => {
       createTexturedFrame(0),
       createTexturedFrame(1),
     );
+
+    expect(Math.max(...bandEnergies)).toBe(0);
+  });
+
+  it('reports no motion for sensor noise', () => {
+    const random = createRandom(1);
+    const frame = createTexturedFrame(0);
+    const pixels = frame.pixels.map(luma => luma + 16 * (random() - 0.5));
+
+    const { bandEnergies } = measureFrameMotion(frame, { ...frame, pixels });
 
     expect(Math.max(...bandEnergies)).toBe(0);
   });

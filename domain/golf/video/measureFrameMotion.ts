@@ -3,16 +3,18 @@
  * Camera shake is removed with a Lucas-Kanade fit of one global translation, iteratively reweighted
  * so that the golfer does not influence the fit.
  */
-import { calculateMedian } from '../../math/statistics';
+import { calculateMean, calculateMedian } from '../../math/statistics';
 import type { LumaFrame } from './LumaFrame';
 
 export const BAND_COUNT = 16;
-/** A luma difference below this is sensor or compression noise. */
-const NOISE_THRESHOLD = 3;
+/** A luma difference below this is sensor or compression noise, even in good light. */
+const MIN_NOISE_THRESHOLD = 3;
+/** Gaussian noise exceeds this multiple of its median magnitude in under 1 % of the pixels. */
+const NOISE_MEDIAN_RATIO = 4;
 /** A shift below this is residual shake, which is visible at every edge of the background. */
 const SHIFT_THRESHOLD_PX = 0.15;
 /** Gives about 250 samples of a frame of 64 × 64 pixels. It is odd, so that they cover every column. */
-const GAIN_STRIDE_PX = 17;
+const SAMPLE_STRIDE_PX = 17;
 const FIT_ITERATION_COUNT = 3;
 const FIT_STRIDE_PX = 2;
 /** The luma residual at which a pixel has half its weight in the fit. */
@@ -21,7 +23,10 @@ const FIT_RESIDUAL_SCALE = 3;
 export interface FrameMotion {
   /** The midpoint of the two frames. */
   timeS: number;
-  /** The mean luma change above the noise in each of BAND_COUNT horizontal bands, from the top. */
+  /**
+   * The mean luma change above the noise in each of BAND_COUNT horizontal bands, from the top. It is
+   * in percent of the frame's mean luma, so that dim and bright scenes have the same scale.
+   */
   bandEnergies: number[];
 }
 
@@ -37,22 +42,38 @@ interface Shift {
   y: number;
 }
 
-/** Returns the factor by which the background, which is most of the frame, has become brighter. */
-function estimateGain(before: Uint8Array, after: Uint8Array): number {
-  const ratios: number[] = [];
-  for (let index = 0; index < before.length; index += GAIN_STRIDE_PX) {
-    // The offset keeps the ratio defined for a black pixel.
-    ratios.push((after[index] + 1) / (before[index] + 1));
+function samplePixels(
+  size: number,
+  getValue: (index: number) => number,
+): number[] {
+  const values: number[] = [];
+  for (let index = 0; index < size * size; index += SAMPLE_STRIDE_PX) {
+    values.push(getValue(index));
   }
-  return calculateMedian(ratios);
+  return values;
+}
+
+/** Returns at least 1, so that the result can be a divisor. */
+function getLuma({ pixels }: LumaFrame, index: number): number {
+  return Math.max(1, pixels[index]);
+}
+
+/** Returns the factor by which the background, which is most of the frame, has become brighter. */
+function estimateGain(before: LumaFrame, after: LumaFrame): number {
+  return calculateMedian(
+    samplePixels(
+      after.size,
+      index => getLuma(after, index) / getLuma(before, index),
+    ),
+  );
 }
 
 /** The derivatives of the border pixels remain 0. */
 function calculateDerivatives(
   { pixels: before, size }: LumaFrame,
   { pixels: after }: LumaFrame,
+  gain: number,
 ): Derivatives {
-  const gain = estimateGain(before, after);
   const horizontal = new Float32Array(size * size);
   const vertical = new Float32Array(size * size);
   const temporal = new Float32Array(size * size);
@@ -112,9 +133,25 @@ function refineShift(
   };
 }
 
+function estimateNoiseThreshold(
+  { size, horizontal, vertical, temporal }: Derivatives,
+  shift: Shift,
+): number {
+  const residuals = samplePixels(size, index =>
+    Math.abs(
+      temporal[index] - shift.x * horizontal[index] - shift.y * vertical[index],
+    ),
+  );
+  return Math.max(
+    MIN_NOISE_THRESHOLD,
+    NOISE_MEDIAN_RATIO * calculateMedian(residuals),
+  );
+}
+
 function sumBandEnergies(
   { size, horizontal, vertical, temporal }: Derivatives,
   { x: shiftX, y: shiftY }: Shift,
+  noiseThreshold: number,
 ): number[] {
   const bandEnergies: number[] = Array(BAND_COUNT).fill(0);
   const bandPixelCount = (size * size) / BAND_COUNT;
@@ -125,9 +162,9 @@ function sumBandEnergies(
       const dx = horizontal[index];
       const dy = vertical[index];
       const residual = temporal[index] - shiftX * dx - shiftY * dy;
-      if (residual > NOISE_THRESHOLD || residual < -NOISE_THRESHOLD) {
+      if (residual > noiseThreshold || residual < -noiseThreshold) {
         const threshold =
-          NOISE_THRESHOLD + SHIFT_THRESHOLD_PX * Math.sqrt(dx * dx + dy * dy);
+          noiseThreshold + SHIFT_THRESHOLD_PX * Math.sqrt(dx * dx + dy * dy);
         rowEnergy += Math.max(0, Math.abs(residual) - threshold);
       }
     }
@@ -142,13 +179,23 @@ export function measureFrameMotion(
   before: LumaFrame,
   after: LumaFrame,
 ): FrameMotion {
-  const derivatives = calculateDerivatives(before, after);
+  const derivatives = calculateDerivatives(
+    before,
+    after,
+    estimateGain(before, after),
+  );
   let shift = { x: 0, y: 0 };
   for (let iteration = 0; iteration < FIT_ITERATION_COUNT; iteration++) {
     shift = refineShift(derivatives, shift);
   }
+  const noiseThreshold = estimateNoiseThreshold(derivatives, shift);
+  const meanLuma = calculateMean(
+    samplePixels(after.size, index => getLuma(after, index)),
+  );
   return {
     timeS: (before.timeS + after.timeS) / 2,
-    bandEnergies: sumBandEnergies(derivatives, shift),
+    bandEnergies: sumBandEnergies(derivatives, shift, noiseThreshold).map(
+      energy => (100 * energy) / meanLuma,
+    ),
   };
 }

@@ -14,6 +14,8 @@ const CENTROID_SIGMA_S = 0.03;
 const BACKGROUND_QUANTILE = 0.2;
 /** Keeps the centroid defined, near 0, while nothing moves. */
 const MIN_ENERGY = 0.002;
+/** The variance of the position within one band. */
+const BAND_VARIANCE = 1 / (12 * BAND_COUNT ** 2);
 /** Each step down the frame outweighs the one above it, so the lowest moving part dominates. */
 const LOW_WEIGHT_EXPONENT = 6;
 
@@ -24,6 +26,8 @@ export interface VideoSignals {
   lowSpeed: Signal;
   /** The vertical centroid of the motion, from 0 at the top of the frame to 1 at the bottom. */
   centroid: Signal;
+  /** The vertical standard deviation of the motion, which is proportional to the golfer's size in the frame. */
+  spread: Signal;
 }
 
 export function countVideoSamples(durationS: number): number {
@@ -74,15 +78,17 @@ export function createVideoSignals(
     calculateMoments(energiesByFrame, LOW_WEIGHT_EXPONENT),
   );
   const mass = createSignal(energies, CENTROID_SIGMA_S);
-  const firstMoment = createSignal(
-    calculateMoments(foreground, 1),
-    CENTROID_SIGMA_S,
+  const [centroid, meanSquare] = [1, 2].map(exponent =>
+    createSignal(calculateMoments(foreground, exponent), CENTROID_SIGMA_S).map(
+      (moment, index) => moment / (mass[index] + MIN_ENERGY),
+    ),
   );
   return {
     speed: createSignal(energies.map(Math.sqrt), SPEED_SIGMA_S),
     lowSpeed: createSignal(lowEnergies.map(Math.sqrt), SPEED_SIGMA_S),
-    centroid: firstMoment.map(
-      (moment, index) => moment / (mass[index] + MIN_ENERGY),
+    centroid,
+    spread: centroid.map((mean, index) =>
+      Math.sqrt(meanSquare[index] - mean ** 2 + BAND_VARIANCE),
     ),
   };
 }
