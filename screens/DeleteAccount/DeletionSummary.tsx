@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { Icon, type IconName } from '../../components/Icon';
 import { ListCard } from '../../components/ListRow';
 import { formatCount } from '../../domain/format/numbers';
+import { useUploads } from '../../stores/bpm/uploadQueries';
 import { useStores } from '../../stores/StoresContext';
 import { Row } from '../../theme/layout';
 import { Body } from '../../theme/text';
@@ -16,6 +17,8 @@ export function DeletionSummary(): ReactElement {
   const shareLinkCount = playlists.filter(
     ({ shareId }) => shareId !== null,
   ).length;
+  // Undefined until the server answers.
+  const uploadCount = useUploads().data?.uploads.length;
   return (
     <ListCard>
       <Consequence
@@ -28,7 +31,12 @@ export function DeletionSummary(): ReactElement {
           text={`${formatCount(shareLinkCount, 'share link')} will stop working`}
         />
       )}
-      <Consequence icon="music-note-off" text="Your uploads will be deleted" />
+      {uploadCount !== 0 && (
+        <Consequence
+          icon="music-note-off"
+          text={`${uploadCount ? formatCount(uploadCount, 'upload') : 'Your uploads'} will be deleted`}
+        />
+      )}
       <Consequence icon="golf" text="Your swings and rides will be deleted" />
     </ListCard>
   );

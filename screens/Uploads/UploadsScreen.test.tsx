@@ -6,6 +6,7 @@ import { FakePickedFile } from '../../test/fakes/FakePickedFile';
 import {
   enterText,
   pressButton,
+  pressByRole,
   renderAppAtPath,
   setOnline,
   signInDevice,
@@ -36,6 +37,17 @@ async function saveBpm(text) {
   await pressButton('Save');
 }
 
+async function deleteExpandedUpload() {
+  await pressButton('Delete Towpath');
+  await pressButton('Delete');
+}
+
+async function openTuningSummary() {
+  await pressButton('Back');
+  await pressByRole('tab', 'Build');
+  return screen.getByRole('button', { name: /^Tuning:/ });
+}
+
 it('shows the used quota', () => {
   expect(screen.getByLabelText('1 of 200 songs')).toBeOnTheScreen();
   expect(screen.getByLabelText('12 MB of 1 GB')).toBeOnTheScreen();
@@ -62,12 +74,41 @@ it('reports a failed deletion', async () => {
   await setOnline(services, false);
   await pressButton(/^Towpath,/);
 
-  await pressButton('Delete Towpath');
-  await pressButton('Delete');
+  await deleteExpandedUpload();
 
   expect(
     await screen.findByText('Not deleted. Needs connection'),
   ).toBeOnTheScreen();
+});
+
+it('turns off "My music only" when the last upload is deleted', async () => {
+  services.api.uploads.deleteUpload = async () => {};
+  await pressButton('Build from these');
+  await pressByRole('tab', 'Profile');
+  await pressButton(/My uploads/);
+  await pressButton(/^Towpath,/);
+
+  await deleteExpandedUpload();
+
+  expect(await openTuningSummary()).not.toHaveTextContent(/My music only/);
+});
+
+it('removes a deleted upload from the seeds', async () => {
+  services.api.uploads.deleteUpload = async () => {};
+  await pressButton(/^Towpath,/);
+  await pressByRole('checkbox', 'Use as seed');
+
+  await deleteExpandedUpload();
+
+  expect(await openTuningSummary()).not.toHaveTextContent(/seed/);
+});
+
+it('counts the uploads that account deletion removes', async () => {
+  await pressButton('Back');
+
+  await pressButton('Delete account');
+
+  expect(screen.getByText('1 upload will be deleted')).toBeOnTheScreen();
 });
 
 it('sends a track without a steady beat again with a typed tempo', async () => {

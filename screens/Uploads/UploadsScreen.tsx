@@ -17,7 +17,9 @@ export function UploadsScreen({
 }: ScreenProps<'Uploads'>): ReactElement {
   const { build, session, uploadQueue } = useStores();
   const isSignedIn = useStore(session, selectIsSignedIn);
-  const hasUploads = Boolean(useUploads().data?.uploads.length);
+  const canBuild = useUploads().data?.uploads.some(
+    ({ song }) => song.isPlaylistEligible,
+  );
 
   function addTracks(): void {
     uploadQueue
@@ -36,12 +38,12 @@ export function UploadsScreen({
     <ButtonRow>
       <Button
         grow
-        variant={hasUploads ? 'outlined' : 'primary'}
+        variant={canBuild ? 'outlined' : 'primary'}
         icon="plus"
         label="Add songs"
         onPress={addTracks}
       />
-      {hasUploads && (
+      {canBuild && (
         <Button
           grow
           variant="primary"

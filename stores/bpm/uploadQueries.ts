@@ -35,11 +35,30 @@ export function useCorrectBpm(
 
 export function useDeleteUpload(): UseMutationResult<void, Error, string> {
   const { api } = useServices();
-  const { invalidateUploads, player, trackAnalysis } = useStores();
+  const { build, invalidateUploads, player, trackAnalysis } = useStores();
+  const uploads = useUploads().data?.uploads ?? [];
+
+  /** Without an eligible upload, `privateSongsOnly` would leave no song to generate from. */
+  function removeFromTuning(songId: string): void {
+    const { settings, updateSettings } = build.getState();
+    const { privateSongsOnly, seedSongIds } = settings.tuning;
+    const hasEligibleUpload = uploads.some(
+      ({ song }) => song.id !== songId && song.isPlaylistEligible,
+    );
+    updateSettings({
+      tuning: {
+        ...settings.tuning,
+        privateSongsOnly: privateSongsOnly && hasEligibleUpload,
+        seedSongIds: seedSongIds.filter(id => id !== songId),
+      },
+    });
+  }
+
   return useMutation({
     mutationFn: songId => api.uploads.deleteUpload(songId),
     onSuccess(_result, songId) {
       player.preview.getState().stopSound();
+      removeFromTuning(songId);
       const { upload, resetUpload } = trackAnalysis.getState();
       if (upload.status === 'done' && upload.result.song.id === songId) {
         resetUpload();
