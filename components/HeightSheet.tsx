@@ -7,7 +7,7 @@ import {
 } from '../domain/format/height';
 import { MAX_HEIGHT_CM, MIN_HEIGHT_CM, type Units } from '../model/user';
 import { Row } from '../theme/layout';
-import { Body } from '../theme/text';
+import { Caption } from '../theme/text';
 import { Button, ButtonRow } from './Button';
 import { FieldError } from './FieldError';
 import { NumberField } from './NumberField';
@@ -37,7 +37,8 @@ export function HeightSheet({
   clearLabel,
   onClose,
 }: HeightSheetProps): ReactElement {
-  const [text, setText] = useState(() => createHeightText(heightCm));
+  const initialText = createHeightText(heightCm);
+  const [text, setText] = useState(initialText);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const enteredCm = parseHeightCm(text, units);
 
@@ -56,6 +57,9 @@ export function HeightSheet({
   return (
     <Sheet
       title="Height"
+      hasUnsavedInput={FIELDS[units].some(
+        ({ name }) => text[name] !== initialText[name],
+      )}
       onClose={onClose}
       footer={
         <ButtonRow>
@@ -66,9 +70,6 @@ export function HeightSheet({
         </ButtonRow>
       }
     >
-      <Body $color="textSecondary">
-        At the same pace, taller runners take fewer, longer steps.
-      </Body>
       <Row $gap="sm">
         {FIELDS[units].map(({ name, label }, index) => (
           <NumberField
@@ -87,6 +88,9 @@ export function HeightSheet({
           message={`Enter a height between ${formatHeight(MIN_HEIGHT_CM, units)} and ${formatHeight(MAX_HEIGHT_CM, units)}.`}
         />
       )}
+      <Caption>
+        At the same pace, taller runners take fewer, longer steps.
+      </Caption>
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import {
   useEffect,
+  useState,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
@@ -26,8 +27,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import styled, { useTheme } from 'styled-components/native';
 import { Row } from '../theme/layout';
-import { Heading } from '../theme/text';
+import { Heading, LARGE_TEXT_MAX_SCALE } from '../theme/text';
 import { DURATIONS_MS, RADII, SIZES, SPACING } from '../theme/themes';
+import { useLayoutSize } from '../theme/useLayoutSize';
+import { DiscardInputPrompt } from './DiscardInputPrompt';
 import { IconButton } from './IconButton';
 
 const DISMISS_DRAG_DISTANCE = 80;
@@ -44,7 +47,7 @@ export interface SheetProps extends PropsWithChildren {
   footer?: ReactNode;
   /** Keeps the full height, for content whose length changes while the user types. */
   isFullHeight?: boolean;
-  /** A tap outside the sheet then only hides the keyboard, so that typed text is not lost by accident. */
+  /** The sheet then asks before Close, a drag, a tap outside it or Android back closes it. */
   hasUnsavedInput?: boolean;
 }
 
@@ -56,7 +59,7 @@ export function runAfterSheetCloses(action: () => void): void {
   setTimeout(action, NATIVE_DISMISSAL_MS);
 }
 
-/** A modal panel at the bottom of the screen. It is open while it is mounted. */
+/** A modal panel at the bottom of a phone, or in the centre of a tablet. It is open while it is mounted. */
 export function Sheet({
   title,
   onClose,
@@ -68,7 +71,10 @@ export function Sheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const { isShort, isWide } = useLayoutSize();
+  const isCentered = isWide && !isShort;
   const offset = useSharedValue(height);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   useEffect(() => offset.set(withTiming(0, OPEN_TIMING)), [offset]);
 
@@ -77,12 +83,23 @@ export function Sheet({
     setTimeout(onClose, DURATIONS_MS.quick);
   }
 
+  function requestDismissal(): void {
+    if (!hasUnsavedInput) {
+      dismissSheet();
+      return;
+    }
+    Keyboard.dismiss();
+    offset.set(withTiming(0));
+    // A second request cancels the prompt, as Android back cancels a dialog.
+    setIsConfirming(!isConfirming);
+  }
+
   const dragGesture = usePanGesture({
     activeOffsetY: SPACING.sm,
     onUpdate: event => offset.set(Math.max(0, event.translationY)),
     onDeactivate: event => {
       if (event.translationY > DISMISS_DRAG_DISTANCE) {
-        scheduleOnRN(dismissSheet);
+        scheduleOnRN(requestDismissal);
       } else {
         offset.set(withTiming(0));
       }
@@ -102,9 +119,9 @@ export function Sheet({
       navigationBarTranslucent
       aria-label={title}
       supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={dismissSheet}
+      onRequestClose={requestDismissal}
     >
-      <GestureHandlerRootView onAccessibilityEscape={dismissSheet}>
+      <GestureHandlerRootView onAccessibilityEscape={requestDismissal}>
         <Animated.View
           style={[
             StyleSheet.absoluteFill,
@@ -117,36 +134,40 @@ export function Sheet({
             aria-hidden
             style={StyleSheet.absoluteFill}
             onStartShouldSetResponder={() => true}
-            onResponderRelease={() =>
-              hasUnsavedInput ? Keyboard.dismiss() : dismissSheet()
-            }
+            onResponderRelease={requestDismissal}
           />
         </Animated.View>
         <KeyboardArea
           behavior="padding"
           pointerEvents="box-none"
           $topInset={insets.top}
+          $isCentered={isCentered}
         >
           <Animated.View
             style={[
               styles.panel,
               isFullHeight && styles.fullHeight,
-              { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+              isCentered ? styles.centered : { paddingBottom: insets.bottom },
+              { backgroundColor: colors.surface },
               panelStyle,
             ]}
           >
             <GestureDetector gesture={dragGesture}>
               <Header collapsable={false}>
-                <DragHandle />
+                {!isCentered && <DragHandle />}
                 <Row>
-                  <Heading $grow numberOfLines={2}>
+                  <SheetTitle
+                    $grow
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
+                  >
                     {title}
-                  </Heading>
+                  </SheetTitle>
                   <IconButton
                     icon="close"
                     label="Close"
                     color="textSecondary"
-                    onPress={dismissSheet}
+                    onPress={requestDismissal}
                   />
                 </Row>
               </Header>
@@ -154,7 +175,18 @@ export function Sheet({
             <Animated.ScrollView keyboardShouldPersistTaps="handled">
               <Content $hasFooter={Boolean(footer)}>{children}</Content>
             </Animated.ScrollView>
-            {footer && <Footer>{footer}</Footer>}
+            {(isConfirming || footer) && (
+              <Footer>
+                {isConfirming ? (
+                  <DiscardInputPrompt
+                    onKeep={() => setIsConfirming(false)}
+                    onDiscard={dismissSheet}
+                  />
+                ) : (
+                  footer
+                )}
+              </Footer>
+            )}
           </Animated.View>
         </KeyboardArea>
       </GestureHandlerRootView>
@@ -170,18 +202,26 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },
+  centered: { marginBottom: SPACING.xl, borderRadius: RADII.sheet },
   fullHeight: { flexGrow: 1 },
 });
 
-const KeyboardArea = styled.KeyboardAvoidingView<{ $topInset: number }>`
+const KeyboardArea = styled.KeyboardAvoidingView<{
+  $topInset: number;
+  $isCentered: boolean;
+}>`
   flex: 1;
   align-items: center;
-  justify-content: flex-end;
+  justify-content: ${({ $isCentered }) => ($isCentered ? 'center' : 'flex-end')};
   padding-top: ${({ $topInset }) => $topInset + SPACING.xl}px;
 `;
 
 const Header = styled.View`
   padding: ${SPACING.sm}px ${SPACING.xs}px ${SPACING.xs}px ${SPACING.lg}px;
+`;
+
+const SheetTitle = styled(Heading)`
+  margin: ${SPACING.sm}px 0;
 `;
 
 const DragHandle = styled.View`

@@ -26,6 +26,8 @@ export const SIZES = {
   fieldMinWidth: 104,
   /** Below this window width, controls drop their decorative icons. */
   narrowBreakpoint: 360,
+  /** Below this window height, screens drop their pictures. */
+  shortBreakpoint: 700,
   /** From this window width, screens use two columns. */
   wideBreakpoint: 768,
   oneColumnMaxWidth: 560,

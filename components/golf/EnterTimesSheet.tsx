@@ -11,7 +11,7 @@ import {
 } from '../../model/swing';
 import { useSaveMeasure } from '../../stores/golf/useSaveMeasure';
 import { Row } from '../../theme/layout';
-import { Body } from '../../theme/text';
+import { Body, Caption } from '../../theme/text';
 import { Button } from '../Button';
 import { NumberField } from '../NumberField';
 import { Sheet } from '../Sheet';
@@ -39,10 +39,11 @@ export function EnterTimesSheet({
   onClose,
 }: EnterTimesSheetProps): ReactElement {
   const saveMeasure = useSaveMeasure();
-  const [texts, setTexts] = useState({
+  const initialTexts = {
     backswingS: String(measure?.swings[0].backswingS ?? ''),
     downswingS: String(measure?.swings[0].downswingS ?? ''),
-  });
+  };
+  const [texts, setTexts] = useState(initialTexts);
   // A field shows no error while it is being typed in, because "0." is on the way to a valid time.
   const [isValidated, setIsValidated] = useState({
     backswingS: false,
@@ -77,15 +78,14 @@ export function EnterTimesSheet({
   return (
     <Sheet
       title="Enter times"
+      hasUnsavedInput={FIELDS.some(
+        ({ field }) => texts[field] !== initialTexts[field],
+      )}
       onClose={onClose}
       footer={
         <Button variant="primary" label="See result" onPress={submitTimes} />
       }
     >
-      <Body $color="textSecondary">
-        Timed your {KIND_NOUNS[kind]} with another device? Copy its two times
-        here.
-      </Body>
       <Row $gap="sm" $align="flex-start" $wrap>
         {FIELDS.map(({ field, label }, index) => (
           <NumberField
@@ -112,6 +112,10 @@ export function EnterTimesSheet({
           />
         ))}
       </Row>
+      <Caption>
+        Timed your {KIND_NOUNS[kind]} with another device? Copy its two times
+        here.
+      </Caption>
       <StatisticRow
         statistics={[
           { value: swing ? formatSwingRatio(swing) : '–', label: 'ratio' },

@@ -5,6 +5,14 @@ test('profile', async ({ page, backend, captureScreen }) => {
   await page.goto('/profile');
   await captureScreen('profile-signed-out');
 
+  await clickButton(page, /Height/);
+  await page.getByLabel('Centimetres').fill('18');
+  await clickButton(page, 'Save');
+  await captureScreen('profile-height');
+  await clickButton(page, 'Close');
+  await captureScreen('profile-height-unsaved');
+  await clickButton(page, 'Discard');
+
   await clickButton(page, 'Sign in');
   await completeSignIn(page, backend, 'runner@example.com');
   await captureScreen('profile');
