@@ -39,6 +39,13 @@ export function DeleteAccountScreen({
       header={<StackHeader title="Delete account" dismissal="close" />}
       footer={
         <>
+          <TextField
+            label={`Type ${CONFIRMATION_TEXT} to confirm`}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            value={text}
+            onChangeText={setText}
+          />
           <ErrorNotice error={deletion.error} />
           <ButtonRow>
             <Button grow label="Cancel" onPress={navigation.goBack} />
@@ -56,13 +63,6 @@ export function DeleteAccountScreen({
     >
       <Title>This can't be undone</Title>
       <DeletionSummary />
-      <TextField
-        label={`Type ${CONFIRMATION_TEXT} to confirm`}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        value={text}
-        onChangeText={setText}
-      />
     </Screen>
   );
 }

@@ -25,6 +25,15 @@ export function CodeInput({
   const { isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
 
+  /** Digits that do not fit after `code` start a new code, so that a paste replaces a refused one. */
+  function changeText(text: string): void {
+    const digits = text.replace(/\D/g, '');
+    const isAppended =
+      digits.length > SIGN_IN_CODE_LENGTH && digits.startsWith(code);
+    const startIndex = isAppended ? code.length : 0;
+    onChange(digits.slice(startIndex, startIndex + SIGN_IN_CODE_LENGTH));
+  }
+
   function getBorderColor(index: number): ColorName {
     if (hasError) {
       return 'error';
@@ -52,9 +61,7 @@ export function CodeInput({
         keyboardAppearance={isDark ? 'dark' : 'light'}
         style={StyleSheet.absoluteFill}
         value={code}
-        onChangeText={text =>
-          onChange(text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))
-        }
+        onChangeText={changeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
       />

@@ -58,6 +58,30 @@ describe('email sign-in', () => {
     ).toBeOnTheScreen();
   });
 
+  it('replaces a refused code with a pasted one', async () => {
+    await renderAppAtPath('sign-in');
+    await requestCode();
+    await enterText('Six-digit code', '111111');
+    await screen.findByRole('alert');
+
+    await enterText('Six-digit code', '111111222222');
+
+    expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue(
+      '222222',
+    );
+  });
+
+  it('goes back from the code to the typed address', async () => {
+    await renderAppAtPath('sign-in');
+    await requestCode('runner@example.org');
+
+    await pressButton('Back');
+
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(
+      'runner@example.org',
+    );
+  });
+
   it('offers a new code after 30 seconds', async () => {
     await renderAppAtPath('sign-in');
     await requestCode();

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Logo } from '../../components/Logo';
@@ -7,6 +8,7 @@ import type { ScreenProps, SignInPurpose } from '../../navigation/routes';
 import { selectIsSignedIn } from '../../stores/sessionStore';
 import { useStores } from '../../stores/StoresContext';
 import { SIZES } from '../../theme/themes';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 import { CodeStep, type CodeRecipient } from './CodeStep';
 import { EmailStep } from './EmailStep';
 
@@ -26,6 +28,7 @@ export function SignInScreen({
   route,
 }: ScreenProps<'SignIn'>): ReactElement {
   const { session } = useStores();
+  const { isShort } = useLayoutSize();
   const isSignedIn = useStore(session, selectIsSignedIn);
   const [email, setEmail] = useState(session.getState().user?.email ?? '');
   const [recipient, setRecipient] = useState<CodeRecipient | null>(null);
@@ -33,6 +36,8 @@ export function SignInScreen({
   const { title, submitLabel } =
     (purpose && TEXT_BY_PURPOSE[purpose]) || DEFAULT_TEXT;
 
+  // Going back from the code step returns to the email step.
+  usePreventRemove(recipient !== null && !isSignedIn, () => setRecipient(null));
   useEffect(() => {
     if (isSignedIn) {
       navigation.goBack();
@@ -40,8 +45,8 @@ export function SignInScreen({
   }, [isSignedIn, navigation]);
 
   return (
-    <Screen header={<StackHeader dismissal="close" />}>
-      <Logo size={SIZES.coverLarge} />
+    <Screen header={<StackHeader dismissal={recipient ? 'back' : 'close'} />}>
+      {!isShort && <Logo size={SIZES.coverLarge} />}
       {recipient ? (
         <CodeStep
           recipient={recipient}
