@@ -38,21 +38,18 @@ export function LinkActions({
           icon="link-variant-off"
           message="This link will stop working for everyone, for good."
         />
-        <ButtonRow>
-          <Button
-            grow
-            label="Keep link"
-            disabled={isRevoking}
-            onPress={() => setIsConfirming(false)}
-          />
-          <Button
-            grow
-            variant="danger"
-            label="Turn off link"
-            isLoading={isRevoking}
-            onPress={onRevoke}
-          />
-        </ButtonRow>
+        <Button
+          variant="danger"
+          label="Turn off link"
+          isLoading={isRevoking}
+          onPress={onRevoke}
+        />
+        {/* It replaces "Stop sharing", so that a double tap keeps the link. */}
+        <TextButton
+          label="Keep link"
+          disabled={isRevoking}
+          onPress={() => setIsConfirming(false)}
+        />
       </>
     );
   }
