@@ -20,20 +20,10 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
-  const { isNarrow } = useLayoutSize();
+  const { hasLargeText } = useLayoutSize();
   return (
     <Container $gap="xl">
-      {typeof illustration === 'string' ? (
-        <IconCircle $size={isNarrow ? SIZES.coverLarge : SIZES.illustration}>
-          <Icon
-            name={illustration}
-            color="accent"
-            size={isNarrow ? SIZES.coverSmall : SIZES.iconLarge}
-          />
-        </IconCircle>
-      ) : (
-        illustration
-      )}
+      {!hasLargeText && <Illustration illustration={illustration} />}
       <Section $gap="sm">
         <Heading $align="center">{title}</Heading>
         <Body $align="center" $color="textSecondary">
@@ -42,6 +32,24 @@ export function EmptyState({
       </Section>
       {children && <Section $gap="sm">{children}</Section>}
     </Container>
+  );
+}
+
+function Illustration({
+  illustration,
+}: Pick<EmptyStateProps, 'illustration'>): ReactElement {
+  const { isShort } = useLayoutSize();
+  if (typeof illustration !== 'string') {
+    return illustration;
+  }
+  return (
+    <IconCircle $size={isShort ? SIZES.coverLarge : SIZES.illustration}>
+      <Icon
+        name={illustration}
+        color="accent"
+        size={isShort ? SIZES.coverSmall : SIZES.iconLarge}
+      />
+    </IconCircle>
   );
 }
 

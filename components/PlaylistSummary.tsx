@@ -20,17 +20,19 @@ export function PlaylistSummary({
   children,
 }: PropsWithChildren<{ playlist: PublicPlaylist }>): ReactElement {
   const { segments, elevation } = playlist;
-  const { isNarrow, isWide } = useLayoutSize();
+  const { hasLargeText, isNarrow, isWide } = useLayoutSize();
   const phoneCoverSize = isNarrow ? SIZES.coverLarge : SIZES.coverHero;
   const chartHeight = isWide ? SIZES.illustration : SIZES.listRow;
   const bars = useMemo(() => getTrackBars(playlist.tracks), [playlist.tracks]);
   return (
     <>
       <Row $gap="lg">
-        <PlaylistCover
-          tracks={playlist.tracks}
-          size={isWide ? SIZES.coverTablet : phoneCoverSize}
-        />
+        {!hasLargeText && (
+          <PlaylistCover
+            tracks={playlist.tracks}
+            size={isWide ? SIZES.coverTablet : phoneCoverSize}
+          />
+        )}
         <Column $grow $gap="xs">
           <PlaylistTitle title={playlist.title} />
           <Caption>{formatPlaylistLength(playlist)}</Caption>

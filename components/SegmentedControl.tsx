@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { Caption } from '../theme/text';
+import { Caption, LARGE_TEXT_MAX_SCALE } from '../theme/text';
 import { RADII, SIZES, SPACING } from '../theme/themes';
 import { useLayoutSize } from '../theme/useLayoutSize';
 import { Icon, type IconName } from './Icon';
@@ -46,7 +46,11 @@ export function SegmentedControl<Value extends string>({
             {option.icon && !isNarrow && (
               <Icon name={option.icon} color={color} size={SIZES.iconSmall} />
             )}
-            <Caption $color={color} $weight="semiBold">
+            <Caption
+              $color={color}
+              $weight="semiBold"
+              maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
+            >
               {option.label}
             </Caption>
           </Segment>

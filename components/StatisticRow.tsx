@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
-import { Column, Row } from '../theme/layout';
+import styled from 'styled-components/native';
+import { Row } from '../theme/layout';
 import { Caption, LARGE_TEXT_MAX_SCALE, Numeral } from '../theme/text';
+import { useLayoutSize } from '../theme/useLayoutSize';
 
 export interface Statistic {
   value: string;
@@ -13,22 +15,27 @@ export function StatisticRow({
 }: {
   statistics: Statistic[];
 }): ReactElement {
+  const { isNarrow } = useLayoutSize();
   return (
-    <Row $align="flex-start" $gap="xs">
+    <Row $align="flex-start" $gap="sm" $wrap>
       {statistics.map(({ value, label }) => (
-        <Column
+        <Figure
           key={label}
           accessible
           role="group"
           aria-label={`${value} ${label}`}
-          $grow
+          $hasEqualWidth={!isNarrow}
         >
           <Numeral $align="center">{value}</Numeral>
           <Caption $align="center" maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>
             {label}
           </Caption>
-        </Column>
+        </Figure>
       ))}
     </Row>
   );
 }
+
+const Figure = styled.View<{ $hasEqualWidth: boolean }>`
+  ${({ $hasEqualWidth }) => ($hasEqualWidth ? 'flex: 1;' : 'flex-grow: 1;')}
+`;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Row } from '../theme/layout';
 import { Body } from '../theme/text';
+import { useLayoutSize } from '../theme/useLayoutSize';
 import { Icon, type IconName } from './Icon';
 import { TouchTarget } from './IconButton';
 
@@ -20,6 +21,7 @@ export function TextButton({
   disabled,
   accessibilityLabel,
 }: TextButtonProps): ReactElement {
+  const { isNarrow } = useLayoutSize();
   return (
     <TouchTarget
       aria-label={accessibilityLabel ?? label}
@@ -27,8 +29,8 @@ export function TextButton({
       onPress={() => onPress()}
     >
       <Row $gap="sm">
-        {icon && <Icon name={icon} color="accent" />}
-        <Body $color="accent" $weight="medium">
+        {icon && !isNarrow && <Icon name={icon} color="accent" />}
+        <Body $color="accent" $weight="medium" $align="center">
           {label}
         </Body>
       </Row>

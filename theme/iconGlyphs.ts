@@ -116,7 +116,6 @@ export const ICON_GLYPHS = {
   'video-outline': 0xf0bdc,
   'volume-high': 0xf057e,
   'watch-variant': 0xf0897,
-  'watch-vibrate-off': 0xf0cda,
   waveform: 0xf147d,
   'weather-sunset-down': 0xf059b,
   'weather-sunset-up': 0xf059c,

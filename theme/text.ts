@@ -5,6 +5,9 @@ import { FONT_SIZES, FONTS, NUMERAL_SIZES } from './themes';
 /** Titles and numerals are already large, so they grow less than body text does. */
 export const LARGE_TEXT_MAX_SCALE = 1.3;
 
+/** Keeps a heading smaller than a title at every font scale. */
+const HEADING_MAX_SCALE = 1.65;
+
 interface TextStyleProps {
   $color?: ColorName;
   $align?: 'left' | 'center' | 'right';
@@ -35,7 +38,10 @@ export const Title = styled.Text.attrs({
   ${createTextStyle(FONT_SIZES.title, 'semiBold', 'textPrimary')}
 `;
 
-export const Heading = styled.Text.attrs({ role: 'heading' })<TextStyleProps>`
+export const Heading = styled.Text.attrs({
+  role: 'heading',
+  maxFontSizeMultiplier: HEADING_MAX_SCALE,
+})<TextStyleProps>`
   ${createTextStyle(FONT_SIZES.heading, 'semiBold', 'textPrimary')}
 `;
 

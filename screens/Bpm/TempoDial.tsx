@@ -1,15 +1,37 @@
 import type { ReactElement } from 'react';
+import { Centered, Row } from '../../theme/layout';
+import { Numeral } from '../../theme/text';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 import { Dial, DialFace, DialLabel, DialNumeral } from './Dial';
 import { ActivityRings } from './DialRings';
 
+/** A measured tempo. A short window gets only the number, so that half and double time stay in view. */
 export function TempoDial({ bpm }: { bpm: number }): ReactElement {
+  const { isShort } = useLayoutSize();
   const roundedBpm = Math.round(bpm);
+  const statusProps = {
+    accessible: true,
+    role: 'status',
+    'aria-label': `${roundedBpm} BPM`,
+  } as const;
+  if (isShort) {
+    return (
+      <Centered>
+        <Row {...statusProps} $gap="xs" $align="baseline">
+          <Numeral $size="display" $color="accent">
+            {roundedBpm}
+          </Numeral>
+          <DialLabel>BPM</DialLabel>
+        </Row>
+      </Centered>
+    );
+  }
   return (
     <Dial>
       {diameter => (
         <>
           <ActivityRings isActive={false} />
-          <DialFace accessible role="status" aria-label={`${roundedBpm} BPM`}>
+          <DialFace {...statusProps}>
             <DialNumeral $diameter={diameter}>{roundedBpm}</DialNumeral>
             <DialLabel>BPM</DialLabel>
           </DialFace>

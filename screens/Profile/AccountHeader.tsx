@@ -8,11 +8,13 @@ import { useStores } from '../../stores/StoresContext';
 import { Column, Row } from '../../theme/layout';
 import { Caption, Heading, Numeral } from '../../theme/text';
 import { RADII, SIZES } from '../../theme/themes';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 import { ExpiredSignInNotice } from '../SignIn/ExpiredSignInNotice';
 import { SyncSummary } from './SyncSummary';
 
 export function AccountHeader({ email }: { email: string }): ReactElement {
   const stores = useStores();
+  const { hasLargeText } = useLayoutSize();
   const isExpired = useStore(stores.session, state => state.isExpired);
   const { value: profile, updateFields } = useStore(stores.profile);
   const [isEditingName, setIsEditingName] = useState(false);
@@ -22,11 +24,13 @@ export function AccountHeader({ email }: { email: string }): ReactElement {
   return (
     <>
       <Row $gap="md">
-        <Avatar aria-hidden>
-          <Numeral $size="large" $color="accent">
-            {initial}
-          </Numeral>
-        </Avatar>
+        {!hasLargeText && (
+          <Avatar aria-hidden>
+            <Numeral $size="large" $color="accent">
+              {initial}
+            </Numeral>
+          </Avatar>
+        )}
         <Column $grow>
           <Heading numberOfLines={2}>{name}</Heading>
           <Caption numberOfLines={1}>{email}</Caption>

@@ -4,12 +4,14 @@ import { Logo } from '../../components/Logo';
 import { Card, Column, Row } from '../../theme/layout';
 import { Caption, Heading } from '../../theme/text';
 import { SIZES } from '../../theme/themes';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 
 export function SignInCard({ onSignIn }: { onSignIn(): void }): ReactElement {
+  const { hasLargeText } = useLayoutSize();
   return (
     <Card $gap="lg">
       <Row $gap="md">
-        <Logo size={SIZES.listRow} />
+        {!hasLargeText && <Logo size={SIZES.listRow} />}
         <Column $grow>
           <Heading>Keep your tempo</Heading>
           <Caption>

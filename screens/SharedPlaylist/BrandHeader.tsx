@@ -9,9 +9,11 @@ import { SIZES, SPACING } from '../../theme/themes';
 /** Introduces the app to a visitor who arrives from a link. */
 export function BrandHeader({ onBuild }: { onBuild(): void }): ReactElement {
   return (
-    <Container $gap="sm">
-      <Logo size={SIZES.icon + SPACING.sm} />
-      <Heading $grow>Instep</Heading>
+    <Container $wrap $justify="space-between">
+      <Row $gap="sm">
+        <Logo size={SIZES.icon + SPACING.sm} />
+        <Heading>Instep</Heading>
+      </Row>
       <TextButton label="Build your own" onPress={onBuild} />
     </Container>
   );

@@ -110,10 +110,10 @@ const Summary = styled(Gutter)`
 `;
 
 const AppBanner = styled(BottomBar)`
-  flex-direction: row;
+  flex-flow: row wrap;
   align-items: center;
   justify-content: space-between;
-  gap: ${SPACING.sm}px;
+  column-gap: ${SPACING.sm}px;
   padding: ${SPACING.xs}px ${SPACING.lg}px;
   border-top-width: ${SIZES.hairline}px;
   border-top-color: ${({ theme }) => theme.colors.surfaceRaised};

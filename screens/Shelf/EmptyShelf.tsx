@@ -49,7 +49,7 @@ export function EmptyShelf(): ReactElement {
       <EmptyState
         illustration={<ShelfDrawing />}
         title="No playlists yet"
-        message="Pick a tempo, a run, a swing or a ride, and save the music that fits it."
+        message="Pick a tempo, a run, a swing or a ride, and save the music that fits."
       >
         <Button
           variant="primary"

@@ -9,6 +9,7 @@ import { isCaptureRunning } from '../../stores/golf/CaptureState';
 import type { SwingCaptureBinding } from '../../stores/golf/useSwingCapture';
 import { Centered, Column } from '../../theme/layout';
 import { Body, Title } from '../../theme/text';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 import { CameraStage } from './CameraStage';
 import { CaptureFrame, type CaptureStepProps } from './CaptureFrame';
 import { CaptureProgress } from './CaptureProgress';
@@ -33,6 +34,7 @@ export function AttemptStep({
 }: CaptureStepProps & SwingCaptureBinding): ReactElement {
   const { keepScreenAwake } = useServices();
   const { height } = useWindowDimensions();
+  const { hasLargeText, isShort } = useLayoutSize();
   const { phase, swings, lastSwingIndex } = useStore(capture.store);
   useEffect(keepScreenAwake, [keepScreenAwake]);
 
@@ -42,6 +44,11 @@ export function AttemptStep({
   const diameter = height * (isCamera ? CAMERA_RING_SCALE : RING_SCALE);
   const ring = (
     <PhaseRing phase={phase} method={method} kind={kind} diameter={diameter} />
+  );
+  const instruction = phase.name !== 'missed' && (
+    <Body $align="center" $color="textSecondary">
+      {getInstruction(method, kind, phase)}
+    </Body>
   );
 
   function enterTimes(): void {
@@ -61,7 +68,11 @@ export function AttemptStep({
               onPress={() => capture.redoSwing(lastSwingIndex)}
             />
           ) : (
-            <Button label="Enter times" onPress={enterTimes} />
+            <Button
+              grow={hasLargeText}
+              label="Enter times"
+              onPress={enterTimes}
+            />
           )}
           {isRunning ? (
             <Button
@@ -88,11 +99,7 @@ export function AttemptStep({
           <Title $align="center">
             {SWING_TITLES[kind]} {swings.indexOf(null) + 1} of {swings.length}
           </Title>
-          {phase.name !== 'missed' && (
-            <Body $align="center" $color="textSecondary">
-              {getInstruction(method, kind, phase)}
-            </Body>
-          )}
+          {!hasLargeText && instruction}
         </Column>
         {isCamera ? (
           <CameraStage
@@ -105,6 +112,8 @@ export function AttemptStep({
         ) : (
           ring
         )}
+        {/* Above the countdown, large text would push it out of view. */}
+        {hasLargeText && instruction}
       </Centered>
       {phase.name === 'missed' && (
         <Notice
@@ -117,7 +126,7 @@ export function AttemptStep({
           title={`${SWING_TITLES[kind]} ${lastSwingIndex + 1}`}
           swing={lastSwing}
         >
-          <SwingTrace swing={lastSwing} />
+          {!isShort && <SwingTrace swing={lastSwing} />}
         </SwingCard>
       )}
       {phase.name !== 'missed' && !swings.some(Boolean) && (

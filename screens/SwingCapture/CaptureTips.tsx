@@ -12,17 +12,17 @@ interface Tip {
 const METHOD_TIPS: Record<CaptureMethod, Tip> = {
   phone: {
     icon: 'arrow-expand-horizontal',
-    text: 'Clear some space. No club needed.',
+    text: 'Make room. No club needed.',
   },
   camera: {
     icon: 'arrow-expand-horizontal',
-    text: 'Tap Start, then take three steps back.',
+    text: 'Start, then take 3 steps back.',
   },
-  watch: { icon: 'watch-variant', text: 'Tap Start here, then on your watch.' },
+  watch: { icon: 'watch-variant', text: 'Start here, then on your watch.' },
 };
 
 const SOUND_TIPS: Tip[] = [
-  { icon: 'volume-high', text: 'Sound on: three beeps, then a high tone.' },
+  { icon: 'volume-high', text: 'Sound on: 3 beeps, then a tone.' },
   { icon: 'music-note', text: 'Hold your finish until the chime.' },
 ];
 

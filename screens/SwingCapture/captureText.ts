@@ -71,19 +71,19 @@ export const PROBLEM_EXPLANATIONS: Record<
   },
   watch: {
     permission_denied: {
-      illustration: 'watch-vibrate-off',
+      illustration: 'watch-variant',
       title: 'Workout access is off',
       message:
         'Your watch needs a workout to keep measuring while your wrist is down. Allow Workouts for Instep in the Health app. Nothing is saved.',
     },
     no_sensor: {
-      illustration: 'watch-vibrate-off',
+      illustration: 'watch-variant',
       title: "This watch can't measure swings",
       message:
         'Its gyroscope is missing or unavailable. Measure another way, or enter your times.',
     },
     unreachable: {
-      illustration: 'watch-vibrate-off',
+      illustration: 'watch-variant',
       title: 'No watch found',
       message:
         'Check that your watch is paired and nearby, and that Instep is installed and open on it.',
@@ -99,7 +99,7 @@ const CAMERA_PUTT_EXPLANATION: Explanation = {
 };
 
 const BROWSER_WATCH_EXPLANATION: Explanation = {
-  illustration: 'watch-vibrate-off',
+  illustration: 'watch-variant',
   title: 'Watches need the phone app',
   message:
     "A browser can't reach your watch. Measure another way, or enter your times.",

@@ -182,9 +182,7 @@ describe('Swing Capture', () => {
 
     await performSwing(services);
 
-    expect(
-      screen.getByLabelText(/backswing 0.8\d s, downswing 0.2[678] s/),
-    ).toBeOnTheScreen();
+    expect(screen.getByText(/0.8\d \+ 0.2[678] s/)).toBeOnTheScreen();
   });
 
   it('asks for another swing when a watch batch is missing', async () => {

@@ -15,6 +15,7 @@ import type { Track } from '../../model/track';
 import { Card, Column } from '../../theme/layout';
 import { Body, Caption, Label } from '../../theme/text';
 import { SIZES } from '../../theme/themes';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 import { useScaledWidth } from '../../theme/useScaledWidth';
 
 const MAX_LISTED_TRACK_COUNT = 3;
@@ -34,6 +35,7 @@ export function VersionCard({
   onKeep,
 }: VersionCardProps): ReactElement {
   const { width, onLayout } = useMeasuredWidth();
+  const { isShort } = useLayoutSize();
   const minWidth = useScaledWidth(SIZES.fieldMinWidth);
   const otherFields = describeVersion(other, playlist);
   return (
@@ -51,9 +53,11 @@ export function VersionCard({
           <Label role="heading">{name}</Label>
           <Caption>{formatEditTime(playlist.updatedAt, new Date())}</Caption>
         </Column>
-        <CoverArea onLayout={onLayout}>
-          <PlaylistCover tracks={playlist.tracks} size={width} />
-        </CoverArea>
+        {!isShort && (
+          <CoverArea onLayout={onLayout}>
+            <PlaylistCover tracks={playlist.tracks} size={width} />
+          </CoverArea>
+        )}
         {Object.entries(describeVersion(playlist, other)).map(
           ([label, value]) => (
             <Column key={label} accessible>

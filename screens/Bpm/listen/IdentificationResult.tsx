@@ -32,6 +32,7 @@ export function IdentificationResult({
       footer={
         <ButtonRow>
           <Button
+            grow
             icon="microphone-outline"
             label="Again"
             accessibilityLabel="Listen again"

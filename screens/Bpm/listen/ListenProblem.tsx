@@ -57,34 +57,32 @@ export function ListenProblem({
   return (
     <ScrollPanel
       footer={
-        <>
-          <Row $wrap $justify="space-evenly">
-            <TextButton
-              icon="gesture-tap"
-              label="Tap instead"
-              onPress={onOpenTap}
-            />
-            <TextButton
-              icon="magnify"
-              label="Search instead"
-              onPress={onOpenSearch}
-            />
-          </Row>
-          <ButtonRow>
-            {problem === 'denied' && openSettings && (
-              <Button grow label="Open Settings" onPress={openSettings} />
-            )}
-            <Button
-              grow
-              variant="primary"
-              label="Try again"
-              onPress={startListening}
-            />
-          </ButtonRow>
-        </>
+        <ButtonRow>
+          {problem === 'denied' && openSettings && (
+            <Button grow label="Open Settings" onPress={openSettings} />
+          )}
+          <Button
+            grow
+            variant="primary"
+            label="Try again"
+            onPress={startListening}
+          />
+        </ButtonRow>
       }
     >
       <EmptyState {...explanation} />
+      <Row $wrap $justify="space-evenly">
+        <TextButton
+          icon="gesture-tap"
+          label="Tap instead"
+          onPress={onOpenTap}
+        />
+        <TextButton
+          icon="magnify"
+          label="Search instead"
+          onPress={onOpenSearch}
+        />
+      </Row>
     </ScrollPanel>
   );
 }

@@ -3,11 +3,13 @@ import { Button, ButtonRow } from '../../../components/Button';
 import { ScrollPanel } from '../../../components/ScrollPanel';
 import { formatCount } from '../../../domain/format/numbers';
 import { addTap, calculateTapTempo } from '../../../domain/tempo/tapTempo';
+import { useLayoutSize } from '../../../theme/useLayoutSize';
 import { BuildButton } from '../BuildButton';
 import { OctavePicker } from '../OctavePicker';
 import { TapPad } from './TapPad';
 
 export function TapPanel(): ReactElement {
+  const { hasLargeText } = useLayoutSize();
   const [tapTimesMs, setTapTimesMs] = useState<readonly number[]>([]);
   const [factor, setFactor] = useState(1);
   const measuredBpm = calculateTapTempo(tapTimesMs);
@@ -28,6 +30,7 @@ export function TapPanel(): ReactElement {
       footer={
         <ButtonRow>
           <Button
+            grow={hasLargeText}
             label="Reset"
             disabled={tapTimesMs.length === 0}
             onPress={resetTaps}

@@ -29,10 +29,10 @@ export function AnalysisFailure({
       footer={
         <ButtonRow>
           {isRetryableError(error) && (
-            <Button label="Try again" onPress={analyzeTrack} />
+            <Button grow label="Try again" onPress={analyzeTrack} />
           )}
           {hasErrorCode(error, 'no_steady_beat') && (
-            <Button label="Tap instead" onPress={onOpenTap} />
+            <Button grow label="Tap instead" onPress={onOpenTap} />
           )}
           <Button
             grow

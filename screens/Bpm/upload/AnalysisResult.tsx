@@ -33,7 +33,7 @@ export function AnalysisResult({
     <ScrollPanel
       footer={
         <ButtonRow>
-          <Button label="New file" onPress={pickTrack} />
+          <Button grow label="New file" onPress={pickTrack} />
           <BuildButton bpm={bpm} />
         </ButtonRow>
       }

@@ -62,6 +62,7 @@ export function UploadPanel({
       footer={
         <ButtonRow>
           <Button
+            grow
             label="My uploads"
             onPress={() => navigation.navigate('Uploads')}
           />
