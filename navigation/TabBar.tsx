@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { Route } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { BottomBar } from '../components/BottomBar';
@@ -21,6 +22,12 @@ export function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
+  function openTab({ key, name }: Route<string>): void {
+    // useScrollToTop listens for this event.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <Background $bottomInset={insets.bottom}>
       <Bar role="tablist">
@@ -34,7 +41,7 @@ export function TabBar({
               role="tab"
               aria-label={title}
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(route.name)}
+              onPress={() => openTab(route)}
             >
               <Icon
                 name={TAB_ICONS[route.name as keyof TabParams]}
@@ -56,6 +63,8 @@ export function TabBar({
 
 const Background = styled.View<{ $bottomInset: number }>`
   padding-bottom: ${({ $bottomInset }) => $bottomInset}px;
+  border-top-width: ${SIZES.hairline}px;
+  border-top-color: ${({ theme }) => theme.colors.surfaceRaised};
   background-color: ${({ theme }) => theme.colors.surface};
 `;
 

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { SkeletonBlock, SkeletonRows } from '../../components/Skeleton';
+import { TwoColumns } from '../../components/TwoColumns';
 import {
   getErrorMessage,
   hasErrorCode,
@@ -90,16 +91,25 @@ function LoadFailure({
 
 function PageSkeleton(): ReactElement {
   return (
-    <Gutter $gap="lg">
-      <Row $gap="lg">
-        <SkeletonBlock $width={SIZES.coverHero} $height={SIZES.coverHero} />
-        <Column $grow $gap="sm">
-          <SkeletonBlock $width="80%" $height={FONT_SIZES.title} />
-          <SkeletonBlock $width="45%" $height={FONT_SIZES.caption} />
-        </Column>
-      </Row>
-      <SkeletonBlock $height={SIZES.listRow} />
-      <SkeletonRows label="Loading playlist" />
+    <Gutter>
+      <TwoColumns
+        first={
+          <>
+            <Row $gap="lg">
+              <SkeletonBlock
+                $width={SIZES.coverHero}
+                $height={SIZES.coverHero}
+              />
+              <Column $grow $gap="sm">
+                <SkeletonBlock $width="80%" $height={FONT_SIZES.title} />
+                <SkeletonBlock $width="45%" $height={FONT_SIZES.caption} />
+              </Column>
+            </Row>
+            <SkeletonBlock $height={SIZES.listRow} />
+          </>
+        }
+        second={<SkeletonRows label="Loading playlist" />}
+      />
     </Gutter>
   );
 }

@@ -1,4 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
 import {
   useDeferredValue,
   useMemo,
@@ -14,7 +19,7 @@ import { searchShelf, type ShelfItem } from '../../domain/shelf/searchShelf';
 import { sortPlaylists } from '../../domain/shelf/sortPlaylists';
 import type { SavedPlaylist } from '../../model/playlist';
 import { useStores } from '../../stores/StoresContext';
-import { Gutter } from '../../theme/layout';
+import { Card, Column, Gutter, Row } from '../../theme/layout';
 import { SPACING } from '../../theme/themes';
 import { useLayoutSize } from '../../theme/useLayoutSize';
 import { PlaylistRow } from './PlaylistRow';
@@ -33,7 +38,8 @@ const FIXED_SCROLL_POSITION = { disabled: true };
 /** The saved playlists, with their search, sort and filter. */
 export function PlaylistBrowser(): ReactElement {
   const { shelf, sync } = useStores();
-  const columnCount = useLayoutSize().isWide ? 2 : 1;
+  const { isWide } = useLayoutSize();
+  const columnCount = isWide ? 2 : 1;
   const playlists = useStore(shelf, state => state.playlists);
   const listRef = useRef<FlashListRef<ShelfItem>>(null);
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
@@ -44,6 +50,7 @@ export function PlaylistBrowser(): ReactElement {
     () => listItems(Object.values(playlists), deferredFilters),
     [playlists, deferredFilters],
   );
+  useScrollToTop(listRef);
 
   function changeFilters(changes: Partial<ShelfFilters>): void {
     setFilters(previousFilters => ({ ...previousFilters, ...changes }));
@@ -56,10 +63,28 @@ export function PlaylistBrowser(): ReactElement {
     setIsRefreshing(false);
   }
 
+  function renderItem({
+    item,
+    index,
+  }: ListRenderItemInfo<ShelfItem>): ReactElement {
+    const row = <PlaylistRow {...item} onOpenMenu={openMenu} />;
+    return isWide ? (
+      <GridCard $isFirstColumn={index % columnCount === 0}>{row}</GridCard>
+    ) : (
+      row
+    );
+  }
+
+  const modeFilter = <ModeFilter filters={filters} onChange={changeFilters} />;
   return (
     <>
       <Section>
-        <ShelfSearch filters={filters} onChange={changeFilters} />
+        <Row $gap="lg">
+          <Column $grow>
+            <ShelfSearch filters={filters} onChange={changeFilters} />
+          </Column>
+          {isWide && <Column $grow>{modeFilter}</Column>}
+        </Row>
       </Section>
       <FlashList
         // FlashList keeps the row heights of a grid when `numColumns` changes.
@@ -68,9 +93,7 @@ export function PlaylistBrowser(): ReactElement {
         data={items}
         numColumns={columnCount}
         keyExtractor={({ playlist }) => playlist.id}
-        renderItem={({ item }) => (
-          <PlaylistRow {...item} onOpenMenu={openMenu} />
-        )}
+        renderItem={renderItem}
         maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
@@ -78,7 +101,7 @@ export function PlaylistBrowser(): ReactElement {
         onRefresh={refreshPlaylists}
         ListHeaderComponent={
           <Section $gap="md">
-            <ModeFilter filters={filters} onChange={changeFilters} />
+            {!isWide && modeFilter}
             <SyncNotice />
           </Section>
         }
@@ -112,4 +135,13 @@ function listItems(
 
 const Section = styled(Gutter)`
   padding-bottom: ${SPACING.md}px;
+`;
+
+const GridCard = styled(Card)<{ $isFirstColumn: boolean }>`
+  flex-grow: 1;
+  justify-content: center;
+  margin-bottom: ${SPACING.lg}px;
+  margin-left: ${({ $isFirstColumn }) => ($isFirstColumn ? SPACING.lg : SPACING.sm)}px;
+  margin-right: ${({ $isFirstColumn }) => ($isFirstColumn ? SPACING.sm : SPACING.lg)}px;
+  padding: ${SPACING.sm}px 0;
 `;

@@ -30,7 +30,8 @@ export const PlaylistRow = memo(function PlaylistRowView({
   onOpenMenu,
 }: PlaylistRowProps): ReactElement {
   const navigation = useNavigation<Navigation>();
-  const { isNarrow } = useLayoutSize();
+  const { isNarrow, isWide } = useLayoutSize();
+  const phoneCoverSize = isNarrow ? SIZES.coverMedium : SIZES.coverLarge;
   const hasSyncLabel =
     playlist.syncState !== 'synced' || playlist.conflictOfId !== null;
   const detail = matchedTrack
@@ -55,7 +56,7 @@ export const PlaylistRow = memo(function PlaylistRowView({
       >
         <PlaylistCover
           tracks={playlist.tracks}
-          size={isNarrow ? SIZES.coverMedium : SIZES.coverLarge}
+          size={isWide ? SIZES.coverHero : phoneCoverSize}
         />
         <Column $grow>
           <Label $weight="medium" numberOfLines={2}>
