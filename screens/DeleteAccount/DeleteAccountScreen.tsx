@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { Button, ButtonRow } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Screen } from '../../components/Screen';
@@ -8,7 +9,7 @@ import { TextField } from '../../components/TextField';
 import { showToast } from '../../components/ToastHost';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
-import { Title } from '../../theme/text';
+import { Body, Title } from '../../theme/text';
 import { useRequireSignIn } from '../SignIn/useRequireSignIn';
 import { DeletionSummary } from './DeletionSummary';
 
@@ -18,6 +19,7 @@ export function DeleteAccountScreen({
   navigation,
 }: ScreenProps<'DeleteAccount'>): ReactElement {
   const { session } = useStores();
+  const email = useStore(session, state => state.user?.email);
   const requireSignIn = useRequireSignIn();
   const [text, setText] = useState('');
   const deletion = useMutation({
@@ -62,6 +64,11 @@ export function DeleteAccountScreen({
       }
     >
       <Title>This can't be undone</Title>
+      {email && (
+        <Body $color="textSecondary">
+          This deletes the account of <Body>{email}</Body> on every device.
+        </Body>
+      )}
       <DeletionSummary />
     </Screen>
   );
