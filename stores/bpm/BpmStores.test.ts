@@ -148,13 +148,27 @@ describe('trackAnalysis', () => {
     expect(previousFile.isDisposed).toBe(true);
   });
 
-  it('keeps the file and its result when the upload is cancelled', async () => {
+  it('disposes of the file on a reset', () => {
+    getAnalysis().resetAnalysis();
+
+    expect(files[0].isDisposed).toBe(true);
+  });
+
+  it('aborts the request when the upload is cancelled', async () => {
     getAnalysis().keepTrack();
 
     getAnalysis().resetUpload();
     await flushPromises();
 
     expect(requests[1].signal.aborted).toBe(true);
+  });
+
+  it('keeps the file and its result when the upload is cancelled', async () => {
+    getAnalysis().keepTrack();
+
+    getAnalysis().resetUpload();
+    await flushPromises();
+
     expect(getAnalysis()).toMatchObject({
       file: { isDisposed: false },
       analysis: { status: 'done' },
