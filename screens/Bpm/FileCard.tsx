@@ -5,6 +5,7 @@ import type { AudioFile } from '../../services/api/postAudioFile';
 import { Card, Column, Row } from '../../theme/layout';
 import { Body, Caption } from '../../theme/text';
 import { SIZES } from '../../theme/themes';
+import { useScaledWidth } from '../../theme/useScaledWidth';
 
 interface FileCardProps extends PropsWithChildren {
   /** Nothing is shown for null. */
@@ -21,18 +22,19 @@ export function FileCard({
   action,
   children,
 }: FileCardProps): ReactElement | null {
+  const minWidth = useScaledWidth(SIZES.fieldMinWidth);
   if (!file) {
     return null;
   }
   return (
     <Card $padding="md" $gap="md">
-      <Row $gap="sm">
+      <Row $gap="sm" $justify="flex-end" $wrap>
         <Icon
           name="file-music-outline"
           color="accent"
           size={SIZES.coverSmall}
         />
-        <Column $grow>
+        <Column $grow style={{ minWidth }}>
           <Body $weight="medium" numberOfLines={1} ellipsizeMode="middle">
             {file.name}
           </Body>

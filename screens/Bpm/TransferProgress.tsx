@@ -19,7 +19,7 @@ export function TransferProgress({
   return (
     <Column $gap="sm">
       <ProgressBar label={label} fraction={fraction} />
-      <Row $justify="space-between">
+      <Row $justify="space-between" $wrap>
         <Caption>{label}…</Caption>
         {isSent ? (
           <ActivityIndicator aria-hidden color={colors.accent} />

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import styled from 'styled-components/native';
 import { EmptyState } from '../../components/EmptyState';
@@ -17,12 +17,14 @@ import { UploadActions } from './UploadActions';
 
 const MOUNTED_VIEWPORT_COUNT = 5;
 
-export function UploadList(): ReactElement {
+/** `children` appear above the songs. */
+export function UploadList({ children }: PropsWithChildren): ReactElement {
   const { data, error, isLoading, refetch } = useUploads();
   const [expandedSongId, setExpandedSongId] = useState<string | null>(null);
   const notices = (
     <>
       <ErrorNotice error={error} onRetry={refetch} />
+      {children}
       <RejectedTrackList />
     </>
   );

@@ -9,6 +9,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useUploads } from '../../stores/bpm/uploadQueries';
 import { selectIsSignedIn } from '../../stores/sessionStore';
 import { useStores } from '../../stores/StoresContext';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 import { QueueCard } from './QueueCard';
 import { UploadList } from './UploadList';
 
@@ -16,6 +17,7 @@ export function UploadsScreen({
   navigation,
 }: ScreenProps<'Uploads'>): ReactElement {
   const { build, session, uploadQueue } = useStores();
+  const { hasLargeText } = useLayoutSize();
   const isSignedIn = useStore(session, selectIsSignedIn);
   const canBuild = useUploads().data?.uploads.some(
     ({ song }) => song.isPlaylistEligible,
@@ -65,12 +67,13 @@ export function UploadsScreen({
       header={<StackHeader title="My uploads" />}
       footer={
         <>
-          <QueueCard />
+          {!hasLargeText && <QueueCard />}
           {buttons}
         </>
       }
     >
-      <UploadList />
+      {/* With large text, the card would make the footer taller than the screen. */}
+      <UploadList>{hasLargeText && <QueueCard />}</UploadList>
     </Screen>
   );
 }
