@@ -21,7 +21,7 @@ export const SIZES = {
   coverLarge: 76,
   coverHero: 104,
   coverTablet: 160,
-  chartTablet: 200,
+  chartTablet: 160,
   labelMinWidth: 72,
   fieldMinWidth: 104,
   /** Below this window width, controls drop their decorative icons. */

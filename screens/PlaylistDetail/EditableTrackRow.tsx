@@ -123,9 +123,11 @@ const Details = styled.View`
   padding: ${SPACING.xs}px ${SPACING.sm}px 0 0;
 `;
 
+/** The margin keeps it hidden behind a row whose edge falls between two pixels. */
 const RemoveLabel = styled.View`
   align-items: center;
   justify-content: center;
   width: ${SIZES.illustration}px;
+  margin: ${SIZES.hairline}px;
   background-color: ${({ theme }) => theme.colors.error};
 `;

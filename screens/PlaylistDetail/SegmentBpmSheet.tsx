@@ -39,6 +39,7 @@ export function SegmentBpmSheet({
   return (
     <Sheet
       title={`${label} at ${formatClock(segment.startS)}`}
+      hasUnsavedInput={bpm !== segment.bpm && !isSaving}
       onClose={onClose}
       footer={
         <Button

@@ -29,6 +29,7 @@ export function CadenceSheet({
   return (
     <Sheet
       title="Cadence"
+      hasUnsavedInput={draftSpm !== cadenceSpm}
       onClose={onClose}
       footer={
         <ButtonRow>
