@@ -32,9 +32,10 @@ const SUBTITLES: Record<Mode, string> = {
 export function BuildScreen(): ReactElement {
   const { activityImport, build } = useStores();
   const mode = useStore(build, state => state.settings.mode);
-  const { isNarrow } = useLayoutSize();
+  const { hasLargeText, isNarrow } = useLayoutSize();
   const Panel = PANELS[mode];
   const hasIntervalsChip = mode === 'run';
+  const isHeaderFull = isNarrow && (hasIntervalsChip || hasLargeText);
 
   function selectMode(nextMode: Mode): void {
     activityImport.getState().resetImport();
@@ -48,7 +49,7 @@ export function BuildScreen(): ReactElement {
       header={
         <TabHeader
           title="Build"
-          subtitle={isNarrow && hasIntervalsChip ? undefined : SUBTITLES[mode]}
+          subtitle={isHeaderFull ? undefined : SUBTITLES[mode]}
         >
           {hasIntervalsChip && <IntervalsChip />}
         </TabHeader>

@@ -27,6 +27,7 @@ test('run', async ({ page, captureScreen }) => {
   await captureScreen('build-run-errors');
 
   await clickButton(page, 'Close');
+  await clickButton(page, 'Discard');
   await page.getByRole('checkbox', { name: 'Intervals' }).click();
   await captureScreen('build-intervals');
 
