@@ -17,15 +17,19 @@ describe('calculateConsistency', () => {
 });
 
 describe('createSwingMeasure', () => {
-  it('derives the ratio and the BPM from the mean swing', () => {
-    const measure = createSwingMeasure({
-      id: crypto.randomUUID(),
-      createdAt: '2027-01-01T00:00:00.000Z',
-      method: 'phone',
-      kind: 'full',
-      swings: SWINGS,
-    });
+  const measure = createSwingMeasure({
+    id: crypto.randomUUID(),
+    createdAt: '2027-01-01T00:00:00.000Z',
+    method: 'phone',
+    kind: 'full',
+    swings: SWINGS,
+  });
 
-    expect(measure).toMatchObject({ ratio: expect.closeTo(3), bpm: 120 });
+  it('derives the ratio from the mean swing', () => {
+    expect(measure.ratio).toBeCloseTo(3);
+  });
+
+  it('derives the BPM from the mean swing', () => {
+    expect(measure.bpm).toBe(120);
   });
 });

@@ -29,21 +29,21 @@ export function calculateTapTempo(
   if (tapTimesMs.length < MIN_TAP_COUNT) {
     return null;
   }
-  return MS_PER_MINUTE / fitSlope(assignBeatIndexes(tapTimesMs), tapTimesMs);
+  return MS_PER_MINUTE / fitSlope(assignBeatIndices(tapTimesMs), tapTimesMs);
 }
 
 /** An interval of twice the median is a missed tap, and advances the index by two. */
-function assignBeatIndexes(tapTimesMs: readonly number[]): number[] {
+function assignBeatIndices(tapTimesMs: readonly number[]): number[] {
   const intervalsMs = tapTimesMs
     .slice(1)
     .map((timeMs, index) => timeMs - tapTimesMs[index]);
   const medianMs = calculateQuantile(intervalsMs, 0.5);
 
-  const beatIndexes = [0];
+  const beatIndices = [0];
   intervalsMs.forEach((intervalMs, index) => {
-    beatIndexes.push(beatIndexes[index] + Math.round(intervalMs / medianMs));
+    beatIndices.push(beatIndices[index] + Math.round(intervalMs / medianMs));
   });
-  return beatIndexes;
+  return beatIndices;
 }
 
 function fitSlope(xs: readonly number[], ys: readonly number[]): number {

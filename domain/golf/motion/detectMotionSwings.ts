@@ -51,14 +51,19 @@ export const SWING_LIMITS: Record<SwingKind, SwingLimits> = {
   },
 };
 
+/** A slower peak within this time belongs to the same swing. */
 const PEAK_SEPARATION_S = 1;
 /** The analyzed range around a peak: the longest swing with its address, and the follow-through. */
 const WINDOW_BEFORE_PEAK_S = 3.5;
 const WINDOW_AFTER_PEAK_S = 0.8;
+/** The time from takeaway to impact of a typical swing. */
 const AXIS_WINDOW_S = 1.2;
+/** Half of the slowest backswing, and a pause at the top. */
 const BACKSWING_PEAK_WINDOW_S = 1.5;
+/** The time before takeaway that must be still, and the part of it that must be recorded. */
 const ADDRESS_WINDOW_S = 0.4;
 const MIN_ADDRESS_S = 0.2;
+/** The acceleration can peak this long after the angular speed. */
 const IMPACT_SEARCH_MARGIN_S = 0.1;
 /** Fractions of a lobe's peak rate at which it starts. */
 const TOP_THRESHOLD = 0.01;

@@ -29,6 +29,7 @@ import {
 /** The limits of the time from the speed minimum to impact. */
 const MIN_DESCENT_S = 0.15;
 const MAX_DESCENT_S = 0.7;
+/** Shorter phases than these are faster than any golfer's. */
 const MIN_DOWNSWING_S = 0.1;
 const MIN_BACKSWING_S = 0.35;
 /** The downswing starts when the speed has risen by this fraction of its range. */
@@ -39,6 +40,7 @@ const PAUSE_THRESHOLD = 0.3;
 const MIN_SCORE = 0.12;
 /** The swings of one video score alike. A much lower score is a waggle or the recovery. */
 const MIN_RELATIVE_SCORE = 0.4;
+/** Two closer impacts belong to one swing. */
 const SWING_SEPARATION_S = 2.5;
 /** The trace changes sign over about this time, because speed itself has no direction. */
 const TRACE_REVERSAL_S = 0.12;

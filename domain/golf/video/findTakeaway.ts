@@ -7,12 +7,15 @@ import {
 } from '../signal';
 import { countVideoSamples } from './videoSignals';
 
+/** The low motion peaks between these two times before the end of the backswing. */
 const PEAK_WINDOW_S = 1;
 const TOP_MARGIN_S = 0.1;
+/** The golfer is at address for at least REST_QUANTILE of this time before the backswing. */
 const REST_WINDOW_S = 1.8;
 const REST_QUANTILE = 0.15;
 /** The speed rises about linearly up to this fraction of its range. */
 const RAMP_END_THRESHOLD = 0.7;
+/** Holds the ramp and the end of the address, but no earlier waggle. */
 const FIT_WINDOW_S = 0.6;
 /** Smoothing spreads the start of the ramp backwards by about this much. */
 const SMOOTHING_LEAD_S = 0.025;

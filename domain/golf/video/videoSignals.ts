@@ -8,6 +8,7 @@ import {
 import { BAND_COUNT, type FrameMotion } from './measureFrameMotion';
 
 export const VIDEO_RATE_HZ = 120;
+/** Under one frame at 30 fps, so that the minimum at the top remains. */
 const SPEED_SIGMA_S = 0.02;
 const CENTROID_SIGMA_S = 0.03;
 /** The energy that a band has most of the time comes from wind, passers-by or noise. */
@@ -77,10 +78,10 @@ export function createVideoSignals(
   const lowEnergies = removeSpikes(
     calculateMoments(energiesByFrame, LOW_WEIGHT_EXPONENT),
   );
-  const mass = createSignal(energies, CENTROID_SIGMA_S);
+  const totalEnergy = createSignal(energies, CENTROID_SIGMA_S);
   const [centroid, meanSquare] = [1, 2].map(exponent =>
     createSignal(calculateMoments(foreground, exponent), CENTROID_SIGMA_S).map(
-      (moment, index) => moment / (mass[index] + MIN_ENERGY),
+      (moment, index) => moment / (totalEnergy[index] + MIN_ENERGY),
     ),
   );
   return {
