@@ -16,9 +16,12 @@ interface ScoringModel {
   priorWidthOctaves: number;
 }
 
-/** The half beat rejects tempos in a ratio of 2:3 or 3:4, which a narrow prior would favour. */
+/**
+ * The lags include one and two bars of both three and four beats. The half beat rejects tempos in a
+ * ratio of 2:3 or 3:4, which a narrow prior would favour.
+ */
 const PULSE_MODEL: ScoringModel = {
-  beatLags: [0.5, 1, 2, 3, 4],
+  beatLags: [0.5, 1, 2, 3, 4, 6, 8],
   priorWidthOctaves: 2,
 };
 /** Every octave of a tempo correlates well, so the prior has more weight in this choice. */
@@ -115,15 +118,17 @@ function selectBestCandidate(
   candidateBpms: number[],
   { beatLags, priorWidthOctaves }: ScoringModel,
 ): { bpm: number; score: number } {
-  const scores = candidateBpms.map(bpm => {
+  let best = { bpm: candidateBpms[0], score: -Infinity };
+  for (const bpm of candidateBpms) {
     const deviation = Math.log2(bpm / PRIOR_CENTRE_BPM) / priorWidthOctaves;
-    return (
+    const score =
       averageCorrelation(autocorrelation, bpm, beatLags) *
-      Math.exp(-0.5 * deviation ** 2)
-    );
-  });
-  const score = Math.max(...scores);
-  return { bpm: candidateBpms[scores.indexOf(score)], score };
+      Math.exp(-0.5 * deviation ** 2);
+    if (score > best.score) {
+      best = { bpm, score };
+    }
+  }
+  return best;
 }
 
 function averageCorrelation(

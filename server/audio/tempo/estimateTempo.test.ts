@@ -27,6 +27,14 @@ describe('estimateTempo', () => {
     );
   });
 
+  it('measures music with three beats in a bar', () => {
+    const samples = synthesizeMusic({ bpm: 135, durationS: 30 });
+    const beatLength = (60 * ANALYSIS_SAMPLE_RATE_HZ) / 135;
+    const waltz = samples.filter((_, index) => (index / beatLength) % 4 < 3);
+
+    expect(estimateTempo(waltz)?.bpm).toBeCloseTo(135, 0);
+  });
+
   it('does not double a slow metronome', () => {
     const clicks = synthesizeNoise(20).map((sample, index) =>
       index % ANALYSIS_SAMPLE_RATE_HZ < 100 ? sample : 0,

@@ -22,9 +22,9 @@ const MIN_DURATION_S = 3;
 /** Hum aliases with the frame rate into periodic flux, but changes no more than noise does. */
 const MIN_SPECTRAL_CHANGE = 0.11;
 /** A bound on the salience that dense sound reaches by chance in one second. */
-const CHANCE_SALIENCE = 0.06;
+const CHANCE_SALIENCE = 0.05;
 /** The spectral change of dense sound. Sparser sound, such as speech, correlates more by chance. */
-const DENSE_SPECTRAL_CHANGE = 0.25;
+const DENSE_SPECTRAL_CHANGE = 0.18;
 /** A lag shortens the part of the recording that overlaps with itself. */
 const MEAN_LAG_S = 2;
 const MIN_SALIENCE = 0.01;
