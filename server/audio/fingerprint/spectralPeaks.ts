@@ -42,13 +42,13 @@ export function findSpectralPeaks(samples: Float32Array): SpectralPeak[] {
     () => new Float32Array(BIN_COUNT),
   );
 
-  shortTimeFft.visitFrames(samples, (power, frame) => {
+  for (const { power, frame } of shortTimeFft.iterateFrames(samples)) {
     const reusedRow = riseRows[0];
     riseRows.shift();
     riseRows.push(reusedRow);
     calculateRise(power, magnitudeHistory[frame % 2], reusedRow);
     collectPeaks(riseRows, frame - PEAK_RADIUS_FRAMES, peaks);
-  });
+  }
   return peaks.sort((a, b) => b.strength - a.strength);
 }
 

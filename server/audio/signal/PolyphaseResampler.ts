@@ -1,19 +1,18 @@
-import { concatenateSamples } from './samples';
+import { SampleQueue } from './SampleQueue';
 
 /** The filter's half-width in periods of the lower rate. Analysis tolerates its wide transition band. */
 const ZERO_CROSSING_COUNT = 2;
 /** The number of filters per input sample: the resolution of an output sample's position. */
 const PHASE_COUNT = 64;
 
-/** A streaming polyphase resampler with a Lanczos kernel. Its output has no delay. */
-export class Resampler {
+/** Converts a stream between any two rates with a Lanczos kernel. Its output has no delay. */
+export class PolyphaseResampler {
   /** Input samples per output sample. */
   private readonly step: number;
   private readonly tapCount: number;
   private readonly filters: number[][];
-  /** Input that later output samples still need. */
-  private pendingInput: Float32Array;
-  /** The fractional index in `pendingInput` of the next output sample's first tap. */
+  private readonly queue: SampleQueue;
+  /** The fractional index in `queue` of the next output sample's first tap. */
   private position = 0;
 
   constructor(inputRateHz: number, outputRateHz: number) {
@@ -28,12 +27,12 @@ export class Resampler {
         kernelScale,
       ),
     );
-    this.pendingInput = new Float32Array(radius - 1);
+    this.queue = new SampleQueue(radius - 1);
   }
 
   resampleChunk(chunk: Float32Array): Float32Array {
     const { step, filters, position } = this;
-    const input = concatenateSamples([this.pendingInput, chunk]);
+    const input = this.queue.appendSamples(chunk);
     const outputCount = Math.ceil(
       (input.length - this.tapCount - position) / step,
     );
@@ -46,7 +45,7 @@ export class Resampler {
     }
 
     const nextPosition = position + output.length * step;
-    this.pendingInput = input.slice(Math.floor(nextPosition));
+    this.queue.discardSamples(Math.floor(nextPosition));
     this.position = nextPosition % 1;
     return output;
   }

@@ -15,7 +15,7 @@ function measureErrorPower(actual: Float32Array, expected: Float32Array) {
 }
 
 describe('Resampler', () => {
-  it.each([8000, 11_025, 16_000, 44_100, 48_000, 96_000])(
+  it.each([8000, 11_025, 16_000, 22_050, 44_100, 48_000, 96_000])(
     'preserves the phase and level of a tone at %i Hz',
     rateHz => {
       const output = new Resampler(rateHz, 11_025).resampleChunk(
@@ -28,25 +28,31 @@ describe('Resampler', () => {
     },
   );
 
-  it('removes a tone above the output Nyquist frequency', () => {
-    const output = new Resampler(44_100, 11_025).resampleChunk(
-      createSine(12_000, 44_100),
-    );
+  it.each([44_100, 48_000])(
+    'removes a tone above the output Nyquist frequency at %i Hz',
+    rateHz => {
+      const output = new Resampler(rateHz, 11_025).resampleChunk(
+        createSine(12_000, rateHz),
+      );
 
-    expect(calculateMeanPower(output)).toBeLessThan(1e-3);
-  });
+      expect(calculateMeanPower(output)).toBeLessThan(1e-3);
+    },
+  );
 
-  it('gives the same output wherever the input is split', () => {
-    const input = createSine(440, 48_000);
-    const expected = new Resampler(48_000, 11_025).resampleChunk(input);
-    const property = fc.property(fc.nat(input.length), splitIndex => {
-      const resampler = new Resampler(48_000, 11_025);
-      const output = concatenateSamples([
-        resampler.resampleChunk(input.subarray(0, splitIndex)),
-        resampler.resampleChunk(input.subarray(splitIndex)),
-      ]);
-      expect(measureErrorPower(expected, output)).toBeLessThan(1e-6);
-    });
-    fc.assert(property, { seed: 1 });
-  });
+  it.each([44_100, 48_000])(
+    'gives the same output wherever input at %i Hz is split',
+    rateHz => {
+      const input = createSine(440, rateHz);
+      const expected = new Resampler(rateHz, 11_025).resampleChunk(input);
+      const property = fc.property(fc.nat(input.length), splitIndex => {
+        const resampler = new Resampler(rateHz, 11_025);
+        const output = concatenateSamples([
+          resampler.resampleChunk(input.subarray(0, splitIndex)),
+          resampler.resampleChunk(input.subarray(splitIndex)),
+        ]);
+        expect(measureErrorPower(expected, output)).toBeLessThan(1e-6);
+      });
+      fc.assert(property, { seed: 1 });
+    },
+  );
 });

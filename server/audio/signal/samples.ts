@@ -20,7 +20,8 @@ export function mixChannels(channels: Float32Array[]): Float32Array {
   return output;
 }
 
-function addSamples(
+/** Adds `samples` times `gain` to `output`. */
+export function addSamples(
   output: Float32Array,
   samples: Float32Array,
   gain: number,

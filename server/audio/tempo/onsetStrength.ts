@@ -1,5 +1,6 @@
 import { ANALYSIS_SAMPLE_RATE_HZ } from '../signal/sampleRate';
 import {
+  addSamples,
   calculateMeanPower,
   calculateMovingAverage,
   sumRange,
@@ -50,7 +51,7 @@ function calculateSpectralFlux(samples: Float32Array): Float32Array[] {
     new Float32Array(WINDOW_SIZE / 2).fill(Infinity),
   );
 
-  shortTimeFft.visitFrames(samples, (power, frame) => {
+  for (const { power, frame } of shortTimeFft.iterateFrames(samples)) {
     const levels = levelHistory[frame % 2];
     for (let band = 0; band < BAND_EDGES.length; band++) {
       fluxByBand[band][frame] = calculateBandFlux(
@@ -60,7 +61,7 @@ function calculateSpectralFlux(samples: Float32Array): Float32Array[] {
         levels,
       );
     }
-  });
+  }
   return fluxByBand;
 }
 
@@ -83,6 +84,7 @@ function calculateBandFlux(
 }
 
 function removeTrend(flux: Float32Array): Float32Array {
-  const trend = calculateMovingAverage(flux, TREND_RADIUS_FRAMES);
-  return flux.map((value, frame) => value - trend[frame]);
+  const onsets = flux.slice();
+  addSamples(onsets, calculateMovingAverage(flux, TREND_RADIUS_FRAMES), -1);
+  return onsets;
 }

@@ -17,7 +17,7 @@ export function measureSpectralChange(samples: Float32Array): number {
   const previousMagnitudes = new Float32Array(BAND_COUNT).fill(Infinity);
   let totalRise = 0;
   let totalMagnitude = 0;
-  shortTimeFft.visitFrames(samples, power => {
+  for (const { power } of shortTimeFft.iterateFrames(samples)) {
     for (let band = 0; band < BAND_COUNT; band++) {
       const startBin = band * BAND_WIDTH_BINS;
       const magnitude = Math.sqrt(
@@ -27,6 +27,6 @@ export function measureSpectralChange(samples: Float32Array): number {
       totalMagnitude += magnitude;
       previousMagnitudes[band] = magnitude;
     }
-  });
+  }
   return totalMagnitude > 0 ? totalRise / totalMagnitude : 0;
 }
