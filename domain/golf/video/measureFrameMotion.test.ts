@@ -25,6 +25,20 @@ describe('measureFrameMotion', () => {
     expect(Math.max(...bandEnergies)).toBe(0);
   });
 
+  it('reports no motion at a sharp edge when the camera shifts', () => {
+    const [before, after] = [0, 2].map(shiftPx => {
+      const frame = createTexturedFrame(shiftPx);
+      const pixels = frame.pixels.map((luma, index) =>
+        (index % SIZE) + shiftPx < SIZE / 2 ? luma : luma - 20,
+      );
+      return { ...frame, pixels };
+    });
+
+    const { bandEnergies } = measureFrameMotion(before, after);
+
+    expect(Math.max(...bandEnergies)).toBe(0);
+  });
+
   it('reports no motion for sensor noise', () => {
     const random = createRandom(1);
     const frame = createTexturedFrame(0);

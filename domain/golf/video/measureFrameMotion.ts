@@ -12,7 +12,7 @@ const MIN_NOISE_THRESHOLD = 3;
 /** Gaussian noise exceeds this multiple of its median magnitude in under 1 % of the pixels. */
 const NOISE_MEDIAN_RATIO = 4;
 /** A shift below this is residual shake, which is visible at every edge of the background. */
-const SHIFT_THRESHOLD_PX = 0.15;
+const MIN_SHIFT_THRESHOLD_PX = 0.15;
 /** Gives about 250 samples of a frame of 64 × 64 pixels. It is odd, so that they cover every column. */
 const SAMPLE_STRIDE_PX = 17;
 const FIT_ITERATION_COUNT = 3;
@@ -153,6 +153,8 @@ function sumBandEnergies(
   { x: shiftX, y: shiftY }: Shift,
   noiseThreshold: number,
 ): number[] {
+  // The fit is linear, so its error at an edge grows with the shift.
+  const shiftThresholdPx = MIN_SHIFT_THRESHOLD_PX + Math.hypot(shiftX, shiftY);
   const bandEnergies: number[] = Array(BAND_COUNT).fill(0);
   const bandPixelCount = (size * size) / BAND_COUNT;
   for (let row = 1; row < size - 1; row++) {
@@ -164,7 +166,7 @@ function sumBandEnergies(
       const residual = temporal[index] - shiftX * dx - shiftY * dy;
       if (residual > noiseThreshold || residual < -noiseThreshold) {
         const threshold =
-          noiseThreshold + SHIFT_THRESHOLD_PX * Math.sqrt(dx * dx + dy * dy);
+          noiseThreshold + shiftThresholdPx * Math.sqrt(dx * dx + dy * dy);
         rowEnergy += Math.max(0, Math.abs(residual) - threshold);
       }
     }
