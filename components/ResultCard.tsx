@@ -36,7 +36,7 @@ export function ResultCard({ bpm, children }: ResultCardProps): ReactElement {
   );
 }
 
-/** The font leaves space above its digits. */
+/** The font leaves space above and below its digits. */
 const BpmRow = styled(Row)`
-  margin-top: -${SPACING.md}px;
+  margin: -${SPACING.lg}px 0 -${SPACING.xs}px;
 `;
