@@ -58,6 +58,12 @@ input:focus-visible {
   outline: none;
 }
 
+/* Otherwise, a quick drag from the handle scrolls the list. */
+[data-testid='drag-handle'] {
+  cursor: grab;
+  touch-action: none;
+}
+
 * {
   scrollbar-color: #566163 transparent;
   scrollbar-width: thin;

@@ -124,6 +124,8 @@ export function TrackList({
           renderItem={renderItem}
           scrollableRef={scrollRef}
           dragActivationDelay={0}
+          // By default, moving 5 points before the next frame cancels the drag.
+          dragActivationFailOffset={Infinity}
           overDrag="vertical"
           activeItemScale={DRAGGED_ROW_SCALE}
           itemEntering={null}

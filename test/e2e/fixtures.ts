@@ -9,6 +9,10 @@ import { startBackend, type Backend } from './startBackend';
 
 export { expect };
 
+/** Chromium logs the first for an HTTP error, and the second when the sortable grid cancels a move that `touch-action` already keeps from scrolling. */
+const CHROMIUM_NOTICES =
+  /^(?:Failed to load resource|Ignored attempt to cancel a touchmove event)/;
+
 export const test = baseTest.extend<object, { backend: Backend }>({
   backend: [
     async ({ browserName: _browserName }, provide) => {
@@ -29,7 +33,7 @@ export const test = baseTest.extend<object, { backend: Backend }>({
       // React reports an error that the error boundary caught to the console.
       if (
         message.type() === 'error' &&
-        !message.text().startsWith('Failed to load resource')
+        !CHROMIUM_NOTICES.test(message.text())
       ) {
         errors.push(new Error(message.text()));
       }

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { parseTrackLabel, TRACK_LABEL_PATTERN } from '../trackLabel';
 
 export function getTrackRows(page: Page) {
@@ -15,6 +15,24 @@ export async function getTracks(page: Page) {
     rows.map(row => row.getAttribute('aria-label')!),
   );
   return labels.map(parseTrackLabel);
+}
+
+/** The grid ignores touches until it has measured its rows, after which it positions them absolutely. */
+export async function waitUntilSortable(page: Page) {
+  await expect
+    .poll(() =>
+      page
+        .getByTestId('drag-handle')
+        .first()
+        .evaluate(handle => {
+          let ancestor = handle.parentElement!;
+          while (getComputedStyle(ancestor).position !== 'absolute') {
+            ancestor = ancestor.parentElement!;
+          }
+          return ancestor.querySelectorAll('[data-testid=drag-handle]').length;
+        }),
+    )
+    .toBe(1);
 }
 
 export async function getTrackTitles(page: Page) {
