@@ -1,3 +1,4 @@
+import { calculateSum } from '../../../domain/math/statistics';
 import { SampleQueue } from './SampleQueue';
 
 /** The filter's half-width in periods of the lower rate. Analysis tolerates its wide transition band. */
@@ -81,7 +82,7 @@ function createFilter(
       ? calculateSinc(distance) * calculateSinc(distance / ZERO_CROSSING_COUNT)
       : 0;
   });
-  const gain = weights.reduce((sum, weight) => sum + weight, 0);
+  const gain = calculateSum(weights);
   return weights.map(weight => weight / gain);
 }
 
