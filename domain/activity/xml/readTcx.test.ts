@@ -63,6 +63,16 @@ describe('TCX import', () => {
     ]);
   });
 
+  it('sums laps that get longer when the points stop early', async () => {
+    const tcx = encodeTcx('Running', [
+      { points: POINTS.slice(0, 100), totalTimeS: 490, totalDistanceM: 1500 },
+      { points: POINTS.slice(100, 130), totalTimeS: 510, totalDistanceM: 1500 },
+    ]);
+    expect(await parseContent(tcx)).toMatchObject([
+      { movingTimeS: 1000, distanceM: 3000 },
+    ]);
+  });
+
   it('reads RunCadence from an extension', async () => {
     const tcx = TCX.replaceAll(
       '<Cadence>85</Cadence>',

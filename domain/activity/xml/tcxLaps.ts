@@ -36,19 +36,21 @@ function isUnmeasured(lap: Lap): boolean {
   return lap.timeS === 0 && measureElapsedS(lap) > TIMER_TOLERANCE_S;
 }
 
-/** Some converters write running totals: each lap's time is too long for its points, but its increase is not. */
+function matchesElapsedTime(lap: Lap, timeS: number): boolean {
+  return Math.abs(timeS - measureElapsedS(lap)) <= TIMER_TOLERANCE_S;
+}
+
+/** Some converters write running totals: a lap's points then match the increase of its time, not the time itself. */
 function hasRunningTotals(laps: Lap[]): boolean {
-  return laps.slice(1).every((lap, index) => {
-    const timeS = lap.timeS ?? 0;
-    const increaseS = timeS - (laps[index].timeS ?? 0);
-    const maxTimeS = measureElapsedS(lap) + TIMER_TOLERANCE_S;
-    return (
-      lap.firstPointTimeS !== null &&
-      timeS > maxTimeS &&
-      increaseS > 0 &&
-      increaseS <= maxTimeS
-    );
-  });
+  const timesS = laps.map(lap => lap.timeS ?? 0);
+  return (
+    laps.some((lap, index) => !matchesElapsedTime(lap, timesS[index])) &&
+    laps.every(
+      (lap, index) =>
+        lap.firstPointTimeS !== null &&
+        matchesElapsedTime(lap, timesS[index] - (timesS[index - 1] ?? 0)),
+    )
+  );
 }
 
 /** Returns null unless every lap has a value. */
