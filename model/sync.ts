@@ -4,6 +4,9 @@ import { MAX_TRACK_COUNT, playlistSchema } from './playlist';
 import { trackSchema } from './track';
 
 export const MAX_PLAYLIST_BODY_BYTES = 2_000_000;
+export const MAX_RECORD_BODY_BYTES = 8_000_000;
+/** Bounds the records that have a field for each rated song or artist. */
+export const MAX_RECORD_FIELD_COUNT = 10_000;
 /** The limit on a user's rides, and separately on their swing measures. */
 export const MAX_RECORD_COUNT = 1000;
 export const SYNC_PAGE_SIZE = 50;
@@ -51,7 +54,13 @@ export const playlistsResponseSchema = z.object({
 });
 export type PlaylistsResponse = z.infer<typeof playlistsResponseSchema>;
 
-export const settingsKindSchema = z.enum(['profile', 'runSettings']);
+export const settingsKindSchema = z.enum([
+  'profile',
+  'runSettings',
+  'songRatings',
+  'artistRatings',
+  'playlistHistory',
+]);
 export type SettingsKind = z.infer<typeof settingsKindSchema>;
 
 /** A record is any synced value other than a playlist. */
@@ -59,6 +68,7 @@ export const recordKindSchema = z.enum([
   ...settingsKindSchema.options,
   'ride',
   'swingMeasure',
+  'libraryImport',
 ]);
 export type RecordKind = z.infer<typeof recordKindSchema>;
 

@@ -16,6 +16,7 @@ import { PlaylistEditor } from './PlaylistEditor';
 import { createQueryClient } from './queryClient';
 import { createSessionStore, type SessionStore } from './sessionStore';
 import { createSyncedStores, type SyncedStores } from './sync/SyncedStores';
+import { createTasteStore, type TasteStore } from './taste/tasteStore';
 
 export interface AppStores extends BpmStores, SyncedStores {
   activityImport: ActivityImportStore;
@@ -28,6 +29,7 @@ export interface AppStores extends BpmStores, SyncedStores {
   queryClient: QueryClient;
   session: SessionStore;
   streamingExport: ExportStore;
+  taste: TasteStore;
 }
 
 export function createAppStores(services: AppServices): AppStores {
@@ -66,5 +68,6 @@ export function createAppStores(services: AppServices): AppStores {
       queryClient,
       session,
     }),
+    taste: createTasteStore(syncedStores),
   };
 }

@@ -1,6 +1,15 @@
 /** The server's validation and conflict rules for records. */
 import { ApiError } from '../../model/errors';
+import {
+  libraryImportSchema,
+  MAX_LIBRARY_IMPORT_COUNT,
+} from '../../model/library';
 import { parseRequest } from '../../model/parseRequest';
+import {
+  artistRatingsSchema,
+  playlistHistorySchema,
+  songRatingsSchema,
+} from '../../model/rating';
 import { rideSchema } from '../../model/ride';
 import {
   DEFAULT_RUN_SETTINGS,
@@ -9,6 +18,7 @@ import {
 import { swingMeasureSchema } from '../../model/swing';
 import {
   MAX_RECORD_COUNT,
+  MAX_RECORD_FIELD_COUNT,
   SETTINGS_RECORD_ID,
   settingsKindSchema,
   type PutRecordRequest,
@@ -36,6 +46,18 @@ const DEFINITION_BY_KIND = {
   runSettings: { schema: runSettingsSchema, defaults: DEFAULT_RUN_SETTINGS },
   ride: { schema: rideSchema, defaults: {} },
   swingMeasure: { schema: swingMeasureSchema, defaults: {} },
+  songRatings: { schema: songRatingsSchema, defaults: {} },
+  artistRatings: { schema: artistRatingsSchema, defaults: {} },
+  playlistHistory: { schema: playlistHistorySchema, defaults: {} },
+  libraryImport: { schema: libraryImportSchema, defaults: {} },
+};
+
+const QUOTA_BY_KIND: Partial<
+  Record<RecordKind, { maxCount: number; noun: string }>
+> = {
+  ride: { maxCount: MAX_RECORD_COUNT, noun: 'ride' },
+  swingMeasure: { maxCount: MAX_RECORD_COUNT, noun: 'swing measure' },
+  libraryImport: { maxCount: MAX_LIBRARY_IMPORT_COUNT, noun: 'library import' },
 };
 
 /**
@@ -71,16 +93,20 @@ export function resolveRecordWrite(
       fieldVersions[name] = { revision, updatedAt };
     }
   }
+  if (Object.keys(value).length > MAX_RECORD_FIELD_COUNT) {
+    throw new ApiError(
+      'quota_exceeded',
+      'This account cannot hold any more likes and blocks. New ones stay on this device.',
+    );
+  }
   return { kind, id, revision, value, fieldVersions };
 }
 
 /** Throws when an account with `recordCount` records of `kind` cannot have another. */
 export function assertRecordQuota(kind: RecordKind, recordCount: number): void {
-  if (recordCount >= MAX_RECORD_COUNT) {
-    const limit = formatCount(
-      MAX_RECORD_COUNT,
-      kind === 'ride' ? 'ride' : 'swing measure',
-    );
+  const quota = QUOTA_BY_KIND[kind];
+  if (quota && recordCount >= quota.maxCount) {
+    const limit = formatCount(quota.maxCount, quota.noun);
     throw new ApiError(
       'quota_exceeded',
       `An account holds up to ${limit}. Delete one to make room.`,

@@ -1,4 +1,5 @@
 import {
+  MAX_RECORD_BODY_BYTES,
   putRecordRequestSchema,
   putRecordResponseSchema,
   syncQuerySchema,
@@ -38,11 +39,12 @@ export function registerSyncRoutes(
     {
       schema: {
         summary:
-          'Change the profile, the run settings, a ride or a swing measure',
+          'Change a record: settings, ratings, a ride, a swing measure or a library import',
         security: BEARER_SECURITY,
         body: putRecordRequestSchema,
         response: { 200: putRecordResponseSchema },
       },
+      bodyLimit: MAX_RECORD_BODY_BYTES,
       config: { rateLimit: SYNC_RATE_LIMIT },
     },
     async request =>

@@ -1,3 +1,12 @@
+import { libraryImportSchema, type LibraryImport } from '../../model/library';
+import {
+  artistRatingsSchema,
+  playlistHistorySchema,
+  songRatingsSchema,
+  type ArtistRatings,
+  type PlaylistHistory,
+  type SongRatings,
+} from '../../model/rating';
 import { rideSchema, type Ride } from '../../model/ride';
 import {
   DEFAULT_RUN_SETTINGS,
@@ -22,6 +31,10 @@ export interface SyncedStores {
   runSettings: SettingsStore<RunSettings>;
   rides: CollectionStore<Ride>;
   swingMeasures: CollectionStore<SwingMeasure>;
+  songRatings: SettingsStore<SongRatings>;
+  artistRatings: SettingsStore<ArtistRatings>;
+  playlistHistory: SettingsStore<PlaylistHistory>;
+  libraryImports: CollectionStore<LibraryImport>;
   sync: SyncStore;
 }
 
@@ -82,6 +95,33 @@ export function createSyncedStores(
       clock,
       kind: 'swingMeasure',
       schema: swingMeasureSchema,
+    }),
+    songRatings: createSettingsStore({
+      table,
+      clock,
+      kind: 'songRatings',
+      schema: songRatingsSchema,
+      getDefaults: () => ({}),
+    }),
+    artistRatings: createSettingsStore({
+      table,
+      clock,
+      kind: 'artistRatings',
+      schema: artistRatingsSchema,
+      getDefaults: () => ({}),
+    }),
+    playlistHistory: createSettingsStore({
+      table,
+      clock,
+      kind: 'playlistHistory',
+      schema: playlistHistorySchema,
+      getDefaults: () => ({ recentPlaylists: [] }),
+    }),
+    libraryImports: createCollectionStore({
+      table,
+      clock,
+      kind: 'libraryImport',
+      schema: libraryImportSchema,
     }),
     sync: createSyncStore({
       services,

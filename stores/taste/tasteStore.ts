@@ -1,0 +1,99 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { ImportedLibrary } from '../../domain/taste/ImportedLibrary';
+import type { UserTaste } from '../../domain/taste/UserTaste';
+import type { Playlist } from '../../model/playlist';
+import {
+  MAX_RECENT_SONGS_PER_PLAYLIST,
+  RECENT_PLAYLIST_COUNT,
+  type ListedSong,
+  type Verdict,
+} from '../../model/rating';
+import type { Artist } from '../../model/song';
+import { SYSTEM_CLOCK, type Clock } from '../sync/Clock';
+import type { SettingsStore } from '../sync/settingsStore';
+import type { SyncedStores } from '../sync/SyncedStores';
+
+/** Restores the previous rating. */
+type UndoRating = () => void;
+
+/** Read it with the functions of domain/taste/UserTaste. A rating returns null when the storage is full. */
+export interface TasteState extends UserTaste {
+  rateSong(song: ListedSong, verdict: Verdict): UndoRating | null;
+  rateArtist(artist: Artist, verdict: Verdict): UndoRating | null;
+  /** Records the songs of `playlist` as recent, in place of its earlier version. */
+  rememberPlaylist(playlist: Pick<Playlist, 'id' | 'tracks'>): void;
+}
+
+export type TasteStore = StoreApi<TasteState>;
+
+/** Combines the synced records that make up a user's taste. */
+export function createTasteStore(
+  { songRatings, artistRatings, playlistHistory, libraryImports }: SyncedStores,
+  clock: Clock = SYSTEM_CLOCK,
+): TasteStore {
+  const store = createStore<TasteState>((_set, get) => ({
+    songRatings: songRatings.getState().value,
+    artistRatings: artistRatings.getState().value,
+    recentPlaylists: playlistHistory.getState().value.recentPlaylists,
+    library: new ImportedLibrary(libraryImports.getState().items),
+
+    rateSong({ id, title, artist, bpm, durationS, verified }, verdict) {
+      const ratedAt = clock.getTimestamp();
+      const needsRating =
+        verdict !== 'neutral' || get().library.getIndex().songsById.has(id);
+      const song = { title, artist, bpm, durationS, verified };
+      return setRating(
+        songRatings,
+        id,
+        needsRating ? { ...song, verdict, ratedAt } : null,
+      );
+    },
+
+    rateArtist({ id, name }, verdict) {
+      const ratedAt = clock.getTimestamp();
+      const needsRating =
+        verdict !== 'neutral' || get().library.getIndex().artistsById.has(id);
+      return setRating(
+        artistRatings,
+        id,
+        needsRating ? { name, verdict, ratedAt } : null,
+      );
+    },
+
+    rememberPlaylist({ id, tracks }) {
+      const songIds = tracks
+        .slice(0, MAX_RECENT_SONGS_PER_PLAYLIST)
+        .map(({ songId }) => songId);
+      const otherPlaylists = get()
+        .recentPlaylists.filter(playlist => playlist.id !== id)
+        .slice(0, RECENT_PLAYLIST_COUNT - 1);
+      playlistHistory.getState().updateFields({
+        recentPlaylists: [{ id, songIds }, ...otherPlaylists],
+      });
+    },
+  }));
+
+  songRatings.subscribe(({ value }) => store.setState({ songRatings: value }));
+  artistRatings.subscribe(({ value }) =>
+    store.setState({ artistRatings: value }),
+  );
+  playlistHistory.subscribe(({ value }) =>
+    store.setState({ recentPlaylists: value.recentPlaylists }),
+  );
+  libraryImports.subscribe(({ items }) =>
+    store.setState({ library: new ImportedLibrary(items) }),
+  );
+  return store;
+}
+
+function setRating<Rating>(
+  ratings: SettingsStore<Record<string, Rating | null>>,
+  id: string,
+  rating: Rating | null,
+): UndoRating | null {
+  const { value, updateFields } = ratings.getState();
+  const previousRating = Object.hasOwn(value, id) ? value[id] : null;
+  return updateFields({ [id]: rating })
+    ? () => updateFields({ [id]: previousRating })
+    : null;
+}
