@@ -6,8 +6,8 @@ import {
 } from '../../test/audio/synthesizeMusic';
 import { synthesizeNoise } from '../../test/audio/synthesizeNoise';
 import { setUpTestServer } from '../../test/server/setUpTestServer';
-import { ANALYSIS_SAMPLE_RATE_HZ } from './signal/sampleRate';
-import { mixChannels } from './signal/samples';
+import { ANALYSIS_SAMPLE_RATE_HZ } from '../../domain/signal/sampleRate';
+import { mixChannels } from '../../domain/signal/samples';
 
 const testServer = setUpTestServer();
 const noiseWav = encodeWav(synthesizeNoise(10), ANALYSIS_SAMPLE_RATE_HZ);

@@ -18,7 +18,8 @@ import {
   type PreparedSong,
   type SongRequest,
 } from './songs/prepareSong';
-import { estimateTempo } from './tempo/estimateTempo';
+import { estimateTempo } from '../../domain/analysis/estimateTempo';
+import { runSimdFft } from './signal/runSimdFft';
 
 /** A longer clip would raise the score of a wrong song above the calibrated range. */
 const MAX_CLIP_DURATION_S = CLIP_DURATION_S + 2;
@@ -68,6 +69,7 @@ export async function handleJob<Name extends JobName>({
 async function analyzeTrack(filePath: string): Promise<TempoAnalysis> {
   const analysis = estimateTempo(
     await decodeTrack(await readAudioFile(filePath)),
+    runSimdFft,
   );
   if (!analysis) {
     throw new ApiError('no_steady_beat', NO_STEADY_BEAT_MESSAGE);
@@ -81,7 +83,7 @@ async function analyzeClip(filePath: string): Promise<ClipAnalysis> {
     MAX_CLIP_DURATION_S,
   );
   return {
-    bpm: estimateTempo(samples)?.bpm ?? null,
+    bpm: estimateTempo(samples, runSimdFft)?.bpm ?? null,
     fingerprint: createFingerprint(findSpectralPeaks(samples), CLIP_DENSITY),
   };
 }

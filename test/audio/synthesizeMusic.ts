@@ -1,6 +1,6 @@
 import { encodeWav } from '../../domain/encodeWav';
 import { createRandom, drawItem } from '../../domain/math/createRandom';
-import { ANALYSIS_SAMPLE_RATE_HZ } from '../../server/audio/signal/sampleRate';
+import { ANALYSIS_SAMPLE_RATE_HZ } from '../../domain/signal/sampleRate';
 
 const SCALE_SEMITONES = [0, 2, 4, 5, 7, 9, 11, 12, 14, 16];
 

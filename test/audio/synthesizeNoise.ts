@@ -1,5 +1,5 @@
 import { createRandom } from '../../domain/math/createRandom';
-import { ANALYSIS_SAMPLE_RATE_HZ } from '../../server/audio/signal/sampleRate';
+import { ANALYSIS_SAMPLE_RATE_HZ } from '../../domain/signal/sampleRate';
 
 export function synthesizeNoise(durationS: number, amplitude = 0.5) {
   const random = createRandom(1);

@@ -19,8 +19,9 @@ import {
 import { synthesizeMusic } from '../../../test/audio/synthesizeMusic';
 import { synthesizeNoise } from '../../../test/audio/synthesizeNoise';
 import { writeTemporaryFile } from '../../../test/server/writeTemporaryFile';
-import { ANALYSIS_SAMPLE_RATE_HZ } from '../signal/sampleRate';
-import { estimateTempo } from '../tempo/estimateTempo';
+import { ANALYSIS_SAMPLE_RATE_HZ } from '../../../domain/signal/sampleRate';
+import { estimateTempo } from '../../../domain/analysis/estimateTempo';
+import { runSimdFft } from '../signal/runSimdFft';
 import { readAudioFile } from './AudioFile';
 import { decodeClip, decodeTrack } from './decodeAudio';
 
@@ -56,7 +57,7 @@ describe('decodeTrack', () => {
   ])('preserves the tempo of %s', async (_, encodeSamples) => {
     const samples = await decodeBytes(await encodeSamples(music, RATE_HZ));
 
-    expect(estimateTempo(samples)?.bpm).toBeCloseTo(120, 0);
+    expect(estimateTempo(samples, runSimdFft)?.bpm).toBeCloseTo(120, 0);
   });
 
   it.each([
@@ -101,7 +102,10 @@ describe('decodeTrack', () => {
     wav.writeUInt16LE(2, 22);
     wav.writeUInt16LE(4, 32);
 
-    expect(estimateTempo(await decodeBytes(wav))?.bpm).toBeCloseTo(120, 0);
+    expect(estimateTempo(await decodeBytes(wav), runSimdFft)?.bpm).toBeCloseTo(
+      120,
+      0,
+    );
   });
 
   it('names an audio format that it cannot decode', async () => {

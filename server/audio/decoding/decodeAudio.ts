@@ -5,12 +5,12 @@ import {
 } from '../../../model/bpm';
 import { ApiError } from '../../../model/errors';
 import { Resampler } from '../signal/Resampler';
-import { ANALYSIS_SAMPLE_RATE_HZ } from '../signal/sampleRate';
+import { ANALYSIS_SAMPLE_RATE_HZ } from '../../../domain/signal/sampleRate';
 import {
   calculateMeanPower,
   concatenateSamples,
   mixChannels,
-} from '../signal/samples';
+} from '../../../domain/signal/samples';
 import type { AudioFile } from './AudioFile';
 import type { EncodedStream, PcmChunk } from './EncodedStream';
 import { openStream } from './openStream';

@@ -1,5 +1,6 @@
-import { ANALYSIS_SAMPLE_RATE_HZ } from '../signal/sampleRate';
-import { ShortTimeFft } from '../signal/ShortTimeFft';
+import { ANALYSIS_SAMPLE_RATE_HZ } from '../../../domain/signal/sampleRate';
+import { iterateFrames } from '../../../domain/signal/shortTimeFft';
+import { runSimdFft } from '../signal/runSimdFft';
 
 /** 93 ms and 23 ms, with bins of 10.8 Hz. */
 const WINDOW_SIZE = 1024;
@@ -18,7 +19,7 @@ const PEAK_RADIUS_BINS = 3;
 const SUSTAIN_SUPPRESSION = 0.8;
 const SELECTION_RADIUS_FRAMES = Math.round(PEAK_FRAME_RATE_HZ / 2);
 
-const shortTimeFft = new ShortTimeFft(WINDOW_SIZE, HOP_SIZE);
+const FRAMING = { windowSize: WINDOW_SIZE, hopSize: HOP_SIZE };
 
 export interface SpectralPeak {
   frame: number;
@@ -42,7 +43,7 @@ export function findSpectralPeaks(samples: Float32Array): SpectralPeak[] {
     () => new Float32Array(BIN_COUNT),
   );
 
-  for (const { power, frame } of shortTimeFft.iterateFrames(samples)) {
+  for (const { power, frame } of iterateFrames(samples, FRAMING, runSimdFft)) {
     const reusedRow = riseRows[0];
     riseRows.shift();
     riseRows.push(reusedRow);

@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import { Resampler } from './Resampler';
-import { calculateMeanPower, concatenateSamples } from './samples';
+import {
+  calculateMeanPower,
+  concatenateSamples,
+} from '../../../domain/signal/samples';
 
 function createSine(frequencyHz: number, rateHz: number) {
   return new Float32Array(Math.round(rateHz / 10)).map((_, index) =>

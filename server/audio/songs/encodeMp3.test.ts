@@ -1,6 +1,7 @@
 import { createMusicWav } from '../../../test/audio/synthesizeMusic';
 import { decodeTrack } from '../decoding/decodeAudio';
-import { estimateTempo } from '../tempo/estimateTempo';
+import { estimateTempo } from '../../../domain/analysis/estimateTempo';
+import { runSimdFft } from '../signal/runSimdFft';
 import { encodeMp3 } from './encodeMp3';
 
 describe('encodeMp3', () => {
@@ -14,6 +15,7 @@ describe('encodeMp3', () => {
 
     const analysis = estimateTempo(
       await decodeTrack({ format: 'mp3', bytes }),
+      runSimdFft,
     )!;
     expect(analysis.durationS).toBeCloseTo(6, 1);
     expect(Math.abs(analysis.firstBeatS - 0.3)).toBeLessThan(0.015);

@@ -13,10 +13,11 @@ import {
 } from '../fingerprint/createFingerprint';
 import type { Fingerprint } from '../fingerprint/Fingerprint';
 import { findSpectralPeaks } from '../fingerprint/spectralPeaks';
-import { ANALYSIS_SAMPLE_RATE_HZ } from '../signal/sampleRate';
-import { estimateTempo } from '../tempo/estimateTempo';
+import { ANALYSIS_SAMPLE_RATE_HZ } from '../../../domain/signal/sampleRate';
+import { estimateTempo } from '../../../domain/analysis/estimateTempo';
+import { runSimdFft } from '../signal/runSimdFft';
 import { encodeMp3 } from './encodeMp3';
-import { estimateEnergy } from './estimateEnergy';
+import { estimateEnergy } from '../../../domain/analysis/estimateEnergy';
 import { readTags, type Tags } from './readTags';
 import { correctTempo, createSongTempo, type SongTempo } from './SongTempo';
 
@@ -89,7 +90,7 @@ function determineTempo(
   previewStartS: number,
   statedBpm?: number,
 ): SongTempo {
-  const analysis = estimateTempo(samples);
+  const analysis = estimateTempo(samples, runSimdFft);
   const measuredTempo = analysis && createSongTempo(analysis, previewStartS);
   if (statedBpm !== undefined) {
     return correctTempo(measuredTempo, statedBpm);

@@ -6,17 +6,23 @@
  * Here the autocorrelation runs per band, a tempo prior selects the octave, and the pulse trains
  * span the whole recording, which gives the phase and a period finer than one frame.
  */
-import type { TempoAnalysis } from '../../../model/bpm';
+import { MIN_VERIFIED_CONFIDENCE } from '../../model/bpm';
+import type { Fft } from '../signal/Fft';
 import { ANALYSIS_SAMPLE_RATE_HZ } from '../signal/sampleRate';
+import { mixChannels } from '../signal/samples';
 import { calculateAutocorrelation } from './autocorrelation';
 import { fitBeatGrid } from './beatGrid';
 import {
   findStrongestPulse,
   measurePulseSalience,
+  PRIOR_CENTRE_BPM,
   selectOctave,
 } from './beatPeriod';
+import { detectSubdivision, measureSteadiness } from './beatStatistics';
 import { calculateOnsetStrength } from './onsetStrength';
 import { measureSpectralChange } from './spectralChange';
+import type { TempoEstimate } from './TempoEstimate';
+import { trackBeats } from './trackBeats';
 
 const MIN_DURATION_S = 3;
 /** Hum aliases with the frame rate into periodic flux, but changes no more than noise does. */
@@ -30,17 +36,22 @@ const MEAN_LAG_S = 2;
 const MIN_SALIENCE = 0.01;
 /** A smaller lead over an unrelated tempo lowers the confidence in proportion. */
 const UNAMBIGUOUS_MARGIN = 0.2;
+/** An alternate tempo within this distance of the prior's centre is plausible. */
+const PLAUSIBLE_OCTAVES = 0.75;
 
 /** Returns the tempo of mono `samples` at ANALYSIS_SAMPLE_RATE_HZ, or null without a steady beat. */
-export function estimateTempo(samples: Float32Array): TempoAnalysis | null {
+export function estimateTempo(
+  samples: Float32Array,
+  fft: Fft,
+): TempoEstimate | null {
   const durationS = samples.length / ANALYSIS_SAMPLE_RATE_HZ;
-  const spectralChange = measureSpectralChange(samples);
+  const spectralChange = measureSpectralChange(samples, fft);
   if (durationS < MIN_DURATION_S || spectralChange < MIN_SPECTRAL_CHANGE) {
     return null;
   }
 
-  const bands = calculateOnsetStrength(samples);
-  const autocorrelation = calculateAutocorrelation(bands);
+  const bands = calculateOnsetStrength(samples, fft);
+  const autocorrelation = calculateAutocorrelation(bands, fft);
   const pulse = findStrongestPulse(autocorrelation);
   const salience = measurePulseSalience(autocorrelation, pulse.bpm);
   const requiredSalience = calculateRequiredSalience(durationS, spectralChange);
@@ -52,12 +63,22 @@ export function estimateTempo(samples: Float32Array): TempoAnalysis | null {
   const alternateFactor =
     selectOctave(autocorrelation, beatBpm, [0.5, 2]) / beatBpm;
   const { bpm, firstBeatS } = fitBeatGrid(bands, beatBpm);
+  const onsets = mixChannels(bands);
+  const beatTimesS = trackBeats(onsets, bpm);
+  const confidence =
+    (1 - requiredSalience / salience) *
+    Math.min(1, pulse.margin / UNAMBIGUOUS_MARGIN);
   return {
     bpm,
     alternateBpm: bpm * alternateFactor,
-    confidence:
-      (1 - requiredSalience / salience) *
-      Math.min(1, pulse.margin / UNAMBIGUOUS_MARGIN),
+    isOctaveUncertain:
+      Math.abs(Math.log2((bpm * alternateFactor) / PRIOR_CENTRE_BPM)) <
+      PLAUSIBLE_OCTAVES,
+    confidence,
+    verified: confidence >= MIN_VERIFIED_CONFIDENCE,
+    beatTimesS,
+    steadiness: measureSteadiness(beatTimesS, bpm),
+    subdivision: detectSubdivision(onsets, beatTimesS),
     firstBeatS,
     durationS,
   };

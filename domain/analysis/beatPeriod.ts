@@ -7,7 +7,7 @@ const MAX_BPM = 220;
 const CANDIDATES_PER_OCTAVE = 500;
 
 /** The geometric mean of the annotated tempos of the Harmonix Set's 912 popular songs. */
-const PRIOR_CENTRE_BPM = 110;
+export const PRIOR_CENTRE_BPM = 110;
 
 interface ScoringModel {
   /** The lags, in beats, at which the autocorrelation is averaged. */

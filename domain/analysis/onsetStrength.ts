@@ -1,3 +1,4 @@
+import type { Fft } from '../signal/Fft';
 import { ANALYSIS_SAMPLE_RATE_HZ } from '../signal/sampleRate';
 import {
   addSamples,
@@ -5,7 +6,7 @@ import {
   calculateMovingAverage,
   sumRange,
 } from '../signal/samples';
-import { ShortTimeFft } from '../signal/ShortTimeFft';
+import { countFrames, iterateFrames } from '../signal/shortTimeFft';
 
 /** 23 ms and 12 ms. */
 const WINDOW_SIZE = 256;
@@ -31,27 +32,33 @@ const MIN_POWER_FLOOR = 1e-12;
 /** Half a second: slower changes are dynamics, not rhythm. */
 const TREND_RADIUS_FRAMES = Math.round(ONSET_FRAME_RATE_HZ / 2);
 
-const shortTimeFft = new ShortTimeFft(WINDOW_SIZE, HOP_SIZE);
+const FRAMING = { windowSize: WINDOW_SIZE, hopSize: HOP_SIZE };
 
 /** Returns the zero-mean onset strength signal of each band, at ONSET_FRAME_RATE_HZ. */
-export function calculateOnsetStrength(samples: Float32Array): Float32Array[] {
-  return calculateSpectralFlux(samples).map(removeTrend);
+export function calculateOnsetStrength(
+  samples: Float32Array,
+  fft: Fft,
+): Float32Array[] {
+  return calculateSpectralFlux(samples, fft).map(removeTrend);
 }
 
 /** Returns, for each band and frame, the sum of its sub-bands' rises in log power over two frames. */
-function calculateSpectralFlux(samples: Float32Array): Float32Array[] {
+function calculateSpectralFlux(
+  samples: Float32Array,
+  fft: Fft,
+): Float32Array[] {
   const powerFloor = Math.max(
     MIN_POWER_FLOOR,
     RELATIVE_POWER_FLOOR * calculateMeanPower(samples),
   );
-  const frameCount = shortTimeFft.countFrames(samples);
+  const frameCount = countFrames(samples, FRAMING);
   const fluxByBand = BAND_EDGES.map(() => new Float32Array(frameCount));
   // The levels of the last even and the last odd frame, indexed by a sub-band's first bin.
   const levelHistory = [0, 1].map(() =>
     new Float32Array(WINDOW_SIZE / 2).fill(Infinity),
   );
 
-  for (const { power, frame } of shortTimeFft.iterateFrames(samples)) {
+  for (const { power, frame } of iterateFrames(samples, FRAMING, fft)) {
     const levels = levelHistory[frame % 2];
     for (let band = 0; band < BAND_EDGES.length; band++) {
       fluxByBand[band][frame] = calculateBandFlux(

@@ -1,32 +1,33 @@
-import { RealFft } from '../signal/RealFft';
+import type { Fft } from '../signal/Fft';
 
 /** 12 s of onset frames, which holds eight beats at the slowest tempo. */
 const WINDOW_SIZE = 1024;
 
 /** Twice the window, so that the correlation is not circular. */
-const fft = new RealFft(2 * WINDOW_SIZE);
+const FFT_SIZE = 2 * WINDOW_SIZE;
 
 /**
  * Returns the generalised autocorrelation by lag in frames, summed over `bands` and over
  * half-overlapping windows, and scaled to 1 at lag 0. It inverts the magnitude spectrum instead of
  * the power spectrum, which narrows the peaks.
  */
-export function calculateAutocorrelation(bands: Float32Array[]): Float32Array {
-  const magnitudes = new Float32Array(WINDOW_SIZE);
+export function calculateAutocorrelation(
+  bands: Float32Array[],
+  fft: Fft,
+): Float32Array {
+  const magnitudes = new Float32Array(FFT_SIZE);
   for (const band of bands) {
     for (const start of listWindowStarts(band.length)) {
-      addMagnitudes(band.subarray(start, start + WINDOW_SIZE), magnitudes);
+      addMagnitudes(band.subarray(start, start + WINDOW_SIZE), magnitudes, fft);
     }
   }
 
-  const { signal, spectrum } = fft;
-  spectrum.fill(0);
-  magnitudes.forEach((magnitude, bin) => {
-    spectrum[2 * bin] = magnitude;
-  });
-  fft.transformBackward();
-  const scale = signal[0] > 0 ? 1 / signal[0] : 0;
-  return signal.subarray(0, WINDOW_SIZE).map(value => value * scale);
+  // The real part of a forward transform is the inverse transform of a real, even spectrum.
+  const transform = fft(magnitudes);
+  const scale = transform[0] > 0 ? 1 / transform[0] : 0;
+  return new Float32Array(WINDOW_SIZE).map(
+    (_, lag) => transform[2 * lag] * scale,
+  );
 }
 
 function listWindowStarts(frameCount: number): number[] {
@@ -40,11 +41,15 @@ function listWindowStarts(frameCount: number): number[] {
   );
 }
 
-function addMagnitudes(frames: Float32Array, magnitudes: Float32Array): void {
-  const { signal, spectrum } = fft;
-  signal.fill(0).set(frames);
-  fft.transformForward();
-  for (let bin = 1; bin < magnitudes.length; bin++) {
+function addMagnitudes(
+  frames: Float32Array,
+  magnitudes: Float32Array,
+  fft: Fft,
+): void {
+  const signal = new Float32Array(FFT_SIZE);
+  signal.set(frames);
+  const spectrum = fft(signal);
+  for (let bin = 1; bin < WINDOW_SIZE; bin++) {
     const real = spectrum[2 * bin];
     const imaginary = spectrum[2 * bin + 1];
     magnitudes[bin] += Math.sqrt(real * real + imaginary * imaginary);

@@ -1,4 +1,4 @@
-import { clampNumber } from '../../../domain/math/clampNumber';
+import { clampNumber } from '../math/clampNumber';
 import { calculateMeanPower } from '../signal/samples';
 
 /** The RMS level of a quiet acoustic recording and of a loud master. */

@@ -1,4 +1,4 @@
-import { synthesizeMusic } from '../../../test/audio/synthesizeMusic';
+import { synthesizeMusic } from '../../test/audio/synthesizeMusic';
 import { estimateEnergy } from './estimateEnergy';
 
 describe('estimateEnergy', () => {
