@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MAX_TRACK_COUNT, playlistTargetSchema } from './playlist';
 import type { Segment } from './segment';
+import { artistSchema, songSchema } from './song';
 import { trackSchema } from './track';
 import { tuningSchema } from './tuning';
 
@@ -14,6 +15,13 @@ export const MAX_ACTIVITY_DURATION_S = 24 * 3600;
 export const MAX_EXCLUDED_SONG_COUNT = 1000;
 export const MAX_FITTING_SONG_COUNT = 1000;
 
+export const MAX_LIKED_ARTIST_COUNT = 10_000;
+export const MAX_LIKED_SONG_COUNT = 25_000;
+export const MAX_BLOCKED_ARTIST_COUNT = 2000;
+export const MAX_BLOCKED_SONG_COUNT = 5000;
+export const MAX_RECENT_SONG_COUNT = 500;
+
+const MAX_LOCALE_LENGTH = 100;
 const MAX_SWING_DURATION_S = 10;
 const DURATION_MESSAGE = 'Choose a length from 10 to 180 minutes.';
 const ACTIVITY_DURATION_MESSAGE = 'A playlist can cover up to 24 hours.';
@@ -59,12 +67,51 @@ const generationTargetSchema = targetFieldsSchema.superRefine(
   },
 );
 
+const artistIdsSchema = z.array(artistSchema.shape.id);
+const songIdsSchema = z.array(z.uuid());
+
+/** What generation knows about the listener. Unlike the tuning, it is not stored in a playlist. */
+const generationTasteSchema = z.object({
+  /** The most liked first, because only the first ones bring in similar artists. */
+  likedArtistIds: artistIdsSchema.max(MAX_LIKED_ARTIST_COUNT).default([]),
+  /** The newest first, for the same reason. */
+  likedSongIds: songIdsSchema.max(MAX_LIKED_SONG_COUNT).default([]),
+  /** No song that credits one of these is added. */
+  blockedArtistIds: artistIdsSchema.max(MAX_BLOCKED_ARTIST_COUNT).default([]),
+  /** No version of these is added. */
+  blockedSongIds: songIdsSchema.max(MAX_BLOCKED_SONG_COUNT).default([]),
+  /** A version of these is added only when no other song fits. */
+  recentSongIds: songIdsSchema.max(MAX_RECENT_SONG_COUNT).default([]),
+});
+export type GenerationTaste = z.infer<typeof generationTasteSchema>;
+
+export const NO_TASTE: GenerationTaste = generationTasteSchema.parse({});
+
 export const generateRequestSchema = generationTargetSchema.safeExtend({
   tuning: tuningSchema.prefault({}),
+  taste: generationTasteSchema.optional(),
+  /** A BCP 47 tag such as "en-GB". It chooses the styles when neither tuning nor taste does. */
+  locale: z.string().max(MAX_LOCALE_LENGTH).optional(),
   /** The same value gives the same playlist from the same catalogue. */
   randomSeed: z.int(),
 });
 export type GenerateRequest = z.infer<typeof generateRequestSchema>;
+
+/** A song that passes every filter but lies outside the tolerance. */
+const nearMissSchema = z.object({
+  song: songSchema,
+  matchedBpm: z.number().positive(),
+  /** The distance of `matchedBpm` from the nearest tempo of the target. */
+  distanceBpm: z.number().nonnegative(),
+});
+export type NearMiss = z.infer<typeof nearMissSchema>;
+
+/** A favoured artist that has no song within the tolerance. */
+export const missingArtistSchema = artistSchema.extend({
+  /** Up to three songs within the widest tolerance, the nearest first. */
+  nearMisses: z.array(nearMissSchema),
+});
+export type MissingArtist = z.infer<typeof missingArtistSchema>;
 
 export const generateResponseSchema = z.object({
   tracks: z.array(trackSchema),
@@ -75,6 +122,8 @@ export const generateResponseSchema = z.object({
   shortfallS: z.int().nonnegative(),
   /** The number of songs that only the artist spacing rule kept out of a short playlist. */
   blockedSongCount: z.int().nonnegative(),
+  /** Empty in the response to a revision. */
+  missingArtists: z.array(missingArtistSchema).default([]),
 });
 export type GenerateResponse = z.infer<typeof generateResponseSchema>;
 
@@ -97,6 +146,8 @@ export const reviseRequestSchema = generateRequestSchema
   .safeExtend({
     tracks: z.array(trackSchema).max(MAX_TRACK_COUNT),
     change: playlistChangeSchema,
+    /** The playlist's value: how far from the target the tracks that stay may be. */
+    appliedToleranceBpm: z.int().nullable().default(null),
     /** Songs not to add in any version, such as those that the user removed. */
     excludedSongIds: z.array(z.uuid()).max(MAX_EXCLUDED_SONG_COUNT).default([]),
   })
@@ -109,6 +160,7 @@ export type ReviseRequest = z.infer<typeof reviseRequestSchema>;
 
 export const songCountRequestSchema = z.object({
   tuning: tuningSchema.prefault({}),
+  taste: generationTasteSchema.optional(),
   /** Null counts the songs of every tempo. */
   target: generationTargetSchema.nullable().default(null),
 });
@@ -118,6 +170,10 @@ export const songCountResponseSchema = z.object({
   songCount: z.int().min(0).max(MAX_FITTING_SONG_COUNT),
   /** True when more than `songCount` songs fit. */
   isCapped: z.boolean(),
+  /** The number of fitting songs of each favoured artist, in the order of `tuning.artists`. */
+  artists: z
+    .array(z.object({ id: z.string(), songCount: z.int().nonnegative() }))
+    .default([]),
 });
 export type SongCountResponse = z.infer<typeof songCountResponseSchema>;
 

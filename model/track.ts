@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_SONG_TEXT_LENGTH, songMediaSchema } from './song';
+import { artistSchema, MAX_SONG_TEXT_LENGTH, songMediaSchema } from './song';
 
 const scoreSchema = z.number().min(0).max(1);
 
@@ -12,10 +12,32 @@ export const trackScoresSchema = z.object({
 });
 export type TrackScores = z.infer<typeof trackScoresSchema>;
 
+/**
+ * Why a track is in its playlist.
+ * - addedByUser, likedSong: `name` is null
+ * - favouredArtist, likedArtist: the song credits the artist `name`
+ * - similarArtist: its artist is similar to the liked or favoured artist `name`
+ * - seedSong: it sounds like the song titled `name`
+ */
+const trackReasonSchema = z.object({
+  type: z.enum([
+    'addedByUser',
+    'likedSong',
+    'favouredArtist',
+    'likedArtist',
+    'similarArtist',
+    'seedSong',
+  ]),
+  name: z.string().max(MAX_SONG_TEXT_LENGTH).nullable().default(null),
+});
+export type TrackReason = z.infer<typeof trackReasonSchema>;
+
 export const trackSchema = songMediaSchema.extend({
   songId: z.uuid(),
   title: z.string().max(MAX_SONG_TEXT_LENGTH),
   artist: z.string().max(MAX_SONG_TEXT_LENGTH),
+  /** As in the song. Empty in a track that was stored without them. */
+  artistIds: z.array(artistSchema.shape.id).default([]),
   isrc: z.string().max(20).nullable().default(null),
   /** The song's own tempo. */
   bpm: z.number().positive(),
@@ -29,6 +51,10 @@ export const trackSchema = songMediaSchema.extend({
   position: z.int().nonnegative(),
   /** The index into the playlist's `segments`. */
   segmentRef: z.int().nonnegative().nullable().default(null),
+  /** True when the user added or moved the track, so that no other edit replaces it. */
+  isPinned: z.boolean().default(false),
   scores: trackScoresSchema.nullable().default(null),
+  /** Null on a share link, because it reveals the owner's taste. An unknown type reads as null. */
+  reason: trackReasonSchema.nullable().default(null).catch(null),
 });
 export type Track = z.infer<typeof trackSchema>;

@@ -12,8 +12,17 @@ export const favouredArtistSchema = artistSchema.extend({
 });
 export type FavouredArtist = z.infer<typeof favouredArtistSchema>;
 
+const genreIdsSchema = z.array(z.string().max(50)).max(30).default([]);
+
 export const tuningSchema = z.object({
-  genres: z.array(z.string().max(50)).max(30).default([]),
+  genres: genreIdsSchema,
+  /** A favoured artist passes this filter, as it does `genres`. */
+  excludedGenres: genreIdsSchema,
+  /** The first year of each decade, such as 1980. A song without a year is in none. */
+  decades: z
+    .array(z.int().min(1900).max(2100).multipleOf(10))
+    .max(21)
+    .default([]),
   artists: z
     .array(favouredArtistSchema)
     .max(MAX_FAVOURED_ARTIST_COUNT)
@@ -28,12 +37,16 @@ export const tuningSchema = z.object({
     .max(MAX_SEED_COUNT, `Maximum ${MAX_SEED_COUNT}`)
     .default([]),
   tastePct: z.int().min(0).max(100).default(60),
-  /** From -100 (obscure) to 100 (popular); 0 draws from both ends. */
+  /** From -100 (obscure) to 100 (popular); 0 draws from the whole range. */
   popularity: z.int().min(-100).max(100).default(0),
   hideExplicit: z.boolean().default(false),
   allowHalfAndDouble: z.boolean().default(true),
   /** Restricts generation to the user's own uploads. */
   privateSongsOnly: z.boolean().default(false),
+  /** Restricts generation to the `likedSongIds` of the request's taste. */
+  likedSongsOnly: z.boolean().default(false),
+  /** False lifts the rule that three other tracks separate two by one artist. */
+  keepArtistsApart: z.boolean().default(true),
 });
 export type Tuning = z.infer<typeof tuningSchema>;
 

@@ -1,6 +1,10 @@
 import type { Song } from '../../model/song';
-import type { Tuning } from '../../model/tuning';
 import { countValues } from '../math/countValues';
+import {
+  createSongFilter,
+  type SongFilter,
+  type SongFilterOptions,
+} from './createSongFilter';
 import type { Stratum } from './samplePlan';
 import { getBpmBucket, type SongSource, type SongSummary } from './SongSource';
 
@@ -12,12 +16,11 @@ const EXPANSION_FACTOR = 4;
  */
 export const MAX_SAMPLE_LIMIT = 4000;
 
-export interface CandidatePoolOptions<Item extends SongSummary> {
+export interface CandidatePoolOptions<
+  Item extends SongSummary,
+> extends SongFilterOptions {
   source: SongSource<Item>;
-  tuning: Tuning;
   strata: Stratum[];
-  /** No version of these songs is a candidate. */
-  excludedSongs: Song[];
 }
 
 interface Bucket<Item> {
@@ -34,15 +37,13 @@ interface Bucket<Item> {
  */
 export class CandidatePool<Item extends SongSummary = Song> {
   private readonly options: CandidatePoolOptions<Item>;
-  private readonly excludedWorkKeys: Set<string>;
+  private readonly passesFilters: SongFilter;
   private readonly buckets = new Map<number, Bucket<Item>>();
   private readonly songIds = new Set<string>();
 
   constructor(options: CandidatePoolOptions<Item>) {
     this.options = options;
-    this.excludedWorkKeys = new Set(
-      options.excludedSongs.map(song => song.workKey),
-    );
+    this.passesFilters = createSongFilter(options);
   }
 
   getSongs(bpmBucket: number): Item[] {
@@ -92,10 +93,14 @@ export class CandidatePool<Item extends SongSummary = Song> {
   }
 
   private async findPersonalSongs(bpmBuckets: number[]): Promise<Item[]> {
-    const { source, tuning } = this.options;
+    const { source, tuning, taste } = this.options;
     const artistIds = tuning.artists.map(artist => artist.id);
     return bpmBuckets.length > 0
-      ? source.findPersonalSongs(bpmBuckets, artistIds)
+      ? source.findPersonalSongs({
+          bpmBuckets,
+          artistIds,
+          songIds: taste.likedSongIds,
+        })
       : [];
   }
 
@@ -136,21 +141,6 @@ export class CandidatePool<Item extends SongSummary = Song> {
         this.getBucket(getBpmBucket(song.bpm)).songs.push(song);
       }
     }
-  }
-
-  private passesFilters(song: Item): boolean {
-    const { genres, artists, hideExplicit, privateSongsOnly } =
-      this.options.tuning;
-    const passesGenres =
-      genres.length === 0 ||
-      genres.some(genre => song.genres.includes(genre)) ||
-      artists.some(artist => song.artistIds.includes(artist.id));
-    return (
-      passesGenres &&
-      !(hideExplicit && song.explicit) &&
-      (song.isPrivate || !privateSongsOnly) &&
-      !this.excludedWorkKeys.has(song.workKey)
-    );
   }
 
   private getBucket(bpmBucket: number): Bucket<Item> {

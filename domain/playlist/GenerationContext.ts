@@ -1,4 +1,4 @@
-import type { GenerateRequest } from '../../model/generation';
+import { NO_TASTE, type GenerateRequest } from '../../model/generation';
 import type { Song } from '../../model/song';
 import { createRandom } from '../math/createRandom';
 import { CandidatePool } from './CandidatePool';
@@ -35,7 +35,8 @@ export async function createGenerationContext(
   request: GenerateRequest,
   { seedSongs, excludedSongs }: RequestSongs,
 ): Promise<GenerationContext> {
-  const { tuning } = request;
+  const { tuning, taste = NO_TASTE } = request;
+  const blockedSongs = await source.findSongs(taste.blockedSongIds);
   const random = createRandom(request.randomSeed);
   const tempoRule = createTempoRule(request, tuning);
   const strata = planStrata(tuning, seedSongs, random);
@@ -43,7 +44,8 @@ export async function createGenerationContext(
     source,
     tuning,
     strata: getSegments(request) ? addShortSongStrata(strata) : strata,
-    excludedSongs,
+    taste,
+    excludedSongs: [...excludedSongs, ...blockedSongs],
   });
   await pool.loadBuckets(planSampleSizes(getTempoDemands(request), tempoRule));
   const ranker = new CandidateRanker(request, seedSongs, random);

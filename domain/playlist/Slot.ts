@@ -14,7 +14,7 @@ export interface Slot {
   /** The time until the next boundary: the end of the segment, the playlist or the replaced track. */
   remainingS: number;
   /** The artists that the spacing rule keeps out of this slot. */
-  blockedArtistIds: Set<string>;
+  nearbyArtistIds: Set<string>;
 }
 
 /** Returns the tempo that a song of `durationS` has to match: its segment's, or that at its midpoint. */

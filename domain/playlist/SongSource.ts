@@ -23,6 +23,13 @@ export interface SampleQuery {
   startId: string;
 }
 
+/** Asks for every song in `bpmBuckets` that the user uploaded, that credits one of `artistIds` or that is in `songIds`. */
+export interface PersonalQuery {
+  bpmBuckets: number[];
+  artistIds: string[];
+  songIds: string[];
+}
+
 /** The fields that filtering and counting read. */
 export type SongSummary = Pick<
   Song,
@@ -41,6 +48,6 @@ export interface SongSource<Item extends SongSummary = Song> {
   findSongs(songIds: string[]): Promise<Song[]>;
   /** Samples the playlist-eligible songs of the shared catalogue. */
   sampleSongs(query: SampleQuery): Promise<Item[]>;
-  /** Returns the playlist-eligible songs in `bpmBuckets` that the user uploaded or that credit one of `artistIds`. */
-  findPersonalSongs(bpmBuckets: number[], artistIds: string[]): Promise<Item[]>;
+  /** Returns playlist-eligible songs only. */
+  findPersonalSongs(query: PersonalQuery): Promise<Item[]>;
 }

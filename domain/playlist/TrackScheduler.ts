@@ -53,7 +53,9 @@ export class TrackScheduler {
     const slot = {
       ...location,
       startS: getTotalS(draft.tracks.slice(0, location.position)),
-      blockedArtistIds: draft.getNearbyArtistIds(location.position),
+      nearbyArtistIds: context.request.tuning.keepArtistsApart
+        ? draft.getNearbyArtistIds(location.position)
+        : new Set<string>(),
     };
     const candidate = context.ranker.findBestCandidate(
       this.filterCandidates(await selectCandidates(context, draft, slot)),
@@ -101,6 +103,7 @@ export class TrackScheduler {
       appliedToleranceBpm: this.appliedToleranceBpm,
       shortfallS: getShortfallS(request, tracks),
       blockedSongCount: this.countBlockedSongs(),
+      missingArtists: [],
     };
   }
 
@@ -115,7 +118,7 @@ export class TrackScheduler {
   private async recordBlockedSongs(emptySlot: Slot): Promise<void> {
     const candidates = await selectCandidates(this.context, this.draft, {
       ...emptySlot,
-      blockedArtistIds: new Set(),
+      nearbyArtistIds: new Set(),
     });
     candidates.forEach(({ song }) => this.blockedSongs.add(song));
   }

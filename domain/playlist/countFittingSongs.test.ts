@@ -45,6 +45,23 @@ describe('countFittingSongs', () => {
     ).toBe(1);
   });
 
+  it('counts the fitting songs of each favoured artist', async () => {
+    const catalog = [160, 161, 130].map(bpm =>
+      createSong({ bpm, artistIds: ['first'] }),
+    );
+    const artists = ['first', 'second'].map(id => ({ id, weight: 1 }));
+
+    const response = await countSongs(catalog, {
+      target: createRequest(),
+      tuning: { artists },
+    });
+
+    expect(response.artists).toEqual([
+      { id: 'first', songCount: 2 },
+      { id: 'second', songCount: 0 },
+    ]);
+  });
+
   it('counts the versions of a song once', async () => {
     expect(
       (await countSongs(createSongs(3, { workKey: 'one' }))).songCount,
@@ -60,6 +77,7 @@ describe('countFittingSongs', () => {
       expect(await countSongs(createSongs(songCount))).toEqual({
         songCount: 1000,
         isCapped,
+        artists: [],
       });
     },
   );

@@ -1,5 +1,6 @@
 import {
   MAX_FITTING_SONG_COUNT,
+  NO_TASTE,
   type SongCountRequest,
   type SongCountResponse,
 } from '../../model/generation';
@@ -22,7 +23,7 @@ const FIRST_SAMPLE_SIZE = 3.5 * MAX_FITTING_SONG_COUNT;
 /** Counts the songs that generation could use at the requested tolerance. Versions of a song count once. */
 export async function countFittingSongs(
   source: SongSource<SongSummary>,
-  { tuning, target }: SongCountRequest,
+  { tuning, taste = NO_TASTE, target }: SongCountRequest,
 ): Promise<SongCountResponse> {
   const rule = createTempoRule(target, tuning);
   const ranges = target ? getTempoDemands(target) : [FULL_RANGE];
@@ -32,29 +33,44 @@ export async function countFittingSongs(
   const pool = new CandidatePool({
     source,
     tuning,
+    taste,
     // The order of a sample does not change the count, so one end of the popularity scale is enough.
     strata: planStrata({ ...tuning, popularity: -100 }, [], createRandom(0)),
-    excludedSongs: await source.findSongs(tuning.seedSongIds),
+    excludedSongs: await source.findSongs([
+      ...tuning.seedSongIds,
+      ...taste.blockedSongIds,
+    ]),
   });
 
-  function countPooledSongs(): number {
-    const songs = buckets
+  function listFittingSongs(): SongSummary[] {
+    return buckets
       .flatMap(bucket => pool.getSongs(bucket))
       .filter(({ bpm }) =>
         ranges.some(range => findMatchedBpm(bpm, range, rule) !== null),
       );
-    return new Set(songs.map(song => song.workKey)).size;
   }
 
   const sampleSize = Math.ceil(FIRST_SAMPLE_SIZE / buckets.length);
   await pool.loadBuckets(new Map(buckets.map(bucket => [bucket, sampleSize])));
-  let songCount = countPooledSongs();
-  while (songCount <= MAX_FITTING_SONG_COUNT && !pool.hasAllSongs(buckets)) {
+  let songs = listFittingSongs();
+  while (
+    countWorks(songs) <= MAX_FITTING_SONG_COUNT &&
+    !pool.hasAllSongs(buckets)
+  ) {
     await pool.expandBuckets(buckets);
-    songCount = countPooledSongs();
+    songs = listFittingSongs();
   }
+  const songCount = countWorks(songs);
   return {
     songCount: Math.min(songCount, MAX_FITTING_SONG_COUNT),
     isCapped: songCount > MAX_FITTING_SONG_COUNT,
+    artists: tuning.artists.map(({ id }) => ({
+      id,
+      songCount: countWorks(songs.filter(song => song.artistIds.includes(id))),
+    })),
   };
+}
+
+function countWorks(songs: SongSummary[]): number {
+  return new Set(songs.map(song => song.workKey)).size;
 }

@@ -9,6 +9,7 @@ import {
 
 /** The private songs among `songs` count as the user's own. */
 export function createMemorySongSource(songs: Song[]): SongSource {
+  const songsById = new Map(songs.map(song => [song.id, song]));
   const songsByBucket = new Map<number, Song[]>();
   for (const song of songs.filter(
     ({ isPlaylistEligible }) => isPlaylistEligible,
@@ -20,7 +21,8 @@ export function createMemorySongSource(songs: Song[]): SongSource {
   }
 
   return {
-    findSongs: async songIds => songs.filter(({ id }) => songIds.includes(id)),
+    findSongs: async songIds =>
+      [...new Set(songIds)].flatMap(id => songsById.get(id) ?? []),
 
     sampleSongs: async query =>
       query.buckets.flatMap(({ bpmBucket, limit }) =>
@@ -30,13 +32,17 @@ export function createMemorySongSource(songs: Song[]): SongSource {
           .slice(0, limit),
       ),
 
-    findPersonalSongs: async (bpmBuckets, artistIds) =>
-      bpmBuckets
+    findPersonalSongs: async ({ bpmBuckets, artistIds, songIds }) => {
+      const songIdSet = new Set(songIds);
+      return bpmBuckets
         .flatMap(bpmBucket => songsByBucket.get(bpmBucket) ?? [])
         .filter(
           song =>
-            song.isPrivate || song.artistIds.some(id => artistIds.includes(id)),
-        ),
+            song.isPrivate ||
+            songIdSet.has(song.id) ||
+            song.artistIds.some(id => artistIds.includes(id)),
+        );
+    },
   };
 }
 

@@ -1,5 +1,6 @@
 import type { GenerateRequest, GenerateResponse } from '../../model/generation';
 import { fillPlaylist } from './fillPlaylist';
+import { findMissingArtists } from './findMissingArtists';
 import { createGenerationContext } from './GenerationContext';
 import type { SongSource } from './SongSource';
 
@@ -12,5 +13,9 @@ export async function generatePlaylist(
     seedSongs,
     excludedSongs: seedSongs,
   });
-  return fillPlaylist(context, [], []);
+  const response = await fillPlaylist(context, [], []);
+  return {
+    ...response,
+    missingArtists: await findMissingArtists(source, request, response.tracks),
+  };
 }

@@ -34,7 +34,8 @@ export function createGenerateRequest(
 
 /** Past the limit of a request, the last `excludedSongIds` are kept. */
 export function createReviseRequest(
-  playlist: PlaylistTarget & Pick<Playlist, 'tuning' | 'tracks'>,
+  playlist: PlaylistTarget &
+    Pick<Playlist, 'tuning' | 'tracks' | 'appliedToleranceBpm'>,
   change: PlaylistChange,
   randomSeed: number,
   excludedSongIds: string[] = [],
@@ -43,6 +44,7 @@ export function createReviseRequest(
     ...createGenerateRequest(playlist, playlist.tuning, randomSeed),
     tracks: playlist.tracks,
     change,
+    appliedToleranceBpm: playlist.appliedToleranceBpm,
     excludedSongIds: excludedSongIds.slice(-MAX_EXCLUDED_SONG_COUNT),
   };
 }

@@ -40,7 +40,7 @@ export function planStrata(
   seedSongs: Song[],
   random: Random,
 ): Stratum[] {
-  if (tuning.privateSongsOnly) {
+  if (tuning.privateSongsOnly || tuning.likedSongsOnly) {
     return [];
   }
   // An unknown genre has no songs and no index, so sampling it would read whole buckets.

@@ -64,7 +64,7 @@ async function selectAtTolerance(
       if (
         candidate &&
         !draft.hasVersionOf(song) &&
-        !song.artistIds.some(id => slot.blockedArtistIds.has(id))
+        !song.artistIds.some(id => slot.nearbyArtistIds.has(id))
       ) {
         (song.verified ? verified : unverified).push(candidate);
       }

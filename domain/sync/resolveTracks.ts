@@ -29,7 +29,10 @@ export function resolveOwnPlaylist(
   };
 }
 
-/** Redacts each track that is in `uploadIds` or that its owner's client marked as private. */
+/**
+ * Redacts each track that is in `uploadIds` or that its owner's client marked as private, and
+ * removes every `reason`, which reveals the owner's taste.
+ */
 export function createPublicPlaylist(
   playlist: Playlist,
   songs: SongsById,
@@ -40,7 +43,7 @@ export function createPublicPlaylist(
     tracks: playlist.tracks.map((track, index) =>
       track.isPrivate || uploadIds.has(track.songId)
         ? redactTrack(track, index)
-        : resolveTrack(track, songs),
+        : { ...resolveTrack(track, songs), reason: null },
     ),
   });
 }
@@ -88,9 +91,12 @@ function redactTrack(
     songId: `ffffffff-ffff-4fff-bfff-${String(index).padStart(12, '0')}`,
     title: PRIVATE_TRACK_TITLE,
     artist: 'Not shared',
+    artistIds: [],
     isrc: null,
     isPrivate: true,
+    isPinned: false,
     scores: null,
+    reason: null,
     bpm,
     matchedBpm,
     verified,

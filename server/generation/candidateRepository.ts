@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import {
   MAX_SHORT_SONG_DURATION_S,
+  type PersonalQuery,
   type SampleQuery,
   type SongSummary,
 } from '../../domain/playlist/SongSource';
@@ -74,11 +75,10 @@ function createSampleRows(query: SampleQuery): RawBuilder<unknown> {
 
 export async function findPersonalSongs(
   database: Database,
-  bpmBuckets: number[],
-  artistIds: string[],
+  { bpmBuckets, artistIds, songIds }: PersonalQuery,
   userId: string | null,
 ): Promise<Song[]> {
-  if (artistIds.length === 0 && userId === null) {
+  if (artistIds.length === 0 && songIds.length === 0 && userId === null) {
     return [];
   }
   // With bpm_bucket in place of floor(bpm), the planner could read those buckets' whole index ranges.
@@ -89,6 +89,7 @@ export async function findPersonalSongs(
       SELECT * FROM songs
       WHERE floor(bpm) = ANY(${bpmBuckets}) AND (
         (${IS_SHARED_CANDIDATE} AND artist_ids && ${artistIds})
+        OR (${IS_SHARED_CANDIDATE} AND id = ANY(${songIds}))
         OR (is_playlist_eligible AND owner_id = ${userId})
       )
     `,

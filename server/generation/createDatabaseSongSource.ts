@@ -15,8 +15,7 @@ export function createDatabaseSongSource(
   return {
     findSongs: songIds => findSongsByIds(database, songIds, userId),
     sampleSongs: query => sampleSongs(database, query),
-    findPersonalSongs: (bpmBuckets, artistIds) =>
-      findPersonalSongs(database, bpmBuckets, artistIds, userId),
+    findPersonalSongs: query => findPersonalSongs(database, query, userId),
   };
 }
 

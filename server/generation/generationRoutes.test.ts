@@ -130,7 +130,11 @@ describe('private songs', () => {
       ownerHeaders,
     );
 
-    expect(response.json()).toEqual({ songCount: 10, isCapped: false });
+    expect(response.json()).toEqual({
+      songCount: 10,
+      isCapped: false,
+      artists: [],
+    });
   });
 });
 
@@ -152,7 +156,11 @@ describe('POST /playlists/song-count', () => {
   it('caps the count at 1,000', async () => {
     const response = await sendPost('/playlists/song-count', {});
 
-    expect(response.json()).toEqual({ songCount: 1000, isCapped: true });
+    expect(response.json()).toEqual({
+      songCount: 1000,
+      isCapped: true,
+      artists: [],
+    });
   });
 
   it('agrees with the in-memory source', async () => {

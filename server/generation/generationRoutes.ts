@@ -17,8 +17,10 @@ import {
   createDatabaseSummarySource,
 } from './createDatabaseSongSource';
 
-/** Enough for a playlist of MAX_TRACK_COUNT tracks with long titles and URLs. */
-const REVISE_BODY_LIMIT_BYTES = 4 * 1024 * 1024;
+/** Enough for a taste with every list at its limit. */
+const TASTE_BODY_LIMIT_BYTES = 2 * 1024 * 1024;
+/** Adds a playlist of MAX_TRACK_COUNT tracks with long titles and URLs. */
+const REVISE_BODY_LIMIT_BYTES = TASTE_BODY_LIMIT_BYTES + 4 * 1024 * 1024;
 
 export function registerGenerationRoutes(
   server: Server,
@@ -37,6 +39,7 @@ export function registerGenerationRoutes(
         body: generateRequestSchema,
         response: { 200: generateResponseSchema },
       },
+      bodyLimit: TASTE_BODY_LIMIT_BYTES,
       config: { rateLimit: { max: 120, timeWindow: '1 minute' } },
     },
     async request =>
@@ -65,6 +68,7 @@ export function registerGenerationRoutes(
         body: songCountRequestSchema,
         response: { 200: songCountResponseSchema },
       },
+      bodyLimit: TASTE_BODY_LIMIT_BYTES,
       config: { rateLimit: { max: 240, timeWindow: '1 minute' } },
     },
     async request => {

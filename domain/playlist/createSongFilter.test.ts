@@ -1,0 +1,37 @@
+import { createSongs } from '../../test/factories/generation';
+import { createSong } from '../../test/factories/song';
+import { measureShare } from '../../test/playlist/generateFromSongs';
+
+describe('filters', () => {
+  it('adds no version of a blocked song', async () => {
+    const versions = createSongs(2, { workKey: 'blocked' });
+    const taste = { blockedSongIds: [versions[0].id] };
+
+    expect(await measureShare(versions, createSongs(2), { taste })).toBe(0);
+  });
+
+  it('adds no song that features a blocked artist', async () => {
+    const song = createSong({ artistIds: ['main', 'blocked'] });
+    const taste = { blockedArtistIds: ['blocked'] };
+
+    expect(await measureShare([song], createSongs(2), { taste })).toBe(0);
+  });
+
+  it('adds no song that has an excluded genre beside a selected one', async () => {
+    const song = createSong({ genres: ['pop', 'country'] });
+    const tuning = { genres: ['pop'], excludedGenres: ['country'] };
+
+    expect(await measureShare([song], createSongs(2), { tuning })).toBe(0);
+  });
+
+  it('takes only liked songs with likedSongsOnly', async () => {
+    const liked = createSongs(3);
+
+    expect(
+      await measureShare(liked, createSongs(20), {
+        tuning: { likedSongsOnly: true },
+        taste: { likedSongIds: liked.map(song => song.id) },
+      }),
+    ).toBe(1);
+  });
+});

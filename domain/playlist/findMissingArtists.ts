@@ -1,0 +1,114 @@
+import {
+  NO_TASTE,
+  type GenerateRequest,
+  type MissingArtist,
+  type NearMiss,
+} from '../../model/generation';
+import type { Song } from '../../model/song';
+import type { Track } from '../../model/track';
+import { MAX_TOLERANCE_BPM } from '../../model/tuning';
+import { createSongFilter } from './createSongFilter';
+import { getTempoDemands } from './samplePlan';
+import type { SongSource } from './SongSource';
+import {
+  createTempoRule,
+  findMatchedBpm,
+  getMatchingBuckets,
+  type BpmRange,
+  type TempoRule,
+} from './tempoMatching';
+
+const MAX_NEAR_MISS_COUNT = 3;
+
+/** Returns the favoured artists that have neither one of `tracks` nor a song within the tolerance. */
+export async function findMissingArtists(
+  source: SongSource,
+  request: GenerateRequest,
+  tracks: Track[],
+): Promise<MissingArtist[]> {
+  const { tuning, taste = NO_TASTE } = request;
+  const artists = tuning.artists.filter(
+    ({ id }) => !taste.blockedArtistIds.includes(id),
+  );
+  if (artists.length === 0) {
+    return [];
+  }
+  const matches = await findFavouredMatches(source, request);
+  const trackSongIds = new Set(tracks.map(track => track.songId));
+  return artists.flatMap(({ id, name }) => {
+    const artistMatches = matches.filter(({ song }) =>
+      song.artistIds.includes(id),
+    );
+    const hasFittingSong = artistMatches.some(
+      ({ song, distanceBpm }) =>
+        distanceBpm <= tuning.toleranceBpm || trackSongIds.has(song.id),
+    );
+    return hasFittingSong
+      ? []
+      : {
+          id,
+          name,
+          nearMisses: removeRepeatedWorks(artistMatches).slice(
+            0,
+            MAX_NEAR_MISS_COUNT,
+          ),
+        };
+  });
+}
+
+/** Returns the favoured artists' songs within the widest tolerance, the nearest first. */
+async function findFavouredMatches(
+  source: SongSource,
+  request: GenerateRequest,
+): Promise<NearMiss[]> {
+  const { tuning, taste = NO_TASTE } = request;
+  const rule = {
+    ...createTempoRule(request, tuning),
+    toleranceBpm: MAX_TOLERANCE_BPM,
+  };
+  const ranges = getTempoDemands(request);
+  const [songs, excludedSongs] = await Promise.all([
+    source.findPersonalSongs({
+      bpmBuckets: [
+        ...new Set(ranges.flatMap(range => getMatchingBuckets(range, rule))),
+      ],
+      artistIds: tuning.artists.map(artist => artist.id),
+      songIds: [],
+    }),
+    source.findSongs([...tuning.seedSongIds, ...taste.blockedSongIds]),
+  ]);
+  return songs
+    .filter(createSongFilter({ tuning, taste, excludedSongs }))
+    .flatMap(song =>
+      ranges.flatMap(range => matchRange(song, range, rule) ?? []),
+    )
+    .sort(
+      (first, second) =>
+        first.distanceBpm - second.distanceBpm ||
+        (first.song.id < second.song.id ? -1 : 1),
+    );
+}
+
+function matchRange(
+  song: Song,
+  range: BpmRange,
+  rule: TempoRule,
+): NearMiss | null {
+  const matchedBpm = findMatchedBpm(song.bpm, range, rule);
+  if (matchedBpm === null) {
+    return null;
+  }
+  const distanceBpm = Math.max(
+    range.minBpm - matchedBpm,
+    matchedBpm - range.maxBpm,
+    0,
+  );
+  return { song, matchedBpm, distanceBpm };
+}
+
+function removeRepeatedWorks(matches: NearMiss[]): NearMiss[] {
+  const workKeys = matches.map(({ song }) => song.workKey);
+  return matches.filter(
+    ({ song }, index) => workKeys.indexOf(song.workKey) === index,
+  );
+}
