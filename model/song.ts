@@ -44,7 +44,14 @@ export const songSchema = songMediaSchema.extend({
   verified: z.boolean(),
   popularity: z.number().min(0).max(100).nullable(),
   durationS: z.int().nullable(),
+  /** The earliest known year of release. */
+  year: z.int().nullable(),
+  /** The metre: 4 for common time, and 3 for triple metre. */
+  beatsPerBar: z.int().nullable(),
+  /** True when a source or the title says so. */
   explicit: z.boolean(),
+  /** False when no source rates the song, so that `explicit: false` does not mean clean. */
+  isRated: z.boolean(),
   energy: featureSchema,
   danceability: featureSchema,
   valence: featureSchema,

@@ -12,6 +12,8 @@ export const DEV_MEDIA_PATH = '/dev/media';
 const BPM_OFFSETS = [0, 0.6, -0.4, 0, -0.9, 0.3, 0.9, -0.6];
 const ACOUSTIC_GENRES: GenreId[] = ['folk', 'country', 'soul', 'latin'];
 const EXPLICIT_SONG_INTERVAL = 23;
+/** Each band starts a year after the previous one, and releases a song a year. */
+const FIRST_YEAR = 1972;
 
 /** Weighted so that the default run, ride, intervals, bell and golf presets fill without widening. */
 const SONG_BPMS = [
@@ -41,7 +43,8 @@ function createDevSong(bpm: number, index: number): DevSong {
   const random = createRandom(index);
   const id = createSongId(index);
   const title = DEV_SONG_TITLES[index];
-  const { name: artist, genre } = DEV_BANDS[index % DEV_BANDS.length];
+  const bandIndex = index % DEV_BANDS.length;
+  const { name: artist, genre } = DEV_BANDS[bandIndex];
   const { artistIds, workKey } = deriveSongIdentity({ title, artist });
   const firstBeatS = drawNumber(random, 0.05, 0.3);
   return {
@@ -57,7 +60,10 @@ function createDevSong(bpm: number, index: number): DevSong {
     verified: true,
     popularity: Math.round(drawNumber(random, 3, 97)),
     durationS: Math.round(drawNumber(random, 195, 255)),
+    year: FIRST_YEAR + bandIndex + Math.floor(index / DEV_BANDS.length),
+    beatsPerBar: 4,
     explicit: (index + 1) % EXPLICIT_SONG_INTERVAL === 0,
+    isRated: true,
     energy: drawNumber(random, 0.55, 0.95),
     danceability: drawNumber(random, 0.45, 0.9),
     valence: drawNumber(random, 0.2, 0.95),

@@ -1,3 +1,4 @@
+import { refreshArtists } from '../../server/catalog/artists/refreshArtists';
 import { saveSongs } from '../../server/catalog/saveSongs';
 import type { Database } from '../../server/database/Database';
 import { DEV_SONGS } from './devSongs';
@@ -16,5 +17,6 @@ export async function seedDevCatalog(database: Database): Promise<boolean> {
     database,
     DEV_SONGS.map(song => ({ ...song, source: 'seed' })),
   );
+  await refreshArtists(database);
   return true;
 }

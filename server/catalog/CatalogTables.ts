@@ -1,3 +1,4 @@
+import type { SongLabels } from '../../domain/song/songLabels';
 import type { Artist, Song } from '../../model/song';
 
 export type SongSource = 'seed' | 'dump' | 'import' | 'ingest' | 'upload';
@@ -8,6 +9,8 @@ export interface SongsTable extends Omit<Song, 'isPrivate'> {
   /** The hash of the identity key. Null for a private song, which never merges. */
   identityHash: string | null;
   source: SongSource;
+  /** The evidence from which `genres` is chosen. */
+  labels: SongLabels;
   /** True for speech, noise and children's tracks. */
   hasExcludedContent: boolean;
   /** The normalized title without qualifiers. */
@@ -15,8 +18,20 @@ export interface SongsTable extends Omit<Song, 'isPrivate'> {
   searchWords: string[];
 }
 
+/** What an artist's songs say about the artist. `refreshArtists` computes it. */
+export interface ArtistProfile {
+  /** The strongest genre first. */
+  genres: string[];
+  /** The weight of each detailed label, above 0 and at most 1. */
+  labelWeights: Record<string, number>;
+  /** The median year of the artist's songs. */
+  year: number | null;
+  /** Counts the playlist-eligible songs that credit the artist. */
+  songCount: number;
+}
+
 /** The artists of shared, playlist-eligible songs. */
-export interface ArtistsTable extends Artist {
+export interface ArtistsTable extends Artist, ArtistProfile {
   /** The popularity of the artist's most popular song. */
   popularity: number | null;
   searchWords: string[];
@@ -25,6 +40,8 @@ export interface ArtistsTable extends Artist {
 export interface CatalogTables {
   songs: SongsTable;
   artists: ArtistsTable;
+  /** The artists whose songs have changed since their profile was computed. */
+  staleArtists: { id: string };
   /** Counts shared, playlist-eligible songs. */
   genreCounts: { genreId: string; songCount: number };
   /** Every search word of the shared songs, for spelling correction. */

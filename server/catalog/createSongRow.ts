@@ -1,12 +1,14 @@
 import { hash, randomUUID } from 'node:crypto';
 import { truncateText } from '../../domain/format/truncateText';
 import { deriveSongIdentity } from '../../domain/song/deriveSongIdentity';
+import { hasExplicitTitle } from '../../domain/song/explicitContent';
 import { extractSearchWords } from '../../domain/song/extractSearchWords';
 import { mapGenreLabels } from '../../domain/song/mapGenreLabels';
 import {
   hasExcludedContent,
   isPlaylistEligible,
 } from '../../domain/song/playlistEligibility';
+import { mergeSongLabels, type SongLabels } from '../../domain/song/songLabels';
 import { MAX_SEARCH_QUERY_LENGTH } from '../../model/catalog';
 import type { Artist, Song } from '../../model/song';
 import type { SongSource, SongsTable } from './CatalogTables';
@@ -23,8 +25,9 @@ export interface SongInput extends Partial<Omit<Song, DerivedField>> {
   bpm: number;
   /** Makes the song private. */
   ownerId?: string | null;
-  /** Genre ids or free-form labels. */
+  /** Genre ids or free-form labels that describe the song itself. */
   genres?: string[];
+  labels?: SongLabels;
   speechiness?: number | null;
 }
 
@@ -36,9 +39,17 @@ export interface CreditedSongRow {
 
 export function createSongRow(input: SongInput): CreditedSongRow {
   const { title, artist, speechiness } = input;
-  const { ownerId = null, durationS = null, genres: labels = [] } = input;
+  const { ownerId = null, durationS = null } = input;
+  const labels = mergeSongLabels({ song: input.genres }, input.labels ?? {});
+  const allLabels = Object.values(labels).flat();
+  const explicit = input.explicit || hasExplicitTitle(title);
   const identity = deriveSongIdentity(input);
-  const isExcluded = hasExcludedContent({ title, artist, labels, speechiness });
+  const isExcluded = hasExcludedContent({
+    title,
+    artist,
+    labels: allLabels,
+    speechiness,
+  });
   const row: SongsTable = {
     id: input.id ?? randomUUID(),
     ownerId,
@@ -50,12 +61,16 @@ export function createSongRow(input: SongInput): CreditedSongRow {
     artist: formatArtistCredit(artist),
     artistIds: identity.artistIds,
     workKey: identity.workKey,
-    genres: mapGenreLabels(labels),
+    genres: mapGenreLabels(allLabels),
+    labels,
     bpm: input.bpm,
     verified: input.verified ?? false,
     popularity: input.popularity ?? null,
     durationS,
-    explicit: input.explicit ?? false,
+    year: input.year ?? null,
+    beatsPerBar: input.beatsPerBar ?? null,
+    explicit,
+    isRated: explicit || (input.isRated ?? false),
     energy: input.energy ?? null,
     danceability: input.danceability ?? null,
     valence: input.valence ?? null,

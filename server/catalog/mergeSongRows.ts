@@ -1,5 +1,6 @@
 import { normalizeText } from '../../domain/song/normalizeText';
 import { isPlaylistEligible } from '../../domain/song/playlistEligibility';
+import { mergeSongLabels } from '../../domain/song/songLabels';
 import type { SongSource, SongsTable } from './CatalogTables';
 
 /** From the least to the most reliable. */
@@ -25,9 +26,13 @@ export function mergeSongRows(
     verified: tempoRow.verified,
     artistIds: mergeLists(stored.artistIds, incoming.artistIds),
     genres: mergeLists(stored.genres, incoming.genres),
+    labels: mergeSongLabels(stored.labels, incoming.labels),
     searchWords: mergeLists(stored.searchWords, incoming.searchWords),
     popularity: getHigherPopularity(stored.popularity, incoming.popularity),
     explicit: stored.explicit || incoming.explicit,
+    isRated: stored.isRated || incoming.isRated,
+    year: getEarlierYear(stored.year, incoming.year),
+    beatsPerBar: preferred.beatsPerBar ?? other.beatsPerBar,
     durationS,
     hasExcludedContent,
     isPlaylistEligible: isPlaylistEligible({ durationS, hasExcludedContent }),
@@ -52,6 +57,16 @@ export function getHigherPopularity(
   return first === null || second === null
     ? (first ?? second)
     : Math.max(first, second);
+}
+
+/** A reissue or a compilation has a later date than the song. */
+function getEarlierYear(
+  first: number | null,
+  second: number | null,
+): number | null {
+  return first === null || second === null
+    ? (first ?? second)
+    : Math.min(first, second);
 }
 
 /** Compares the source, then the presence of audio features, then the popularity of the release. */

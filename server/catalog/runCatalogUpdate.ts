@@ -1,6 +1,7 @@
 import { createDatabase, type Database } from '../database/Database';
 import { migrateDatabase } from '../database/migrateDatabase';
 import { databaseEnvironmentSchema, parseEnvironment } from '../environment';
+import { refreshArtists } from './artists/refreshArtists';
 import { vacuumCatalog } from './summaryRepository';
 
 /** Runs a `catalog` subcommand on the migrated database at DATABASE_URL. */
@@ -15,6 +16,7 @@ export async function runCatalogUpdate(
   try {
     await migrateDatabase(database);
     await update(database, DATABASE_URL);
+    await refreshArtists(database);
     await vacuumCatalog(database);
   } finally {
     await database.destroy();

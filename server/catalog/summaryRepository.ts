@@ -2,9 +2,12 @@
 import { sql } from 'kysely';
 import { extractSearchWords } from '../../domain/song/extractSearchWords';
 import type { Database } from '../database/Database';
-import type { ArtistsTable, SongsTable } from './CatalogTables';
+import { insertStaleArtistIds } from './artists/artistProfileRepository';
+import type { ArtistProfile, ArtistsTable, SongsTable } from './CatalogTables';
 import type { CreditedSongRow } from './createSongRow';
 import { getHigherPopularity } from './mergeSongRows';
+
+type ArtistRow = Omit<ArtistsTable, keyof ArtistProfile>;
 
 /** Records that `songs` were written in place of `replacedRows`. */
 export async function updateSummaries(
@@ -13,7 +16,12 @@ export async function updateSummaries(
   replacedRows: SongsTable[],
 ): Promise<void> {
   const rows = songs.map(song => song.row);
-  await upsertArtists(database, collectArtists(songs));
+  const artists = collectArtists(songs);
+  await upsertArtists(database, artists);
+  await insertStaleArtistIds(
+    database,
+    artists.map(artist => artist.id),
+  );
   await updateGenreCounts(database, rows, replacedRows);
   await insertVocabulary(database, rows);
 }
@@ -42,8 +50,8 @@ export async function findGenreIdsWithSongs(
   return rows.map(row => row.genreId);
 }
 
-function collectArtists(songs: CreditedSongRow[]): ArtistsTable[] {
-  const artistsById = new Map<string, ArtistsTable>();
+function collectArtists(songs: CreditedSongRow[]): ArtistRow[] {
+  const artistsById = new Map<string, ArtistRow>();
   const eligibleSongs = songs.filter(song => song.row.isPlaylistEligible);
   for (const { row, artists } of eligibleSongs) {
     for (const { id, name } of artists) {
@@ -65,7 +73,7 @@ function collectArtists(songs: CreditedSongRow[]): ArtistsTable[] {
 
 async function upsertArtists(
   database: Database,
-  artists: ArtistsTable[],
+  artists: ArtistRow[],
 ): Promise<void> {
   await sql`
     INSERT INTO artists (id, name, popularity, search_words)

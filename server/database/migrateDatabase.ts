@@ -6,6 +6,7 @@ import * as generation from './migrations/003_generation';
 import * as audio from './migrations/004_audio';
 import * as sync from './migrations/005_sync';
 import * as streamingExport from './migrations/006_export';
+import * as songDetails from './migrations/007_song_details';
 
 /** Applied in key order. A released migration never changes; add a new one. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -15,6 +16,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '004_audio': audio,
   '005_sync': sync,
   '006_export': streamingExport,
+  '007_song_details': songDetails,
 };
 
 /** Applies the pending migrations in one transaction, under a lock that other instances wait for. */

@@ -6,8 +6,14 @@ const HEADERS_BY_FIELD = {
   bpm: 'bpm tempo tempobpm tracktempo trackbpm beatsperminute beatsperminutebpm',
   duration:
     'durationms trackdurationms lengthms durations durationsec durationsecs durationseconds lengths lengthseconds durationmin durationmins durationminutes duration trackduration length tracklength lengthduration totaltime time dur',
-  genres:
-    'trackgenre genres genre topgenre artistgenres playlistgenre musicgenre',
+  genres: 'genre genres musicgenre',
+  artistGenres: 'artistgenres artistgenre topgenre',
+  category: 'trackgenre',
+  playlistGenre: 'playlistgenre',
+  playlistSubgenre: 'playlistsubgenre',
+  year: 'year releaseyear releasedyear releasedate albumreleasedate trackalbumreleasedate albumdate',
+  decade: 'decade',
+  timeSignature: 'timesignature timesig meter metre',
   popularity: 'trackpopularity songpopularity popularity songhotttnesss pop',
   explicit: 'explicit isexplicit',
   energy: 'energy nrgy',

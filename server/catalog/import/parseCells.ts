@@ -2,6 +2,13 @@ const DECIMAL_NUMBER = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
 const PYTHON_OR_JSON_LIST = /^\[(?:['"].*['"])?\]$/;
 const QUOTED_ITEM = /'((?:[^'\\]|\\.)*)'|"((?:[^"\\]|\\.)*)"/g;
 const ISRC = /^[A-Z]{2}[A-Z\d]{3}\d{7}$/;
+/** Spreadsheets write a boolean in the language of their user. */
+const EXPLICIT_RATING =
+  /^(?:true|t|yes|y|x|1|1[.,]0|e|explicit|wahr|vrai|verdadero|verdadeiro|vero|waar|sant|sann|sand|tosi|prawda|pravda|igaz|истина|ja|oui|s[iíì]|sim)$/i;
+const CLEAN_RATING =
+  /^(?:false|f|no|n|0|0[.,]0|clean|cleaned|not ?explicit|falsch|faux|falso|onwaar|falskt?|usann|epätosi|fałsz|nepravda|hamis|ложь|nein|non|não|nee)$/i;
+const YEAR = /(?<!\d)(?:19|20)\d\d(?!\d)/;
+const TIME_SIGNATURE = /^([2-9]|1[0-2])(?:[.,]0+| ?[/|] ?(?:2|4|8|16))?$/;
 const MAX_URL_LENGTH = 2000;
 
 /** Accepts a decimal point or comma, full-width digits, and a trailing "%" or "BPM". */
@@ -16,8 +23,24 @@ export function parseDecimal(cell: string): number | null {
   return DECIMAL_NUMBER.test(text) ? Number(text) : null;
 }
 
-export function parseBoolean(cell: string): boolean {
-  return /^(?:true|t|yes|y|x|1|1\.0|explicit)$/i.test(cell);
+/** Returns true for explicit, false for clean, and null for an empty or unknown value. */
+export function parseExplicitRating(cell: string): boolean | null {
+  if (EXPLICIT_RATING.test(cell)) {
+    return true;
+  }
+  return CLEAN_RATING.test(cell) ? false : null;
+}
+
+/** Returns the four-digit year in a date of any order. */
+export function parseYear(cell: string): number | null {
+  const match = YEAR.exec(cell);
+  return match && Number(match[0]);
+}
+
+/** Returns the numerator of "3", "3/4" or "3|4". Analysers write 0 or 1 when they find no metre. */
+export function parseBeatsPerBar(cell: string): number | null {
+  const match = TIME_SIGNATURE.exec(cell);
+  return match && Number(match[1]);
 }
 
 /** Returns the items of "['a', 'b']", or null for any other syntax. */

@@ -1,14 +1,17 @@
+import type { SongLabels } from '../../../domain/song/songLabels';
 import { cleanText } from '../cleanText';
 import type { SongInput } from '../createSongRow';
 import type { Feature, Scales } from './detectScales';
 import { getCell, type ColumnMap } from './mapColumns';
 import {
-  parseBoolean,
+  parseBeatsPerBar,
   parseDecimal,
+  parseExplicitRating,
   parseHttpsUrl,
   parseIsrc,
   parseListLiteral,
   parseRecordingId,
+  parseYear,
 } from './parseCells';
 import { parseDuration } from './parseDuration';
 
@@ -45,6 +48,7 @@ export function parseSongRecord(
     getCell(record, columns.popularity),
     scales.maxPopularity,
   );
+  const explicitRating = parseExplicitRating(getCell(record, columns.explicit));
   return {
     source: 'import',
     title: cleanName(getCell(record, columns.title)),
@@ -54,9 +58,12 @@ export function parseSongRecord(
       getCell(record, columns.duration),
       scales.durationFormat,
     ),
-    genres: parseGenreLabels(record, columns),
+    labels: parseLabels(record, columns),
+    year: parseReleaseYear(record, columns),
+    beatsPerBar: parseBeatsPerBar(getCell(record, columns.timeSignature)),
     popularity: popularity === null ? null : Math.round(popularity * 100),
-    explicit: parseBoolean(getCell(record, columns.explicit)),
+    explicit: explicitRating === true,
+    isRated: explicitRating !== null,
     energy: parseFeature('energy'),
     danceability: parseFeature('danceability'),
     valence: parseFeature('valence'),
@@ -87,12 +94,28 @@ function parseArtistCredit(cell: string, scales: Scales): string {
     : credit;
 }
 
-function parseGenreLabels(record: string[], { genres }: ColumnMap): string[] {
-  const cell = getCell(record, genres);
-  const labels = parseListLiteral(cell) ?? cell.split(/[,;|/]/);
-  return genres?.header === 'trackgenre'
-    ? labels.map(label => LABEL_BY_SPOTIFY_SEED.get(label) ?? label)
-    : labels;
+function parseLabels(record: string[], columns: ColumnMap): SongLabels {
+  return {
+    song: splitLabels(getCell(record, columns.genres)),
+    artist: splitLabels(getCell(record, columns.artistGenres)),
+    category: splitLabels(getCell(record, columns.category)).map(
+      label => LABEL_BY_SPOTIFY_SEED.get(label) ?? label,
+    ),
+    playlist: [
+      ...splitLabels(getCell(record, columns.playlistGenre)),
+      ...splitLabels(getCell(record, columns.playlistSubgenre)),
+    ],
+  };
+}
+
+function splitLabels(cell: string): string[] {
+  return cell === '' ? [] : (parseListLiteral(cell) ?? cell.split(/[,;|/]/));
+}
+
+/** A decade gives its last year, so that an exact year from another table, being earlier, replaces it. */
+function parseReleaseYear(record: string[], columns: ColumnMap): number | null {
+  const decade = parseYear(getCell(record, columns.decade));
+  return parseYear(getCell(record, columns.year)) ?? (decade && decade + 9);
 }
 
 /** Returns the cell's value as a fraction of `maxValue`, or null outside 0 to 1. */

@@ -1,0 +1,70 @@
+import { sql } from 'kysely';
+import type { Database } from '../../database/Database';
+import type { ArtistProfile, SongsTable } from '../CatalogTables';
+
+const ARTIST_SONG_COLUMNS = [
+  'id',
+  'artistIds',
+  'labels',
+  'genres',
+  'year',
+] as const;
+
+export type ArtistSong = Pick<SongsTable, (typeof ARTIST_SONG_COLUMNS)[number]>;
+
+export async function insertStaleArtistIds(
+  database: Database,
+  artistIds: string[],
+): Promise<void> {
+  await sql`
+    INSERT INTO stale_artists SELECT unnest(${artistIds}::text[]) ON CONFLICT DO NOTHING
+  `.execute(database);
+}
+
+/** Deletes up to `limit` ids from the queue, and returns them. */
+export async function dequeueStaleArtistIds(
+  database: Database,
+  limit: number,
+): Promise<string[]> {
+  const rows = await database
+    .deleteFrom('staleArtists')
+    .where(
+      'id',
+      'in',
+      database.selectFrom('staleArtists').select('id').limit(limit),
+    )
+    .returning('id')
+    .execute();
+  return rows.map(row => row.id);
+}
+
+/** Returns the shared, playlist-eligible songs that credit one of `artistIds`. */
+export function findArtistSongs(
+  database: Database,
+  artistIds: string[],
+): Promise<ArtistSong[]> {
+  return database
+    .selectFrom('songs')
+    .select(ARTIST_SONG_COLUMNS)
+    .where(
+      sql<boolean>`id IN (
+        SELECT songs.id FROM unnest(${artistIds}::text[]) AS artist_id
+        JOIN songs ON artist_ids @> ARRAY[artist_id] AND is_playlist_eligible AND owner_id IS NULL
+      )`,
+    )
+    .execute();
+}
+
+export async function updateArtistProfiles(
+  database: Database,
+  profiles: (ArtistProfile & { id: string })[],
+): Promise<void> {
+  await sql`
+    UPDATE artists
+    SET (genres, label_weights, year, song_count)
+      = (profile.genres, "labelWeights", profile.year, "songCount")
+    FROM json_to_recordset(${JSON.stringify(profiles)})
+      AS profile (id text, genres text[], "labelWeights" jsonb, year smallint, "songCount" integer)
+    WHERE artists.id = profile.id
+  `.execute(database);
+}
