@@ -15,19 +15,30 @@ import { UnreliableConnection } from './UnreliableConnection';
 /** Changes what a device sends, to compare the protocol with a simpler one. */
 export type ProtocolVariant = (api: SyncApi) => SyncApi;
 
+interface DeviceOptions {
+  clockOffsetMs: number;
+  applyVariant?: ProtocolVariant;
+  keyValueStore: MemoryStore;
+  tokenStore: MemoryTokenStore;
+}
+
 /** The app's real stores and HTTP client, on an unreliable connection to the real server. */
 export class SimulatedDevice {
   readonly connection = new UnreliableConnection();
   /** Everything that a restart discards. */
   app: ReturnType<SimulatedDevice['launchApp']>;
-  private readonly keyValueStore = new MemoryStore();
-  private readonly tokenStore = new MemoryTokenStore();
+  private readonly options: DeviceOptions;
 
   constructor(
     private readonly testServer: TestServer,
-    private readonly clockOffsetMs: number,
-    private readonly applyVariant: ProtocolVariant = api => api,
+    options: Partial<DeviceOptions> = {},
   ) {
+    this.options = {
+      clockOffsetMs: 0,
+      keyValueStore: new MemoryStore(),
+      tokenStore: new MemoryTokenStore(),
+      ...options,
+    };
     this.app = this.launchApp(true);
   }
 
@@ -69,33 +80,39 @@ export class SimulatedDevice {
 
   /** Returns all that the user can see. */
   getVisibleState() {
-    const { shelf, profile, runSettings, swingMeasures, sync } = this.app;
+    const { shelf, profile, runSettings, rides, swingMeasures, sync } =
+      this.app;
     return {
       playlists: shelf.getState().playlists,
       profile: profile.getState().value,
       runSettings: runSettings.getState().value,
+      rides: rides.getState().items,
       swingMeasures: swingMeasures.getState().items,
       pendingCount: sync.getState().pendingCount,
     };
   }
 
   launchApp(isOnline: boolean) {
+    const { clockOffsetMs, applyVariant, keyValueStore, tokenStore } =
+      this.options;
     const client = new HttpApiClient(
-      new HttpTransport(this.testServer.url, this.tokenStore),
+      new HttpTransport(this.testServer.url, tokenStore),
     );
     const networkMonitor = new FakeNetworkMonitor();
     networkMonitor.setOnline(isOnline);
     const services = {
       api: {
         ...client,
-        sync: this.connection.wrapApi(this.applyVariant(client.sync)),
+        sync: this.connection.wrapApi(
+          applyVariant?.(client.sync) ?? client.sync,
+        ),
       },
       authBrowser: { runFlow: async () => null },
       foregroundMonitor: new ListenerSet<boolean>(),
-      keyValueStore: this.keyValueStore,
+      keyValueStore,
       networkMonitor,
     };
-    const clock = new ManualClock(this.clockOffsetMs);
+    const clock = new ManualClock(clockOffsetMs);
     const session = createSessionStore(services);
     return {
       ...createSyncedStores(services, session, clock),

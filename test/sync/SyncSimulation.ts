@@ -37,12 +37,17 @@ export class SyncSimulation {
   private divergenceCount = 0;
   private restartCount = 0;
 
-  constructor(testServer: TestServer, seed: number, variant?: ProtocolVariant) {
+  constructor(
+    testServer: TestServer,
+    seed: number,
+    applyVariant?: ProtocolVariant,
+  ) {
     this.random = createRandom(seed);
     this.devices = CLOCK_OFFSETS_MS.map(
-      offsetMs => new SimulatedDevice(testServer, offsetMs, variant),
+      clockOffsetMs =>
+        new SimulatedDevice(testServer, { clockOffsetMs, applyVariant }),
     );
-    this.observer = new SimulatedDevice(testServer, 0);
+    this.observer = new SimulatedDevice(testServer);
   }
 
   async runOperations(operationCount: number) {
