@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { FALLBACKS } from './knownValues';
 import { MAX_SEGMENT_COUNT, rideSegmentSchema } from './segment';
 
 export const MAX_RIDE_POINT_COUNT = 600;
@@ -26,7 +27,9 @@ export type RidePoint = z.infer<typeof ridePointSchema>;
 export const rideSchema = z.object({
   id: z.uuid(),
   name: z.string().max(MAX_RIDE_NAME_LENGTH),
-  fileType: z.enum(['fit', 'gpx', 'tcx', 'zip']),
+  fileType: z
+    .enum(['fit', 'gpx', 'tcx', 'zip'])
+    .register(FALLBACKS, { fallback: 'gpx' }),
   distanceM: z.number().nonnegative().nullable().default(null),
   /** Null when the file has no usable elevation. */
   ascentM: z.number().nonnegative().nullable().default(null),

@@ -1,9 +1,12 @@
 import { z } from 'zod';
+import { FALLBACKS } from './knownValues';
 import { targetBpmSchema } from './tempo';
 
 export const MAX_SEGMENT_COUNT = 500;
 
-export const terrainSchema = z.enum(['climb', 'cruise', 'descent']);
+export const terrainSchema = z
+  .enum(['climb', 'cruise', 'descent'])
+  .register(FALLBACKS, { fallback: 'cruise' });
 export type Terrain = z.infer<typeof terrainSchema>;
 
 export const intervalPhaseSchema = z.enum([
@@ -18,7 +21,9 @@ export type IntervalPhase = z.infer<typeof intervalPhaseSchema>;
 export const segmentSchema = z.object({
   startS: z.int().nonnegative(),
   endS: z.int().positive(),
-  type: z.enum([...terrainSchema.options, ...intervalPhaseSchema.options]),
+  type: z
+    .enum([...terrainSchema.options, ...intervalPhaseSchema.options])
+    .register(FALLBACKS, { fallback: 'cruise' }),
   gradePct: z.number().default(0),
   bpm: targetBpmSchema,
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { FALLBACKS } from './knownValues';
 import { targetBpmSchema } from './tempo';
 
 export const SWING_COUNT = 3;
@@ -41,7 +42,9 @@ export type CaptureMethod = z.infer<typeof captureMethodSchema>;
 
 export const swingMeasureSchema = z.object({
   id: z.uuid(),
-  method: z.enum([...captureMethodSchema.options, 'manual', 'preset']),
+  method: z
+    .enum([...captureMethodSchema.options, 'manual', 'preset'])
+    .register(FALLBACKS, { fallback: 'manual' }),
   swings: z.array(swingSampleSchema).length(SWING_COUNT),
   ratio: z.number(),
   consistencyPct: z.number(),

@@ -14,6 +14,21 @@ export const MAX_PAGE_BYTES = 1_000_000;
 
 const revisionSchema = z.int32().nonnegative();
 
+/**
+ * A playlist as a device stores and sends it. Only the fields that sync reads are validated, so the
+ * values of a newer release stay intact.
+ */
+export const playlistJsonSchema = playlistSchema
+  .pick({
+    id: true,
+    updatedAt: true,
+    conflictOfId: true,
+    shareId: true,
+    revision: true,
+  })
+  .loose();
+export type PlaylistJson = z.infer<typeof playlistJsonSchema>;
+
 /** A playlist as a client may send it. `matchedBpm` is optional, because the server can derive it. */
 const sentPlaylistSchema = playlistSchema.extend({
   tracks: z
@@ -28,6 +43,10 @@ export const putPlaylistRequestSchema = z.object({
   playlist: sentPlaylistSchema,
 });
 export type PutPlaylistRequest = z.infer<typeof putPlaylistRequestSchema>;
+
+export type PutPlaylistJson = Omit<PutPlaylistRequest, 'playlist'> & {
+  playlist: PlaylistJson;
+};
 
 export const putPlaylistResponseSchema = z.object({
   /** The current version, or null when the playlist is deleted. */
@@ -88,7 +107,7 @@ export const putRecordRequestSchema = recordKeySchema.extend({
   mutationId: z.uuid(),
   baseRevision: revisionSchema,
   updatedAt: z.iso.datetime({ offset: true }),
-  /** The changed fields of a settings record, a whole ride or swing measure, or null to delete one. */
+  /** The changed fields, every field of a new item, or null to delete an item. */
   value: recordFieldsSchema.nullable(),
 });
 export type PutRecordRequest = z.infer<typeof putRecordRequestSchema>;
@@ -121,3 +140,22 @@ export const syncResponseSchema = z.object({
   hasMore: z.boolean(),
 });
 export type SyncResponse = z.infer<typeof syncResponseSchema>;
+
+// A device reads the responses with these schemas, which accept unknown values and record kinds.
+
+const recordJsonSchema = syncedRecordSchema.extend({
+  kind: z.string(),
+  id: z.string(),
+});
+
+export const receivedPlaylistsSchema = putPlaylistResponseSchema.extend({
+  playlist: playlistJsonSchema.nullable(),
+  conflictCopy: playlistJsonSchema.nullable(),
+});
+export type ReceivedPlaylists = z.infer<typeof receivedPlaylistsSchema>;
+
+export const receivedChangesSchema = syncResponseSchema.extend({
+  playlists: z.array(playlistJsonSchema),
+  records: z.array(recordJsonSchema),
+});
+export type ReceivedChanges = z.infer<typeof receivedChangesSchema>;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { FALLBACKS } from './knownValues';
 
 export const MIN_BPM = 60;
 export const MAX_BPM = 200;
@@ -7,7 +8,9 @@ export const MAX_BPM = 200;
 export const targetBpmSchema = z.int().min(MIN_BPM).max(MAX_BPM);
 
 export const shapeSchema = z.object({
-  curve: z.enum(['rise', 'bell', 'fade']),
+  curve: z
+    .enum(['rise', 'bell', 'fade'])
+    .register(FALLBACKS, { fallback: 'bell' }),
   startBpm: targetBpmSchema,
   /** The final tempo of a rise or fade, and the peak of a bell. */
   endBpm: targetBpmSchema,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { FALLBACKS } from './knownValues';
 import { streamingServiceSchema } from './streamingService';
 
 export const MIN_HEIGHT_CM = 100;
@@ -7,7 +8,9 @@ export const MAX_DISPLAY_NAME_LENGTH = 60;
 
 export const heightCmSchema = z.number().min(MIN_HEIGHT_CM).max(MAX_HEIGHT_CM);
 
-export const unitsSchema = z.enum(['metric', 'imperial']);
+export const unitsSchema = z
+  .enum(['metric', 'imperial'])
+  .register(FALLBACKS, { fallback: 'metric' });
 export type Units = z.infer<typeof unitsSchema>;
 
 /** The fields of a user that the user can edit. */

@@ -1,5 +1,9 @@
 /** What a device stores for one playlist or record, and the transitions of that state. */
 import { z } from 'zod';
+import type { RecordFields } from '../../model/sync';
+
+/** An edit with this `updatedAt` loses to every concurrent one. */
+const EARLIEST_TIMESTAMP = new Date(0).toISOString();
 
 /** A version on the server. `value` is null when there is none. */
 export interface Snapshot<Value> {
@@ -100,6 +104,28 @@ export function queueEdit<Value>(
     },
     rejectionMessage: null,
   };
+}
+
+/** Queues the fields of `value` so that they replace no field that the device or the server has a value for. */
+export function queueUnsetFields(
+  entry: SyncEntry<RecordFields>,
+  { mutationId, value }: Mutation<RecordFields>,
+): SyncEntry<RecordFields> {
+  const localValue = getLocalValue(entry) ?? {};
+  const unsetFields = Object.entries(value ?? {}).filter(
+    ([name]) => !(name in localValue),
+  );
+  if (unsetFields.length === 0) {
+    return entry;
+  }
+  // As the sent mutation, it is not combined with a later edit and that edit's `updatedAt`.
+  return markSent(
+    queueEdit(entry, {
+      mutationId,
+      updatedAt: entry.queued?.updatedAt ?? EARLIEST_TIMESTAMP,
+      value: Object.fromEntries(unsetFields),
+    }),
+  );
 }
 
 /** Returns true while the deletion is unsent and no other device has deleted the value. */

@@ -10,7 +10,6 @@ import {
   playlistHistorySchema,
   songRatingsSchema,
 } from '../../model/rating';
-import { rideSchema } from '../../model/ride';
 import {
   DEFAULT_RUN_SETTINGS,
   runSettingsSchema,
@@ -29,6 +28,8 @@ import {
 import { DEFAULT_PROFILE, profileSchema } from '../../model/user';
 import { formatCount } from '../format/numbers';
 import { capTimestamp } from './capTimestamp';
+import { preserveUnknownValues } from './preserveUnknownValues';
+import { rideFieldsSchema } from './rideFields';
 
 /** The edit that last set a field. */
 export interface FieldVersion {
@@ -44,7 +45,7 @@ export interface StoredRecord extends SyncedRecord {
 const DEFINITION_BY_KIND = {
   profile: { schema: profileSchema, defaults: DEFAULT_PROFILE },
   runSettings: { schema: runSettingsSchema, defaults: DEFAULT_RUN_SETTINGS },
-  ride: { schema: rideSchema, defaults: {} },
+  ride: { schema: rideFieldsSchema, defaults: {} },
   swingMeasure: { schema: swingMeasureSchema, defaults: {} },
   songRatings: { schema: songRatingsSchema, defaults: {} },
   artistRatings: { schema: artistRatingsSchema, defaults: {} },
@@ -70,10 +71,10 @@ export function resolveRecordWrite(
   serverTime: Date,
 ): StoredRecord | null {
   const { kind, id, baseRevision } = request;
-  const changes = parseChanges(request);
   if (current?.value === null) {
     return null;
   }
+  const changes = parseChanges(request, current?.value ?? {});
   const revision = (current?.revision ?? 0) + 1;
   if (changes === null) {
     return { kind, id, revision, value: null, fieldVersions: {} };
@@ -114,11 +115,10 @@ export function assertRecordQuota(kind: RecordKind, recordCount: number): void {
   }
 }
 
-function parseChanges({
-  kind,
-  id,
-  value,
-}: PutRecordRequest): RecordFields | null {
+function parseChanges(
+  { kind, id, value }: PutRecordRequest,
+  stored: RecordFields,
+): RecordFields | null {
   const isValidId = settingsKindSchema.safeParse(kind).success
     ? id === SETTINGS_RECORD_ID && value !== null
     : id !== SETTINGS_RECORD_ID && (value === null || value.id === id);
@@ -132,7 +132,13 @@ function parseChanges({
     return null;
   }
   const { schema, defaults } = DEFINITION_BY_KIND[kind];
-  const fields = parseRequest(schema, { ...defaults, ...value });
+  const fields = parseRequest(
+    schema,
+    preserveUnknownValues({
+      stored: { ...defaults, ...stored },
+      edited: value,
+    }),
+  );
   return Object.fromEntries(
     Object.entries(fields).filter(([name]) => name in value),
   );

@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Notice } from '../../components/Notice';
+import { formatCount } from '../../domain/format/numbers';
 import { listConflicts } from '../../domain/shelf/conflicts';
 import { NEEDS_CONNECTION_MESSAGE } from '../../model/errors';
 import type { Navigation } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
 import { ExpiredSignInNotice } from '../SignIn/ExpiredSignInNotice';
 
-/** Says why the Shelf is not syncing or, if it is, points to the first conflict. */
+/** Says why the Shelf is not syncing or, if it is, points to hidden playlists or the first conflict. */
 export function SyncNotice(): ReactElement | null {
   const navigation = useNavigation<Navigation>();
   const { session, shelf, sync } = useStores();
@@ -18,6 +19,7 @@ export function SyncNotice(): ReactElement | null {
     shelf,
     state => listConflicts(state.playlists)[0]?.latest.id,
   );
+  const unsupportedCount = useStore(shelf, state => state.unsupportedCount);
 
   if (isExpired) {
     return <ExpiredSignInNotice />;
@@ -46,6 +48,13 @@ export function SyncNotice(): ReactElement | null {
           disabled: status === 'syncing',
           onPress: syncNow,
         }}
+      />
+    );
+  }
+  if (unsupportedCount > 0) {
+    return (
+      <Notice
+        message={`Update Instep to see ${formatCount(unsupportedCount, 'playlist')} made with a newer version.`}
       />
     );
   }

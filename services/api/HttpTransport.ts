@@ -13,6 +13,7 @@ import {
   hasErrorCode,
   UNEXPECTED_ERROR_MESSAGE,
 } from '../../model/errors';
+import { parseKnownValues } from '../../model/knownValues';
 import { ListenerSet } from '../ListenerSet';
 import type { StoredTokens, TokenStore } from '../TokenStore';
 import { resolveUrl } from './resolveUrl';
@@ -40,12 +41,16 @@ export class HttpTransport {
     this.tokenStore = tokenStore;
   }
 
-  /** Sends `request` and validates the response body with `schema`. */
+  /** Sends `request` and validates the response body with `schema`, allowing for a newer server. */
   async requestJson<Schema extends z.ZodType>(
     schema: Schema,
     request: HttpRequest,
   ): Promise<z.output<Schema>> {
-    return schema.parse(await this.sendRequest(request));
+    const result = parseKnownValues(schema, await this.sendRequest(request));
+    if (!result.success) {
+      throw result.error;
+    }
+    return result.data;
   }
 
   /** Sends `request` as the current user. After a 401, it refreshes the tokens and sends it once more. */

@@ -1,31 +1,31 @@
 import {
-  putPlaylistResponseSchema,
+  receivedPlaylistsSchema,
   putRecordResponseSchema,
-  syncResponseSchema,
-  type PutPlaylistRequest,
-  type PutPlaylistResponse,
+  receivedChangesSchema,
+  type PutPlaylistJson,
+  type ReceivedPlaylists,
   type PutRecordRequest,
   type PutRecordResponse,
-  type SyncResponse,
+  type ReceivedChanges,
 } from '../../model/sync';
 import type { HttpTransport } from './HttpTransport';
 
-/** Longer than the default, because a playlist or a page of changes can exceed a megabyte. */
-const TRANSFER_TIMEOUT_MS = 30_000;
+/** Enough for a library import of 3.5 MB at 250 kbit/s. */
+const TRANSFER_TIMEOUT_MS = 120_000;
 
 /** Every call is safe to repeat. */
 export interface SyncApi {
-  putPlaylist(request: PutPlaylistRequest): Promise<PutPlaylistResponse>;
+  putPlaylist(request: PutPlaylistJson): Promise<ReceivedPlaylists>;
   deletePlaylist(playlistId: string, baseRevision: number): Promise<void>;
   putRecord(request: PutRecordRequest): Promise<PutRecordResponse>;
   /** Returns the page of changes after `cursor`, or the first page for null. */
-  getChanges(cursor: string | null): Promise<SyncResponse>;
+  getChanges(cursor: string | null): Promise<ReceivedChanges>;
 }
 
 export function createHttpSyncApi(transport: HttpTransport): SyncApi {
   return {
     putPlaylist: data =>
-      transport.requestJson(putPlaylistResponseSchema, {
+      transport.requestJson(receivedPlaylistsSchema, {
         method: 'PUT',
         url: '/playlists',
         data,
@@ -42,9 +42,10 @@ export function createHttpSyncApi(transport: HttpTransport): SyncApi {
         method: 'PUT',
         url: '/sync/records',
         data,
+        timeout: TRANSFER_TIMEOUT_MS,
       }),
     getChanges: cursor =>
-      transport.requestJson(syncResponseSchema, {
+      transport.requestJson(receivedChangesSchema, {
         url: '/sync',
         params: { since: cursor },
         timeout: TRANSFER_TIMEOUT_MS,

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { createUuid } from '../../domain/createUuid';
 import {
@@ -14,9 +14,6 @@ import { ListenerSet } from '../../services/ListenerSet';
 import { StoredValue } from '../StoredValue';
 import { StorageFullError } from './StorageFullError';
 
-/** Compiling the schema costs about as much as validating this many entries without it. */
-const MIN_COMPILED_ENTRY_COUNT = 60;
-
 export type Entries<Value> = ReadonlyMap<string, SyncEntry<Value>>;
 export type EntryUpdate<Value> = (entry: SyncEntry<Value>) => SyncEntry<Value>;
 
@@ -28,13 +25,13 @@ export class EntryTable<Value> {
   readonly cache = createStore<Entries<Value>>(() => new Map());
   /** Emits after each edit by the user. */
   readonly editListeners = new ListenerSet<{ isStored: boolean }>();
-  private entrySchema: z.ZodType<SyncEntry<Value>>;
+  private readonly entrySchema: z.ZodType<SyncEntry<Value>>;
   private keyPrefix = '';
 
   constructor(
     private readonly keyValueStore: KeyValueStore,
     private readonly name: string,
-    private readonly valueSchema: z.ZodType<Value>,
+    valueSchema: z.ZodType<Value>,
   ) {
     this.entrySchema = createEntrySchema(valueSchema);
     keyValueStore.subscribeToExternalChanges?.(key => {
@@ -49,9 +46,6 @@ export class EntryTable<Value> {
   loadEntries(ownerKeyPrefix: string): boolean {
     this.keyPrefix = `${ownerKeyPrefix}${this.name}/`;
     const ids = this.listStoredIds();
-    if (ids.length >= MIN_COMPILED_ENTRY_COUNT) {
-      this.entrySchema = z.compile(createEntrySchema(this.valueSchema));
-    }
     const entries = ids
       .map(id => [id, this.readEntry(id)] as const)
       .filter(([, entry]) => !isEmpty(entry));

@@ -3,13 +3,15 @@ import {
   applySnapshot,
   DELETED_SNAPSHOT,
   EMPTY_ENTRY,
+  queueUnsetFields,
   type Snapshot,
 } from '../../domain/sync/SyncEntry';
-import { playlistSchema, type Playlist } from '../../model/playlist';
 import {
+  playlistJsonSchema,
   recordFieldsSchema,
+  type PlaylistJson,
   type RecordFields,
-  type SyncResponse,
+  type ReceivedChanges,
 } from '../../model/sync';
 import type { KeyValueStore } from '../../services/KeyValueStore';
 import { getAccountKeyPrefix, StoredValue } from '../StoredValue';
@@ -21,7 +23,7 @@ const GUEST_KEY_PREFIX = 'guest/';
 
 /** The device's copy of the current account's data, or of the guest's data while signed out. */
 export class LocalReplica {
-  readonly playlists: EntryTable<Playlist>;
+  readonly playlists: EntryTable<PlaylistJson>;
   readonly records: EntryTable<RecordFields>;
   private keyPrefix = GUEST_KEY_PREFIX;
 
@@ -29,7 +31,11 @@ export class LocalReplica {
     private readonly keyValueStore: KeyValueStore,
     userId: string | null,
   ) {
-    this.playlists = new EntryTable(keyValueStore, 'playlists', playlistSchema);
+    this.playlists = new EntryTable(
+      keyValueStore,
+      'playlists',
+      playlistJsonSchema,
+    );
     this.records = createRecordTable(keyValueStore);
     this.loadAccount(userId);
   }
@@ -53,10 +59,10 @@ export class LocalReplica {
     deletedPlaylistIds,
     records,
     cursor,
-  }: SyncResponse): void {
+  }: ReceivedChanges): void {
     this.playlists.updateEntries([
       ...deletedPlaylistIds.map(id =>
-        createUpdate<Playlist>(id, DELETED_SNAPSHOT),
+        createUpdate<PlaylistJson>(id, DELETED_SNAPSHOT),
       ),
       ...playlists.map(playlist =>
         createUpdate(playlist.id, getPlaylistSnapshot(playlist)),
@@ -88,14 +94,14 @@ export class LocalReplica {
     }
   }
 
-  /** A guest's entry holds only the fields that the guest changed, so no default reaches the account. */
+  /** The guest's values fill only the fields that the account has never set. */
   private moveGuestRecords(): void {
     const guestRecords = createRecordTable(this.keyValueStore);
     guestRecords.loadEntries(GUEST_KEY_PREFIX);
     for (const [id, { queued }] of guestRecords.cache.getState()) {
       if (
         queued &&
-        this.records.queueValue(id, queued.value, queued.updatedAt)
+        this.records.applyUserEdit(id, entry => queueUnsetFields(entry, queued))
       ) {
         guestRecords.updateEntry(id, () => EMPTY_ENTRY);
       }
@@ -112,8 +118,8 @@ export class LocalReplica {
 }
 
 export function getPlaylistSnapshot(
-  playlist: Playlist | null,
-): Snapshot<Playlist> {
+  playlist: PlaylistJson | null,
+): Snapshot<PlaylistJson> {
   return playlist
     ? { revision: playlist.revision, value: playlist }
     : DELETED_SNAPSHOT;

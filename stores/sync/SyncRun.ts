@@ -10,8 +10,7 @@ import {
   type Mutation,
 } from '../../domain/sync/SyncEntry';
 import { ApiError, getErrorMessage, hasErrorCode } from '../../model/errors';
-import type { Playlist } from '../../model/playlist';
-import type { RecordFields } from '../../model/sync';
+import type { PlaylistJson, RecordFields } from '../../model/sync';
 import type { SyncApi } from '../../services/api/SyncApi';
 import type { EntryTable } from './EntryTable';
 import { getPlaylistSnapshot, type LocalReplica } from './LocalReplica';
@@ -117,7 +116,7 @@ export class SyncRun {
     return queued !== null && rejectionMessage === null;
   }
 
-  private readonly sendPlaylist: SendMutation<Playlist> = async (
+  private readonly sendPlaylist: SendMutation<PlaylistJson> = async (
     id,
     mutation,
   ) => {
@@ -142,7 +141,7 @@ export class SyncRun {
   };
 
   /** A copy is superseded when it holds this device's version and the user has edited that version since. */
-  private storeConflictCopy(copy: Playlist, isSuperseded: boolean): void {
+  private storeConflictCopy(copy: PlaylistJson, isSuperseded: boolean): void {
     const { playlists } = this.options.replica;
     playlists.updateEntry(copy.id, entry =>
       applySnapshot(entry, getPlaylistSnapshot(copy)),

@@ -1,3 +1,4 @@
+import { setSegmentBpm } from '../../domain/ride/terrainBpm';
 import { DEFAULT_RUN_SETTINGS } from '../../model/runSettings';
 import {
   createRideRecord,
@@ -66,6 +67,67 @@ describe('collections', () => {
   });
 });
 
+describe('a ride on two devices', () => {
+  const ride = createRideRecord({
+    segments: [
+      { startS: 0, endS: 600, type: 'cruise', bpm: 90 },
+      { startS: 600, endS: 900, type: 'climb', bpm: 75 },
+    ],
+  });
+
+  async function createPairWithRide() {
+    const { phone, tablet } = await createDevicePair();
+    phone.rides.getState().saveItem(ride);
+    await phone.syncNow();
+    await tablet.syncNow();
+    return { phone, tablet };
+  }
+
+  function editSegment({ rides }, index, bpm) {
+    const { items, saveItem } = rides.getState();
+    saveItem({
+      ...items[0],
+      segments: setSegmentBpm(items[0].segments, index, bpm),
+    });
+  }
+
+  it('keeps concurrent edits of different segments', async () => {
+    const { phone, tablet } = await createPairWithRide();
+    editSegment(phone, 0, 95);
+    editSegment(tablet, 1, 70);
+
+    await phone.syncNow();
+    await tablet.syncNow();
+
+    expect(tablet.rides.getState().items).toMatchObject([
+      { segments: [{ bpm: 95 }, { bpm: 70 }] },
+    ]);
+  });
+
+  it('replaces edited segments with new ones', async () => {
+    const { phone, tablet } = await createPairWithRide();
+    editSegment(phone, 0, 95);
+    const segments = [{ ...ride.segments[0], endS: 800 }];
+
+    phone.rides.getState().saveItem({ ...ride, segments });
+    await phone.syncNow();
+    await tablet.syncNow();
+
+    expect(tablet.rides.getState().items).toMatchObject([{ segments }]);
+  });
+
+  it('stays deleted after a concurrent edit', async () => {
+    const { phone, tablet } = await createPairWithRide();
+    phone.rides.getState().deleteItem(ride.id);
+    editSegment(tablet, 1, 70);
+
+    await phone.syncNow();
+    await tablet.syncNow();
+
+    expect(tablet.rides.getState().items).toEqual([]);
+  });
+});
+
 describe("a guest's data", () => {
   it('survives a restart', () => {
     const phone = createDevice();
@@ -106,20 +168,52 @@ describe("a guest's data", () => {
     });
   });
 
-  it('keeps its goal time with its distance', async () => {
+  const createWorkout = repeatCount => ({
+    intervals: { ...DEFAULT_RUN_SETTINGS.intervals, repeatCount },
+  });
+
+  it.each([
+    ['run', 'runSettings', { goalTimeS: 2700 }, { distanceM: 42_195 }],
+    ['workout', 'runSettings', createWorkout(8), createWorkout(2)],
+    [
+      'default service',
+      'profile',
+      { defaultExport: 'spotify' },
+      { defaultExport: 'youtubeMusic' },
+    ],
+  ])(
+    "does not replace the account's %s",
+    async (_description, storeName, accountFields, guestFields) => {
+      const tablet = await createSignedInDevice();
+      tablet[storeName].getState().updateFields(accountFields);
+      await tablet.syncNow();
+      const phone = createDevice({ serverStore: tablet.serverStore });
+      phone[storeName].getState().updateFields(guestFields);
+
+      await phone.signIn();
+
+      expect(phone[storeName].getState().value).toEqual(
+        tablet[storeName].getState().value,
+      );
+    },
+  );
+
+  it("does not replace the account's run when another edit precedes the first sync", async () => {
     const tablet = await createSignedInDevice();
-    tablet.runSettings
-      .getState()
-      .updateFields({ distanceM: 21_100, goalTimeS: 6300 });
+    tablet.runSettings.getState().updateFields({ distanceM: 5000 });
     await tablet.syncNow();
     const phone = createDevice({ serverStore: tablet.serverStore });
-    phone.runSettings.getState().updateFields({ goalTimeS: 2700 });
+    phone.runSettings.getState().updateFields({ distanceM: 42_195 });
+    phone.session.subscribe(
+      ({ user }) =>
+        user && phone.runSettings.getState().updateFields({ heightCm: 180 }),
+    );
 
     await phone.signIn();
 
     expect(phone.runSettings.getState().value).toMatchObject({
-      distanceM: 10_000,
-      goalTimeS: 2700,
+      distanceM: 5000,
+      heightCm: 180,
     });
   });
 

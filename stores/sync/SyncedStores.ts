@@ -1,3 +1,4 @@
+import { decodeRideFields, encodeRideEdit } from '../../domain/sync/rideFields';
 import { libraryImportSchema, type LibraryImport } from '../../model/library';
 import {
   artistRatingsSchema,
@@ -89,6 +90,8 @@ export function createSyncedStores(
       clock,
       kind: 'ride',
       schema: rideSchema,
+      decodeFields: decodeRideFields,
+      encodeEdit: encodeRideEdit,
     }),
     swingMeasures: createCollectionStore({
       table,

@@ -1,8 +1,15 @@
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
+import { preserveUnknownValues } from '../../domain/sync/preserveUnknownValues';
 import { getLocalValue, type SyncEntry } from '../../domain/sync/SyncEntry';
-import type { RecordFields, RecordKind, SettingsKind } from '../../model/sync';
+import { parseKnownValues } from '../../model/knownValues';
+import {
+  recordFieldsSchema,
+  type RecordFields,
+  type RecordKind,
+  type SettingsKind,
+} from '../../model/sync';
 import type { Clock } from './Clock';
 import type { EntryTable } from './EntryTable';
 import { formatRecordKey } from './recordKey';
@@ -28,6 +35,10 @@ interface CollectionStoreOptions<Item> {
   clock: Clock;
   kind: Exclude<RecordKind, SettingsKind>;
   schema: z.ZodType<Item>;
+  /** Converts a record's fields to the input of `schema`. */
+  decodeFields?(fields: RecordFields): RecordFields;
+  /** Returns the fields to send for an edit of an existing item. By default, all of them. */
+  encodeEdit?(previous: RecordFields, edited: RecordFields): RecordFields;
 }
 
 /** The records of one kind of which a user has many. */
@@ -36,12 +47,19 @@ export function createCollectionStore<Item extends CollectionItem>({
   clock,
   kind,
   schema,
+  decodeFields = fields => fields,
+  encodeEdit = (_previous, edited) => edited,
 }: CollectionStoreOptions<Item>): CollectionStore<Item> {
   const itemByEntry = new WeakMap<SyncEntry<RecordFields>, Item | undefined>();
 
+  function decodeEntry(entry: SyncEntry<RecordFields>): RecordFields | null {
+    const fields = getLocalValue(entry);
+    return fields && decodeFields(fields);
+  }
+
   function parseEntry(entry: SyncEntry<RecordFields>): Item | undefined {
     if (!itemByEntry.has(entry)) {
-      itemByEntry.set(entry, schema.safeParse(getLocalValue(entry)).data);
+      itemByEntry.set(entry, parseKnownValues(schema, decodeEntry(entry)).data);
     }
     return itemByEntry.get(entry);
   }
@@ -58,14 +76,27 @@ export function createCollectionStore<Item extends CollectionItem>({
       );
   }
 
+  function saveItem(item: Item): boolean {
+    const entryId = formatRecordKey({ kind, id: item.id });
+    const entry = table.readEntry(entryId);
+    const stored = decodeEntry(entry);
+    const fields = recordFieldsSchema.parse(
+      preserveUnknownValues({
+        stored,
+        parsed: parseEntry(entry),
+        edited: schema.parse(item),
+      }),
+    );
+    return table.queueValue(
+      entryId,
+      stored ? encodeEdit(stored, fields) : fields,
+      clock.getTimestamp(),
+    );
+  }
+
   const store = createStore<CollectionState<Item>>(() => ({
     items: listItems(),
-    saveItem: item =>
-      table.queueValue(
-        formatRecordKey({ kind, id: item.id }),
-        schema.parse(item),
-        clock.getTimestamp(),
-      ),
+    saveItem,
     deleteItem: id =>
       table.queueValue(
         formatRecordKey({ kind, id }),

@@ -1,7 +1,13 @@
 import { recordKeySchema, type RecordKey } from '../../model/sync';
 
 /** Returns the id of a record's entry in the records table. */
-export function formatRecordKey({ kind, id }: RecordKey): string {
+export function formatRecordKey({
+  kind,
+  id,
+}: {
+  kind: string;
+  id: string;
+}): string {
   return `${kind}/${id}`;
 }
 

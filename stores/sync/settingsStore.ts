@@ -1,11 +1,13 @@
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isSameJson } from '../../domain/sync/isSameJson';
+import { preserveUnknownValues } from '../../domain/sync/preserveUnknownValues';
 import {
   EMPTY_ENTRY,
   getLocalValue,
   type SyncEntry,
 } from '../../domain/sync/SyncEntry';
+import { parseKnownValues } from '../../model/knownValues';
 import {
   SETTINGS_RECORD_ID,
   type RecordFields,
@@ -44,13 +46,11 @@ export function createSettingsStore<Settings extends RecordFields>({
   getDefaults,
 }: SettingsStoreOptions<Settings>): SettingsStore<Settings> {
   const entryId = formatRecordKey({ kind, id: SETTINGS_RECORD_ID });
+  let defaults = getDefaults();
 
   function parseEntry(entry: SyncEntry<RecordFields> = EMPTY_ENTRY): Settings {
-    const defaults = schema.parse(getDefaults());
-    return (
-      schema.safeParse({ ...defaults, ...getLocalValue(entry) }).data ??
-      defaults
-    );
+    const fields = { ...defaults, ...getLocalValue(entry) };
+    return parseKnownValues(schema, fields, defaults).data ?? defaults;
   }
 
   const store = createStore<SettingsState<Settings>>((_set, get) => ({
@@ -58,7 +58,7 @@ export function createSettingsStore<Settings extends RecordFields>({
     updateFields(changes) {
       const { value } = get();
       const nextValue = schema.parse({ ...value, ...changes });
-      const names = Object.keys(nextValue).filter(
+      const names = Object.keys(changes).filter(
         name => !isSameJson(nextValue[name], value[name]),
       );
       if (names.length === 0) {
@@ -67,14 +67,29 @@ export function createSettingsStore<Settings extends RecordFields>({
       if (linkedFieldNames.some(name => names.includes(name))) {
         names.push(...linkedFieldNames);
       }
+      const storedFields = getLocalValue(table.readEntry(entryId));
       const fields = Object.fromEntries(
-        names.map(name => [name, nextValue[name]]),
+        names.map(name => [
+          name,
+          preserveUnknownValues({
+            stored: storedFields?.[name],
+            parsed: value[name],
+            edited: nextValue[name],
+          }),
+        ]),
       );
       return table.queueValue(entryId, fields, clock.getTimestamp());
     },
   }));
 
-  table.cache.subscribe(entries => {
+  table.cache.subscribe((entries, previousEntries) => {
+    if (
+      entries.get(entryId) === previousEntries.get(entryId) &&
+      isSameJson(defaults, getDefaults())
+    ) {
+      return;
+    }
+    defaults = getDefaults();
     const value = parseEntry(entries.get(entryId));
     if (!isSameJson(value, store.getState().value)) {
       store.setState({ value });

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createUuid } from '../../domain/createUuid';
+import { preserveUnknownValues } from '../../domain/sync/preserveUnknownValues';
 import {
   applySnapshot,
   canCancelDeletion,
@@ -7,20 +8,18 @@ import {
   getLocalValue,
   type SyncEntry,
 } from '../../domain/sync/SyncEntry';
+import { parseKnownValues } from '../../model/knownValues';
 import { playlistSchema, type Playlist } from '../../model/playlist';
+import { playlistJsonSchema, type PlaylistJson } from '../../model/sync';
 import type { Clock } from './Clock';
 import type { EntryTable } from './EntryTable';
-import {
-  createPlaylistSelector,
-  type SavedPlaylists,
-} from './playlistSelector';
+import { createPlaylistSelector, type ShelfContent } from './playlistSelector';
 
 /** A deletion is not sent for this long, so that Undo keeps the playlist's id and share link. */
 export const UNDO_TIMEOUT_MS = 8000;
 
 /** An action that returns false or null has changed nothing. */
-export interface ShelfState {
-  playlists: SavedPlaylists;
+export interface ShelfState extends ShelfContent {
   /** Requires a user. Returns false when the storage is full. */
   savePlaylist(playlist: Playlist): boolean;
   /** Passes the latest stored version to `edit`. Returns false when there is none, or the storage is full. */
@@ -37,7 +36,7 @@ export interface ShelfState {
 export type ShelfStore = StoreApi<ShelfState>;
 
 interface ShelfStoreOptions {
-  table: EntryTable<Playlist>;
+  table: EntryTable<PlaylistJson>;
   getUserId(): string | null;
   undoablePlaylistIds: Set<string>;
   clock: Clock;
@@ -51,10 +50,12 @@ export function createShelfStore({
 }: ShelfStoreOptions): ShelfStore {
   const selectPlaylists = createPlaylistSelector();
   const store = createStore<ShelfState>(() => ({
-    playlists: selectPlaylists(table.cache.getState()),
+    ...selectPlaylists(table.cache.getState()),
     savePlaylist,
     updatePlaylist(playlistId, edit) {
-      const playlist = getLocalValue(table.readEntry(playlistId));
+      const playlist = parsePlaylist(
+        getLocalValue(table.readEntry(playlistId)),
+      );
       return (
         playlist !== null && savePlaylist({ ...edit(playlist), id: playlistId })
       );
@@ -80,9 +81,15 @@ export function createShelfStore({
       playlist.conflictOfId !== null &&
       playlist.conflictOfId in store.getState().playlists;
     const conflictOfId = hasOriginal ? playlist.conflictOfId : null;
+    const stored = getLocalValue(table.readEntry(playlist.id));
+    const json = preserveUnknownValues({
+      stored,
+      parsed: parsePlaylist(stored),
+      edited: playlistSchema.parse({ ...playlist, updatedAt, conflictOfId }),
+    });
     return table.queueValue(
       playlist.id,
-      playlistSchema.parse({ ...playlist, updatedAt, conflictOfId }),
+      playlistJsonSchema.parse(json),
       updatedAt,
     );
   }
@@ -116,8 +123,8 @@ export function createShelfStore({
   }
 
   function restorePlaylist(
-    playlist: Playlist,
-    previousEntry: SyncEntry<Playlist>,
+    playlist: PlaylistJson,
+    previousEntry: SyncEntry<PlaylistJson>,
   ): void {
     if (canCancelDeletion(table.readEntry(playlist.id))) {
       table.applyUserEdit(playlist.id, entry =>
@@ -125,12 +132,20 @@ export function createShelfStore({
       );
     } else {
       // The server never reuses the id of a deleted playlist.
-      savePlaylist({ ...playlist, id: createUuid(), conflictOfId: null });
+      const id = createUuid();
+      const updatedAt = clock.getTimestamp();
+      table.queueValue(
+        id,
+        { ...playlist, id, updatedAt, conflictOfId: null },
+        updatedAt,
+      );
     }
   }
 
-  table.cache.subscribe(entries =>
-    store.setState({ playlists: selectPlaylists(entries) }),
-  );
+  table.cache.subscribe(entries => store.setState(selectPlaylists(entries)));
   return store;
+}
+
+function parsePlaylist(json: PlaylistJson | null): Playlist | null {
+  return json && (parseKnownValues(playlistSchema, json).data ?? null);
 }
