@@ -18,7 +18,7 @@ export function RenameSheet({
       title="Rename playlist"
       initialName={playlist.title}
       schema={playlistTitleSchema}
-      onSave={title => playlistEditor.updatePlaylist(playlist.id, { title })}
+      onSave={title => playlistEditor.renamePlaylist(playlist.id, title)}
       onClose={onClose}
     />
   );

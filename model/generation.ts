@@ -130,10 +130,15 @@ export type GenerateResponse = z.infer<typeof generateResponseSchema>;
 const positionSchema = trackSchema.shape.position;
 
 export const playlistChangeSchema = z.discriminatedUnion('type', [
-  /** Adds songs at the end, or to each unfilled segment, until nothing is short. */
+  /** Adds songs in the gaps of a shape, to each unfilled segment or at the end, until nothing is short. */
   z.object({ type: z.literal('fill') }),
   /** Replaces the track at `position`. */
   z.object({ type: z.literal('swap'), position: positionSchema }),
+  /** Replaces the tracks of `songIds` in place, and removes those that have no replacement. */
+  z.object({
+    type: z.literal('replace'),
+    songIds: songIdsSchema.max(MAX_TRACK_COUNT),
+  }),
   /**
    * Inserts songs that sound like the track at `position` after it. Shapes and segments have a
    * fixed length, so there the new songs replace the tracks that follow.
@@ -153,7 +158,7 @@ export const reviseRequestSchema = generateRequestSchema
   })
   .refine(
     ({ change, tracks }) =>
-      change.type === 'fill' || change.position < tracks.length,
+      !('position' in change) || change.position < tracks.length,
     'That song is no longer in the playlist.',
   );
 export type ReviseRequest = z.infer<typeof reviseRequestSchema>;

@@ -1,14 +1,18 @@
 import { z } from 'zod';
 import { elevationPointSchema, MAX_RIDE_POINT_COUNT } from './ride';
 import { MAX_SEGMENT_COUNT, segmentSchema } from './segment';
+import { artistSchema } from './song';
 import { swingTempoSchema } from './swing';
 import { shapeSchema, targetBpmSchema } from './tempo';
 import { trackSchema } from './track';
-import { tuningSchema } from './tuning';
+import { MAX_FAVOURED_ARTIST_COUNT, tuningSchema } from './tuning';
 
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_TRACK_COUNT = 1000;
 export const MAX_PLAYLIST_COUNT = 1000;
+export const MAX_REMOVED_SONG_COUNT = 1000;
+/** Per favoured artist. */
+export const MAX_NEAR_MISS_COUNT = 3;
 
 export const modeSchema = z.enum(['tempo', 'run', 'golf', 'ride']);
 export type Mode = z.infer<typeof modeSchema>;
@@ -59,6 +63,17 @@ export const playlistSchema = publicPlaylistSchema.extend({
   shortfallS: z.int().nonnegative().default(0),
   /** The number of songs that only the artist spacing rule kept out of that time. */
   blockedSongCount: z.int().nonnegative().default(0),
+  /** The favoured artists for which the last generation found no song within the tolerance. */
+  missingArtists: z
+    .array(
+      artistSchema.extend({
+        nearMissSongIds: z.array(z.uuid()).max(MAX_NEAR_MISS_COUNT),
+      }),
+    )
+    .max(MAX_FAVOURED_ARTIST_COUNT)
+    .default([]),
+  /** The songs that the user removed or swapped out, oldest first. Generation does not add them again. */
+  removedSongIds: z.array(z.uuid()).max(MAX_REMOVED_SONG_COUNT).default([]),
   updatedAt: z.iso.datetime({ offset: true }),
   /** On a conflict copy, the id of the version that won. The server sets it; a client can only clear it. */
   conflictOfId: z.uuid().nullable().default(null),

@@ -1,113 +1,154 @@
-import { FakeApiClient } from '../dev/fakeApi/FakeApiClient';
-import { playlistTargetSchema } from '../model/playlist';
 import { DEFAULT_TUNING } from '../model/tuning';
-import { ListenerSet } from '../services/ListenerSet';
-import { FakeNetworkMonitor } from '../test/fakes/FakeNetworkMonitor';
-import { MemoryStore } from '../test/fakes/MemoryStore';
-import { createDraftStore } from './draftStore';
-import { PlaylistEditor } from './PlaylistEditor';
-import { createSessionStore } from './sessionStore';
-import { createSyncedStores } from './sync/SyncedStores';
+import { createSegments, createSongs } from '../test/factories/generation';
+import { createEditorDevice } from '../test/playlist/createEditorDevice';
+import { createDevice, createSignedInDevice } from '../test/sync/createDevice';
+import { StorageFullError } from './sync/StorageFullError';
 
+const SONGS = createSongs(40);
+const RIDE = {
+  mode: 'ride',
+  segments: createSegments([
+    { durationS: 300, bpm: 160 },
+    { durationS: 300, bpm: 160 },
+  ]),
+};
+
+let device;
 let editor;
-let playlistId;
+let id;
+let songIds;
 
-function getSongIds() {
-  return editor.getPlaylist(playlistId).tracks.map(({ songId }) => songId);
+function restartDevice() {
+  return createEditorDevice(SONGS, createDevice(device));
 }
 
 beforeEach(async () => {
-  const networkMonitor = new FakeNetworkMonitor();
-  const api = new FakeApiClient({
-    serverUrl: 'https://instep.test',
-    serverStore: new MemoryStore(),
-    networkMonitor,
-  });
-  const services = {
-    api,
-    networkMonitor,
-    keyValueStore: new MemoryStore(),
-    foregroundMonitor: new ListenerSet(),
-  };
-  const session = createSessionStore(services);
-  editor = new PlaylistEditor(
-    api.generation,
-    createDraftStore(services.keyValueStore, session),
-    createSyncedStores(services, session).shelf,
-  );
-  const target = playlistTargetSchema.parse({
-    mode: 'tempo',
-    targetBpm: 160,
-    durationS: 1800,
-  });
-  playlistId = await editor.generateDraft({
-    ...target,
-    title: 'Steady 160',
-    tuning: DEFAULT_TUNING,
-  });
+  device = createEditorDevice(SONGS);
+  editor = device.editor;
+  id = await device.generateDraft();
+  songIds = device.getSongIds(id);
 });
 
 it('keeps a removal that was made while a swap was in flight', async () => {
-  const [swappedId, removedId] = getSongIds();
-
-  const swap = editor.reviseTrack(playlistId, swappedId, 'swap');
-  editor.removeSong(playlistId, removedId);
+  const swap = editor.swapSong(id, songIds[0]);
+  device.removeSongs(id, [songIds[1]]);
   await swap;
 
-  expect(
-    getSongIds().filter(id => id === swappedId || id === removedId),
-  ).toEqual([]);
+  expect(device.getSongIds(id).slice(1)).toEqual(songIds.slice(2));
 });
 
 it('keeps a rename that was made while regenerating', async () => {
-  const regeneration = editor.regenerateTracks(playlistId, DEFAULT_TUNING);
-  editor.updatePlaylist(playlistId, { title: 'Track night' });
+  const regeneration = editor.regenerateTracks(id, DEFAULT_TUNING);
+  editor.renamePlaylist(id, 'Track night');
   await regeneration;
 
-  expect(editor.getPlaylist(playlistId).title).toBe('Track night');
+  expect(editor.getPlaylist(id).title).toBe('Track night');
 });
 
-it('does not fill the playlist with songs that the user removed', async () => {
-  const removedIds = getSongIds();
-  removedIds.forEach(songId => editor.removeSong(playlistId, songId));
+it('does not report a removal as a shortage after a swap', async () => {
+  device.removeSongs(id, songIds.slice(1, 3));
 
-  await editor.fillPlaylist(playlistId);
+  await editor.swapSong(id, songIds[0]);
 
-  expect(getSongIds().filter(id => removedIds.includes(id))).toEqual([]);
+  expect(editor.getPlaylist(id).shortfallS).toBe(0);
 });
 
-it('does not report a removal as a lack of songs after a swap', async () => {
-  const [swappedId, ...removedIds] = getSongIds().slice(0, 3);
-  removedIds.forEach(songId => editor.removeSong(playlistId, songId));
+it("keeps a segment's tracks and tempo when no song fits the new tempo", async () => {
+  const rideId = await device.generateDraft(RIDE);
+  const ride = editor.getPlaylist(rideId);
 
-  await editor.reviseTrack(playlistId, swappedId, 'swap');
+  await expect(editor.changeSegmentBpm(rideId, [0], 120)).rejects.toThrow(
+    'Too few songs fit 120 BPM',
+  );
 
-  expect(editor.getPlaylist(playlistId).shortfallS).toBe(0);
+  expect(editor.getPlaylist(rideId)).toEqual(ride);
 });
 
-describe('with a shape', () => {
+it('does not report a deleted playlist as saved', () => {
+  device.draft.getState().setPlaylist(null);
+
+  expect(editor.savePlaylist(id)).toBe(false);
+});
+
+describe('after a restart', () => {
+  it('reports the edited draft that Generate discards', async () => {
+    const { after } = device.removeSongs(id, [songIds[0]]);
+
+    const result = await restartDevice().editor.generateDraft(after);
+
+    expect(result.discardedDraft).toEqual(after);
+  });
+
+  it('does not treat an unedited draft as edited', () => {
+    expect(restartDevice().draft.getState().isEdited).toBe(false);
+  });
+
+  it('does not fill the playlist with removed songs', async () => {
+    device.removeSongs(id, songIds);
+    const restarted = restartDevice();
+
+    await restarted.editor.fillPlaylist(id);
+
+    expect(
+      restarted.getSongIds(id).filter(songId => songIds.includes(songId)),
+    ).toEqual([]);
+  });
+});
+
+describe('with a saved playlist', () => {
   beforeEach(async () => {
-    const shape = { curve: 'bell', startBpm: 120, endBpm: 160 };
-    playlistId = await editor.generateDraft({
-      ...editor.getPlaylist(playlistId),
-      targetBpm: null,
-      shape,
+    await device.signIn();
+    editor.savePlaylist(id);
+  });
+
+  it('keeps the songs when a new tuning finds none', async () => {
+    const playlist = editor.getPlaylist(id);
+
+    await expect(
+      editor.regenerateTracks(id, { ...DEFAULT_TUNING, genres: ['jazz'] }),
+    ).rejects.toThrow('No songs fit this tuning');
+
+    expect(editor.getPlaylist(id)).toMatchObject({
+      tracks: playlist.tracks,
+      tuning: playlist.tuning,
     });
   });
 
-  it('replaces a song at its position', async () => {
-    const songIds = getSongIds();
+  it('rejects a swap when the storage is full', async () => {
+    device.keyValueStore.isFull = true;
 
-    await editor.replaceSongs(playlistId, [songIds[3]]);
-
-    expect(getSongIds().indexOf(songIds[4])).toBe(4);
+    await expect(editor.swapSong(id, songIds[0])).rejects.toThrow(
+      StorageFullError,
+    );
   });
 
-  it('keeps the later tracks at their positions for More like this', async () => {
-    const songIds = getSongIds();
+  it('rejects a regeneration when the playlist is deleted during the request', async () => {
+    const regeneration = editor.regenerateTracks(id, DEFAULT_TUNING);
+    device.deletePlaylist(id);
 
-    await editor.reviseTrack(playlistId, songIds[0], 'moreLikeThis');
+    await expect(regeneration).rejects.toThrow('This playlist was deleted.');
+  });
 
-    expect(getSongIds().indexOf(songIds[4])).toBe(4);
+  it("keeps another device's removal on Undo", async () => {
+    const edit = device.removeSongs(id, [songIds[0]]);
+    await device.syncNow();
+    const tablet = createEditorDevice(
+      SONGS,
+      await createSignedInDevice(device),
+    );
+    tablet.removeSongs(id, [songIds[4]]);
+    await tablet.syncNow();
+    await device.syncNow();
+
+    editor.undoEdits([edit]);
+
+    expect(device.getSongIds(id)).toEqual(songIds.toSpliced(4, 1));
+  });
+
+  it('rejects the Undo of a regeneration that a later one replaced', async () => {
+    const edit = await editor.regenerateTracks(id, DEFAULT_TUNING);
+    await editor.replaceSongs(id, device.getSongIds(id));
+
+    expect(() => editor.undoEdits([edit])).toThrow("Can't undo");
   });
 });

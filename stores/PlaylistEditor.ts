@@ -1,11 +1,11 @@
 import { createUuid } from '../domain/createUuid';
 import {
-  createGenerateRequest,
-  createReviseRequest,
-} from '../domain/playlist/generationRequests';
-import { removeTracks, setSegmentBpm } from '../domain/playlist/playlistEdits';
+  recordRemovedSongs,
+  type PlaylistEdit,
+} from '../domain/playlist/PlaylistEdit';
+import { hasSameLayout, setSegmentBpm } from '../domain/playlist/playlistEdits';
+import { revertEdit } from '../domain/playlist/revertEdit';
 import { ApiError } from '../model/errors';
-import type { PlaylistChange } from '../model/generation';
 import {
   playlistSchema,
   type Playlist,
@@ -14,49 +14,74 @@ import {
 import type { Tuning } from '../model/tuning';
 import type { GenerationApi } from '../services/api/GenerationApi';
 import type { DraftStore } from './draftStore';
+import { PlaylistGenerator } from './PlaylistGenerator';
 import type { ShelfStore } from './sync/shelfStore';
+import { StorageFullError } from './sync/StorageFullError';
 
-interface Revision {
-  /** The playlist with its local changes, which are stored only if the request succeeds. */
-  playlist: Playlist;
-  change: PlaylistChange;
+export type DraftRequest = PlaylistTarget & Pick<Playlist, 'title' | 'tuning'>;
+
+export interface DraftResult {
+  playlistId: string;
+  /** The previous draft, if it had edits. */
+  discardedDraft: Playlist | null;
 }
 
-/** Generates and edits playlists, whether a playlist is the draft or on the Shelf. */
+/** The fields that an edit stores after a request. A rename during the request therefore stays. */
+const requestedFieldsSchema = playlistSchema.pick({
+  tracks: true,
+  totalS: true,
+  segments: true,
+  tuning: true,
+  appliedToleranceBpm: true,
+  shortfallS: true,
+  blockedSongCount: true,
+  missingArtists: true,
+  removedSongIds: true,
+});
+
+/**
+ * Generates and edits playlists, whether a playlist is the draft or on the Shelf.
+ * An edit either returns what it stored, or throws an ApiError and stores nothing.
+ */
 export class PlaylistEditor {
-  /** By playlist id, the songs that the user removed or swapped out, so that they do not return. */
-  private readonly excludedSongIds = new Map<string, string[]>();
+  private readonly generator: PlaylistGenerator;
 
   constructor(
-    private readonly api: GenerationApi,
+    api: GenerationApi,
     private readonly draft: DraftStore,
     private readonly shelf: ShelfStore,
-  ) {}
-
-  /** Replaces the draft with a new playlist, and returns its id. */
-  async generateDraft(
-    request: PlaylistTarget & Pick<Playlist, 'title' | 'tuning'>,
-    signal?: AbortSignal,
-  ): Promise<string> {
-    const response = await this.api.generatePlaylist(
-      createGenerateRequest(request, request.tuning, createRandomSeed()),
-      signal,
-    );
-    const playlist = playlistSchema.parse({
-      ...request,
-      ...response,
-      id: createUuid(),
-      updatedAt: new Date().toISOString(),
-    });
-    this.draft.getState().setPlaylist(playlist);
-    return playlist.id;
+  ) {
+    this.generator = new PlaylistGenerator(api);
   }
 
-  /** Moves the draft to the Shelf, if `playlistId` is the draft. Returns false when the storage is full. */
+  /** Replaces the draft with a new playlist. */
+  async generateDraft(
+    request: DraftRequest,
+    signal?: AbortSignal,
+  ): Promise<DraftResult> {
+    const playlist = await this.generator.generateTracks(
+      playlistSchema.parse({
+        ...request,
+        id: createUuid(),
+        tracks: [],
+        totalS: 0,
+        updatedAt: new Date().toISOString(),
+      }),
+      signal,
+    );
+    const draft = this.draft.getState();
+    draft.setPlaylist(playlist);
+    return {
+      playlistId: playlist.id,
+      discardedDraft: draft.isEdited ? draft.playlist : null,
+    };
+  }
+
+  /** Moves the draft to the Shelf. Returns whether `playlistId` is on the Shelf afterwards. */
   savePlaylist(playlistId: string): boolean {
     const { playlist, setPlaylist } = this.draft.getState();
     if (playlist?.id !== playlistId) {
-      return true;
+      return playlistId in this.shelf.getState().playlists;
     }
     const isSaved = this.shelf.getState().savePlaylist(playlist);
     if (isSaved) {
@@ -78,171 +103,150 @@ export class PlaylistEditor {
   }
 
   /** Returns false when the storage is full or the playlist was deleted. */
-  updatePlaylist(playlistId: string, changes: Partial<Playlist>): boolean {
-    const { playlist, editPlaylist } = this.draft.getState();
-    if (playlist?.id !== playlistId) {
-      return this.shelf
-        .getState()
-        .updatePlaylist(playlistId, savedPlaylist => ({
-          ...savedPlaylist,
-          ...changes,
-        }));
+  renamePlaylist(playlistId: string, title: string): boolean {
+    return this.storeEdit(playlistId, playlist => ({ ...playlist, title }));
+  }
+
+  /** Applies an edit that needs no connection. */
+  editPlaylist(
+    playlistId: string,
+    applyEdit: (playlist: Playlist) => Playlist,
+  ): PlaylistEdit {
+    const before = this.getPlaylist(playlistId);
+    if (!this.storeEdit(playlistId, applyEdit)) {
+      throw new StorageFullError();
     }
-    editPlaylist({ ...playlist, ...changes });
-    return true;
+    return { before, after: this.getPlaylist(playlistId) };
   }
 
-  /** Returns a function that restores the songs and the tuning that the playlist has now. */
-  createUndo(playlistId: string): () => void {
-    const {
-      tracks,
-      totalS,
-      segments,
-      tuning,
-      appliedToleranceBpm,
-      shortfallS,
-      blockedSongCount,
-    } = this.getPlaylist(playlistId);
-    return () =>
-      this.updatePlaylist(playlistId, {
-        tracks,
-        totalS,
-        segments,
-        tuning,
-        appliedToleranceBpm,
-        shortfallS,
-        blockedSongCount,
-      });
+  /** `edits` belong to one playlist, and are in the order in which they were made. */
+  undoEdits(edits: PlaylistEdit[]): void {
+    this.editPlaylist(edits[0].before.id, playlist =>
+      edits.reduceRight((current, edit) => {
+        const reverted = revertEdit(edit, current);
+        if (!reverted) {
+          throw new ApiError(
+            'conflict',
+            "Can't undo: those songs have changed again.",
+          );
+        }
+        return reverted;
+      }, playlist),
+    );
   }
 
-  /** Works offline. */
-  removeSong(playlistId: string, songId: string): boolean {
-    const { tracks, totalS } = removeTracks(this.getPlaylist(playlistId), [
-      songId,
-    ]);
-    this.excludeSongs(playlistId, [songId]);
-    return this.updatePlaylist(playlistId, { tracks, totalS });
-  }
-
-  async regenerateTracks(
+  regenerateTracks(
     playlistId: string,
     tuning: Tuning,
     signal?: AbortSignal,
-  ): Promise<void> {
-    const playlist = this.getPlaylist(playlistId);
-    const response = await this.api.generatePlaylist(
-      createGenerateRequest(playlist, tuning, createRandomSeed()),
-      signal,
-    );
-    this.updatePlaylist(playlistId, {
-      ...response,
-      segments: playlist.segments,
-      tuning,
+  ): Promise<PlaylistEdit> {
+    return this.requestEdit(playlistId, async playlist => {
+      const result = await this.generator.generateTracks(
+        { ...playlist, tuning },
+        signal,
+      );
+      if (result.tracks.length === 0) {
+        throw new ApiError(
+          'not_found',
+          'No songs fit this tuning. The playlist is unchanged.',
+        );
+      }
+      return result;
     });
   }
 
-  /** Adds songs until the playlist and each of its segments are long enough. */
-  fillPlaylist(playlistId: string): Promise<void> {
-    return this.replaceSongs(playlistId, []);
+  /** Adds songs until the playlist and each of its segments are long enough, and a shape is on its curve. */
+  fillPlaylist(
+    playlistId: string,
+    signal?: AbortSignal,
+  ): Promise<PlaylistEdit> {
+    return this.requestEdit(playlistId, playlist =>
+      this.generator.reviseTracks(playlist, { type: 'fill' }, signal),
+    );
   }
 
-  async replaceSongs(playlistId: string, songIds: string[]): Promise<void> {
-    this.excludeSongs(playlistId, songIds);
-    // A fill appends, which would move the tracks of a shape off their part of the curve.
-    if (this.getPlaylist(playlistId).shape) {
-      for (const songId of songIds) {
-        await this.reviseTrack(playlistId, songId, 'swap');
-      }
-    }
-    await this.revisePlaylist(playlistId, playlist => ({
-      playlist: removeTracks(playlist, songIds),
-      change: { type: 'fill' },
-    }));
+  replaceSongs(playlistId: string, songIds: string[]): Promise<PlaylistEdit> {
+    return this.requestEdit(playlistId, playlist =>
+      this.generator.reviseTracks(recordRemovedSongs(playlist, songIds), {
+        type: 'replace',
+        songIds,
+      }),
+    );
+  }
+
+  swapSong(playlistId: string, songId: string): Promise<PlaylistEdit> {
+    return this.requestEdit(playlistId, playlist =>
+      this.generator.reviseTracks(recordRemovedSongs(playlist, [songId]), {
+        type: 'swap',
+        position: getPosition(playlist, songId),
+      }),
+    );
+  }
+
+  addSimilarSongs(playlistId: string, songId: string): Promise<PlaylistEdit> {
+    return this.requestEdit(playlistId, playlist =>
+      this.generator.reviseTracks(playlist, {
+        type: 'moreLikeThis',
+        position: getPosition(playlist, songId),
+      }),
+    );
   }
 
   changeSegmentBpm(
     playlistId: string,
     segmentRefs: number[],
     bpm: number,
-  ): Promise<void> {
-    return this.revisePlaylist(playlistId, playlist => ({
-      playlist: setSegmentBpm(playlist, segmentRefs, bpm),
-      change: { type: 'fill' },
+  ): Promise<PlaylistEdit> {
+    return this.requestEdit(playlistId, async playlist => {
+      const result = await this.generator.reviseTracks(
+        setSegmentBpm(playlist, segmentRefs, bpm),
+        { type: 'fill' },
+      );
+      const usedRefs = new Set(result.tracks.map(track => track.segmentRef));
+      if (!segmentRefs.every(segmentRef => usedRefs.has(segmentRef))) {
+        throw new ApiError(
+          'not_found',
+          `Too few songs fit ${bpm} BPM. The playlist is unchanged.`,
+        );
+      }
+      return result;
+    });
+  }
+
+  private async requestEdit(
+    playlistId: string,
+    sendRequest: (playlist: Playlist) => Promise<Playlist>,
+  ): Promise<PlaylistEdit> {
+    const basePlaylist = this.getPlaylist(playlistId);
+    const result = await sendRequest(basePlaylist);
+
+    // The result would overwrite an edit that was made while the request was in flight.
+    if (!hasSameLayout(this.getPlaylist(playlistId), basePlaylist)) {
+      return this.requestEdit(playlistId, sendRequest);
+    }
+    return this.editPlaylist(playlistId, playlist => ({
+      ...playlist,
+      ...requestedFieldsSchema.parse(result),
     }));
   }
 
-  async reviseTrack(
+  private storeEdit(
     playlistId: string,
-    songId: string,
-    type: 'swap' | 'moreLikeThis',
-  ): Promise<void> {
-    await this.revisePlaylist(playlistId, playlist => {
-      const position = playlist.tracks.findIndex(
-        track => track.songId === songId,
-      );
-      if (position === -1) {
-        throw new ApiError(
-          'not_found',
-          'That song is no longer in the playlist.',
-        );
-      }
-      return { playlist, change: { type, position } };
-    });
-    if (type === 'swap') {
-      this.excludeSongs(playlistId, [songId]);
+    applyEdit: (playlist: Playlist) => Playlist,
+  ): boolean {
+    const { playlist, editPlaylist } = this.draft.getState();
+    if (playlist?.id !== playlistId) {
+      return this.shelf.getState().updatePlaylist(playlistId, applyEdit);
     }
-  }
-
-  private async revisePlaylist(
-    playlistId: string,
-    createRevision: (playlist: Playlist) => Revision,
-  ): Promise<void> {
-    const basePlaylist = this.getPlaylist(playlistId);
-    const { playlist, change } = createRevision(basePlaylist);
-    const response = await this.api.revisePlaylist(
-      createReviseRequest(
-        playlist,
-        change,
-        createRandomSeed(),
-        this.excludedSongIds.get(playlistId),
-      ),
-    );
-
-    // The response would overwrite an edit that was made while the request was in flight.
-    if (
-      getTrackOrder(this.getPlaylist(playlistId)) !==
-      getTrackOrder(basePlaylist)
-    ) {
-      await this.revisePlaylist(playlistId, createRevision);
-      return;
-    }
-    // Only a fill shows that the catalogue has run out. Any other shortfall comes from removed tracks.
-    const { shortfallS, blockedSongCount } =
-      change.type === 'fill' ? response : playlist;
-    this.updatePlaylist(playlistId, {
-      ...response,
-      segments: playlist.segments,
-      shortfallS,
-      blockedSongCount,
-      appliedToleranceBpm: Math.max(
-        response.appliedToleranceBpm,
-        playlist.appliedToleranceBpm ?? 0,
-      ),
-    });
-  }
-
-  private excludeSongs(playlistId: string, songIds: string[]): void {
-    this.excludedSongIds.set(playlistId, [
-      ...(this.excludedSongIds.get(playlistId) ?? []),
-      ...songIds,
-    ]);
+    editPlaylist(applyEdit(playlist));
+    return true;
   }
 }
 
-function getTrackOrder({ tracks }: Playlist): string {
-  return tracks.map(({ songId }) => songId).join();
-}
-
-function createRandomSeed(): number {
-  return Math.floor(Math.random() * 2 ** 31);
+function getPosition({ tracks }: Playlist, songId: string): number {
+  const position = tracks.findIndex(track => track.songId === songId);
+  if (position === -1) {
+    throw new ApiError('not_found', 'That song is no longer in the playlist.');
+  }
+  return position;
 }

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import { playlistSchema, type Playlist } from '../model/playlist';
 import type { KeyValueStore } from '../services/KeyValueStore';
@@ -7,7 +8,7 @@ import { StoredValue } from './StoredValue';
 export interface DraftState {
   /** The last generated playlist, until it is saved or replaced. */
   playlist: Playlist | null;
-  /** True when the user has changed `playlist` since the app started. */
+  /** True when the user has changed `playlist` since it was generated. */
   isEdited: boolean;
   setPlaylist(playlist: Playlist | null): void;
   editPlaylist(playlist: Playlist): void;
@@ -25,13 +26,22 @@ export function createDraftStore(
     'draft',
     playlistSchema.nullable(),
   );
+  const storedIsEdited = new StoredValue(
+    keyValueStore,
+    'draftIsEdited',
+    z.boolean(),
+  );
   const store = createStore<DraftState>(set => ({
     playlist: storedDraft.readValue(),
-    isEdited: false,
+    // A draft that was stored without the flag may have edits.
+    isEdited: storedIsEdited.readValue() ?? true,
     setPlaylist: playlist => set({ playlist, isEdited: false }),
     editPlaylist: playlist => set({ playlist, isEdited: true }),
   }));
-  store.subscribe(({ playlist }) => storedDraft.writeValueIfPossible(playlist));
+  store.subscribe(({ playlist, isEdited }) => {
+    storedDraft.writeValueIfPossible(playlist);
+    storedIsEdited.writeValueIfPossible(isEdited);
+  });
   // The draft can contain the account's private songs.
   subscribeToAccountExit(session, () => store.getState().setPlaylist(null));
   return store;

@@ -54,6 +54,11 @@ export function getSegments(target: TempoTarget): Segment[] | null {
   return isWorkout(target) && target.segments?.length ? target.segments : null;
 }
 
+/** Returns whether the tempo is the same at all times. */
+export function isSteady(target: TempoTarget): boolean {
+  return !getShape(target) && !getSegments(target);
+}
+
 /** Returns the time that each segment's tracks fill. The last segment of a run includes RUN_MARGIN_S. */
 export function getSegmentDurationsS(target: TempoTarget): number[] {
   const segments = getSegments(target) ?? [];

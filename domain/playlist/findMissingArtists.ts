@@ -4,6 +4,7 @@ import {
   type MissingArtist,
   type NearMiss,
 } from '../../model/generation';
+import { MAX_NEAR_MISS_COUNT } from '../../model/playlist';
 import type { Song } from '../../model/song';
 import type { Track } from '../../model/track';
 import { MAX_TOLERANCE_BPM } from '../../model/tuning';
@@ -17,8 +18,6 @@ import {
   type BpmRange,
   type TempoRule,
 } from './tempoMatching';
-
-const MAX_NEAR_MISS_COUNT = 3;
 
 /** Returns the favoured artists that have neither one of `tracks` nor a song within the tolerance. */
 export async function findMissingArtists(

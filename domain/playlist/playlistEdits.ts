@@ -3,6 +3,7 @@
  * what is missing, and a `fill` change adds it.
  */
 import type { Track } from '../../model/track';
+import { isSameJson } from '../sync/isSameJson';
 import { getSegments, type TempoTarget } from './TempoTarget';
 import { getTotalS, layOutTracks } from './trackLayout';
 
@@ -36,7 +37,7 @@ export function canMoveTrack(
   );
 }
 
-/** The track joins the segment at `toPosition`. Returns `playlist` itself unless `canMoveTrack`. */
+/** The track is pinned, and joins the segment at `toPosition`. Returns `playlist` itself unless `canMoveTrack`. */
 export function moveTrack<T extends EditablePlaylist>(
   playlist: T,
   fromPosition: number,
@@ -48,7 +49,7 @@ export function moveTrack<T extends EditablePlaylist>(
   const tracks = [...playlist.tracks];
   const { segmentRef } = tracks[toPosition];
   const [track] = tracks.splice(fromPosition, 1);
-  tracks.splice(toPosition, 0, { ...track, segmentRef });
+  tracks.splice(toPosition, 0, { ...track, segmentRef, isPinned: true });
   return replaceTracks(playlist, tracks);
 }
 
@@ -72,7 +73,7 @@ export function setSegmentBpm<T extends EditablePlaylist>(
   );
 }
 
-function replaceTracks<T extends EditablePlaylist>(
+export function replaceTracks<T extends EditablePlaylist>(
   playlist: T,
   orderedTracks: Track[],
 ): T {
@@ -80,7 +81,22 @@ function replaceTracks<T extends EditablePlaylist>(
   return { ...playlist, tracks, totalS: getTotalS(tracks) };
 }
 
-function getSegmentBpm(
+/** Compares the order of the songs, their segments and the tempos of the segments. */
+export function hasSameLayout(
+  first: EditablePlaylist,
+  second: EditablePlaylist,
+): boolean {
+  return isSameJson(getLayout(first), getLayout(second));
+}
+
+function getLayout({ tracks, segments }: EditablePlaylist): object {
+  return {
+    tracks: tracks.map(({ songId, segmentRef }) => [songId, segmentRef]),
+    segmentBpms: segments?.map(({ bpm }) => bpm),
+  };
+}
+
+export function getSegmentBpm(
   target: TempoTarget,
   { segmentRef }: Track,
 ): number | undefined {

@@ -62,7 +62,7 @@ describe('swap', () => {
   });
 
   it.each([1, 7])(
-    'refuses the artist of the track at position %d',
+    'rejects the artist of the track at position %d',
     async position => {
       const playlist = await createPlaylist();
       const { artistIds } = findSong(playlist.tracks[position]);
@@ -73,7 +73,7 @@ describe('swap', () => {
     },
   );
 
-  it('refuses another version of the replaced song', async () => {
+  it('rejects another version of the replaced song', async () => {
     const playlist = await createPlaylist();
     const { workKey } = findSong(playlist.tracks[4]);
 
@@ -90,6 +90,29 @@ describe('swap', () => {
     );
 
     expect(revised.shortfallS).toBe(0);
+  });
+
+  it('prefers a song that makes a second one unnecessary', async () => {
+    const longSong = createSong({ durationS: 420 });
+
+    const revised = await applyChange(await createPlaylist(), SWAP, [
+      ...createSongs(6, { durationS: 190 }),
+      longSong,
+    ]);
+
+    expect(revised.tracks).toHaveLength(9);
+  });
+
+  it("extends a segment's cut track before it adds another", async () => {
+    const ride = await createPlaylist(RIDE);
+
+    const revised = await applyChange(
+      ride,
+      { ...SWAP, position: 0 },
+      createSongs(3, { durationS: 150 }),
+    );
+
+    expect(getSongIds(revised).slice(1)).toEqual(getSongIds(ride).slice(1));
   });
 
   it('does not lengthen a playlist that the user shortened', async () => {
@@ -113,6 +136,38 @@ describe('swap', () => {
     );
 
     expect(tracks).toHaveLength(9);
+  });
+});
+
+describe('replace', () => {
+  it('replaces each song at its position', async () => {
+    const playlist = await createPlaylist();
+    const songIds = [2, 6].map(position => getSongIds(playlist)[position]);
+
+    const revised = await applyChange(
+      playlist,
+      { type: 'replace', songIds },
+      createSongs(2),
+    );
+
+    expect(
+      getSongIds(playlist).filter(
+        (id, position) => id !== getSongIds(revised)[position],
+      ),
+    ).toEqual(songIds);
+  });
+
+  it('removes a song that has no replacement', async () => {
+    const playlist = await createPlaylist();
+    const [songId, ...otherIds] = getSongIds(playlist);
+
+    const revised = await applyChange(
+      playlist,
+      { type: 'replace', songIds: [songId] },
+      [],
+    );
+
+    expect(getSongIds(revised)).toEqual(otherIds);
   });
 });
 
@@ -202,5 +257,56 @@ describe('fill', () => {
     );
 
     expect(tracks.toSpliced(2, 2)).toEqual(ride.tracks.toSpliced(2, 2));
+  });
+});
+
+describe('with a Rise from 120 to 156 BPM', () => {
+  const request = createRequest({
+    shape: { curve: 'rise', startBpm: 120, endBpm: 156 },
+    tuning: { toleranceBpm: 1 },
+  });
+  const tempos = [122, 126, 130, 134, 138, 142, 146, 150, 154];
+
+  async function removeAndFill(positions: number[], songsPerTempo = 2) {
+    const source = createMemorySongSource(
+      tempos.flatMap(bpm => createSongs(songsPerTempo, { bpm })),
+    );
+    const playlist = {
+      ...request,
+      ...(await generatePlaylist(source, request)),
+    };
+    const excludedSongIds = positions.map(
+      position => getSongIds(playlist)[position],
+    );
+    const revised = await revisePlaylist(source, {
+      ...removeTracks(playlist, excludedSongIds),
+      change: { type: 'fill' },
+      excludedSongIds,
+    });
+    return { playlist, revised, excludedSongIds };
+  }
+
+  it('fills each gap at its position', async () => {
+    const { playlist, revised, excludedSongIds } = await removeAndFill([
+      1, 3, 4,
+    ]);
+
+    expect(
+      getSongIds(playlist).filter(
+        (id, position) => id !== getSongIds(revised)[position],
+      ),
+    ).toEqual(excludedSongIds);
+  });
+
+  it('keeps the other tracks when no song can fill the gap', async () => {
+    const { playlist, revised } = await removeAndFill([1], 1);
+
+    expect(getSongIds(revised)).toEqual(getSongIds(playlist).toSpliced(1, 1));
+  });
+
+  it('reports the tolerance of the tracks that stay off the curve', async () => {
+    const { revised } = await removeAndFill([1], 1);
+
+    expect(revised.appliedToleranceBpm).toBe(4);
   });
 });

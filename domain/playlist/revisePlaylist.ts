@@ -1,118 +1,141 @@
 import { ApiError } from '../../model/errors';
 import type { GenerateResponse, ReviseRequest } from '../../model/generation';
 import type { Song } from '../../model/song';
-import type { Track } from '../../model/track';
-import { fillPlaylist } from './fillPlaylist';
+import { CurveFit } from './CurveFit';
 import {
   createGenerationContext,
   type GenerationContext,
 } from './GenerationContext';
-import { PlaylistDraft } from './PlaylistDraft';
+import { PlaylistReviser } from './PlaylistReviser';
 import type { SongSource } from './SongSource';
-import { getSegments, getShape } from './TempoTarget';
-import { getPlayDurationS, getShortfallS, layOutTracks } from './trackLayout';
-import { TrackScheduler } from './TrackScheduler';
+import { getAppliedToleranceBpm, listOffsetsBpm } from './tempoOffsets';
+import { isSteady } from './TempoTarget';
+import { getShortfallS, layOutTracks } from './trackLayout';
 
 const SIMILAR_TRACK_COUNT = 3;
-
-/** Removes `removeCount` tracks at `position` and inserts `insertCount` new ones there. */
-interface Splice {
-  position: number;
-  removeCount: number;
-  insertCount: number;
-}
 
 /** Applies `request.change` and returns the whole track list. New tracks keep every rule against those that stay. */
 export async function revisePlaylist(
   source: SongSource,
   request: ReviseRequest,
 ): Promise<GenerateResponse> {
-  const { change, tuning } = request;
   const tracks = layOutTracks(request, request.tracks);
-  const [seedSongs, trackSongs, rejectedSongs] = await Promise.all([
+  const songs = await source.findSongs(tracks.map(track => track.songId));
+  const reviser = new PlaylistReviser(
+    await createRevisionContext(source, request, songs),
+    createCurveFit(request),
+    tracks,
+    songs,
+  );
+  await applyChange(reviser, request);
+  await reviser.restoreCurve();
+
+  // A shorter song must not leave a complete playlist short. One that the user shortened stays so.
+  return request.change.type === 'fill' || getShortfallS(request, tracks) === 0
+    ? reviser.fillPlaylist()
+    : reviser.getResponse();
+}
+
+async function createRevisionContext(
+  source: SongSource,
+  request: ReviseRequest,
+  trackSongs: Song[],
+): Promise<GenerationContext> {
+  const { change, tuning } = request;
+  const [seedSongs, rejectedSongs] = await Promise.all([
     source.findSongs(tuning.seedSongIds),
-    source.findSongs(tracks.map(track => track.songId)),
     source.findSongs(request.excludedSongIds),
   ]);
   const excludedSongs = [...seedSongs, ...trackSongs, ...rejectedSongs];
-
-  if (change.type === 'moreLikeThis') {
-    const { songId } = request.tracks[change.position];
-    const context = await createGenerationContext(
-      source,
-      { ...request, tuning: { ...tuning, tastePct: 100 } },
-      {
-        seedSongs: trackSongs.filter(({ id }) => id === songId),
-        excludedSongs,
-      },
-    );
-    const splice = planSimilarTracks(request, change.position + 1);
-    return spliceTracks(context, tracks, trackSongs, splice);
+  if (change.type !== 'moreLikeThis') {
+    return createGenerationContext(source, request, {
+      seedSongs,
+      excludedSongs,
+    });
   }
-
-  const context = await createGenerationContext(source, request, {
-    seedSongs,
-    excludedSongs,
-  });
-  if (change.type === 'swap') {
-    const splice = {
-      position: change.position,
-      removeCount: 1,
-      insertCount: 1,
-    };
-    return spliceTracks(context, tracks, trackSongs, splice);
-  }
-  return fillPlaylist(context, tracks, trackSongs);
+  const { songId } = request.tracks[change.position];
+  return createGenerationContext(
+    source,
+    { ...request, tuning: { ...tuning, tastePct: 100 } },
+    { seedSongs: trackSongs.filter(({ id }) => id === songId), excludedSongs },
+  );
 }
 
-/** Where the tempo depends on the time, an insertion would move the later tracks off their target. */
-function planSimilarTracks(request: ReviseRequest, position: number): Splice {
-  if (!getSegments(request) && !getShape(request)) {
-    return { position, removeCount: 0, insertCount: SIMILAR_TRACK_COUNT };
+/** A fill repairs every track that is off the curve. Any other change repairs only those that it shifts. */
+function createCurveFit(request: ReviseRequest): CurveFit {
+  const { change, tracks } = request;
+  const curveFit = new CurveFit(request, getAppliedToleranceBpm(request));
+  if (change.type !== 'fill') {
+    listOffsetsBpm(request, tracks).forEach((offsetBpm, position) =>
+      curveFit.allowDistance(tracks[position], Math.abs(offsetBpm)),
+    );
   }
-  const count = Math.min(SIMILAR_TRACK_COUNT, request.tracks.length - position);
-  if (count === 0) {
+  return curveFit;
+}
+
+async function applyChange(
+  reviser: PlaylistReviser,
+  request: ReviseRequest,
+): Promise<void> {
+  const { change, tracks } = request;
+  switch (change.type) {
+    case 'fill':
+      return;
+    case 'swap':
+      if (!(await reviser.replaceTrack(tracks[change.position].songId))) {
+        throw createNoSongError(reviser);
+      }
+      return;
+    case 'replace':
+      for (const songId of change.songIds) {
+        if (!(await reviser.replaceTrack(songId))) {
+          reviser.removeTrack(songId);
+        }
+      }
+      return;
+    case 'moreLikeThis':
+      if (
+        (await addSimilarTracks(reviser, request, change.position + 1)) === 0
+      ) {
+        throw createNoSongError(reviser);
+      }
+  }
+}
+
+/** Returns the number of new tracks. Where the tempo depends on the time, they replace the next unpinned ones. */
+async function addSimilarTracks(
+  reviser: PlaylistReviser,
+  request: ReviseRequest,
+  position: number,
+): Promise<number> {
+  let addedCount = 0;
+  if (isSteady(request)) {
+    while (
+      addedCount < SIMILAR_TRACK_COUNT &&
+      (await reviser.insertTrack(position + addedCount))
+    ) {
+      addedCount += 1;
+    }
+    return addedCount;
+  }
+
+  const laterTracks = request.tracks
+    .slice(position)
+    .filter(track => !track.isPinned);
+  if (laterTracks.length === 0) {
     throw new ApiError('not_found', 'There is no time left after this song.');
   }
-  return { position, removeCount: count, insertCount: count };
+  for (const { songId } of laterTracks.slice(0, SIMILAR_TRACK_COUNT)) {
+    addedCount += Number(await reviser.replaceTrack(songId));
+  }
+  return addedCount;
 }
 
-async function spliceTracks(
-  context: GenerationContext,
-  tracks: Track[],
-  songs: Song[],
-  { position, removeCount, insertCount }: Splice,
-): Promise<GenerateResponse> {
-  const remainingTracks = [...tracks];
-  const removedTracks = remainingTracks.splice(position, removeCount);
-  const draft = new PlaylistDraft(remainingTracks, songs);
-  const scheduler = new TrackScheduler(context, draft);
-
-  let insertedCount = 0;
-  while (insertedCount < insertCount) {
-    const replaced: Track | undefined = removedTracks[insertedCount];
-    const track = await scheduler.fillSlot({
-      position: position + insertedCount,
-      segmentRef: replaced?.segmentRef ?? null,
-      remainingS: replaced ? getPlayDurationS(replaced) : Infinity,
-    });
-    if (!track) {
-      break;
-    }
-    insertedCount += 1;
-  }
-  if (insertedCount === 0 || insertedCount < removeCount) {
-    throw new ApiError(
-      'not_found',
-      scheduler.countBlockedSongs() > 0
-        ? 'Every other song that fits here is by an artist who plays nearby.'
-        : 'No other song fits here; widen genres.',
-    );
-  }
-
-  // A shorter song must not leave a complete playlist short. One that the user shortened stays so.
-  if (getShortfallS(context.request, tracks) === 0) {
-    await scheduler.fillPlaylist();
-  }
-  return scheduler.getResponse();
+function createNoSongError({ hasBlockedSongs }: PlaylistReviser): ApiError {
+  return new ApiError(
+    'not_found',
+    hasBlockedSongs
+      ? 'Every other song that fits here is by an artist who plays nearby.'
+      : 'No other song fits here with this tuning.',
+  );
 }

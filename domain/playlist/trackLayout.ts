@@ -21,6 +21,22 @@ export function getShortfallS(target: TempoTarget, tracks: Track[]): number {
   return Math.max(getRequiredDurationS(target) - getTotalS(tracks), 0);
 }
 
+/** Returns the time by which the whole songs outlast the segment at `segmentRef`, or for null the playlist. */
+export function getSurplusS(
+  target: TempoTarget,
+  tracks: Track[],
+  segmentRef: number | null,
+): number {
+  const requiredS =
+    segmentRef === null
+      ? getRequiredDurationS(target)
+      : getSegmentDurationsS(target)[segmentRef];
+  const durationsS = tracks
+    .filter(track => track.segmentRef === segmentRef)
+    .map(track => track.durationS);
+  return Math.max(calculateSum(durationsS) - requiredS, 0);
+}
+
 /** Returns the indexes of the segments that their tracks do not fill. */
 export function findUnfilledSegmentRefs(
   target: TempoTarget,

@@ -1,21 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { type PropsWithChildren, type ReactElement } from 'react';
 import { Button, ButtonRow } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { ScrollPanel } from '../../components/ScrollPanel';
-import { showToast } from '../../components/ToastHost';
-import type { Playlist, PlaylistTarget } from '../../model/playlist';
+import type { PlaylistTarget } from '../../model/playlist';
 import type { Navigation } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
-import { useAbortController } from '../../stores/useAbortController';
 import { Column, Row } from '../../theme/layout';
 import { useLayoutSize } from '../../theme/useLayoutSize';
 import { ImportStatus } from './import/ImportStatus';
 import { TuningOverview } from './TuningOverview';
 import { TuningSummary } from './TuningSummary';
 import { UnsavedPlaylistNotice } from './UnsavedPlaylistNotice';
+import { useDraftGeneration } from './useDraftGeneration';
 
 const UNUSED_TARGET_FIELDS: Omit<PlaylistTarget, 'mode'> = {
   targetBpm: null,
@@ -41,45 +38,15 @@ export function BuildLayout({
   children,
 }: BuildLayoutProps): ReactElement {
   const navigation = useNavigation<Navigation>();
-  const { build, draft, playlistEditor } = useStores();
-  const { createSignal } = useAbortController();
+  const { build } = useStores();
+  const generation = useDraftGeneration();
   const { isWide } = useLayoutSize();
   const fullTarget = target && { ...UNUSED_TARGET_FIELDS, ...target };
 
-  useEffect(() => build.setState({ target: fullTarget }));
-
-  async function generateDraft(
-    requestedTarget: PlaylistTarget,
-  ): Promise<string> {
-    const { playlist: previousDraft, isEdited } = draft.getState();
-    const playlistId = await playlistEditor.generateDraft(
-      { ...requestedTarget, title, tuning: build.getState().settings.tuning },
-      createSignal(),
-    );
-    if (previousDraft && isEdited) {
-      showToast(`Replaced “${previousDraft.title}”`, {
-        label: 'Undo',
-        onPress: () => restoreDraft(previousDraft),
-      });
-    }
-    return playlistId;
-  }
-
-  function restoreDraft(playlist: Playlist): void {
-    draft.getState().editPlaylist(playlist);
-    navigation.navigate('PlaylistDetail', { playlistId: playlist.id });
-  }
-
   function openTuning(): void {
+    build.setState({ target: fullTarget });
     navigation.navigate('Tuning');
   }
-
-  const generation = useMutation({
-    mutationFn: generateDraft,
-    onMutate: () => Keyboard.dismiss(),
-    onSuccess: playlistId =>
-      navigation.navigate('PlaylistDetail', { playlistId }),
-  });
 
   const footer = (
     <>
@@ -93,7 +60,9 @@ export function BuildLayout({
           label="Generate"
           disabled={!fullTarget}
           isLoading={generation.isPending}
-          onPress={() => fullTarget && generation.mutate(fullTarget)}
+          onPress={() =>
+            fullTarget && generation.mutate({ ...fullTarget, title })
+          }
         />
       </ButtonRow>
     </>

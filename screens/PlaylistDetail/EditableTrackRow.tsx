@@ -10,14 +10,14 @@ import { Body } from '../../theme/text';
 import { RADII, SIZES, SPACING } from '../../theme/themes';
 import { TrackActions } from './TrackActions';
 import { TrackScoreBars } from './TrackScoreBars';
-import type { PendingEdit, PlaylistEdits } from './usePlaylistEdits';
+import type { PendingEdit, PlaylistEdits } from './createPlaylistEdits';
 
 interface EditableTrackRowProps {
   track: Track;
   isLast: boolean;
   isExpanded: boolean;
   edits: PlaylistEdits;
-  pendingEdit: PendingEdit;
+  pendingEdit: PendingEdit | null;
   onExpand(songId: string | null): void;
 }
 

@@ -4,13 +4,13 @@ import { IconButton } from '../../components/IconButton';
 import { TextButton } from '../../components/TextButton';
 import type { Track } from '../../model/track';
 import { Column, Row } from '../../theme/layout';
-import type { PendingEdit, PlaylistEdits } from './usePlaylistEdits';
+import type { PendingEdit, PlaylistEdits } from './createPlaylistEdits';
 
 interface TrackActionsProps {
   track: Track;
   isLast: boolean;
   edits: PlaylistEdits;
-  pendingEdit: PendingEdit;
+  pendingEdit: PendingEdit | null;
 }
 
 /** The buttons of an expanded track, which include one for each gesture. */

@@ -25,7 +25,7 @@ import {
   type TrackListItem,
 } from './trackListItems';
 import { useMountedRowCount } from './useMountedRowCount';
-import type { PendingEdit, PlaylistEdits } from './usePlaylistEdits';
+import type { PendingEdit, PlaylistEdits } from './createPlaylistEdits';
 
 const SCROLL_THROTTLE_MS = 16;
 const DRAGGED_ROW_SCALE = 1.02;
@@ -33,7 +33,7 @@ const DRAGGED_ROW_SCALE = 1.02;
 interface TrackListProps {
   playlist: Playlist;
   edits: PlaylistEdits;
-  pendingEdit: PendingEdit;
+  pendingEdit: PendingEdit | null;
   header: ReactNode;
   onScrollOffset(offset: number): void;
 }

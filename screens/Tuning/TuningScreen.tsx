@@ -8,13 +8,14 @@ import { FittingSongCount } from '../../components/FittingSongCount';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { TextButton } from '../../components/TextButton';
-import { showToast } from '../../components/ToastHost';
+import { describeRegeneration } from '../../domain/format/playlistEditText';
 import { DEFAULT_TUNING, type Tuning } from '../../model/tuning';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
 import { useAbortController } from '../../stores/useAbortController';
 import { usePlaylist } from '../../stores/usePlaylist';
 import { Column, Row } from '../../theme/layout';
+import { showUndoToast } from '../PlaylistDetail/showUndoToast';
 import { ArtistSection } from './ArtistSection';
 import { FilterSwitches } from './FilterSwitches';
 import { GenreSection } from './GenreSection';
@@ -37,13 +38,14 @@ export function TuningScreen({
   const submission = useMutation({
     async mutationFn() {
       if (playlist) {
-        const undoEdit = playlistEditor.createUndo(playlist.id);
-        await playlistEditor.regenerateTracks(
+        const edit = await playlistEditor.regenerateTracks(
           playlist.id,
           tuning,
           createSignal(),
         );
-        showToast('Picked new songs', { label: 'Undo', onPress: undoEdit });
+        showUndoToast(describeRegeneration(edit), () =>
+          playlistEditor.undoEdits([edit]),
+        );
       } else {
         updateSettings({ tuning });
       }

@@ -1,0 +1,42 @@
+import { MAX_REMOVED_SONG_COUNT, type Playlist } from '../../model/playlist';
+import type { Track } from '../../model/track';
+import { removeTracks } from './playlistEdits';
+
+/** A playlist immediately before and after one edit. */
+export interface PlaylistEdit {
+  before: Playlist;
+  after: Playlist;
+}
+
+export function getAddedTracks({ before, after }: PlaylistEdit): Track[] {
+  return subtractTracks(after.tracks, before.tracks);
+}
+
+export function getRemovedTracks({ before, after }: PlaylistEdit): Track[] {
+  return subtractTracks(before.tracks, after.tracks);
+}
+
+/** Returns the `tracks` whose songs are not in `excludedTracks`. */
+export function subtractTracks(
+  tracks: Track[],
+  excludedTracks: Track[],
+): Track[] {
+  const excludedIds = new Set(excludedTracks.map(({ songId }) => songId));
+  return tracks.filter(({ songId }) => !excludedIds.has(songId));
+}
+
+/** Past MAX_REMOVED_SONG_COUNT, the oldest ids are dropped. */
+export function recordRemovedSongs(
+  playlist: Playlist,
+  songIds: string[],
+): Playlist {
+  const removedSongIds = [...new Set([...playlist.removedSongIds, ...songIds])];
+  return {
+    ...playlist,
+    removedSongIds: removedSongIds.slice(-MAX_REMOVED_SONG_COUNT),
+  };
+}
+
+export function removeSongs(playlist: Playlist, songIds: string[]): Playlist {
+  return recordRemovedSongs(removeTracks(playlist, songIds), songIds);
+}

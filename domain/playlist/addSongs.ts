@@ -1,0 +1,148 @@
+/** Adds songs that the user chose. They are exempt from the generation rules, and need no connection. */
+import { ApiError } from '../../model/errors';
+import { MAX_TRACK_COUNT, type Playlist } from '../../model/playlist';
+import type { Song } from '../../model/song';
+import { trackSchema, type Track } from '../../model/track';
+import { formatCount } from '../format/numbers';
+import { createGenerationTarget } from './generationRequests';
+import { replaceTracks } from './playlistEdits';
+import { createTempoRule } from './tempoMatching';
+import { getSegments, getShape, getTargetBpm, isSteady } from './TempoTarget';
+import { getTotalS, groupTracksBySegment } from './trackLayout';
+
+export interface Placement extends Pick<
+  Track,
+  'position' | 'segmentRef' | 'matchedBpm'
+> {
+  /** `matchedBpm` minus the target at `position`. */
+  offsetBpm: number;
+}
+
+interface Location extends Pick<Track, 'position' | 'segmentRef'> {
+  targetBpm: number;
+}
+
+/** Returns why `song` cannot be added, in the user's words, or null if it can. */
+export function findAdditionError(
+  { tracks }: Playlist,
+  song: Song,
+): string | null {
+  if (tracks.some(({ songId }) => songId === song.id)) {
+    return 'Already in the playlist';
+  }
+  if (!song.durationS) {
+    return "Can't be added: its length is unknown";
+  }
+  return tracks.length >= MAX_TRACK_COUNT
+    ? `A playlist holds up to ${formatCount(MAX_TRACK_COUNT, 'song')}`
+    : null;
+}
+
+/** Returns where `song` is closest to the target: in the segment at `segmentRef`, or for null anywhere. */
+export function findPlacement(
+  playlist: Playlist,
+  song: Song,
+  segmentRef: number | null = null,
+): Placement {
+  const { factors } = createTempoRule(
+    createGenerationTarget(playlist),
+    playlist.tuning,
+  );
+  return listLocations(playlist, song.durationS ?? 0)
+    .filter(
+      location => segmentRef === null || location.segmentRef === segmentRef,
+    )
+    .flatMap(({ targetBpm, ...location }) =>
+      factors.map(factor => ({
+        ...location,
+        matchedBpm: song.bpm * factor,
+        offsetBpm: song.bpm * factor - targetBpm,
+      })),
+    )
+    .reduce((best, placement) =>
+      Math.abs(placement.offsetBpm) < Math.abs(best.offsetBpm)
+        ? placement
+        : best,
+    );
+}
+
+/** Inserts `song` at `placement`. Throws an ApiError with the message of `findAdditionError`. */
+export function addSong(
+  playlist: Playlist,
+  song: Song,
+  placement: Placement = findPlacement(playlist, song),
+): Playlist {
+  const message = findAdditionError(playlist, song);
+  if (message) {
+    throw new ApiError('invalid_request', message);
+  }
+  const tracks = [...playlist.tracks];
+  tracks.splice(
+    placement.position,
+    0,
+    trackSchema.parse({
+      ...song,
+      ...placement,
+      songId: song.id,
+      isPinned: true,
+      reason: { type: 'addedByUser' },
+    }),
+  );
+  return {
+    ...replaceTracks(playlist, tracks),
+    removedSongIds: playlist.removedSongIds.filter(id => id !== song.id),
+  };
+}
+
+/** In a steady playlist, `songs` are spaced evenly, because they can be by one artist. */
+export function addSongs(playlist: Playlist, songs: Song[]): Playlist {
+  const interval = playlist.tracks.length / (songs.length + 1);
+  return songs.reduce((current, song, index) => {
+    const placement = findPlacement(current, song);
+    const position = Math.round((index + 1) * interval) + index;
+    return addSong(
+      current,
+      song,
+      isSteady(playlist) ? { ...placement, position } : placement,
+    );
+  }, playlist);
+}
+
+/** Returns the locations that a song of `durationS` can take. Of two with one tempo, the first is preferred. */
+function listLocations(playlist: Playlist, durationS: number): Location[] {
+  const { tracks } = playlist;
+  const segments = getSegments(playlist);
+  if (!segments) {
+    const positions = getShape(playlist)
+      ? [...tracks.keys(), tracks.length]
+      : [tracks.length];
+    return positions.map(position => ({
+      position,
+      segmentRef: null,
+      targetBpm: getTargetBpm(
+        playlist,
+        getTotalS(tracks.slice(0, position)) + durationS / 2,
+      ),
+    }));
+  }
+
+  // The boundary cuts the last track of a segment, so the song goes first, where the most time is free.
+  const groups = groupTracksBySegment(tracks, segments.length);
+  const freeTimesS = segments.map(
+    ({ startS, endS }, segmentRef) =>
+      endS -
+      startS -
+      getTotalS(groups[segmentRef].filter(track => track.isPinned)),
+  );
+  let position = 0;
+  return segments
+    .map(({ bpm }, segmentRef) => {
+      const location = { position, segmentRef, targetBpm: bpm };
+      position += groups[segmentRef].length;
+      return location;
+    })
+    .sort(
+      (first, second) =>
+        freeTimesS[second.segmentRef] - freeTimesS[first.segmentRef],
+    );
+}

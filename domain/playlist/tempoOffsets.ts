@@ -1,0 +1,49 @@
+/** An offset is a track's matched tempo minus its target, in BPM. */
+import type { Playlist } from '../../model/playlist';
+import type { Track } from '../../model/track';
+import { getSegmentBpm } from './playlistEdits';
+import { getShape, getTargetBpm, type TempoTarget } from './TempoTarget';
+import { getPlayDurationS } from './trackLayout';
+
+/** Returns the offset that `track` has when it starts at `startS`. */
+export function getOffsetBpm(
+  target: TempoTarget,
+  track: Track,
+  startS: number,
+): number {
+  const targetBpm =
+    getSegmentBpm(target, track) ??
+    getTargetBpm(target, startS + track.durationS / 2);
+  return track.matchedBpm - targetBpm;
+}
+
+/** Returns one offset for each of `tracks`. */
+export function listOffsetsBpm(target: TempoTarget, tracks: Track[]): number[] {
+  let startS = 0;
+  return tracks.map(track => {
+    const offsetBpm = getOffsetBpm(target, track, startS);
+    startS += getPlayDurationS(track);
+    return offsetBpm;
+  });
+}
+
+/** Returns the tolerance that the screen states for `playlist`. */
+export function getAppliedToleranceBpm({
+  tuning,
+  appliedToleranceBpm,
+}: Pick<Playlist, 'tuning' | 'appliedToleranceBpm'>): number {
+  return Math.max(tuning.toleranceBpm, appliedToleranceBpm ?? 0);
+}
+
+/** Returns the tracks that an edit of other tracks has shifted off the shape. */
+export function findOffCurveTracks(playlist: Playlist): Track[] {
+  if (!getShape(playlist)) {
+    return [];
+  }
+  const offsetsBpm = listOffsetsBpm(playlist, playlist.tracks);
+  const toleranceBpm = getAppliedToleranceBpm(playlist);
+  return playlist.tracks.filter(
+    (track, position) =>
+      !track.isPinned && Math.abs(offsetsBpm[position]) > toleranceBpm,
+  );
+}

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { Keyboard } from 'react-native';
+import { showToast } from '../../components/ToastHost';
+import type { Playlist } from '../../model/playlist';
+import type { Navigation } from '../../navigation/routes';
+import type { DraftRequest, DraftResult } from '../../stores/PlaylistEditor';
+import { useStores } from '../../stores/StoresContext';
+import { useAbortController } from '../../stores/useAbortController';
+
+/** Generates a draft and opens it. If it replaces a draft that has edits, a toast offers Undo. */
+export function useDraftGeneration(): UseMutationResult<
+  DraftResult,
+  Error,
+  Omit<DraftRequest, 'tuning'>
+> {
+  const navigation = useNavigation<Navigation>();
+  const { build, draft, playlistEditor } = useStores();
+  const { createSignal } = useAbortController();
+
+  function restoreDraft(playlist: Playlist): void {
+    draft.getState().editPlaylist(playlist);
+    navigation.navigate('PlaylistDetail', { playlistId: playlist.id });
+  }
+
+  return useMutation({
+    mutationFn: request =>
+      playlistEditor.generateDraft(
+        { ...request, tuning: build.getState().settings.tuning },
+        createSignal(),
+      ),
+    onMutate: () => Keyboard.dismiss(),
+    onSuccess({ playlistId, discardedDraft }) {
+      navigation.navigate('PlaylistDetail', { playlistId });
+      if (discardedDraft) {
+        showToast(`Replaced “${discardedDraft.title}”`, {
+          label: 'Undo',
+          onPress: () => restoreDraft(discardedDraft),
+        });
+      }
+    },
+  });
+}

@@ -1,0 +1,177 @@
+import { showToast } from '../../components/ToastHost';
+import {
+  describeFill,
+  describeRefill,
+  describeRegeneration,
+  describeReplacement,
+  describeSimilarTracks,
+  formatTracks,
+} from '../../domain/format/playlistEditText';
+import {
+  removeSongs,
+  type PlaylistEdit,
+} from '../../domain/playlist/PlaylistEdit';
+import {
+  canMoveTrack,
+  hasSameLayout,
+  moveTrack,
+} from '../../domain/playlist/playlistEdits';
+import { findOffCurveTracks } from '../../domain/playlist/tempoOffsets';
+import { findUnfilledSegmentRefs } from '../../domain/playlist/trackLayout';
+import { getErrorMessage } from '../../model/errors';
+import type { Playlist } from '../../model/playlist';
+import type { Track } from '../../model/track';
+import type { AppStores } from '../../stores/AppStores';
+import { showUndoToast } from './showUndoToast';
+
+/** An edit that waits for a response. */
+export type PendingEdit =
+  'regenerate' | 'fill' | 'swap' | 'moreLikeThis' | 'segmentBpm';
+
+export interface PlaylistEdits {
+  removeTrack(track: Track): void;
+  /** Returns false when the track stays where it was. */
+  moveTrack(fromPosition: number, toPosition: number): boolean;
+  swapTrack(track: Track): Promise<void>;
+  addSimilarTracks(track: Track): Promise<void>;
+  regenerateTracks(): Promise<void>;
+  fillPlaylist(): Promise<void>;
+  replaceSongs(songIds: string[]): Promise<void>;
+  changeSegmentBpm(segmentRefs: number[], bpm: number): Promise<void>;
+}
+
+/** Each edit ends in a toast that says what changed and offers Undo, or that gives the reason it failed. */
+export function createPlaylistEdits(
+  { playlistEditor: editor }: AppStores,
+  playlistId: string,
+  setPendingEdit: (edit: PendingEdit | null) => void,
+): PlaylistEdits {
+  async function runRequest(
+    name: PendingEdit,
+    request: Promise<PlaylistEdit>,
+    describeEdit: (edit: PlaylistEdit) => string,
+  ): Promise<void> {
+    setPendingEdit(name);
+    try {
+      const edit = await request;
+      showUndoToast(describeEdit(edit), () => editor.undoEdits([edit]));
+    } catch (error) {
+      showToast(getErrorMessage(error));
+    }
+    setPendingEdit(null);
+  }
+
+  /** Returns null after a failure. */
+  function runLocalEdit(
+    applyEdit: (playlist: Playlist) => Playlist,
+  ): PlaylistEdit | null {
+    try {
+      return editor.editPlaylist(playlistId, applyEdit);
+    } catch (error) {
+      showToast(getErrorMessage(error));
+      return null;
+    }
+  }
+
+  /** Shows `message` at once, and again with the result of the fill that a shape or a segment then needs. */
+  async function reportAndRefill(
+    message: string,
+    edit: PlaylistEdit,
+  ): Promise<void> {
+    const edits = [edit];
+    const controller = new AbortController();
+    function undoEdits(): void {
+      controller.abort();
+      editor.undoEdits(edits);
+    }
+
+    showUndoToast(message, undoEdits);
+    if (
+      !hasUnfilledSegment(edit.after) &&
+      findOffCurveTracks(edit.after).length === 0
+    ) {
+      return;
+    }
+    setPendingEdit('fill');
+    try {
+      const fill = await editor.fillPlaylist(playlistId, controller.signal);
+      edits.push(fill);
+      if (!hasSameLayout(fill.before, fill.after)) {
+        showUndoToast(describeRefill(message, fill), undoEdits);
+      }
+    } catch {
+      // An error toast would replace the Undo. PlaylistNotices offers the fill again.
+    }
+    setPendingEdit(null);
+  }
+
+  function changeSongs(
+    message: string,
+    applyEdit: (playlist: Playlist) => Playlist,
+  ): void {
+    const edit = runLocalEdit(applyEdit);
+    if (edit) {
+      reportAndRefill(message, edit);
+    }
+  }
+
+  return {
+    removeTrack: track =>
+      changeSongs(`Removed ${formatTracks([track])}`, playlist =>
+        removeSongs(playlist, [track.songId]),
+      ),
+
+    moveTrack(fromPosition, toPosition) {
+      if (
+        !canMoveTrack(editor.getPlaylist(playlistId), fromPosition, toPosition)
+      ) {
+        showToast('That section has another tempo');
+        return false;
+      }
+      const edit = runLocalEdit(playlist =>
+        moveTrack(playlist, fromPosition, toPosition),
+      );
+      if (edit && hasUnfilledSegment(edit.after)) {
+        const track = edit.before.tracks[fromPosition];
+        reportAndRefill(`Moved ${formatTracks([track])}`, edit);
+      }
+      return edit !== null;
+    },
+
+    swapTrack: ({ songId }) =>
+      runRequest('swap', editor.swapSong(playlistId, songId), edit =>
+        describeReplacement([songId], edit),
+      ),
+    addSimilarTracks: track =>
+      runRequest(
+        'moreLikeThis',
+        editor.addSimilarSongs(playlistId, track.songId),
+        edit => describeSimilarTracks(track, edit),
+      ),
+    regenerateTracks: () =>
+      runRequest(
+        'regenerate',
+        editor.regenerateTracks(
+          playlistId,
+          editor.getPlaylist(playlistId).tuning,
+        ),
+        describeRegeneration,
+      ),
+    fillPlaylist: () =>
+      runRequest('fill', editor.fillPlaylist(playlistId), describeFill),
+    replaceSongs: songIds =>
+      runRequest('fill', editor.replaceSongs(playlistId, songIds), edit =>
+        describeReplacement(songIds, edit),
+      ),
+    changeSegmentBpm: (segmentRefs, bpm) =>
+      runRequest(
+        'segmentBpm',
+        editor.changeSegmentBpm(playlistId, segmentRefs, bpm),
+        () => `Picked songs at ${bpm} BPM`,
+      ),
+  };
+}
+
+function hasUnfilledSegment(playlist: Playlist): boolean {
+  return findUnfilledSegmentRefs(playlist, playlist.tracks).length > 0;
+}

@@ -1,0 +1,66 @@
+import {
+  createGenerateRequest,
+  createReviseRequest,
+} from '../domain/playlist/generationRequests';
+import { getShortfallS } from '../domain/playlist/trackLayout';
+import type { PlaylistChange } from '../model/generation';
+import type { Playlist } from '../model/playlist';
+import type { GenerationApi } from '../services/api/GenerationApi';
+
+/** Sends the generation request for a playlist, and returns the playlist with the response applied. */
+export class PlaylistGenerator {
+  constructor(private readonly api: GenerationApi) {}
+
+  async generateTracks(
+    playlist: Playlist,
+    signal?: AbortSignal,
+  ): Promise<Playlist> {
+    const response = await this.api.generatePlaylist(
+      createGenerateRequest(playlist, playlist.tuning, createRandomSeed()),
+      signal,
+    );
+    const missingArtists = response.missingArtists.map(
+      ({ id, name, nearMisses }) => ({
+        id,
+        name,
+        nearMissSongIds: nearMisses.map(({ song }) => song.id),
+      }),
+    );
+    return { ...playlist, ...response, missingArtists };
+  }
+
+  async reviseTracks(
+    playlist: Playlist,
+    change: PlaylistChange,
+    signal?: AbortSignal,
+  ): Promise<Playlist> {
+    const response = await this.api.revisePlaylist(
+      createReviseRequest(
+        playlist,
+        change,
+        createRandomSeed(),
+        playlist.removedSongIds,
+      ),
+      signal,
+    );
+    // Other changes do not lengthen a playlist that the user shortened, so their shortfall is no shortage.
+    const isFilled =
+      change.type === 'fill' || getShortfallS(playlist, playlist.tracks) === 0;
+    const { shortfallS, blockedSongCount } = isFilled ? response : playlist;
+    return {
+      ...playlist,
+      tracks: response.tracks,
+      totalS: response.totalS,
+      shortfallS,
+      blockedSongCount,
+      appliedToleranceBpm: Math.max(
+        response.appliedToleranceBpm,
+        playlist.appliedToleranceBpm ?? 0,
+      ),
+    };
+  }
+}
+
+function createRandomSeed(): number {
+  return Math.floor(Math.random() * 2 ** 31);
+}
