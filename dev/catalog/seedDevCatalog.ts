@@ -1,6 +1,12 @@
 import { refreshArtists } from '../../server/catalog/artists/refreshArtists';
 import { saveSongs } from '../../server/catalog/saveSongs';
 import type { Database } from '../../server/database/Database';
+import {
+  deleteArtistGraph,
+  insertArtistCharts,
+  insertArtistNeighbours,
+} from '../../server/neighbours/neighbourRepository';
+import { createArtistGraph } from './createArtistGraph';
 import { DEV_SONGS } from './devSongs';
 
 /** Stores the dev songs if the database has no song. Returns whether it did. */
@@ -18,5 +24,9 @@ export async function seedDevCatalog(database: Database): Promise<boolean> {
     DEV_SONGS.map(song => ({ ...song, source: 'seed' })),
   );
   await refreshArtists(database);
+  const { neighbours, charts } = createArtistGraph(DEV_SONGS);
+  await deleteArtistGraph(database);
+  await insertArtistNeighbours(database, neighbours);
+  await insertArtistCharts(database, charts);
   return true;
 }

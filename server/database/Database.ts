@@ -4,6 +4,7 @@ import type { AuthTables } from '../auth/AuthTables';
 import type { CatalogTables } from '../catalog/CatalogTables';
 import type { ExportTables } from '../export/ExportTables';
 import type { RateLimitTables } from '../http/rateLimitRepository';
+import type { NeighbourTables } from '../neighbours/NeighbourTables';
 import type { SyncTables } from '../sync/SyncTables';
 import { createConnectionPool } from './createConnectionPool';
 
@@ -21,6 +22,7 @@ export interface Tables
     AuthTables,
     CatalogTables,
     ExportTables,
+    NeighbourTables,
     RateLimitTables,
     SyncTables {}
 

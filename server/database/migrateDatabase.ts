@@ -7,6 +7,7 @@ import * as audio from './migrations/004_audio';
 import * as sync from './migrations/005_sync';
 import * as streamingExport from './migrations/006_export';
 import * as songDetails from './migrations/007_song_details';
+import * as artistGraph from './migrations/008_artist_graph';
 
 /** Applied in key order. A released migration never changes; add a new one. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -17,6 +18,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '005_sync': sync,
   '006_export': streamingExport,
   '007_song_details': songDetails,
+  '008_artist_graph': artistGraph,
 };
 
 /** Applies the pending migrations in one transaction, under a lock that other instances wait for. */

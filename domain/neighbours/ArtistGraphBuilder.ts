@@ -1,0 +1,73 @@
+import { groupByKeys } from '../math/groupByKeys';
+import type {
+  ArtistChart,
+  ArtistFeatures,
+  ArtistNeighbours,
+  Neighbour,
+} from './ArtistGraph';
+import { LabelIndex } from './LabelIndex';
+import { rankArtists, type RankedArtist } from './rankArtists';
+import { selectNeighbours } from './selectNeighbours';
+
+const MAX_CHART_LENGTH = 2000;
+/** For an artist in this many lists, listening has half of MAX_LISTENING_SHARE. */
+const HALF_SHARE_LIST_COUNT = 5;
+const MAX_LISTENING_SHARE = 0.85;
+
+/** Derives the neighbours and the charts of a set of artists. */
+export class ArtistGraphBuilder {
+  /** The best known first. */
+  readonly artists: RankedArtist[];
+  private readonly labelIndex: LabelIndex;
+
+  constructor(artists: ArtistFeatures[]) {
+    this.artists = rankArtists(artists);
+    this.labelIndex = new LabelIndex(this.artists);
+  }
+
+  /** Blends the neighbours by label with `listeningNeighbours`, which count more the more lists they rest on. */
+  createNeighbours(
+    artist: RankedArtist,
+    listeningNeighbours: Neighbour[] = [],
+  ): ArtistNeighbours {
+    const { id, name, language, genres, listCount } = artist;
+    const listeningShare =
+      (MAX_LISTENING_SHARE * listCount) / (listCount + HALF_SHARE_LIST_COUNT);
+    const similarities = new Map(
+      listeningNeighbours.map(({ artistId, similarity }) => [
+        artistId,
+        listeningShare * similarity,
+      ]),
+    );
+    for (const { artistId, similarity } of this.labelIndex.findNeighbours(
+      artist,
+    )) {
+      similarities.set(
+        artistId,
+        (similarities.get(artistId) ?? 0) + (1 - listeningShare) * similarity,
+      );
+    }
+    const neighbours = selectNeighbours(
+      [...similarities].map(([artistId, similarity]) => ({
+        artistId,
+        similarity,
+      })),
+    );
+    return { artistId: id, name, language, genres, neighbours };
+  }
+
+  createCharts(): ArtistChart[] {
+    const artistsByLanguage = groupByKeys(this.artists, artist => [
+      artist.language,
+    ]);
+    return [...artistsByLanguage].flatMap(([language, languageArtists]) =>
+      [...groupByKeys(languageArtists, artist => artist.genres)].map(
+        ([genre, artists]) => ({
+          language,
+          genre,
+          artistIds: artists.slice(0, MAX_CHART_LENGTH).map(({ id }) => id),
+        }),
+      ),
+    );
+  }
+}

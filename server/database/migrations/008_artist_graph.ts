@@ -1,0 +1,29 @@
+import { sql, type Kysely } from 'kysely';
+
+export async function up(database: Kysely<unknown>): Promise<void> {
+  await sql`
+    CREATE TABLE listening_neighbours (
+      artist_id text COLLATE "C" PRIMARY KEY,
+      list_count integer NOT NULL,
+      neighbours json NOT NULL
+    );
+
+    CREATE TABLE artist_neighbours (
+      artist_id text COLLATE "C" PRIMARY KEY,
+      name text NOT NULL,
+      language text NOT NULL,
+      genres text[] NOT NULL,
+      neighbours json NOT NULL
+    );
+
+    CREATE TABLE artist_charts (
+      language text,
+      genre text,
+      artist_ids text[] NOT NULL,
+      PRIMARY KEY (language, genre)
+    );
+
+    CREATE INDEX songs_main_artist_idx ON songs ((artist_ids[1] COLLATE "C"), bpm)
+      WHERE is_playlist_eligible AND owner_id IS NULL;
+  `.execute(database);
+}
