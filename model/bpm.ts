@@ -4,6 +4,8 @@ import { songSchema } from './song';
 export const MAX_AUDIO_FILE_BYTES = 50 * 1024 * 1024;
 /** A compressed file can hold hours of audio, so its size does not bound the work of decoding it. */
 export const MAX_AUDIO_DURATION_S = 15 * 60;
+/** Nor does its duration, which allows any sample rate and channel count. This is stereo at 96 kHz. */
+export const MAX_AUDIO_SAMPLE_COUNT = MAX_AUDIO_DURATION_S * 2 * 96_000;
 
 /** The recording that `POST /bpm/identify` is calibrated for, sent as mono 16-bit WAV. */
 export const CLIP_DURATION_S = 10;
@@ -18,7 +20,11 @@ export const AUDIO_FILE_EXTENSIONS = [
   'ogg',
   'oga',
   'opus',
+  'webm',
+  'weba',
+  'mka',
   'wav',
+  'rf64',
   'aif',
   'aiff',
   'aifc',
@@ -28,8 +34,10 @@ export const AUDIO_TOO_LARGE_MESSAGE =
   'That file is over 50 MB. Choose a smaller one.';
 export const AUDIO_TOO_LONG_MESSAGE =
   'That song is over 15 minutes long. Choose a shorter one.';
+export const TOO_MANY_SAMPLES_MESSAGE =
+  'That file has too many channels or too high a sample rate for its length. Convert it to MP3.';
 export const UNSUPPORTED_AUDIO_MESSAGE =
-  "That isn't audio that Instep can read. Choose an MP3, M4A, FLAC, Ogg, Opus, WAV or AIFF file.";
+  "That isn't audio that Instep can read. Choose an MP3, M4A, FLAC, Ogg, Opus, WebM, WAV or AIFF file.";
 export const DAMAGED_AUDIO_MESSAGE =
   'That audio file is damaged or incomplete. Try another copy.';
 export const NO_STEADY_BEAT_MESSAGE = 'No steady beat found';

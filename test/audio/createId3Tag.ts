@@ -12,14 +12,17 @@ interface Id3Fields {
   artist?: string;
   genre?: string;
   cover?: Buffer;
+  /** Version 3 is valid only while each frame is under 128 bytes. */
+  version?: 3 | 4;
 }
 
-/** Returns an ID3v2.4 tag. */
+/** Returns an ID3v2 tag. */
 export function createId3Tag({
   title = 'Title',
   artist = 'Artist',
   genre = 'Rock',
   cover = COVER_PNG,
+  version = 4,
 }: Id3Fields = {}) {
   const frames = Buffer.concat([
     createFrame('TIT2', Buffer.from(UTF8_ENCODING + title)),
@@ -34,7 +37,8 @@ export function createId3Tag({
     ),
   ]);
   return Buffer.concat([
-    Buffer.from('ID3\x04\0\0'),
+    Buffer.from('ID3'),
+    Buffer.of(version, 0, 0),
     encodeSynchsafeInteger(frames.length),
     frames,
   ]);

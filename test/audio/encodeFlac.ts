@@ -17,21 +17,35 @@ export function encodeFlac(samples: Float32Array, sampleRateHz: number) {
       createFrame(frames.length, block.length, sampleRateHz, [subframe]),
     );
   }
-  return Buffer.concat([createHeader(sampleRateHz, 1), ...frames]);
+  return Buffer.concat([
+    createHeader(sampleRateHz, 1, samples.length),
+    ...frames,
+  ]);
 }
 
-/** Returns stereo silence at 44.1 kHz, in about 10 KB per minute. */
-export function createSilentFlac(durationS: number) {
-  const subframe = Buffer.of(CONSTANT_SUBFRAME, 0, 0);
-  const frames = Array.from(
-    { length: Math.round((durationS * 44_100) / BLOCK_SIZE) },
-    (_, index) => createFrame(index, BLOCK_SIZE, 44_100, [subframe, subframe]),
+/** With the default options, a minute takes about 10 KB. */
+export function createSilentFlac(
+  durationS: number,
+  { channelCount = 2, sampleRateHz = 44_100 } = {},
+) {
+  const subframes = Array(channelCount).fill(
+    Buffer.of(CONSTANT_SUBFRAME, 0, 0),
   );
-  return Buffer.concat([createHeader(44_100, 2), ...frames]);
+  const frames = Array.from(
+    { length: Math.round((durationS * sampleRateHz) / BLOCK_SIZE) },
+    (_, index) => createFrame(index, BLOCK_SIZE, sampleRateHz, subframes),
+  );
+  return Buffer.concat([
+    createHeader(sampleRateHz, channelCount, frames.length * BLOCK_SIZE),
+    ...frames,
+  ]);
 }
 
-/** The STREAMINFO block leaves the sample count unknown. */
-function createHeader(sampleRateHz: number, channelCount: number) {
+function createHeader(
+  sampleRateHz: number,
+  channelCount: number,
+  sampleCount: number,
+) {
   const streamInfo = Buffer.alloc(34);
   streamInfo.writeUInt16BE(BLOCK_SIZE, 0);
   streamInfo.writeUInt16BE(BLOCK_SIZE, 2);
@@ -39,6 +53,7 @@ function createHeader(sampleRateHz: number, channelCount: number) {
     (sampleRateHz << 12) | ((channelCount - 1) << 9) | (15 << 4),
     10,
   );
+  streamInfo.writeUInt32BE(sampleCount, 14);
   return Buffer.concat([
     Buffer.from('fLaC'),
     Buffer.of(0x80, 0, 0, streamInfo.length),

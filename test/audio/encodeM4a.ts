@@ -43,25 +43,6 @@ export function createSilentAacM4a(durationS: number, codec = 'mp4a') {
   );
 }
 
-/** Returns one second of silence in the sample table, and one fragment for each further second. */
-export function createFragmentedAacM4a(durationS: number) {
-  const packets = Array(43).fill(SILENT_AAC_PACKET);
-  const dataOffset = 64;
-  const trackFragment = createBox(
-    'traf',
-    createBox('tfhd', encodeUint32(0x10, 1, SILENT_AAC_PACKET.length)),
-    createBox('trun', encodeUint32(0x1, packets.length, dataOffset)),
-  );
-  const fragment = Buffer.concat([
-    createBox('moof', trackFragment),
-    createBox('mdat', ...packets),
-  ]);
-  return Buffer.concat([
-    createSilentAacM4a(1),
-    ...Array(durationS - 1).fill(fragment),
-  ]);
-}
-
 /** A 23-bit header with the escape flag, the samples, and the 3-bit end tag. */
 function createAlacPacket(samples: Float32Array) {
   const bytes = Buffer.concat([

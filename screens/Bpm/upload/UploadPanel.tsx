@@ -78,7 +78,7 @@ export function UploadPanel({
       <EmptyState
         illustration="file-music-outline"
         title="Measure your own song"
-        message={`MP3, M4A, FLAC, Ogg, Opus, WAV or AIFF, up to ${formatByteCount(MAX_AUDIO_FILE_BYTES)}. It isn't stored unless you keep it.`}
+        message={`MP3, M4A, FLAC, Ogg, Opus, WebM, WAV or AIFF, up to ${formatByteCount(MAX_AUDIO_FILE_BYTES)}. It isn't stored unless you keep it.`}
       />
     </ScrollPanel>
   );

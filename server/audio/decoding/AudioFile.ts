@@ -1,31 +1,48 @@
 import { readFile } from 'node:fs/promises';
 import { fileTypeFromBuffer, type FileTypeResult } from 'file-type';
+import { ADTS, BufferSource, Input, MP3, WAVE } from 'mediabunny';
 import { UNSUPPORTED_AUDIO_MESSAGE } from '../../../model/bpm';
 import { ApiError } from '../../../model/errors';
 
-/** Each format is named by its file extension: `aac` is ADTS and `ogg` is Vorbis. */
+/** Each format is named by its file extension: `aac` is ADTS. */
+const BYTE_STREAM_FORMATS = ['aac', 'aif', 'mp3', 'wav'] as const;
+export type ByteStreamFormat = (typeof BYTE_STREAM_FORMATS)[number];
 export type AudioFormat =
-  'aac' | 'aif' | 'flac' | 'm4a' | 'mp3' | 'ogg' | 'opus' | 'wav';
+  ByteStreamFormat | 'flac' | 'm4a' | 'ogg' | 'rf64' | 'webm';
 
-export interface AudioFile {
+export interface EncodedAudio {
   format: AudioFormat;
-  /** The content after any ID3v2 tags. */
   bytes: Buffer;
+}
+
+export interface AudioFile extends EncodedAudio {
+  /** The ID3v2 tags and padding that precede `bytes`. */
+  id3Bytes: Buffer;
+  /** True for an MP3 that starts inside a frame, which not every player recognises. */
+  isCutMp3: boolean;
 }
 
 const FORMAT_BY_DETECTED_TYPE: Partial<Record<string, AudioFormat>> = {
   '3gp': 'm4a',
-  aac: 'aac',
   aif: 'aif',
   flac: 'flac',
   m4a: 'm4a',
   m4b: 'm4a',
-  mp3: 'mp3',
+  mkv: 'webm',
+  mov: 'm4a',
   mp4: 'm4a',
   ogg: 'ogg',
-  opus: 'opus',
+  opus: 'ogg',
   wav: 'wav',
+  webm: 'webm',
 };
+
+/** Mediabunny finds the first frame of a cut stream, and knows RF64, which file-type does not. */
+const PROBED_FORMATS = [
+  { format: 'rf64', inputFormat: WAVE },
+  { format: 'mp3', inputFormat: MP3 },
+  { format: 'aac', inputFormat: ADTS },
+] as const;
 
 const ID3_HEADER_BYTES = 10;
 const ID3_FOOTER_FLAG = 0x10;
@@ -34,20 +51,44 @@ const ID3_FOOTER_FLAG = 0x10;
 export async function readAudioFile(filePath: string): Promise<AudioFile> {
   const content = await readFile(filePath);
   const bytes = skipId3Tags(content);
+  const id3Bytes = content.subarray(0, content.length - bytes.length);
   const detectedType = await fileTypeFromBuffer(bytes);
-  const hasId3Tag = bytes.length < content.length;
-  if (hasId3Tag && !detectedType) {
-    // An MP3 that was cut starts inside a frame. The decoder finds the next one.
-    return { format: 'mp3', bytes };
-  }
-  const format = detectedType && FORMAT_BY_DETECTED_TYPE[detectedType.ext];
+  const isTaggedStream = !detectedType && id3Bytes.includes('ID3');
+  const format =
+    FORMAT_BY_DETECTED_TYPE[detectedType?.ext ?? ''] ??
+    (await probeFormat(bytes, detectedType)) ??
+    (isTaggedStream ? 'mp3' : null);
   if (!format) {
     throw new ApiError(
       'unsupported_media',
       describeUnsupportedType(detectedType),
     );
   }
-  return { format, bytes };
+  const isCutMp3 = format === 'mp3' && detectedType?.ext !== 'mp3';
+  return { format, id3Bytes, bytes, isCutMp3 };
+}
+
+export function isByteStreamFormat(
+  format: AudioFormat,
+): format is ByteStreamFormat {
+  return BYTE_STREAM_FORMATS.some(other => other === format);
+}
+
+async function probeFormat(
+  bytes: Buffer,
+  detectedType: FileTypeResult | undefined,
+): Promise<AudioFormat | null> {
+  // A video can contain MP3 frames, with pictures between them.
+  if (detectedType?.mime.startsWith('video')) {
+    return null;
+  }
+  for (const { format, inputFormat } of PROBED_FORMATS) {
+    const source = new BufferSource(bytes);
+    if (await new Input({ source, formats: [inputFormat] }).canRead()) {
+      return format;
+    }
+  }
+  return null;
 }
 
 /** Names the format of a media file, because its extension can claim a supported one. */
@@ -58,18 +99,23 @@ function describeUnsupportedType(type: FileTypeResult | undefined): string {
 }
 
 /** Taggers prepend ID3v2 to any format, and some pad it beyond its declared size. */
-function skipId3Tags(bytes: Buffer): Buffer {
-  let offset = 0;
-  while (bytes.toString('latin1', offset, offset + 3) === 'ID3') {
-    const footerBytes =
-      bytes[offset + 5] & ID3_FOOTER_FLAG ? ID3_HEADER_BYTES : 0;
+function skipId3Tags(content: Buffer): Buffer {
+  let bytes = skipPadding(content);
+  while (bytes.toString('latin1', 0, 3) === 'ID3') {
+    const footerBytes = bytes[5] & ID3_FOOTER_FLAG ? ID3_HEADER_BYTES : 0;
     const bodyBytes = bytes
-      .subarray(offset + 6, offset + ID3_HEADER_BYTES)
+      .subarray(6, ID3_HEADER_BYTES)
       .reduce((size, sevenBits) => (size << 7) | sevenBits, 0);
-    offset += ID3_HEADER_BYTES + bodyBytes + footerBytes;
-    while (bytes[offset] === 0) {
-      offset++;
-    }
+    bytes = skipPadding(
+      bytes.subarray(ID3_HEADER_BYTES + bodyBytes + footerBytes),
+    );
   }
-  return bytes.subarray(offset);
+  return bytes;
+}
+
+/** Skips leading zeros, except the three that start the size of an MP4 file's first box. */
+function skipPadding(bytes: Buffer): Buffer {
+  const offset = bytes.findIndex(byte => byte !== 0);
+  const isMp4 = bytes.toString('latin1', offset + 1, offset + 5) === 'ftyp';
+  return bytes.subarray(Math.max(0, isMp4 ? offset - 3 : offset));
 }

@@ -11,19 +11,17 @@ import {
   concatenateSamples,
   mixChannels,
 } from '../../../domain/signal/samples';
-import type { AudioFile } from './AudioFile';
-import type { EncodedStream, PcmChunk } from './EncodedStream';
-import { openStream } from './openStream';
+import { isByteStreamFormat, type EncodedAudio } from './AudioFile';
+import { decodeByteStream } from './decodeByteStream';
+import { decodeContainer } from './decodeContainer';
+import { validateSampleCount, validateSampleRate } from './decodingLimits';
+import type { PcmChunk } from './PcmChunk';
 
-const MIN_SAMPLE_RATE_HZ = 7000;
-const MAX_SAMPLE_RATE_HZ = 384_000;
-/** After a corrupt frame, a decoder may buffer the rest of the file without returning samples. */
-const MAX_EMPTY_BLOCK_COUNT = 500;
 /** With a silent right channel, the mix has 0.25 of the left one's power. Less needs opposite phase. */
 const MIN_MIX_POWER_RATIO = 0.2;
 
 /** Returns the whole file as mono samples at ANALYSIS_SAMPLE_RATE_HZ. */
-export async function decodeTrack(file: AudioFile): Promise<Float32Array> {
+export async function decodeTrack(file: EncodedAudio): Promise<Float32Array> {
   const { chunks, isComplete } = await decodeMonoChunks(
     file,
     MAX_AUDIO_DURATION_S,
@@ -36,7 +34,7 @@ export async function decodeTrack(file: AudioFile): Promise<Float32Array> {
 
 /** Returns at most the first `durationS` as mono samples at ANALYSIS_SAMPLE_RATE_HZ. */
 export async function decodeClip(
-  file: AudioFile,
+  file: EncodedAudio,
   durationS: number,
 ): Promise<Float32Array> {
   const { chunks } = await decodeMonoChunks(file, durationS);
@@ -46,19 +44,31 @@ export async function decodeClip(
   );
 }
 
-/** Yields at least one chunk, all at one sample rate, or throws `unsupported_media`. */
-export async function* decodeChunks(file: AudioFile): AsyncGenerator<PcmChunk> {
+/**
+ * Yields at least one chunk, all at one sample rate, or throws `unsupported_media`. Throws
+ * `payload_too_large` after MAX_AUDIO_SAMPLE_COUNT samples.
+ */
+export async function* decodeChunks({
+  format,
+  bytes,
+}: EncodedAudio): AsyncGenerator<PcmChunk> {
+  const chunks = isByteStreamFormat(format)
+    ? decodeByteStream(format, bytes)
+    : decodeContainer(bytes);
   try {
     let firstRateHz: number | undefined;
-    for (const chunk of decodeBlocks(await openStream(file))) {
-      if (chunk.channelData[0]?.length) {
-        firstRateHz ??= chunk.sampleRate;
-        validateSampleRate(chunk.sampleRate, firstRateHz);
-        yield chunk;
+    let sampleCount = 0;
+    for await (const { channelData, sampleRate } of chunks) {
+      if (channelData[0]?.length) {
+        firstRateHz ??= sampleRate;
+        validateSampleRate(sampleRate, firstRateHz);
+        sampleCount += channelData.length * channelData[0].length;
+        validateSampleCount(sampleCount);
+        yield { channelData, sampleRate };
       }
     }
     if (firstRateHz === undefined) {
-      throw new Error(`${file.format} stream has no samples`);
+      throw new Error(`${format} stream has no samples`);
     }
   } catch (error) {
     if (error instanceof ApiError) {
@@ -71,23 +81,29 @@ export async function* decodeChunks(file: AudioFile): AsyncGenerator<PcmChunk> {
 }
 
 async function decodeMonoChunks(
-  file: AudioFile,
+  file: EncodedAudio,
   maxDurationS: number,
 ): Promise<{ chunks: Float32Array[]; isComplete: boolean }> {
   const chunks: Float32Array[] = [];
   let resampler: Resampler | undefined;
   let sampleCount = 0;
-  for await (const { channelData, sampleRate } of decodeChunks(file)) {
-    resampler ??= new Resampler(sampleRate, ANALYSIS_SAMPLE_RATE_HZ);
-    chunks.push(
-      zeroNonFiniteSamples(resampler.resampleChunk(convertToMono(channelData))),
-    );
-    sampleCount += channelData[0].length;
-    if (sampleCount > maxDurationS * sampleRate) {
-      return { chunks, isComplete: false };
+  try {
+    for await (const { channelData, sampleRate } of decodeChunks(file)) {
+      resampler ??= new Resampler(sampleRate, ANALYSIS_SAMPLE_RATE_HZ);
+      chunks.push(
+        zeroNonFiniteSamples(
+          resampler.resampleChunk(convertToMono(channelData)),
+        ),
+      );
+      sampleCount += channelData[0].length;
+      if (sampleCount > maxDurationS * sampleRate) {
+        return { chunks, isComplete: false };
+      }
     }
+    return { chunks, isComplete: true };
+  } finally {
+    resampler?.dispose();
   }
-  return { chunks, isComplete: true };
 }
 
 /** Returns the left channel of stereo whose channels cancel each other, and otherwise the mix. */
@@ -98,42 +114,6 @@ function convertToMono(channels: Float32Array[]): Float32Array {
     calculateMeanPower(mix) <
       calculateMeanPower(channels[0]) * MIN_MIX_POWER_RATIO;
   return isOutOfPhase ? channels[0] : mix;
-}
-
-function* decodeBlocks({
-  decoder,
-  blocks,
-}: EncodedStream): Generator<PcmChunk> {
-  try {
-    let emptyBlockCount = 0;
-    for (const block of blocks) {
-      const chunk = decoder.decode(block);
-      emptyBlockCount = chunk.channelData[0]?.length ? 0 : emptyBlockCount + 1;
-      if (emptyBlockCount > MAX_EMPTY_BLOCK_COUNT) {
-        throw new Error(
-          `${emptyBlockCount} consecutive blocks have no samples`,
-        );
-      }
-      yield chunk;
-    }
-    if (decoder.flush) {
-      yield decoder.flush();
-    }
-  } finally {
-    decoder.free();
-  }
-}
-
-function validateSampleRate(rateHz: number, firstRateHz: number): void {
-  if (
-    rateHz !== firstRateHz ||
-    rateHz < MIN_SAMPLE_RATE_HZ ||
-    rateHz > MAX_SAMPLE_RATE_HZ
-  ) {
-    throw new RangeError(
-      `sample rate must be constant and in range, received ${rateHz} after ${firstRateHz}`,
-    );
-  }
 }
 
 /** A floating-point file can contain NaN, which would propagate through every sum. */

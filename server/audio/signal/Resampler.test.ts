@@ -17,6 +17,25 @@ function measureErrorPower(actual: Float32Array, expected: Float32Array) {
   );
 }
 
+function listFrequenciesHz(startHz: number, endHz: number) {
+  return Array.from(
+    { length: (endHz - startHz) / 100 },
+    (_, index) => startHz + 100 * index,
+  );
+}
+
+/** Omits the first 100 samples, because the abrupt start of a tone contains every frequency. */
+function measureGainDb(frequencyHz: number, rateHz: number) {
+  const input = createSine(frequencyHz, rateHz);
+  const output = new Resampler(rateHz, 11_025).resampleChunk(input);
+  return (
+    10 *
+    Math.log10(
+      calculateMeanPower(output.subarray(100)) / calculateMeanPower(input),
+    )
+  );
+}
+
 describe('Resampler', () => {
   it.each([8000, 11_025, 16_000, 22_050, 44_100, 48_000, 96_000])(
     'preserves the phase and level of a tone at %i Hz',
@@ -31,14 +50,25 @@ describe('Resampler', () => {
     },
   );
 
-  it.each([44_100, 48_000])(
-    'removes a tone above the output Nyquist frequency at %i Hz',
+  it.each([16_000, 22_050, 44_100, 48_000, 96_000])(
+    'attenuates the whole stop band by 60 dB at %i Hz',
     rateHz => {
-      const output = new Resampler(rateHz, 11_025).resampleChunk(
-        createSine(12_000, rateHz),
+      const gainsDb = listFrequenciesHz(5600, rateHz / 2).map(frequencyHz =>
+        measureGainDb(frequencyHz, rateHz),
       );
 
-      expect(calculateMeanPower(output)).toBeLessThan(1e-3);
+      expect(Math.max(...gainsDb)).toBeLessThan(-60);
+    },
+  );
+
+  it.each([16_000, 44_100, 48_000])(
+    'attenuates the pass band by less than 1 dB at %i Hz',
+    rateHz => {
+      const gainsDb = listFrequenciesHz(100, 4300).map(frequencyHz =>
+        measureGainDb(frequencyHz, rateHz),
+      );
+
+      expect(Math.min(...gainsDb)).toBeGreaterThan(-1);
     },
   );
 

@@ -1,11 +1,7 @@
 import { NO_STEADY_BEAT_MESSAGE } from '../../../model/bpm';
 import { ApiError } from '../../../model/errors';
 import type { MediaFile } from '../../media/MediaStore';
-import {
-  readAudioFile,
-  type AudioFile,
-  type AudioFormat,
-} from '../decoding/AudioFile';
+import { readAudioFile, type AudioFile } from '../decoding/AudioFile';
 import { decodeTrack } from '../decoding/decodeAudio';
 import {
   createFingerprint,
@@ -23,8 +19,6 @@ import { correctTempo, createSongTempo, type SongTempo } from './SongTempo';
 
 const PREVIEW_DURATION_S = 30;
 const PREVIEW_FADE_S = 0.3;
-/** Every player decodes these, unless an M4A file holds Apple Lossless. */
-const PLAYABLE_FORMATS: AudioFormat[] = ['mp3', 'm4a'];
 
 export interface SongRequest {
   filePath: string;
@@ -62,7 +56,7 @@ export async function prepareSong({
   );
   const endS = Math.min(durationS, startS + PREVIEW_DURATION_S);
   const tempo = determineTempo(samples, startS, bpm);
-  const tags = await readTags(filePath, file.format);
+  const tags = await readTags(file);
   return {
     tags,
     tempo,
@@ -101,12 +95,21 @@ function determineTempo(
   return measuredTempo;
 }
 
+function isPlayableEverywhere(
+  { format, isCutMp3 }: AudioFile,
+  { isAac, hasVideo }: Tags,
+): boolean {
+  return (
+    (format === 'mp3' && !isCutMp3) || (format === 'm4a' && isAac && !hasVideo)
+  );
+}
+
 async function createFullLengthFile(
   file: AudioFile,
-  { isLossless, hasVideo }: Tags,
+  tags: Tags,
   durationS: number,
 ): Promise<MediaFile> {
-  if (PLAYABLE_FORMATS.includes(file.format) && !isLossless && !hasVideo) {
+  if (isPlayableEverywhere(file, tags)) {
     return { name: `audio.${file.format}`, bytes: file.bytes };
   }
   return {

@@ -1,12 +1,12 @@
-import { readFile } from 'node:fs/promises';
 import { fileTypeFromBuffer } from 'file-type';
 import {
   parseBuffer,
   selectCover,
+  type IAudioMetadata,
   type ICommonTagsResult,
 } from 'music-metadata';
 import type { MediaFile } from '../../media/MediaStore';
-import type { AudioFormat } from '../decoding/AudioFile';
+import type { AudioFile } from '../decoding/AudioFile';
 
 const COVER_EXTENSIONS = ['jpg', 'png', 'webp'];
 /** A cover is served at its original size, also in list rows. */
@@ -19,19 +19,25 @@ export interface Tags {
   genres: string[];
   isrc: string | null;
   cover: MediaFile | null;
-  isLossless: boolean;
+  isAac: boolean;
   hasVideo: boolean;
 }
 
-/** Unreadable tags count as absent, because the decoder decides whether a file is valid. */
-export async function readTags(
-  filePath: string,
-  format: AudioFormat,
-): Promise<Tags> {
-  const metadata = await parseBuffer(await readFile(filePath), {
-    path: `audio.${format}`,
-  }).catch(() => null);
-  const tags: Partial<ICommonTagsResult> = metadata?.common ?? {};
+/** An ID3v2 tag before the audio overrides the tags within it. */
+export async function readTags({
+  format,
+  id3Bytes,
+  bytes,
+}: AudioFile): Promise<Tags> {
+  const metadata = await parseMetadata(
+    bytes,
+    format === 'rf64' ? 'wav' : format,
+  );
+  const id3Metadata = await parseMetadata(id3Bytes, 'mp3');
+  const tags: Partial<ICommonTagsResult> = {
+    ...metadata?.common,
+    ...id3Metadata?.common,
+  };
   const {
     title = '',
     artist = '',
@@ -49,9 +55,22 @@ export async function readTags(
         .map(code => code.replaceAll('-', '').toUpperCase())
         .find(code => ISRC_PATTERN.test(code)) ?? null,
     cover: picture && (await createCoverFile(picture.data)),
-    isLossless: metadata?.format.lossless ?? false,
+    isAac: metadata?.format.codec?.includes('AAC') ?? false,
     hasVideo: metadata?.format.hasVideo ?? false,
   };
+}
+
+/** Unreadable tags count as absent, because the decoder decides whether a file is valid. */
+function parseMetadata(
+  bytes: Buffer,
+  extension: string,
+): Promise<IAudioMetadata | null> {
+  // The default separator, a slash, would split "AC/DC".
+  return parseBuffer(
+    bytes,
+    { path: `audio.${extension}` },
+    { id3v23Separator: ' / ' },
+  ).catch(() => null);
 }
 
 /** The type comes from the content, so that a tag cannot make the server send HTML or SVG. */
