@@ -4,9 +4,10 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import type { AppServices } from '../services/AppServices';
 import { ServicesContext } from '../services/ServicesContext';
-import type { AppStores } from '../stores/AppStores';
+import type { ScopeStore } from '../stores/scope/scopeStore';
 import { StoresContext } from '../stores/StoresContext';
 import { AppThemeProvider } from './AppThemeProvider';
 import { ErrorBoundary } from './ErrorBoundary';
@@ -14,18 +15,19 @@ import { ToastHost } from './ToastHost';
 
 interface AppProvidersProps extends PropsWithChildren {
   services: AppServices;
-  stores: AppStores;
+  scope: ScopeStore;
 }
 
-/** Everything that a screen needs except navigation and gestures. */
+/** Everything that a screen needs except navigation and gestures. A new scope remounts all of it. */
 export function AppProviders({
   services,
-  stores,
+  scope,
   children,
 }: AppProvidersProps): ReactElement {
+  const { index, stores } = useStore(scope);
   return (
     <ServicesContext value={services}>
-      <StoresContext value={stores}>
+      <StoresContext key={index} value={stores}>
         <QueryClientProvider client={stores.queryClient}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <AppThemeProvider>

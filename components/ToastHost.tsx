@@ -38,8 +38,16 @@ export function hideToast(): void {
 /** Renders toasts above the tab bar, the mini player and the screen's footer. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const { session, sync } = useStores();
+  const hasDeletionNotice = useStore(session, state => state.hasDeletionNotice);
+  useEffect(() => {
+    if (hasDeletionNotice) {
+      showToast('Your account was deleted');
+      session.getState().dismissDeletionNotice();
+    }
+  }, [hasDeletionNotice, session]);
   const storageFailureCount = useStore(
-    useStores().sync,
+    sync,
     state => state.storageFailureCount,
   );
   useEffect(() => {

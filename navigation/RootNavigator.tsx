@@ -2,6 +2,7 @@ import {
   DefaultTheme,
   NavigationContainer,
   useNavigationContainerRef,
+  type InitialState,
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import {
@@ -43,11 +44,16 @@ const DOCUMENT_TITLE_OPTIONS = {
 };
 
 interface RootNavigatorProps {
+  /** Replaces the screen that the launch link or the browser's URL selects. */
+  initialState?: InitialState;
   onReady?(navigation: RootNavigation): void;
 }
 
 /** With `getComponent` and Metro's inline requires, the phone loads a screen when it first opens. */
-export function RootNavigator({ onReady }: RootNavigatorProps): ReactElement {
+export function RootNavigator({
+  initialState,
+  onReady,
+}: RootNavigatorProps): ReactElement {
   const { api } = useServices();
   const theme = useTheme();
   const navigation = useNavigationContainerRef<StackParams>();
@@ -55,6 +61,7 @@ export function RootNavigator({ onReady }: RootNavigatorProps): ReactElement {
   return (
     <NavigationContainer
       ref={navigation}
+      initialState={initialState}
       linking={linking}
       theme={createNavigationTheme(theme)}
       documentTitle={DOCUMENT_TITLE_OPTIONS}

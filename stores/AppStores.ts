@@ -18,24 +18,40 @@ import { createSessionStore, type SessionStore } from './sessionStore';
 import { createSyncedStores, type SyncedStores } from './sync/SyncedStores';
 import { createTasteStore, type TasteStore } from './taste/tasteStore';
 
-export interface AppStores extends BpmStores, SyncedStores {
-  activityImport: ActivityImportStore;
+/** These stores last as long as the process, and hold no account's content. */
+interface DeviceStores {
   appearance: AppearanceStore;
+  session: SessionStore;
+}
+
+/** These stores last for one AccountScope. */
+interface ScopedStores extends BpmStores, SyncedStores {
+  activityImport: ActivityImportStore;
   build: BuildStore;
   draft: DraftStore;
   golf: GolfStore;
   playlistEditor: PlaylistEditor;
   player: Player;
   queryClient: QueryClient;
-  session: SessionStore;
   streamingExport: ExportStore;
   taste: TasteStore;
 }
 
-export function createAppStores(services: AppServices): AppStores {
-  const session = createSessionStore(services);
+export type AppStores = DeviceStores & ScopedStores;
+
+export function createDeviceStores(services: AppServices): DeviceStores {
+  return {
+    appearance: createAppearanceStore(services.keyValueStore),
+    session: createSessionStore(services),
+  };
+}
+
+export function createScopedStores(
+  services: AppServices,
+  { session }: DeviceStores,
+): ScopedStores {
   const syncedStores = createSyncedStores(services, session);
-  const build = createBuildStore(services.keyValueStore, session);
+  const build = createBuildStore(services.keyValueStore);
   const draft = createDraftStore(services.keyValueStore, session);
   const player = createPlayer(services);
   followPlaylistEdits(player.listen, {
@@ -51,7 +67,6 @@ export function createAppStores(services: AppServices): AppStores {
       ...syncedStores,
       build,
     }),
-    appearance: createAppearanceStore(services.keyValueStore),
     player,
     build,
     draft,
@@ -62,7 +77,6 @@ export function createAppStores(services: AppServices): AppStores {
       syncedStores.shelf,
     ),
     queryClient,
-    session,
     streamingExport: createExportStore(services, {
       profile: syncedStores.profile,
       queryClient,

@@ -9,7 +9,6 @@ import { modeSchema, type PlaylistTarget } from '../model/playlist';
 import { shapeSchema, targetBpmSchema } from '../model/tempo';
 import { DEFAULT_TUNING, MAX_SEED_COUNT, tuningSchema } from '../model/tuning';
 import type { KeyValueStore } from '../services/KeyValueStore';
-import { subscribeToAccountExit, type SessionStore } from './sessionStore';
 import { StoredValue } from './StoredValue';
 
 const buildSettingsSchema = z.object({
@@ -49,16 +48,13 @@ export interface BuildState {
 
 export type BuildStore = StoreApi<BuildState>;
 
-export function createBuildStore(
-  keyValueStore: KeyValueStore,
-  session: SessionStore,
-): BuildStore {
+export function createBuildStore(keyValueStore: KeyValueStore): BuildStore {
   const storedSettings = new StoredValue(
     keyValueStore,
     'build',
     buildSettingsSchema,
   );
-  const store = createStore<BuildState>((set, get) => ({
+  return createStore<BuildState>((set, get) => ({
     settings: storedSettings.readValue() ?? DEFAULT_SETTINGS,
     target: null,
 
@@ -79,9 +75,4 @@ export function createBuildStore(
       return true;
     },
   }));
-  // The tuning can refer to the account's private songs.
-  subscribeToAccountExit(session, () =>
-    store.getState().updateSettings({ tuning: DEFAULT_TUNING }),
-  );
-  return store;
 }

@@ -1,6 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import type { NetworkMonitor } from '../services/NetworkMonitor';
-import type { SessionStore } from './sessionStore';
+import { selectIsSignedIn, type SessionStore } from './sessionStore';
 
 const STALE_TIME_MS = 60_000;
 
@@ -29,9 +29,9 @@ export function createQueryClient(
       });
     }
   });
-  // Results can contain the user's private songs.
+  // After a sign-in, results include the user's private songs.
   session.subscribe((state, previousState) => {
-    if (state.user !== previousState.user) {
+    if (selectIsSignedIn(state) && !selectIsSignedIn(previousState)) {
       queryClient.resetQueries();
     }
   });

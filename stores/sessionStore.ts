@@ -4,6 +4,7 @@ import type { PendingIdentity, VerifyRequest } from '../model/auth';
 import { userSchema, type User } from '../model/user';
 import type { AppServices } from '../services/AppServices';
 import { removeKeysWithPrefix } from '../services/KeyValueStore';
+import { removeScopedKeys } from './scope/removeScopedKeys';
 import { getAccountKeyPrefix, StoredValue } from './StoredValue';
 
 const storedSessionSchema = z.object({
@@ -18,6 +19,8 @@ const STORAGE_KEY = 'session';
 const SIGNED_OUT: StoredSession = { user: null, isExpired: false };
 
 export interface SessionState extends StoredSession {
+  /** True from the account's deletion, on any device, until the user has been told. */
+  hasDeletionNotice: boolean;
   requestCode(email: string): Promise<void>;
   signInWithCode(request: VerifyRequest): Promise<void>;
   /** Resolves to a PendingIdentity when the user must also enter an emailed code, and otherwise to null. */
@@ -27,6 +30,7 @@ export interface SessionState extends StoredSession {
   ): Promise<PendingIdentity | null>;
   signOut(): Promise<void>;
   deleteAccount(): Promise<void>;
+  dismissDeletionNotice(): void;
 }
 
 export type SessionStore = StoreApi<SessionState>;
@@ -35,16 +39,26 @@ export function selectIsSignedIn({ user, isExpired }: SessionState): boolean {
   return user !== null && !isExpired;
 }
 
-/** Calls `listener` when the user signs out, is deleted or is replaced by another user. */
+/**
+ * Calls `listener` when the user signs out, is deleted or is replaced by another user. A scoped store
+ * needs this only to release a resource, such as a request, a file or the audio output.
+ */
 export function subscribeToAccountExit(
   session: SessionStore,
   listener: () => void,
 ): void {
-  session.subscribe(({ user }, { user: previousUser }) => {
-    if (previousUser && previousUser.id !== user?.id) {
+  session.subscribe((state, previousState) => {
+    if (isAccountExit(previousState, state)) {
       listener();
     }
   });
+}
+
+export function isAccountExit(
+  previous: StoredSession,
+  next: StoredSession,
+): boolean {
+  return previous.user !== null && previous.user.id !== next.user?.id;
 }
 
 export function createSessionStore({
@@ -57,8 +71,9 @@ export function createSessionStore({
     STORAGE_KEY,
     storedSessionSchema,
   );
-  const store = createStore<SessionState>(() => ({
+  const store: SessionStore = createStore<SessionState>(() => ({
     ...SIGNED_OUT,
+    hasDeletionNotice: false,
 
     requestCode: email => api.auth.requestCode(email),
 
@@ -86,14 +101,18 @@ export function createSessionStore({
     },
 
     async signOut() {
+      // Started first, so that the next scope sends no request with this account's token.
+      const tokenRemoval = api.auth.signOut();
       saveSession(SIGNED_OUT);
-      await api.auth.signOut();
+      await tokenRemoval;
     },
 
     async deleteAccount() {
       await api.auth.deleteAccount();
       eraseAccountData();
     },
+
+    dismissDeletionNotice: () => store.setState({ hasDeletionNotice: false }),
   }));
 
   function loadSession(): void {
@@ -101,12 +120,23 @@ export function createSessionStore({
     if (session.user && !session.isExpired) {
       api.auth.resumeSession(session.user.id);
     }
-    store.setState(session);
+    publishSession(session);
   }
 
   function saveSession(session: StoredSession): void {
-    store.setState(session);
+    if (isAccountExit(store.getState(), session)) {
+      removeScopedKeys(keyValueStore);
+    }
+    publishSession(session);
     storedSession.writeValue(session);
+  }
+
+  /** Publishes a change of user as a sign-out and a sign-in, so that no scope sees two users. */
+  function publishSession(session: StoredSession): void {
+    if (isAccountExit(store.getState(), session)) {
+      store.setState(SIGNED_OUT);
+    }
+    store.setState(session);
   }
 
   function saveUser(user: User): void {
@@ -119,6 +149,7 @@ export function createSessionStore({
     saveSession(SIGNED_OUT);
     if (user) {
       removeKeysWithPrefix(keyValueStore, getAccountKeyPrefix(user.id));
+      store.setState({ hasDeletionNotice: true });
     }
   }
 

@@ -8,7 +8,7 @@ import { addFakeSensors } from './addFakeSensors';
 export function addSensorMenuItem(services: AppServices): AppServices {
   const storedChoice = new StoredValue(
     services.keyValueStore,
-    'dev/hasFakeSensors',
+    'device/hasFakeSensors',
     z.boolean(),
   );
   const hasFakeSensors = storedChoice.readValue() ?? false;

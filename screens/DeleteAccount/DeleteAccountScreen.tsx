@@ -6,7 +6,6 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { TextField } from '../../components/TextField';
-import { showToast } from '../../components/ToastHost';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
 import { Body, Title } from '../../theme/text';
@@ -24,10 +23,6 @@ export function DeleteAccountScreen({
   const [text, setText] = useState('');
   const deletion = useMutation({
     mutationFn: session.getState().deleteAccount,
-    onSuccess() {
-      navigation.popToTop();
-      showToast('Your account was deleted');
-    },
   });
 
   async function deleteAccount(): Promise<void> {

@@ -2,7 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { AppProviders } from '../../components/AppProviders';
 import type { RootNavigation } from '../../navigation/routes';
 import type { AppServices } from '../../services/AppServices';
-import { createAppStores } from '../../stores/AppStores';
+import { createScopeStore } from '../../stores/scope/scopeStore';
 import { handleControlKey } from '../handleControlKey';
 import '../index.css';
 import { LinkPage } from './LinkPage';
@@ -10,7 +10,7 @@ import { LinkPage } from './LinkPage';
 /** Renders /s/:shareId without the navigator and the other screens, which load when the visitor asks for one. */
 export function renderLinkPage(services: AppServices): void {
   const root = createRoot(document.getElementById('root')!);
-  const stores = createAppStores(services);
+  const scope = createScopeStore(services);
   const shareId = decodeURIComponent(window.location.pathname.split('/')[2]);
 
   async function openApp(
@@ -19,13 +19,13 @@ export function renderLinkPage(services: AppServices): void {
     const { App } = await import('../../App');
     // With the same stores, playback continues.
     root.render(
-      <App services={services} existingStores={stores} onReady={onReady} />,
+      <App services={services} existingScope={scope} onReady={onReady} />,
     );
   }
 
   document.addEventListener('keydown', handleControlKey);
   root.render(
-    <AppProviders services={services} stores={stores}>
+    <AppProviders services={services} scope={scope}>
       <LinkPage shareId={shareId} openApp={openApp} />
     </AppProviders>,
   );

@@ -1,0 +1,50 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { AppServices } from '../../services/AppServices';
+import {
+  createDeviceStores,
+  createScopedStores,
+  type AppStores,
+} from '../AppStores';
+import { isAccountExit } from '../sessionStore';
+import { bindServices } from './bindServices';
+
+/**
+ * The lifetime of all state that belongs to one user of the device. It continues when a guest signs
+ * in or a sign-in expires, and ends when the account signs out, is deleted or is replaced.
+ */
+export interface AccountScope {
+  /** The number of scopes that have ended since launch. It is the React key of the whole UI. */
+  index: number;
+  stores: AppStores;
+}
+
+export type ScopeStore = StoreApi<AccountScope>;
+
+/** Holds the current scope. The stores of a scope that ends are discarded, so none needs a reset. */
+export function createScopeStore(services: AppServices): ScopeStore {
+  const deviceStores = createDeviceStores(services);
+  let controller = new AbortController();
+  const store = createStore(() => createScope(0));
+
+  function createScope(index: number): AccountScope {
+    // Each scope has its own copy of the session, which stays signed out once the scope has ended.
+    const session = createStore(deviceStores.session.getState);
+    const baseStores = { ...deviceStores, session };
+    const scopedStores = createScopedStores(
+      bindServices(services, controller.signal),
+      baseStores,
+    );
+    return { index, stores: { ...baseStores, ...scopedStores } };
+  }
+
+  deviceStores.session.subscribe((state, previousState) => {
+    const { index, stores } = store.getState();
+    stores.session.setState(state);
+    if (isAccountExit(previousState, state)) {
+      controller.abort();
+      controller = new AbortController();
+      store.setState(createScope(index + 1));
+    }
+  });
+  return store;
+}
