@@ -7,6 +7,7 @@ import {
   type PlayableMedia,
 } from '../../domain/playback/audioSource';
 import { hasErrorCode, NEEDS_CONNECTION_MESSAGE } from '../../model/errors';
+import type { RecordingRequest } from '../../stores/player/loadRecording';
 import { useIsSongPlaying } from '../../stores/player/useIsSongPlaying';
 import { useStores } from '../../stores/StoresContext';
 import { Centered } from '../../theme/layout';
@@ -45,12 +46,12 @@ export function PreviewButton({
     return cover;
   }
 
-  function togglePreview(url: string): void {
+  function togglePreview(request: RecordingRequest): void {
     if (isPlaying) {
       preview.getState().stopSound();
       listen.getState().pausePlayback();
     } else {
-      preview.getState().playPreview(songId, url).catch(showPreviewError);
+      preview.getState().playPreview(request).catch(showPreviewError);
     }
   }
 
@@ -58,7 +59,7 @@ export function PreviewButton({
     <TouchTarget
       aria-label={`${isPlaying ? 'Pause' : 'Preview'} ${song.title}`}
       aria-busy={isLoading}
-      onPress={() => togglePreview(source.url)}
+      onPress={() => togglePreview({ songId, source })}
     >
       {cover}
       <Centered style={StyleSheet.absoluteFill}>

@@ -1,3 +1,4 @@
+import { NO_SONG_BEATS } from '../../model/beats';
 import { MAX_UPLOAD_COUNT, UPLOAD_QUOTA_BYTES } from '../../model/upload';
 import type { BpmApi } from '../../services/api/BpmApi';
 import type { UploadApi } from '../../services/api/UploadApi';
@@ -7,6 +8,11 @@ export function createFakeBpmApi(backend: FakeBackend): BpmApi {
   return {
     analyzeTrack: () => rejectRequest(backend),
     identifyClip: () => rejectRequest(backend),
+    /** The dev songs are synthesized on an even grid, and none is measured. */
+    async getBeats() {
+      backend.beginRequest();
+      return NO_SONG_BEATS;
+    },
   };
 }
 

@@ -5,8 +5,8 @@ import {
   getBeatIntervalS,
   getBeatTimeS,
   type BeatGrid,
-  type ItemPlan,
-} from './planItem';
+} from './BeatGrid';
+import type { ItemPlan } from './planItem';
 import type { Tone } from './Tone';
 
 /** The cues rise through C5, G5 and C6, and the click lies above them. */
@@ -68,7 +68,7 @@ function listCues(
     (pauseS + swingDurationS) / (getBeatIntervalS(grid) * grid.songBeatStride),
   );
   return listBeatTimesS(grid, songBeatCount * grid.songBeatStride, {
-    startS: Math.max(range.startS, grid.firstBeatS + swingDurationS),
+    startS: Math.max(range.startS, grid.beatTimesS[0] + swingDurationS),
     endS: range.endS + swingDurationS,
   }).flatMap(impactS => [
     { ...TONE_SOUNDS.takeaway, timeS: impactS - swingDurationS },

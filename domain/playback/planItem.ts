@@ -1,17 +1,19 @@
+import type { Beats } from '../../model/beats';
+import {
+  countBeats,
+  fitBeatTimesS,
+  getBeatTimeS,
+  type BeatGrid,
+} from './BeatGrid';
 import { getItemBpm, type QueueItem } from './createQueue';
 
-const SECONDS_PER_MINUTE = 60;
 /** The fade of a song that is cut at its `playDurationS`. */
 const CUT_FADE_S = 2;
 
-/** Evenly spaced beats from `firstBeatS` until `endS`, in item time. */
-export interface BeatGrid {
-  firstBeatS: number;
-  endS: number;
-  bpm: number;
-  /** 2 for a half-time song, which has a beat on every second beat of the grid; otherwise 1. */
-  songBeatStride: number;
-  hasMusic: boolean;
+/** What is known of an item's audio once it has loaded. */
+interface LoadedAudio {
+  durationS: number;
+  beats: Beats | null;
 }
 
 /** What sounds during one queue item. Times are elapsed seconds from the item's start. */
@@ -22,27 +24,31 @@ export interface ItemPlan {
   grids: BeatGrid[];
 }
 
-/** `clipDurationS` is the length of the decoded recording, or null when there is none. */
+/** Without measured beats, the music's grid is even, from the song's `firstBeatS`. */
 export function planItem(
   item: QueueItem,
-  clipDurationS: number | null,
+  audio: LoadedAudio | null,
   audioStartS = 0,
 ): ItemPlan {
   const { track, source, rate } = item;
-  if (!track || !source || clipDurationS === null) {
+  if (!track || !source || !audio) {
     const { durationS } = item;
     return { durationS, music: null, grids: [createClickGrid(item, 0)] };
   }
 
-  const naturalEndS = audioStartS + clipDurationS / rate;
+  const naturalEndS = audioStartS + audio.durationS / rate;
   const durationS = item.hasFixedDuration ? item.durationS : naturalEndS;
   const endS = Math.min(naturalEndS, durationS);
+  const measuredTimesS =
+    audio.beats && fitBeatTimesS(audio.beats, track.matchedBpm);
+  const beatTimesS = measuredTimesS ?? [source.firstBeatS ?? 0];
   const musicGrid: BeatGrid = {
-    firstBeatS: audioStartS + (source.firstBeatS ?? 0) / rate,
+    beatTimesS: beatTimesS.map(timeS => audioStartS + timeS / rate),
     endS,
     bpm: getItemBpm(item),
     songBeatStride: track.matchedBpm > track.bpm ? 2 : 1,
     hasMusic: true,
+    isPhaseUnknown: !measuredTimesS && source.firstBeatS === null,
   };
   const nextBeatS = getBeatTimeS(
     musicGrid,
@@ -66,25 +72,13 @@ export function findGrid({ grids }: ItemPlan, positionS: number): BeatGrid {
   return grids.find(({ endS }) => positionS < endS) ?? grids[grids.length - 1];
 }
 
-export function getBeatIntervalS({ bpm }: Pick<BeatGrid, 'bpm'>): number {
-  return SECONDS_PER_MINUTE / bpm;
-}
-
-/** Returns the fractional number of beats from the grid's first beat to `timeS`. */
-export function countBeats(grid: BeatGrid, timeS: number): number {
-  return (timeS - grid.firstBeatS) / getBeatIntervalS(grid);
-}
-
-export function getBeatTimeS(grid: BeatGrid, beatIndex: number): number {
-  return grid.firstBeatS + beatIndex * getBeatIntervalS(grid);
-}
-
 function createClickGrid(item: QueueItem, firstBeatS: number): BeatGrid {
   return {
-    firstBeatS,
+    beatTimesS: [firstBeatS],
     endS: item.durationS,
     bpm: item.targetBpm,
     songBeatStride: 1,
     hasMusic: false,
+    isPhaseUnknown: false,
   };
 }

@@ -9,7 +9,6 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import styled from 'styled-components/native';
-import { getBeatIntervalS } from '../../domain/playback/planItem';
 import type { PlaybackProgress } from '../../stores/player/PlaybackState';
 import { useStores } from '../../stores/StoresContext';
 import { Row } from '../../theme/layout';
@@ -20,16 +19,12 @@ const DOT_INDEXES = [0, 1, 2, 3];
 const EXTRAPOLATION_S = 2;
 const NO_BEAT = -1;
 
-interface BeatIndicatorProps {
-  bpm: number;
-  isPlaying: boolean;
-}
-
 /** Four dots that light in turn. They run on the UI thread, and each progress update corrects them. */
 export function BeatIndicator({
-  bpm,
   isPlaying,
-}: BeatIndicatorProps): ReactElement {
+}: {
+  isPlaying: boolean;
+}): ReactElement {
   const { progress } = useStores().player;
   const isAnimated = !useReducedMotion() && isPlaying;
   const beat = useSharedValue(NO_BEAT);
@@ -39,11 +34,11 @@ export function BeatIndicator({
       beat.set(NO_BEAT);
       return undefined;
     }
-    function animateBeats({ beatCount }: PlaybackProgress): void {
+    function animateBeats({ beatCount, beatsPerS }: PlaybackProgress): void {
       beat.set(
         withSequence(
           withTiming(beatCount, { duration: 0 }),
-          withTiming(beatCount + EXTRAPOLATION_S / getBeatIntervalS({ bpm }), {
+          withTiming(beatCount + EXTRAPOLATION_S * beatsPerS, {
             duration: EXTRAPOLATION_S * 1000,
             easing: Easing.linear,
           }),
@@ -52,7 +47,7 @@ export function BeatIndicator({
     }
     animateBeats(progress.getState());
     return progress.subscribe(animateBeats);
-  }, [beat, bpm, isAnimated, progress]);
+  }, [beat, isAnimated, progress]);
 
   return (
     <Row $gap="xs">

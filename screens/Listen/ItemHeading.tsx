@@ -49,7 +49,7 @@ export function ItemHeading({
           {isEstimate && <Numeral $color="accent">≈</Numeral>}
           {roundedBpm}
         </Numeral>
-        <BeatIndicator bpm={bpm} isPlaying={status === 'playing'} />
+        <BeatIndicator isPlaying={status === 'playing'} />
       </Column>
     </Row>
   );

@@ -65,7 +65,7 @@ function getHint(
     return `This is as close to ${item.targetBpm} BPM as this song goes.`;
   }
   const hasCues = playlist.swing !== null && areCuesOn;
-  return item.source?.firstBeatS === null && (hasCues || isClickOn)
+  return listen.isPhaseUnknown && (hasCues || isClickOn)
     ? `On this song, the ${hasCues ? 'cues' : 'click'} may fall between the beats.`
     : null;
 }

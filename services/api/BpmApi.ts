@@ -1,3 +1,4 @@
+import { songBeatsSchema, type SongBeats } from '../../model/beats';
 import {
   identificationSchema,
   tempoAnalysisSchema,
@@ -20,6 +21,7 @@ export interface BpmApi {
     file: AudioFile,
     options: TransferOptions,
   ): Promise<Identification>;
+  getBeats(songId: string, signal: AbortSignal): Promise<SongBeats>;
 }
 
 export function createHttpBpmApi(transport: HttpTransport): BpmApi {
@@ -35,6 +37,11 @@ export function createHttpBpmApi(transport: HttpTransport): BpmApi {
         url: '/bpm/identify',
         file,
         ...options,
+      }),
+    getBeats: (songId, signal) =>
+      transport.requestJson(songBeatsSchema, {
+        url: `/songs/${songId}/beats`,
+        signal,
       }),
   };
 }

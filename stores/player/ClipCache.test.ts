@@ -1,37 +1,48 @@
 import { ApiError } from '../../model/errors';
-import { FakeAudioPlayer } from '../../test/fakes/FakeAudioPlayer';
-import { FakeNetworkMonitor } from '../../test/fakes/FakeNetworkMonitor';
+import { createRecordingRequest } from '../../test/player/createRecordingRequest';
+import { createTestPlayer } from '../../test/player/createTestPlayer';
 import { ClipCache } from './ClipCache';
 
 let audio;
 let cache;
 
 beforeEach(() => {
-  const networkMonitor = new FakeNetworkMonitor();
-  audio = new FakeAudioPlayer(networkMonitor);
-  cache = new ClipCache(audio, networkMonitor, () => {});
+  const player = createTestPlayer();
+  audio = player.audio;
+  cache = new ClipCache(
+    {
+      api: { bpm: player.bpmApi },
+      audioPlayer: audio,
+      networkMonitor: player.networkMonitor,
+    },
+    () => {},
+  );
 });
 
+function retainUrls(urls) {
+  cache.retainRecordings(urls.map(createRecordingRequest));
+}
+
 it('drops a clip that is no longer retained', async () => {
-  cache.retainUrls(['/A']);
+  retainUrls(['/A']);
   await audio.advanceClock(0);
 
-  cache.retainUrls(['/B']);
+  retainUrls(['/B']);
 
-  expect(cache.getClip('/A')).toBeNull();
+  expect(cache.getRecording('/A')).toBeNull();
 });
 
 it('aborts a download that is no longer retained', () => {
   const loadClip = vi.spyOn(audio, 'loadClip');
-  cache.retainUrls(['/A']);
+  retainUrls(['/A']);
 
-  cache.retainUrls([]);
+  retainUrls([]);
 
   expect(loadClip.mock.calls[0][1].aborted).toBe(true);
 });
 
 it('downloads one clip at a time', () => {
-  cache.retainUrls(['/A', '/B']);
+  retainUrls(['/A', '/B']);
 
   expect(audio.requestedUrls).toEqual(['/A']);
 });
@@ -44,7 +55,7 @@ it.each([
     new ApiError('network_unavailable', 'Needs connection'),
   );
 
-  cache.retainUrls([url]);
+  retainUrls([url]);
   await audio.advanceClock(0);
 
   expect(cache.getStatus(url)).toBe(status);

@@ -1,62 +1,78 @@
 import { hasErrorCode } from '../../model/errors';
-import type { AudioClip, AudioScheduler } from '../../services/AudioPlayer';
 import type { NetworkMonitor } from '../../services/NetworkMonitor';
+import {
+  isServerUrl,
+  loadRecording,
+  type Recording,
+  type RecordingRequest,
+  type RecordingServices,
+} from './loadRecording';
 
 /** An `offline` clip can load on a retry. A `failed` one is missing or damaged. */
 export type ClipStatus = 'loading' | 'ready' | 'offline' | 'failed';
 
 interface Entry {
-  clip: AudioClip | null;
+  request: RecordingRequest;
+  recording: Recording | null;
   isOffline: boolean;
   /** Null unless a download is in flight. */
   abortController: AbortController | null;
 }
 
-/** Holds only the clips that `retainUrls` last named, which bounds memory. */
+/** Holds only the clips that `retainRecordings` last named, which bounds memory. */
 export class ClipCache {
   private readonly entries = new Map<string, Entry>();
   private readonly failedUrls = new Set<string>();
 
   constructor(
-    private readonly audioScheduler: AudioScheduler,
-    private readonly networkMonitor: NetworkMonitor,
+    private readonly services: RecordingServices & {
+      networkMonitor: NetworkMonitor;
+    },
     private readonly onChange: () => void,
   ) {}
 
-  getClip(url: string): AudioClip | null {
-    return this.entries.get(url)?.clip ?? null;
+  getRecording(url: string): Recording | null {
+    return this.entries.get(url)?.recording ?? null;
   }
 
   getStatus(url: string): ClipStatus {
     if (this.failedUrls.has(url)) {
       return 'failed';
     }
-    if (this.getClip(url)) {
+    if (this.getRecording(url)) {
       return 'ready';
     }
     return this.entries.get(url)?.isOffline ? 'offline' : 'loading';
   }
 
-  /** Drops every other clip. Loads `urls` one at a time, so that the first gets all the bandwidth. */
-  retainUrls(urls: string[]): void {
+  /** Drops every other clip. Loads `requests` one at a time, so that the first gets all the bandwidth. */
+  retainRecordings(requests: RecordingRequest[]): void {
+    const urls = requests.map(({ source }) => source.url);
     for (const [url, entry] of this.entries) {
       if (!urls.includes(url)) {
         entry.abortController?.abort();
         this.entries.delete(url);
       }
     }
-    const nextUrl = urls.find(url => this.getStatus(url) === 'loading');
-    if (nextUrl !== undefined && !this.entries.has(nextUrl)) {
-      const entry = { clip: null, isOffline: false, abortController: null };
-      this.entries.set(nextUrl, entry);
-      this.loadEntry(nextUrl, entry);
+    const request = requests.find(
+      ({ source }) => this.getStatus(source.url) === 'loading',
+    );
+    if (request && !this.entries.has(request.source.url)) {
+      const entry = {
+        request,
+        recording: null,
+        isOffline: false,
+        abortController: null,
+      };
+      this.entries.set(request.source.url, entry);
+      this.loadEntry(entry);
     }
   }
 
   retryOfflineClips(): void {
     for (const [url, entry] of this.entries) {
       if (this.getStatus(url) === 'offline' && !entry.abortController) {
-        this.loadEntry(url, entry);
+        this.loadEntry(entry);
       }
     }
   }
@@ -66,11 +82,16 @@ export class ClipCache {
     this.failedUrls.clear();
   }
 
-  private async loadEntry(url: string, entry: Entry): Promise<void> {
+  private async loadEntry(entry: Entry): Promise<void> {
+    const { url } = entry.request.source;
     entry.abortController = new AbortController();
     const { signal } = entry.abortController;
     try {
-      entry.clip = await this.audioScheduler.loadClip(url, signal);
+      entry.recording = await loadRecording(
+        this.services,
+        entry.request,
+        signal,
+      );
     } catch (error) {
       entry.isOffline = this.isConnectionError(url, error);
       if (!entry.isOffline && !signal.aborted) {
@@ -87,7 +108,7 @@ export class ClipCache {
   private isConnectionError(url: string, error: unknown): boolean {
     return (
       hasErrorCode(error, 'network_unavailable') &&
-      (url.startsWith('/') || !this.networkMonitor.isOnline())
+      (isServerUrl(url) || !this.services.networkMonitor.isOnline())
     );
   }
 }

@@ -1,11 +1,13 @@
+import { countBeats } from '../../domain/playback/BeatGrid';
 import { getItemBpm, type QueueItem } from '../../domain/playback/createQueue';
 import { createCursor } from '../../domain/playback/Cursor';
 import type { ToneSettings } from '../../domain/playback/listTones';
-import { countBeats, findGrid } from '../../domain/playback/planItem';
+import { findGrid } from '../../domain/playback/planItem';
 import type { AudioPlayer, Cancel } from '../../services/AudioPlayer';
 import type { Unsubscribe } from '../../services/ListenerSet';
 import type { NetworkMonitor } from '../../services/NetworkMonitor';
 import { ClipCache } from './ClipCache';
+import type { RecordingServices } from './loadRecording';
 import {
   IDLE_PLAYBACK,
   ZERO_PROGRESS,
@@ -20,7 +22,7 @@ import { SoundSchedule, type TimedItem } from './SoundSchedule';
 const RESTART_THRESHOLD_S = 3;
 const RETRY_INTERVAL_S = 10;
 
-export interface PlaybackServices {
+export interface PlaybackServices extends RecordingServices {
   audioPlayer: AudioPlayer;
   networkMonitor: NetworkMonitor;
 }
@@ -44,15 +46,14 @@ export class PlaybackEngine {
   private nextRetryTimeS = 0;
 
   constructor(
-    { audioPlayer, networkMonitor }: PlaybackServices,
+    services: PlaybackServices,
     queue: QueueItem[],
     private toneSettings: ToneSettings,
     private readonly listener: Listener,
   ) {
+    const { audioPlayer, networkMonitor } = services;
     this.audioPlayer = audioPlayer;
-    this.clipCache = new ClipCache(audioPlayer, networkMonitor, () =>
-      this.updatePlayback(),
-    );
+    this.clipCache = new ClipCache(services, () => this.updatePlayback());
     this.playhead = new Playhead(queue, this.clipCache, audioPlayer);
     this.soundSchedule = new SoundSchedule(audioPlayer);
     this.unsubscribeFromNetwork = networkMonitor.subscribe(() =>
@@ -141,14 +142,14 @@ export class PlaybackEngine {
     this.unsubscribeFromNetwork();
     this.cancelTick?.();
     this.soundSchedule.cancelSounds();
-    this.clipCache.retainUrls([]);
+    this.clipCache.retainRecordings([]);
     this.audioPlayer.releaseSession();
   }
 
   private updatePlayback(): void {
     const { playhead } = this;
     playhead.updatePosition();
-    this.clipCache.retainUrls(playhead.listUpcomingUrls());
+    this.clipCache.retainRecordings(playhead.listUpcomingRecordings());
     if (this.activation?.isComplete) {
       playhead.startRunning();
     }
@@ -198,6 +199,8 @@ export class PlaybackEngine {
     const plan = this.playhead.getPlan(item);
     const grid = findGrid(plan, positionS);
     const clipStatus = this.playhead.getClipStatus();
+    const beatCount = countBeats(grid, positionS);
+    const beatsPerS = countBeats(grid, positionS + 1) - beatCount;
     this.listener(
       {
         status,
@@ -207,10 +210,11 @@ export class PlaybackEngine {
         durationS: plan.durationS,
         bpm: clipStatus === 'loading' ? getItemBpm(item) : grid.bpm,
         hasMusic: grid.hasMusic,
+        isPhaseUnknown: grid.isPhaseUnknown,
         clipStatus,
         isOutputBusy: this.isOutputBusy,
       },
-      { positionS, beatCount: countBeats(grid, positionS) },
+      { positionS, beatCount, beatsPerS },
     );
   }
 }

@@ -16,6 +16,8 @@ export interface PlaybackState {
   bpm: number;
   /** False while only tones sound. */
   hasMusic: boolean;
+  /** True when the tones can fall between the beats of the music. */
+  isPhaseUnknown: boolean;
   /** Null for an item without audio. */
   clipStatus: ClipStatus | null;
   /** The items that failed to load just before the current one. */
@@ -29,6 +31,8 @@ export interface PlaybackProgress {
   positionS: number;
   /** The fractional number of beats since the first beat. */
   beatCount: number;
+  /** How much `beatCount` grows in the next second. */
+  beatsPerS: number;
 }
 
 export const IDLE_PLAYBACK: PlaybackState = {
@@ -38,12 +42,17 @@ export const IDLE_PLAYBACK: PlaybackState = {
   durationS: 0,
   bpm: 0,
   hasMusic: false,
+  isPhaseUnknown: false,
   clipStatus: null,
   skippedItems: [],
   isOutputBusy: false,
 };
 
-export const ZERO_PROGRESS: PlaybackProgress = { positionS: 0, beatCount: 0 };
+export const ZERO_PROGRESS: PlaybackProgress = {
+  positionS: 0,
+  beatCount: 0,
+  beatsPerS: 0,
+};
 
 export function selectCurrentItem({
   queue,

@@ -15,7 +15,7 @@ import { ZERO_PROGRESS } from './PlaybackState';
 import { createPreviewStore, type PreviewStore } from './previewStore';
 
 interface PlayerServices extends PlaybackServices {
-  api: { serverUrl: string };
+  api: PlaybackServices['api'] & { serverUrl: string };
   keyValueStore: KeyValueStore;
 }
 
@@ -35,7 +35,7 @@ export function createPlayer(services: PlayerServices): Player {
   const settings = createListenSettingsStore(keyValueStore);
   const progress = createStore(() => ZERO_PROGRESS);
   const listen = createListenStore(services, settings, progress, stopPreview);
-  const preview = createPreviewStore(audioPlayer, pauseListen);
+  const preview = createPreviewStore(services, pauseListen);
   connectSystemControls(audioPlayer, api.serverUrl, listen, progress);
 
   function stopPreview(): void {

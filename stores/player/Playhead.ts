@@ -5,8 +5,9 @@ import {
   type Cursor,
 } from '../../domain/playback/Cursor';
 import { planItem, type ItemPlan } from '../../domain/playback/planItem';
-import type { AudioClip, AudioScheduler } from '../../services/AudioPlayer';
+import type { AudioScheduler } from '../../services/AudioPlayer';
 import type { ClipCache, ClipStatus } from './ClipCache';
+import type { Recording, RecordingRequest } from './loadRecording';
 import type { TimedItem } from './SoundSchedule';
 
 /** Covers the latency of the time stretcher, so that playback starts with its first sample. */
@@ -51,13 +52,20 @@ export class Playhead {
 
   getPlan(item: QueueItem): ItemPlan {
     const audioStartS = item === this.getItem() ? this.cursor.audioStartS : 0;
-    return planItem(item, this.getClip(item)?.durationS ?? null, audioStartS);
+    const recording = this.getRecording(item);
+    const audio = recording && {
+      durationS: recording.clip.durationS,
+      beats: recording.beats,
+    };
+    return planItem(item, audio, audioStartS);
   }
 
-  /** Returns the audio URLs of the current item and the next. */
-  listUpcomingUrls(): string[] {
-    return [this.getItem(), this.getNextItem()].flatMap(
-      item => item?.source?.url ?? [],
+  /** Returns the audio of the current item and the next. */
+  listUpcomingRecordings(): RecordingRequest[] {
+    return [this.getItem(), this.getNextItem()].flatMap(item =>
+      item?.track && item.source
+        ? { songId: item.track.songId, source: item.source }
+        : [],
     );
   }
 
@@ -164,8 +172,8 @@ export class Playhead {
     return this.queue[this.findAdjacentIndex(1)];
   }
 
-  private getClip({ source }: QueueItem): AudioClip | null {
-    return source && this.clipCache.getClip(source.url);
+  private getRecording({ source }: QueueItem): Recording | null {
+    return source && this.clipCache.getRecording(source.url);
   }
 
   private isSkipped(item: QueueItem | undefined): boolean {
@@ -184,6 +192,7 @@ export class Playhead {
     fromS: number,
   ): TimedItem {
     const plan = this.getPlan(item);
-    return { item, plan, clip: this.getClip(item), startTimeS, fromS };
+    const clip = this.getRecording(item)?.clip ?? null;
+    return { item, plan, clip, startTimeS, fromS };
   }
 }

@@ -1,3 +1,4 @@
+import { createRecordingRequest } from '../../test/player/createRecordingRequest';
 import { createTestPlayer } from '../../test/player/createTestPlayer';
 
 const COUNTDOWN = [0, 1, 2].map(timeS => ({
@@ -18,17 +19,17 @@ beforeEach(() => {
 
 describe('a preview', () => {
   it('replaces another preview', async () => {
-    await preview.playPreview('x', '/X');
+    await preview.playPreview(createRecordingRequest('/X'));
 
-    await preview.playPreview('y', '/Y');
+    await preview.playPreview(createRecordingRequest('/Y'));
 
     expect(audio.getAudibleUrls()).toEqual(['/Y']);
   });
 
   it('does not start when it was replaced during its download', async () => {
     const finishDownload = audio.delayDownload('/X');
-    const replacedPreview = preview.playPreview('x', '/X');
-    await preview.playPreview('y', '/Y');
+    const replacedPreview = preview.playPreview(createRecordingRequest('/X'));
+    await preview.playPreview(createRecordingRequest('/Y'));
 
     finishDownload();
     await replacedPreview;
@@ -39,14 +40,14 @@ describe('a preview', () => {
   it('pauses Listen', async () => {
     await player.playPlaylist(5);
 
-    await preview.playPreview('x', '/X');
+    await preview.playPreview(createRecordingRequest('/X'));
 
     expect(audio.getAudibleUrls()).toEqual(['/X']);
   });
 
   it('stops when Listen resumes', async () => {
     await player.playPlaylist(5);
-    await preview.playPreview('x', '/X');
+    await preview.playPreview(createRecordingRequest('/X'));
 
     player.getState().resumePlayback();
     await audio.advanceClock(1);
@@ -55,7 +56,7 @@ describe('a preview', () => {
   });
 
   it('stops when the headphones are disconnected', async () => {
-    await preview.playPreview('x', '/X');
+    await preview.playPreview(createRecordingRequest('/X'));
 
     audio.emitEvent({ type: 'outputDisconnected' });
 
@@ -63,7 +64,7 @@ describe('a preview', () => {
   });
 
   it('clears its song at its end', async () => {
-    await preview.playPreview('x', '/X');
+    await preview.playPreview(createRecordingRequest('/X'));
 
     await audio.advanceClock(31);
 
@@ -73,7 +74,9 @@ describe('a preview', () => {
   it('rejects when it cannot be decoded', async () => {
     audio.failingUrls.add('/X');
 
-    await expect(preview.playPreview('x', '/X')).rejects.toThrow('decode');
+    await expect(
+      preview.playPreview(createRecordingRequest('/X')),
+    ).rejects.toThrow('decode');
   });
 });
 

@@ -1,6 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { Tone } from '../../domain/playback/Tone';
-import type { AudioPlayer, Cancel } from '../../services/AudioPlayer';
+import type { Cancel } from '../../services/AudioPlayer';
+import { loadRecording, type RecordingRequest } from './loadRecording';
+import type { PlaybackServices } from './PlaybackEngine';
 
 /** Lets the audio thread receive the first tone before it is due. */
 const TONE_DELAY_S = 0.05;
@@ -13,7 +15,7 @@ export interface PreviewState {
   songId: string | null;
   isLoading: boolean;
   /** Resolves when the preview starts or is replaced, and rejects when it cannot play. */
-  playPreview(songId: string, url: string): Promise<void>;
+  playPreview(request: RecordingRequest): Promise<void>;
   /** Each `timeS` counts from now. Resolves when the tones are scheduled, and never rejects. */
   playTones(tones: Tone[]): Promise<void>;
   stopSound(): void;
@@ -22,9 +24,10 @@ export interface PreviewState {
 export type PreviewStore = StoreApi<PreviewState>;
 
 export function createPreviewStore(
-  audioPlayer: AudioPlayer,
+  services: PlaybackServices,
   pauseOtherSounds: () => void,
 ): PreviewStore {
+  const { audioPlayer } = services;
   let cancellations: Cancel[] = [];
 
   const store = createStore<PreviewState>(set => ({
@@ -32,12 +35,12 @@ export function createPreviewStore(
     isLoading: false,
     stopSound,
 
-    async playPreview(songId, url) {
+    async playPreview(request) {
       const signal = beginSound();
-      set({ songId, isLoading: true });
+      set({ songId: request.songId, isLoading: true });
       try {
-        const [clip] = await Promise.all([
-          audioPlayer.loadClip(url, signal),
+        const [{ clip }] = await Promise.all([
+          loadRecording(services, request, signal),
           audioPlayer.activateSession(),
         ]);
         if (!signal.aborted) {

@@ -1,4 +1,5 @@
 import type { PlaybackMode } from '../../domain/playback/playbackMode';
+import { NO_SONG_BEATS } from '../../model/beats';
 import type { Playlist } from '../../model/playlist';
 import { createPlayer } from '../../stores/player/Player';
 import { createPlayablePlaylist } from '../factories/playback';
@@ -10,8 +11,9 @@ import { MemoryStore } from '../fakes/MemoryStore';
 export function createTestPlayer(keyValueStore = new MemoryStore()) {
   const networkMonitor = new FakeNetworkMonitor();
   const audio = new FakeAudioPlayer(networkMonitor);
+  const bpmApi = { getBeats: async () => NO_SONG_BEATS };
   const player = createPlayer({
-    api: { serverUrl: 'https://instep.test' },
+    api: { serverUrl: 'https://instep.test', bpm: bpmApi },
     audioPlayer: audio,
     keyValueStore,
     networkMonitor,
@@ -19,6 +21,7 @@ export function createTestPlayer(keyValueStore = new MemoryStore()) {
   return {
     ...player,
     audio,
+    bpmApi,
     networkMonitor,
     getState: player.listen.getState,
     changeSettings: player.settings.getState().changeSettings,

@@ -1,0 +1,5 @@
+import type { RecordingRequest } from '../../stores/player/loadRecording';
+
+export function createRecordingRequest(url: string): RecordingRequest {
+  return { songId: url, source: { url, isPreview: false, firstBeatS: null } };
+}
