@@ -11,6 +11,8 @@ import { useAnnouncement } from './useAnnouncement';
 
 /** An action such as "OK" fits beside the message on any screen. */
 const MAX_SHORT_LABEL_LENGTH = 4;
+/** A longer action leaves too little width for a message that has a detail. */
+const MAX_MEDIUM_LABEL_LENGTH = 12;
 
 type NoticeTone = 'info' | 'success' | 'warning' | 'error';
 
@@ -41,10 +43,10 @@ export function Notice({
   const { isNarrow } = useLayoutSize();
   const { color } = TONES[tone];
   const button = action && <TextButton {...action} />;
+  const labelLength = action?.label.length ?? 0;
   const isButtonBelow =
-    isNarrow &&
-    action !== undefined &&
-    action.label.length > MAX_SHORT_LABEL_LENGTH;
+    (isNarrow && labelLength > MAX_SHORT_LABEL_LENGTH) ||
+    (detail !== undefined && labelLength > MAX_MEDIUM_LABEL_LENGTH);
   useAnnouncement(message);
   return (
     <Frame $color={color}>

@@ -1,5 +1,6 @@
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { formatPlaylistLength } from '../domain/format/playlistText';
+import { isSteady } from '../domain/playlist/TempoTarget';
 import type { PublicPlaylist } from '../model/playlist';
 import { Column, Row } from '../theme/layout';
 import { Caption, Heading, Label, Title } from '../theme/text';
@@ -14,7 +15,7 @@ import { TempoTag } from './TempoTag';
 const MAX_LARGE_TITLE_LENGTH = 16;
 const MAX_MEDIUM_TITLE_LENGTH = 48;
 
-/** A playlist's cover, title, length, tempo and chart. `children` appear beside the tempo tag. */
+/** A playlist's cover, title, length and tempo, with a chart where the tempo varies. `children` appear beside the tempo tag. */
 export function PlaylistSummary({
   playlist,
   children,
@@ -52,7 +53,8 @@ export function PlaylistSummary({
           height={chartHeight}
         />
       ) : (
-        bars.length > 0 && <TempoChart bars={bars} height={chartHeight} />
+        bars.length > 0 &&
+        !isSteady(playlist) && <TempoChart bars={bars} height={chartHeight} />
       )}
     </>
   );

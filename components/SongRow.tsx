@@ -2,9 +2,9 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import styled, { css } from 'styled-components/native';
 import { formatClock } from '../domain/format/time';
 import { describeSongTempo } from '../domain/format/songTempoText';
-import { getPreviewSource } from '../domain/playback/audioSource';
 import { useApplePreview } from '../stores/export/useApplePreview';
 import { useIsSongPlaying } from '../stores/player/useIsSongPlaying';
+import type { ColorName } from '../theme/colors';
 import { Column, Row } from '../theme/layout';
 import {
   Body,
@@ -18,6 +18,12 @@ import { AppleMusicLink } from './export/AppleMusicLink';
 import { SongCover, type CoverSong } from './SongCover';
 import { Touchable } from './Touchable';
 
+/** A third line of a SongRow. */
+export interface SongNote {
+  text: string;
+  color: ColorName;
+}
+
 export interface SongRowProps extends PropsWithChildren {
   song: CoverSong & {
     bpm: number;
@@ -25,6 +31,9 @@ export interface SongRowProps extends PropsWithChildren {
     durationS: number | null;
   };
   matchedBpm?: number;
+  /** The time that the song plays for. Below `song.durationS`, the row marks it as cut. */
+  playDurationS?: number | null;
+  note?: SongNote;
   onPress?(): void;
   isExpanded?: boolean;
 }
@@ -33,6 +42,8 @@ export interface SongRowProps extends PropsWithChildren {
 export function SongRow({
   song,
   matchedBpm = song.bpm,
+  playDurationS = null,
+  note,
   onPress,
   isExpanded,
   children,
@@ -42,9 +53,19 @@ export function SongRow({
   const coverSong = { ...song, ...applePreview };
   const artist = song.artist || 'Unknown artist';
   const tempo = describeSongTempo({ ...song, matchedBpm });
-  const duration = song.durationS !== null && formatClock(song.durationS);
-  const previewText = !getPreviewSource(coverSong) && 'No preview';
-  const label = [song.title, artist, duration, previewText, tempo.spokenText]
+  const fullTime = song.durationS !== null && formatClock(song.durationS);
+  const playTime =
+    playDurationS === null ? fullTime : formatClock(playDurationS);
+  const isCut = playTime !== fullTime;
+  const duration = isCut ? `${playTime} of ${fullTime}` : fullTime;
+  const label = [
+    song.title,
+    artist,
+    playTime,
+    tempo.spokenText,
+    note?.text,
+    isCut && `cut from ${fullTime}`,
+  ]
     .filter(Boolean)
     .join(', ');
 
@@ -70,7 +91,7 @@ export function SongRow({
             )}
           </Row>
         )}
-        {previewText && <Footnote $weight="regular">{previewText}</Footnote>}
+        {note && <Footnote $color={note.color}>{note.text}</Footnote>}
       </Column>
       <Column $align="flex-end">
         <Numeral $size="small">{tempo.value}</Numeral>

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import { getPlayDurationS } from '../domain/playlist/trackLayout';
 import type { Track } from '../model/track';
 import { SongRow, type SongRowProps } from './SongRow';
 
-interface TrackRowProps extends Omit<SongRowProps, 'song' | 'matchedBpm'> {
+interface TrackRowProps extends Omit<
+  SongRowProps,
+  'song' | 'matchedBpm' | 'playDurationS'
+> {
   track: Track;
 }
 
@@ -11,7 +13,8 @@ interface TrackRowProps extends Omit<SongRowProps, 'song' | 'matchedBpm'> {
 export function TrackRow({ track, ...props }: TrackRowProps): ReactElement {
   return (
     <SongRow
-      song={{ ...track, id: track.songId, durationS: getPlayDurationS(track) }}
+      song={{ ...track, id: track.songId }}
+      playDurationS={track.playDurationS}
       matchedBpm={track.matchedBpm}
       {...props}
     />

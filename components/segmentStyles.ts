@@ -1,3 +1,4 @@
+import { formatClock } from '../domain/format/time';
 import type { Segment } from '../model/segment';
 import type { ColorName } from '../theme/colors';
 import type { IconName } from './Icon';
@@ -18,3 +19,8 @@ export const SEGMENT_STYLES: Record<
     color: 'accent',
   },
 };
+
+/** Returns "Climb at 12:30". */
+export function describeSegment({ type, startS }: Segment): string {
+  return `${SEGMENT_STYLES[type].label} at ${formatClock(startS)}`;
+}

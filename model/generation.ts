@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { MAX_TRACK_COUNT, playlistTargetSchema } from './playlist';
+import {
+  MAX_REMOVED_SONG_COUNT,
+  MAX_TRACK_COUNT,
+  playlistTargetSchema,
+} from './playlist';
 import type { Segment } from './segment';
 import { artistSchema, songSchema } from './song';
 import { trackSchema } from './track';
@@ -12,7 +16,6 @@ export const DEFAULT_DURATION_S = 30 * 60;
 
 /** The longest run or ride. */
 export const MAX_ACTIVITY_DURATION_S = 24 * 3600;
-export const MAX_EXCLUDED_SONG_COUNT = 1000;
 export const MAX_FITTING_SONG_COUNT = 1000;
 
 export const MAX_LIKED_ARTIST_COUNT = 10_000;
@@ -154,7 +157,7 @@ export const reviseRequestSchema = generateRequestSchema
     /** The playlist's value: how far from the target the tracks that stay may be. */
     appliedToleranceBpm: z.int().nullable().default(null),
     /** Songs not to add in any version, such as those that the user removed. */
-    excludedSongIds: z.array(z.uuid()).max(MAX_EXCLUDED_SONG_COUNT).default([]),
+    excludedSongIds: z.array(z.uuid()).max(MAX_REMOVED_SONG_COUNT).default([]),
   })
   .refine(
     ({ change, tracks }) =>

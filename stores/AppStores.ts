@@ -13,6 +13,7 @@ import { createExportStore, type ExportStore } from './export/exportStore';
 import { createGolfStore, type GolfStore } from './golf/golfStore';
 import { createPlayer, type Player } from './player/Player';
 import { PlaylistEditor } from './PlaylistEditor';
+import { PlaylistGenerator } from './PlaylistGenerator';
 import { createQueryClient } from './queryClient';
 import { createSessionStore, type SessionStore } from './sessionStore';
 import { createSyncedStores, type SyncedStores } from './sync/SyncedStores';
@@ -31,6 +32,7 @@ interface ScopedStores extends BpmStores, SyncedStores {
   draft: DraftStore;
   golf: GolfStore;
   playlistEditor: PlaylistEditor;
+  playlistGenerator: PlaylistGenerator;
   player: Player;
   queryClient: QueryClient;
   streamingExport: ExportStore;
@@ -60,6 +62,11 @@ export function createScopedStores(
     session,
   });
   const queryClient = createQueryClient(services.networkMonitor, session);
+  const taste = createTasteStore(syncedStores);
+  const playlistGenerator = new PlaylistGenerator(
+    services.api.generation,
+    taste,
+  );
   return {
     ...syncedStores,
     ...createBpmStores(services, { player, queryClient, session }),
@@ -71,8 +78,9 @@ export function createScopedStores(
     build,
     draft,
     golf: createGolfStore(services.keyValueStore),
+    playlistGenerator,
     playlistEditor: new PlaylistEditor(
-      services.api.generation,
+      playlistGenerator,
       draft,
       syncedStores.shelf,
     ),
@@ -82,6 +90,6 @@ export function createScopedStores(
       queryClient,
       session,
     }),
-    taste: createTasteStore(syncedStores),
+    taste,
   };
 }

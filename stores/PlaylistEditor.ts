@@ -1,5 +1,9 @@
 import { createUuid } from '../domain/createUuid';
 import {
+  liftRestrictions,
+  type Restriction,
+} from '../domain/playlist/diagnoseShortage';
+import {
   recordRemovedSongs,
   type PlaylistEdit,
 } from '../domain/playlist/PlaylistEdit';
@@ -12,9 +16,8 @@ import {
   type PlaylistTarget,
 } from '../model/playlist';
 import type { Tuning } from '../model/tuning';
-import type { GenerationApi } from '../services/api/GenerationApi';
 import type { DraftStore } from './draftStore';
-import { PlaylistGenerator } from './PlaylistGenerator';
+import type { PlaylistGenerator } from './PlaylistGenerator';
 import type { ShelfStore } from './sync/shelfStore';
 import { StorageFullError } from './sync/StorageFullError';
 
@@ -44,15 +47,11 @@ const requestedFieldsSchema = playlistSchema.pick({
  * An edit either returns what it stored, or throws an ApiError and stores nothing.
  */
 export class PlaylistEditor {
-  private readonly generator: PlaylistGenerator;
-
   constructor(
-    api: GenerationApi,
+    private readonly generator: PlaylistGenerator,
     private readonly draft: DraftStore,
     private readonly shelf: ShelfStore,
-  ) {
-    this.generator = new PlaylistGenerator(api);
-  }
+  ) {}
 
   /** Replaces the draft with a new playlist. */
   async generateDraft(
@@ -90,12 +89,15 @@ export class PlaylistEditor {
     return isSaved;
   }
 
-  getPlaylist(playlistId: string): Playlist {
+  findPlaylist(playlistId: string): Playlist | undefined {
     const draftPlaylist = this.draft.getState().playlist;
-    const playlist =
-      draftPlaylist?.id === playlistId
-        ? draftPlaylist
-        : this.shelf.getState().playlists[playlistId];
+    return draftPlaylist?.id === playlistId
+      ? draftPlaylist
+      : this.shelf.getState().playlists[playlistId];
+  }
+
+  getPlaylist(playlistId: string): Playlist {
+    const playlist = this.findPlaylist(playlistId);
     if (!playlist) {
       throw new ApiError('not_found', 'This playlist was deleted.');
     }
@@ -158,10 +160,15 @@ export class PlaylistEditor {
   /** Adds songs until the playlist and each of its segments are long enough, and a shape is on its curve. */
   fillPlaylist(
     playlistId: string,
+    liftedRestrictions: Restriction[] = [],
     signal?: AbortSignal,
   ): Promise<PlaylistEdit> {
     return this.requestEdit(playlistId, playlist =>
-      this.generator.reviseTracks(playlist, { type: 'fill' }, signal),
+      this.generator.reviseTracks(
+        liftRestrictions(playlist, liftedRestrictions),
+        { type: 'fill' },
+        signal,
+      ),
     );
   }
 

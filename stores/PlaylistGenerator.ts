@@ -1,22 +1,28 @@
 import {
   createGenerateRequest,
   createReviseRequest,
+  type RequestOptions,
 } from '../domain/playlist/generationRequests';
 import { getShortfallS } from '../domain/playlist/trackLayout';
 import type { PlaylistChange } from '../model/generation';
 import type { Playlist } from '../model/playlist';
 import type { GenerationApi } from '../services/api/GenerationApi';
+import type { TasteStore } from './taste/tasteStore';
 
 /** Sends the generation request for a playlist, and returns the playlist with the response applied. */
 export class PlaylistGenerator {
-  constructor(private readonly api: GenerationApi) {}
+  constructor(
+    private readonly api: GenerationApi,
+    private readonly taste: TasteStore,
+  ) {}
 
+  /** Also records the new songs as recent, so that the next playlist has others. */
   async generateTracks(
     playlist: Playlist,
     signal?: AbortSignal,
   ): Promise<Playlist> {
     const response = await this.api.generatePlaylist(
-      createGenerateRequest(playlist, playlist.tuning, createRandomSeed()),
+      createGenerateRequest(playlist, this.createRequestOptions()),
       signal,
     );
     const missingArtists = response.missingArtists.map(
@@ -26,7 +32,11 @@ export class PlaylistGenerator {
         nearMissSongIds: nearMisses.map(({ song }) => song.id),
       }),
     );
-    return { ...playlist, ...response, missingArtists };
+    const result = { ...playlist, ...response, missingArtists };
+    if (result.tracks.length > 0) {
+      this.taste.getState().rememberPlaylist(result);
+    }
+    return result;
   }
 
   async reviseTracks(
@@ -35,12 +45,7 @@ export class PlaylistGenerator {
     signal?: AbortSignal,
   ): Promise<Playlist> {
     const response = await this.api.revisePlaylist(
-      createReviseRequest(
-        playlist,
-        change,
-        createRandomSeed(),
-        playlist.removedSongIds,
-      ),
+      createReviseRequest(playlist, change, this.createRequestOptions()),
       signal,
     );
     // Other changes do not lengthen a playlist that the user shortened, so their shortfall is no shortage.
@@ -59,8 +64,12 @@ export class PlaylistGenerator {
       ),
     };
   }
-}
 
-function createRandomSeed(): number {
-  return Math.floor(Math.random() * 2 ** 31);
+  private createRequestOptions(): RequestOptions {
+    return {
+      userTaste: this.taste.getState(),
+      locale: Intl.DateTimeFormat().resolvedOptions().locale,
+      randomSeed: Math.floor(Math.random() * 2 ** 31),
+    };
+  }
 }

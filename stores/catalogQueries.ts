@@ -3,13 +3,16 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { createGenerationTarget } from '../domain/playlist/generationRequests';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { createSongCountRequest } from '../domain/playlist/generationRequests';
 import type { SongCountResponse } from '../model/generation';
 import type { Genre } from '../model/genre';
 import type { PlaylistTarget } from '../model/playlist';
 import type { Artist, Song } from '../model/song';
 import type { Tuning } from '../model/tuning';
 import { useServices } from '../services/ServicesContext';
+import { useStores } from './StoresContext';
 import { useDebouncedValue } from './useDebouncedValue';
 
 /** The first element of the key of every query whose result changes with the user's uploads. */
@@ -65,10 +68,12 @@ export function useFittingSongCount(
 ): UseQueryResult<SongCountResponse> {
   const { api } = useServices();
   const debouncedTarget = useDebouncedValue(target);
-  const request = {
-    target: debouncedTarget && createGenerationTarget(debouncedTarget),
-    tuning: useDebouncedValue(tuning),
-  };
+  const debouncedTuning = useDebouncedValue(tuning);
+  const taste = useStore(useStores().taste);
+  const request = useMemo(
+    () => createSongCountRequest(debouncedTarget, debouncedTuning, taste),
+    [debouncedTarget, debouncedTuning, taste],
+  );
   return useQuery({
     queryKey: [CATALOG_QUERY_KEY, 'songCount', request],
     queryFn: ({ signal }) => api.generation.countFittingSongs(request, signal),

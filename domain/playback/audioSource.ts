@@ -19,7 +19,7 @@ export function getListenSource(media: PlayableMedia): AudioSource | null {
   return getFullAudio(media) ?? getExcerpt(media);
 }
 
-/** Returns the preview, or else the full recording. A row shows "No preview" for null. */
+/** Returns the preview, or else the full recording. */
 export function getPreviewSource(media: PlayableMedia): AudioSource | null {
   return getExcerpt(media) ?? getFullAudio(media);
 }

@@ -7,7 +7,8 @@ import { formatCount } from '../format/numbers';
 import { createGenerationTarget } from './generationRequests';
 import { replaceTracks } from './playlistEdits';
 import { createTempoRule } from './tempoMatching';
-import { getSegments, getShape, getTargetBpm, isSteady } from './TempoTarget';
+import { findTargetBpm } from './tempoOffsets';
+import { getSegments, getShape, isSteady } from './TempoTarget';
 import { getTotalS, groupTracksBySegment } from './trackLayout';
 
 export interface Placement extends Pick<
@@ -48,7 +49,7 @@ export function findPlacement(
     createGenerationTarget(playlist),
     playlist.tuning,
   );
-  return listLocations(playlist, song.durationS ?? 0)
+  return listLocations(playlist, song)
     .filter(
       location => segmentRef === null || location.segmentRef === segmentRef,
     )
@@ -108,8 +109,8 @@ export function addSongs(playlist: Playlist, songs: Song[]): Playlist {
   }, playlist);
 }
 
-/** Returns the locations that a song of `durationS` can take. Of two with one tempo, the first is preferred. */
-function listLocations(playlist: Playlist, durationS: number): Location[] {
+/** Returns the locations that `song` can take. Of two with one tempo, the first is preferred. */
+function listLocations(playlist: Playlist, song: Song): Location[] {
   const { tracks } = playlist;
   const segments = getSegments(playlist);
   if (!segments) {
@@ -119,10 +120,11 @@ function listLocations(playlist: Playlist, durationS: number): Location[] {
     return positions.map(position => ({
       position,
       segmentRef: null,
-      targetBpm: getTargetBpm(
-        playlist,
-        getTotalS(tracks.slice(0, position)) + durationS / 2,
-      ),
+      targetBpm:
+        findTargetBpm(
+          playlist,
+          getTotalS(tracks.slice(0, position)) + (song.durationS ?? 0) / 2,
+        ) ?? song.bpm,
     }));
   }
 

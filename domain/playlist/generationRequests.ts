@@ -1,12 +1,21 @@
 import {
-  MAX_EXCLUDED_SONG_COUNT,
+  MAX_BLOCKED_SONG_COUNT,
   type GenerateRequest,
   type GenerationTarget,
   type PlaylistChange,
   type ReviseRequest,
+  type SongCountRequest,
 } from '../../model/generation';
 import type { Playlist, PlaylistTarget } from '../../model/playlist';
 import type { Tuning } from '../../model/tuning';
+import { createRequestTaste } from '../taste/createRequestTaste';
+import type { UserTaste } from '../taste/UserTaste';
+
+export interface RequestOptions {
+  userTaste: UserTaste;
+  locale: string;
+  randomSeed: number;
+}
 
 export function createGenerationTarget(
   target: PlaylistTarget,
@@ -24,27 +33,52 @@ export function createGenerationTarget(
   };
 }
 
+/** No version of the playlist's removed songs is added, as if they were blocked. */
 export function createGenerateRequest(
-  target: PlaylistTarget,
-  tuning: Tuning,
-  randomSeed: number,
+  playlist: Playlist,
+  options: RequestOptions,
 ): GenerateRequest {
-  return { ...createGenerationTarget(target), tuning, randomSeed };
+  const request = createBaseRequest(playlist, options);
+  const blockedSongIds = [
+    ...request.taste.blockedSongIds,
+    ...playlist.removedSongIds,
+  ].slice(0, MAX_BLOCKED_SONG_COUNT);
+  return { ...request, taste: { ...request.taste, blockedSongIds } };
 }
 
-/** Past the limit of a request, the last `excludedSongIds` are kept. */
 export function createReviseRequest(
-  playlist: PlaylistTarget &
-    Pick<Playlist, 'tuning' | 'tracks' | 'appliedToleranceBpm'>,
+  playlist: Playlist,
   change: PlaylistChange,
-  randomSeed: number,
-  excludedSongIds: string[] = [],
+  options: RequestOptions,
 ): ReviseRequest {
   return {
-    ...createGenerateRequest(playlist, playlist.tuning, randomSeed),
+    ...createBaseRequest(playlist, options),
     tracks: playlist.tracks,
     change,
     appliedToleranceBpm: playlist.appliedToleranceBpm,
-    excludedSongIds: excludedSongIds.slice(-MAX_EXCLUDED_SONG_COUNT),
+    excludedSongIds: playlist.removedSongIds,
   };
+}
+
+export function createSongCountRequest(
+  playlistTarget: PlaylistTarget | null,
+  tuning: Tuning,
+  userTaste: UserTaste,
+): SongCountRequest {
+  const target = playlistTarget && createGenerationTarget(playlistTarget);
+  return {
+    target,
+    tuning,
+    taste: createRequestTaste(userTaste, target, tuning),
+  };
+}
+
+function createBaseRequest(
+  playlist: Playlist,
+  { userTaste, locale, randomSeed }: RequestOptions,
+): Required<GenerateRequest> {
+  const { tuning } = playlist;
+  const target = createGenerationTarget(playlist);
+  const taste = createRequestTaste(userTaste, target, tuning);
+  return { ...target, tuning, taste, locale, randomSeed };
 }

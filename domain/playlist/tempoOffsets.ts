@@ -2,8 +2,25 @@
 import type { Playlist } from '../../model/playlist';
 import type { Track } from '../../model/track';
 import { getSegmentBpm } from './playlistEdits';
-import { getShape, getTargetBpm, type TempoTarget } from './TempoTarget';
+import {
+  getSegments,
+  getShape,
+  getTargetBpm,
+  type TempoTarget,
+} from './TempoTarget';
 import { getPlayDurationS } from './trackLayout';
+
+/** Returns null for a playlist whose target only a newer release can read. */
+export function findTargetBpm(
+  target: TempoTarget,
+  timeS: number,
+): number | null {
+  const hasTempo =
+    target.targetBpm !== null ||
+    getSegments(target) ||
+    (getShape(target) && target.durationS);
+  return hasTempo ? getTargetBpm(target, timeS) : null;
+}
 
 /** Returns the offset that `track` has when it starts at `startS`. */
 export function getOffsetBpm(
@@ -13,7 +30,8 @@ export function getOffsetBpm(
 ): number {
   const targetBpm =
     getSegmentBpm(target, track) ??
-    getTargetBpm(target, startS + track.durationS / 2);
+    findTargetBpm(target, startS + track.durationS / 2) ??
+    track.matchedBpm;
   return track.matchedBpm - targetBpm;
 }
 

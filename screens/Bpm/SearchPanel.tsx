@@ -10,6 +10,7 @@ import type { Song } from '../../model/song';
 import { useSongSearch } from '../../stores/catalogQueries';
 import { Gutter } from '../../theme/layout';
 import { SPACING } from '../../theme/themes';
+import { AddToPlaylistButton } from '../PlaylistDetail/AddToPlaylistButton';
 import { BuildButton } from './BuildButton';
 import { ExpandableSongRow } from './ExpandableSongRow';
 import { OctavePicker } from './OctavePicker';
@@ -82,6 +83,7 @@ function SongActions({ song }: { song: Song }): ReactElement {
         <SeedChip songId={song.id} />
         <BuildButton bpm={song.bpm * factor} />
       </ButtonRow>
+      <AddToPlaylistButton song={song} />
     </>
   );
 }

@@ -213,6 +213,7 @@ it('applies an edit of the playlist while it plays', async () => {
   await pressButton('Minimise');
 
   await pressButton(/^B, /);
+  await pressButton('More song actions');
   await pressButton('Remove B');
   await advanceClock(31);
 

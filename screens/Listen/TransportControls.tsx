@@ -4,10 +4,14 @@ import styled, { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { Icon } from '../../components/Icon';
 import { TouchTarget } from '../../components/IconButton';
-import { selectIsActive } from '../../stores/player/PlaybackState';
+import {
+  selectCurrentItem,
+  selectIsActive,
+} from '../../stores/player/PlaybackState';
 import { useStores } from '../../stores/StoresContext';
 import { Row } from '../../theme/layout';
 import { RADII } from '../../theme/themes';
+import { LikeButton, NeverButton } from './RatingButtons';
 
 /** Larger than other controls, because they are pressed while running. */
 const BUTTON_SIZE = 72;
@@ -18,8 +22,13 @@ export function TransportControls(): ReactElement {
   const listen = useStore(useStores().player.listen);
   const isActive = selectIsActive(listen);
   const isLoading = listen.status === 'loading';
+  const track = selectCurrentItem(listen)?.track;
+  // A share link gives a private track a placeholder id.
+  const canRate =
+    track && (!track.isPrivate || listen.playlist?.id !== undefined);
   return (
-    <Row $justify="center" $gap="xl">
+    <Row $justify={canRate ? 'space-between' : 'space-evenly'}>
+      {canRate && <NeverButton track={track} />}
       <RoundButton aria-label="Previous" onPress={listen.skipToPrevious}>
         <Icon name="skip-previous" size={GLYPH_SIZE} />
       </RoundButton>
@@ -45,16 +54,19 @@ export function TransportControls(): ReactElement {
       >
         <Icon name="skip-next" size={GLYPH_SIZE} />
       </RoundButton>
+      {canRate && <LikeButton track={track} />}
     </Row>
   );
 }
 
 const RoundButton = styled(TouchTarget)`
+  flex-shrink: 1;
   width: ${BUTTON_SIZE}px;
   height: ${BUTTON_SIZE}px;
   border-radius: ${RADII.round}px;
 `;
 
 const PlayButton = styled(RoundButton)`
+  flex-shrink: 0;
   background-color: ${({ theme }) => theme.colors.accent};
 `;

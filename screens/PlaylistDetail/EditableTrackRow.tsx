@@ -4,16 +4,20 @@ import Sortable from 'react-native-sortables';
 import styled from 'styled-components/native';
 import { shallow } from 'zustand/shallow';
 import { Icon } from '../../components/Icon';
+import type { SongNote } from '../../components/SongRow';
 import { TrackRow } from '../../components/TrackRow';
 import type { Track } from '../../model/track';
 import { Body } from '../../theme/text';
 import { RADII, SIZES, SPACING } from '../../theme/themes';
 import { TrackActions } from './TrackActions';
+import { TrackReasonLine } from './TrackReasonLine';
 import { TrackScoreBars } from './TrackScoreBars';
 import type { PendingEdit, PlaylistEdits } from './createPlaylistEdits';
 
 interface EditableTrackRowProps {
+  playlistId: string;
   track: Track;
+  note?: SongNote;
   isLast: boolean;
   isExpanded: boolean;
   edits: PlaylistEdits;
@@ -23,7 +27,9 @@ interface EditableTrackRowProps {
 
 /** A track that can be swiped away, dragged by its handle, and expanded to its scores and actions. */
 export const EditableTrackRow = memo(function EditableTrackRowView({
+  playlistId,
   track,
+  note,
   isLast,
   isExpanded,
   edits,
@@ -41,6 +47,7 @@ export const EditableTrackRow = memo(function EditableTrackRowView({
         <Panel $isExpanded={isExpanded}>
           <TrackRow
             track={track}
+            note={note}
             isExpanded={isExpanded}
             onPress={() => onExpand(isExpanded ? null : track.songId)}
           >
@@ -52,8 +59,10 @@ export const EditableTrackRow = memo(function EditableTrackRowView({
           </TrackRow>
           {isExpanded && (
             <Details>
+              {track.reason && <TrackReasonLine reason={track.reason} />}
               {track.scores && <TrackScoreBars scores={track.scores} />}
               <TrackActions
+                playlistId={playlistId}
                 track={track}
                 isLast={isLast}
                 edits={edits}
@@ -77,12 +86,21 @@ function hasSameContent(
     : shallow(getCollapsedFields(previous), getCollapsedFields(next));
 }
 
-/** Only an expanded row uses `position` and `scores`. */
+/** Only an expanded row uses the fields that are set to null. */
 function getCollapsedFields({
   track,
+  note,
   ...props
 }: EditableTrackRowProps): object {
-  return { ...props, ...track, position: null, scores: null };
+  return {
+    ...props,
+    ...track,
+    ...note,
+    artistIds: null,
+    position: null,
+    reason: null,
+    scores: null,
+  };
 }
 
 function renderRemoveLabel(): ReactElement {
@@ -120,7 +138,7 @@ const Handle = styled.View`
 
 const Details = styled.View`
   gap: ${SPACING.md}px;
-  padding: ${SPACING.xs}px ${SPACING.sm}px 0 0;
+  padding: ${SPACING.xs}px ${SPACING.sm}px ${SPACING.sm}px 0;
 `;
 
 /** The margin keeps it hidden behind a row whose edge falls between two pixels. */

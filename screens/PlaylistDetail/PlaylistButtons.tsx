@@ -3,8 +3,11 @@ import { useStore } from 'zustand';
 import { Button, ButtonRow } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { showToast } from '../../components/ToastHost';
+import { getListenSource } from '../../domain/playback/audioSource';
 import type { Playlist } from '../../model/playlist';
 import { useStores } from '../../stores/StoresContext';
+import { Column } from '../../theme/layout';
+import { Caption } from '../../theme/text';
 import { useStartListening } from '../Listen/useStartListening';
 import { useRequireSignIn } from '../SignIn/useRequireSignIn';
 
@@ -19,7 +22,7 @@ export function PlaylistButtons({
   playlist,
   onOpenSheet,
 }: PlaylistButtonsProps): ReactElement {
-  const { playlistEditor, session, shelf } = useStores();
+  const { playlistEditor, session, shelf, taste } = useStores();
   const isSaved = useStore(shelf, state => playlist.id in state.playlists);
   const requireSignIn = useRequireSignIn();
   const startListening = useStartListening();
@@ -43,41 +46,68 @@ export function PlaylistButtons({
     }
   }
 
+  const listenAction = {
+    icon: 'play',
+    label: 'Listen',
+    onPress() {
+      startListening(playlist);
+      taste.getState().rememberPlaylist(playlist);
+    },
+  } as const;
+  const exportAction = {
+    icon: 'export-variant',
+    label: 'Export',
+    onPress() {
+      onOpenSheet('defaultExport');
+      taste.getState().rememberPlaylist(playlist);
+    },
+  } as const;
+  const fullCount = countFullTracks(playlist);
+  const isExportPrimary = fullCount < playlist.tracks.length / 2;
+
   return (
-    <ButtonRow>
-      <Button
-        grow
-        variant="primary"
-        icon="play"
-        label="Listen"
-        disabled={isEmpty}
-        onPress={() => startListening(playlist)}
-      />
-      {!isSaved && (
+    <Column $gap="sm">
+      <ButtonRow>
         <Button
           grow
-          icon="bookmark-outline"
-          label="Save"
+          variant="primary"
           disabled={isEmpty}
-          onPress={savePlaylist}
+          {...(isExportPrimary ? exportAction : listenAction)}
         />
-      )}
-      <ButtonRow>
-        <IconButton
-          variant="outlined"
-          icon="share-variant-outline"
-          label="Share"
-          disabled={isEmpty && !isSaved}
-          onPress={sharePlaylist}
-        />
-        <IconButton
-          variant="outlined"
-          icon="export-variant"
-          label="Export"
-          disabled={isEmpty}
-          onPress={() => onOpenSheet('defaultExport')}
-        />
+        {!isSaved && (
+          <Button
+            grow
+            icon="bookmark-outline"
+            label="Save"
+            disabled={isEmpty}
+            onPress={savePlaylist}
+          />
+        )}
+        <ButtonRow>
+          <IconButton
+            variant="outlined"
+            icon="share-variant-outline"
+            label="Share"
+            disabled={isEmpty && !isSaved}
+            onPress={sharePlaylist}
+          />
+          <IconButton
+            variant="outlined"
+            disabled={isEmpty}
+            {...(isExportPrimary ? listenAction : exportAction)}
+          />
+        </ButtonRow>
       </ButtonRow>
-    </ButtonRow>
+      {isExportPrimary && (
+        <Caption>
+          {`${fullCount === 0 ? 'These songs' : 'Most songs'} play in full only in your streaming service.`}
+        </Caption>
+      )}
+    </Column>
   );
+}
+
+function countFullTracks({ tracks }: Playlist): number {
+  return tracks.filter(track => getListenSource(track)?.isPreview === false)
+    .length;
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import { MiniPlayer } from '../../components/player/MiniPlayer';
@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { TrackLegend } from '../../components/TrackLegend';
 import type { Playlist } from '../../model/playlist';
+import type { Track } from '../../model/track';
 import type { Navigation } from '../../navigation/routes';
 import { Column, Gutter, Row } from '../../theme/layout';
 import { SIZES, SPACING } from '../../theme/themes';
@@ -18,6 +19,7 @@ import {
   PlaylistSyncNotice,
   PlaylistSyncStatus,
 } from '../SyncConflict/PlaylistSyncStatus';
+import { AddSongSheet } from './AddSongSheet';
 import { PlaylistButtons, type SheetName } from './PlaylistButtons';
 import { PlaylistMenu } from './PlaylistMenu';
 import { PlaylistNotices } from './PlaylistNotices';
@@ -35,6 +37,13 @@ export function PlaylistContent({
   const [isSummaryHidden, setIsSummaryHidden] = useState(false);
   // The summary remounts when a rotation changes the number of columns, so the sheets stay outside it.
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const [addition, setAddition] = useState<Pick<Track, 'segmentRef'> | null>(
+    null,
+  );
+  const openSongSearch = useCallback(
+    (segmentRef: number | null) => setAddition({ segmentRef }),
+    [],
+  );
 
   const summary = (
     <Summary $gap="md">
@@ -46,7 +55,7 @@ export function PlaylistContent({
       <PlaylistNotices
         playlist={playlist}
         isFilling={pendingEdit === 'fill'}
-        onFill={edits.fillPlaylist}
+        edits={edits}
       />
       <TrackLegend tracks={playlist.tracks} />
     </Summary>
@@ -62,6 +71,7 @@ export function PlaylistContent({
         >
           <PlaylistMenu
             playlist={playlist}
+            onAddSong={() => openSongSearch(null)}
             onRegenerate={edits.regenerateTracks}
             onExport={() => setOpenSheet('exportChoice')}
           />
@@ -80,6 +90,7 @@ export function PlaylistContent({
             edits={edits}
             pendingEdit={pendingEdit}
             header={!isWide && summary}
+            onAddSong={openSongSearch}
             onScrollOffset={offset =>
               setIsSummaryHidden(offset > SIZES.coverLarge)
             }
@@ -87,6 +98,14 @@ export function PlaylistContent({
         </Column>
       </Row>
       <MiniPlayer onOpen={() => navigation.navigate('Listen')} />
+      {addition && (
+        <AddSongSheet
+          playlist={playlist}
+          segmentRef={addition.segmentRef}
+          onAdd={edits.addSong}
+          onClose={() => setAddition(null)}
+        />
+      )}
       {openSheet === 'share' && (
         <ShareSheet
           playlistId={playlist.id}

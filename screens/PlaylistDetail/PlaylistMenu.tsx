@@ -9,12 +9,14 @@ import type { Navigation } from '../../navigation/routes';
 
 interface PlaylistMenuProps {
   playlist: Playlist;
+  onAddSong(): void;
   onRegenerate(): void;
   onExport(): void;
 }
 
 export function PlaylistMenu({
   playlist,
+  onAddSong,
   onRegenerate,
   onExport,
 }: PlaylistMenuProps): ReactElement {
@@ -37,6 +39,7 @@ export function PlaylistMenu({
         <ActionSheet
           title={playlist.title}
           actions={[
+            { icon: 'plus', label: 'Add a song', onPress: onAddSong },
             {
               icon: 'pencil-outline',
               label: 'Rename',

@@ -1,83 +1,83 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import { formatCount } from '../../domain/format/numbers';
+import { describeShortfall } from '../../domain/format/shortageText';
 import { formatMinutes } from '../../domain/format/time';
 import {
-  getRequiredDurationS,
-  RUN_MARGIN_S,
-} from '../../domain/playlist/TempoTarget';
+  findOffCurveTracks,
+  getAppliedToleranceBpm,
+} from '../../domain/playlist/tempoOffsets';
+import { getRequiredDurationS } from '../../domain/playlist/TempoTarget';
 import { getShortfallS } from '../../domain/playlist/trackLayout';
 import type { Playlist } from '../../model/playlist';
-import { MAX_TOLERANCE_BPM } from '../../model/tuning';
-import type { Navigation } from '../../navigation/routes';
+import { BlockedTracksNotice } from './BlockedTracksNotice';
+import type { PlaylistEdits } from './createPlaylistEdits';
+import { MissingArtistsNotice } from './MissingArtistsNotice';
+import { ShortageNotice } from './ShortageNotice';
 
 interface PlaylistNoticesProps {
   playlist: Playlist;
+  edits: PlaylistEdits;
+  /** Hides the notices that the pending fill resolves. */
   isFilling: boolean;
-  onFill(): void;
 }
 
-/** States a widened tolerance, and the time that the playlist lacks. */
+/** States where a playlist departs from its target, its tuning or the user's taste. */
 export function PlaylistNotices({
   playlist,
+  edits,
   isFilling,
-  onFill,
 }: PlaylistNoticesProps): ReactElement {
-  const navigation = useNavigation<Navigation>();
-  const { id, tracks, tuning, blockedSongCount } = playlist;
-  const appliedToleranceBpm =
-    playlist.appliedToleranceBpm ?? tuning.toleranceBpm;
-  const shortfallMin = isFilling
-    ? 0
-    : Math.ceil(getShortfallS(playlist, tracks) / 60);
-  const shortfallText = `${formatMinutes(shortfallMin * 60)} short of ${describeRequiredLength(playlist)}.`;
-
-  if (shortfallMin > 0 && playlist.shortfallS > 0) {
-    const filterText = tuning.privateSongsOnly ? ' My music only is on.' : '';
-    const spacingText =
-      blockedSongCount > 0
-        ? ` Keeping each artist's songs apart left out ${formatCount(blockedSongCount, 'song')}.`
-        : '';
-    return (
-      <Notice
-        tone="warning"
-        message={`Only ${formatCount(tracks.length, 'song')} found; widen genres`}
-        detail={`Even at ±${MAX_TOLERANCE_BPM} BPM, this is ${shortfallText}${spacingText}${filterText}`}
-        action={{
-          label: 'Tune',
-          onPress: () => navigation.navigate('Tuning', { playlistId: id }),
-        }}
-      />
-    );
-  }
+  const toleranceBpm = getAppliedToleranceBpm(playlist);
+  const hasShortage = playlist.shortfallS > 0 && isShort(playlist);
+  const gapText = hasShortage || isFilling ? null : describeGap(playlist);
   return (
     <>
-      {appliedToleranceBpm > tuning.toleranceBpm && (
-        <Notice
-          tone="warning"
-          message={`Widened to ±${appliedToleranceBpm} BPM to fill ${formatMinutes(getRequiredDurationS(playlist))}.`}
+      {hasShortage && (
+        <ShortageNotice
+          playlist={playlist}
+          isFilling={isFilling}
+          onFill={edits.fillPlaylist}
         />
       )}
-      {shortfallMin > 0 && (
+      {!hasShortage && toleranceBpm > playlist.tuning.toleranceBpm && (
         <Notice
           tone="warning"
-          icon="timer-sand"
-          message={shortfallText}
-          action={{ label: 'Add songs', onPress: onFill }}
+          message={`Widened to ±${toleranceBpm} BPM to fill ${formatMinutes(getRequiredDurationS(playlist))}.`}
+        />
+      )}
+      {gapText && (
+        <Notice
+          tone="warning"
+          icon={isShort(playlist) ? 'timer-sand' : 'metronome'}
+          message={gapText}
+          action={{
+            label: isShort(playlist) ? 'Add songs' : 'Refit',
+            onPress: () => edits.fillPlaylist([]),
+          }}
+        />
+      )}
+      <MissingArtistsNotice playlist={playlist} onAdd={edits.addSongs} />
+      {!isFilling && (
+        <BlockedTracksNotice
+          tracks={playlist.tracks}
+          onReplace={edits.replaceSongs}
         />
       )}
     </>
   );
 }
 
-function describeRequiredLength(playlist: Playlist): string {
-  switch (playlist.mode) {
-    case 'run':
-      return `your run plus ${formatMinutes(RUN_MARGIN_S)}`;
-    case 'ride':
-      return 'your ride';
-    default:
-      return formatMinutes(getRequiredDurationS(playlist));
+function isShort(playlist: Playlist): boolean {
+  return getShortfallS(playlist, playlist.tracks) > 0;
+}
+
+function describeGap(playlist: Playlist): string | null {
+  if (isShort(playlist)) {
+    return describeShortfall(playlist);
   }
+  const count = findOffCurveTracks(playlist).length;
+  return count > 0
+    ? `${formatCount(count, 'song')} ${count === 1 ? 'is' : 'are'} off the curve.`
+    : null;
 }

@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { SEGMENT_STYLES } from '../../components/segmentStyles';
+import {
+  describeSegment,
+  SEGMENT_STYLES,
+} from '../../components/segmentStyles';
 import { Sheet } from '../../components/Sheet';
 import { Stepper } from '../../components/Stepper';
 import { SwitchRow } from '../../components/SwitchRow';
-import { formatClock } from '../../domain/format/time';
 import type { Segment } from '../../model/segment';
 import { MAX_BPM, MIN_BPM } from '../../model/tempo';
 
@@ -38,7 +40,7 @@ export function SegmentBpmSheet({
 
   return (
     <Sheet
-      title={`${label} at ${formatClock(segment.startS)}`}
+      title={describeSegment(segment)}
       hasUnsavedInput={bpm !== segment.bpm && !isSaving}
       onClose={onClose}
       footer={

@@ -11,11 +11,12 @@ import Sortable, {
   type SortableGridDragEndParams,
 } from 'react-native-sortables';
 import styled from 'styled-components/native';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { SkeletonRows } from '../../components/Skeleton';
 import type { Playlist } from '../../model/playlist';
 import { Gutter } from '../../theme/layout';
-import { SIZES } from '../../theme/themes';
+import { SIZES, SPACING } from '../../theme/themes';
 import { EditableTrackRow } from './EditableTrackRow';
 import { SegmentBpmSheet } from './SegmentBpmSheet';
 import { SegmentHeading } from './SegmentHeading';
@@ -35,6 +36,8 @@ interface TrackListProps {
   edits: PlaylistEdits;
   pendingEdit: PendingEdit | null;
   header: ReactNode;
+  /** `segmentRef` is null for the whole playlist. */
+  onAddSong(segmentRef: number | null): void;
   onScrollOffset(offset: number): void;
 }
 
@@ -43,6 +46,7 @@ export function TrackList({
   edits,
   pendingEdit,
   header,
+  onAddSong,
   onScrollOffset,
 }: TrackListProps): ReactElement {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
@@ -85,13 +89,16 @@ export function TrackList({
             segment={item.segment}
             segmentRef={item.segmentRef}
             onEdit={setEditedSegmentRef}
+            onAddSong={onAddSong}
           />
         );
       }
       const isExpanded = item.track.songId === expandedSongId;
       return (
         <EditableTrackRow
+          playlistId={playlist.id}
           track={item.track}
+          note={item.note}
           isLast={item.track === playlist.tracks.at(-1)}
           isExpanded={isExpanded}
           edits={edits}
@@ -100,7 +107,14 @@ export function TrackList({
         />
       );
     },
-    [edits, expandedSongId, pendingEdit, playlist.tracks],
+    [
+      edits,
+      expandedSongId,
+      onAddSong,
+      pendingEdit,
+      playlist.id,
+      playlist.tracks,
+    ],
   );
 
   return (
@@ -137,11 +151,20 @@ export function TrackList({
         <EmptyState
           illustration="playlist-music-outline"
           title="No songs"
-          message="Try more genres, or allow half and double time."
+          message="Add your own, or let Instep pick some."
         />
       )}
       <ListEnd>
-        {mountedCount < items.length && <SkeletonRows label="Loading songs" />}
+        {mountedCount < items.length ? (
+          <SkeletonRows label="Loading songs" />
+        ) : (
+          <Button
+            icon="plus"
+            label="Add a song"
+            disabled={pendingEdit === 'regenerate'}
+            onPress={() => onAddSong(null)}
+          />
+        )}
       </ListEnd>
       {playlist.segments && editedSegmentRef !== null && (
         <SegmentBpmSheet
@@ -158,5 +181,5 @@ export function TrackList({
 
 /** Leaves room for a toast below the last row. */
 const ListEnd = styled(Gutter)`
-  min-height: ${SIZES.illustration}px;
+  margin: ${SPACING.md}px 0 ${SIZES.illustration}px;
 `;

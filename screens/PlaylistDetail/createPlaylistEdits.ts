@@ -8,6 +8,12 @@ import {
   formatTracks,
 } from '../../domain/format/playlistEditText';
 import {
+  addSong,
+  addSongs,
+  findPlacement,
+} from '../../domain/playlist/addSongs';
+import type { Restriction } from '../../domain/playlist/diagnoseShortage';
+import {
   removeSongs,
   type PlaylistEdit,
 } from '../../domain/playlist/PlaylistEdit';
@@ -20,6 +26,7 @@ import { findOffCurveTracks } from '../../domain/playlist/tempoOffsets';
 import { findUnfilledSegmentRefs } from '../../domain/playlist/trackLayout';
 import { getErrorMessage } from '../../model/errors';
 import type { Playlist } from '../../model/playlist';
+import type { Song } from '../../model/song';
 import type { Track } from '../../model/track';
 import type { AppStores } from '../../stores/AppStores';
 import { showUndoToast } from './showUndoToast';
@@ -29,13 +36,16 @@ export type PendingEdit =
   'regenerate' | 'fill' | 'swap' | 'moreLikeThis' | 'segmentBpm';
 
 export interface PlaylistEdits {
+  /** With a null `segmentRef`, the song goes where it fits best. */
+  addSong(song: Song, segmentRef: number | null): void;
+  addSongs(songs: Song[]): void;
   removeTrack(track: Track): void;
   /** Returns false when the track stays where it was. */
   moveTrack(fromPosition: number, toPosition: number): boolean;
   swapTrack(track: Track): Promise<void>;
   addSimilarTracks(track: Track): Promise<void>;
   regenerateTracks(): Promise<void>;
-  fillPlaylist(): Promise<void>;
+  fillPlaylist(liftedRestrictions: Restriction[]): Promise<void>;
   replaceSongs(songIds: string[]): Promise<void>;
   changeSegmentBpm(segmentRefs: number[], bpm: number): Promise<void>;
 }
@@ -94,7 +104,7 @@ export function createPlaylistEdits(
     }
     setPendingEdit('fill');
     try {
-      const fill = await editor.fillPlaylist(playlistId, controller.signal);
+      const fill = await editor.fillPlaylist(playlistId, [], controller.signal);
       edits.push(fill);
       if (!hasSameLayout(fill.before, fill.after)) {
         showUndoToast(describeRefill(message, fill), undoEdits);
@@ -116,6 +126,14 @@ export function createPlaylistEdits(
   }
 
   return {
+    addSong: (song, segmentRef) =>
+      changeSongs(`Added ${formatTracks([song])}`, playlist =>
+        addSong(playlist, song, findPlacement(playlist, song, segmentRef)),
+      ),
+    addSongs: songs =>
+      changeSongs(`Added ${formatTracks(songs)}`, playlist =>
+        addSongs(playlist, songs),
+      ),
     removeTrack: track =>
       changeSongs(`Removed ${formatTracks([track])}`, playlist =>
         removeSongs(playlist, [track.songId]),
@@ -157,8 +175,12 @@ export function createPlaylistEdits(
         ),
         describeRegeneration,
       ),
-    fillPlaylist: () =>
-      runRequest('fill', editor.fillPlaylist(playlistId), describeFill),
+    fillPlaylist: liftedRestrictions =>
+      runRequest(
+        'fill',
+        editor.fillPlaylist(playlistId, liftedRestrictions),
+        describeFill,
+      ),
     replaceSongs: songIds =>
       runRequest('fill', editor.replaceSongs(playlistId, songIds), edit =>
         describeReplacement(songIds, edit),

@@ -1,15 +1,29 @@
+import type { SongNote } from '../../components/SongRow';
+import {
+  getAppliedToleranceBpm,
+  listOffsetsBpm,
+} from '../../domain/playlist/tempoOffsets';
 import { getSegments } from '../../domain/playlist/TempoTarget';
 import { groupTracksBySegment } from '../../domain/playlist/trackLayout';
 import type { Playlist } from '../../model/playlist';
 import type { Segment } from '../../model/segment';
 import type { Track } from '../../model/track';
+import { createOffsetNote } from './tempoFitNotes';
 
 export type TrackListItem =
-  | { kind: 'track'; key: string; track: Track }
+  | { kind: 'track'; key: string; track: Track; note?: SongNote }
   | { kind: 'segment'; key: string; segment: Segment; segmentRef: number };
 
 /** Returns the tracks, with a heading before each segment's. */
 export function createTrackListItems(playlist: Playlist): TrackListItem[] {
+  const offsetsBpm = listOffsetsBpm(playlist, playlist.tracks);
+  const createTrackItem = (track: Track): TrackListItem => ({
+    kind: 'track',
+    key: track.songId,
+    track,
+    note: createTrackNote(playlist, track, offsetsBpm[track.position]),
+  });
+
   const segments = getSegments(playlist);
   if (!segments) {
     return playlist.tracks.map(createTrackItem);
@@ -43,6 +57,14 @@ export function getTrackMove(
   return fromPosition === toPosition ? null : { fromPosition, toPosition };
 }
 
-function createTrackItem(track: Track): TrackListItem {
-  return { kind: 'track', key: track.songId, track };
+/** A track shows its offset if the user added it, or if it is outside the tolerance. */
+function createTrackNote(
+  playlist: Playlist,
+  track: Track,
+  offsetBpm: number,
+): SongNote | undefined {
+  const isOutside = Math.abs(offsetBpm) > getAppliedToleranceBpm(playlist);
+  return isOutside || track.reason?.type === 'addedByUser'
+    ? createOffsetNote(playlist, offsetBpm)
+    : undefined;
 }

@@ -9,6 +9,7 @@ import { getErrorMessage } from '../../model/errors';
 import type { Song } from '../../model/song';
 import { useCorrectBpm, useDeleteUpload } from '../../stores/bpm/uploadQueries';
 import { SeedChip } from '../Bpm/SeedChip';
+import { AddToPlaylistButton } from '../PlaylistDetail/AddToPlaylistButton';
 import { TrackBpmSheet } from './TrackBpmSheet';
 
 /** The content of an expanded upload. */
@@ -48,6 +49,7 @@ export function UploadActions({ song }: { song: Song }): ReactElement {
             onPress={() => setOpenSheet('delete')}
           />
         </EditButtons>
+        <AddToPlaylistButton song={song} />
       </ButtonRow>
       {openSheet === 'bpm' && (
         <TrackBpmSheet

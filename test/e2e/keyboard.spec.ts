@@ -45,6 +45,7 @@ test('Move down keeps the focus, so that it can be repeated', async ({
   await clickButton(page, 'Generate');
   const [title] = await getTrackTitles(page);
   await getTrackRows(page).first().press('Enter');
+  await clickButton(page, 'More song actions');
   await page.getByRole('button', { name: 'Move down' }).press('Enter');
   await expect(getTrackRows(page).nth(1)).toContainText(title);
 

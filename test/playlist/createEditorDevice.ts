@@ -4,6 +4,8 @@ import type { Playlist } from '../../model/playlist';
 import type { Song } from '../../model/song';
 import { createDraftStore } from '../../stores/draftStore';
 import { PlaylistEditor } from '../../stores/PlaylistEditor';
+import { PlaylistGenerator } from '../../stores/PlaylistGenerator';
+import { createTasteStore } from '../../stores/taste/tasteStore';
 import { createPlaylist } from '../factories/playlist';
 import { createDevice } from '../sync/createDevice';
 
@@ -15,12 +17,15 @@ export function createEditorDevice(songs: Song[], device = createDevice()) {
     songs,
   );
   const draft = createDraftStore(device.keyValueStore, device.session);
-  const editor = new PlaylistEditor(generation, draft, device.shelf);
+  const taste = createTasteStore(device);
+  const generator = new PlaylistGenerator(generation, taste);
+  const editor = new PlaylistEditor(generator, draft, device.shelf);
   return {
     ...device,
     draft,
     editor,
-    generation,
+    generator,
+    taste,
 
     /** By default, 30 minutes at 160 BPM. Returns the id of the draft. */
     async generateDraft(overrides: Partial<Playlist> = {}) {

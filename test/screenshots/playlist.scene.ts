@@ -30,6 +30,7 @@ test('tuning and playlist', async ({ page, captureScreen }) => {
   await captureScreen('playlist');
 
   await getTrackRows(page).first().click();
+  await clickButton(page, 'More song actions');
   await clickButton(page, /^Remove/);
   await getTrackRows(page).first().click();
   await captureScreen('playlist-expanded');

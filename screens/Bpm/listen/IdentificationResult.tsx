@@ -7,6 +7,7 @@ import { useAnnouncement } from '../../../components/useAnnouncement';
 import type { Song } from '../../../model/song';
 import { useStores } from '../../../stores/StoresContext';
 import { Card } from '../../../theme/layout';
+import { AddToPlaylistButton } from '../../PlaylistDetail/AddToPlaylistButton';
 import { BuildButton } from '../BuildButton';
 import { OctavePicker } from '../OctavePicker';
 import { SeedChip } from '../SeedChip';
@@ -45,7 +46,10 @@ export function IdentificationResult({
       {song ? (
         <Card $padding="md" $gap="sm">
           <SongRow song={song} isExpanded />
-          <SeedChip songId={song.id} />
+          <ButtonRow>
+            <SeedChip songId={song.id} />
+            <AddToPlaylistButton song={song} />
+          </ButtonRow>
         </Card>
       ) : (
         <Notice

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { SongRow } from '../../components/SongRow';
+import {
+  findAdditionError,
+  findPlacement,
+} from '../../domain/playlist/addSongs';
+import type { Playlist } from '../../model/playlist';
+import type { Song } from '../../model/song';
+import { useSongSearch } from '../../stores/catalogQueries';
+import { SearchSheet } from '../Tuning/SearchSheet';
+import { createPlacementNote } from './tempoFitNotes';
+
+interface AddSongSheetProps {
+  playlist: Playlist;
+  /** Null lets the song go where it fits best. */
+  segmentRef: number | null;
+  onAdd(song: Song, segmentRef: number | null): void;
+  onClose(): void;
+}
+
+/** A song search whose results say how they fit the playlist's target. */
+export function AddSongSheet({
+  playlist,
+  segmentRef,
+  onAdd,
+  onClose,
+}: AddSongSheetProps): ReactElement {
+  function addSong(song: Song): void {
+    onClose();
+    onAdd(song, segmentRef);
+  }
+
+  function renderSong(song: Song): ReactElement {
+    const placement = findPlacement(playlist, song, segmentRef);
+    const canAdd = findAdditionError(playlist, song) === null;
+    return (
+      <SongRow
+        key={song.id}
+        song={song}
+        matchedBpm={placement.matchedBpm}
+        note={createPlacementNote(playlist, song, placement)}
+        onPress={canAdd ? () => addSong(song) : undefined}
+      />
+    );
+  }
+
+  return (
+    <SearchSheet
+      title="Add a song"
+      searchLabel="Song or artist"
+      useSearch={useSongSearch}
+      renderResult={renderSong}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Notice } from '../../components/Notice';
+import { formatTracks } from '../../domain/format/playlistEditText';
+import {
+  getArtistVerdict,
+  getSongVerdict,
+  type UserTaste,
+} from '../../domain/taste/UserTaste';
+import type { Track } from '../../model/track';
+import { useStores } from '../../stores/StoresContext';
+
+interface BlockedTracksNoticeProps {
+  tracks: Track[];
+  onReplace(songIds: string[]): void;
+}
+
+/** Offers to replace the tracks whose song or artist the user has blocked since they were generated. */
+export function BlockedTracksNotice({
+  tracks,
+  onReplace,
+}: BlockedTracksNoticeProps): ReactElement | null {
+  const taste = useStore(useStores().taste);
+  const blockedTracks = tracks.filter(
+    track => track.reason?.type !== 'addedByUser' && isBlocked(taste, track),
+  );
+  if (blockedTracks.length === 0) {
+    return null;
+  }
+  return (
+    <Notice
+      icon="cancel"
+      message={`${formatTracks(blockedTracks)} here ${blockedTracks.length === 1 ? 'is' : 'are'} now blocked.`}
+      action={{
+        label: 'Replace',
+        onPress: () => onReplace(blockedTracks.map(({ songId }) => songId)),
+      }}
+    />
+  );
+}
+
+function isBlocked(taste: UserTaste, { songId, artistIds }: Track): boolean {
+  return (
+    getSongVerdict(taste, songId) === 'blocked' ||
+    artistIds.some(artistId => getArtistVerdict(taste, artistId) === 'blocked')
+  );
+}

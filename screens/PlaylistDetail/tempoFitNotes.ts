@@ -1,0 +1,51 @@
+import { describeSegment } from '../../components/segmentStyles';
+import type { SongNote } from '../../components/SongRow';
+import {
+  findAdditionError,
+  type Placement,
+} from '../../domain/playlist/addSongs';
+import { getAppliedToleranceBpm } from '../../domain/playlist/tempoOffsets';
+import { getShape } from '../../domain/playlist/TempoTarget';
+import type { Playlist } from '../../model/playlist';
+import type { Song } from '../../model/song';
+
+/** Says how far a track of `playlist` is from its target. */
+export function createOffsetNote(
+  playlist: Playlist,
+  offsetBpm: number,
+): SongNote {
+  const distanceBpm = Math.round(Math.abs(offsetBpm));
+  const distanceText = `${distanceBpm} BPM ${offsetBpm > 0 ? 'fast' : 'slow'}`;
+  if (Math.abs(offsetBpm) > getAppliedToleranceBpm(playlist)) {
+    return { text: distanceText, color: 'warning' };
+  }
+  return {
+    text: distanceBpm === 0 ? 'Fits exactly' : `Fits, ${distanceText}`,
+    color: 'success',
+  };
+}
+
+/** Says how `song` would fit at `placement`, or why it cannot be added. */
+export function createPlacementNote(
+  playlist: Playlist,
+  song: Song,
+  placement: Placement,
+): SongNote {
+  const errorText = findAdditionError(playlist, song);
+  if (errorText) {
+    return { text: errorText, color: 'textSecondary' };
+  }
+  const { text, color } = createOffsetNote(playlist, placement.offsetBpm);
+  const locationText = describeLocation(playlist, placement);
+  return { text: locationText ? `${text} · ${locationText}` : text, color };
+}
+
+function describeLocation(
+  playlist: Playlist,
+  { position, segmentRef }: Placement,
+): string | null {
+  if (playlist.segments && segmentRef !== null) {
+    return describeSegment(playlist.segments[segmentRef]);
+  }
+  return getShape(playlist) && `As song ${position + 1}`;
+}

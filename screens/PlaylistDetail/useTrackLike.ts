@@ -1,0 +1,32 @@
+import { useStore } from 'zustand';
+import { formatTracks } from '../../domain/format/playlistEditText';
+import { getSongVerdict } from '../../domain/taste/UserTaste';
+import type { Track } from '../../model/track';
+import { useStores } from '../../stores/StoresContext';
+import { showUndoToast } from './showUndoToast';
+
+export function useTrackLike(track: Track): {
+  isLiked: boolean;
+  toggleLike(): void;
+} {
+  const { taste } = useStores();
+  const isLiked = useStore(
+    taste,
+    state => getSongVerdict(state, track.songId) === 'liked',
+  );
+
+  function toggleLike(): void {
+    const undoRating = taste
+      .getState()
+      .rateSong({ ...track, id: track.songId }, isLiked ? 'neutral' : 'liked');
+    const title = formatTracks([track]);
+    if (undoRating) {
+      showUndoToast(
+        isLiked ? `Removed ${title} from your likes` : `Liked ${title}`,
+        undoRating,
+      );
+    }
+  }
+
+  return { isLiked, toggleLike };
+}
