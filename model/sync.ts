@@ -14,20 +14,28 @@ export const MAX_PAGE_BYTES = 1_000_000;
 
 const revisionSchema = z.int32().nonnegative();
 
-/**
- * A playlist as a device stores and sends it. Only the fields that sync reads are validated, so the
- * values of a newer release stay intact.
- */
-export const playlistJsonSchema = playlistSchema
-  .pick({
-    id: true,
-    updatedAt: true,
-    conflictOfId: true,
-    shareId: true,
-    revision: true,
-  })
-  .loose();
-export type PlaylistJson = z.infer<typeof playlistJsonSchema>;
+/** A deletion is final, so a deleted playlist's revision is above every other. */
+export const DELETED_REVISION = Number.MAX_SAFE_INTEGER;
+/** Leaves room in an int32 for later edits. */
+const MAX_RECOVERED_REVISION = 1_000_000_000;
+const MAX_VECTOR_KEY_COUNT = 10_000;
+
+/** Identifies a period in which the database was neither restarted nor restored. */
+const epochSchema = z.string().regex(/^[a-z\d]{1,32}$/);
+
+export const versionVectorSchema = z
+  .record(epochSchema, z.int().positive())
+  .refine(vector => Object.keys(vector).length <= MAX_VECTOR_KEY_COUNT);
+export type VersionVector = z.infer<typeof versionVectorSchema>;
+
+const versionSchema = z.object({
+  revision: z.int(),
+  vector: versionVectorSchema,
+});
+export type Version = z.infer<typeof versionSchema>;
+
+/** By id, the vector of each playlist and deleted playlist in a response. */
+const playlistVectorsSchema = z.record(z.string(), versionVectorSchema);
 
 /** A playlist as a client may send it. `matchedBpm` is optional, because the server can derive it. */
 const sentPlaylistSchema = playlistSchema.extend({
@@ -40,13 +48,10 @@ export type SentPlaylist = z.infer<typeof sentPlaylistSchema>;
 export const putPlaylistRequestSchema = z.object({
   mutationId: z.uuid(),
   baseRevision: revisionSchema,
+  epoch: epochSchema.optional(),
   playlist: sentPlaylistSchema,
 });
 export type PutPlaylistRequest = z.infer<typeof putPlaylistRequestSchema>;
-
-export type PutPlaylistJson = Omit<PutPlaylistRequest, 'playlist'> & {
-  playlist: PlaylistJson;
-};
 
 export const putPlaylistResponseSchema = z.object({
   /** The current version, or null when the playlist is deleted. */
@@ -54,6 +59,7 @@ export const putPlaylistResponseSchema = z.object({
   conflictCopy: playlistSchema.nullable(),
   /** The revision that the sent version received, or null when it became `conflictCopy`. */
   acceptedRevision: revisionSchema.nullable(),
+  playlistVectors: playlistVectorsSchema,
 });
 export type PutPlaylistResponse = z.infer<typeof putPlaylistResponseSchema>;
 
@@ -61,7 +67,10 @@ export const playlistParamsSchema = z.object({ id: z.uuid() });
 
 export const deletePlaylistQuerySchema = z.object({
   baseRevision: z.coerce.number().pipe(revisionSchema),
+  epoch: epochSchema.optional(),
 });
+export type DeletePlaylistRequest = z.infer<typeof playlistParamsSchema> &
+  z.infer<typeof deletePlaylistQuerySchema>;
 
 export const playlistsQuerySchema = z.object({ cursor: z.uuid().optional() });
 
@@ -106,6 +115,7 @@ export type RecordFields = z.infer<typeof recordFieldsSchema>;
 export const putRecordRequestSchema = recordKeySchema.extend({
   mutationId: z.uuid(),
   baseRevision: revisionSchema,
+  epoch: epochSchema.optional(),
   updatedAt: z.iso.datetime({ offset: true }),
   /** The changed fields, every field of a new item, or null to delete an item. */
   value: recordFieldsSchema.nullable(),
@@ -114,6 +124,7 @@ export type PutRecordRequest = z.infer<typeof putRecordRequestSchema>;
 
 export const syncedRecordSchema = recordKeySchema.extend({
   revision: revisionSchema,
+  vector: versionVectorSchema,
   /** Every field that the user has set, or null when the record is deleted. */
   value: recordFieldsSchema.nullable(),
 });
@@ -130,32 +141,43 @@ export const syncQuerySchema = z.object({
     .string()
     .regex(/^\d{0,15}$/, 'since: must be the cursor of an earlier response')
     .optional(),
+  epoch: epochSchema.optional(),
 });
 
 export const syncResponseSchema = z.object({
   playlists: z.array(playlistSchema),
   deletedPlaylistIds: z.array(z.uuid()),
+  playlistVectors: playlistVectorsSchema,
   records: z.array(syncedRecordSchema),
   cursor: z.string(),
   hasMore: z.boolean(),
 });
 export type SyncResponse = z.infer<typeof syncResponseSchema>;
 
-// A device reads the responses with these schemas, which accept unknown values and record kinds.
-
-const recordJsonSchema = syncedRecordSchema.extend({
-  kind: z.string(),
-  id: z.string(),
+export const versionsResponseSchema = z.object({
+  epoch: epochSchema,
+  /** By id. */
+  playlists: z.record(z.string(), versionSchema),
+  /** By `KIND/ID`. */
+  records: z.record(z.string(), versionSchema),
 });
+export type VersionsResponse = z.infer<typeof versionsResponseSchema>;
 
-export const receivedPlaylistsSchema = putPlaylistResponseSchema.extend({
-  playlist: playlistJsonSchema.nullable(),
-  conflictCopy: playlistJsonSchema.nullable(),
-});
-export type ReceivedPlaylists = z.infer<typeof receivedPlaylistsSchema>;
+const recoveredRevisionSchema = z.int().min(1).max(MAX_RECOVERED_REVISION);
 
-export const receivedChangesSchema = syncResponseSchema.extend({
-  playlists: z.array(playlistJsonSchema),
-  records: z.array(recordJsonSchema),
+export const playlistRecoverySchema = z.object({
+  epoch: epochSchema,
+  id: z.uuid(),
+  vector: versionVectorSchema,
+  /** Null for a deleted playlist. */
+  playlist: sentPlaylistSchema
+    .extend({ revision: recoveredRevisionSchema })
+    .nullable(),
 });
-export type ReceivedChanges = z.infer<typeof receivedChangesSchema>;
+export type PlaylistRecovery = z.infer<typeof playlistRecoverySchema>;
+
+export const recordRecoverySchema = syncedRecordSchema.extend({
+  epoch: epochSchema,
+  revision: recoveredRevisionSchema,
+});
+export type RecordRecovery = z.infer<typeof recordRecoverySchema>;

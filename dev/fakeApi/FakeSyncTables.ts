@@ -1,51 +1,79 @@
-import type { StoredRecord } from '../../domain/sync/resolveRecordWrite';
+import type {
+  AccountTables,
+  MutationOutcome,
+  StoredPlaylist,
+  StoredRecord,
+} from '../../domain/sync/AccountTables';
+import {
+  resolveOwnPlaylist,
+  type SongsById,
+} from '../../domain/sync/resolveTracks';
 import type { PlaylistChange } from '../../domain/sync/selectChangePage';
 import type { Playlist } from '../../model/playlist';
-import type { RecordKey } from '../../model/sync';
+import type { RecordKey, RecordKind } from '../../model/sync';
 import type { FakeBackend } from './FakeBackend';
 
 interface RecordRow extends StoredRecord {
   changeNumber: number;
 }
 
-export interface MutationRow {
-  acceptedRevision: number | null;
-  conflictCopyId: string | null;
-}
+let lastTransaction: Promise<unknown> = Promise.resolve();
 
 /** One user's rows of the server's sync tables. */
-export class FakeSyncTables {
+export class FakeSyncTables implements AccountTables {
+  /** The fake's database is never restored. */
+  readonly epoch = 'fake';
+
   constructor(
     private readonly backend: FakeBackend,
+    private readonly songsById: SongsById,
     readonly userId: string,
   ) {}
 
-  findPlaylistRow(id: string): PlaylistChange | null {
+  /** Transactions run one at a time. */
+  runTransaction<Result>(
+    run: (tables: this) => Promise<Result>,
+  ): Promise<Result> {
+    const transaction = lastTransaction.then(() => run(this));
+    lastTransaction = Promise.allSettled([transaction]);
+    return transaction;
+  }
+
+  async findPlaylist(id: string): Promise<PlaylistChange | null> {
     return this.readValue(`playlists/${id}`);
+  }
+
+  async resolveMedia(playlists: Playlist[]): Promise<Playlist[]> {
+    return playlists.map(playlist =>
+      resolveOwnPlaylist(playlist, this.songsById),
+    );
   }
 
   listPlaylistRows(): PlaylistChange[] {
     return this.listValues('playlists');
   }
 
-  countPlaylists(): number {
+  async countPlaylists(): Promise<number> {
     return this.readValue<number>('playlistCount') ?? 0;
   }
 
-  savePlaylist(id: string, playlist: Playlist | null): void {
-    const previousPlaylist = this.findPlaylistRow(id)?.playlist;
+  async savePlaylist({ id, playlist, vector }: StoredPlaylist): Promise<void> {
+    const previousPlaylist = (await this.findPlaylist(id))?.playlist;
     this.writeValue(
       'playlistCount',
-      this.countPlaylists() + (playlist ? 1 : 0) - (previousPlaylist ? 1 : 0),
+      (await this.countPlaylists()) +
+        (playlist ? 1 : 0) -
+        (previousPlaylist ? 1 : 0),
     );
     this.writeValue(`playlists/${id}`, {
       id,
       playlist,
+      vector,
       changeNumber: this.incrementChangeNumber(),
     });
   }
 
-  findRecord({ kind, id }: RecordKey): RecordRow | null {
+  async findRecord({ kind, id }: RecordKey): Promise<RecordRow | null> {
     return this.readValue(`records/${kind}/${id}`);
   }
 
@@ -53,7 +81,13 @@ export class FakeSyncTables {
     return this.listValues('records');
   }
 
-  saveRecord(record: StoredRecord): void {
+  async countRecords(kind: RecordKind): Promise<number> {
+    return this.listValues<RecordRow>(`records/${kind}`).filter(
+      ({ value }) => value,
+    ).length;
+  }
+
+  async saveRecord(record: StoredRecord): Promise<void> {
     this.writeValue(`records/${record.kind}/${record.id}`, {
       ...record,
       changeNumber: this.incrementChangeNumber(),
@@ -66,13 +100,15 @@ export class FakeSyncTables {
     }
   }
 
-  findMutation(mutationId: string): MutationRow | null {
+  async findOutcome(mutationId: string): Promise<MutationOutcome | null> {
     return this.readValue(`mutations/${mutationId}`);
   }
 
-  saveMutation(mutationId: string, row: MutationRow): MutationRow {
-    this.writeValue(`mutations/${mutationId}`, row);
-    return row;
+  async saveOutcome(
+    mutationId: string,
+    outcome: MutationOutcome,
+  ): Promise<void> {
+    this.writeValue(`mutations/${mutationId}`, outcome);
   }
 
   private incrementChangeNumber(): number {
@@ -101,6 +137,13 @@ export class FakeSyncTables {
 }
 
 /** Starts an authenticated request, and returns the tables of its user. */
-export function openUserTables(backend: FakeBackend): FakeSyncTables {
-  return new FakeSyncTables(backend, backend.beginAuthenticatedRequest());
+export function openUserTables(
+  backend: FakeBackend,
+  songsById: SongsById,
+): FakeSyncTables {
+  return new FakeSyncTables(
+    backend,
+    songsById,
+    backend.beginAuthenticatedRequest(),
+  );
 }

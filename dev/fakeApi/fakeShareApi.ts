@@ -1,7 +1,7 @@
 import { createUuid } from '../../domain/createUuid';
+import { createShareId, revokeShareId } from '../../domain/sync/playlistWrites';
 import { createPublicPlaylist } from '../../domain/sync/resolveTracks';
 import { ApiError } from '../../model/errors';
-import type { Playlist } from '../../model/playlist';
 import { getShareUrl, NOT_AVAILABLE_MESSAGE } from '../../model/share';
 import type { Song } from '../../model/song';
 import type { ShareApi } from '../../services/api/ShareApi';
@@ -15,21 +15,16 @@ export function createFakeShareApi(
   const songsById = new Map(songs.map(song => [song.id, song]));
   return {
     async createLink(playlistId) {
-      const tables = openUserTables(backend);
-      const playlist = requirePlaylist(
-        tables.findPlaylistRow(playlistId)?.playlist,
+      const shareId = await openUserTables(backend, songsById).runTransaction(
+        tables => createShareId(tables, playlistId, createUuid()),
       );
-      const shareId = playlist.shareId ?? createUuid();
-      tables.savePlaylist(playlistId, { ...playlist, shareId });
       return { shareId, url: getShareUrl(backend.options.serverUrl, shareId) };
     },
 
     async revokeLink(playlistId) {
-      const tables = openUserTables(backend);
-      const playlist = requirePlaylist(
-        tables.findPlaylistRow(playlistId)?.playlist,
+      await openUserTables(backend, songsById).runTransaction(tables =>
+        revokeShareId(tables, playlistId),
       );
-      tables.savePlaylist(playlistId, { ...playlist, shareId: null });
     },
 
     async getSharedPlaylist(shareId) {
@@ -37,21 +32,13 @@ export function createFakeShareApi(
       const row = backend
         .listUserIds()
         .flatMap(userId =>
-          new FakeSyncTables(backend, userId).listPlaylistRows(),
+          new FakeSyncTables(backend, songsById, userId).listPlaylistRows(),
         )
         .find(({ playlist }) => playlist?.shareId === shareId);
-      return createPublicPlaylist(
-        requirePlaylist(row?.playlist),
-        songsById,
-        new Set(),
-      );
+      if (!row?.playlist) {
+        throw new ApiError('not_found', NOT_AVAILABLE_MESSAGE);
+      }
+      return createPublicPlaylist(row.playlist, songsById, new Set());
     },
   };
-}
-
-function requirePlaylist(playlist: Playlist | null | undefined): Playlist {
-  if (!playlist) {
-    throw new ApiError('not_found', NOT_AVAILABLE_MESSAGE);
-  }
-  return playlist;
 }

@@ -1,13 +1,17 @@
 /** What a device stores for one playlist or record, and the transitions of that state. */
 import { z } from 'zod';
-import type { RecordFields } from '../../model/sync';
+import {
+  DELETED_REVISION,
+  versionVectorSchema,
+  type RecordFields,
+  type Version,
+} from '../../model/sync';
 
 /** An edit with this `updatedAt` loses to every concurrent one. */
 const EARLIEST_TIMESTAMP = new Date(0).toISOString();
 
-/** A version on the server. `value` is null when there is none. */
-export interface Snapshot<Value> {
-  revision: number;
+/** A version on the server. `value` is null when there is none or it is deleted. */
+export interface Snapshot<Value> extends Version {
   value: Value | null;
 }
 
@@ -36,14 +40,8 @@ export interface Acknowledgement<Value> {
   acceptedRevision: number | null;
 }
 
-/** A deletion is final, so its revision is above every other. */
-export const DELETED_SNAPSHOT: Snapshot<never> = {
-  revision: Number.MAX_SAFE_INTEGER,
-  value: null,
-};
-
 export const EMPTY_ENTRY: SyncEntry<never> = {
-  snapshot: { revision: 0, value: null },
+  snapshot: { revision: 0, vector: {}, value: null },
   sent: null,
   queued: null,
   rejectionMessage: null,
@@ -60,7 +58,11 @@ export function createEntrySchema<Value>(
     value,
   });
   return z.object({
-    snapshot: z.object({ revision: z.int(), value }),
+    snapshot: z.object({
+      revision: z.int(),
+      vector: versionVectorSchema.default({}),
+      value,
+    }),
     sent: mutationSchema.nullable(),
     queued: mutationSchema.nullable(),
     rejectionMessage: z.string().nullable(),
@@ -71,9 +73,10 @@ export function isPending({ sent, queued }: SyncEntry<unknown>): boolean {
   return sent !== null || queued !== null;
 }
 
-/** An empty entry needs no storage. */
+/** An empty entry needs no storage. A deletion is stored, so that the device can repeat it after a restore. */
 export function isEmpty(entry: SyncEntry<unknown>): boolean {
-  return entry.snapshot.value === null && !isPending(entry);
+  const { revision, value } = entry.snapshot;
+  return value === null && revision === 0 && !isPending(entry);
 }
 
 /** Returns the value that the user sees: the snapshot with the pending mutations applied. */
@@ -94,7 +97,9 @@ export function queueEdit<Value>(
 ): SyncEntry<Value> {
   const { snapshot, sent, queued } = entry;
   // A pending mutation hides newer snapshots from the user, so the edit is not based on them.
-  const baseRevision = (queued ?? sent)?.baseRevision ?? snapshot.revision;
+  const baseRevision =
+    (queued ?? sent)?.baseRevision ??
+    (snapshot.value === null ? 0 : snapshot.revision);
   return {
     ...entry,
     queued: {
@@ -133,9 +138,7 @@ export function canCancelDeletion({
   snapshot,
   queued,
 }: SyncEntry<unknown>): boolean {
-  return (
-    queued?.value === null && snapshot.revision !== DELETED_SNAPSHOT.revision
-  );
+  return queued?.value === null && snapshot.revision !== DELETED_REVISION;
 }
 
 /** Replaces the queued deletion with the edits that were pending in `previousEntry`, before it. */

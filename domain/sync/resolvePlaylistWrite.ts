@@ -1,11 +1,5 @@
 /** The server's conflict rules for playlists. */
-import { ApiError } from '../../model/errors';
-import {
-  MAX_PLAYLIST_COUNT,
-  playlistSchema,
-  type Playlist,
-} from '../../model/playlist';
-import { formatCount } from '../format/numbers';
+import { playlistSchema, type Playlist } from '../../model/playlist';
 import { capTimestamp } from './capTimestamp';
 import { isSameJson } from './isSameJson';
 
@@ -60,28 +54,10 @@ export function resolvePlaylistWrite({
     : { playlist: null, conflictCopy: createConflictCopy(playlist, copyId) };
 }
 
-/** Returns a copy of `current` if it has an edit that the deleting device has not seen. */
-export function resolvePlaylistDeletion(
-  current: Playlist,
-  baseRevision: number,
+export function createConflictCopy(
+  playlist: Playlist,
   copyId: string,
-): Playlist | null {
-  return current.revision === baseRevision
-    ? null
-    : createConflictCopy(current, copyId);
-}
-
-/** Throws when an account with `playlistCount` playlists cannot have another. */
-export function assertPlaylistQuota(playlistCount: number): void {
-  if (playlistCount >= MAX_PLAYLIST_COUNT) {
-    throw new ApiError(
-      'quota_exceeded',
-      `An account holds up to ${formatCount(MAX_PLAYLIST_COUNT, 'playlist')}. Delete one to make room.`,
-    );
-  }
-}
-
-function createConflictCopy(playlist: Playlist, copyId: string): Playlist {
+): Playlist {
   return {
     ...playlist,
     id: copyId,
@@ -91,10 +67,16 @@ function createConflictCopy(playlist: Playlist, copyId: string): Playlist {
   };
 }
 
-function hasSameContent(first: Playlist, second: Playlist): boolean {
-  const { updatedAt, conflictOfId, revision } = first;
+export function hasSameContent(first: Playlist, second: Playlist): boolean {
+  const { updatedAt, conflictOfId, shareId, revision } = first;
   return isSameJson(
     playlistSchema.parse(first),
-    playlistSchema.parse({ ...second, updatedAt, conflictOfId, revision }),
+    playlistSchema.parse({
+      ...second,
+      updatedAt,
+      conflictOfId,
+      shareId,
+      revision,
+    }),
   );
 }

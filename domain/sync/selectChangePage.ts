@@ -1,14 +1,11 @@
-import type { Playlist } from '../../model/playlist';
 import {
   SYNC_PAGE_SIZE,
   type SyncedRecord,
   type SyncResponse,
 } from '../../model/sync';
+import type { StoredPlaylist } from './AccountTables';
 
-export interface PlaylistChange {
-  id: string;
-  /** Null in a tombstone. */
-  playlist: Playlist | null;
+export interface PlaylistChange extends StoredPlaylist {
   changeNumber: number;
 }
 
@@ -35,6 +32,9 @@ export function selectChangePage(
     deletedPlaylistIds: pagePlaylistChanges
       .filter(({ playlist }) => !playlist)
       .map(({ id }) => id),
+    playlistVectors: Object.fromEntries(
+      pagePlaylistChanges.map(({ id, vector }) => [id, vector]),
+    ),
     records: recordChanges.filter(isOnPage),
     cursor: String(Math.max(sinceChangeNumber, ...pageChangeNumbers)),
     hasMore: changeNumbers.length > SYNC_PAGE_SIZE,

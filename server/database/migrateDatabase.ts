@@ -8,6 +8,7 @@ import * as sync from './migrations/005_sync';
 import * as streamingExport from './migrations/006_export';
 import * as songDetails from './migrations/007_song_details';
 import * as artistGraph from './migrations/008_artist_graph';
+import * as versionVectors from './migrations/009_version_vectors';
 
 /** Applied in key order. A released migration never changes; add a new one. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -19,6 +20,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '006_export': streamingExport,
   '007_song_details': songDetails,
   '008_artist_graph': artistGraph,
+  '009_version_vectors': versionVectors,
 };
 
 /** Applies the pending migrations in one transaction, under a lock that other instances wait for. */

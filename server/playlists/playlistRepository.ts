@@ -1,5 +1,7 @@
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
+import type { StoredPlaylist } from '../../domain/sync/AccountTables';
+import type { PlaylistVersion } from '../../domain/sync/createVersionsResponse';
 import type { PlaylistChange } from '../../domain/sync/selectChangePage';
 import { playlistSchema, type Playlist } from '../../model/playlist';
 import type { Database, Tables } from '../database/Database';
@@ -25,12 +27,15 @@ export async function findPlaylistChange(
   return row ? convertToChange(row) : null;
 }
 
-export async function findPlaylist(
+export function findPlaylistVersions(
   database: Database,
   userId: string,
-  id: string,
-): Promise<Playlist | null> {
-  return (await findPlaylistChange(database, userId, id))?.playlist ?? null;
+): Promise<PlaylistVersion[]> {
+  return database
+    .selectFrom('playlists')
+    .select(['id', 'revision', 'vector'])
+    .where('userId', '=', userId)
+    .execute();
 }
 
 export async function findSharedPlaylist(
@@ -99,31 +104,16 @@ export async function countPlaylists(
   return Number(playlistCount);
 }
 
-export function savePlaylist(
+export async function savePlaylist(
   transaction: Database,
   userId: string,
-  playlist: Playlist,
-): Promise<void> {
-  return upsertRow(transaction, userId, playlist.id, playlist);
-}
-
-export function saveTombstone(
-  transaction: Database,
-  userId: string,
-  id: string,
-): Promise<void> {
-  return upsertRow(transaction, userId, id, null);
-}
-
-async function upsertRow(
-  transaction: Database,
-  userId: string,
-  id: string,
-  playlist: Playlist | null,
+  { id, playlist, vector }: StoredPlaylist,
 ): Promise<void> {
   const columns = {
     content: playlist && JSON.stringify(playlist),
     shareId: playlist?.shareId ?? null,
+    revision: playlist?.revision ?? null,
+    vector: JSON.stringify(vector),
     changeNumber: await allocateChangeNumber(transaction, userId),
   };
   await transaction
@@ -148,7 +138,8 @@ function selectUserRows(
 function convertToChange({
   id,
   content,
+  vector,
   changeNumber,
 }: PlaylistRow): PlaylistChange {
-  return { id, playlist: contentSchema.parse(content), changeNumber };
+  return { id, playlist: contentSchema.parse(content), vector, changeNumber };
 }

@@ -1,4 +1,6 @@
+import { deletePlaylist, putPlaylist } from '../../domain/sync/playlistWrites';
 import { ApiError } from '../../model/errors';
+import { parseRequest } from '../../model/parseRequest';
 import {
   deletePlaylistQuerySchema,
   MAX_PLAYLIST_BODY_BYTES,
@@ -8,11 +10,13 @@ import {
   putPlaylistRequestSchema,
   putPlaylistResponseSchema,
 } from '../../model/sync';
+import { putPlaylistJsonSchema } from '../../model/syncJson';
 import { requireUserId } from '../auth/authentication';
 import { handleError } from '../http/errorHandler';
 import { BEARER_SECURITY } from '../http/openApi';
 import type { Server, ServerContext } from '../ServerContext';
-import { deletePlaylist, listPlaylists, putPlaylist } from './playlistService';
+import { runSyncTransaction } from '../sync/runSyncTransaction';
+import { listPlaylists } from './playlistService';
 
 /** High enough for a device that uploads a long offline period at once. */
 export const SYNC_RATE_LIMIT = { max: 1200, timeWindow: '1 minute' };
@@ -52,6 +56,10 @@ export function registerPlaylistRoutes(
         response: { 200: putPlaylistResponseSchema },
       },
       config: { rateLimit: SYNC_RATE_LIMIT },
+      // `putPlaylist` validates the playlist after it has added the omitted fields.
+      validatorCompiler: () => body => ({
+        value: parseRequest(putPlaylistJsonSchema, body),
+      }),
       bodyLimit: MAX_PLAYLIST_BODY_BYTES,
       errorHandler: (error, request, reply) =>
         handleError(
@@ -63,7 +71,11 @@ export function registerPlaylistRoutes(
         ),
     },
     async request =>
-      putPlaylist(context, await requireUserId(context, request), request.body),
+      runSyncTransaction(
+        context,
+        await requireUserId(context, request),
+        tables => putPlaylist(tables, request.body),
+      ),
   );
 
   server.delete(
@@ -79,11 +91,8 @@ export function registerPlaylistRoutes(
     },
     async (request, reply) => {
       const userId = await requireUserId(context, request);
-      await deletePlaylist(
-        context,
-        userId,
-        request.params.id,
-        request.query.baseRevision,
+      await runSyncTransaction(context, userId, tables =>
+        deletePlaylist(tables, { ...request.params, ...request.query }),
       );
       return reply.status(204).send();
     },

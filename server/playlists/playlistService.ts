@@ -1,39 +1,14 @@
-import { randomUUID } from 'node:crypto';
-import { normalizeSentPlaylist } from '../../domain/sync/normalizeSentPlaylist';
-import {
-  assertPlaylistQuota,
-  resolvePlaylistDeletion,
-  resolvePlaylistWrite,
-} from '../../domain/sync/resolvePlaylistWrite';
 import {
   resolveOwnPlaylist,
   type SongsById,
 } from '../../domain/sync/resolveTracks';
-import { ApiError } from '../../model/errors';
 import type { Playlist } from '../../model/playlist';
-import { NOT_AVAILABLE_MESSAGE } from '../../model/share';
-import {
-  SYNC_PAGE_SIZE,
-  type PlaylistsResponse,
-  type PutPlaylistRequest,
-  type PutPlaylistResponse,
-} from '../../model/sync';
-import { runUserTransaction } from '../auth/runUserTransaction';
+import { SYNC_PAGE_SIZE, type PlaylistsResponse } from '../../model/sync';
 import { findSongsByIds } from '../catalog/songRepository';
 import type { Database } from '../database/Database';
 import type { ServerContext } from '../ServerContext';
-import { runMutation } from '../sync/changeRepository';
-import type { MutationOutcome } from '../sync/SyncTables';
 import { truncatePage } from '../sync/truncatePage';
-import {
-  countPlaylists,
-  findPlaylist,
-  findPlaylistChange,
-  findPlaylistsByIds,
-  findPlaylistSizes,
-  savePlaylist,
-  saveTombstone,
-} from './playlistRepository';
+import { findPlaylistsByIds, findPlaylistSizes } from './playlistRepository';
 
 export async function listPlaylists(
   { database }: ServerContext,
@@ -56,52 +31,6 @@ export async function listPlaylists(
   };
 }
 
-export async function putPlaylist(
-  { database }: ServerContext,
-  userId: string,
-  request: PutPlaylistRequest,
-): Promise<PutPlaylistResponse> {
-  const { acceptedRevision, conflictCopyId } = await runMutation(
-    database,
-    userId,
-    request.mutationId,
-    transaction => writePlaylist(transaction, userId, request),
-  );
-  return {
-    playlist: await readOwnPlaylist(database, userId, request.playlist.id),
-    conflictCopy: conflictCopyId
-      ? await readOwnPlaylist(database, userId, conflictCopyId)
-      : null,
-    acceptedRevision,
-  };
-}
-
-export function deletePlaylist(
-  { database }: ServerContext,
-  userId: string,
-  playlistId: string,
-  baseRevision: number,
-): Promise<void> {
-  return runUserTransaction(database, userId, async transaction => {
-    const change = await findPlaylistChange(transaction, userId, playlistId);
-    if (!change) {
-      throw new ApiError('not_found', NOT_AVAILABLE_MESSAGE);
-    }
-    if (!change.playlist) {
-      return;
-    }
-    const conflictCopy = resolvePlaylistDeletion(
-      change.playlist,
-      baseRevision,
-      randomUUID(),
-    );
-    if (conflictCopy) {
-      await savePlaylist(transaction, userId, conflictCopy);
-    }
-    await saveTombstone(transaction, userId, playlistId);
-  });
-}
-
 export async function resolveOwnPlaylists(
   database: Database,
   userId: string,
@@ -122,52 +51,4 @@ export async function findTrackSongs(
   );
   const songs = await findSongsByIds(database, [...songIds], userId);
   return new Map(songs.map(song => [song.id, song]));
-}
-
-async function readOwnPlaylist(
-  database: Database,
-  userId: string,
-  playlistId: string,
-): Promise<Playlist | null> {
-  const playlist = await findPlaylist(database, userId, playlistId);
-  return (
-    playlist &&
-    resolveOwnPlaylist(
-      playlist,
-      await findTrackSongs(database, userId, [playlist]),
-    )
-  );
-}
-
-async function writePlaylist(
-  transaction: Database,
-  userId: string,
-  request: PutPlaylistRequest,
-): Promise<MutationOutcome> {
-  const change = await findPlaylistChange(
-    transaction,
-    userId,
-    request.playlist.id,
-  );
-  const { playlist, conflictCopy } = resolvePlaylistWrite({
-    current: change?.playlist ?? null,
-    isDeleted: change?.playlist === null,
-    sent: normalizeSentPlaylist(request.playlist, userId),
-    baseRevision: request.baseRevision,
-    serverTime: new Date(),
-    copyId: randomUUID(),
-  });
-  if (!change || conflictCopy) {
-    assertPlaylistQuota(await countPlaylists(transaction, userId));
-  }
-  if (conflictCopy) {
-    await savePlaylist(transaction, userId, conflictCopy);
-  }
-  if (playlist) {
-    await savePlaylist(transaction, userId, playlist);
-  }
-  return {
-    acceptedRevision: playlist?.revision ?? null,
-    conflictCopyId: conflictCopy?.id ?? null,
-  };
 }

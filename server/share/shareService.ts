@@ -1,51 +1,37 @@
 import { randomBytes } from 'node:crypto';
+import { createShareId, revokeShareId } from '../../domain/sync/playlistWrites';
 import { createPublicPlaylist } from '../../domain/sync/resolveTracks';
-import { ApiError } from '../../model/errors';
-import type { Playlist, PublicPlaylist } from '../../model/playlist';
-import {
-  getShareUrl,
-  NOT_AVAILABLE_MESSAGE,
-  type ShareLink,
-} from '../../model/share';
+import type { PublicPlaylist } from '../../model/playlist';
+import { getShareUrl, type ShareLink } from '../../model/share';
 import { findUploadIds } from '../audio/uploads/uploadRepository';
-import { runUserTransaction } from '../auth/runUserTransaction';
-import type { Database } from '../database/Database';
-import {
-  findPlaylist,
-  findSharedPlaylist,
-  savePlaylist,
-} from '../playlists/playlistRepository';
+import { findSharedPlaylist } from '../playlists/playlistRepository';
 import { findTrackSongs } from '../playlists/playlistService';
 import type { ServerContext } from '../ServerContext';
+import { runSyncTransaction } from '../sync/runSyncTransaction';
 
 const SHARE_ID_LENGTH_BYTES = 16;
 
 /** Returns the playlist's link, and creates it if there is none. */
-export function createShareLink(
-  { config, database }: ServerContext,
+export async function createShareLink(
+  context: ServerContext,
   userId: string,
   playlistId: string,
 ): Promise<ShareLink> {
-  return runUserTransaction(database, userId, async transaction => {
-    const playlist = await requirePlaylist(transaction, userId, playlistId);
-    const shareId =
-      playlist.shareId ??
-      randomBytes(SHARE_ID_LENGTH_BYTES).toString('base64url');
-    // The revision stays, so that sharing never conflicts with another device's pending edit.
-    await savePlaylist(transaction, userId, { ...playlist, shareId });
-    return { shareId, url: getShareUrl(config.publicUrl, shareId) };
-  });
+  const newShareId = randomBytes(SHARE_ID_LENGTH_BYTES).toString('base64url');
+  const shareId = await runSyncTransaction(context, userId, tables =>
+    createShareId(tables, playlistId, newShareId),
+  );
+  return { shareId, url: getShareUrl(context.config.publicUrl, shareId) };
 }
 
 export function revokeShareLink(
-  { database }: ServerContext,
+  context: ServerContext,
   userId: string,
   playlistId: string,
 ): Promise<void> {
-  return runUserTransaction(database, userId, async transaction => {
-    const playlist = await requirePlaylist(transaction, userId, playlistId);
-    await savePlaylist(transaction, userId, { ...playlist, shareId: null });
-  });
+  return runSyncTransaction(context, userId, tables =>
+    revokeShareId(tables, playlistId),
+  );
 }
 
 /** The result is the same for every viewer, the owner included. */
@@ -63,16 +49,4 @@ export async function findPublicPlaylist(
     await findTrackSongs(database, null, [playlist]),
     await findUploadIds(database, songIds),
   );
-}
-
-async function requirePlaylist(
-  database: Database,
-  userId: string,
-  playlistId: string,
-): Promise<Playlist> {
-  const playlist = await findPlaylist(database, userId, playlistId);
-  if (!playlist) {
-    throw new ApiError('not_found', NOT_AVAILABLE_MESSAGE);
-  }
-  return playlist;
 }

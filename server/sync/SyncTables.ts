@@ -1,19 +1,16 @@
 import type { GeneratedAlways, JSONColumnType } from 'kysely';
-import type { FieldVersion } from '../../domain/sync/resolveRecordWrite';
+import type {
+  FieldVersion,
+  MutationOutcome,
+} from '../../domain/sync/AccountTables';
 import type { Playlist } from '../../model/playlist';
-import type { RecordFields, RecordKind } from '../../model/sync';
+import type { RecordFields, RecordKind, VersionVector } from '../../model/sync';
 
 type NullableJson<Value extends object> = JSONColumnType<
   Value | null,
   string | null,
   string | null
 >;
-
-/** What the server remembers of a mutation, to answer a repeat of it. */
-export interface MutationOutcome {
-  acceptedRevision: number | null;
-  conflictCopyId: string | null;
-}
 
 export interface SyncTables {
   /** The number of the user's latest change. Its row lock serializes the user's writes. */
@@ -26,6 +23,9 @@ export interface SyncTables {
     sizeBytes: GeneratedAlways<number>;
     /** Repeats `content.shareId`, for the index. */
     shareId: string | null;
+    /** Repeats `content.revision`. */
+    revision: number | null;
+    vector: JSONColumnType<VersionVector>;
     changeNumber: number;
   };
   records: {
@@ -33,6 +33,7 @@ export interface SyncTables {
     kind: RecordKind;
     id: string;
     revision: number;
+    vector: JSONColumnType<VersionVector>;
     /** Null in a tombstone. */
     value: NullableJson<RecordFields>;
     sizeBytes: GeneratedAlways<number>;

@@ -33,6 +33,7 @@ describe('access to playlists, sync and sharing', () => {
     ['POST', '/playlists/:id/share', undefined],
     ['DELETE', '/playlists/:id/share', undefined],
     ['GET', '/sync', undefined],
+    ['GET', '/sync/versions', undefined],
     [
       'PUT',
       '/sync/records',

@@ -1,41 +1,53 @@
 import { sql } from 'kysely';
-import { runUserTransaction } from '../auth/runUserTransaction';
+import type { MutationOutcome } from '../../domain/sync/AccountTables';
 import type { Database } from '../database/Database';
 import { getExpiryTime } from '../database/timestamps';
-import type { MutationOutcome } from './SyncTables';
 
 /** A later repeat has a stale `baseRevision`, so at worst it adds a conflict copy. */
 const MUTATION_LIFETIME_S = 180 * 24 * 3600;
 
-/** Runs `write` as a user transaction, unless `mutationId` has run before. Returns the first outcome. */
-export function runMutation(
+/**
+ * Returns a value that changes with every kind of restore. Loading a dump gives the table a new
+ * file. A file-level restore, a point-in-time recovery and a failover change the start time.
+ */
+export async function findEpoch(database: Database): Promise<string> {
+  const { rows } = await sql<{ epoch: string }>`
+    SELECT left(md5(
+      pg_relation_filepath('playlists') || ' ' || extract(epoch FROM pg_postmaster_start_time())
+    ), 12) AS epoch
+  `.execute(database);
+  return rows[0].epoch;
+}
+
+export async function findOutcome(
   database: Database,
   userId: string,
   mutationId: string,
-  write: (transaction: Database) => Promise<MutationOutcome>,
-): Promise<MutationOutcome> {
-  return runUserTransaction(database, userId, async transaction => {
-    const storedOutcome = await transaction
-      .selectFrom('mutations')
-      .select(['acceptedRevision', 'conflictCopyId'])
-      .where('userId', '=', userId)
-      .where('id', '=', mutationId)
-      .executeTakeFirst();
-    if (storedOutcome) {
-      return storedOutcome;
-    }
-    const outcome = await write(transaction);
-    await transaction
-      .insertInto('mutations')
-      .values({
-        userId,
-        id: mutationId,
-        ...outcome,
-        expiresAt: getExpiryTime(MUTATION_LIFETIME_S),
-      })
-      .execute();
-    return outcome;
-  });
+): Promise<MutationOutcome | null> {
+  const row = await database
+    .selectFrom('mutations')
+    .select(['acceptedRevision', 'conflictCopyId'])
+    .where('userId', '=', userId)
+    .where('id', '=', mutationId)
+    .executeTakeFirst();
+  return row ?? null;
+}
+
+export async function saveOutcome(
+  transaction: Database,
+  userId: string,
+  mutationId: string,
+  outcome: MutationOutcome,
+): Promise<void> {
+  await transaction
+    .insertInto('mutations')
+    .values({
+      userId,
+      id: mutationId,
+      ...outcome,
+      expiresAt: getExpiryTime(MUTATION_LIFETIME_S),
+    })
+    .execute();
 }
 
 export async function allocateChangeNumber(

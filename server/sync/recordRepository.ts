@@ -1,7 +1,7 @@
-import type { StoredRecord } from '../../domain/sync/resolveRecordWrite';
+import type { StoredRecord } from '../../domain/sync/AccountTables';
 import type { RecordChange } from '../../domain/sync/selectChangePage';
-import type { RecordKey, RecordKind } from '../../model/sync';
-import type { Profile } from '../../model/user';
+import type { RecordKey, RecordKind, Version } from '../../model/sync';
+import { profileSchema, type Profile } from '../../model/user';
 import type { Database } from '../database/Database';
 import { allocateChangeNumber, type ChangeRange } from './changeRepository';
 
@@ -12,7 +12,7 @@ export async function findRecord(
 ): Promise<StoredRecord | null> {
   const row = await database
     .selectFrom('records')
-    .select(['kind', 'id', 'revision', 'value', 'fieldVersions'])
+    .select(['kind', 'id', 'revision', 'vector', 'value', 'fieldVersions'])
     .where('userId', '=', userId)
     .where('kind', '=', kind)
     .where('id', '=', id)
@@ -27,11 +27,22 @@ export function findRecordChanges(
 ): Promise<RecordChange[]> {
   return database
     .selectFrom('records')
-    .select(['kind', 'id', 'revision', 'value', 'changeNumber'])
+    .select(['kind', 'id', 'revision', 'vector', 'value', 'changeNumber'])
     .where('userId', '=', userId)
     .where('changeNumber', '>', range.afterNumber)
     .where('changeNumber', '<=', range.lastNumber)
     .orderBy('changeNumber')
+    .execute();
+}
+
+export function findRecordVersions(
+  database: Database,
+  userId: string,
+): Promise<(RecordKey & Version)[]> {
+  return database
+    .selectFrom('records')
+    .select(['kind', 'id', 'revision', 'vector'])
+    .where('userId', '=', userId)
     .execute();
 }
 
@@ -52,10 +63,11 @@ export async function countRecords(
 export async function saveRecord(
   transaction: Database,
   userId: string,
-  { kind, id, revision, value, fieldVersions }: StoredRecord,
+  { kind, id, revision, vector, value, fieldVersions }: StoredRecord,
 ): Promise<void> {
   const columns = {
     revision,
+    vector: JSON.stringify(vector),
     value: value && JSON.stringify(value),
     fieldVersions: JSON.stringify(fieldVersions),
     changeNumber: await allocateChangeNumber(transaction, userId),
@@ -67,10 +79,17 @@ export async function saveRecord(
       conflict.columns(['userId', 'kind', 'id']).doUpdateSet(columns),
     )
     .execute();
+  if (kind === 'profile') {
+    await updateUserProfile(
+      transaction,
+      userId,
+      profileSchema.partial().parse(value),
+    );
+  }
 }
 
 /** Keeps the user that sign-in returns equal to the profile record. */
-export async function updateUserProfile(
+async function updateUserProfile(
   transaction: Database,
   userId: string,
   profile: Partial<Profile>,

@@ -1,3 +1,4 @@
+import { putRecord } from '../../domain/sync/recordWrites';
 import {
   MAX_RECORD_BODY_BYTES,
   putRecordRequestSchema,
@@ -9,7 +10,9 @@ import { requireUserId } from '../auth/authentication';
 import { BEARER_SECURITY } from '../http/openApi';
 import { SYNC_RATE_LIMIT } from '../playlists/playlistRoutes';
 import type { Server, ServerContext } from '../ServerContext';
-import { getChanges, putRecord } from './syncService';
+import { registerRecoveryRoutes } from './recoveryRoutes';
+import { runSyncTransaction } from './runSyncTransaction';
+import { getChanges } from './syncService';
 
 export function registerSyncRoutes(
   server: Server,
@@ -27,11 +30,7 @@ export function registerSyncRoutes(
       config: { rateLimit: SYNC_RATE_LIMIT },
     },
     async request =>
-      getChanges(
-        context,
-        await requireUserId(context, request),
-        request.query.since,
-      ),
+      getChanges(context, await requireUserId(context, request), request.query),
   );
 
   server.put(
@@ -48,6 +47,12 @@ export function registerSyncRoutes(
       config: { rateLimit: SYNC_RATE_LIMIT },
     },
     async request =>
-      putRecord(context, await requireUserId(context, request), request.body),
+      runSyncTransaction(
+        context,
+        await requireUserId(context, request),
+        tables => putRecord(tables, request.body),
+      ),
   );
+
+  registerRecoveryRoutes(server, context);
 }

@@ -1,41 +1,32 @@
-import {
-  assertRecordQuota,
-  resolveRecordWrite,
-} from '../../domain/sync/resolveRecordWrite';
+import { assertEpoch } from '../../domain/sync/AccountTables';
+import { createVersionsResponse } from '../../domain/sync/createVersionsResponse';
 import { selectChangePage } from '../../domain/sync/selectChangePage';
-import { ApiError } from '../../model/errors';
 import {
   SYNC_PAGE_SIZE,
-  type PutRecordRequest,
-  type PutRecordResponse,
   type SyncResponse,
+  type VersionsResponse,
 } from '../../model/sync';
-import { profileSchema } from '../../model/user';
-import type { Database } from '../database/Database';
-import { findPlaylistChanges } from '../playlists/playlistRepository';
+import {
+  findPlaylistChanges,
+  findPlaylistVersions,
+} from '../playlists/playlistRepository';
 import { resolveOwnPlaylists } from '../playlists/playlistService';
 import type { ServerContext } from '../ServerContext';
 import {
   findChangeSizes,
+  findEpoch,
   findLatestChangeNumber,
-  runMutation,
 } from './changeRepository';
-import {
-  countRecords,
-  findRecord,
-  findRecordChanges,
-  saveRecord,
-  updateUserProfile,
-} from './recordRepository';
-import type { MutationOutcome } from './SyncTables';
+import { findRecordChanges, findRecordVersions } from './recordRepository';
 import { truncatePage } from './truncatePage';
 
 export async function getChanges(
   { database }: ServerContext,
   userId: string,
-  cursor = '',
+  { since = '', epoch }: { since?: string; epoch?: string },
 ): Promise<SyncResponse> {
-  const afterNumber = Number(cursor);
+  assertEpoch(epoch, await findEpoch(database));
+  const afterNumber = Number(since);
   const latestNumber = await findLatestChangeNumber(database, userId);
   if (afterNumber >= latestNumber) {
     return selectChangePage([], [], latestNumber);
@@ -60,50 +51,13 @@ export async function getChanges(
   };
 }
 
-export async function putRecord(
+export async function getVersions(
   { database }: ServerContext,
   userId: string,
-  request: PutRecordRequest,
-): Promise<PutRecordResponse> {
-  const { acceptedRevision } = await runMutation(
-    database,
-    userId,
-    request.mutationId,
-    transaction => writeRecord(transaction, userId, request),
+): Promise<VersionsResponse> {
+  return createVersionsResponse(
+    await findEpoch(database),
+    await findPlaylistVersions(database, userId),
+    await findRecordVersions(database, userId),
   );
-  const record = await findRecord(database, userId, request);
-  if (!record) {
-    throw new ApiError(
-      'invalid_request',
-      'mutationId: already used for another record',
-    );
-  }
-  return { record, acceptedRevision };
-}
-
-async function writeRecord(
-  transaction: Database,
-  userId: string,
-  request: PutRecordRequest,
-): Promise<MutationOutcome> {
-  const current = await findRecord(transaction, userId, request);
-  const record = resolveRecordWrite(current, request, new Date());
-  if (!record) {
-    return { acceptedRevision: null, conflictCopyId: null };
-  }
-  if (!current && record.value) {
-    assertRecordQuota(
-      record.kind,
-      await countRecords(transaction, userId, record.kind),
-    );
-  }
-  await saveRecord(transaction, userId, record);
-  if (record.kind === 'profile') {
-    await updateUserProfile(
-      transaction,
-      userId,
-      profileSchema.partial().parse(record.value),
-    );
-  }
-  return { acceptedRevision: record.revision, conflictCopyId: null };
 }

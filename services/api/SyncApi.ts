@@ -1,54 +1,82 @@
+import { hasErrorCode } from '../../model/errors';
 import {
-  receivedPlaylistsSchema,
-  putRecordResponseSchema,
-  receivedChangesSchema,
-  type PutPlaylistJson,
-  type ReceivedPlaylists,
-  type PutRecordRequest,
-  type PutRecordResponse,
-  type ReceivedChanges,
+  versionsResponseSchema,
+  type VersionsResponse,
 } from '../../model/sync';
-import type { HttpTransport } from './HttpTransport';
+import {
+  receivedChangesSchema,
+  receivedPlaylistsSchema,
+  receivedRecordSchema,
+  type PlaylistRecoveryJson,
+  type PutPlaylistJson,
+  type PutRecordJson,
+  type ReceivedChanges,
+  type ReceivedPlaylists,
+  type ReceivedRecord,
+  type RecordRecoveryJson,
+} from '../../model/syncJson';
+import type { HttpRequest, HttpTransport } from './HttpTransport';
 
 /** Enough for a library import of 3.5 MB at 250 kbit/s. */
 const TRANSFER_TIMEOUT_MS = 120_000;
 
-/** Every call is safe to repeat. */
+/** Every call is safe to repeat. One with an `epoch` that is not the server's rejects with `conflict`. */
 export interface SyncApi {
   putPlaylist(request: PutPlaylistJson): Promise<ReceivedPlaylists>;
-  deletePlaylist(playlistId: string, baseRevision: number): Promise<void>;
-  putRecord(request: PutRecordRequest): Promise<PutRecordResponse>;
+  deletePlaylist(
+    playlistId: string,
+    baseRevision: number,
+    epoch?: string,
+  ): Promise<void>;
+  putRecord(request: PutRecordJson): Promise<ReceivedRecord>;
   /** Returns the page of changes after `cursor`, or the first page for null. */
-  getChanges(cursor: string | null): Promise<ReceivedChanges>;
+  getChanges(cursor: string | null, epoch?: string): Promise<ReceivedChanges>;
+  getVersions(): Promise<VersionsResponse>;
+  recoverPlaylist(request: PlaylistRecoveryJson): Promise<void>;
+  recoverRecord(request: RecordRecoveryJson): Promise<void>;
+}
+
+/** Returns true when the server declined the content of a write. */
+export function isRefusal(error: unknown): boolean {
+  return hasErrorCode(
+    error,
+    'invalid_request',
+    'payload_too_large',
+    'quota_exceeded',
+  );
 }
 
 export function createHttpSyncApi(transport: HttpTransport): SyncApi {
+  // Not `requestJson`: it replaces an invalid playlist with null, which here means a deletion.
+  const sendRequest = <Body>(request: HttpRequest): Promise<Body> =>
+    transport.sendRequest({ ...request, timeout: TRANSFER_TIMEOUT_MS });
+
   return {
-    putPlaylist: data =>
-      transport.requestJson(receivedPlaylistsSchema, {
-        method: 'PUT',
-        url: '/playlists',
-        data,
-        timeout: TRANSFER_TIMEOUT_MS,
-      }),
-    deletePlaylist: (playlistId, baseRevision) =>
+    putPlaylist: async data =>
+      receivedPlaylistsSchema.parse(
+        await sendRequest({ method: 'PUT', url: '/playlists', data }),
+      ),
+    deletePlaylist: (playlistId, baseRevision, epoch) =>
       transport.sendRequest({
         method: 'DELETE',
         url: `/playlists/${playlistId}`,
-        params: { baseRevision },
+        params: { baseRevision, epoch },
       }),
-    putRecord: data =>
-      transport.requestJson(putRecordResponseSchema, {
-        method: 'PUT',
-        url: '/sync/records',
-        data,
-        timeout: TRANSFER_TIMEOUT_MS,
-      }),
-    getChanges: cursor =>
-      transport.requestJson(receivedChangesSchema, {
-        url: '/sync',
-        params: { since: cursor },
-        timeout: TRANSFER_TIMEOUT_MS,
-      }),
+    putRecord: async data =>
+      receivedRecordSchema.parse(
+        await sendRequest({ method: 'PUT', url: '/sync/records', data }),
+      ),
+    getChanges: async (since, epoch) =>
+      receivedChangesSchema.parse(
+        await sendRequest({ url: '/sync', params: { since, epoch } }),
+      ),
+    getVersions: async () =>
+      versionsResponseSchema.parse(
+        await sendRequest({ url: '/sync/versions' }),
+      ),
+    recoverPlaylist: data =>
+      sendRequest({ method: 'POST', url: '/sync/recovery/playlists', data }),
+    recoverRecord: data =>
+      sendRequest({ method: 'POST', url: '/sync/recovery/records', data }),
   };
 }

@@ -1,25 +1,30 @@
 import { z } from 'zod';
+import { formatRecordKey } from '../../domain/sync/recordKey';
 import {
   applySnapshot,
-  DELETED_SNAPSHOT,
   EMPTY_ENTRY,
   queueUnsetFields,
   type Snapshot,
 } from '../../domain/sync/SyncEntry';
 import {
-  playlistJsonSchema,
+  DELETED_REVISION,
   recordFieldsSchema,
-  type PlaylistJson,
   type RecordFields,
-  type ReceivedChanges,
+  type VersionVector,
 } from '../../model/sync';
+import {
+  playlistJsonSchema,
+  type PlaylistJson,
+  type ReceivedChanges,
+} from '../../model/syncJson';
 import type { KeyValueStore } from '../../services/KeyValueStore';
 import { getAccountKeyPrefix, StoredValue } from '../StoredValue';
 import { EntryTable, type EntryUpdate } from './EntryTable';
-import { formatRecordKey } from './recordKey';
 import { StorageFullError } from './StorageFullError';
 
 const GUEST_KEY_PREFIX = 'guest/';
+
+type TextName = 'cursor' | 'epoch';
 
 /** The device's copy of the current account's data, or of the guest's data while signed out. */
 export class LocalReplica {
@@ -43,38 +48,57 @@ export class LocalReplica {
   /** Removes the current account's synced data. Its pending edits stay for its next sign-in. */
   switchAccount(userId: string | null): void {
     // The cursor goes first: without it, the next sync restores whatever an interruption leaves out.
-    this.getStoredCursor().removeValue();
+    this.getStoredText('cursor').removeValue();
+    this.getStoredText('epoch').removeValue();
     this.playlists.removeSyncedEntries();
     this.records.removeSyncedEntries();
     this.loadAccount(userId);
   }
 
   readCursor(): string | null {
-    return this.getStoredCursor().readValue();
+    return this.getStoredText('cursor').readValue();
+  }
+
+  readEpoch(): string | null {
+    return this.getStoredText('epoch').readValue();
+  }
+
+  /** A cursor is valid in one epoch only, so the next pull starts over. Throws StorageFullError. */
+  startEpoch(epoch: string): void {
+    this.getStoredText('cursor').removeValue();
+    this.writeText('epoch', epoch);
   }
 
   /** Stores a page of the server's changes, and then its cursor. Throws StorageFullError. */
   applyChanges({
     playlists,
     deletedPlaylistIds,
+    playlistVectors,
     records,
     cursor,
   }: ReceivedChanges): void {
     this.playlists.updateEntries([
       ...deletedPlaylistIds.map(id =>
-        createUpdate<PlaylistJson>(id, DELETED_SNAPSHOT),
+        createUpdate(id, getPlaylistSnapshot(null, playlistVectors[id])),
       ),
       ...playlists.map(playlist =>
-        createUpdate(playlist.id, getPlaylistSnapshot(playlist)),
+        createUpdate(
+          playlist.id,
+          getPlaylistSnapshot(playlist, playlistVectors[playlist.id]),
+        ),
       ),
     ]);
     this.records.updateEntries(
-      records.map(({ revision, value, ...key }) =>
-        createUpdate(formatRecordKey(key), { revision, value }),
+      records.map(({ revision, vector, value, ...key }) =>
+        createUpdate(formatRecordKey(key), { revision, vector, value }),
       ),
     );
+    this.writeText('cursor', cursor);
+  }
+
+  private writeText(name: TextName, text: string): void {
     try {
-      this.getStoredCursor().writeValue(cursor);
+      this.getStoredText(name).writeValue(text);
     } catch {
       throw new StorageFullError();
     }
@@ -87,7 +111,7 @@ export class LocalReplica {
     const areRecordsValid = this.records.loadEntries(this.keyPrefix);
     if (!arePlaylistsValid || !areRecordsValid) {
       // A sync from the start replaces an invalid entry with the server's version.
-      this.getStoredCursor().removeValue();
+      this.getStoredText('cursor').removeValue();
     }
     if (userId !== null) {
       this.moveGuestRecords();
@@ -108,10 +132,10 @@ export class LocalReplica {
     }
   }
 
-  private getStoredCursor(): StoredValue<string> {
+  private getStoredText(name: TextName): StoredValue<string> {
     return new StoredValue(
       this.keyValueStore,
-      `${this.keyPrefix}cursor`,
+      `${this.keyPrefix}${name}`,
       z.string(),
     );
   }
@@ -119,10 +143,13 @@ export class LocalReplica {
 
 export function getPlaylistSnapshot(
   playlist: PlaylistJson | null,
+  vector: VersionVector,
 ): Snapshot<PlaylistJson> {
-  return playlist
-    ? { revision: playlist.revision, value: playlist }
-    : DELETED_SNAPSHOT;
+  return {
+    revision: playlist?.revision ?? DELETED_REVISION,
+    vector,
+    value: playlist,
+  };
 }
 
 function createRecordTable(

@@ -1,8 +1,8 @@
+import { parseRecordKey } from '../../domain/sync/recordKey';
 import {
   applyAcknowledgement,
   applyRejection,
   applySnapshot,
-  DELETED_SNAPSHOT,
   getLocalValue,
   isPending,
   markSent,
@@ -10,11 +10,12 @@ import {
   type Mutation,
 } from '../../domain/sync/SyncEntry';
 import { ApiError, getErrorMessage, hasErrorCode } from '../../model/errors';
-import type { PlaylistJson, RecordFields } from '../../model/sync';
-import type { SyncApi } from '../../services/api/SyncApi';
+import type { RecordFields, VersionVector } from '../../model/sync';
+import type { PlaylistJson } from '../../model/syncJson';
+import { isRefusal, type SyncApi } from '../../services/api/SyncApi';
 import type { EntryTable } from './EntryTable';
 import { getPlaylistSnapshot, type LocalReplica } from './LocalReplica';
-import { parseRecordKey } from './recordKey';
+import { sendLostVersions } from './sendLostVersions';
 
 interface SyncRunOptions {
   api: SyncApi;
@@ -33,11 +34,37 @@ type SendMutation<Value> = (
 /** One pass that pushes every pending edit and then pulls the server's changes. */
 export class SyncRun {
   private readonly entryErrors: unknown[] = [];
+  private epoch?: string;
 
   constructor(private readonly options: SyncRunOptions) {}
 
   /** Rejects when the run must be repeated. A refused edit is marked on its entry instead. */
   async exchangeChanges(): Promise<void> {
+    try {
+      await this.pushAndPull(
+        this.options.replica.readEpoch() ?? (await this.joinEpoch()),
+      );
+    } catch (error) {
+      if (!hasErrorCode(error, 'conflict')) {
+        throw error;
+      }
+      await this.pushAndPull(await this.joinEpoch());
+    }
+  }
+
+  /** The database may have been restored since the device's last sync. Returns its current epoch. */
+  private async joinEpoch(): Promise<string> {
+    const { api, replica } = this.options;
+    this.assertActive();
+    const epoch = await sendLostVersions(api, replica, () =>
+      this.assertActive(),
+    );
+    replica.startEpoch(epoch);
+    return epoch;
+  }
+
+  private async pushAndPull(epoch: string): Promise<void> {
+    this.epoch = epoch;
     const { replica, undoablePlaylistIds } = this.options;
     for (const id of listPendingIds(replica.playlists)) {
       await this.pushEntry(
@@ -96,14 +123,7 @@ export class SyncRun {
         );
       }
     } catch (error) {
-      if (
-        !hasErrorCode(
-          error,
-          'invalid_request',
-          'payload_too_large',
-          'quota_exceeded',
-        )
-      ) {
+      if (!isRefusal(error)) {
         throw error;
       }
       if (this.isUnanswered(table, id, mutation)) {
@@ -123,28 +143,47 @@ export class SyncRun {
     const { api, replica } = this.options;
     const { mutationId, baseRevision, value } = mutation;
     if (value === null) {
-      await api.deletePlaylist(id, baseRevision).catch(ignoreNotFound);
-      return { snapshot: DELETED_SNAPSHOT, acceptedRevision: null };
+      const { vector } = replica.playlists.readEntry(id).snapshot;
+      await api
+        .deletePlaylist(id, baseRevision, this.epoch)
+        .catch(ignoreNotFound);
+      return {
+        snapshot: getPlaylistSnapshot(null, vector),
+        acceptedRevision: null,
+      };
     }
-    const { playlist, conflictCopy, acceptedRevision } = await api.putPlaylist({
-      mutationId,
-      baseRevision,
-      playlist: value,
-    });
+    const { playlist, conflictCopy, acceptedRevision, playlistVectors } =
+      await api.putPlaylist({
+        epoch: this.epoch,
+        mutationId,
+        baseRevision,
+        playlist: value,
+      });
     if (conflictCopy && this.isUnanswered(replica.playlists, id, mutation)) {
       const isSuperseded =
         acceptedRevision === null &&
         replica.playlists.readEntry(id).queued !== null;
-      this.storeConflictCopy(conflictCopy, isSuperseded);
+      this.storeConflictCopy(
+        conflictCopy,
+        playlistVectors[conflictCopy.id],
+        isSuperseded,
+      );
     }
-    return { snapshot: getPlaylistSnapshot(playlist), acceptedRevision };
+    return {
+      snapshot: getPlaylistSnapshot(playlist, playlistVectors[id]),
+      acceptedRevision,
+    };
   };
 
   /** A copy is superseded when it holds this device's version and the user has edited that version since. */
-  private storeConflictCopy(copy: PlaylistJson, isSuperseded: boolean): void {
+  private storeConflictCopy(
+    copy: PlaylistJson,
+    vector: VersionVector,
+    isSuperseded: boolean,
+  ): void {
     const { playlists } = this.options.replica;
     playlists.updateEntry(copy.id, entry =>
-      applySnapshot(entry, getPlaylistSnapshot(copy)),
+      applySnapshot(entry, getPlaylistSnapshot(copy, vector)),
     );
     const copyEntry = playlists.readEntry(copy.id);
     const isUnedited =
@@ -161,11 +200,10 @@ export class SyncRun {
     const { record, acceptedRevision } = await this.options.api.putRecord({
       ...parseRecordKey(id),
       ...mutation,
+      epoch: this.epoch,
     });
-    return {
-      snapshot: { revision: record.revision, value: record.value },
-      acceptedRevision,
-    };
+    const { revision, vector, value } = record;
+    return { snapshot: { revision, vector, value }, acceptedRevision };
   };
 
   private async pullChanges(): Promise<void> {
@@ -174,7 +212,7 @@ export class SyncRun {
     while (hasMore) {
       this.assertActive();
       const cursor = replica.readCursor();
-      const changes = await api.getChanges(cursor);
+      const changes = await api.getChanges(cursor, this.epoch);
       this.assertActive();
       // If another tab has moved the cursor, this page may be older than the stored entries.
       if (replica.readCursor() === cursor) {

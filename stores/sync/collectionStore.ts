@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { preserveUnknownValues } from '../../domain/sync/preserveUnknownValues';
+import { formatRecordKey } from '../../domain/sync/recordKey';
 import { getLocalValue, type SyncEntry } from '../../domain/sync/SyncEntry';
 import { parseKnownValues } from '../../model/knownValues';
 import {
@@ -12,7 +13,6 @@ import {
 } from '../../model/sync';
 import type { Clock } from './Clock';
 import type { EntryTable } from './EntryTable';
-import { formatRecordKey } from './recordKey';
 
 interface CollectionItem extends RecordFields {
   id: string;

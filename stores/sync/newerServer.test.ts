@@ -28,12 +28,15 @@ async function syncWithNewerServer({
       refreshToken: 'r',
       user: { ...USER, ...user },
     },
+    '/sync/versions': { epoch: 'first', playlists: {}, records: {} },
     '/sync': {
+      playlistVectors: Object.fromEntries(playlists.map(({ id }) => [id, {}])),
       playlists,
       deletedPlaylistIds: [],
       records: records.map(record => ({
         id: 'current',
         revision: 1,
+        vector: {},
         ...record,
       })),
       cursor: '1',

@@ -10,7 +10,7 @@ import {
   type SavedPlaylist,
   type SyncState,
 } from '../../model/playlist';
-import type { PlaylistJson } from '../../model/sync';
+import type { PlaylistJson } from '../../model/syncJson';
 import type { Entries } from './EntryTable';
 
 /** Compiling the schema costs about as much as validating this many playlists without it. */

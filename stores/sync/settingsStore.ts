@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isSameJson } from '../../domain/sync/isSameJson';
 import { preserveUnknownValues } from '../../domain/sync/preserveUnknownValues';
+import { formatRecordKey } from '../../domain/sync/recordKey';
 import {
   EMPTY_ENTRY,
   getLocalValue,
@@ -15,7 +16,6 @@ import {
 } from '../../model/sync';
 import type { Clock } from './Clock';
 import type { EntryTable } from './EntryTable';
-import { formatRecordKey } from './recordKey';
 
 export interface SettingsState<Settings> {
   value: Settings;

@@ -8,9 +8,13 @@ import {
   getLocalValue,
   type SyncEntry,
 } from '../../domain/sync/SyncEntry';
+import {
+  incrementVector,
+  REVOCATIONS_KEY,
+} from '../../domain/sync/versionVector';
 import { parseKnownValues } from '../../model/knownValues';
 import { playlistSchema, type Playlist } from '../../model/playlist';
-import { playlistJsonSchema, type PlaylistJson } from '../../model/sync';
+import { playlistJsonSchema, type PlaylistJson } from '../../model/syncJson';
 import type { Clock } from './Clock';
 import type { EntryTable } from './EntryTable';
 import { createPlaylistSelector, type ShelfContent } from './playlistSelector';
@@ -63,9 +67,15 @@ export function createShelfStore({
     deletePlaylist,
     setShareId(playlistId, shareId) {
       table.updateEntry(playlistId, entry => {
-        const { revision, value } = entry.snapshot;
-        return value
-          ? applySnapshot(entry, { revision, value: { ...value, shareId } })
+        const { revision, vector, value } = entry.snapshot;
+        return value && value.shareId !== shareId
+          ? applySnapshot(entry, {
+              revision,
+              vector: shareId
+                ? vector
+                : incrementVector(vector, REVOCATIONS_KEY),
+              value: { ...value, shareId },
+            })
           : entry;
       });
     },

@@ -134,6 +134,27 @@ describeApiContract(({ signIn }) => {
       ).toMatchObject({ playlist: null, conflictCopy: LATER });
     });
 
+    it('keeps the fields that an older client omits', async () => {
+      const { sync, playlist } = await storePlaylist(
+        createPlaylist({
+          tuning: { hideExplicit: true },
+          tracks: [createTrack(), createTrack({ isPinned: true })],
+        }),
+      );
+
+      const response = await sync.putPlaylist(
+        createPutRequest(playlist, {
+          tuning: { toleranceBpm: 5 },
+          tracks: [{ ...playlist.tracks[1], isPinned: undefined }],
+        }),
+      );
+
+      expect(response.playlist).toMatchObject({
+        tuning: { toleranceBpm: 5, hideExplicit: true },
+        tracks: [{ isPinned: true }],
+      });
+    });
+
     it('rejects a blank title', async () => {
       const { sync, playlist } = await storePlaylist();
 

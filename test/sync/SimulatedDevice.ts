@@ -12,7 +12,7 @@ import type { TestServer } from '../server/testServer';
 import { ManualClock } from './ManualClock';
 import { UnreliableConnection } from './UnreliableConnection';
 
-/** Changes what a device sends, to compare the protocol with a simpler one. */
+/** Changes what a device sends or receives. */
 export type ProtocolVariant = (api: SyncApi) => SyncApi;
 
 interface DeviceOptions {
@@ -116,6 +116,8 @@ export class SimulatedDevice {
     const session = createSessionStore(services);
     return {
       ...createSyncedStores(services, session, clock),
+      client,
+      syncApi: services.api.sync,
       clock,
       networkMonitor,
       session,

@@ -6,9 +6,15 @@ import {
   drawItem,
   type Random,
 } from '../../domain/math/createRandom';
+import { setSegmentBpm } from '../../domain/ride/terrainBpm';
+import type { RideSegment } from '../../model/segment';
 import { createPlaylist, createTrack } from '../factories/playlist';
-import { createSwingMeasureRecord } from '../factories/records';
+import {
+  createRideRecord,
+  createSwingMeasureRecord,
+} from '../factories/records';
 import type { TestServer } from '../server/testServer';
+import { createBackup } from './createBackup';
 import { EditLedger, listEditIds } from './EditLedger';
 import { SimulatedDevice, type ProtocolVariant } from './SimulatedDevice';
 
@@ -23,37 +29,58 @@ const TARGET_PLAYLIST_COUNT = 4;
 /** One round uploads, one deletes superseded copies, and one lets every device see the result. */
 const CONVERGENCE_ROUND_COUNT = 3;
 
+const OPERATIONS_PER_RESTORE = 120;
+/** A restore loses the server's writes of this many operations. */
+const OPERATIONS_SINCE_BACKUP = 80;
+/** Nothing in the simulation changes a segment's type. */
+const SEGMENTS: RideSegment[] = [0, 600].map(startS => ({
+  startS,
+  endS: startS + 600,
+  type: 'descent',
+  gradePct: -4,
+  bpm: 100,
+}));
+
+interface SimulationOptions {
+  applyVariant?: ProtocolVariant;
+  hasRestores?: boolean;
+}
+
 type Operation = (device: SimulatedDevice) => unknown;
 
-/** Three devices of one account, with random edits, network faults and restarts. */
+/** Three devices of one account, with random edits, network faults, restarts and restores. */
 export class SyncSimulation {
   private readonly random: Random;
   private readonly devices: SimulatedDevice[];
   /** Never edits, so it shows what the server has. */
-  private readonly observer: SimulatedDevice;
+  private observer: SimulatedDevice;
   private readonly ledger = new EditLedger();
   private readonly undoByDevice = new Map<SimulatedDevice, () => void>();
   private readonly conflictCopyIds = new Set<string>();
   private divergenceCount = 0;
   private restartCount = 0;
+  private restoreCount = 0;
+  private restoreBackup?: () => Promise<void>;
+  private readonly erasedValueIds = new Set<string>();
+  private readonly email = `${randomUUID()}@example.com`;
 
   constructor(
-    testServer: TestServer,
+    private readonly testServer: TestServer,
     seed: number,
-    applyVariant?: ProtocolVariant,
+    private readonly options: SimulationOptions = {},
   ) {
+    const { applyVariant } = options;
     this.random = createRandom(seed);
     this.devices = CLOCK_OFFSETS_MS.map(
       clockOffsetMs =>
         new SimulatedDevice(testServer, { clockOffsetMs, applyVariant }),
     );
-    this.observer = new SimulatedDevice(testServer);
+    this.observer = new SimulatedDevice(testServer, { applyVariant });
   }
 
   async runOperations(operationCount: number) {
-    const email = `${randomUUID()}@example.com`;
     for (const device of [...this.devices, this.observer]) {
-      await device.signIn(email);
+      await device.signIn(this.email);
     }
     const operations = this.listWeightedOperations();
     for (let count = 1; count <= operationCount; count += 1) {
@@ -63,6 +90,9 @@ export class SyncSimulation {
         .listPlaylists()
         .filter(({ conflictOfId }) => conflictOfId)
         .forEach(({ id }) => this.conflictCopyIds.add(id));
+      if (this.options.hasRestores) {
+        await this.backUpOrRestore(count);
+      }
       if (count % OPERATIONS_PER_DUPLICATE_AUDIT === 0) {
         await this.observer.syncReliably();
         this.ledger.auditDuplicates(this.observer.listPlaylists());
@@ -74,6 +104,25 @@ export class SyncSimulation {
     return this.createReport();
   }
 
+  private async backUpOrRestore(operationCount: number) {
+    const {
+      testServer,
+      options: { applyVariant },
+    } = this;
+    if (
+      (operationCount + OPERATIONS_SINCE_BACKUP) % OPERATIONS_PER_RESTORE ===
+      0
+    ) {
+      this.restoreBackup = await createBackup(testServer.database);
+    } else if (operationCount % OPERATIONS_PER_RESTORE === 0) {
+      await this.restoreBackup?.();
+      this.restoreCount += 1;
+      // The previous observer would send back nearly everything, and hide the faults of the devices.
+      this.observer = new SimulatedDevice(testServer, { applyVariant });
+      await this.observer.signIn(this.email);
+    }
+  }
+
   private listWeightedOperations() {
     const { random } = this;
     const weightedOperations: [weight: number, Operation][] = [
@@ -81,6 +130,7 @@ export class SyncSimulation {
       [8, device => this.createOrDeletePlaylist(device)],
       [2, device => this.undoByDevice.get(device)?.()],
       [3, device => this.editSettings(device)],
+      [2, device => this.editRide(device)],
       [3, device => this.createOrDeleteMeasure(device)],
       [
         24,
@@ -121,7 +171,13 @@ export class SyncSimulation {
     const { savePlaylist, deletePlaylist } = device.app.shelf.getState();
     const playlists = device.listPlaylists();
     if (playlists.length < TARGET_PLAYLIST_COUNT) {
-      savePlaylist(createPlaylist({ tracks: [this.createEditTrack()] }));
+      savePlaylist(
+        createPlaylist({
+          mode: 'ride',
+          segments: SEGMENTS,
+          tracks: [this.createEditTrack()],
+        }),
+      );
       return;
     }
     const playlist = drawItem(this.random, playlists);
@@ -156,6 +212,19 @@ export class SyncSimulation {
         ]),
       );
     app.runSettings.getState().updateFields({ heightCm });
+  }
+
+  private editRide({ app }: SimulatedDevice) {
+    const { items, saveItem } = app.rides.getState();
+    const ride =
+      items[0] ??
+      createRideRecord({
+        segments: SEGMENTS,
+        createdAt: app.clock.getTimestamp(),
+      });
+    const index = drawInteger(this.random, 0, SEGMENTS.length - 1);
+    const bpm = drawInteger(this.random, 60, 120);
+    saveItem({ ...ride, segments: setSegmentBpm(ride.segments, index, bpm) });
   }
 
   private createOrDeleteMeasure({ app }: SimulatedDevice) {
@@ -199,10 +268,24 @@ export class SyncSimulation {
     this.divergenceCount += this.devices.filter(
       device => !isDeepStrictEqual(device.getVisibleState(), expectedState),
     ).length;
+    await this.auditSegmentTypes();
     this.ledger.auditAccount(
       this.observer.listPlaylists(),
       expectedState.swingMeasures.map(({ id }) => id),
     );
+  }
+
+  private async auditSegmentTypes() {
+    const rows = await this.testServer.database
+      .selectFrom('playlists')
+      .select(['id', 'content'])
+      .where('userId', '=', this.observer.app.session.getState().user!.id)
+      .execute();
+    rows
+      .filter(({ content }) =>
+        content?.segments?.some(({ type }) => type !== 'descent'),
+      )
+      .forEach(({ id }) => this.erasedValueIds.add(id));
   }
 
   private createReport() {
@@ -218,6 +301,7 @@ export class SyncSimulation {
         deletionCount: ledger.deletions.size,
         conflictCopyCount: this.conflictCopyIds.size,
         restartCount: this.restartCount,
+        restoreCount: this.restoreCount,
         droppedResponseCount: sumFaults('droppedResponseCount'),
         lateRequestCount: sumFaults('lateRequestCount'),
       },
@@ -225,6 +309,7 @@ export class SyncSimulation {
         divergenceCount: this.divergenceCount,
         lostEditCount: ledger.lostEditIds.size,
         duplicateCount: ledger.duplicatedEditIds.size,
+        erasedValueCount: this.erasedValueIds.size,
         resurrectionCount: ledger.resurrectedIds.size,
       },
     };

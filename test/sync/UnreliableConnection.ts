@@ -16,13 +16,12 @@ export class UnreliableConnection {
   private readonly lateRequests: PendingCall['send'][] = [];
 
   wrapApi(api: SyncApi): SyncApi {
-    return {
-      putPlaylist: request => this.holdCall(() => api.putPlaylist(request)),
-      deletePlaylist: (id, baseRevision) =>
-        this.holdCall(() => api.deletePlaylist(id, baseRevision)),
-      putRecord: request => this.holdCall(() => api.putRecord(request)),
-      getChanges: cursor => this.holdCall(() => api.getChanges(cursor)),
-    };
+    return Object.fromEntries(
+      Object.entries(api).map(([name, method]) => [
+        name,
+        (...args: unknown[]) => this.holdCall(() => method(...args)),
+      ]),
+    ) as unknown as SyncApi;
   }
 
   isBusy() {

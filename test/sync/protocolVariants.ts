@@ -1,4 +1,4 @@
-/** Simpler protocols. They are the benchmark's baselines, and they show that the simulation detects faults. */
+/** Variants of the protocol. The simpler ones are the benchmark's baselines, and they show that the simulation detects faults. */
 import { randomUUID } from 'node:crypto';
 import type { Database } from '../../server/database/Database';
 import type { ProtocolVariant } from './SimulatedDevice';
@@ -29,3 +29,38 @@ export function createLastWriteWinsVariant(
     },
   });
 }
+
+/** The server has a record kind that the app does not know, and calls a descent a "sprint". */
+export const imitateNewerServer: ProtocolVariant = api => {
+  const record = {
+    kind: 'swim',
+    id: 'pool',
+    revision: 1,
+    vector: {},
+    value: {},
+  };
+  const replaceText = <Json>(json: Json, from: string, to: string): Json =>
+    JSON.parse(JSON.stringify(json).replaceAll(from, to));
+  const convertRequest = <Json>(json: Json) =>
+    replaceText(json, '"sprint"', '"descent"');
+  const convertResponse = <Json>(json: Json) =>
+    replaceText(json, '"descent"', '"sprint"');
+
+  return {
+    ...api,
+    putPlaylist: async request =>
+      convertResponse(await api.putPlaylist(convertRequest(request))),
+    recoverPlaylist: request => api.recoverPlaylist(convertRequest(request)),
+    async getChanges(cursor, epoch) {
+      const changes = convertResponse(await api.getChanges(cursor, epoch));
+      return { ...changes, records: [...changes.records, record] };
+    },
+    async getVersions() {
+      const versions = await api.getVersions();
+      return {
+        ...versions,
+        records: { ...versions.records, 'swim/pool': record },
+      };
+    },
+  };
+};
