@@ -4,7 +4,7 @@ import type { RankedArtist } from './rankArtists';
 import { selectNeighbours } from './selectNeighbours';
 
 /** A term leads to its best-known artists only, which bounds the cost of a label such as "pop". */
-const MAX_POSTING_COUNT = 400;
+const MAX_POSTING_COUNT = 300;
 const COLLABORATION_WEIGHT = 0.5;
 /** The era factor falls from 1 towards its minimum, by 63 % of the way in ERA_DECAY_YEARS. */
 const ERA_DECAY_YEARS = 12;
@@ -13,7 +13,7 @@ const UNKNOWN_ERA_FACTOR = 0.6;
 const OTHER_LANGUAGE_FACTOR = 0.2;
 
 interface Posting {
-  artist: RankedArtist;
+  artistIndex: number;
   weight: number;
 }
 
@@ -22,21 +22,22 @@ interface Posting {
  * Many artists have the same few labels, so the better known of them rank first.
  */
 export class LabelIndex {
-  private readonly artistCount: number;
+  /** The accumulators of one query, by artist index. They are 0 between queries. */
+  private readonly cosines: Float64Array;
   private readonly artistsByTerm: Map<string, RankedArtist[]>;
   private readonly postingsByTerm = new Map<string, Posting[]>();
 
   /** `artists` has the best known first. */
-  constructor(artists: RankedArtist[]) {
-    this.artistCount = artists.length;
+  constructor(private readonly artists: RankedArtist[]) {
+    this.cosines = new Float64Array(artists.length);
     this.artistsByTerm = groupByKeys(artists, artist =>
       listTerms(artist).map(([term]) => term),
     );
-    for (const artist of artists) {
+    for (const [artistIndex, artist] of artists.entries()) {
       for (const [term, weight] of this.createUnitVector(artist)) {
         const postings = this.postingsByTerm.get(term) ?? [];
         if (postings.length < MAX_POSTING_COUNT) {
-          postings.push({ artist, weight });
+          postings.push({ artistIndex, weight });
           this.postingsByTerm.set(term, postings);
         }
       }
@@ -44,32 +45,33 @@ export class LabelIndex {
   }
 
   findNeighbours(artist: RankedArtist): Neighbour[] {
-    const cosines = new Map<RankedArtist, number>();
+    const { artists, cosines } = this;
+    const otherIndexes: number[] = [];
     for (const [term, weight] of this.createUnitVector(artist)) {
       for (const posting of this.postingsByTerm.get(term) ?? []) {
-        cosines.set(
-          posting.artist,
-          (cosines.get(posting.artist) ?? 0) + weight * posting.weight,
-        );
+        if (cosines[posting.artistIndex] === 0) {
+          otherIndexes.push(posting.artistIndex);
+        }
+        cosines[posting.artistIndex] += weight * posting.weight;
       }
     }
-    cosines.delete(artist);
-    return selectNeighbours(
-      [...cosines].map(([other, cosine]) => ({
-        artistId: other.id,
+    const candidates = otherIndexes
+      .filter(index => artists[index] !== artist)
+      .map(index => ({
+        artistId: artists[index].id,
         similarity:
-          cosine *
-          calculateEraFactor(artist.year, other.year) *
-          (artist.language === other.language ? 1 : OTHER_LANGUAGE_FACTOR) *
-          other.familiarity ** 2,
-      })),
-    );
+          cosines[index] * calculatePairFactor(artist, artists[index]),
+      }));
+    for (const index of otherIndexes) {
+      cosines[index] = 0;
+    }
+    return selectNeighbours(candidates);
   }
 
   private createUnitVector(artist: RankedArtist): [string, number][] {
     const vector = listTerms(artist).map(([term, weight]): [string, number] => {
       const termArtistCount = this.artistsByTerm.get(term)?.length ?? 1;
-      return [term, weight * Math.log1p(this.artistCount / termArtistCount)];
+      return [term, weight * Math.log1p(this.artists.length / termArtistCount)];
     });
     const length = Math.hypot(...vector.map(([, weight]) => weight));
     return vector.map(([term, weight]) => [term, weight / length]);
@@ -90,6 +92,19 @@ function listTerms({
       COLLABORATION_WEIGHT / Math.sqrt(creditIds.length),
     ]),
   ];
+}
+
+function calculatePairFactor(
+  artist: RankedArtist,
+  other: RankedArtist,
+): number {
+  const languageFactor =
+    artist.language === other.language ? 1 : OTHER_LANGUAGE_FACTOR;
+  return (
+    calculateEraFactor(artist.year, other.year) *
+    languageFactor *
+    other.familiarity ** 2
+  );
 }
 
 function calculateEraFactor(

@@ -18,8 +18,8 @@ export function rankArtists(artists: ArtistFeatures[]): RankedArtist[] {
   );
   return artists
     .map(artist => ({
-      ...artist,
       familiarity: calculateFamiliarity(artist, maxListCount),
+      ...artist,
     }))
     .sort((first, second) => second.familiarity - first.familiarity);
 }

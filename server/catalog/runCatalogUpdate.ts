@@ -1,6 +1,7 @@
 import { createDatabase, type Database } from '../database/Database';
 import { migrateDatabase } from '../database/migrateDatabase';
 import { databaseEnvironmentSchema, parseEnvironment } from '../environment';
+import { refreshArtistGraph } from '../neighbours/refreshArtistGraph';
 import { refreshArtists } from './artists/refreshArtists';
 import { vacuumCatalog } from './summaryRepository';
 
@@ -17,6 +18,7 @@ export async function runCatalogUpdate(
     await migrateDatabase(database);
     await update(database, DATABASE_URL);
     await refreshArtists(database);
+    await refreshArtistGraph(database);
     await vacuumCatalog(database);
   } finally {
     await database.destroy();

@@ -38,7 +38,7 @@ export async function insertArtistNeighbours(
   `.execute(database);
 }
 
-/** Returns the first `length` artists of each existing chart of `keys`, in any order. */
+/** Returns the first `length` artists of each existing chart, in the order of `keys`. */
 export async function findArtistCharts(
   database: Database,
   keys: ChartKey[],
@@ -47,8 +47,10 @@ export async function findArtistCharts(
   // JSON decodes several times faster than an array.
   const { rows } = await sql<ArtistChart>`
     SELECT language, genre, to_json(artist_ids[1:${length}]) AS artist_ids
-    FROM unnest(${keys.map(key => key.language)}::text[], ${keys.map(key => key.genre)}::text[]) AS key (language, genre)
+    FROM unnest(${keys.map(key => key.language)}::text[], ${keys.map(key => key.genre)}::text[])
+      WITH ORDINALITY AS key (language, genre)
     JOIN artist_charts USING (language, genre)
+    ORDER BY key.ordinality
   `.execute(database);
   return rows;
 }

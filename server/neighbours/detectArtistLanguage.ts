@@ -1,0 +1,34 @@
+import { eld } from 'eld/small';
+import { DEFAULT_LANGUAGE } from '../../domain/neighbours/ArtistGraph';
+
+/** The titles of these styles are often in English or transliterated. */
+const LABEL_PATTERN_BY_LANGUAGE = {
+  hi: /\b(?:filmi|bollywood|desi|indian|hindi|punjabi)\b/,
+  ja: /^(?:j (?:pop|rock|idol)|anime)$/,
+  ko: /^k pop\b/,
+  zh: /^(?:mando|canto)pop$/,
+};
+const MIN_LABEL_WEIGHT = 0.5;
+/** The lead of a language's score over that of English, times the length of the text. */
+const MIN_EVIDENCE = 4;
+
+/** Returns the ISO 639-1 code of the language that an artist sings in, judged by labels and song titles. */
+export function detectArtistLanguage(
+  titles: string,
+  labelWeights: Record<string, number>,
+): string {
+  const labels = Object.keys(labelWeights).filter(
+    label => labelWeights[label] >= MIN_LABEL_WEIGHT,
+  );
+  for (const [language, pattern] of Object.entries(LABEL_PATTERN_BY_LANGUAGE)) {
+    if (labels.some(label => pattern.test(label))) {
+      return language;
+    }
+  }
+  const result = eld.detect(titles);
+  const scores = result.getScores();
+  const lead = (scores[result.language] ?? 0) - (scores[DEFAULT_LANGUAGE] ?? 0);
+  return lead * titles.length >= MIN_EVIDENCE
+    ? result.language
+    : DEFAULT_LANGUAGE;
+}
