@@ -10,13 +10,14 @@ import {
 import { parseRequest } from '../../model/parseRequest';
 import type { Song } from '../../model/song';
 import type { GenerationApi } from '../../services/api/GenerationApi';
+import { createArtistGraph } from '../catalog/createArtistGraph';
 import type { FakeBackend } from './FakeBackend';
 
 export function createFakeGenerationApi(
   backend: FakeBackend,
   songs: Song[],
 ): GenerationApi {
-  const source = createMemorySongSource(songs);
+  const source = createMemorySongSource(songs, createArtistGraph(songs));
   return {
     async generatePlaylist(request) {
       backend.beginRequest();

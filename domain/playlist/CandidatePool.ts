@@ -6,10 +6,17 @@ import {
   type SongFilterOptions,
 } from './createSongFilter';
 import type { Stratum } from './samplePlan';
-import { getBpmBucket, type SongSource, type SongSummary } from './SongSource';
+import {
+  compareIds,
+  getBpmBucket,
+  type SongSource,
+  type SongSummary,
+} from './SongSource';
 
 const MIN_EXPANDED_SAMPLE_SIZE = 16;
 const EXPANSION_FACTOR = 4;
+/** The artists' songs are read only once, so their limit is above the bucket's sample size. */
+const ARTIST_SAMPLE_FACTOR = 2;
 /**
  * A query with this limit counts as reading the whole bucket. It is four times the longest playlist,
  * and bounds the cost of a large bucket whose songs all lie just outside the tolerance.
@@ -20,6 +27,9 @@ export interface CandidatePoolOptions<
   Item extends SongSummary,
 > extends SongFilterOptions {
   source: SongSource<Item>;
+  /** The artists whose songs are read first. */
+  artistIds: string[];
+  /** The samples of the whole catalogue. */
   strata: Stratum[];
 }
 
@@ -28,7 +38,6 @@ interface Bucket<Item> {
   /** 0 until the bucket is first read. */
   sampleSize: number;
   hasAllSongs: boolean;
-  hasAllVerifiedSongs: boolean;
 }
 
 /**
@@ -54,12 +63,6 @@ export class CandidatePool<Item extends SongSummary = Song> {
     return bpmBuckets.every(bpmBucket => this.getBucket(bpmBucket).hasAllSongs);
   }
 
-  hasAllVerifiedSongs(bpmBuckets: number[]): boolean {
-    return bpmBuckets.every(
-      bpmBucket => this.getBucket(bpmBucket).hasAllVerifiedSongs,
-    );
-  }
-
   expandBuckets(bpmBuckets: number[]): Promise<void> {
     const minSize = Math.max(
       this.options.strata.length * EXPANSION_FACTOR,
@@ -72,24 +75,45 @@ export class CandidatePool<Item extends SongSummary = Song> {
     return this.loadBuckets(new Map(entries));
   }
 
+  /** The first read of a bucket takes the songs of `artistIds`, if there are any, in place of the strata. */
   async loadBuckets(sampleSizeByBucket: Map<number, number>): Promise<void> {
+    const hasArtists = this.options.artistIds.length > 0;
     const unreadBuckets: number[] = [];
-    const incompleteBuckets: number[] = [];
+    const sampledBuckets: number[] = [];
     for (const [bpmBucket, sampleSize] of sampleSizeByBucket) {
       const bucket = this.getBucket(bpmBucket);
-      if (bucket.sampleSize === 0) {
+      const isUnread = bucket.sampleSize === 0;
+      if (isUnread) {
         unreadBuckets.push(bpmBucket);
       }
-      if (!bucket.hasAllSongs) {
-        incompleteBuckets.push(bpmBucket);
-        bucket.sampleSize = sampleSize;
+      if (isUnread ? !hasArtists : !bucket.hasAllSongs) {
+        sampledBuckets.push(bpmBucket);
       }
+      bucket.sampleSize = sampleSize;
     }
     const songLists = await Promise.all([
       this.findPersonalSongs(unreadBuckets),
-      this.sampleCatalog(incompleteBuckets),
+      this.findArtistSongs(unreadBuckets),
+      this.sampleCatalog(sampledBuckets),
     ]);
     this.addSongs(songLists.flat());
+  }
+
+  private async findArtistSongs(bpmBuckets: number[]): Promise<Item[]> {
+    const { source, artistIds, tuning } = this.options;
+    if (bpmBuckets.length === 0 || artistIds.length === 0) {
+      return [];
+    }
+    const sampleSizes = bpmBuckets.map(
+      bpmBucket => this.getBucket(bpmBucket).sampleSize,
+    );
+    return source.findArtistSongs({
+      bpmBuckets,
+      limit: ARTIST_SAMPLE_FACTOR * Math.max(...sampleSizes),
+      artistIds,
+      genres: tuning.genres,
+      decades: tuning.decades,
+    });
   }
 
   private async findPersonalSongs(bpmBuckets: number[]): Promise<Item[]> {
@@ -107,6 +131,9 @@ export class CandidatePool<Item extends SongSummary = Song> {
   /** Reads each bucket at its `sampleSize`, and records whether it has more songs. */
   private async sampleCatalog(bpmBuckets: number[]): Promise<Item[]> {
     const { source, strata } = this.options;
+    if (bpmBuckets.length === 0) {
+      return [];
+    }
     const buckets = bpmBuckets.map(bpmBucket => ({
       bpmBucket,
       limit: Math.min(
@@ -119,22 +146,17 @@ export class CandidatePool<Item extends SongSummary = Song> {
     );
 
     const songCounts = samples.map(countSongsByBucket);
-    const verifiedCounts = samples.map(songs =>
-      countSongsByBucket(songs.filter(song => song.verified)),
-    );
     for (const { bpmBucket, limit } of buckets) {
-      const bucket = this.getBucket(bpmBucket);
-      const isComplete = (counts: Map<number, number>): boolean =>
-        counts.get(bpmBucket) !== limit || limit === MAX_SAMPLE_LIMIT;
-      bucket.hasAllSongs = songCounts.every(isComplete);
-      bucket.hasAllVerifiedSongs = verifiedCounts.every(isComplete);
+      this.getBucket(bpmBucket).hasAllSongs =
+        limit === MAX_SAMPLE_LIMIT ||
+        songCounts.every(counts => counts.get(bpmBucket) !== limit);
     }
     return samples.flat();
   }
 
   private addSongs(songs: Item[]): void {
     // Sorting makes the playlist independent of the order in which the source returns rows.
-    songs.sort((first, second) => (first.id < second.id ? -1 : 1));
+    songs.sort(compareIds);
     for (const song of songs) {
       if (!this.songIds.has(song.id) && this.passesFilters(song)) {
         this.songIds.add(song.id);
@@ -150,7 +172,6 @@ export class CandidatePool<Item extends SongSummary = Song> {
         songs: [],
         sampleSize: 0,
         hasAllSongs: false,
-        hasAllVerifiedSongs: false,
       };
       this.buckets.set(bpmBucket, bucket);
     }

@@ -2,12 +2,15 @@ import type { GenerateRequest } from '../../model/generation';
 import type { Song } from '../../model/song';
 import type { TrackScores } from '../../model/track';
 import { MAX_TOLERANCE_BPM } from '../../model/tuning';
+import { countValues } from '../math/countValues';
 import type { Random } from '../math/createRandom';
 import { interpolateScore } from './interpolateScore';
+import type { ListenerFit } from './ListenerFit';
 import type { PlaylistDraft } from './PlaylistDraft';
 import { getTargetPopularity, scorePopularity } from './popularity';
+import { WEIGHTS } from './rankingWeights';
 import type { Candidate } from './selectCandidates';
-import type { Slot } from './Slot';
+import { needsEnergy, type Slot } from './Slot';
 import {
   findUnderusedArtistIds,
   findUnderusedGenres,
@@ -15,51 +18,35 @@ import {
   scoreBoundaryFit,
 } from './slotScores';
 import {
+  hasTripleMetre,
+  isAlternateVersion,
   isBallad,
   isNovelty,
   scoreBeatClarity,
-  scoreSeedSimilarity,
+  scoreSongSimilarity,
   scoreWorkoutEnergy,
 } from './songScores';
-import { isWorkout } from './TempoTarget';
 
-/** Each weight multiplies a term from 0 to 1. */
-const WEIGHTS = {
-  /** At a taste of 100 %. */
-  seedSimilarity: 8,
-  /** An exported ride plays whole songs, so each must end near its segment's boundary. */
-  segmentBoundaryFit: 10,
-  workoutEnergy: 6,
-  favouredArtist: 5,
-  popularity: 3,
-  /** With the energy that it lacks, this outweighs a favoured artist. */
-  workoutBallad: -5,
-  /** Outweighs a boundary fit, at which intros and skits would win short segments. */
-  novelty: -20,
-  genreBalance: 3,
-  boundaryFit: 2,
-  tempoFit: 1.5,
-  beatClarity: 1.5,
-  artistVariety: 1,
-  privateSong: 1,
-  /** Varies the result between random seeds. */
-  jitter: 1.5,
-  directTempo: 0.6,
-  playable: 0.2,
-};
+/** A style counts as overused by its share of this many earlier tracks. */
+const STYLE_WINDOW_LENGTH = 8;
+
+/** The parts of a song's score that are the same in every slot. */
+interface SongTerms {
+  baseScore: number;
+  energyScore: number;
+  /** The id of the song's reference, or else its main genre. */
+  style: string | undefined;
+}
 
 /** Scoring: which of the songs that the rules allow is best for a slot. */
 export class CandidateRanker {
-  private readonly request: GenerateRequest;
-  private readonly seedSongs: Song[];
-  private readonly random: Random;
-  private readonly scoreBySong = new Map<Song, number>();
+  private readonly termsBySong = new Map<Song, SongTerms>();
 
-  constructor(request: GenerateRequest, seedSongs: Song[], random: Random) {
-    this.request = request;
-    this.seedSongs = seedSongs;
-    this.random = random;
-  }
+  constructor(
+    private readonly request: GenerateRequest,
+    private readonly listenerFit: ListenerFit,
+    private readonly random: Random,
+  ) {}
 
   /** Returns null when `candidates` is empty. */
   findBestCandidate(
@@ -67,28 +54,12 @@ export class CandidateRanker {
     draft: PlaylistDraft,
     slot: Slot,
   ): Candidate | null {
-    const { tuning } = this.request;
-    const targetPopularity = getTargetPopularity(tuning, slot.position);
-    const genres = findUnderusedGenres(tuning.genres, draft);
-    const artistIds = findUnderusedArtistIds(tuning.artists, draft);
-    const boundaryWeight =
-      slot.segmentRef === null
-        ? WEIGHTS.boundaryFit
-        : WEIGHTS.segmentBoundaryFit;
-
+    const scoreSlotFit = this.createSlotScorer(slot);
+    const scoreSequenceFit = this.createSequenceScorer(draft, slot.position);
     let bestCandidate = null;
     let bestScore = -Infinity;
     for (const candidate of candidates) {
-      const { song, durationS, matchedBpm } = candidate;
-      const score =
-        this.getSongScore(song) +
-        WEIGHTS.tempoFit * scoreTempoFit(candidate) +
-        WEIGHTS.directTempo * Number(matchedBpm === song.bpm) +
-        WEIGHTS.popularity * scorePopularity(song, targetPopularity) +
-        boundaryWeight * scoreBoundaryFit(durationS, slot.remainingS) +
-        WEIGHTS.artistVariety * scoreArtistVariety(song, draft) +
-        WEIGHTS.genreBalance * Number(hasOverlap(genres, song.genres)) +
-        WEIGHTS.favouredArtist * Number(hasOverlap(artistIds, song.artistIds));
+      const score = scoreSlotFit(candidate) + scoreSequenceFit(candidate.song);
       if (score > bestScore) {
         bestCandidate = candidate;
         bestScore = score;
@@ -101,40 +72,116 @@ export class CandidateRanker {
     const { song } = candidate;
     return {
       tempoFit: scoreTempoFit(candidate),
-      seedSimilarity: scoreSeedSimilarity(song, this.seedSongs),
+      seedSimilarity: this.listenerFit.scoreSeedSimilarity(song),
       energy: song.energy,
       popularity: song.popularity === null ? null : song.popularity / 100,
     };
   }
 
-  private getSongScore(song: Song): number {
-    let score = this.scoreBySong.get(song);
-    if (score === undefined) {
-      score = this.calculateSongScore(song);
-      this.scoreBySong.set(song, score);
-    }
-    return score;
+  /** The returned function scores a candidate whatever the other tracks are. */
+  private createSlotScorer(slot: Slot): (candidate: Candidate) => number {
+    const { tuning } = this.request;
+    const energyWeight = Number(needsEnergy(this.request, slot));
+    const targetPopularity = getTargetPopularity(tuning, slot.position);
+    const popularityWeight =
+      WEIGHTS.popularity +
+      (WEIGHTS.popularitySlider * Math.abs(tuning.popularity)) / 100;
+    const boundaryWeight =
+      slot.segmentRef === null
+        ? WEIGHTS.boundaryFit
+        : WEIGHTS.segmentBoundaryFit;
+    return candidate => {
+      const { song, durationS, matchedBpm } = candidate;
+      const { baseScore, energyScore } = this.getSongTerms(song);
+      return (
+        baseScore +
+        energyWeight * energyScore +
+        WEIGHTS.tempoFit * scoreTempoFit(candidate) +
+        WEIGHTS.directTempo * Number(matchedBpm === song.bpm) +
+        popularityWeight * scorePopularity(song, targetPopularity) +
+        boundaryWeight * scoreBoundaryFit(durationS, slot.remainingS)
+      );
+    };
   }
 
-  private calculateSongScore(song: Song): number {
-    const { tuning } = this.request;
-    const similarity = scoreSeedSimilarity(song, this.seedSongs) ?? 0;
+  /** The returned function scores a song at `position` against the other tracks of `draft`. */
+  private createSequenceScorer(
+    draft: PlaylistDraft,
+    position: number,
+  ): (song: Song) => number {
+    const genres = findUnderusedGenres(this.request, draft);
+    const artistIds = findUnderusedArtistIds(
+      this.request.tuning.artists,
+      draft,
+    );
+    const earlierSongs = draft.getEarlierSongs(position, STYLE_WINDOW_LENGTH);
+    const previousSong = earlierSongs.at(-1);
+    const styleCounts = countValues(
+      earlierSongs.map(song => this.getSongTerms(song).style),
+    );
+    return song => {
+      const styleCount = styleCounts.get(this.getSongTerms(song).style) ?? 0;
+      return (
+        WEIGHTS.transition *
+          (previousSong ? scoreSongSimilarity(song, previousSong) : 0) +
+        WEIGHTS.overusedStyle * (styleCount / STYLE_WINDOW_LENGTH) +
+        WEIGHTS.genreBalance * Number(hasOverlap(genres, song.genres)) +
+        (hasOverlap(artistIds, song.artistIds)
+          ? WEIGHTS.favouredArtist
+          : WEIGHTS.artistVariety * scoreArtistVariety(song, draft))
+      );
+    };
+  }
+
+  private getSongTerms(song: Song): SongTerms {
+    let terms = this.termsBySong.get(song);
+    if (!terms) {
+      terms = {
+        baseScore:
+          this.calculateListenerScore(song) +
+          calculateQualityScore(song) +
+          WEIGHTS.jitter * this.random(),
+        energyScore: calculateEnergyScore(song),
+        style: this.listenerFit.getReference(song)?.artistId ?? song.genres[0],
+      };
+      this.termsBySong.set(song, terms);
+    }
+    return terms;
+  }
+
+  private calculateListenerScore(song: Song): number {
+    const { listenerFit } = this;
+    const { tastePct, popularity } = this.request.tuning;
+    const chartScore = listenerFit.getChartScore(song);
     return (
-      WEIGHTS.seedSimilarity * (tuning.tastePct / 100) * similarity +
-      (isWorkout(this.request) ? calculateWorkoutScore(song) : 0) +
-      WEIGHTS.novelty * Number(isNovelty(song)) +
-      WEIGHTS.beatClarity * scoreBeatClarity(song) +
-      WEIGHTS.privateSong * Number(song.isPrivate) +
-      WEIGHTS.playable * Number(Boolean(song.previewUrl ?? song.audioUrl)) +
-      WEIGHTS.jitter * this.random()
+      WEIGHTS.similarArtist * listenerFit.scoreSimilarArtist(song) +
+      WEIGHTS.seedSimilarity *
+        (tastePct / 100) *
+        (listenerFit.scoreSeedSimilarity(song) ?? 0) +
+      WEIGHTS.likedArtist * listenerFit.scoreLikedArtist(song) +
+      WEIGHTS.likedSong * listenerFit.scoreLikedSong(song) +
+      WEIGHTS.chartArtist * Number(chartScore !== undefined || song.isPrivate) +
+      WEIGHTS.chartRank * (1 + popularity / 100) * (chartScore ?? 0)
     );
   }
 }
 
-function calculateWorkoutScore(song: Song): number {
+function calculateQualityScore(song: Song): number {
   return (
-    WEIGHTS.workoutEnergy * scoreWorkoutEnergy(song) +
-    WEIGHTS.workoutBallad * Number(isBallad(song))
+    WEIGHTS.novelty * Number(isNovelty(song)) +
+    WEIGHTS.alternateVersion * Number(isAlternateVersion(song)) +
+    WEIGHTS.beatClarity * scoreBeatClarity(song) +
+    WEIGHTS.verified * Number(song.verified) +
+    WEIGHTS.privateSong * Number(song.isPrivate) +
+    WEIGHTS.playable * Number(Boolean(song.previewUrl ?? song.audioUrl))
+  );
+}
+
+function calculateEnergyScore(song: Song): number {
+  return (
+    WEIGHTS.energy * scoreWorkoutEnergy(song) +
+    WEIGHTS.ballad * Number(isBallad(song)) +
+    WEIGHTS.tripleMetre * Number(hasTripleMetre(song))
   );
 }
 

@@ -1,13 +1,16 @@
 import { NO_TASTE, type GenerateRequest } from '../../model/generation';
 import type { Song } from '../../model/song';
 import { createRandom } from '../math/createRandom';
+import { findArtistAffinities } from './ArtistAffinities';
 import { CandidatePool } from './CandidatePool';
 import { CandidateRanker } from './CandidateRanker';
+import { ListenerFit } from './ListenerFit';
 import {
   addShortSongStrata,
   getTempoDemands,
   planSampleSizes,
   planStrata,
+  usesWholeCatalog,
 } from './samplePlan';
 import type { SongSource } from './SongSource';
 import { createTempoRule, type TempoRule } from './tempoMatching';
@@ -26,7 +29,10 @@ export interface GenerationContext {
   request: GenerateRequest;
   tempoRule: TempoRule;
   pool: CandidatePool;
+  listenerFit: ListenerFit;
   ranker: CandidateRanker;
+  /** The works of the user's last few playlists. */
+  recentWorkKeys: Set<string>;
 }
 
 /** Reads the first sample of candidates, which is enough for most requests. */
@@ -36,18 +42,33 @@ export async function createGenerationContext(
   { seedSongs, excludedSongs }: RequestSongs,
 ): Promise<GenerationContext> {
   const { tuning, taste = NO_TASTE } = request;
-  const blockedSongs = await source.findSongs(taste.blockedSongIds);
   const random = createRandom(request.randomSeed);
   const tempoRule = createTempoRule(request, tuning);
   const strata = planStrata(tuning, seedSongs, random);
+  const [affinities, blockedWorkKeys, recentWorkKeys] = await Promise.all([
+    findArtistAffinities(source, request, seedSongs, random),
+    source.findWorkKeys(taste.blockedSongIds),
+    source.findWorkKeys(taste.recentSongIds),
+  ]);
   const pool = new CandidatePool({
     source,
     tuning,
-    strata: getSegments(request) ? addShortSongStrata(strata) : strata,
     taste,
-    excludedSongs: [...excludedSongs, ...blockedSongs],
+    artistIds: usesWholeCatalog(tuning) ? affinities.sampledArtistIds : [],
+    strata: getSegments(request) ? addShortSongStrata(strata) : strata,
+    excludedWorkKeys: new Set([
+      ...excludedSongs.map(song => song.workKey),
+      ...blockedWorkKeys,
+    ]),
   });
   await pool.loadBuckets(planSampleSizes(getTempoDemands(request), tempoRule));
-  const ranker = new CandidateRanker(request, seedSongs, random);
-  return { request, tempoRule, pool, ranker };
+  const listenerFit = new ListenerFit(request, seedSongs, affinities);
+  return {
+    request,
+    tempoRule,
+    pool,
+    listenerFit,
+    ranker: new CandidateRanker(request, listenerFit, random),
+    recentWorkKeys: new Set(recentWorkKeys),
+  };
 }

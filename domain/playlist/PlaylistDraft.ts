@@ -8,7 +8,7 @@ export const ARTIST_SPACING = 3;
 /** A track list under construction, with the counts that the rules and the ranking read. */
 export class PlaylistDraft {
   readonly tracks: Track[] = [];
-  private readonly artistIdsByPosition: string[][] = [];
+  private readonly songsByPosition: (Song | undefined)[] = [];
   private readonly workKeys = new Set<string>();
   private readonly trackCountByArtistId = new Map<string, number>();
   private readonly trackCountByGenre = new Map<string, number>();
@@ -23,7 +23,7 @@ export class PlaylistDraft {
 
   insertTrack(position: number, track: Track, song: Song | undefined): void {
     this.tracks.splice(position, 0, track);
-    this.artistIdsByPosition.splice(position, 0, song?.artistIds ?? []);
+    this.songsByPosition.splice(position, 0, song);
     if (song) {
       this.workKeys.add(song.workKey);
       countValues(song.artistIds, this.trackCountByArtistId);
@@ -39,8 +39,17 @@ export class PlaylistDraft {
   getNearbyArtistIds(position: number): Set<string> {
     const start = Math.max(position - ARTIST_SPACING, 0);
     return new Set(
-      this.artistIdsByPosition.slice(start, position + ARTIST_SPACING).flat(),
+      this.songsByPosition
+        .slice(start, position + ARTIST_SPACING)
+        .flatMap(song => song?.artistIds ?? []),
     );
+  }
+
+  /** Returns the songs of the last `count` tracks before `position`. */
+  getEarlierSongs(position: number, count: number): Song[] {
+    return this.songsByPosition
+      .slice(Math.max(position - count, 0), position)
+      .filter(song => song !== undefined);
   }
 
   countArtistTracks(artistId: string): number {

@@ -1,9 +1,15 @@
 import type { BpmRange } from './tempoMatching';
-import { getSegments, getTargetBpm, type TempoTarget } from './TempoTarget';
+import {
+  getSegments,
+  getTargetBpm,
+  isWorkout,
+  type TempoTarget,
+} from './TempoTarget';
 
 /** The durations of playlist-eligible songs. */
 const MIN_SONG_DURATION_S = 60;
 const MAX_SONG_DURATION_S = 600;
+const MIN_ENERGETIC_BPM = 120;
 
 /** A position in a playlist that needs a track. */
 export interface Slot {
@@ -40,4 +46,13 @@ export function getSlotBpmRange(target: TempoTarget, slot: Slot): BpmRange {
     )
     .map(durationS => getSlotBpm(target, slot, durationS));
   return { minBpm: Math.min(...bpms), maxBpm: Math.max(...bpms) };
+}
+
+/** Returns whether `slot` needs an energetic song: in a run or ride, and in a fast part of a tempo playlist. */
+export function needsEnergy(target: TempoTarget, slot: Slot): boolean {
+  return (
+    isWorkout(target) ||
+    (target.mode === 'tempo' &&
+      getTargetBpm(target, slot.startS) >= MIN_ENERGETIC_BPM)
+  );
 }

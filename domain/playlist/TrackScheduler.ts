@@ -53,9 +53,7 @@ export class TrackScheduler {
     const slot = {
       ...location,
       startS: getTotalS(draft.tracks.slice(0, location.position)),
-      nearbyArtistIds: context.request.tuning.keepArtistsApart
-        ? draft.getNearbyArtistIds(location.position)
-        : new Set<string>(),
+      nearbyArtistIds: draft.getNearbyArtistIds(location.position),
     };
     const candidate = context.ranker.findBestCandidate(
       this.filterCandidates(await selectCandidates(context, draft, slot)),
@@ -67,7 +65,10 @@ export class TrackScheduler {
       return null;
     }
     const scores = context.ranker.getTrackScores(candidate);
-    const track = createTrack(candidate, slot, scores);
+    const track = {
+      ...createTrack(candidate, slot, scores),
+      reason: context.listenerFit.getReason(candidate.song),
+    };
     draft.insertTrack(slot.position, track, candidate.song);
     this.appliedToleranceBpm = Math.max(
       this.appliedToleranceBpm,

@@ -36,10 +36,13 @@ export async function countFittingSongs(
     taste,
     // The order of a sample does not change the count, so one end of the popularity scale is enough.
     strata: planStrata({ ...tuning, popularity: -100 }, [], createRandom(0)),
-    excludedSongs: await source.findSongs([
-      ...tuning.seedSongIds,
-      ...taste.blockedSongIds,
-    ]),
+    artistIds: [],
+    excludedWorkKeys: new Set(
+      await source.findWorkKeys([
+        ...tuning.seedSongIds,
+        ...taste.blockedSongIds,
+      ]),
+    ),
   });
 
   function listFittingSongs(): SongSummary[] {

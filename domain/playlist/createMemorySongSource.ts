@@ -1,28 +1,57 @@
 import type { Song } from '../../model/song';
+import { groupByKeys } from '../math/groupByKeys';
+import type { ArtistGraph } from '../neighbours/ArtistGraph';
+import { matchesDecades, matchesGenres } from './createSongFilter';
 import { getPopularityBand } from './popularity';
 import {
+  compareIds,
   getBpmBucket,
   MAX_SHORT_SONG_DURATION_S,
+  type ArtistQuery,
   type SampleQuery,
   type SongSource,
 } from './SongSource';
 
+const EMPTY_GRAPH: ArtistGraph = { neighbours: [], charts: [] };
+
 /** The private songs among `songs` count as the user's own. */
-export function createMemorySongSource(songs: Song[]): SongSource {
+export function createMemorySongSource(
+  songs: Song[],
+  graph = EMPTY_GRAPH,
+): SongSource {
   const songsById = new Map(songs.map(song => [song.id, song]));
-  const songsByBucket = new Map<number, Song[]>();
-  for (const song of songs.filter(
-    ({ isPlaylistEligible }) => isPlaylistEligible,
-  )) {
-    const bpmBucket = getBpmBucket(song.bpm);
-    const bucketSongs = songsByBucket.get(bpmBucket) ?? [];
-    bucketSongs.push(song);
-    songsByBucket.set(bpmBucket, bucketSongs);
+  const songsByBucket = groupByKeys(songs, song =>
+    song.isPlaylistEligible ? [getBpmBucket(song.bpm)] : [],
+  );
+
+  function findSongs(songIds: string[]): Song[] {
+    return [...new Set(songIds)].flatMap(id => songsById.get(id) ?? []);
   }
 
   return {
-    findSongs: async songIds =>
-      [...new Set(songIds)].flatMap(id => songsById.get(id) ?? []),
+    findSongs: async songIds => findSongs(songIds),
+
+    findWorkKeys: async songIds => findSongs(songIds).map(song => song.workKey),
+
+    findNeighbours: async artistIds =>
+      graph.neighbours.filter(({ artistId }) => artistIds.includes(artistId)),
+
+    findCharts: async (keys, length) =>
+      keys
+        .flatMap(({ language, genre }) =>
+          graph.charts.filter(
+            chart => chart.language === language && chart.genre === genre,
+          ),
+        )
+        .map(chart => ({
+          ...chart,
+          artistIds: chart.artistIds.slice(0, length),
+        })),
+
+    findArtistSongs: async query =>
+      query.bpmBuckets.flatMap(bpmBucket =>
+        selectArtistSongs(query, songsByBucket.get(bpmBucket) ?? []),
+      ),
 
     sampleSongs: async query =>
       query.buckets.flatMap(({ bpmBucket, limit }) =>
@@ -46,6 +75,24 @@ export function createMemorySongSource(songs: Song[]): SongSource {
   };
 }
 
+function selectArtistSongs(
+  { artistIds, genres, decades, limit }: ArtistQuery,
+  bucketSongs: Song[],
+): Song[] {
+  const songsByArtistId = groupByKeys(bucketSongs, song =>
+    song.artistIds.slice(0, 1),
+  );
+  return artistIds
+    .flatMap(id => (songsByArtistId.get(id) ?? []).sort(compareIds))
+    .filter(
+      song =>
+        !song.isPrivate &&
+        matchesGenres(song, genres) &&
+        matchesDecades(song, decades),
+    )
+    .slice(0, limit);
+}
+
 function isInSample(
   { genre, shortSongsOnly }: SampleQuery,
   song: Song,
@@ -63,10 +110,10 @@ function compareSampleOrder(
   second: Song,
 ): number {
   return (
-    Number(second.verified) - Number(first.verified) ||
     popularityBands.indexOf(getPopularityBand(first)) -
       popularityBands.indexOf(getPopularityBand(second)) ||
+    Number(second.verified) - Number(first.verified) ||
     Number(first.id < startId) - Number(second.id < startId) ||
-    (first.id < second.id ? -1 : 1)
+    compareIds(first, second)
   );
 }

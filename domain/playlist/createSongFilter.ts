@@ -1,13 +1,12 @@
 import type { GenerationTaste } from '../../model/generation';
-import type { Song } from '../../model/song';
 import type { Tuning } from '../../model/tuning';
+import { isCleanSong } from '../song/explicitContent';
 import type { SongSummary } from './SongSource';
 
 export interface SongFilterOptions {
   tuning: Tuning;
   taste: GenerationTaste;
-  /** No version of these songs passes. */
-  excludedSongs: Song[];
+  excludedWorkKeys: Set<string>;
 }
 
 export type SongFilter = (song: SongSummary) => boolean;
@@ -16,28 +15,45 @@ export type SongFilter = (song: SongSummary) => boolean;
 export function createSongFilter({
   tuning,
   taste,
-  excludedSongs,
+  excludedWorkKeys,
 }: SongFilterOptions): SongFilter {
-  const excludedWorkKeys = new Set(excludedSongs.map(song => song.workKey));
   const blockedArtistIds = new Set(taste.blockedArtistIds);
   const likedSongIds = new Set(taste.likedSongIds);
   return song =>
     (passesGenres(tuning, song) || hasFavouredArtist(tuning, song)) &&
-    !(tuning.hideExplicit && song.explicit) &&
+    matchesDecades(song, tuning.decades) &&
+    (!tuning.hideExplicit || isCleanSong(song)) &&
     (!tuning.privateSongsOnly || song.isPrivate) &&
     (!tuning.likedSongsOnly || likedSongIds.has(song.id)) &&
     !excludedWorkKeys.has(song.workKey) &&
     !song.artistIds.some(id => blockedArtistIds.has(id));
 }
 
+/** An empty `genres` admits every song. */
+export function matchesGenres(song: SongSummary, genres: string[]): boolean {
+  return (
+    genres.length === 0 || genres.some(genre => song.genres.includes(genre))
+  );
+}
+
+/** An empty `decades` admits every song. */
+export function matchesDecades(
+  { year }: SongSummary,
+  decades: number[],
+): boolean {
+  return (
+    decades.length === 0 ||
+    (year !== null && decades.includes(year - (year % 10)))
+  );
+}
+
 function passesGenres(
   { genres, excludedGenres }: Tuning,
   song: SongSummary,
 ): boolean {
-  const hasGenre = (genre: string): boolean => song.genres.includes(genre);
   return (
-    (genres.length === 0 || genres.some(hasGenre)) &&
-    !excludedGenres.some(hasGenre)
+    matchesGenres(song, genres) &&
+    !excludedGenres.some(genre => song.genres.includes(genre))
   );
 }
 

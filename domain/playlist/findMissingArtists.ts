@@ -10,7 +10,7 @@ import type { Track } from '../../model/track';
 import { MAX_TOLERANCE_BPM } from '../../model/tuning';
 import { createSongFilter } from './createSongFilter';
 import { getTempoDemands } from './samplePlan';
-import type { SongSource } from './SongSource';
+import { compareIds, type SongSource } from './SongSource';
 import {
   createTempoRule,
   findMatchedBpm,
@@ -66,7 +66,7 @@ async function findFavouredMatches(
     toleranceBpm: MAX_TOLERANCE_BPM,
   };
   const ranges = getTempoDemands(request);
-  const [songs, excludedSongs] = await Promise.all([
+  const [songs, workKeys] = await Promise.all([
     source.findPersonalSongs({
       bpmBuckets: [
         ...new Set(ranges.flatMap(range => getMatchingBuckets(range, rule))),
@@ -74,17 +74,19 @@ async function findFavouredMatches(
       artistIds: tuning.artists.map(artist => artist.id),
       songIds: [],
     }),
-    source.findSongs([...tuning.seedSongIds, ...taste.blockedSongIds]),
+    source.findWorkKeys([...tuning.seedSongIds, ...taste.blockedSongIds]),
   ]);
   return songs
-    .filter(createSongFilter({ tuning, taste, excludedSongs }))
+    .filter(
+      createSongFilter({ tuning, taste, excludedWorkKeys: new Set(workKeys) }),
+    )
     .flatMap(song =>
       ranges.flatMap(range => matchRange(song, range, rule) ?? []),
     )
     .sort(
       (first, second) =>
         first.distanceBpm - second.distanceBpm ||
-        (first.song.id < second.song.id ? -1 : 1),
+        compareIds(first.song, second.song),
     );
 }
 

@@ -136,7 +136,7 @@ describe('generatePlaylist, for any request', () => {
     expect(findFailingRequest(cases, holds)).toBeUndefined();
   });
 
-  it('widens, takes an unverified song or stops only when no better song qualifies', () => {
+  it('widens or stops only when no better song qualifies', () => {
     expect(
       findFailingRequest(
         cases,
@@ -193,7 +193,7 @@ describe.each(['swap', 'moreLikeThis'] as const)(
       'numbers the tracks in order',
       'puts three tracks between two by one artist',
       'repeats no song or version',
-      'has no version of a seed',
+      'has no version of a seed or a blocked song',
       'passes the filters',
     ])('%s', name => {
       expect(

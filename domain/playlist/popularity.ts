@@ -1,56 +1,53 @@
-/** The popularity slider sets the share of tracks from the popular end; the others are obscure. */
+/** The popularity slider sets the centre of a range, which narrows towards either end of the scale. */
 import type { Song } from '../../model/song';
 import type { Tuning } from '../../model/tuning';
-import { interpolateScore } from './interpolateScore';
 
 /** The popularity of a song that has none. */
 const NEUTRAL_POPULARITY = 50;
-/** With the slider at its centre, every song past these values is an equally good fit. */
-const OBSCURE_END = 25;
-const POPULAR_END = 70;
 
 /** The lower bounds of bands 1 to 6. The `popularity_band` column has the same definition. */
-const BAND_THRESHOLDS = [1, OBSCURE_END, 45, 60, POPULAR_END, 85];
+const BAND_THRESHOLDS = [1, 25, 45, 60, 70, 85];
 const POPULAR_BAND_ORDER = [6, 5, 4, 3, 2, 1, 0];
-/** Band 0 is second, because sources also report 0 for a withdrawn release of a hit. */
+const MIDDLE_BAND_ORDER = [3, 2, 4, 1, 5, 0, 6];
 const OBSCURE_BAND_ORDER = [1, 0, 2, 3, 4, 5, 6];
+/** Past this value, the slider's range lies in one half of the scale. */
+const ONE_SIDED_POPULARITY = 50;
+
+/** Steps of the golden ratio spread any number of consecutive positions evenly over a range. */
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 export function getPopularityBand(song: Song): number {
   const popularity = song.popularity ?? NEUTRAL_POPULARITY;
   return BAND_THRESHOLDS.filter(threshold => popularity >= threshold).length;
 }
 
-/** Returns the order in which to sample the bands, for each end that `tuning` draws from. */
-export function getPopularityBandOrders(tuning: Tuning): number[][] {
-  const share = getPopularShare(tuning);
-  return [
-    ...(share > 0 ? [POPULAR_BAND_ORDER] : []),
-    ...(share < 1 ? [OBSCURE_BAND_ORDER] : []),
-  ];
+/** Returns the order in which to sample the bands, for each part of the range of `tuning`. */
+export function getPopularityBandOrders({ popularity }: Tuning): number[][] {
+  if (popularity > ONE_SIDED_POPULARITY) {
+    return [POPULAR_BAND_ORDER];
+  }
+  if (popularity < -ONE_SIDED_POPULARITY) {
+    return [OBSCURE_BAND_ORDER];
+  }
+  return [POPULAR_BAND_ORDER, MIDDLE_BAND_ORDER, OBSCURE_BAND_ORDER];
 }
 
-/**
- * Returns the popularity to aim for at `position`. The two ends alternate evenly, and an end
- * moves outwards as the slider moves towards it.
- */
-export function getTargetPopularity(tuning: Tuning, position: number): number {
-  const share = getPopularShare(tuning);
-  const isPopular =
-    Math.round((position + 1) * share) > Math.round(position * share);
-  return isPopular
-    ? Math.max(POPULAR_END, 100 * share)
-    : Math.min(OBSCURE_END, 100 * share);
-}
-
-/** Returns 1 at or past `targetPopularity`, and 0 at the opposite end of the scale. */
-export function scorePopularity(song: Song, targetPopularity: number): number {
-  return interpolateScore(
-    song.popularity ?? NEUTRAL_POPULARITY,
-    targetPopularity > NEUTRAL_POPULARITY ? 0 : 100,
-    targetPopularity,
+/** Returns the popularity to aim for at `position`. The first track aims for the top of the range. */
+export function getTargetPopularity(
+  { popularity }: Tuning,
+  position: number,
+): number {
+  const minPopularity = Math.max(popularity, 0);
+  const maxPopularity = Math.min(100 + popularity, 100);
+  return (
+    maxPopularity -
+    (maxPopularity - minPopularity) * ((position * GOLDEN_RATIO) % 1)
   );
 }
 
-function getPopularShare({ popularity }: Tuning): number {
-  return (popularity + 100) / 200;
+/** Returns 1 at `targetPopularity`, and 0 a whole scale away. */
+export function scorePopularity(song: Song, targetPopularity: number): number {
+  // Sources also report 0 for a withdrawn release of a hit, so 0 counts as unknown.
+  const popularity = song.popularity || NEUTRAL_POPULARITY;
+  return 1 - Math.abs(popularity - targetPopularity) / 100;
 }

@@ -1,4 +1,5 @@
 /** Decides which songs to read, and how many, before any track is chosen. */
+import type { GenerateRequest } from '../../model/generation';
 import { GENRE_IDS } from '../../model/genre';
 import type { Song } from '../../model/song';
 import type { Tuning } from '../../model/tuning';
@@ -25,6 +26,12 @@ const CANDIDATES_PER_TRACK = 4;
 /** Half-time and double-time songs rank lower, so fewer of them are read. */
 const INDIRECT_SAMPLE_SHARE = 0.25;
 const MAX_SEED_GENRE_COUNT = 4;
+/** About one well-known artist in three has a song within 2 BPM of a running cadence. */
+const ARTISTS_PER_TRACK = 16;
+const MIN_ARTIST_COUNT = 250;
+const MAX_ARTIST_COUNT = 3000;
+/** Most of an artist sample lies outside the selected decades. */
+const DECADE_OVERSAMPLING = 4;
 
 /** A part of the catalogue that gets an equal share of every bucket's sample. */
 export type Stratum = Omit<SampleQuery, 'buckets'>;
@@ -34,13 +41,17 @@ export interface TempoDemand extends BpmRange {
   trackCount: number;
 }
 
-/** Each genre and each end of the popularity scale is sampled apart, so that none crowds out another. */
+export function usesWholeCatalog(tuning: Tuning): boolean {
+  return !tuning.privateSongsOnly && !tuning.likedSongsOnly;
+}
+
+/** Each genre and each part of the popularity range is sampled apart, so that none crowds out another. */
 export function planStrata(
   tuning: Tuning,
   seedSongs: Song[],
   random: Random,
 ): Stratum[] {
-  if (tuning.privateSongsOnly || tuning.likedSongsOnly) {
+  if (!usesWholeCatalog(tuning)) {
     return [];
   }
   // An unknown genre has no songs and no index, so sampling it would read whole buckets.
@@ -89,6 +100,21 @@ export function getTempoDemands(target: TempoTarget): TempoDemand[] {
   ];
 }
 
+/** Returns the number of artists whose songs to read. */
+export function planArtistCount(request: GenerateRequest): number {
+  const { decades, popularity } = request.tuning;
+  const trackCount = Math.max(
+    ...getTempoDemands(request).map(demand => demand.trackCount),
+  );
+  // A less known artist has fewer songs.
+  const obscurityFactor = 4 ** Math.max(-popularity / 100, 0);
+  const artistCount =
+    Math.max(ARTISTS_PER_TRACK * trackCount, MIN_ARTIST_COUNT) *
+    obscurityFactor *
+    (decades.length > 0 ? DECADE_OVERSAMPLING : 1);
+  return Math.min(Math.round(artistCount), MAX_ARTIST_COUNT);
+}
+
 /** Returns the number of songs to read from each bucket. */
 export function planSampleSizes(
   demands: TempoDemand[],
@@ -111,7 +137,7 @@ export function planSampleSizes(
   return sizeByBucket;
 }
 
-function estimateTrackCount(durationS: number): number {
+export function estimateTrackCount(durationS: number): number {
   return Math.ceil(durationS / TYPICAL_SONG_DURATION_S);
 }
 

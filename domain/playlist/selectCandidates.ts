@@ -3,8 +3,8 @@ import type { Song } from '../../model/song';
 import { MAX_TOLERANCE_BPM } from '../../model/tuning';
 import type { GenerationContext } from './GenerationContext';
 import type { PlaylistDraft } from './PlaylistDraft';
-import { getSlotBpm, getSlotBpmRange, type Slot } from './Slot';
-import { isBallad } from './songScores';
+import { getSlotBpm, getSlotBpmRange, needsEnergy, type Slot } from './Slot';
+import { hasTripleMetre, isBallad } from './songScores';
 import {
   findMatchedBpm,
   getMatchingBuckets,
@@ -46,7 +46,6 @@ export async function selectCandidates(
   return [];
 }
 
-/** Returns unverified songs only when the source has no verified one that fits. */
 async function selectAtTolerance(
   context: GenerationContext,
   draft: PlaylistDraft,
@@ -55,45 +54,64 @@ async function selectAtTolerance(
 ): Promise<Candidate[]> {
   const { pool, request } = context;
   const buckets = getMatchingBuckets(getSlotBpmRange(request, slot), rule);
-  const verified: Candidate[] = [];
-  const unverified: Candidate[] = [];
-
+  let candidates: Candidate[] = [];
   for (const bucket of buckets) {
     for (const song of pool.getSongs(bucket)) {
       const candidate = matchSong(request, slot, rule, song);
       if (
         candidate &&
         !draft.hasVersionOf(song) &&
-        !song.artistIds.some(id => slot.nearbyArtistIds.has(id))
+        !(request.tuning.keepArtistsApart && hasNearbyArtist(song, slot))
       ) {
-        (song.verified ? verified : unverified).push(candidate);
+        candidates.push(candidate);
       }
     }
   }
 
-  const candidates =
-    verified.length === 0 && pool.hasAllVerifiedSongs(buckets)
-      ? unverified
-      : verified;
-  const isComplete =
-    candidates === verified
-      ? pool.hasAllVerifiedSongs(buckets)
-      : pool.hasAllSongs(buckets);
-  if (isComplete || hasEnoughChoice(request, candidates)) {
+  let meetsEveryPreference = true;
+  for (const isPreferred of listPreferences(context, slot)) {
+    const preferred = candidates.filter(({ song }) => isPreferred(song));
+    if (preferred.length > 0) {
+      candidates = preferred;
+    } else {
+      meetsEveryPreference = false;
+    }
+  }
+  if (
+    pool.hasAllSongs(buckets) ||
+    (meetsEveryPreference && hasEnoughChoice(request, slot, candidates))
+  ) {
     return candidates;
   }
   await pool.expandBuckets(buckets);
   return selectAtTolerance(context, draft, slot, rule);
 }
 
+/** Returns the rules that hold while any song meets them, the most important first. */
+function listPreferences(
+  { request, recentWorkKeys }: GenerationContext,
+  slot: Slot,
+): ((song: Song) => boolean)[] {
+  return [
+    song => request.tuning.keepArtistsApart || !hasNearbyArtist(song, slot),
+    song => !(isWorkout(request) && hasTripleMetre(song)),
+    song => !recentWorkKeys.has(song.workKey),
+  ];
+}
+
+function hasNearbyArtist(song: Song, slot: Slot): boolean {
+  return song.artistIds.some(id => slot.nearbyArtistIds.has(id));
+}
+
 function hasEnoughChoice(
   target: TempoTarget,
+  slot: Slot,
   candidates: Candidate[],
 ): boolean {
   if (candidates.length >= MAX_BALLAD_COUNT) {
     return true;
   }
-  const suitableCandidates = isWorkout(target)
+  const suitableCandidates = needsEnergy(target, slot)
     ? candidates.filter(({ song }) => !isBallad(song))
     : candidates;
   return suitableCandidates.length >= MIN_CANDIDATE_COUNT;

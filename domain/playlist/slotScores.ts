@@ -1,8 +1,12 @@
 /** Scores from 0 to 1 that depend on a song's slot or on the other tracks. */
+import type { GenerateRequest } from '../../model/generation';
 import type { Song } from '../../model/song';
 import type { FavouredArtist } from '../../model/tuning';
+import { clampNumber } from '../math/clampNumber';
 import { interpolateScore } from './interpolateScore';
 import { ARTIST_SPACING, type PlaylistDraft } from './PlaylistDraft';
+import { estimateTrackCount } from './samplePlan';
+import { getRequiredDurationS } from './TempoTarget';
 
 /** A song that overshoots its boundary by this much scores 0. */
 const MAX_OVERSHOOT_S = 180;
@@ -10,6 +14,7 @@ const MAX_OVERSHOOT_S = 180;
 const REGULAR_DURATION_S = 160;
 /** A time this short holds only a fragment of a song. */
 const FRAGMENT_DURATION_S = 60;
+const MAX_GENRE_TURN_LENGTH = 3;
 
 /** Prefers a song that ends just past the boundary, or a regular song that leaves room for another. */
 export function scoreBoundaryFit(
@@ -27,12 +32,21 @@ export function scoreBoundaryFit(
   );
 }
 
-/** Returns the selected genres that have the fewest tracks so far. */
+/** Returns the selected genres that have had the fewest turns. A turn is a few tracks, so that styles do not jump. */
 export function findUnderusedGenres(
-  genres: string[],
+  request: GenerateRequest,
   draft: PlaylistDraft,
 ): string[] {
-  const counts = genres.map(genre => draft.countGenreTracks(genre));
+  const { genres } = request.tuning;
+  const trackCount = estimateTrackCount(getRequiredDurationS(request));
+  const turnLength = clampNumber(
+    Math.floor(trackCount / genres.length),
+    1,
+    MAX_GENRE_TURN_LENGTH,
+  );
+  const counts = genres.map(genre =>
+    Math.floor(draft.countGenreTracks(genre) / turnLength),
+  );
   const minCount = Math.min(...counts);
   return genres.filter((_genre, index) => counts[index] === minCount);
 }

@@ -1,12 +1,12 @@
-/** Scores from 0 to 1 that depend on a song alone, not on its slot. */
+/** Scores from 0 to 1 that depend on songs alone, not on a slot. */
 import type { Song } from '../../model/song';
 import { interpolateScore } from './interpolateScore';
 
-const FEATURES = ['energy', 'danceability', 'valence', 'acousticness'] as const;
 const NEUTRAL_SCORE = 0.5;
 /** Features this far apart have nothing in common. Two random songs are about half as far. */
 const MAX_FEATURE_DISTANCE = 0.5;
-const GENRE_SIMILARITY_SHARE = 0.4;
+const MAX_YEAR_DISTANCE = 25;
+const SIMILARITY_SHARES = { genre: 0.4, era: 0.2, features: 0.4 };
 
 /** Just below the score of a song without features. */
 const MAX_BALLAD_SCORE = 0.45;
@@ -18,6 +18,8 @@ const IMITATION_TITLE =
 const FRAGMENT_TITLE =
   /\b(?:medley|interlude|skit|intro|outro|reprise|overture|snippet|background score)\b/i;
 const NOVELTY_TITLES = [SEASONAL_TITLE, IMITATION_TITLE, FRAGMENT_TITLE];
+const ALTERNATE_VERSION_TITLE =
+  /(?:[([]|\s-\s).*\b(?:live|ao vivo|en vivo|remix|acoustic|demo|instrumental|sped up|slowed)\b/i;
 
 export function isBallad(song: Song): boolean {
   return scoreWorkoutEnergy(song) < MAX_BALLAD_SCORE;
@@ -27,14 +29,12 @@ export function isNovelty({ title }: Song): boolean {
   return NOVELTY_TITLES.some(pattern => pattern.test(title));
 }
 
-/** Returns the similarity to the nearest seed, so that unlike seeds each attract their own songs. */
-export function scoreSeedSimilarity(
-  song: Song,
-  seedSongs: Song[],
-): number | null {
-  return seedSongs.length === 0
-    ? null
-    : Math.max(...seedSongs.map(seed => scoreSimilarity(song, seed)));
+export function isAlternateVersion({ title }: Song): boolean {
+  return ALTERNATE_VERSION_TITLE.test(title);
+}
+
+export function hasTripleMetre({ beatsPerBar }: Song): boolean {
+  return beatsPerBar === 3;
 }
 
 /** Returns how well a song carries a run or a ride. A ballad scores near 0. */
@@ -62,26 +62,39 @@ function scoreFeature(
     : interpolateScore(value, zeroValue, oneValue);
 }
 
-function scoreSimilarity(song: Song, seed: Song): number {
-  let featureScoreSum = 0;
-  for (const feature of FEATURES) {
-    const value = song[feature];
-    const seedValue = seed[feature];
-    const distance =
-      value === null || seedValue === null ? null : Math.abs(value - seedValue);
-    featureScoreSum += scoreFeature(distance, MAX_FEATURE_DISTANCE, 0);
-  }
+/** Returns how alike two songs are in genre, era and audio features. */
+export function scoreSongSimilarity(song: Song, other: Song): number {
+  const featureScore =
+    (scoreCloseness(song.energy, other.energy) +
+      scoreCloseness(song.danceability, other.danceability) +
+      scoreCloseness(song.valence, other.valence) +
+      scoreCloseness(song.acousticness, other.acousticness)) /
+    4;
   return (
-    GENRE_SIMILARITY_SHARE * scoreGenreOverlap(song.genres, seed.genres) +
-    (1 - GENRE_SIMILARITY_SHARE) * (featureScoreSum / FEATURES.length)
+    SIMILARITY_SHARES.genre * scoreGenreOverlap(song.genres, other.genres) +
+    SIMILARITY_SHARES.era *
+      scoreCloseness(song.year, other.year, MAX_YEAR_DISTANCE) +
+    SIMILARITY_SHARES.features * featureScore
   );
 }
 
+function scoreCloseness(
+  value: number | null,
+  otherValue: number | null,
+  maxDistance = MAX_FEATURE_DISTANCE,
+): number {
+  return value === null || otherValue === null
+    ? NEUTRAL_SCORE
+    : interpolateScore(Math.abs(value - otherValue), maxDistance, 0);
+}
+
 /** The cosine similarity of the two sets. */
-function scoreGenreOverlap(genres: string[], seedGenres: string[]): number {
-  if (genres.length === 0 || seedGenres.length === 0) {
+function scoreGenreOverlap(genres: string[], otherGenres: string[]): number {
+  if (genres.length === 0 || otherGenres.length === 0) {
     return NEUTRAL_SCORE;
   }
-  const sharedCount = genres.filter(genre => seedGenres.includes(genre)).length;
-  return sharedCount / Math.sqrt(genres.length * seedGenres.length);
+  const sharedCount = genres.filter(genre =>
+    otherGenres.includes(genre),
+  ).length;
+  return sharedCount / Math.sqrt(genres.length * otherGenres.length);
 }

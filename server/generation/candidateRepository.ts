@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import {
   MAX_SHORT_SONG_DURATION_S,
+  type ArtistQuery,
   type PersonalQuery,
   type SampleQuery,
   type SongSummary,
@@ -23,8 +24,9 @@ const SUMMARY_FIELDS = createFieldList([
   'workKey',
   'genres',
   'bpm',
-  'verified',
+  'year',
   'explicit',
+  'isRated',
 ]);
 
 export function sampleSongs(
@@ -47,8 +49,8 @@ export function sampleSongSummaries(
  */
 function createSampleRows(query: SampleQuery): RawBuilder<unknown> {
   const { buckets, popularityBands, startId } = query;
-  const tiers = [true, false].flatMap(verified =>
-    popularityBands.map(popularityBand => ({ verified, popularityBand })),
+  const tiers = popularityBands.flatMap(popularityBand =>
+    [true, false].map(verified => ({ verified, popularityBand })),
   );
   return sql`
     SELECT sample.*
@@ -71,6 +73,61 @@ function createSampleRows(query: SampleQuery): RawBuilder<unknown> {
       LIMIT bucket.row_limit
     ) AS sample
   `;
+}
+
+/** Reads one index range for each artist and each run of consecutive buckets. */
+export function findArtistSongs(
+  database: Database,
+  { bpmBuckets, limit, artistIds, genres, decades }: ArtistQuery,
+): Promise<Song[]> {
+  const sortedBuckets = bpmBuckets.toSorted((first, second) => first - second);
+  const firstBuckets = sortedBuckets.filter(
+    bucket => !bpmBuckets.includes(bucket - 1),
+  );
+  const lastBuckets = sortedBuckets.filter(
+    bucket => !bpmBuckets.includes(bucket + 1),
+  );
+  const conditions = [IS_SHARED_CANDIDATE];
+  if (genres.length > 0) {
+    conditions.push(sql`genres && ${genres}`);
+  }
+  if (decades.length > 0) {
+    conditions.push(sql`year / 10 * 10 = ANY(${decades})`);
+  }
+  // OFFSET 0 keeps the planner from joining in another order, which would read whole buckets.
+  return selectFields(
+    database,
+    SONG_FIELDS,
+    sql`
+      SELECT * FROM (
+        SELECT song.*, row_number() OVER (PARTITION BY bpm_bucket ORDER BY artist.ordinality, song.id)
+        FROM unnest(${artistIds}::text[]) WITH ORDINALITY AS artist (id)
+        CROSS JOIN unnest(${firstBuckets}::real[], ${lastBuckets}::real[]) AS run (first_bucket, last_bucket)
+        CROSS JOIN LATERAL (
+          SELECT * FROM songs
+          WHERE artist_ids[1] COLLATE "C" = artist.id AND bpm >= first_bucket AND bpm < last_bucket + 1
+            AND ${sql.join(conditions, sql` AND `)}
+          OFFSET 0
+        ) AS song
+      ) AS numbered_song
+      WHERE row_number <= ${limit}
+    `,
+  );
+}
+
+export async function findWorkKeys(
+  database: Database,
+  songIds: string[],
+  userId: string | null,
+): Promise<string[]> {
+  if (songIds.length === 0) {
+    return [];
+  }
+  const { rows } = await sql<{ workKeys: string[] | null }>`
+    SELECT json_agg(work_key) AS work_keys FROM songs
+    WHERE id IN (SELECT unnest(${songIds}::uuid[])) AND (owner_id IS NULL OR owner_id = ${userId})
+  `.execute(database);
+  return rows[0].workKeys ?? [];
 }
 
 export async function findPersonalSongs(

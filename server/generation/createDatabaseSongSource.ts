@@ -2,7 +2,13 @@ import type { SongSource, SongSummary } from '../../domain/playlist/SongSource';
 import { findSongsByIds } from '../catalog/songRepository';
 import type { Database } from '../database/Database';
 import {
+  findArtistCharts,
+  findArtistNeighbours,
+} from '../neighbours/neighbourRepository';
+import {
+  findArtistSongs,
   findPersonalSongs,
+  findWorkKeys,
   sampleSongs,
   sampleSongSummaries,
 } from './candidateRepository';
@@ -14,6 +20,10 @@ export function createDatabaseSongSource(
 ): SongSource {
   return {
     findSongs: songIds => findSongsByIds(database, songIds, userId),
+    findWorkKeys: songIds => findWorkKeys(database, songIds, userId),
+    findNeighbours: artistIds => findArtistNeighbours(database, artistIds),
+    findCharts: (keys, length) => findArtistCharts(database, keys, length),
+    findArtistSongs: query => findArtistSongs(database, query),
     sampleSongs: query => sampleSongs(database, query),
     findPersonalSongs: query => findPersonalSongs(database, query, userId),
   };

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { createArtistGraph } from '../../dev/catalog/createArtistGraph';
 import { countFittingSongs } from '../../domain/playlist/countFittingSongs';
 import { createMemorySongSource } from '../../domain/playlist/createMemorySongSource';
 import { generatePlaylist } from '../../domain/playlist/generatePlaylist';
@@ -13,6 +14,10 @@ import {
 } from '../../test/factories/generation';
 import { insertSongs } from '../../test/server/insertSongs';
 import { setUpTestServer } from '../../test/server/setUpTestServer';
+import {
+  insertArtistCharts,
+  insertArtistNeighbours,
+} from '../neighbours/neighbourRepository';
 
 const songs = createRandomCatalog({
   songCount: 3000,
@@ -20,8 +25,14 @@ const songs = createRandomCatalog({
   minBpm: 150,
   maxBpm: 175,
 });
+const songIds = songs.map(song => song.id);
+const graph = createArtistGraph(songs);
 const testServer = setUpTestServer();
-beforeAll(() => insertSongs(testServer.database, songs));
+beforeAll(async () => {
+  await insertSongs(testServer.database, songs);
+  await insertArtistNeighbours(testServer.database, graph.neighbours);
+  await insertArtistCharts(testServer.database, graph.charts);
+});
 
 function sendPost(url: string, body: object, headers = {}) {
   return testServer.server.inject({ method: 'POST', url, body, headers });
@@ -52,6 +63,18 @@ describe('POST /playlists/generate', () => {
     ['the default tuning', {}],
     ['genres', { tuning: { genres: ['rock', 'hip-hop'] } }],
     ['popular songs', { tuning: { popularity: 100 } }],
+    [
+      'a taste',
+      {
+        taste: {
+          likedArtistIds: ['artist 2', 'artist 3'],
+          likedSongIds: songIds.slice(0, 50),
+          blockedSongIds: songIds.slice(50, 300),
+          recentSongIds: songIds.slice(300, 800),
+        },
+      },
+    ],
+    ['a decade', { tuning: { decades: [1990] } }],
     ['a seed', { tuning: { seedSongIds: [songs[0].id] } }],
     [
       'a favoured artist',
@@ -66,7 +89,7 @@ describe('POST /playlists/generate', () => {
       { mode: 'ride', segments: createSegments([{ durationS: 900, bpm: 80 }]) },
     ],
   ])('agrees with the in-memory source for %s', async (_name, input) => {
-    const source = createMemorySongSource(songs);
+    const source = createMemorySongSource(songs, graph);
     const expected = await generatePlaylist(source, createRequest(input));
 
     expect(expected.shortfallS).toBe(0);

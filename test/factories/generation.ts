@@ -76,6 +76,8 @@ export function createRandomCatalog({
           ? 60 + drawIntegerBelow(541)
           : 150 + drawIntegerBelow(150),
       explicit: random() < 0.2,
+      year: index % 10 === 0 ? null : 1980 + (index % 40),
+      beatsPerBar: index % 13 === 0 ? 3 : 4,
       energy: drawFeature(),
       danceability: drawFeature(),
       valence: drawFeature(),

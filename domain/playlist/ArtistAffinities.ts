@@ -1,0 +1,129 @@
+/** Decides which artists a playlist draws from, before any song is read. */
+import { NO_TASTE, type GenerateRequest } from '../../model/generation';
+import type { Song } from '../../model/song';
+import type { Random } from '../math/createRandom';
+import { drawWeightedSample } from '../math/drawWeightedSample';
+import { groupByKeys } from '../math/groupByKeys';
+import { calculateSum } from '../math/statistics';
+import { drawLikedIds, findReferences, type Reference } from './findReferences';
+import { planArtistCount } from './samplePlan';
+import { selectCharts } from './selectCharts';
+import type { SongSource } from './SongSource';
+
+/** The charts are this many times as long as the sample from them, at popularity 0. */
+const CHART_LENGTH_FACTOR = 2;
+
+export interface SimilarArtist {
+  /** From 0 to the weight of the strongest reference, which is at most 1. */
+  similarity: number;
+  /** The reference that adds most to `similarity`. */
+  reference: Reference;
+}
+
+export interface ArtistAffinities {
+  /** The references and their neighbours, the most similar first. */
+  similarArtists: Map<string, SimilarArtist>;
+  /** The artists of the playlist's styles, from 1 at the top of a chart to 0 at its end. */
+  chartScores: Map<string, number>;
+  /** The artists whose songs are read, in order of precedence. */
+  sampledArtistIds: string[];
+}
+
+export async function findArtistAffinities(
+  source: SongSource,
+  request: GenerateRequest,
+  seedSongs: Song[],
+  random: Random,
+): Promise<ArtistAffinities> {
+  const { tuning, taste = NO_TASTE } = request;
+  const references = await findReferences(source, request, seedSongs, random);
+  const similarArtists = sumSimilarities(references);
+  const chartScores = await findChartScores(source, request, references);
+
+  const artistCount = planArtistCount(request);
+  const personalIds = [
+    ...drawLikedIds(random, taste.likedArtistIds, artistCount / 2),
+    ...[...similarArtists.keys()].slice(0, artistCount),
+  ];
+  // The listener's own artists may all be outside the selected genres.
+  const chartArtistCount =
+    tuning.genres.length > 0
+      ? artistCount
+      : Math.max(artistCount - personalIds.length, 0);
+  const chartIds = drawWeightedSample(
+    random,
+    [...chartScores],
+    chartArtistCount,
+    ([, score]) => 1 + score,
+  ).map(([id]) => id);
+  return {
+    similarArtists,
+    chartScores,
+    sampledArtistIds: [...new Set([...personalIds, ...chartIds])],
+  };
+}
+
+/** An artist that is near several references ranks above one that is near a single one. */
+function sumSimilarities(references: Reference[]): Map<string, SimilarArtist> {
+  const terms = references.flatMap(reference =>
+    reference.neighbours.map(({ artistId, similarity }) => ({
+      artistId,
+      reference,
+      // Without this scale, a reference with little data would have no influence beside a famous one.
+      value:
+        (reference.weight * similarity) / reference.neighbours[0].similarity,
+    })),
+  );
+  terms.sort((first, second) => second.value - first.value);
+  const totals = [...groupByKeys(terms, term => [term.artistId])]
+    .map(([artistId, artistTerms]) => ({
+      artistId,
+      reference: artistTerms[0].reference,
+      sum: calculateSum(artistTerms.map(term => term.value)),
+    }))
+    .sort((first, second) => second.sum - first.sum);
+
+  const maxWeight = Math.max(...references.map(({ weight }) => weight));
+  const similarArtists = new Map(
+    references.map(reference => [
+      reference.artistId,
+      { similarity: reference.weight, reference },
+    ]),
+  );
+  for (const { artistId, reference, sum } of totals) {
+    if (!similarArtists.has(artistId)) {
+      similarArtists.set(artistId, {
+        similarity: (maxWeight * sum) / totals[0].sum,
+        reference,
+      });
+    }
+  }
+  return similarArtists;
+}
+
+async function findChartScores(
+  source: SongSource,
+  request: GenerateRequest,
+  references: Reference[],
+): Promise<Map<string, number>> {
+  const keys = selectCharts(request, references);
+  // The slider halves the length at its popular end, and doubles it at its obscure end.
+  const totalLength =
+    CHART_LENGTH_FACTOR *
+    planArtistCount(request) *
+    2 ** (-request.tuning.popularity / 100);
+  const charts = await source.findCharts(
+    keys,
+    Math.ceil(totalLength / Math.max(keys.length, 1)),
+  );
+  const scores = new Map<string, number>();
+  for (const { artistIds } of charts) {
+    artistIds.forEach((id, index) =>
+      scores.set(
+        id,
+        Math.max(scores.get(id) ?? 0, 1 - index / artistIds.length),
+      ),
+    );
+  }
+  return scores;
+}

@@ -1,0 +1,46 @@
+/** Each weight multiplies a term from 0 to 1. Measure a change with the generate-taste benchmark. */
+export const WEIGHTS = {
+  // The listener
+  similarArtist: 24,
+  /** At a taste of 100 %. */
+  seedSimilarity: 5,
+  likedArtist: 4,
+  likedSong: 4,
+  /** For an artist of the playlist's styles, and for the user's own songs. */
+  chartArtist: 3,
+  /** Falls to 0 at the obscure end of the slider, and doubles at the popular end. */
+  chartRank: 1.5,
+  popularity: 3,
+  /** Added to `popularity` at either end of the slider. */
+  popularitySlider: 9,
+
+  // The song
+  energy: 7,
+  /** With the energy that it lacks, this outweighs a similar or favoured artist. */
+  ballad: -25,
+  tripleMetre: -25,
+  /** Outweighs a boundary fit, at which intros and skits would win short segments. */
+  novelty: -40,
+  alternateVersion: -3,
+  beatClarity: 1.5,
+  verified: 1,
+  privateSong: 1,
+  playable: 0.2,
+  /** Varies the result between random seeds. */
+  jitter: 2.5,
+
+  // The slot
+  tempoFit: 2.5,
+  directTempo: 0.8,
+  boundaryFit: 2,
+  /** An exported ride plays whole songs, so each must end near its segment's boundary. */
+  segmentBoundaryFit: 10,
+
+  // The other tracks
+  transition: 5,
+  overusedStyle: -3,
+  genreBalance: 8,
+  artistVariety: 14,
+  /** Replaces `artistVariety` for a favoured artist below its share. */
+  favouredArtist: 22,
+};
