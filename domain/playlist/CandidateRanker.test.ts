@@ -116,7 +116,7 @@ describe('tuning', () => {
     { genres: ['metal'] },
     { danceability: 1, valence: 1 },
   ])('follows a seed with %j more as the taste rises', async sound => {
-    const others = createSongs(6);
+    const others = createSongs(18);
     const [seed, ...similar] = createSongs(7, sound);
     const getShare = (tastePct: number) =>
       measureShare(similar, [seed, ...others], {

@@ -3,7 +3,7 @@ export const WEIGHTS = {
   // The listener
   similarArtist: 24,
   /** At a taste of 100 %. */
-  seedSimilarity: 5,
+  seedSimilarity: 8,
   likedArtist: 4,
   likedSong: 4,
   /** For an artist of the playlist's styles, and for the user's own songs. */
