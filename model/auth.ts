@@ -39,6 +39,10 @@ export const refreshRequestSchema = z.object({
   refreshToken: opaqueTokenSchema,
 });
 
+export const accountStatusRequestSchema = z.object({ userId: z.uuid() });
+
+export const accountStatusSchema = z.object({ isDeleted: z.boolean() });
+
 export const tokensSchema = z.object({
   accessToken: z.string(),
   refreshToken: z.string(),

@@ -27,6 +27,7 @@ import { useServices } from '../services/ServicesContext';
 import type { Theme } from '../theme/themes';
 import { createLinkingOptions } from './linking';
 import { renderScreenLayout } from './renderScreenLayout';
+import { restoreSignIn } from './restoreSignIn';
 import type { RootNavigation, StackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -54,7 +55,7 @@ export function RootNavigator({
   initialState,
   onReady,
 }: RootNavigatorProps): ReactElement {
-  const { api } = useServices();
+  const { api, keyValueStore } = useServices();
   const theme = useTheme();
   const navigation = useNavigationContainerRef<StackParams>();
   const linking = useMemo(() => createLinkingOptions(api.serverUrl), [api]);
@@ -65,7 +66,10 @@ export function RootNavigator({
       linking={linking}
       theme={createNavigationTheme(theme)}
       documentTitle={DOCUMENT_TITLE_OPTIONS}
-      onReady={() => onReady?.(navigation)}
+      onReady={() => {
+        restoreSignIn(navigation, keyValueStore);
+        onReady?.(navigation);
+      }}
     >
       <Stack.Navigator
         screenLayout={renderScreenLayout}

@@ -16,7 +16,7 @@ export type TabParams = {
 };
 
 /** What the user was doing when the app asked for a sign-in. */
-export type SignInPurpose = 'save' | 'share' | 'upload';
+export type SignInPurpose = 'save' | 'share' | 'upload' | 'deleteAccount';
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;

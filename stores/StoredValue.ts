@@ -55,3 +55,12 @@ export class StoredValue<Value> {
 export function getAccountKeyPrefix(userId: string): string {
   return `account/${userId}/`;
 }
+
+/** Returns the id of each account that has a key in `keyValueStore`. */
+export function listStoredUserIds(keyValueStore: KeyValueStore): string[] {
+  const userIds = keyValueStore
+    .getAllKeys()
+    .filter(key => key.startsWith('account/'))
+    .map(key => key.split('/')[1]);
+  return [...new Set(userIds)];
+}

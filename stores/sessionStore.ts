@@ -4,6 +4,7 @@ import type { PendingIdentity, VerifyRequest } from '../model/auth';
 import { userSchema, type User } from '../model/user';
 import type { AppServices } from '../services/AppServices';
 import { removeKeysWithPrefix } from '../services/KeyValueStore';
+import { removePendingCode } from './pendingCode';
 import { removeScopedKeys } from './scope/removeScopedKeys';
 import { getAccountKeyPrefix, StoredValue } from './StoredValue';
 
@@ -29,7 +30,10 @@ export interface SessionState extends StoredSession {
     signal: AbortSignal,
   ): Promise<PendingIdentity | null>;
   signOut(): Promise<void>;
-  deleteAccount(): Promise<void>;
+  /** Rejects unless `userId` is the current user, so that a confirmation never applies to another account. */
+  deleteAccount(userId: string): Promise<void>;
+  /** Removes a deleted account's data from the device, and signs that account out. */
+  eraseAccountData(userId: string): void;
   dismissDeletionNotice(): void;
 }
 
@@ -107,10 +111,22 @@ export function createSessionStore({
       await tokenRemoval;
     },
 
-    async deleteAccount() {
-      await api.auth.deleteAccount();
-      eraseAccountData();
+    async deleteAccount(userId) {
+      if (userId !== store.getState().user?.id) {
+        throw new Error(`userId ${userId} is not the current user`);
+      }
+      try {
+        await api.auth.deleteAccount();
+      } catch (error) {
+        // The deletion may have succeeded, with only its response lost.
+        if (!(await api.auth.isAccountDeleted(userId))) {
+          throw error;
+        }
+      }
+      eraseAccountData(userId);
     },
+
+    eraseAccountData,
 
     dismissDeletionNotice: () => store.setState({ hasDeletionNotice: false }),
   }));
@@ -140,26 +156,27 @@ export function createSessionStore({
   }
 
   function saveUser(user: User): void {
+    removePendingCode(keyValueStore);
     saveSession({ user, isExpired: false });
   }
 
-  function eraseAccountData(): void {
-    const { user } = store.getState();
+  function eraseAccountData(userId: string): void {
     // Signing out first stops the stores that write under the account's prefix.
-    saveSession(SIGNED_OUT);
-    if (user) {
-      removeKeysWithPrefix(keyValueStore, getAccountKeyPrefix(user.id));
+    if (userId === store.getState().user?.id) {
+      saveSession(SIGNED_OUT);
       store.setState({ hasDeletionNotice: true });
     }
+    removeKeysWithPrefix(keyValueStore, getAccountKeyPrefix(userId));
   }
 
   api.auth.subscribeToSessionEnd(reason => {
-    if (reason === 'account_deleted') {
-      eraseAccountData();
+    const { user } = store.getState();
+    if (!user) {
       return;
     }
-    const { user } = store.getState();
-    if (storedSession.readValue()?.user?.id === user?.id) {
+    if (reason === 'account_deleted') {
+      eraseAccountData(user.id);
+    } else if (storedSession.readValue()?.user?.id === user.id) {
       saveSession({ user, isExpired: true });
     } else {
       // The tokens are gone because another browser tab signed out.

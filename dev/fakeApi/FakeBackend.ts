@@ -1,6 +1,6 @@
 import { SIGN_IN_REQUIRED_MESSAGE } from '../../model/auth';
 import { ApiError, createNetworkError } from '../../model/errors';
-import type { SessionEndReason } from '../../services/api/HttpTransport';
+import type { SessionEndReason } from '../../services/api/TokenManager';
 import {
   removeKeysWithPrefix,
   type KeyValueStore,

@@ -50,8 +50,15 @@ export function createFakeAuthApi(backend: FakeBackend): AuthApi {
     },
 
     async deleteAccount() {
-      backend.deleteUser(backend.beginAuthenticatedRequest());
+      const userId = backend.beginAuthenticatedRequest();
+      backend.deleteUser(userId);
+      backend.writeUserValue(userId, 'isDeleted', true);
       backend.userId = null;
+    },
+
+    async isAccountDeleted(userId) {
+      backend.beginRequest();
+      return backend.readUserValue<boolean>(userId, 'isDeleted') ?? false;
     },
   };
 }

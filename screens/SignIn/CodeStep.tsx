@@ -7,31 +7,30 @@ import { showToast } from '../../components/ToastHost';
 import {
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MIN,
-  type VerifyRequest,
 } from '../../model/auth';
 import { hasErrorCode } from '../../model/errors';
+import type { CodeRecipient, PendingCode } from '../../stores/pendingCode';
 import { useStores } from '../../stores/StoresContext';
 import { Row } from '../../theme/layout';
 import { Body, Title } from '../../theme/text';
 import { CodeInput } from './CodeInput';
 import { ResendButton } from './ResendButton';
 
-export type CodeRecipient = Omit<VerifyRequest, 'code'>;
-
 interface CodeStepProps {
-  recipient: CodeRecipient;
+  pendingCode: PendingCode;
   submitLabel: string;
+  onCodeSent(recipient: CodeRecipient): void;
   onChangeEmail(): void;
 }
 
 export function CodeStep({
-  recipient,
+  pendingCode: { recipient, sentAtMs },
   submitLabel,
+  onCodeSent,
   onChangeEmail,
 }: CodeStepProps): ReactElement {
   const { requestCode, signInWithCode } = useStores().session.getState();
   const [code, setCode] = useState('');
-  const [sentAtMs, setSentAtMs] = useState(Date.now);
   const verification = useMutation({
     mutationFn: (enteredCode: string) =>
       signInWithCode({ ...recipient, code: enteredCode }),
@@ -41,7 +40,7 @@ export function CodeStep({
     onMutate: verification.reset,
     onSuccess() {
       setCode('');
-      setSentAtMs(Date.now());
+      onCodeSent(recipient);
       showToast('We sent a new code');
     },
   });

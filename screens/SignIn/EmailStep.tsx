@@ -4,9 +4,9 @@ import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { TextField } from '../../components/TextField';
 import { emailSchema } from '../../model/auth';
+import type { CodeRecipient } from '../../stores/pendingCode';
 import { useStores } from '../../stores/StoresContext';
 import { Body, Title } from '../../theme/text';
-import type { CodeRecipient } from './CodeStep';
 import { ProviderButtons } from './ProviderButtons';
 
 interface EmailStepProps {

@@ -5,6 +5,7 @@ import {
   advanceTime,
   enterText,
   pressButton,
+  renderApp,
   renderAppAtPath,
   setOnline,
 } from '../../test/phone/renderApp';
@@ -91,6 +92,43 @@ describe('email sign-in', () => {
     expect(
       screen.getByRole('button', { name: 'Send a new code' }),
     ).toBeEnabled();
+  });
+});
+
+describe('a restart during the code step', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await renderAppAtPath('profile');
+    await pressButton('Sign in');
+    await requestCode();
+  });
+
+  async function restartApp() {
+    screen.unmount();
+    await renderApp(services);
+  }
+
+  it('accepts the code and returns to the screen that asked for it', async () => {
+    await restartApp();
+
+    await enterText('Six-digit code', FAKE_SIGN_IN_CODE);
+
+    expect(
+      await screen.findByRole('button', { name: 'Sign out' }),
+    ).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['has expired', () => jest.setSystemTime(Date.now() + 600_000)],
+    ['was abandoned', () => pressButton('Use another email')],
+    ['was used', () => enterText('Six-digit code', FAKE_SIGN_IN_CODE)],
+  ])('opens Build when the code %s', async (_name, endCodeStep) => {
+    await endCodeStep();
+
+    await restartApp();
+
+    expect(screen.getByRole('heading', { name: 'Build' })).toBeOnTheScreen();
   });
 });
 

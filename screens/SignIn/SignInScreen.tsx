@@ -5,11 +5,19 @@ import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import type { ScreenProps, SignInPurpose } from '../../navigation/routes';
+import { useServices } from '../../services/ServicesContext';
+import {
+  readPendingCode,
+  removePendingCode,
+  writePendingCode,
+  type CodeRecipient,
+} from '../../stores/pendingCode';
 import { selectIsSignedIn } from '../../stores/sessionStore';
 import { useStores } from '../../stores/StoresContext';
 import { SIZES } from '../../theme/themes';
 import { useLayoutSize } from '../../theme/useLayoutSize';
-import { CodeStep, type CodeRecipient } from './CodeStep';
+import { AccountSwitchNotice } from './AccountSwitchNotice';
+import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 
 const DEFAULT_TEXT = { title: 'Sign in to Instep', submitLabel: 'Sign in' };
@@ -21,6 +29,10 @@ const TEXT_BY_PURPOSE: Record<SignInPurpose, typeof DEFAULT_TEXT> = {
     title: 'Sign in to keep your music',
     submitLabel: 'Sign in and continue',
   },
+  deleteAccount: {
+    title: 'Sign in to delete your account',
+    submitLabel: 'Sign in and delete',
+  },
 };
 
 export function SignInScreen({
@@ -28,16 +40,35 @@ export function SignInScreen({
   route,
 }: ScreenProps<'SignIn'>): ReactElement {
   const { session } = useStores();
+  const { keyValueStore } = useServices();
   const { isShort } = useLayoutSize();
   const isSignedIn = useStore(session, selectIsSignedIn);
-  const [email, setEmail] = useState(session.getState().user?.email ?? '');
-  const [recipient, setRecipient] = useState<CodeRecipient | null>(null);
+  const [expiredEmail] = useState(session.getState().user?.email);
+  const [pendingCode, setPendingCode] = useState(() =>
+    readPendingCode(keyValueStore),
+  );
+  const [email, setEmail] = useState(
+    pendingCode?.recipient.email ?? expiredEmail ?? '',
+  );
+  const maySwitchAccount =
+    expiredEmail !== undefined && expiredEmail !== pendingCode?.recipient.email;
   const purpose = route.params?.purpose;
   const { title, submitLabel } =
     (purpose && TEXT_BY_PURPOSE[purpose]) || DEFAULT_TEXT;
 
-  // Going back from the code step returns to the email step.
-  usePreventRemove(recipient !== null && !isSignedIn, () => setRecipient(null));
+  function showCodeStep(recipient: CodeRecipient): void {
+    const previousRoutes = navigation.getState().routes.slice(0, -1);
+    const sentCode = { recipient, sentAtMs: Date.now(), previousRoutes };
+    writePendingCode(keyValueStore, sentCode);
+    setPendingCode(sentCode);
+  }
+
+  function showEmailStep(): void {
+    removePendingCode(keyValueStore);
+    setPendingCode(null);
+  }
+
+  usePreventRemove(pendingCode !== null && !isSignedIn, showEmailStep);
   useEffect(() => {
     if (isSignedIn) {
       navigation.goBack();
@@ -45,22 +76,24 @@ export function SignInScreen({
   }, [isSignedIn, navigation]);
 
   return (
-    <Screen header={<StackHeader dismissal={recipient ? 'back' : 'close'} />}>
+    <Screen header={<StackHeader dismissal={pendingCode ? 'back' : 'close'} />}>
       {!isShort && <Logo size={SIZES.coverLarge} />}
-      {recipient ? (
+      {pendingCode ? (
         <CodeStep
-          recipient={recipient}
-          submitLabel={submitLabel}
-          onChangeEmail={() => setRecipient(null)}
+          pendingCode={pendingCode}
+          submitLabel={maySwitchAccount ? 'Switch account' : submitLabel}
+          onCodeSent={showCodeStep}
+          onChangeEmail={showEmailStep}
         />
       ) : (
         <EmailStep
           title={title}
           email={email}
           onChangeEmail={setEmail}
-          onCodeSent={setRecipient}
+          onCodeSent={showCodeStep}
         />
       )}
+      {maySwitchAccount && <AccountSwitchNotice email={expiredEmail} />}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { useStores } from '../../stores/StoresContext';
 /**
  * Returns a function that resolves to true if the user is signed in. Otherwise it opens Sign-in, and
  * resolves to the outcome when the user returns. Close any sheet before calling it.
+ * Signing in to another account ends the caller's AccountScope, so the result is then never true.
  */
 export function useRequireSignIn(): (
   purpose?: SignInPurpose,

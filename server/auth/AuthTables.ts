@@ -28,6 +28,7 @@ export interface AuthTables {
     generation: number;
     expiresAt: Date;
   };
+  deletedAccounts: { userIdHash: string; expiresAt: Date };
   identities: {
     issuer: string;
     subject: string;

@@ -12,16 +12,25 @@ import { saveIdentity } from './identityRepository';
 
 /** Tables that no request of `createFullAccount` leaves a row in. */
 const UNUSED_TABLES = [
+  'artist_charts',
+  'artist_neighbours',
   'artists',
   'browser_flows',
   'export_pauses',
   'export_quotas',
   'genre_counts',
+  'listening_neighbours',
   'sign_in_codes',
+  'stale_artists',
   'vocabulary',
 ];
 /** Their rows hold hashes, refer to no user, and expire. */
-const ANONYMOUS_TABLES = ['export_matches', 'rate_limits', 'refresh_tokens'];
+const ANONYMOUS_TABLES = [
+  'deleted_accounts',
+  'export_matches',
+  'rate_limits',
+  'refresh_tokens',
+];
 
 const server = setUpExportServer();
 

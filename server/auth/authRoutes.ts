@@ -1,4 +1,6 @@
 import {
+  accountStatusRequestSchema,
+  accountStatusSchema,
   codeRequestSchema,
   refreshRequestSchema,
   sessionSchema,
@@ -9,6 +11,7 @@ import { BEARER_SECURITY } from '../http/openApi';
 import type { Server, ServerContext } from '../ServerContext';
 import { deleteAccount, signInWithCode } from './accountService';
 import { requireUserId } from './authentication';
+import { hasAccountTombstone } from './deletedAccountRepository';
 import { endSession, refreshSession } from './sessionService';
 import { sendSignInCode } from './signInCodeService';
 
@@ -67,6 +70,21 @@ export function registerAuthRoutes(
       await endSession(context, request.body.refreshToken);
       return reply.status(204).send();
     },
+  );
+
+  server.post(
+    '/auth/account-status',
+    {
+      schema: {
+        summary: 'Report whether an account was deleted',
+        body: accountStatusRequestSchema,
+        response: { 200: accountStatusSchema },
+      },
+      config: { rateLimit: { max: 120, timeWindow: '1 minute' } },
+    },
+    async ({ body }) => ({
+      isDeleted: await hasAccountTombstone(context.database, body.userId),
+    }),
   );
 
   server.delete(

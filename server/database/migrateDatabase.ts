@@ -9,6 +9,7 @@ import * as streamingExport from './migrations/006_export';
 import * as songDetails from './migrations/007_song_details';
 import * as artistGraph from './migrations/008_artist_graph';
 import * as versionVectors from './migrations/009_version_vectors';
+import * as deletedAccounts from './migrations/010_deleted_accounts';
 
 /** Applied in key order. A released migration never changes; add a new one. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -21,6 +22,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '007_song_details': songDetails,
   '008_artist_graph': artistGraph,
   '009_version_vectors': versionVectors,
+  '010_deleted_accounts': deletedAccounts,
 };
 
 /** Applies the pending migrations in one transaction, under a lock that other instances wait for. */

@@ -1,4 +1,5 @@
 import {
+  accountStatusSchema,
   identityProvidersResponseSchema,
   identityResultSchema,
   sessionSchema,
@@ -14,7 +15,8 @@ import {
 } from '../../model/browserFlow';
 import type { User } from '../../model/user';
 import type { Unsubscribe } from '../ListenerSet';
-import type { HttpTransport, SessionEndReason } from './HttpTransport';
+import type { HttpTransport } from './HttpTransport';
+import type { SessionEndReason } from './TokenManager';
 
 /** Sign-in and the current session. Tokens never leave the implementation. */
 export interface AuthApi {
@@ -38,6 +40,8 @@ export interface AuthApi {
   /** Works offline. */
   signOut(): Promise<void>;
   deleteAccount(): Promise<void>;
+  /** Needs no session. */
+  isAccountDeleted(userId: string): Promise<boolean>;
 }
 
 export function createHttpAuthApi(transport: HttpTransport): AuthApi {
@@ -55,7 +59,7 @@ export function createHttpAuthApi(transport: HttpTransport): AuthApi {
         url: '/auth/verify',
         data: request,
       });
-      await transport.startSession(session);
+      await transport.tokens.startSession(session);
       return session.user;
     },
 
@@ -83,16 +87,16 @@ export function createHttpAuthApi(transport: HttpTransport): AuthApi {
       if ('identityToken' in result) {
         return result;
       }
-      await transport.startSession(result);
+      await transport.tokens.startSession(result);
       return result.user;
     },
 
-    resumeSession: userId => transport.resumeSession(userId),
+    resumeSession: userId => transport.tokens.resumeSession(userId),
 
-    subscribeToSessionEnd: transport.sessionEndListeners.subscribe,
+    subscribeToSessionEnd: transport.tokens.sessionEndListeners.subscribe,
 
     async signOut() {
-      const tokens = await transport.clearSession();
+      const tokens = await transport.tokens.clearSession();
       if (tokens) {
         // Not awaited: the tokens are already erased, and a session that is not ended expires.
         transport
@@ -107,7 +111,16 @@ export function createHttpAuthApi(transport: HttpTransport): AuthApi {
 
     async deleteAccount() {
       await transport.sendRequest({ method: 'DELETE', url: '/me' });
-      await transport.clearSession();
+      await transport.tokens.clearSession();
+    },
+
+    async isAccountDeleted(userId) {
+      const { isDeleted } = await transport.requestJson(accountStatusSchema, {
+        method: 'POST',
+        url: '/auth/account-status',
+        data: { userId },
+      });
+      return isDeleted;
     },
   };
 }

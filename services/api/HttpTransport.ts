@@ -5,7 +5,7 @@ import axios, {
   type AxiosRequestConfig,
 } from 'axios';
 import type { z } from 'zod';
-import { tokensSchema, type Session } from '../../model/auth';
+import { tokensSchema, type Tokens } from '../../model/auth';
 import {
   ApiError,
   createNetworkError,
@@ -14,31 +14,28 @@ import {
   UNEXPECTED_ERROR_MESSAGE,
 } from '../../model/errors';
 import { parseKnownValues } from '../../model/knownValues';
-import { ListenerSet } from '../ListenerSet';
-import type { StoredTokens, TokenStore } from '../TokenStore';
+import type { TokenStore } from '../TokenStore';
 import { resolveUrl } from './resolveUrl';
+import { TokenManager } from './TokenManager';
 
 const REQUEST_TIMEOUT_MS = 10_000;
-
-export type SessionEndReason = 'session_expired' | 'account_deleted';
 
 /** `url` is a path on the server. A URL on another host is requested without the access token. */
 export type HttpRequest = AxiosRequestConfig & { url: string };
 
-/** The app's one axios instance. It adds and refreshes the access token, and rejects with ApiError. */
+/** The app's one axios instance. It adds the access token, and rejects with ApiError. */
 export class HttpTransport {
   readonly serverUrl: string;
-  readonly sessionEndListeners = new ListenerSet<SessionEndReason>();
+  readonly tokens: TokenManager;
   private readonly client: AxiosInstance = axios.create({
     timeout: REQUEST_TIMEOUT_MS,
   });
-  private readonly tokenStore: TokenStore;
-  private userId: string | null = null;
-  private pendingRefresh: Promise<void> | null = null;
 
   constructor(serverUrl: string, tokenStore: TokenStore) {
     this.serverUrl = serverUrl;
-    this.tokenStore = tokenStore;
+    this.tokens = new TokenManager(tokenStore, refreshToken =>
+      this.requestRefresh(refreshToken),
+    );
   }
 
   /** Sends `request` and validates the response body with `schema`, allowing for a newer server. */
@@ -56,8 +53,8 @@ export class HttpTransport {
   /** Sends `request` as the current user. After a 401, it refreshes the tokens and sends it once more. */
   async sendRequest<Body = void>(request: HttpRequest): Promise<Body> {
     // Read once, so that a request that starts for one account is never repeated for another.
-    const { userId } = this;
-    const tokens = await this.loadTokens(userId);
+    const userId = this.tokens.getUserId();
+    const tokens = await this.tokens.loadTokens(userId);
     try {
       return await this.sendWithToken(request, tokens?.accessToken);
     } catch (error) {
@@ -65,98 +62,18 @@ export class HttpTransport {
         throw error;
       }
     }
-    this.pendingRefresh ??= this.refreshTokens(userId, tokens).finally(() => {
-      this.pendingRefresh = null;
+    await this.tokens.refreshTokens(userId, tokens);
+    const refreshedTokens = await this.tokens.loadTokens(userId);
+    return this.sendWithToken(request, refreshedTokens?.accessToken);
+  }
+
+  private async requestRefresh(refreshToken: string): Promise<Tokens> {
+    const body = await this.sendWithToken({
+      method: 'POST',
+      url: '/auth/refresh',
+      data: { refreshToken },
     });
-    await this.pendingRefresh;
-    return this.sendWithToken(
-      request,
-      (await this.loadTokens(userId))?.accessToken,
-    );
-  }
-
-  async startSession({
-    user,
-    accessToken,
-    refreshToken,
-  }: Session): Promise<void> {
-    await this.tokenStore.saveTokens({
-      userId: user.id,
-      accessToken,
-      refreshToken,
-    });
-    this.userId = user.id;
-  }
-
-  resumeSession(userId: string): void {
-    this.userId = userId;
-  }
-
-  /** Forgets the current session and returns its tokens. */
-  async clearSession(): Promise<StoredTokens | null> {
-    const { userId } = this;
-    this.userId = null;
-    const tokens = await this.loadTokens(userId);
-    if (tokens) {
-      await this.tokenStore.clearTokens();
-    }
-    return tokens;
-  }
-
-  /** The store can hold another user's tokens: browser tabs share it, and the keychain survives a reinstall. */
-  private async loadTokens(
-    userId: string | null,
-  ): Promise<StoredTokens | null> {
-    const tokens = userId === null ? null : await this.tokenStore.loadTokens();
-    return tokens?.userId === userId ? tokens : null;
-  }
-
-  private async refreshTokens(
-    userId: string,
-    rejectedTokens: StoredTokens | null,
-  ): Promise<void> {
-    const isUnchanged = async (): Promise<boolean> =>
-      (await this.loadTokens(userId))?.refreshToken ===
-        rejectedTokens?.refreshToken && this.userId === userId;
-
-    if (!(await isUnchanged())) {
-      return;
-    }
-    const result = rejectedTokens
-      ? await this.rotateTokens(rejectedTokens)
-      : 'session_expired';
-    // The user may have signed out, or another tab refreshed, while the request was in flight.
-    if (!(await isUnchanged())) {
-      return;
-    }
-    if (typeof result === 'string') {
-      await this.clearSession();
-      this.sessionEndListeners.emit(result);
-    } else {
-      await this.tokenStore.saveTokens(result);
-    }
-  }
-
-  private async rotateTokens({
-    userId,
-    refreshToken,
-  }: StoredTokens): Promise<StoredTokens | SessionEndReason> {
-    try {
-      const body = await this.sendWithToken({
-        method: 'POST',
-        url: '/auth/refresh',
-        data: { refreshToken },
-      });
-      return { userId, ...tokensSchema.parse(body) };
-    } catch (error) {
-      if (
-        error instanceof ApiError &&
-        (error.code === 'session_expired' || error.code === 'account_deleted')
-      ) {
-        return error.code;
-      }
-      throw error;
-    }
+    return tokensSchema.parse(body);
   }
 
   private async sendWithToken<Body>(

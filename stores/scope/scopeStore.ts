@@ -7,6 +7,7 @@ import {
 } from '../AppStores';
 import { isAccountExit } from '../sessionStore';
 import { bindServices } from './bindServices';
+import { watchAccountDeletions } from './watchAccountDeletions';
 
 /**
  * The lifetime of all state that belongs to one user of the device. It continues when a guest signs
@@ -46,5 +47,6 @@ export function createScopeStore(services: AppServices): ScopeStore {
       store.setState(createScope(index + 1));
     }
   });
+  watchAccountDeletions(services, deviceStores.session);
   return store;
 }

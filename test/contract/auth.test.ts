@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describeApiContract } from './describeApiContract';
 
 describeApiContract(({ createClient, getCode, signIn }) => {
@@ -50,6 +51,26 @@ describeApiContract(({ createClient, getCode, signIn }) => {
     await expect(api.auth.deleteAccount()).rejects.toMatchObject({
       code: 'unauthorized',
     });
+  });
+
+  it('reports a deletion to a device without a session', async () => {
+    const { api, user } = await signIn();
+
+    await api.auth.deleteAccount();
+
+    expect(await createClient().auth.isAccountDeleted(user.id)).toBe(true);
+  });
+
+  it('does not report an existing account as deleted', async () => {
+    const { user } = await signIn();
+
+    expect(await createClient().auth.isAccountDeleted(user.id)).toBe(false);
+  });
+
+  it('does not report an account that the database lacks as deleted', async () => {
+    expect(await createClient().auth.isAccountDeleted(randomUUID())).toBe(
+      false,
+    );
   });
 
   it('tells another device that the account was deleted', async () => {
