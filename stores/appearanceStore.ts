@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
+import { SORT_ORDERS, type SortOrder } from '../domain/shelf/sortPlaylists';
 import type { KeyValueStore } from '../services/KeyValueStore';
 import { StoredValue } from './StoredValue';
 
@@ -8,12 +9,14 @@ export type Appearance = z.infer<typeof appearanceSchema>;
 
 export interface AppearanceState {
   appearance: Appearance;
+  shelfSortOrder: SortOrder;
   setAppearance(appearance: Appearance): void;
+  setShelfSortOrder(shelfSortOrder: SortOrder): void;
 }
 
 export type AppearanceStore = StoreApi<AppearanceState>;
 
-/** The appearance belongs to the device, and does not sync. */
+/** The theme and the order of the Shelf belong to the device, and do not sync. */
 export function createAppearanceStore(
   keyValueStore: KeyValueStore,
 ): AppearanceStore {
@@ -22,11 +25,21 @@ export function createAppearanceStore(
     'appearance',
     appearanceSchema,
   );
+  const storedSortOrder = new StoredValue(
+    keyValueStore,
+    'device/shelfSortOrder',
+    z.enum(SORT_ORDERS),
+  );
   return createStore<AppearanceState>(set => ({
     appearance: storedAppearance.readValue() ?? 'dark',
+    shelfSortOrder: storedSortOrder.readValue() ?? 'recent',
     setAppearance(appearance) {
       set({ appearance });
       storedAppearance.writeValueIfPossible(appearance);
+    },
+    setShelfSortOrder(shelfSortOrder) {
+      set({ shelfSortOrder });
+      storedSortOrder.writeValueIfPossible(shelfSortOrder);
     },
   }));
 }

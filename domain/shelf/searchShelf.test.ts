@@ -28,3 +28,25 @@ it('matches a song by words of its artist and title, without accents', () => {
     { playlist: playlists[0], matchedTrack: track },
   ]);
 });
+
+describe('a tempo', () => {
+  const tempoPlaylists = [
+    createPlaylist({ title: 'Park', targetBpm: 170 }),
+    createPlaylist({
+      title: 'Hills',
+      shape: { curve: 'rise', startBpm: 150, endBpm: 170 },
+    }),
+    createPlaylist({ title: 'Route 170', targetBpm: 160 }),
+  ];
+
+  it.each([
+    ['170 bpm', ['Park', 'Hills']],
+    ['170SPM', ['Park', 'Hills']],
+    ['hills 170 bpm', ['Hills']],
+    ['170', ['Park', 'Hills', 'Route 170']],
+  ])('in %j finds %j', (query, expectedTitles) => {
+    const items = searchShelf(tempoPlaylists, query);
+
+    expect(items.map(({ playlist }) => playlist.title)).toEqual(expectedTitles);
+  });
+});

@@ -2,6 +2,7 @@ import Fuse from 'fuse.js';
 import type { SavedPlaylist } from '../../model/playlist';
 import type { Track } from '../../model/track';
 import { normalizeText } from '../song/normalizeText';
+import { listTargetBpms } from './listTargetBpms';
 
 export interface ShelfItem {
   playlist: SavedPlaylist;
@@ -16,16 +17,44 @@ const TITLE_SEARCH_OPTIONS = {
   ignoreDiacritics: true,
 };
 
+/** "170 bpm" anywhere in a query, or a query that is only "170". */
+const TEMPO_PATTERN = /\b(\d{2,3}) ?[bsr]pm\b|^(\d{2,3})$/i;
+
 const searchTextsByTracks = new WeakMap<Track[], string[]>();
+
+/** Returns the playlists that match `query` by their target tempo, their title or a song. */
+export function searchShelf(
+  playlists: SavedPlaylist[],
+  query: string,
+): ShelfItem[] {
+  const [tempoText, bpmWithUnit, bareNumber] =
+    TEMPO_PATTERN.exec(query.trim()) ?? [];
+  if (!tempoText) {
+    return searchText(playlists, query);
+  }
+  const bpm = Number(bpmWithUnit ?? bareNumber);
+  const tempoItems = searchText(
+    playlists.filter(playlist => hasTargetBpm(playlist, bpm)),
+    query.replace(tempoText, ''),
+  );
+  if (bpmWithUnit) {
+    return tempoItems;
+  }
+  const otherPlaylists = playlists.filter(
+    playlist => !hasTargetBpm(playlist, bpm),
+  );
+  return [...tempoItems, ...searchText(otherPlaylists, query)];
+}
+
+function hasTargetBpm(playlist: SavedPlaylist, bpm: number): boolean {
+  return listTargetBpms(playlist).map(Math.round).includes(bpm);
+}
 
 /**
  * Returns the playlists whose title resembles `query`, best first, and then those with a song that
  * has all its words. Songs are not matched fuzzily, because a Shelf can hold tens of thousands.
  */
-export function searchShelf(
-  playlists: SavedPlaylist[],
-  query: string,
-): ShelfItem[] {
+function searchText(playlists: SavedPlaylist[], query: string): ShelfItem[] {
   if (query.trim() === '') {
     return playlists.map(playlist => ({ playlist }));
   }

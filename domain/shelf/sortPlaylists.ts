@@ -1,6 +1,8 @@
 import type { Playlist } from '../../model/playlist';
+import { listTargetBpms } from './listTargetBpms';
 
-export type SortOrder = 'recent' | 'title' | 'tempo' | 'length';
+export const SORT_ORDERS = ['recent', 'title', 'tempo', 'length'] as const;
+export type SortOrder = (typeof SORT_ORDERS)[number];
 
 type Comparator = (first: Playlist, second: Playlist) => number;
 
@@ -32,11 +34,6 @@ function createComparator(order: SortOrder): Comparator {
   }
 }
 
-function getPeakBpm({ shape, segments, targetBpm }: Playlist): number {
-  if (shape) {
-    return Math.max(shape.startBpm, shape.endBpm);
-  }
-  return segments?.length
-    ? Math.max(...segments.map(({ bpm }) => bpm))
-    : (targetBpm ?? 0);
+function getPeakBpm(playlist: Playlist): number {
+  return Math.max(0, ...listTargetBpms(playlist));
 }

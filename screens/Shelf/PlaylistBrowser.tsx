@@ -16,7 +16,10 @@ import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { searchShelf, type ShelfItem } from '../../domain/shelf/searchShelf';
-import { sortPlaylists } from '../../domain/shelf/sortPlaylists';
+import {
+  sortPlaylists,
+  type SortOrder,
+} from '../../domain/shelf/sortPlaylists';
 import type { SavedPlaylist } from '../../model/playlist';
 import { useStores } from '../../stores/StoresContext';
 import { Card, Column, Gutter, Row } from '../../theme/layout';
@@ -37,23 +40,29 @@ const FIXED_SCROLL_POSITION = { disabled: true };
 
 /** The saved playlists, with their search, sort and filter. */
 export function PlaylistBrowser(): ReactElement {
-  const { shelf, sync } = useStores();
+  const { appearance, shelf, sync } = useStores();
   const { isWide } = useLayoutSize();
   const columnCount = isWide ? 2 : 1;
   const playlists = useStore(shelf, state => state.playlists);
+  const sortOrder = useStore(appearance, state => state.shelfSortOrder);
   const listRef = useRef<FlashListRef<ShelfItem>>(null);
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const { openMenu, sheet } = usePlaylistMenu();
   const deferredFilters = useDeferredValue(filters);
   const items = useMemo(
-    () => listItems(Object.values(playlists), deferredFilters),
-    [playlists, deferredFilters],
+    () => listItems(Object.values(playlists), deferredFilters, sortOrder),
+    [playlists, deferredFilters, sortOrder],
   );
   useScrollToTop(listRef);
 
   function changeFilters(changes: Partial<ShelfFilters>): void {
     setFilters(previousFilters => ({ ...previousFilters, ...changes }));
+    listRef.current?.scrollToTop();
+  }
+
+  function changeSortOrder(newSortOrder: SortOrder): void {
+    appearance.getState().setShelfSortOrder(newSortOrder);
     listRef.current?.scrollToTop();
   }
 
@@ -81,7 +90,12 @@ export function PlaylistBrowser(): ReactElement {
       <Section>
         <Row $gap="lg">
           <Column $grow>
-            <ShelfSearch filters={filters} onChange={changeFilters} />
+            <ShelfSearch
+              filters={filters}
+              onChange={changeFilters}
+              sortOrder={sortOrder}
+              onSort={changeSortOrder}
+            />
           </Column>
           {isWide && <Column $grow>{modeFilter}</Column>}
         </Row>
@@ -109,7 +123,7 @@ export function PlaylistBrowser(): ReactElement {
           <EmptyState
             illustration="magnify"
             title="No playlists match"
-            message="Try another name, song, artist or mode."
+            message="Try another name, song, artist, tempo or mode."
           >
             <Button
               label="Show all playlists"
@@ -125,7 +139,8 @@ export function PlaylistBrowser(): ReactElement {
 
 function listItems(
   playlists: SavedPlaylist[],
-  { query, mode, sortOrder }: ShelfFilters,
+  { query, mode }: ShelfFilters,
+  sortOrder: SortOrder,
 ): ShelfItem[] {
   const modePlaylists = playlists.filter(
     playlist => mode === 'all' || playlist.mode === mode,

@@ -15,13 +15,11 @@ import { useLayoutSize } from '../../theme/useLayoutSize';
 export interface ShelfFilters {
   query: string;
   mode: Mode | 'all';
-  sortOrder: SortOrder;
 }
 
 export const DEFAULT_FILTERS: ShelfFilters = {
   query: '',
   mode: 'all',
-  sortOrder: 'recent',
 };
 
 const MODE_FILTER_OPTIONS = [
@@ -42,10 +40,17 @@ interface ShelfControlProps {
   onChange(changes: Partial<ShelfFilters>): void;
 }
 
+interface ShelfSearchProps extends ShelfControlProps {
+  sortOrder: SortOrder;
+  onSort(sortOrder: SortOrder): void;
+}
+
 export function ShelfSearch({
   filters,
   onChange,
-}: ShelfControlProps): ReactElement {
+  sortOrder: selectedSortOrder,
+  onSort,
+}: ShelfSearchProps): ReactElement {
   const { isNarrow } = useLayoutSize();
   const [isSorting, setIsSorting] = useState(false);
   return (
@@ -68,8 +73,8 @@ export function ShelfSearch({
           title="Sort by"
           actions={SORT_OPTIONS.map(({ sortOrder, ...option }) => ({
             ...option,
-            isSelected: sortOrder === filters.sortOrder,
-            onPress: () => onChange({ sortOrder }),
+            isSelected: sortOrder === selectedSortOrder,
+            onPress: () => onSort(sortOrder),
           }))}
           onClose={() => setIsSorting(false)}
         />

@@ -152,6 +152,18 @@ describe('browsing', () => {
   });
 });
 
+it('keeps the sort order after a restart', async () => {
+  const services = await openShelf(['Beach', 'Alps', 'Canal']);
+  await pressButton('Sort');
+  await pressByRole('radio', 'Name');
+  await advanceTime(EDIT_DEBOUNCE_MS);
+
+  screen.unmount();
+  await renderAppAtPath('shelf', services);
+
+  expect(getPlaylistTitles()).toEqual(['Alps', 'Beach', 'Canal']);
+});
+
 describe('a conflict', () => {
   beforeEach(async () => {
     const services = await signInDevice();
