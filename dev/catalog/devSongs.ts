@@ -11,6 +11,7 @@ export const DEV_MEDIA_PATH = '/dev/media';
 /** Offsets from a cluster's tempo. Doubled for half time, they stay within ±2. */
 const BPM_OFFSETS = [0, 0.6, -0.4, 0, -0.9, 0.3, 0.9, -0.6];
 const ACOUSTIC_GENRES: GenreId[] = ['folk', 'country', 'soul', 'latin'];
+const TRIPLE_METRE_BPMS = [104, 116];
 const EXPLICIT_SONG_INTERVAL = 23;
 /** Each band starts a year after the previous one, and releases a song a year. */
 const FIRST_YEAR = 1972;
@@ -61,7 +62,7 @@ function createDevSong(bpm: number, index: number): DevSong {
     popularity: Math.round(drawNumber(random, 3, 97)),
     durationS: Math.round(drawNumber(random, 195, 255)),
     year: FIRST_YEAR + bandIndex + Math.floor(index / DEV_BANDS.length),
-    beatsPerBar: 4,
+    beatsPerBar: TRIPLE_METRE_BPMS.includes(bpm) ? 3 : 4,
     explicit: (index + 1) % EXPLICIT_SONG_INTERVAL === 0,
     isRated: true,
     energy: drawNumber(random, 0.55, 0.95),

@@ -7,6 +7,7 @@ import {
   insertArtistNeighbours,
 } from '../../server/neighbours/neighbourRepository';
 import { createArtistGraph } from './createArtistGraph';
+import { DEV_BANDS } from './devBands';
 import { DEV_SONGS } from './devSongs';
 
 /** Stores the dev songs if the database has no song. Returns whether it did. */
@@ -21,7 +22,11 @@ export async function seedDevCatalog(database: Database): Promise<boolean> {
   }
   await saveSongs(
     database,
-    DEV_SONGS.map(song => ({ ...song, source: 'seed' })),
+    DEV_SONGS.map(song => ({
+      ...song,
+      source: 'seed',
+      labels: { artist: listBandLabels(song.artist) },
+    })),
   );
   await refreshArtists(database);
   const { neighbours, charts } = createArtistGraph(DEV_SONGS);
@@ -29,4 +34,8 @@ export async function seedDevCatalog(database: Database): Promise<boolean> {
   await insertArtistNeighbours(database, neighbours);
   await insertArtistCharts(database, charts);
   return true;
+}
+
+function listBandLabels(name: string): string[] {
+  return DEV_BANDS.filter(band => band.name === name).map(band => band.label);
 }

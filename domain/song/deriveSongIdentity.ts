@@ -8,6 +8,8 @@ import { splitArtistCredit } from './splitArtistCredit';
 const MAX_ARTIST_ID_LENGTH = 200;
 /** CD rippers write these credits when the artist is not known. */
 const PLACEHOLDER_ARTIST_IDS = ['unknown', 'unknown artist', 'various artists'];
+/** What can join two artists, or two parts of one name: "Nova y Jory", "Earth, Wind & Fire". */
+const NAME_CONJUNCTION = /,|\s(?:[&+exy]|and|with|presents|et|und)\s/i;
 
 export interface SongIdentity {
   /** Every artist in the credit and the title, the main one first. */
@@ -15,17 +17,18 @@ export interface SongIdentity {
   artistIds: string[];
   baseTitle: string;
   version: SongVersion;
-  /** Equal for all versions of one song by one main artist. */
+  /** Equal for all versions of one song, also under two credits that start with the same name. */
   workKey: string;
   /** Equal for duplicates, remasters and "feat." spellings; differs for live versions and remixes. */
   identityKey: string;
+  filmTitle: string;
 }
 
 export function deriveSongIdentity({
   title,
   artist,
 }: Pick<Song, 'title' | 'artist'>): SongIdentity {
-  const { baseTitle, version, versionLabel, featuredArtists } =
+  const { baseTitle, version, versionLabel, featuredArtists, filmTitle } =
     parseTitle(title);
   const artistsById = new Map<string, Artist>();
   for (const name of [...splitArtistCredit(artist), ...featuredArtists]) {
@@ -35,14 +38,16 @@ export function deriveSongIdentity({
     }
   }
   const artistIds = [...artistsById.keys()];
-  const workKey = `${artistIds[0] ?? ''}|${baseTitle}`;
+  const artists = [...artistsById.values()];
+  const [leadName] = (artists[0]?.name ?? '').split(NAME_CONJUNCTION);
   return {
-    artists: [...artistsById.values()],
+    artists,
     artistIds,
     baseTitle,
     version,
-    workKey,
-    identityKey: `${workKey}|${versionLabel}`,
+    workKey: `${deriveArtistId(leadName)}|${baseTitle}`,
+    identityKey: `${artistIds[0] ?? ''}|${baseTitle}|${versionLabel}`,
+    filmTitle,
   };
 }
 

@@ -1,8 +1,8 @@
 import type { Song } from '../../model/song';
 
-/** Words that are profane in any context, so not "dick", "cock" or "hoe". */
+/** A false match only hides a song from a user who asked for caution, so the list is broad. */
 const PROFANITY =
-  /fuck|\b(?:(?:bull|ape|horse|dip)?shit(?:s|t\w+|head|storm|faced|list|show)?|bitch\w*|cunt\w*|nigg(?:a|er|uh)\w*|puss(?:y(?![ -]?(?:cat|willow))|ies)|assholes?|cocksuck\w*|dickheads?|blowjobs?|sluts?|whores?|faggots?|put[ao]s?|putain|mierda|caralho|buceta|schei(?:ss|ß)e?|fick(?:en|t)?)\b/i;
+  /fuck|bitch|shit(?:s|t\w+|head|storm|faced|list|show)?\b|\b(?:fck\w*|fuk|fcuk|ass|(?<!moby[ -])dicks?|cocks?|hoes|tit(?:s|ties|ten)|cunt\w*|nigg(?:a|er|uh)\w*|puss(?:y(?![ -]?(?:cat|willow))|ies)|assholes?|cocksuck\w*|dickheads?|blowjobs?|sluts?|whores?|faggots?|put[ao]s?|putain|culo|porra|foda|mierda|caralho|buceta|schei(?:ss|ß)e?|fick(?:en|t)?)\b/i;
 /** "F**k", "Sh*t" and "B****", but not "M*A*S*H". */
 const MASKED_WORD =
   /\b[a-z]+\*{2,}|[a-z]{2}\*[a-z]+\b|\b[a-z]\*[a-z]{2}|\bf[#@%!$]{2,}/i;

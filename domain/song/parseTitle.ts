@@ -20,6 +20,8 @@ export interface ParsedTitle {
   /** The normalized version qualifiers, such as "live at wembley". Empty for the studio version. */
   versionLabel: string;
   featuredArtists: string[];
+  /** The normalized name of the film or show that a qualifier names, or ''. */
+  filmTitle: string;
 }
 
 /** A qualifier is in brackets, follows a spaced dash or a semicolon, or starts with "feat.". */
@@ -35,6 +37,10 @@ const WITH_PREFIX = /^with\s+/;
 /** Phrases that name another release of the same recording, which has the same tempo. */
 const EDITION_PHRASES =
   /\b(?:re ?master\w*|mono|stereo|explicit|clean|deluxe|bonus track)(?: (?:version|mix|edit))?\b|\b(?:single|album|radio|lp|original|main|7|45|edited) (?:version|mix|edit)\b|^(?:edit|mixed|original|single|(?:19|20)\d\d mix)$|^from .+|.*\bsoundtrack\b.*/g;
+
+const FILM_QUALIFIER = /^from |\bsoundtrack\b/;
+const FILM_QUALIFIER_WORDS =
+  /\b(?:from|the|original|motion picture|film|movie|soundtrack|version)\b ?/g;
 
 /** In order of precedence. */
 const VERSION_PATTERNS: [SongVersion, RegExp][] = [
@@ -61,6 +67,7 @@ export function parseTitle(title: string): ParsedTitle {
   const titleParts = [normalizeText(name)];
   const versionLabels: string[] = [];
   const featuredArtists: string[] = [];
+  let filmTitle = '';
 
   for (const qualifier of qualifiers) {
     const credit = qualifier
@@ -74,6 +81,8 @@ export function parseTitle(title: string): ParsedTitle {
       versionLabels.push(textWithoutEdition);
     } else if (textWithoutEdition === text) {
       titleParts.push(text);
+    } else if (FILM_QUALIFIER.test(text)) {
+      filmTitle ||= text.replace(FILM_QUALIFIER_WORDS, '').trim();
     }
   }
   return {
@@ -81,6 +90,7 @@ export function parseTitle(title: string): ParsedTitle {
     version: detectVersion(versionLabels),
     versionLabel: versionLabels.join(' '),
     featuredArtists,
+    filmTitle,
   };
 }
 

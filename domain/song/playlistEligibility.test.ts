@@ -9,17 +9,22 @@ describe('hasExcludedContent', () => {
     { labels: ['comedy'] },
     { speechiness: 0.9 },
     { title: 'Soft White Noise for Sleep' },
+    { labels: ['christmas'] },
+    { title: 'Home by Christmas' },
+    { title: 'Sleigh Song' },
     { artist: 'Rain Sounds' },
   ])('excludes %j', fields => {
     expect(hasExcludedContent({ ...SONG, ...fields })).toBe(true);
   });
 
-  it.each([{ title: 'White Noise' }, { title: 'Kids' }, { speechiness: 0.4 }])(
-    'accepts %j',
-    fields => {
-      expect(hasExcludedContent({ ...SONG, ...fields })).toBe(false);
-    },
-  );
+  it.each([
+    { title: 'White Noise' },
+    { title: 'Kids' },
+    { title: 'Santa Monica' },
+    { speechiness: 0.4 },
+  ])('accepts %j', fields => {
+    expect(hasExcludedContent({ ...SONG, ...fields })).toBe(false);
+  });
 });
 
 describe('isPlaylistEligible', () => {

@@ -1,24 +1,62 @@
+import { calculateSum } from '../math/statistics';
 import { LABEL_KINDS, type LabelKind, type SongLabels } from './songLabels';
 
+/** The weight of a label that every song has. A playlist often holds songs from outside its genre. */
 const WEIGHT_BY_KIND: Record<LabelKind, number> = {
-  song: 1,
+  song: 0.8,
   artist: 1,
-  category: 0.5,
-  playlist: 0.1,
+  category: 1,
+  playlist: 0.65,
 };
+/** Counts as this many more songs without the label, so that one playlist entry proves little. */
+const PRIOR_SONG_COUNT_BY_KIND: Record<LabelKind, number> = {
+  song: 0.2,
+  artist: 0.2,
+  category: 0.2,
+  playlist: 1,
+};
+/** The labels of a collaboration may describe another of its artists. */
+const MAIN_ARTIST_SHARE = 0.5;
+const GUEST_ARTIST_SHARE = 0.1;
 
-/** Returns the weight of each label of one artist's songs. The strongest label has the weight 1. */
-export function weighLabels(songs: SongLabels[]): Record<string, number> {
-  const weights = new Map<string, number>();
-  for (const labels of songs) {
-    for (const kind of LABEL_KINDS) {
-      for (const label of labels[kind] ?? []) {
-        weights.set(label, (weights.get(label) ?? 0) + WEIGHT_BY_KIND[kind]);
+export interface LabelledSong {
+  artistIds: string[];
+  labels: SongLabels;
+}
+
+export interface WeightedLabel {
+  kind: LabelKind;
+  label: string;
+  /** Above 0 and below 1. */
+  weight: number;
+}
+
+/** Weighs each label by its frequency among those `songs` of `artistId` that have labels of its kind. */
+export function weighLabels(
+  artistId: string,
+  songs: LabelledSong[],
+): WeightedLabel[] {
+  return LABEL_KINDS.flatMap(kind => {
+    const labelledSongs = songs.filter(song => song.labels[kind]);
+    const shares = labelledSongs.map(song => getArtistShare(artistId, song));
+    const totalShare = calculateSum(shares) + PRIOR_SONG_COUNT_BY_KIND[kind];
+    const shareByLabel = new Map<string, number>();
+    for (const [index, song] of labelledSongs.entries()) {
+      for (const label of song.labels[kind] ?? []) {
+        shareByLabel.set(label, (shareByLabel.get(label) ?? 0) + shares[index]);
       }
     }
+    return [...shareByLabel].map(([label, share]) => ({
+      kind,
+      label,
+      weight: (WEIGHT_BY_KIND[kind] * share) / totalShare,
+    }));
+  });
+}
+
+function getArtistShare(artistId: string, { artistIds }: LabelledSong): number {
+  if (artistIds.length <= 1) {
+    return 1;
   }
-  const maxWeight = Math.max(...weights.values());
-  return Object.fromEntries(
-    [...weights].map(([label, weight]) => [label, weight / maxWeight]),
-  );
+  return artistIds[0] === artistId ? MAIN_ARTIST_SHARE : GUEST_ARTIST_SHARE;
 }

@@ -20,6 +20,7 @@ const UNUSED_TABLES = [
   'export_quotas',
   'genre_counts',
   'listening_neighbours',
+  'removed_songs',
   'sign_in_codes',
   'stale_artists',
   'vocabulary',

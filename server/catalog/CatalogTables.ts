@@ -11,11 +11,13 @@ export interface SongsTable extends Omit<Song, 'isPrivate'> {
   source: SongSource;
   /** The evidence from which `genres` is chosen. */
   labels: SongLabels;
-  /** True for speech, noise and children's tracks. */
+  /** True for speech, noise, children's tracks and seasonal songs. */
   hasExcludedContent: boolean;
   /** The normalized title without qualifiers. */
   searchName: string;
   searchWords: string[];
+  /** The fields that the operator has set, which no merge changes. */
+  corrections: Partial<Omit<SongsTable, 'corrections'>>;
 }
 
 /** What an artist's songs say about the artist. `refreshArtists` computes it. */
@@ -39,6 +41,8 @@ export interface ArtistsTable extends Artist, ArtistProfile {
 
 export interface CatalogTables {
   songs: SongsTable;
+  /** The songs that the operator has removed, which an import skips. */
+  removedSongs: Pick<SongsTable, 'id' | 'identityHash'>;
   artists: ArtistsTable;
   /** The artists whose songs have changed since their profile was computed. */
   staleArtists: { id: string };

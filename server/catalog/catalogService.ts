@@ -10,7 +10,7 @@ import { findGenreIdsWithSongs } from './summaryRepository';
 const PRIVATE_SONG_POPULARITY = 100;
 
 export async function searchSongs(
-  { database }: ServerContext,
+  { database }: Pick<ServerContext, 'database'>,
   query: string,
   userId: string | null,
 ): Promise<Song[]> {

@@ -3,12 +3,13 @@ import { truncateText } from '../../domain/format/truncateText';
 import { deriveSongIdentity } from '../../domain/song/deriveSongIdentity';
 import { hasExplicitTitle } from '../../domain/song/explicitContent';
 import { extractSearchWords } from '../../domain/song/extractSearchWords';
-import { mapGenreLabels } from '../../domain/song/mapGenreLabels';
 import {
   hasExcludedContent,
   isPlaylistEligible,
 } from '../../domain/song/playlistEligibility';
+import { selectSongGenres } from '../../domain/song/selectGenres';
 import { mergeSongLabels, type SongLabels } from '../../domain/song/songLabels';
+import { weighLabels } from '../../domain/song/weighLabels';
 import { MAX_SEARCH_QUERY_LENGTH } from '../../model/catalog';
 import type { Artist, Song } from '../../model/song';
 import type { SongSource, SongsTable } from './CatalogTables';
@@ -35,6 +36,8 @@ export interface SongInput extends Partial<Omit<Song, DerivedField>> {
 export interface CreditedSongRow {
   row: SongsTable;
   artists: Artist[];
+  /** The identity that a song from a film takes when another song has `row.identityHash`. */
+  filmIdentityHash?: string;
 }
 
 export function createSongRow(input: SongInput): CreditedSongRow {
@@ -44,6 +47,7 @@ export function createSongRow(input: SongInput): CreditedSongRow {
   const allLabels = Object.values(labels).flat();
   const explicit = input.explicit || hasExplicitTitle(title);
   const identity = deriveSongIdentity(input);
+  const { artistIds, identityKey, filmTitle } = identity;
   const isExcluded = hasExcludedContent({
     title,
     artist,
@@ -53,15 +57,19 @@ export function createSongRow(input: SongInput): CreditedSongRow {
   const row: SongsTable = {
     id: input.id ?? randomUUID(),
     ownerId,
-    identityHash: ownerId ? null : hash('sha1', identity.identityKey, 'base64'),
+    identityHash: ownerId ? null : hashIdentityKey(identityKey),
     source: input.source,
     recordingId: input.recordingId ?? null,
     isrc: input.isrc ?? null,
     title,
     artist: formatArtistCredit(artist),
-    artistIds: identity.artistIds,
+    artistIds,
     workKey: identity.workKey,
-    genres: mapGenreLabels(allLabels),
+    // refreshArtists revises these with the labels of the artist's other songs.
+    genres: selectSongGenres(
+      labels,
+      weighLabels(artistIds[0], [{ artistIds, labels }]),
+    ),
     labels,
     bpm: input.bpm,
     verified: input.verified ?? false,
@@ -87,8 +95,17 @@ export function createSongRow(input: SongInput): CreditedSongRow {
     previewFirstBeatS: input.previewFirstBeatS ?? null,
     searchName: truncateText(identity.baseTitle, MAX_SEARCH_QUERY_LENGTH),
     searchWords: extractSearchWords(title, artist),
+    corrections: {},
   };
-  return { row, artists: identity.artists };
+  const filmIdentityHash =
+    filmTitle && !ownerId
+      ? hashIdentityKey(`${identityKey}|${filmTitle}`)
+      : undefined;
+  return { row, artists: identity.artists, filmIdentityHash };
+}
+
+function hashIdentityKey(identityKey: string): string {
+  return hash('sha1', identityKey, 'base64');
 }
 
 export function formatArtistCredit(artist: string): string {

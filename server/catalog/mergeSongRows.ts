@@ -15,17 +15,16 @@ export function mergeSongRows(
     ? [stored, incoming]
     : [incoming, stored];
   const tempoRow = [incoming, stored].find(row => row.verified) ?? preferred;
-  const durationS = preferred.durationS ?? other.durationS;
-  const hasExcludedContent =
-    stored.hasExcludedContent || incoming.hasExcludedContent;
-  return {
+  return applyCorrections({
     ...preferred,
     id: stored.id,
+    workKey: stored.workKey,
+    corrections: stored.corrections,
     title: selectPlainerTitle(preferred.title, other.title),
     bpm: tempoRow.bpm,
     verified: tempoRow.verified,
     artistIds: mergeLists(stored.artistIds, incoming.artistIds),
-    genres: mergeLists(stored.genres, incoming.genres),
+    genres: stored.genres.length > 0 ? stored.genres : incoming.genres,
     labels: mergeSongLabels(stored.labels, incoming.labels),
     searchWords: mergeLists(stored.searchWords, incoming.searchWords),
     popularity: getHigherPopularity(stored.popularity, incoming.popularity),
@@ -33,9 +32,9 @@ export function mergeSongRows(
     isRated: stored.isRated || incoming.isRated,
     year: getEarlierYear(stored.year, incoming.year),
     beatsPerBar: preferred.beatsPerBar ?? other.beatsPerBar,
-    durationS,
-    hasExcludedContent,
-    isPlaylistEligible: isPlaylistEligible({ durationS, hasExcludedContent }),
+    durationS: preferred.durationS ?? other.durationS,
+    hasExcludedContent:
+      stored.hasExcludedContent || incoming.hasExcludedContent,
     recordingId: preferred.recordingId ?? other.recordingId,
     isrc: preferred.isrc ?? other.isrc,
     energy: preferred.energy ?? other.energy,
@@ -47,7 +46,14 @@ export function mergeSongRows(
     artUrl: preferred.artUrl ?? other.artUrl,
     firstBeatS: preferred.firstBeatS ?? other.firstBeatS,
     previewFirstBeatS: preferred.previewFirstBeatS ?? other.previewFirstBeatS,
-  };
+  });
+}
+
+/** Returns `row` with its corrections in effect, and with the eligibility that results. */
+export function applyCorrections(row: SongsTable): SongsTable {
+  const correctedRow = { ...row, ...row.corrections };
+  correctedRow.isPlaylistEligible = isPlaylistEligible(correctedRow);
+  return correctedRow;
 }
 
 export function getHigherPopularity(

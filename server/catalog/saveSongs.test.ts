@@ -104,6 +104,40 @@ describe('saveSongs', () => {
     expect(await findGenreIdsWithSongs(testServer.database)).toEqual([]);
   });
 
+  it('stores a song without a rating as unrated', async () => {
+    expect((await saveSong()).isRated).toBe(false);
+  });
+
+  it('keeps an explicit rating when another source rates the song clean', async () => {
+    await saveSong({ explicit: true, isRated: true });
+
+    expect((await saveSong({ explicit: false, isRated: true })).explicit).toBe(
+      true,
+    );
+  });
+
+  it('lets an explicit title override a clean rating', async () => {
+    const song = await saveSong({
+      title: 'Fuck It',
+      explicit: false,
+      isRated: true,
+    });
+
+    expect(song.explicit).toBe(true);
+  });
+
+  it('keeps the year of the first release when a reissue merges', async () => {
+    await saveSong({ year: 1984 });
+
+    expect((await saveSong({ year: 2011 })).year).toBe(1984);
+  });
+
+  it('makes one work of two credits that start with the same name', async () => {
+    const { workKey } = await saveSong();
+
+    expect((await saveSong({ artist: 'Tides y Gulls' })).workKey).toBe(workKey);
+  });
+
   it('never merges a private song', async () => {
     const { user } = await testServer.signIn();
     const shared = await saveSong();
@@ -130,6 +164,38 @@ describe('saveSongs', () => {
     expect(await findSongsByIds(testServer.database, [id], null)).toHaveLength(
       1,
     );
+  });
+});
+
+describe('songs from films', () => {
+  const STORM_THEME = {
+    title: 'Main Theme (From "Storm")',
+    bpm: 112,
+    durationS: 138,
+  };
+  const DESERT_THEME = {
+    title: 'Main Theme - From "Desert"',
+    bpm: 66,
+    durationS: 255,
+  };
+
+  it('keeps the themes of two films apart', async () => {
+    const { id } = await saveSong(STORM_THEME);
+
+    expect((await saveSong(DESERT_THEME)).id).not.toBe(id);
+  });
+
+  it('merges the second theme with itself when it is imported again', async () => {
+    await saveSong(STORM_THEME);
+    const { id } = await saveSong(DESERT_THEME);
+
+    expect((await saveSong(DESERT_THEME)).id).toBe(id);
+  });
+
+  it('merges a row that omits the film', async () => {
+    const { id } = await saveSong({ ...STORM_THEME, title: 'Main Theme' });
+
+    expect((await saveSong(STORM_THEME)).id).toBe(id);
   });
 });
 

@@ -1,12 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../database/Database';
-import type { SongsTable } from './CatalogTables';
+import { findRemovedIdentityHashes } from './corrections/correctionRepository';
 import {
   createSongRow,
   type CreditedSongRow,
   type SongInput,
 } from './createSongRow';
-import { mergeSongRows } from './mergeSongRows';
+import { mergeSongs } from './mergeSongs';
 import {
   deleteSeedRows,
   findRowsByIdentityHashes,
@@ -16,10 +16,12 @@ import {
 import { clearSummaries, updateSummaries } from './summaryRepository';
 
 export interface SaveResult {
-  /** The stored id of each input, in order. */
+  /** The stored id of each input that was saved, in order. */
   songIds: string[];
   addedCount: number;
   mergedCount: number;
+  /** Counts the inputs that were skipped because the operator has removed their song. */
+  removedCount: number;
 }
 
 /**
@@ -51,12 +53,19 @@ export async function saveSongRows(
     await removeSeedSongs(transaction);
   }
 
+  const identityHashes = sharedSongs
+    .flatMap(song => [song.row.identityHash, song.filmIdentityHash])
+    .filter(identityHash => typeof identityHash === 'string');
   const storedRows = await findRowsByIdentityHashes(
     transaction,
-    sharedSongs.map(song => getMergeKey(song.row)),
+    identityHashes,
+  );
+  const removedHashes = await findRemovedIdentityHashes(
+    transaction,
+    identityHashes,
   );
   const storedRowsById = new Map(storedRows.map(row => [row.id, row]));
-  const { mergedSongs, songIds } = mergeSongs(storedRows, songs);
+  const { mergedSongs, songIds } = mergeSongs(storedRows, songs, removedHashes);
   const changedSongs = mergedSongs.filter(
     ({ row }) => !isDeepStrictEqual(row, storedRowsById.get(row.id)),
   );
@@ -71,7 +80,12 @@ export async function saveSongRows(
     changedSongs.flatMap(({ row }) => storedRowsById.get(row.id) ?? []),
   );
   const addedCount = mergedSongs.length - storedRows.length;
-  return { songIds, addedCount, mergedCount: songs.length - addedCount };
+  return {
+    songIds,
+    addedCount,
+    mergedCount: songIds.length - addedCount,
+    removedCount: songs.length - songIds.length,
+  };
 }
 
 /** Seeded songs never coexist with other shared songs, so the summaries describe only them. */
@@ -80,31 +94,6 @@ async function removeSeedSongs(transaction: Database): Promise<void> {
   if (seedRows.length > 0) {
     await clearSummaries(transaction);
   }
-}
-
-function mergeSongs(
-  storedRows: SongsTable[],
-  songs: CreditedSongRow[],
-): { mergedSongs: CreditedSongRow[]; songIds: string[] } {
-  const songsByKey = new Map<string, CreditedSongRow>(
-    storedRows.map(row => [getMergeKey(row), { row, artists: [] }]),
-  );
-  const songIds: string[] = [];
-  for (const { row, artists } of songs) {
-    const match = songsByKey.get(getMergeKey(row));
-    if (match) {
-      match.row = mergeSongRows(match.row, row);
-      match.artists.push(...artists);
-    } else {
-      songsByKey.set(getMergeKey(row), { row, artists: [...artists] });
-    }
-    songIds.push(match ? match.row.id : row.id);
-  }
-  return { mergedSongs: [...songsByKey.values()], songIds };
-}
-
-function getMergeKey(row: SongsTable): string {
-  return row.identityHash ?? row.id;
 }
 
 function isShared(song: CreditedSongRow): boolean {

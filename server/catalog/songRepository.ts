@@ -68,6 +68,7 @@ const SQL_TYPE_BY_COLUMN = {
   previewFirstBeatS: 'real',
   searchName: 'text',
   searchWords: 'text[]',
+  corrections: 'jsonb',
 };
 const WRITABLE_COLUMNS = Object.keys(
   SQL_TYPE_BY_COLUMN,
@@ -111,6 +112,18 @@ export function findRowsByIdentityHashes(
       sql<boolean>`identity_hash IN (SELECT unnest(${identityHashes}::text[]))`,
     )
     .execute();
+}
+
+export function findSharedRow(
+  database: Database,
+  id: string,
+): Promise<SongsTable | undefined> {
+  return database
+    .selectFrom('songs')
+    .select(WRITABLE_COLUMNS)
+    .where('id', '=', id)
+    .where('ownerId', 'is', null)
+    .executeTakeFirst();
 }
 
 /** Inserts each row, or replaces the row that has its id. */

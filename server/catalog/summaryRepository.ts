@@ -9,20 +9,23 @@ import { getHigherPopularity } from './mergeSongRows';
 
 type ArtistRow = Omit<ArtistsTable, keyof ArtistProfile>;
 
-/** Records that `songs` were written in place of `replacedRows`. */
+/** Records that `songs` were written, and that `replacedRows` were overwritten or deleted. */
 export async function updateSummaries(
   database: Database,
   songs: CreditedSongRow[],
   replacedRows: SongsTable[],
 ): Promise<void> {
   const rows = songs.map(song => song.row);
-  const artists = collectArtists(songs);
-  await upsertArtists(database, artists);
+  await upsertArtists(database, collectArtists(songs));
   await insertStaleArtistIds(
     database,
-    artists.map(artist => artist.id),
+    listEligibleArtistIds([...rows, ...replacedRows]),
   );
-  await updateGenreCounts(database, rows, replacedRows);
+  await updateGenreCounts(
+    database,
+    listEligibleGenres(rows),
+    listEligibleGenres(replacedRows),
+  );
   await insertVocabulary(database, rows);
 }
 
@@ -85,21 +88,26 @@ async function upsertArtists(
   `.execute(database);
 }
 
-async function updateGenreCounts(
+export async function updateGenreCounts(
   database: Database,
-  addedRows: SongsTable[],
-  removedRows: SongsTable[],
+  addedGenreIds: string[],
+  removedGenreIds: string[],
 ): Promise<void> {
   await sql`
     INSERT INTO genre_counts (genre_id, song_count)
     SELECT genre_id, sum(delta) FROM (
-      SELECT unnest(${listEligibleGenres(addedRows)}::text[]), 1
+      SELECT unnest(${addedGenreIds}::text[]), 1
       UNION ALL
-      SELECT unnest(${listEligibleGenres(removedRows)}::text[]), -1
+      SELECT unnest(${removedGenreIds}::text[]), -1
     ) AS changes (genre_id, delta)
     GROUP BY genre_id
     ON CONFLICT (genre_id) DO UPDATE SET song_count = genre_counts.song_count + excluded.song_count
   `.execute(database);
+}
+
+function listEligibleArtistIds(rows: SongsTable[]): string[] {
+  const eligibleRows = rows.filter(row => row.isPlaylistEligible);
+  return [...new Set(eligibleRows.flatMap(row => row.artistIds))];
 }
 
 function listEligibleGenres(rows: SongsTable[]): string[] {

@@ -10,6 +10,7 @@ import * as songDetails from './migrations/007_song_details';
 import * as artistGraph from './migrations/008_artist_graph';
 import * as versionVectors from './migrations/009_version_vectors';
 import * as deletedAccounts from './migrations/010_deleted_accounts';
+import * as songCorrections from './migrations/011_song_corrections';
 
 /** Applied in key order. A released migration never changes; add a new one. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -23,6 +24,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '008_artist_graph': artistGraph,
   '009_version_vectors': versionVectors,
   '010_deleted_accounts': deletedAccounts,
+  '011_song_corrections': songCorrections,
 };
 
 /** Applies the pending migrations in one transaction, under a lock that other instances wait for. */

@@ -8,9 +8,16 @@ const ARTIST_SONG_COLUMNS = [
   'labels',
   'genres',
   'year',
+  'searchName',
+  'workKey',
+  'corrections',
 ] as const;
 
 export type ArtistSong = Pick<SongsTable, (typeof ARTIST_SONG_COLUMNS)[number]>;
+
+export interface ArtistProfileRow extends ArtistProfile {
+  id: string;
+}
 
 export async function insertStaleArtistIds(
   database: Database,
@@ -55,10 +62,17 @@ export function findArtistSongs(
     .execute();
 }
 
+/** Deletes each artist whose profile counts no song. */
 export async function updateArtistProfiles(
   database: Database,
-  profiles: (ArtistProfile & { id: string })[],
+  profiles: ArtistProfileRow[],
 ): Promise<void> {
+  const emptyArtistIds = profiles
+    .filter(profile => profile.songCount === 0)
+    .map(profile => profile.id);
+  await sql`DELETE FROM artists WHERE id = ANY(${emptyArtistIds})`.execute(
+    database,
+  );
   await sql`
     UPDATE artists
     SET (genres, label_weights, year, song_count)
@@ -66,5 +80,21 @@ export async function updateArtistProfiles(
     FROM json_to_recordset(${JSON.stringify(profiles)})
       AS profile (id text, genres text[], "labelWeights" jsonb, year smallint, "songCount" integer)
     WHERE artists.id = profile.id
+  `.execute(database);
+}
+
+export async function updateArtistSongs(
+  database: Database,
+  songs: ArtistSong[],
+): Promise<void> {
+  const changes = songs.map(({ id, genres, workKey }) => ({
+    id,
+    genres,
+    workKey,
+  }));
+  await sql`
+    UPDATE songs SET (genres, work_key) = (change.genres, "workKey")
+    FROM json_to_recordset(${JSON.stringify(changes)}) AS change (id uuid, genres text[], "workKey" text)
+    WHERE songs.id = change.id
   `.execute(database);
 }

@@ -1,19 +1,21 @@
-import { calculateQuantile } from '../../../domain/math/statistics';
-import { mapGenreLabels } from '../../../domain/song/mapGenreLabels';
-import { weighLabels } from '../../../domain/song/weighLabels';
+import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../../database/Database';
-import type { ArtistProfile } from '../CatalogTables';
 import { lockSharedSongs } from '../songRepository';
+import { updateGenreCounts } from '../summaryRepository';
 import {
   dequeueStaleArtistIds,
   findArtistSongs,
   updateArtistProfiles,
-  type ArtistSong,
+  updateArtistSongs,
 } from './artistProfileRepository';
+import { describeArtists } from './describeArtists';
 
 const BATCH_ARTIST_COUNT = 2000;
 
-/** Recomputes the profile of each artist whose songs have changed. Each batch is one transaction. */
+/**
+ * Recomputes the profile of each artist whose songs have changed, and the fields that those songs
+ * take from the artist's other songs. Each batch is one transaction.
+ */
 export async function refreshArtists(database: Database): Promise<void> {
   let artistCount: number;
   do {
@@ -27,31 +29,17 @@ async function refreshNextBatch(transaction: Database): Promise<number> {
     transaction,
     BATCH_ARTIST_COUNT,
   );
-  const songsByArtistId = new Map<string, ArtistSong[]>(
-    artistIds.map(id => [id, []]),
-  );
-  for (const song of await findArtistSongs(transaction, artistIds)) {
-    song.artistIds.forEach(id => songsByArtistId.get(id)?.push(song));
-  }
-  await updateArtistProfiles(
+  const storedSongs = await findArtistSongs(transaction, artistIds);
+  const { profiles, songs } = describeArtists(artistIds, storedSongs);
+  await updateArtistProfiles(transaction, profiles);
+  await updateArtistSongs(
     transaction,
-    [...songsByArtistId].map(([id, songs]) => ({
-      id,
-      ...createArtistProfile(songs),
-    })),
+    songs.filter((song, index) => !isDeepStrictEqual(song, storedSongs[index])),
+  );
+  await updateGenreCounts(
+    transaction,
+    songs.flatMap(song => song.genres),
+    storedSongs.flatMap(song => song.genres),
   );
   return artistIds.length;
-}
-
-function createArtistProfile(songs: ArtistSong[]): ArtistProfile {
-  const labelWeights = weighLabels(songs.map(song => song.labels));
-  const years = songs.flatMap(song => song.year ?? []);
-  return {
-    genres: mapGenreLabels(
-      Object.keys(labelWeights).filter(label => labelWeights[label] === 1),
-    ),
-    labelWeights,
-    year: years.length > 0 ? Math.round(calculateQuantile(years, 0.5)) : null,
-    songCount: songs.length,
-  };
 }

@@ -18,11 +18,14 @@ export class ImportReport implements ImportCounts {
   addedCount = 0;
   mergedCount = 0;
   skippedCount = 0;
+  private removedCount = 0;
   private readonly groupsByNote = new Map<string, RowGroup>();
 
-  recordSave({ addedCount, mergedCount }: SaveResult): void {
+  recordSave({ addedCount, mergedCount, removedCount }: SaveResult): void {
     this.addedCount += addedCount;
     this.mergedCount += mergedCount;
+    this.skippedCount += removedCount;
+    this.removedCount += removedCount;
   }
 
   recordSkip(reason: string, location: string): void {
@@ -40,9 +43,12 @@ export class ImportReport implements ImportCounts {
   }
 
   formatNotes(): string[] {
-    return [...this.groupsByNote].map(
+    const notes = [...this.groupsByNote].map(
       ([note, { rowCount, firstLocation }]) =>
         `${rowCount} ${note} (first at ${firstLocation})`,
     );
+    return this.removedCount > 0
+      ? [...notes, `${this.removedCount} skipped: removed by the operator`]
+      : notes;
   }
 }

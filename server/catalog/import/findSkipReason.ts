@@ -1,8 +1,8 @@
 import { MAX_SONG_TEXT_LENGTH, type Song } from '../../../model/song';
 import { formatArtistCredit } from '../createSongRow';
 
-const MIN_SONG_BPM = 20;
-const MAX_SONG_BPM = 400;
+export const MIN_SONG_BPM = 20;
+export const MAX_SONG_BPM = 400;
 
 /** Returns the reason to skip a row, or null when it is usable. */
 export function findSkipReason({

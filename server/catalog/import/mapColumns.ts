@@ -1,3 +1,5 @@
+import { translateExportifyHeaders } from './translateExportifyHeaders';
+
 /** The header spellings of each field, in order of preference, as `normalizeHeader` returns them. */
 const HEADERS_BY_FIELD = {
   title: 'trackname tracktitle songname songtitle title song name track',
@@ -6,7 +8,7 @@ const HEADERS_BY_FIELD = {
   bpm: 'bpm tempo tempobpm tracktempo trackbpm beatsperminute beatsperminutebpm',
   duration:
     'durationms trackdurationms lengthms durations durationsec durationsecs durationseconds lengths lengthseconds durationmin durationmins durationminutes duration trackduration length tracklength lengthduration totaltime time dur',
-  genres: 'genre genres musicgenre',
+  genres: 'genres genre musicgenre',
   artistGenres: 'artistgenres artistgenre topgenre',
   category: 'trackgenre',
   playlistGenre: 'playlistgenre',
@@ -46,18 +48,27 @@ export function mapColumns(
   overrides: ColumnOverrides = {},
 ): ColumnMap {
   const headers = headerRecord.map(normalizeHeader);
+  const translatedHeaders = translateExportifyHeaders(headers);
   const columns: ColumnMap = {};
   for (const field of FIELDS) {
     const override = overrides[field];
-    const spellings = override
-      ? [normalizeHeader(override)]
-      : HEADERS_BY_FIELD[field].split(' ');
-    const header = spellings.find(spelling => headers.includes(spelling));
-    if (header !== undefined) {
-      columns[field] = { index: headers.indexOf(header), header };
+    const spellings = HEADERS_BY_FIELD[field].split(' ');
+    const column = override
+      ? findColumn(headers, [normalizeHeader(override)])
+      : (findColumn(headers, spellings) ??
+        findColumn(translatedHeaders, spellings));
+    if (column) {
+      columns[field] = column;
     }
   }
   return columns;
+}
+
+function findColumn(headers: string[], spellings: string[]): Column | null {
+  const header = spellings.find(spelling => headers.includes(spelling));
+  return header === undefined
+    ? null
+    : { index: headers.indexOf(header), header };
 }
 
 /** Returns the trimmed cell, or '' when the table or the record lacks the column. */

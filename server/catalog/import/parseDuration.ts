@@ -5,7 +5,7 @@ const GROUPED_INTEGER = /^\d{1,3}(?:[\s,.'’]\d{3})+$/;
 const CLOCK_TIME = /^\d+(?::[0-5]\d){1,2}(?:\.\d+)?$/;
 const MILLISECOND_S = 0.001;
 const MINUTE_S = 60;
-const MAX_DURATION_S = 86_400;
+const DAY_S = 86_400;
 
 /** Each pattern matches the end of a normalized header or of a cell. */
 const UNITS = [
@@ -14,9 +14,17 @@ const UNITS = [
   { pattern: /(?:s|secs?|seconds)$/i, unitS: 1 },
 ];
 
-/** A typical song lasts about 3.5 minutes, 210 seconds or 210,000 milliseconds. */
-const MAX_MEDIAN_MINUTES = 15;
 const MAX_MEDIAN_SECONDS = 7000;
+/**
+ * The unit of plain numbers, by their median. A spreadsheet stores a time as a fraction of a day:
+ * 3:30 is 0.0024, or 0.146 when it was read as hours and minutes.
+ */
+const UNITS_BY_MEDIAN = [
+  { maxMedian: 0.01, unitS: DAY_S },
+  { maxMedian: 0.4, unitS: DAY_S / MINUTE_S },
+  { maxMedian: 15, unitS: MINUTE_S },
+  { maxMedian: MAX_MEDIAN_SECONDS, unitS: 1 },
+];
 
 export interface DurationFormat {
   /** The seconds in one unit of a plain number. */
@@ -46,7 +54,7 @@ export function parseDuration(
     format.isClockShifted ? text.replace(/(:\d\d):00$/, '$1') : text,
   );
   const durationS = Math.round(clockTimeS ?? parseQuantity(text, format.unitS));
-  return durationS > 0 && durationS <= MAX_DURATION_S ? durationS : null;
+  return durationS > 0 && durationS <= DAY_S ? durationS : null;
 }
 
 function parseClockTime(text: string): number | null {
@@ -72,10 +80,11 @@ function findUnit(text: string): (typeof UNITS)[number] | undefined {
 
 function inferUnit(cells: string[]): number {
   const median = getPositiveMedian(cells.map(parseDecimal));
-  if (median > MAX_MEDIAN_SECONDS) {
-    return MILLISECOND_S;
+  if (median === 0) {
+    return 1;
   }
-  return median > 0 && median <= MAX_MEDIAN_MINUTES ? MINUTE_S : 1;
+  const unit = UNITS_BY_MEDIAN.find(({ maxMedian }) => median <= maxMedian);
+  return unit?.unitS ?? MILLISECOND_S;
 }
 
 function getPositiveMedian(values: (number | null)[]): number {

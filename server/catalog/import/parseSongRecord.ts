@@ -15,21 +15,13 @@ import {
 } from './parseCells';
 import { parseDuration } from './parseDuration';
 
-/**
- * A `track_genre` column holds Spotify's recommendation seeds, several of which do not mean what
- * they say. An empty label has no single genre.
- */
-const LABEL_BY_SPOTIFY_SEED = new Map([
-  ['brazil', 'latin'],
+/** A `track_genre` column holds Spotify's categories, several of which do not mean what they say. */
+const LABEL_BY_CATEGORY = new Map([
   ['dub', 'dubstep'],
   ['garage', 'garage rock'],
   ['happy', 'happy hardcore'],
-  ['indian', 'world'],
-  ['j-dance', 'dancehall'],
-  ['malay', 'world'],
+  ['j-dance', 'jamaican dancehall'],
   ['pop-film', 'filmi'],
-  ['reggae', ''],
-  ['turkish', 'world'],
   ['world-music', 'worship'],
 ]);
 
@@ -99,7 +91,7 @@ function parseLabels(record: string[], columns: ColumnMap): SongLabels {
     song: splitLabels(getCell(record, columns.genres)),
     artist: splitLabels(getCell(record, columns.artistGenres)),
     category: splitLabels(getCell(record, columns.category)).map(
-      label => LABEL_BY_SPOTIFY_SEED.get(label) ?? label,
+      label => LABEL_BY_CATEGORY.get(label) ?? label,
     ),
     playlist: [
       ...splitLabels(getCell(record, columns.playlistGenre)),

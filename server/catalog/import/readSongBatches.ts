@@ -3,6 +3,7 @@ import { createSongRow, type CreditedSongRow } from '../createSongRow';
 import { detectScales, type Scales } from './detectScales';
 import type { TableHeader } from './findHeader';
 import { findSkipReason } from './findSkipReason';
+import { hasUnclosedQuote } from './hasUnclosedQuote';
 import { NO_DURATION_NOTE, type ImportReport } from './ImportReport';
 import { getCell, normalizeHeader } from './mapColumns';
 import { openTables } from './openTables';
@@ -53,7 +54,9 @@ async function* parseSongs(
       if (isBlank(record)) {
         continue;
       }
-      assertClosedQuotes(record, header, rowNumber);
+      if (hasUnclosedQuote(record, header)) {
+        throw new Error(`Row ${rowNumber} has a quote that is not closed.`);
+      }
       const song = parseSongRecord(record, header.columns, scales);
       const skipReason = isBlank(record.slice(header.names.length))
         ? findSkipReason(song)
@@ -105,18 +108,4 @@ function assertOneTitleColumn(
 
 function isBlank(cells: string[]): boolean {
   return cells.every(cell => cell.trim() === '');
-}
-
-/** An unclosed quote joins the following rows into one cell, up to the next quote. */
-function assertClosedQuotes(
-  record: string[],
-  { columns, separator }: TableHeader,
-  rowNumber: number,
-): void {
-  for (const column of [columns.title, columns.artist]) {
-    const cell = getCell(record, column);
-    if (/[\r\n]/.test(cell) && cell.split(separator).length > 2) {
-      throw new Error(`Row ${rowNumber} has a quote that is not closed.`);
-    }
-  }
 }

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { GENRE_IDS } from '../../../model/genre';
+import { MAX_SONG_TEXT_LENGTH } from '../../../model/song';
+import { cleanText } from '../cleanText';
+import { MAX_SONG_BPM, MIN_SONG_BPM } from '../import/findSkipReason';
+
+const nameSchema = z
+  .string()
+  .transform(cleanText)
+  .pipe(z.string().min(1).max(MAX_SONG_TEXT_LENGTH));
+
+/** Parses the options of `catalog correct`. */
+export const songCorrectionSchema = z
+  .object({
+    title: nameSchema,
+    artist: nameSchema,
+    bpm: z.coerce.number().min(MIN_SONG_BPM).max(MAX_SONG_BPM),
+    durationS: z.coerce.number().int().min(1).max(86_400),
+    year: z.coerce.number().int().min(1900).max(2099),
+    beatsPerBar: z.coerce.number().int().min(2).max(12),
+    genres: z
+      .string()
+      .transform(list => [...new Set(list.match(/[^,\s]+/g))])
+      .pipe(z.array(z.enum(GENRE_IDS))),
+    explicit: z.stringbool(),
+    excluded: z.stringbool(),
+  })
+  .partial()
+  .refine(
+    correction => Object.keys(correction).length > 0,
+    'Pass at least one field to correct, such as --bpm 170.',
+  );
+export type SongCorrection = z.infer<typeof songCorrectionSchema>;

@@ -1,0 +1,42 @@
+/** Exportify translates its headers into the user's language, and keeps the order of its columns. */
+
+/** The columns up to the ISRC. An empty name is a column that the import does not read. */
+const TRACK_HEADERS =
+  'trackuri,trackname,,artistnames,,,,,albumreleasedate,albumimageurl,,,trackdurationms,trackpreviewurl,explicit,popularity,isrc'.split(
+    ',',
+  );
+/** These end the table, unless the optional album columns follow them. */
+const FEATURE_HEADERS =
+  'danceability,energy,,,,speechiness,acousticness,,,valence,tempo,timesignature'.split(
+    ',',
+  );
+const ALBUM_COLUMN_COUNT = 3;
+/** "Added by" and "Added at" follow the ISRC, with the optional "Is playable" and "Artist genres". */
+const MIN_MIDDLE_COLUMN_COUNT = 2;
+const MAX_MIDDLE_COLUMN_COUNT = 4;
+const GENRE_STEM = /g[eéê]ne?r/;
+
+/**
+ * Returns the English form of the normalized `headers` of an Exportify table with audio features,
+ * or an empty list for any other table.
+ */
+export function translateExportifyHeaders(headers: string[]): string[] {
+  const trailingCount =
+    headers.length - TRACK_HEADERS.length - FEATURE_HEADERS.length;
+  const middleCount =
+    trailingCount > MAX_MIDDLE_COLUMN_COUNT
+      ? trailingCount - ALBUM_COLUMN_COUNT
+      : trailingCount;
+  const isExportifyTable =
+    headers[TRACK_HEADERS.length - 1] === 'isrc' &&
+    headers[0].includes('uri') &&
+    middleCount >= MIN_MIDDLE_COLUMN_COUNT &&
+    middleCount <= MAX_MIDDLE_COLUMN_COUNT;
+  if (!isExportifyTable) {
+    return [];
+  }
+  const middleHeaders = headers
+    .slice(TRACK_HEADERS.length, TRACK_HEADERS.length + middleCount)
+    .map(header => (GENRE_STEM.test(header) ? 'artistgenres' : ''));
+  return [...TRACK_HEADERS, ...middleHeaders, ...FEATURE_HEADERS];
+}
