@@ -75,7 +75,7 @@ function ToastPanel({ text1, hide, props }: ToastParams): ReactElement {
   const marginBottom = useTotalBottomBarHeight();
   return (
     <Panel style={{ marginBottom }}>
-      <Message role="alert" numberOfLines={3} $grow>
+      <Message role="alert" numberOfLines={6} $grow>
         {text1}
       </Message>
       {action && (

@@ -70,6 +70,16 @@ it('does not report a deleted playlist as saved', () => {
   expect(editor.savePlaylist(id)).toBe(false);
 });
 
+it('sends the songs of the previous playlist as recent', async () => {
+  const generatePlaylist = vi.spyOn(device.generation, 'generatePlaylist');
+
+  await device.generateDraft();
+
+  expect(generatePlaylist.mock.lastCall[0].taste.recentSongIds).toEqual(
+    songIds,
+  );
+});
+
 describe('after a restart', () => {
   it('reports the edited draft that Generate discards', async () => {
     const { after } = device.removeSongs(id, [songIds[0]]);

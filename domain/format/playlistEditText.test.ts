@@ -4,6 +4,7 @@ import {
   describeRefill,
   describeRegeneration,
   describeReplacement,
+  describeSegmentBpm,
   describeSimilarTracks,
   formatTracks,
 } from './playlistEditText';
@@ -63,6 +64,15 @@ describe('describeSimilarTracks', () => {
     ['Replaced “B” with more like “A”', createEdit([A, B], [A, C])],
   ])('returns "%s"', (expected, edit) => {
     expect(describeSimilarTracks(A, edit)).toBe(expected);
+  });
+});
+
+describe('describeSegmentBpm', () => {
+  it.each([
+    ['Picked 1 song at 80 BPM', createEdit([A, B], [A, C])],
+    ['Kept the same songs at 80 BPM', createEdit([A, B], [A, B])],
+  ])('returns "%s"', (expected, edit) => {
+    expect(describeSegmentBpm(80, edit)).toBe(expected);
   });
 });
 

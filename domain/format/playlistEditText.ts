@@ -11,7 +11,7 @@ import { getSegments, getShape } from '../playlist/TempoTarget';
 import { formatCount } from './numbers';
 import { truncateText } from './truncateText';
 
-/** Longer titles would push the rest of a message out of a toast's three lines. */
+/** A message quotes up to three titles, and has to fit a toast. */
 const MAX_QUOTED_TITLE_LENGTH = 28;
 
 export function describeRegeneration(edit: PlaylistEdit): string {
@@ -33,6 +33,13 @@ export function describeFill(edit: PlaylistEdit): string {
     describeChange(getAddedTracks(edit), getRemovedTracks(edit)) ??
     'No other songs fit'
   );
+}
+
+export function describeSegmentBpm(bpm: number, edit: PlaylistEdit): string {
+  const addedCount = getAddedTracks(edit).length;
+  return addedCount === 0
+    ? `Kept the same songs at ${bpm} BPM`
+    : `Picked ${formatCount(addedCount, 'song')} at ${bpm} BPM`;
 }
 
 /** `edit` is the fill that followed the action that `message` reports. */

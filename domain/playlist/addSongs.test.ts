@@ -1,7 +1,12 @@
 import { createSegments, createSongs } from '../../test/factories/generation';
 import { createPlaylist, createTrack } from '../../test/factories/playlist';
 import { createSong } from '../../test/factories/song';
-import { addSong, addSongs, findPlacement } from './addSongs';
+import {
+  addSong,
+  addSongs,
+  filterFittingSongs,
+  findPlacement,
+} from './addSongs';
 
 const steady = createPlaylist();
 const rise = createPlaylist({
@@ -115,5 +120,21 @@ describe('addSongs', () => {
       true,
       false,
     ]);
+  });
+});
+
+describe('filterFittingSongs', () => {
+  it('keeps the songs that fit any segment', () => {
+    const songs = [76, 120, 180].map(bpm => createSong({ bpm }));
+
+    expect(filterFittingSongs(ride, songs).map(song => song.bpm)).toEqual([
+      76, 180,
+    ]);
+  });
+
+  it('omits a song that is in the playlist', () => {
+    const song = createSong();
+
+    expect(filterFittingSongs(addSong(steady, song), [song])).toEqual([]);
   });
 });

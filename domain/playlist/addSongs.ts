@@ -6,8 +6,9 @@ import { trackSchema, type Track } from '../../model/track';
 import { formatCount } from '../format/numbers';
 import { createGenerationTarget } from './generationRequests';
 import { replaceTracks } from './playlistEdits';
-import { createTempoRule } from './tempoMatching';
-import { findTargetBpm } from './tempoOffsets';
+import { getTempoDemands } from './samplePlan';
+import { createTempoRule, findMatchedBpm } from './tempoMatching';
+import { findTargetBpm, hasTargetTempo } from './tempoOffsets';
 import { getSegments, getShape, isSteady } from './TempoTarget';
 import { getTotalS, groupTracksBySegment } from './trackLayout';
 
@@ -37,6 +38,24 @@ export function findAdditionError(
   return tracks.length >= MAX_TRACK_COUNT
     ? `A playlist holds up to ${formatCount(MAX_TRACK_COUNT, 'song')}`
     : null;
+}
+
+/** Returns the `songs` that are within the tolerance of some part of `playlist`, and not yet in it. */
+export function filterFittingSongs<Item extends Pick<Song, 'id' | 'bpm'>>(
+  playlist: Playlist,
+  songs: Item[],
+): Item[] {
+  const rule = createTempoRule(
+    createGenerationTarget(playlist),
+    playlist.tuning,
+  );
+  const ranges = hasTargetTempo(playlist) ? getTempoDemands(playlist) : [];
+  const usedIds = new Set(playlist.tracks.map(({ songId }) => songId));
+  return songs.filter(
+    ({ id, bpm }) =>
+      !usedIds.has(id) &&
+      ranges.some(range => findMatchedBpm(bpm, range, rule) !== null),
+  );
 }
 
 /** Returns where `song` is closest to the target: in the segment at `segmentRef`, or for null anywhere. */

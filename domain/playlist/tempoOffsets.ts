@@ -10,16 +10,20 @@ import {
 } from './TempoTarget';
 import { getPlayDurationS } from './trackLayout';
 
-/** Returns null for a playlist whose target only a newer release can read. */
+/** Returns false for a playlist whose target only a newer release can read. */
+export function hasTargetTempo(target: TempoTarget): boolean {
+  return Boolean(
+    target.targetBpm ??
+    getSegments(target) ??
+    (getShape(target) && target.durationS),
+  );
+}
+
 export function findTargetBpm(
   target: TempoTarget,
   timeS: number,
 ): number | null {
-  const hasTempo =
-    target.targetBpm !== null ||
-    getSegments(target) ||
-    (getShape(target) && target.durationS);
-  return hasTempo ? getTargetBpm(target, timeS) : null;
+  return hasTargetTempo(target) ? getTargetBpm(target, timeS) : null;
 }
 
 /** Returns the offset that `track` has when it starts at `startS`. */

@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { IconButton } from '../../components/IconButton';
+import { describeSegment } from '../../components/segmentStyles';
 import { SongRow } from '../../components/SongRow';
 import {
   findAdditionError,
@@ -7,6 +9,7 @@ import {
 import type { Playlist } from '../../model/playlist';
 import type { Song } from '../../model/song';
 import { useSongSearch } from '../../stores/catalogQueries';
+import { useFittingLikedSongs } from '../../stores/useFittingLikedSongs';
 import { SearchSheet } from '../Tuning/SearchSheet';
 import { createPlacementNote } from './tempoFitNotes';
 
@@ -25,6 +28,9 @@ export function AddSongSheet({
   onAdd,
   onClose,
 }: AddSongSheetProps): ReactElement {
+  const likedSongs = useFittingLikedSongs(playlist);
+  const segment = segmentRef !== null && playlist.segments?.[segmentRef];
+
   function addSong(song: Song): void {
     onClose();
     onAdd(song, segmentRef);
@@ -40,16 +46,25 @@ export function AddSongSheet({
         matchedBpm={placement.matchedBpm}
         note={createPlacementNote(playlist, song, placement)}
         onPress={canAdd ? () => addSong(song) : undefined}
-      />
+      >
+        <IconButton
+          icon="plus"
+          color="accent"
+          label={`Add ${song.title}`}
+          disabled={!canAdd}
+          onPress={() => addSong(song)}
+        />
+      </SongRow>
     );
   }
 
   return (
     <SearchSheet
-      title="Add a song"
+      title={segment ? `Add to ${describeSegment(segment)}` : 'Add a song'}
       searchLabel="Song or artist"
       useSearch={useSongSearch}
       renderResult={renderSong}
+      suggestions={{ title: 'From your likes', results: likedSongs }}
       onClose={onClose}
     />
   );

@@ -38,9 +38,9 @@ export function MissingArtistsNotice({
     return null;
   }
 
-  const message = `No song by ${formatArtists(artists)} fits ${formatTempoTarget(playlist)}.`;
+  const message = `No song by ${formatArtists(artists)} fits ${formatTempoTarget(playlist)}`;
   if (songs.length === 0) {
-    return <Notice message={message} />;
+    return <Notice message={`${message}.`} />;
   }
   const distanceBpm = Math.ceil(
     Math.max(
@@ -51,7 +51,7 @@ export function MissingArtistsNotice({
   return (
     <Notice
       tone="warning"
-      message={`${message} ${isSingle ? 'One is' : `${songs.length} are`} within ${distanceBpm} BPM.`}
+      message={`${message}, but ${isSingle ? 'one is' : `${songs.length} are`} within ${distanceBpm} BPM.`}
       action={{
         label: isSingle ? 'Add it' : 'Add them',
         onPress: () => onAdd(songs),

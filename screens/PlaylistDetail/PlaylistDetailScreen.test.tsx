@@ -244,7 +244,7 @@ describe('notices', () => {
     await pressButton('Apply');
     await pressButton('Generate');
     await screen.findByText(
-      'No song by Mona Vale fits 160 BPM. One is within 4 BPM.',
+      'No song by Mona Vale fits 160 BPM, but one is within 4 BPM.',
     );
 
     await pressButton('Add it');

@@ -4,6 +4,7 @@ import {
   describeRefill,
   describeRegeneration,
   describeReplacement,
+  describeSegmentBpm,
   describeSimilarTracks,
   formatTracks,
 } from '../../domain/format/playlistEditText';
@@ -189,7 +190,7 @@ export function createPlaylistEdits(
       runRequest(
         'segmentBpm',
         editor.changeSegmentBpm(playlistId, segmentRefs, bpm),
-        () => `Picked songs at ${bpm} BPM`,
+        edit => describeSegmentBpm(bpm, edit),
       ),
   };
 }

@@ -3,13 +3,16 @@ import { useState, type ReactElement } from 'react';
 import { SearchField } from '../../components/SearchField';
 import { SearchResults } from '../../components/SearchResults';
 import { Sheet } from '../../components/Sheet';
-import { Caption } from '../../theme/text';
+import { Column } from '../../theme/layout';
+import { Caption, Label } from '../../theme/text';
 
 interface SearchSheetProps<Result> {
   title: string;
   searchLabel: string;
   useSearch(text: string): UseQueryResult<Result[]>;
   renderResult(result: Result): ReactElement;
+  /** Shown while the search text is blank. */
+  suggestions?: { title: string; results: Result[] };
   onClose(): void;
 }
 
@@ -18,10 +21,19 @@ export function SearchSheet<Result>({
   searchLabel,
   useSearch,
   renderResult,
+  suggestions,
   onClose,
 }: SearchSheetProps<Result>): ReactElement {
   const [text, setText] = useState('');
   const search = useSearch(text);
+  const initialContent = suggestions?.results.length ? (
+    <Column>
+      <Label role="heading">{suggestions.title}</Label>
+      {suggestions.results.map(renderResult)}
+    </Column>
+  ) : (
+    <Caption $align="center">Results appear as you type.</Caption>
+  );
   return (
     <Sheet isFullHeight title={title} onClose={onClose}>
       <SearchField
@@ -31,7 +43,7 @@ export function SearchSheet<Result>({
         onChange={setText}
       />
       {text.trim() === '' ? (
-        <Caption $align="center">Results appear as you type.</Caption>
+        initialContent
       ) : (
         <SearchResults search={search} renderResult={renderResult} />
       )}

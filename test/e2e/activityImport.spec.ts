@@ -38,7 +38,7 @@ test("acceptance 6: a climb is shown at 75, and 80 updates only that segment's t
     .getByRole('button', { name: 'Increase Section BPM' })
     .click({ clickCount: 5 });
   await clickButton(page, 'Pick songs at 80 BPM');
-  await page.getByText('Picked songs at 80 BPM').waitFor();
+  await page.getByText(/^Picked .* at 80 BPM/).waitFor();
 
   const tracks = await getTracks(page);
   expect(tracks.filter(({ bpm }) => Math.abs(bpm - 80) > 2)).toEqual(

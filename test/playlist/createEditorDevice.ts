@@ -24,7 +24,7 @@ export function createEditorDevice(songs: Song[], device = createDevice()) {
     ...device,
     draft,
     editor,
-    generator,
+    generation,
     taste,
 
     /** By default, 30 minutes at 160 BPM. Returns the id of the draft. */

@@ -39,6 +39,39 @@ test('tuning and playlist', async ({ page, captureScreen }) => {
   await captureScreen('playlist-menu');
 });
 
+test('like, never and add a song', async ({ page, captureScreen }) => {
+  const [nearMiss, ...songs] = DEV_SONGS.filter(
+    ({ bpm }) => Math.abs(bpm - 160) <= 2,
+  );
+  const reason = { type: 'similarArtist', name: 'Kite Season' } as const;
+  await openDraft(
+    page,
+    createPlaylist({
+      tracks: songs.slice(0, 3).map(song => createTrack({ reason }, song)),
+      missingArtists: [
+        {
+          id: 'missing artist',
+          name: nearMiss.artist,
+          nearMissSongIds: [nearMiss.id],
+        },
+      ],
+    }),
+  );
+  await getTrackRows(page).first().click();
+  await clickButton(page, 'Like');
+  await clickButton(page, 'More song actions');
+  await captureScreen('playlist-liked');
+
+  await clickButton(page, 'Never');
+  await captureScreen('playlist-never');
+
+  await clickButton(page, 'Close');
+  await clickButton(page, 'Add a song');
+  await page.getByRole('searchbox').fill(songs[0].artist);
+  await page.getByText('Already in the playlist').first().waitFor();
+  await captureScreen('playlist-add-song');
+});
+
 test('too few songs and a long title', async ({ page, captureScreen }) => {
   await page.goto('/');
   await page.getByRole('slider', { name: 'Length' }).press('End');
