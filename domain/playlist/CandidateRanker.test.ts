@@ -20,6 +20,42 @@ describe('ranking', () => {
   });
 
   it.each([
+    [160, 0],
+    [100, 1],
+  ])(
+    'at %d BPM in Tempo mode gives popular ballads a share of %d',
+    async (bpm, share) => {
+      const ballads = createSongs(9, {
+        bpm,
+        energy: 0.3,
+        acousticness: 0.8,
+        popularity: 100,
+      });
+      const input = { targetBpm: bpm, tuning: { popularity: 100 } };
+
+      expect(await measureShare(ballads, createSongs(20, { bpm }), input)).toBe(
+        share,
+      );
+    },
+  );
+
+  it('keeps the tracks of one genre together', async () => {
+    const songs = ['rock', 'dance'].flatMap(genre =>
+      createSongs(20, { title: genre, genres: [genre] }),
+    );
+
+    const { tracks } = await generateFromSongs(songs, {
+      durationS: 2400,
+      tuning: { genres: ['rock', 'dance'] },
+    });
+
+    const genreChanges = tracks
+      .slice(1)
+      .filter((track, index) => track.title !== tracks[index].title);
+    expect(genreChanges.length).toBeLessThanOrEqual(3);
+  });
+
+  it.each([
     'Santa on a Scooter',
     'Harbour (In the Style of Tides)',
     'Harbour - Reprise',

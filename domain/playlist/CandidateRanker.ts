@@ -154,11 +154,10 @@ export class CandidateRanker {
     const { tastePct, popularity } = this.request.tuning;
     const chartScore = listenerFit.getChartScore(song);
     return (
-      WEIGHTS.similarArtist * listenerFit.scoreSimilarArtist(song) +
+      WEIGHTS.artistFit * listenerFit.scoreArtist(song) +
       WEIGHTS.seedSimilarity *
         (tastePct / 100) *
         (listenerFit.scoreSeedSimilarity(song) ?? 0) +
-      WEIGHTS.likedArtist * listenerFit.scoreLikedArtist(song) +
       WEIGHTS.likedSong * listenerFit.scoreLikedSong(song) +
       WEIGHTS.chartArtist * Number(chartScore !== undefined || song.isPrivate) +
       WEIGHTS.chartRank * (1 + popularity / 100) * (chartScore ?? 0)

@@ -6,6 +6,8 @@ import type { ArtistAffinities } from './ArtistAffinities';
 import { getTasteWeight, type Reference } from './findReferences';
 import { scoreSongSimilarity } from './songScores';
 
+const LIKED_ARTIST_SCORE = 0.4;
+
 /** How well a song suits the listener. Each score is from 0 to 1. */
 export class ListenerFit {
   private readonly likedArtistIds: Set<string>;
@@ -23,16 +25,15 @@ export class ListenerFit {
     this.tasteWeight = getTasteWeight(request, seedSongs);
   }
 
-  scoreSimilarArtist(song: Song): number {
-    return (
-      this.affinities.similarArtists.get(song.artistIds[0])?.similarity ?? 0
+  /** Among many liked artists, those near this playlist's references score highest. */
+  scoreArtist({ artistIds }: Song): number {
+    const similarity =
+      this.affinities.similarArtists.get(artistIds[0])?.similarity ?? 0;
+    const isLiked = artistIds.some(id => this.likedArtistIds.has(id));
+    return Math.min(
+      similarity + (isLiked ? LIKED_ARTIST_SCORE * this.tasteWeight : 0),
+      1,
     );
-  }
-
-  scoreLikedArtist(song: Song): number {
-    return song.artistIds.some(id => this.likedArtistIds.has(id))
-      ? this.tasteWeight
-      : 0;
   }
 
   scoreLikedSong(song: Song): number {

@@ -1,6 +1,9 @@
 import { createSongs } from '../../test/factories/generation';
 import { createSong } from '../../test/factories/song';
-import { measureShare } from '../../test/playlist/generateFromSongs';
+import {
+  generateFromSongs,
+  measureShare,
+} from '../../test/playlist/generateFromSongs';
 
 describe('filters', () => {
   it('adds no version of a blocked song', async () => {
@@ -22,6 +25,29 @@ describe('filters', () => {
     const tuning = { genres: ['pop'], excludedGenres: ['country'] };
 
     expect(await measureShare([song], createSongs(2), { tuning })).toBe(0);
+  });
+
+  it.each([
+    [1979, 0],
+    [1980, 1],
+    [1989, 1],
+    [null, 0],
+  ])(
+    'for the 1980s and a song of the year %s adds %d tracks',
+    async (year, trackCount) => {
+      const { tracks } = await generateFromSongs([createSong({ year })], {
+        tuning: { decades: [1980] },
+      });
+
+      expect(tracks).toHaveLength(trackCount);
+    },
+  );
+
+  it('hides a catalogue song without a rating under hideExplicit', async () => {
+    const unrated = createSong({ isRated: false });
+    const tuning = { hideExplicit: true };
+
+    expect(await measureShare([unrated], createSongs(2), { tuning })).toBe(0);
   });
 
   it('takes only liked songs with likedSongsOnly', async () => {

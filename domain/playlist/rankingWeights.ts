@@ -1,11 +1,10 @@
 /** Each weight multiplies a term from 0 to 1. Measure a change with the generate-taste benchmark. */
 export const WEIGHTS = {
   // The listener
-  similarArtist: 24,
+  artistFit: 24,
   /** At a taste of 100 %. */
   seedSimilarity: 8,
-  likedArtist: 4,
-  likedSong: 4,
+  likedSong: 12,
   /** For an artist of the playlist's styles, and for the user's own songs. */
   chartArtist: 3,
   /** Falls to 0 at the obscure end of the slider, and doubles at the popular end. */

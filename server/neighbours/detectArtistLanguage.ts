@@ -8,17 +8,21 @@ const LABEL_PATTERN_BY_LANGUAGE = {
   ko: /^k pop\b/,
   zh: /^(?:mando|canto)pop$/,
 };
+/** Relative to the weight of the artist's strongest label. */
 const MIN_LABEL_WEIGHT = 0.5;
-/** The lead of a language's score over that of English, times the length of the text. */
+/** The lead of a language's score over that of English, times the length of the text in bytes. */
 const MIN_EVIDENCE = 4;
+/** A single foreign word has a large lead, and must not be enough. */
+const MAX_LEAD = 0.3;
 
 /** Returns the ISO 639-1 code of the language that an artist sings in, judged by labels and song titles. */
 export function detectArtistLanguage(
   titles: string,
   labelWeights: Record<string, number>,
 ): string {
+  const minWeight = MIN_LABEL_WEIGHT * Math.max(...Object.values(labelWeights));
   const labels = Object.keys(labelWeights).filter(
-    label => labelWeights[label] >= MIN_LABEL_WEIGHT,
+    label => labelWeights[label] >= minWeight,
   );
   for (const [language, pattern] of Object.entries(LABEL_PATTERN_BY_LANGUAGE)) {
     if (labels.some(label => pattern.test(label))) {
@@ -28,7 +32,6 @@ export function detectArtistLanguage(
   const result = eld.detect(titles);
   const scores = result.getScores();
   const lead = (scores[result.language] ?? 0) - (scores[DEFAULT_LANGUAGE] ?? 0);
-  return lead * titles.length >= MIN_EVIDENCE
-    ? result.language
-    : DEFAULT_LANGUAGE;
+  const evidence = Math.min(lead, MAX_LEAD) * Buffer.byteLength(titles);
+  return evidence >= MIN_EVIDENCE ? result.language : DEFAULT_LANGUAGE;
 }

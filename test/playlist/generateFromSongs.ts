@@ -1,10 +1,18 @@
+import type { ArtistGraph } from '../../domain/neighbours/ArtistGraph';
 import { createMemorySongSource } from '../../domain/playlist/createMemorySongSource';
 import { generatePlaylist } from '../../domain/playlist/generatePlaylist';
 import type { Song } from '../../model/song';
 import { createRequest, type GenerateInput } from '../factories/generation';
 
-export function generateFromSongs(songs: Song[], input: GenerateInput = {}) {
-  return generatePlaylist(createMemorySongSource(songs), createRequest(input));
+export function generateFromSongs(
+  songs: Song[],
+  input: GenerateInput = {},
+  graph?: ArtistGraph,
+) {
+  return generatePlaylist(
+    createMemorySongSource(songs, graph),
+    createRequest(input),
+  );
 }
 
 /** Returns the share of tracks that come from `group` when it competes with `others`. */
@@ -12,8 +20,13 @@ export async function measureShare(
   group: Song[],
   others: Song[],
   input: GenerateInput = {},
+  graph?: ArtistGraph,
 ) {
-  const { tracks } = await generateFromSongs([...others, ...group], input);
+  const { tracks } = await generateFromSongs(
+    [...others, ...group],
+    input,
+    graph,
+  );
   const groupIds = new Set(group.map(song => song.id));
   return (
     tracks.filter(track => groupIds.has(track.songId)).length / tracks.length
