@@ -2,6 +2,7 @@ const { availableParallelism } = require('node:os');
 
 const transformedPackages = [
   '(jest-)?react-native[^/]*',
+  '@exodus/bytes',
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify/flash-list',

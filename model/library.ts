@@ -1,10 +1,12 @@
 import { z } from 'zod';
-import type { ListedSong } from './rating';
-import type { Artist } from './song';
+import { listedSongSchema, type ListedSong } from './rating';
+import { artistSchema, MAX_SONG_TEXT_LENGTH, type Artist } from './song';
 
+export const MAX_LIBRARY_SONG_COUNT = 25_000;
 export const MAX_LIBRARY_IMPORT_COUNT = 10;
+export const MAX_MATCH_BATCH_SIZE = 500;
 export const MAX_LIBRARY_NAME_LENGTH = 120;
-const MAX_CONTENT_LENGTH = 5_000_000;
+export const MAX_LIBRARY_CONTENT_LENGTH = 5_000_000;
 
 export interface LibraryArtist extends Artist {
   /** The artist's songs in the library, whether or not the catalogue has them. */
@@ -29,6 +31,31 @@ export const libraryImportSchema = z.object({
   matchedSongCount: countSchema,
   matchedArtistCount: countSchema,
   /** An encoded LibraryContent. It is a string, so that launch and sync do not parse thousands of songs. */
-  content: z.string().max(MAX_CONTENT_LENGTH),
+  content: z.string().max(MAX_LIBRARY_CONTENT_LENGTH),
 });
 export type LibraryImport = z.infer<typeof libraryImportSchema>;
+
+const songTextSchema = z.string().max(MAX_SONG_TEXT_LENGTH);
+
+/** A song as the user's library names it. */
+const songNameSchema = z.object({
+  title: songTextSchema,
+  artist: songTextSchema,
+});
+export type SongName = z.infer<typeof songNameSchema>;
+
+export const matchSongsRequestSchema = z.object({
+  songs: z.array(songNameSchema).max(MAX_MATCH_BATCH_SIZE),
+});
+
+const songMatchSchema = z.object({
+  song: listedSongSchema.nullable(),
+  /** The main artist, whom the catalogue can have without the song. */
+  artist: artistSchema.nullable(),
+});
+export type SongMatch = z.infer<typeof songMatchSchema>;
+
+export const matchSongsResponseSchema = z.object({
+  /** One for each song of the request, in the same order. */
+  matches: z.array(songMatchSchema),
+});

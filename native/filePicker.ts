@@ -16,6 +16,8 @@ const PICKER_TYPES: Record<FileKind, string> = {
   // Neither platform has a registered type for FIT, GPX or TCX.
   activity: types.allFiles,
   audio: types.audio,
+  // Providers report many different types for a .csv or .m3u file.
+  library: types.allFiles,
 };
 
 export const filePicker: FilePicker = {

@@ -11,8 +11,10 @@ import {
 } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
+import { ArtistPickerScreen } from '../screens/ArtistPicker/ArtistPickerScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScreen';
 import { ExportSettingsScreen } from '../screens/Export/ExportSettingsScreen';
+import { LibraryImportScreen } from '../screens/LibraryImport/LibraryImportScreen';
 import { ListenScreen } from '../screens/Listen/ListenScreen';
 import { PlaylistDetailScreen } from '../screens/PlaylistDetail/PlaylistDetailScreen';
 import { SharedPlaylistScreen } from '../screens/SharedPlaylist/SharedPlaylistScreen';
@@ -21,6 +23,7 @@ import { SyncConflictScreen } from '../screens/SyncConflict/SyncConflictScreen';
 import { SwingCaptureScreen } from '../screens/SwingCapture/SwingCaptureScreen';
 import { SwingHistoryScreen } from '../screens/SwingHistory/SwingHistoryScreen';
 import { SwingResultScreen } from '../screens/SwingResult/SwingResultScreen';
+import { TasteScreen } from '../screens/Taste/TasteScreen';
 import { TuningScreen } from '../screens/Tuning/TuningScreen';
 import { UploadsScreen } from '../screens/Uploads/UploadsScreen';
 import { useServices } from '../services/ServicesContext';
@@ -110,7 +113,22 @@ export function RootNavigator({
           getComponent={() => UploadsScreen}
           options={{ title: 'My uploads' }}
         />
+        <Stack.Screen
+          name="Taste"
+          getComponent={() => TasteScreen}
+          options={{ title: 'Your taste' }}
+        />
+        <Stack.Screen
+          name="LibraryImport"
+          getComponent={() => LibraryImportScreen}
+          options={{ title: 'Bring your library' }}
+        />
         <Stack.Group screenOptions={MODAL_OPTIONS}>
+          <Stack.Screen
+            name="ArtistPicker"
+            getComponent={() => ArtistPickerScreen}
+            options={{ title: 'Pick artists' }}
+          />
           <Stack.Screen
             name="SwingCapture"
             getComponent={() => SwingCaptureScreen}

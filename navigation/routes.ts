@@ -29,6 +29,9 @@ export type StackParams = {
   SwingResult: { measureId: string };
   SwingHistory: undefined;
   Uploads: undefined;
+  Taste: undefined;
+  ArtistPicker: { from?: 'build' } | undefined;
+  LibraryImport: undefined;
   DeleteAccount: undefined;
   ExportSettings: undefined;
   SignIn: { purpose?: SignInPurpose } | undefined;

@@ -26,6 +26,7 @@ import { registerPlaylistRoutes } from './playlists/playlistRoutes';
 import type { Server, ServerContext, ServerOptions } from './ServerContext';
 import { registerShareRoutes } from './share/shareRoutes';
 import { registerSyncRoutes } from './sync/syncRoutes';
+import { registerTasteRoutes } from './taste/tasteRoutes';
 
 const DEFAULT_BODY_LIMIT_BYTES = 1024 * 1024;
 /** The time to receive a request: enough for a 50 MB upload at 1 Mbit/s. */
@@ -71,6 +72,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   await registerIdentityRoutes(server, context);
   registerCatalogRoutes(server, context);
   registerGenerationRoutes(server, context);
+  registerTasteRoutes(server, context);
   registerPlaylistRoutes(server, context);
   registerSyncRoutes(server, context);
   registerShareRoutes(server, context);

@@ -1,6 +1,6 @@
 import type { ReadableFile } from '../model/readableFile';
 
-export type FileKind = 'activity' | 'audio';
+export type FileKind = 'activity' | 'audio' | 'library';
 
 export interface PickedFile extends ReadableFile {
   /** Adds the file to a multipart body without reading it into memory. */

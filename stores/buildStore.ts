@@ -23,6 +23,7 @@ const buildSettingsSchema = z.object({
   /** Null, or the id of a deleted ride, selects the newest one. */
   rideId: z.string().nullable(),
   tuning: tuningSchema,
+  isTasteInvitationDismissed: z.boolean().default(false),
 });
 export type BuildSettings = z.infer<typeof buildSettingsSchema>;
 
@@ -35,12 +36,13 @@ const DEFAULT_SETTINGS: BuildSettings = {
   runKind: 'steady',
   rideId: null,
   tuning: DEFAULT_TUNING,
+  isTasteInvitationDismissed: false,
 };
 
 export interface BuildState {
   settings: BuildSettings;
-  /** What the Build screen would generate now, which Tuning counts songs for. It is not stored. */
-  target: PlaylistTarget | null;
+  /** What the Build screen would generate now, for Tuning and the artist picker. It is not stored. */
+  target: (PlaylistTarget & { title: string }) | null;
   updateSettings(changes: Partial<BuildSettings>): void;
   /** Adds a seed to the tuning. Returns false when it already has MAX_SEED_COUNT others. */
   addSeed(songId: string): boolean;

@@ -8,6 +8,7 @@ const ACCEPTED_TYPES: Record<FileKind, string> = {
     'audio/*',
     ...AUDIO_FILE_EXTENSIONS.map(extension => `.${extension}`),
   ].join(','),
+  library: '',
 };
 
 export const filePicker: FilePicker = {

@@ -6,6 +6,7 @@ import type { CatalogApi } from '../../services/api/CatalogApi';
 import type { GenerationApi } from '../../services/api/GenerationApi';
 import type { ShareApi } from '../../services/api/ShareApi';
 import type { SyncApi } from '../../services/api/SyncApi';
+import type { TasteApi } from '../../services/api/TasteApi';
 import type { UploadApi } from '../../services/api/UploadApi';
 import { DEV_SONGS } from '../catalog/devSongs';
 import { createFakeBpmApi, createFakeUploadApi } from './fakeAudioApis';
@@ -15,6 +16,7 @@ import { createFakeCatalogApi } from './fakeCatalogApi';
 import { createFakeGenerationApi } from './fakeGenerationApi';
 import { createFakeShareApi } from './fakeShareApi';
 import { createFakeSyncApi } from './fakeSyncApi';
+import { createFakeTasteApi } from './fakeTasteApi';
 
 /** An in-process backend that runs the server's domain functions on the dev catalogue. */
 export class FakeApiClient implements ApiClient {
@@ -25,6 +27,7 @@ export class FakeApiClient implements ApiClient {
   readonly generation: GenerationApi;
   readonly share: ShareApi;
   readonly sync: SyncApi;
+  readonly taste: TasteApi;
   readonly uploads: UploadApi;
 
   constructor(options: FakeBackendOptions, songs: Song[] = DEV_SONGS) {
@@ -36,6 +39,7 @@ export class FakeApiClient implements ApiClient {
     this.generation = createFakeGenerationApi(backend, songs);
     this.share = createFakeShareApi(backend, songs);
     this.sync = createFakeSyncApi(backend, songs);
+    this.taste = createFakeTasteApi(backend, songs);
     this.uploads = createFakeUploadApi(backend);
   }
 }

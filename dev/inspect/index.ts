@@ -1,6 +1,7 @@
 import { InvalidArgumentError, Option, program } from 'commander';
 import { swingKindSchema } from '../../model/swing';
 import { inspectActivity } from './inspectActivity';
+import { inspectLibrary } from './inspectLibrary';
 import { inspectFrames, inspectMotion } from './inspectSwings';
 
 /** Returns a command action that prints one JSON line per file. A file's error does not stop the others. */
@@ -36,6 +37,12 @@ program
   .description('the runs and rides in a file')
   .argument('<file...>', '.fit, .gpx, .tcx, .gz or .zip files')
   .action(createAction(inspectActivity));
+
+program
+  .command('library')
+  .description('the songs in an export of a music library')
+  .argument('<file...>', '.json, .xml, .csv, .txt, .m3u or .zip files')
+  .action(createAction(inspectLibrary));
 
 program
   .command('motion')

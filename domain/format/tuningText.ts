@@ -19,6 +19,7 @@ export function formatPopularity(popularity: number): string {
 interface TuningTexts {
   source: string;
   genres: string;
+  decades: string;
   artists: string;
   tolerance: string;
   seeds: string;
@@ -27,12 +28,12 @@ interface TuningTexts {
 }
 
 export function describeTuning(tuning: Tuning): TuningTexts {
-  const genreNames = getGenres(tuning.genres).map(({ name }) => name);
   const artistNames = tuning.artists.map(({ name }) => name);
   const seedCount = tuning.seedSongIds.length;
   return {
-    source: tuning.privateSongsOnly ? 'My music only' : '',
-    genres: formatNames(genreNames, 'genre') || 'All genres',
+    source: formatSource(tuning),
+    genres: formatGenreFilter(tuning),
+    decades: formatDecades(tuning.decades),
     artists: formatNames(artistNames, 'artist'),
     tolerance: `±${tuning.toleranceBpm} BPM`,
     seeds: seedCount > 0 ? formatCount(seedCount, 'seed song') : '',
@@ -45,6 +46,35 @@ export function describeTuning(tuning: Tuning): TuningTexts {
 /** Returns, for example, "Indie, Electronic · ±3 BPM · 2 seed songs". */
 export function formatTuning(tuning: Tuning): string {
   return Object.values(describeTuning(tuning)).filter(Boolean).join(' · ');
+}
+
+export function formatGenres(genreIds: string[]): string {
+  return formatNames(
+    getGenres(genreIds).map(({ name }) => name),
+    'genre',
+  );
+}
+
+export function formatDecades(decades: number[]): string {
+  return formatNames(decades.map(decade => `${decade}s`).sort(), 'decade');
+}
+
+function formatSource({ likedSongsOnly, privateSongsOnly }: Tuning): string {
+  if (likedSongsOnly) {
+    return privateSongsOnly ? 'My liked music only' : 'Liked songs only';
+  }
+  return privateSongsOnly ? 'My music only' : '';
+}
+
+function formatGenreFilter({ genres, excludedGenres }: Tuning): string {
+  const includedText = formatGenres(genres);
+  const excludedText = formatGenres(excludedGenres);
+  if (!excludedText) {
+    return includedText || 'All genres';
+  }
+  return includedText
+    ? `${includedText} without ${excludedText}`
+    : `All but ${excludedText}`;
 }
 
 function formatNames(names: string[], noun: string): string {

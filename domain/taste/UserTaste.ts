@@ -34,6 +34,24 @@ export function getArtistVerdict(taste: UserTaste, artistId: string): Verdict {
   );
 }
 
+/** Returns true once the user has picked an artist or imported a library. It does not decode the library. */
+export function hasChosenArtists({
+  artistRatings,
+  library,
+}: UserTaste): boolean {
+  return (
+    library.imports.length > 0 ||
+    Object.values(artistRatings).some(rating => rating?.verdict === 'liked')
+  );
+}
+
+export function hasLikedSongs({ songRatings, library }: UserTaste): boolean {
+  return (
+    library.imports.some(({ matchedSongCount }) => matchedSongCount > 0) ||
+    Object.values(songRatings).some(rating => rating?.verdict === 'liked')
+  );
+}
+
 /** Returns the rated songs, newest first, and then the imported ones. */
 export function listLikedSongs(taste: UserTaste): ListedSong[] {
   const importedSongs = [...taste.library.getIndex().songsById.values()].filter(

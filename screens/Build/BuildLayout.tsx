@@ -9,6 +9,7 @@ import { useStores } from '../../stores/StoresContext';
 import { Column, Row } from '../../theme/layout';
 import { useLayoutSize } from '../../theme/useLayoutSize';
 import { ImportStatus } from './import/ImportStatus';
+import { TasteInvitation } from './TasteInvitation';
 import { TuningOverview } from './TuningOverview';
 import { TuningSummary } from './TuningSummary';
 import { UnsavedPlaylistNotice } from './UnsavedPlaylistNotice';
@@ -41,11 +42,16 @@ export function BuildLayout({
   const { build } = useStores();
   const generation = useDraftGeneration();
   const { isWide } = useLayoutSize();
-  const fullTarget = target && { ...UNUSED_TARGET_FIELDS, ...target };
+  const fullTarget = target && { ...UNUSED_TARGET_FIELDS, ...target, title };
 
   function openTuning(): void {
     build.setState({ target: fullTarget });
     navigation.navigate('Tuning');
+  }
+
+  function openArtistPicker(): void {
+    build.setState({ target: fullTarget });
+    navigation.navigate('ArtistPicker', { from: 'build' });
   }
 
   const footer = (
@@ -60,9 +66,7 @@ export function BuildLayout({
           label="Generate"
           disabled={!fullTarget}
           isLoading={generation.isPending}
-          onPress={() =>
-            fullTarget && generation.mutate({ ...fullTarget, title })
-          }
+          onPress={() => fullTarget && generation.mutate(fullTarget)}
         />
       </ButtonRow>
     </>
@@ -77,6 +81,7 @@ export function BuildLayout({
             <>
               <TuningSummary onPress={openTuning} />
               <UnsavedPlaylistNotice />
+              <TasteInvitation onPress={openArtistPicker} />
             </>
           )}
         </ScrollPanel>
@@ -85,6 +90,7 @@ export function BuildLayout({
         <Column $grow>
           <ScrollPanel footer={footer}>
             <UnsavedPlaylistNotice />
+            <TasteInvitation onPress={openArtistPicker} />
             <TuningOverview target={fullTarget} onPress={openTuning} />
           </ScrollPanel>
         </Column>

@@ -9,11 +9,9 @@ import { useStores } from '../../stores/StoresContext';
 import { useAbortController } from '../../stores/useAbortController';
 
 /** Generates a draft and opens it. If it replaces a draft that has edits, a toast offers Undo. */
-export function useDraftGeneration(): UseMutationResult<
-  DraftResult,
-  Error,
-  Omit<DraftRequest, 'tuning'>
-> {
+export function useDraftGeneration({
+  replacesScreen = false,
+} = {}): UseMutationResult<DraftResult, Error, Omit<DraftRequest, 'tuning'>> {
   const navigation = useNavigation<Navigation>();
   const { build, draft, playlistEditor } = useStores();
   const { createSignal } = useAbortController();
@@ -31,7 +29,11 @@ export function useDraftGeneration(): UseMutationResult<
       ),
     onMutate: () => Keyboard.dismiss(),
     onSuccess({ playlistId, discardedDraft }) {
-      navigation.navigate('PlaylistDetail', { playlistId });
+      if (replacesScreen) {
+        navigation.replace('PlaylistDetail', { playlistId });
+      } else {
+        navigation.navigate('PlaylistDetail', { playlistId });
+      }
       if (discardedDraft) {
         showToast(`Replaced “${discardedDraft.title}”`, {
           label: 'Undo',

@@ -14,6 +14,7 @@ import { LibraryList } from './LibraryList';
 import { PreferenceList } from './PreferenceList';
 import { SignInCard } from './SignInCard';
 import { SignOutButton } from './SignOutButton';
+import { TasteList } from './TasteList';
 
 export function ProfileScreen(): ReactElement {
   const navigation = useNavigation<Navigation>();
@@ -28,6 +29,7 @@ export function ProfileScreen(): ReactElement {
       ) : (
         <SignInCard onSignIn={requireSignIn} />
       )}
+      <TasteList />
       <PreferenceList />
       <LibraryList />
       {user && (

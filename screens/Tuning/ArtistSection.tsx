@@ -1,28 +1,41 @@
 import { memo, useState, type ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { useStore } from 'zustand';
 import { IconButton } from '../../components/IconButton';
 import { ListPanel, ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Slider } from '../../components/Slider';
 import { TextButton } from '../../components/TextButton';
 import { showToast } from '../../components/ToastHost';
+import { formatCount } from '../../domain/format/numbers';
+import { getArtistVerdict } from '../../domain/taste/UserTaste';
+import type { SongCountResponse } from '../../model/generation';
 import type { Artist } from '../../model/song';
 import {
   MAX_FAVOURED_ARTIST_COUNT,
   type FavouredArtist,
 } from '../../model/tuning';
 import { useArtistSearch } from '../../stores/catalogQueries';
+import { useStores } from '../../stores/StoresContext';
 import { Column, Row } from '../../theme/layout';
 import { Body, Caption } from '../../theme/text';
+import { SPACING } from '../../theme/themes';
 import { SearchSheet } from './SearchSheet';
 import type { TuningSectionProps } from './TuningSectionProps';
 
 const DEFAULT_WEIGHT = 0.7;
 const LEAN_RANGE_PCT = { min: 10, max: 100, step: 10 };
 
+interface ArtistSectionProps extends TuningSectionProps<'artists'> {
+  /** Undefined until the songs are counted. */
+  songCounts: SongCountResponse['artists'] | undefined;
+}
+
 export const ArtistSection = memo(function ArtistSectionView({
   artists,
+  songCounts,
   onChange,
-}: TuningSectionProps<'artists'>): ReactElement {
+}: ArtistSectionProps): ReactElement {
   const [isSearching, setIsSearching] = useState(false);
 
   function openSearch(): void {
@@ -59,6 +72,9 @@ export const ArtistSection = memo(function ArtistSectionView({
           <ArtistCard
             key={artist.id}
             artist={artist}
+            songCount={
+              songCounts?.find(({ id }) => id === artist.id)?.songCount
+            }
             onChangeWeight={weight =>
               onChange({
                 artists: artists.map(other =>
@@ -94,22 +110,37 @@ export const ArtistSection = memo(function ArtistSectionView({
 
 interface ArtistCardProps {
   artist: FavouredArtist;
+  songCount: number | undefined;
   onChangeWeight(weight: number): void;
   onRemove(): void;
 }
 
 function ArtistCard({
   artist,
+  songCount,
   onChangeWeight,
   onRemove,
 }: ArtistCardProps): ReactElement {
+  const isBlocked = useStore(
+    useStores().taste,
+    taste => getArtistVerdict(taste, artist.id) === 'blocked',
+  );
   const leanPct = Math.round(artist.weight * 100);
   return (
     <ListPanel>
       <Row $gap="xs">
-        <Body $weight="medium" $grow numberOfLines={2}>
-          {artist.name}
-        </Body>
+        <ArtistName $grow>
+          <Body $weight="medium" numberOfLines={2}>
+            {artist.name}
+          </Body>
+          {songCount !== undefined && (
+            <Caption $color={songCount === 0 ? 'warning' : 'textSecondary'}>
+              {isBlocked
+                ? 'Blocked in Your taste'
+                : formatFittingCount(songCount)}
+            </Caption>
+          )}
+        </ArtistName>
         <Caption>Lean {leanPct}%</Caption>
         <IconButton
           icon="close"
@@ -128,3 +159,14 @@ function ArtistCard({
     </ListPanel>
   );
 }
+
+function formatFittingCount(songCount: number): string {
+  if (songCount === 0) {
+    return 'No songs fit';
+  }
+  return `${formatCount(songCount, 'song')} ${songCount === 1 ? 'fits' : 'fit'}`;
+}
+
+const ArtistName = styled(Column)`
+  padding-top: ${SPACING.sm}px;
+`;

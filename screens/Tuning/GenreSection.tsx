@@ -15,8 +15,9 @@ const COLLAPSED_GENRE_COUNT = 7;
 
 export const GenreSection = memo(function GenreSectionView({
   genres: selectedIds,
+  excludedGenres,
   onChange,
-}: TuningSectionProps<'genres'>): ReactElement {
+}: TuningSectionProps<'genres' | 'excludedGenres'>): ReactElement {
   const {
     data: catalogGenres = [],
     error,
@@ -44,6 +45,7 @@ export const GenreSection = memo(function GenreSectionView({
       genres: isSelected
         ? [...selectedIds, genreId]
         : selectedIds.filter(id => id !== genreId),
+      excludedGenres: excludedGenres.filter(id => id !== genreId),
     });
   }
 

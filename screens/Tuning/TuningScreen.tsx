@@ -11,6 +11,7 @@ import { TextButton } from '../../components/TextButton';
 import { describeRegeneration } from '../../domain/format/playlistEditText';
 import { DEFAULT_TUNING, type Tuning } from '../../model/tuning';
 import type { ScreenProps } from '../../navigation/routes';
+import { useFittingSongCount } from '../../stores/catalogQueries';
 import { useStores } from '../../stores/StoresContext';
 import { useAbortController } from '../../stores/useAbortController';
 import { usePlaylist } from '../../stores/usePlaylist';
@@ -21,6 +22,7 @@ import { FilterSwitches } from './FilterSwitches';
 import { GenreSection } from './GenreSection';
 import { PopularitySection } from './PopularitySection';
 import { SeedSection } from './SeedSection';
+import { StyleFilters } from './StyleFilters';
 import { ToleranceSection } from './ToleranceSection';
 
 /** Edits a draft of the Build tab's tuning or, with `playlistId`, regenerates that playlist with it. */
@@ -34,6 +36,7 @@ export function TuningScreen({
   const [initialTuning] = useState(playlist?.tuning ?? settings.tuning);
   const [tuning, setTuning] = useState(initialTuning);
   const { createSignal } = useAbortController();
+  const { data: songCounts } = useFittingSongCount(playlist ?? target, tuning);
 
   const submission = useMutation({
     async mutationFn() {
@@ -88,8 +91,22 @@ export function TuningScreen({
       }
     >
       <Column $gap="lg">
-        <GenreSection genres={tuning.genres} onChange={changeTuning} />
-        <ArtistSection artists={tuning.artists} onChange={changeTuning} />
+        <GenreSection
+          genres={tuning.genres}
+          excludedGenres={tuning.excludedGenres}
+          onChange={changeTuning}
+        />
+        <StyleFilters
+          genres={tuning.genres}
+          excludedGenres={tuning.excludedGenres}
+          decades={tuning.decades}
+          onChange={changeTuning}
+        />
+        <ArtistSection
+          artists={tuning.artists}
+          songCounts={songCounts?.artists}
+          onChange={changeTuning}
+        />
         <ToleranceSection
           toleranceBpm={tuning.toleranceBpm}
           onChange={changeTuning}
@@ -106,6 +123,8 @@ export function TuningScreen({
         <FilterSwitches
           hideExplicit={tuning.hideExplicit}
           allowHalfAndDouble={tuning.allowHalfAndDouble}
+          keepArtistsApart={tuning.keepArtistsApart}
+          likedSongsOnly={tuning.likedSongsOnly}
           privateSongsOnly={tuning.privateSongsOnly}
           onChange={changeTuning}
         />

@@ -4,6 +4,7 @@ import type { CatalogApi } from './CatalogApi';
 import type { GenerationApi } from './GenerationApi';
 import type { ShareApi } from './ShareApi';
 import type { SyncApi } from './SyncApi';
+import type { TasteApi } from './TasteApi';
 import type { UploadApi } from './UploadApi';
 
 /** The backend. Every call rejects with an ApiError when it fails. */
@@ -16,5 +17,6 @@ export interface ApiClient {
   generation: GenerationApi;
   share: ShareApi;
   sync: SyncApi;
+  taste: TasteApi;
   uploads: UploadApi;
 }

@@ -6,6 +6,7 @@ import { createHttpGenerationApi, type GenerationApi } from './GenerationApi';
 import type { HttpTransport } from './HttpTransport';
 import { createHttpShareApi, type ShareApi } from './ShareApi';
 import { createHttpSyncApi, type SyncApi } from './SyncApi';
+import { createHttpTasteApi, type TasteApi } from './TasteApi';
 import { createHttpUploadApi, type UploadApi } from './UploadApi';
 
 export class HttpApiClient implements ApiClient {
@@ -15,6 +16,7 @@ export class HttpApiClient implements ApiClient {
   readonly generation: GenerationApi;
   readonly share: ShareApi;
   readonly sync: SyncApi;
+  readonly taste: TasteApi;
   readonly uploads: UploadApi;
   readonly serverUrl: string;
 
@@ -25,6 +27,7 @@ export class HttpApiClient implements ApiClient {
     this.generation = createHttpGenerationApi(transport);
     this.share = createHttpShareApi(transport);
     this.sync = createHttpSyncApi(transport);
+    this.taste = createHttpTasteApi(transport);
     this.uploads = createHttpUploadApi(transport);
     this.serverUrl = transport.serverUrl;
   }

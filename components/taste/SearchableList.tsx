@@ -1,0 +1,86 @@
+import { FlashList } from '@shopify/flash-list';
+import {
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import styled from 'styled-components/native';
+import { Gutter } from '../../theme/layout';
+import { SPACING } from '../../theme/themes';
+import { EmptyState } from '../EmptyState';
+import { SearchField } from '../SearchField';
+
+/** A shorter list needs no search field. */
+const MIN_SEARCHABLE_ITEM_COUNT = 12;
+/** FlashList would otherwise follow a row while the search moves it. */
+const FIXED_SCROLL_POSITION = { disabled: true };
+
+interface SearchableListProps<Item> {
+  items: Item[];
+  searchLabel: string;
+  /** Its identity must be stable. */
+  getSearchText(item: Item): string;
+  renderItem(item: Item, index: number, visibleItems: Item[]): ReactElement;
+  header?: ReactNode;
+}
+
+/** A virtualised list that shows the items whose text contains every typed word. */
+export function SearchableList<Item extends { id: string }>({
+  items,
+  searchLabel,
+  getSearchText,
+  renderItem,
+  header,
+}: SearchableListProps<Item>): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const query = useDeferredValue(searchText.trim().toLowerCase());
+  const visibleItems = useMemo(() => {
+    const words = query.split(/\s+/);
+    return query === ''
+      ? items
+      : items.filter(item => {
+          const text = getSearchText(item).toLowerCase();
+          return words.every(word => text.includes(word));
+        });
+  }, [items, query, getSearchText]);
+  const isSearchable =
+    items.length >= MIN_SEARCHABLE_ITEM_COUNT || searchText !== '';
+
+  return (
+    <FlashList
+      data={visibleItems}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <Gutter>{renderItem(item, index, visibleItems)}</Gutter>
+      )}
+      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={
+        <Header $gap="md">
+          {header}
+          {isSearchable && (
+            <SearchField
+              label={searchLabel}
+              value={searchText}
+              onChange={setSearchText}
+            />
+          )}
+        </Header>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          illustration="magnify"
+          title="No matches"
+          message="Check the spelling, or try fewer words."
+        />
+      }
+    />
+  );
+}
+
+const Header = styled(Gutter)`
+  margin-bottom: ${SPACING.sm}px;
+`;

@@ -1,0 +1,127 @@
+import { Buffer } from 'buffer';
+import { hasErrorCode } from '../../model/errors';
+import type { ReadableFile } from '../../model/readableFile';
+import { ArchiveBudget } from '../activity/archive/ArchiveBudget';
+import { openZip } from '../activity/archive/openZip';
+import { BYTES_PER_MB } from '../activity/importLimits';
+import {
+  scaleProgress,
+  type ProgressReporter,
+} from '../activity/progressReporter';
+import { readFileRange } from '../activity/readFileChunks';
+import { findTableLayout } from './formats/findTableLayout';
+import { readAppleXml } from './formats/readAppleXml';
+import { isM3u, readM3u } from './formats/readM3u';
+import { readSongLines } from './formats/readSongLines';
+import { readSongTable } from './formats/readSongTable';
+import { readSpotifyJson } from './formats/readSpotifyJson';
+import type { LibraryEntry } from './LibraryEntry';
+import {
+  LibraryFileError,
+  MAX_FILE_SIZE_MB,
+  MAX_XML_SIZE_MB,
+} from './LibraryFileError';
+import { readTextChunks } from './readTextChunks';
+
+const HEAD_SIZE_BYTES = 1024;
+const ZIP_SIGNATURE = 'PK\x03\x04';
+const XML_START = /^<[?!a-z]/i;
+const JSON_START = /^(?:\{\s*["}]|\[\s*[{\]])/;
+/** An archive's other files include notes that could pass for a list of songs. */
+const ARCHIVED_EXPORT_NAME = /\.(?:json|xml|csv|m3u8?)$/i;
+/** The share of a file's progress that decoding or inflating takes. */
+const DECODING_SHARE = 0.5;
+
+/** Returns the tracks of an export in file order. The format is recognized by content. Throws ApiError. */
+export async function readLibraryFile(
+  file: ReadableFile,
+  reportProgress: ProgressReporter,
+): Promise<LibraryEntry[]> {
+  const head = await readHead(file);
+  const maxSizeMb = XML_START.test(head) ? MAX_XML_SIZE_MB : MAX_FILE_SIZE_MB;
+  if (file.sizeBytes > maxSizeMb * BYTES_PER_MB) {
+    throw new LibraryFileError('fileTooLarge');
+  }
+  if (!head.startsWith(ZIP_SIGNATURE)) {
+    return readDocument(file, reportProgress);
+  }
+  const entries = await readArchive(file, reportProgress).catch(error => {
+    throw hasErrorCode(error, 'cancelled')
+      ? error
+      : new LibraryFileError('unreadableArchive');
+  });
+  if (entries.length === 0) {
+    throw new LibraryFileError('noSongsInArchive');
+  }
+  return entries;
+}
+
+async function readHead(file: ReadableFile): Promise<string> {
+  if (file.sizeBytes === 0) {
+    throw new LibraryFileError('emptyFile');
+  }
+  const bytes = await readFileRange(file, 0, HEAD_SIZE_BYTES);
+  return Buffer.from(bytes).toString().trimStart();
+}
+
+async function readDocument(
+  file: ReadableFile,
+  reportProgress: ProgressReporter,
+): Promise<LibraryEntry[]> {
+  const head = await readHead(file);
+  if (XML_START.test(head)) {
+    return readAppleXml(file, reportProgress);
+  }
+  const chunks: string[] = [];
+  await readTextChunks(
+    file,
+    chunk => chunks.push(chunk),
+    scaleProgress(reportProgress, 0, DECODING_SHARE),
+  );
+  const text = chunks.join('');
+  const reportParsing = scaleProgress(reportProgress, DECODING_SHARE, 1);
+  if (JSON_START.test(head)) {
+    return readSpotifyJson(text, reportParsing);
+  }
+  if (isM3u(head)) {
+    return readM3u(text, reportParsing);
+  }
+  const layout = findTableLayout(text);
+  return layout
+    ? readSongTable(text, layout, reportParsing)
+    : readSongLines(text, reportParsing);
+}
+
+/** Unites the song lists in the zip that Spotify, Google Takeout or Exportify sends. */
+async function readArchive(
+  archive: ReadableFile,
+  reportProgress: ProgressReporter,
+): Promise<LibraryEntry[]> {
+  const zipEntries = await openZip(archive, new ArchiveBudget());
+  const entryLists: LibraryEntry[][] = [];
+  for (const [index, { expandFile }] of zipEntries.entries()) {
+    const reportFile = scaleProgress(
+      reportProgress,
+      index / zipEntries.length,
+      (index + 1) / zipEntries.length,
+    );
+    const file = await expandFile(scaleProgress(reportFile, 0, DECODING_SHARE));
+    if (ARCHIVED_EXPORT_NAME.test(file.name)) {
+      entryLists.push(
+        await readDocument(
+          file,
+          scaleProgress(reportFile, DECODING_SHARE, 1),
+        ).catch(skipUnrelatedFile),
+      );
+    }
+  }
+  return entryLists.flat();
+}
+
+/** Rethrows for a damaged file, because skipping it would import a part of the library without notice. */
+function skipUnrelatedFile(error: unknown): LibraryEntry[] {
+  if (error instanceof LibraryFileError && error.reason !== 'damagedFile') {
+    return [];
+  }
+  throw error;
+}

@@ -1,0 +1,22 @@
+import { DEFAULT_TUNING } from '../../model/tuning';
+import { summarizeTempos } from './summarizeTempos';
+
+const SONGS = [40, 85, 120, 171, 230].map(bpm => ({ bpm, durationS: 200 }));
+
+it('adds up the songs that fit directly or at half time', () => {
+  expect(summarizeTempos(SONGS, 170, DEFAULT_TUNING).fittingDurationS).toBe(
+    400,
+  );
+});
+
+it('omits half-time songs when the tuning does', () => {
+  const tuning = { ...DEFAULT_TUNING, allowHalfAndDouble: false };
+
+  expect(summarizeTempos(SONGS, 170, tuning).fittingSongCount).toBe(1);
+});
+
+it('counts the songs beyond the range in the outer bins', () => {
+  const { bins } = summarizeTempos(SONGS, 170, DEFAULT_TUNING);
+
+  expect([bins[0].songCount, bins.at(-1)?.songCount]).toEqual([1, 1]);
+});

@@ -1,0 +1,49 @@
+import type { ListedSong } from '../../model/rating';
+import { MAX_BPM, MIN_BPM } from '../../model/tempo';
+import type { Tuning } from '../../model/tuning';
+import { clampNumber } from '../math/clampNumber';
+import { createTempoRule, findMatchedBpm } from '../playlist/tempoMatching';
+
+const BIN_WIDTH_BPM = 5;
+const BIN_COUNT = (MAX_BPM - MIN_BPM) / BIN_WIDTH_BPM + 1;
+
+interface TempoBin {
+  songCount: number;
+  fittingSongCount: number;
+}
+
+interface TempoSummary {
+  /** Centred on MIN_BPM to MAX_BPM. The outer bins include the songs beyond them. */
+  bins: TempoBin[];
+  fittingSongCount: number;
+  fittingDurationS: number;
+}
+
+/** A song fits when its tempo matches `targetBpm` under the tolerance and the half-time rule of `tuning`. */
+export function summarizeTempos(
+  songs: Pick<ListedSong, 'bpm' | 'durationS'>[],
+  targetBpm: number,
+  tuning: Tuning,
+): TempoSummary {
+  const rule = createTempoRule(null, tuning);
+  const range = { minBpm: targetBpm, maxBpm: targetBpm };
+  const summary: TempoSummary = {
+    bins: Array.from({ length: BIN_COUNT }, () => ({
+      songCount: 0,
+      fittingSongCount: 0,
+    })),
+    fittingSongCount: 0,
+    fittingDurationS: 0,
+  };
+  for (const { bpm, durationS } of songs) {
+    const binIndex = Math.round((bpm - MIN_BPM) / BIN_WIDTH_BPM);
+    const bin = summary.bins[clampNumber(binIndex, 0, BIN_COUNT - 1)];
+    bin.songCount += 1;
+    if (findMatchedBpm(bpm, range, rule) !== null) {
+      bin.fittingSongCount += 1;
+      summary.fittingSongCount += 1;
+      summary.fittingDurationS += durationS ?? 0;
+    }
+  }
+  return summary;
+}
