@@ -5,7 +5,7 @@ import type { Server } from '../../server/ServerContext';
 import type { FakeCatalog } from './FakeCatalog';
 
 export type Operation =
-  'search' | 'lookup' | 'create' | 'list' | 'add' | 'count';
+  'search' | 'lookup' | 'create' | 'list' | 'add' | 'count' | 'delete';
 
 /** A route handler throws this to send an error response. */
 export class FakeError extends Error {
@@ -41,7 +41,7 @@ export type Interceptor = (handleRequest: () => unknown) => unknown;
 
 interface Endpoint {
   operation: Operation;
-  method: 'GET' | 'POST';
+  method: 'GET' | 'POST' | 'DELETE';
   route: string;
   successStatus?: number;
 }
@@ -112,6 +112,11 @@ export class FakeService {
       throw error;
     }
     return playlist;
+  }
+
+  deletePlaylist(playlistId: string, error: FakeError): void {
+    const playlist = this.requirePlaylist(playlistId, error);
+    this.playlists.splice(this.playlists.indexOf(playlist), 1);
   }
 
   /** Adds an API route whose requests are recorded and can be intercepted. */

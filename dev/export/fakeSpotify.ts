@@ -13,6 +13,7 @@ import {
 } from './FakeService';
 
 const TRACK_URI_PREFIX = 'spotify:track:';
+const PLAYLIST_URI_PREFIX = 'spotify:playlist:';
 const ITEMS_ROUTE = '/v1/playlists/:playlist_id/items';
 
 export const SPOTIFY_ERRORS = {
@@ -59,6 +60,9 @@ const createBodySchema = z.strictObject({
 const addBodySchema = z.strictObject({
   uris: z.array(z.string().startsWith(TRACK_URI_PREFIX)).min(1).max(100),
 });
+const deleteQuerySchema = z.strictObject({
+  uris: z.string().startsWith(PLAYLIST_URI_PREFIX),
+});
 
 export function registerFakeSpotify(
   scope: Server,
@@ -75,7 +79,11 @@ export function registerFakeSpotify(
 
   registerFakeOAuthRoutes(scope, service, {
     redirectUri: `${publicUrl}/export/connections/spotify/callback`,
-    requiredScopes: ['playlist-modify-private', 'playlist-read-private'],
+    requiredScopes: [
+      'playlist-modify-private',
+      'playlist-read-private',
+      'playlist-modify-public',
+    ],
     clientAuthentication: 'basic',
     requiresOfflineAccess: false,
   });
@@ -177,6 +185,18 @@ export function registerFakeSpotify(
         SPOTIFY_ERRORS.notFound,
       ).songIds.length,
     }),
+  );
+
+  service.addEndpoint(
+    scope,
+    { operation: 'delete', method: 'DELETE', route: '/v1/me/library' },
+    request => {
+      const { uris } = deleteQuerySchema.parse(request.query);
+      service.deletePlaylist(
+        uris.slice(PLAYLIST_URI_PREFIX.length),
+        SPOTIFY_ERRORS.notFound,
+      );
+    },
   );
 }
 

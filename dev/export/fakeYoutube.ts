@@ -46,6 +46,7 @@ const countQuerySchema = z.strictObject({
   playlistId: z.string(),
   maxResults: maxResultsSchema,
 });
+const deleteQuerySchema = z.strictObject({ id: z.string() });
 const createRequestSchema = z.object({
   query: z.strictObject({ part: z.literal('snippet,status') }),
   body: z.strictObject({
@@ -185,6 +186,20 @@ export function registerFakeYoutube(
         YOUTUBE_ERRORS.playlistNotFound,
       );
       return { pageInfo: { totalResults: songIds.length } };
+    },
+  );
+
+  service.addEndpoint(
+    scope,
+    {
+      operation: 'delete',
+      method: 'DELETE',
+      route: '/v3/playlists',
+      successStatus: 204,
+    },
+    request => {
+      const { id } = deleteQuerySchema.parse(request.query);
+      service.deletePlaylist(id, YOUTUBE_ERRORS.playlistNotFound);
     },
   );
 }

@@ -104,6 +104,7 @@ function createProviders(origin: string): ExportProvider[] {
         revocation_endpoint: `${origin}/youtube/revoke`,
       },
       dailyUnitLimit: 1_000_000,
+      dailySearchLimit: 100_000,
     }),
   ];
 }

@@ -35,6 +35,7 @@ const youtubeEnvironmentSchema = z.object({
   YOUTUBE_CLIENT_ID: z.string(),
   YOUTUBE_CLIENT_SECRET: z.string(),
   YOUTUBE_DAILY_QUOTA: z.coerce.number().int().positive().default(10_000),
+  YOUTUBE_DAILY_SEARCHES: z.coerce.number().int().positive().default(100),
 });
 
 /** Returns the providers whose variables are set. An incomplete set of variables throws. */
@@ -90,6 +91,7 @@ export function createExportProviders(
         clientId: youtube.YOUTUBE_CLIENT_ID,
         clientSecret: youtube.YOUTUBE_CLIENT_SECRET,
         dailyUnitLimit: youtube.YOUTUBE_DAILY_QUOTA,
+        dailySearchLimit: youtube.YOUTUBE_DAILY_SEARCHES,
       }),
   ].filter(provider => provider !== null);
 }

@@ -120,18 +120,32 @@ export async function updateClaimedJob(
   return row?.delayS ?? null;
 }
 
-export async function markJobCancelled(
+export async function updateJobProgress(
+  database: Database,
+  { id, progress }: JobRow,
+): Promise<void> {
+  await database
+    .updateTable('exportJobs')
+    .set({ progress: JSON.stringify(progress) })
+    .where('id', '=', id)
+    .execute();
+}
+
+/** Returns undefined for a job that is missing, completed or already cancelled. */
+export function markJobCancelled(
   database: Database,
   ownerId: string,
   jobId: string,
-): Promise<void> {
-  await database
+): Promise<JobRow | undefined> {
+  return database
     .updateTable('exportJobs')
     .set({ status: 'cancelled', failure: null })
     .where('id', '=', jobId)
     .where('ownerId', '=', ownerId)
-    .where('status', '!=', 'completed')
-    .execute();
+    .where('status', 'in', ['running', 'failed'])
+    .returningAll()
+    .returning([DELAY_S, IS_SERVICE_PAUSED])
+    .executeTakeFirst();
 }
 
 export async function findExplicitFlags(

@@ -14,6 +14,7 @@ import { lockConnection } from '../connections/connectionRepository';
 import { findOwnerId, type Caller } from '../connections/ownerService';
 import { requireProvider } from '../exportProviders';
 import type { JobTrack } from '../ExportTables';
+import { cleanUpCancelledJob } from './deleteEmptyPlaylist';
 import type { ExportQueue } from './ExportQueue';
 import {
   findExplicitFlags,
@@ -81,8 +82,10 @@ export async function cancelJob(
   jobId: string,
 ): Promise<ExportJob> {
   const ownerId = await findOwnerId(context, caller);
-  if (ownerId) {
-    await markJobCancelled(context.database, ownerId, jobId);
+  const job =
+    ownerId && (await markJobCancelled(context.database, ownerId, jobId));
+  if (job) {
+    await cleanUpCancelledJob(context, job);
   }
   return getOwnedJob(context, ownerId, jobId);
 }

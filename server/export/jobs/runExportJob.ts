@@ -1,6 +1,10 @@
 import type { ServerContext } from '../../ServerContext';
 import { loadCredentials } from '../connections/credentialService';
 import { findProvider } from '../exportProviders';
+import {
+  cleanUpCancelledJob,
+  deleteEmptyPlaylist,
+} from './deleteEmptyPlaylist';
 import { handleStepError } from './handleStepError';
 import { claimJob, updateClaimedJob } from './jobRepository';
 import { markFailed, type JobRun } from './JobRun';
@@ -34,8 +38,15 @@ export async function runExportJob(
     } catch (error) {
       await handleStepError(run, error);
     }
+    if (job.status === 'failed') {
+      await deleteEmptyPlaylist(context, job);
+    }
     const delayS = await updateClaimedJob(context.database, job);
-    if (delayS === null || job.status !== 'running') {
+    if (delayS === null) {
+      await cleanUpCancelledJob(context, job);
+      return null;
+    }
+    if (job.status !== 'running') {
       return null;
     }
     job.delayS = delayS;

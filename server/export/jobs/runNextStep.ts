@@ -4,11 +4,11 @@
  */
 import { evictMatch, matchSongs } from '../matching/matchSongs';
 import { PROVIDER_TIMEOUT_S } from '../providers/createJsonClient';
-import type { RemoteLibrary } from '../providers/ExportProvider';
-import { getErrorKind, ProviderError } from '../providers/ProviderError';
+import type { RemoteCatalog, RemoteLibrary } from '../providers/ExportProvider';
+import { getErrorKind } from '../providers/ProviderError';
+import { consumeOwnerQuota, reserveWriteUnits } from './dailyQuota';
 import { updateClaimedJob, type JobRow } from './jobRepository';
 import { markFailed, type JobRun } from './JobRun';
-import { reserveQuota } from './serviceLimitRepository';
 
 /** Also the number of parallel searches of one job. */
 const SEARCH_BATCH_SIZE = 10;
@@ -29,25 +29,29 @@ export async function runNextStep(run: JobRun): Promise<void> {
   }
 }
 
-async function searchNextTracks({
-  context,
-  provider,
-  credentials,
-  job,
-}: JobRun): Promise<void> {
+async function searchNextTracks(run: JobRun): Promise<void> {
+  const { context, job } = run;
   const { remoteSongIds } = job.progress;
   const tracks = job.tracks.slice(
     remoteSongIds.length,
     remoteSongIds.length + SEARCH_BATCH_SIZE,
   );
   remoteSongIds.push(
-    ...(await matchSongs(
-      context.database,
-      provider.openCatalog(credentials),
-      tracks,
-    )),
+    ...(await matchSongs(context.database, openMeteredCatalog(run), tracks)),
   );
   clearErrors(job);
+}
+
+/** Counts each search against the quota of the job's owner. */
+function openMeteredCatalog(run: JobRun): RemoteCatalog {
+  const catalog = run.provider.openCatalog(run.credentials);
+  return {
+    ...catalog,
+    async searchSongs(query) {
+      await consumeOwnerQuota(run, 'search');
+      return catalog.searchSongs(query);
+    },
+  };
 }
 
 async function createPlaylist(run: JobRun): Promise<void> {
@@ -108,7 +112,8 @@ async function sendWrite<Result>(
   write: (library: RemoteLibrary) => Promise<Result>,
 ): Promise<Result> {
   const { context, provider, credentials, job } = run;
-  await reserveDailyQuota(run);
+  await consumeOwnerQuota(run, 'write');
+  await reserveWriteUnits(run, listPendingSongIds(job).length);
   // If this process ends now, the next run waits until the write has taken effect or timed out.
   const storedDelayS = await updateClaimedJob(context.database, {
     ...job,
@@ -130,38 +135,6 @@ async function sendWrite<Result>(
     }
     throw error;
   }
-}
-
-/** Reserves the rest of the job at once, so that it does not start a playlist that it cannot finish. */
-async function reserveDailyQuota({
-  context,
-  provider,
-  job,
-}: JobRun): Promise<void> {
-  const { service, dailyQuota } = provider;
-  if (!dailyQuota) {
-    return;
-  }
-  const day = new Date().toLocaleDateString('en-CA', {
-    timeZone: dailyQuota.timeZone,
-  });
-  if (job.progress.quotaDay === day) {
-    return;
-  }
-  const unitCount = dailyQuota.estimateUnits(listPendingSongIds(job).length);
-  if (
-    !(await reserveQuota(
-      context.database,
-      { service, day, unitCount },
-      dailyQuota.unitLimit,
-    ))
-  ) {
-    throw new ProviderError(
-      'quota_exceeded',
-      `unitCount ${unitCount} exceeds the remaining quota of ${day}`,
-    );
-  }
-  job.progress.quotaDay = day;
 }
 
 /** Returns the indexes of the tracks that the service has and that are not in the playlist yet. */

@@ -68,6 +68,26 @@ describe('the match cache', () => {
     expect(server.services.youtubeMusic.listRequests('search')).toHaveLength(1);
   });
 
+  it('does not share a Spotify match between users, whose countries may differ', async () => {
+    const [track] = addAvailableTracks(server.catalog, 1);
+
+    await exportTrack('spotify', track);
+    await exportTrack('spotify', track);
+
+    expect(server.services.spotify.listRequests('search')).toHaveLength(2);
+  });
+
+  it('reuses a Spotify match for the same user', async () => {
+    const tracks = addAvailableTracks(server.catalog, 1);
+    const guest = await server.createGuest();
+    await guest.connectService('spotify');
+
+    await guest.exportTracks('spotify', tracks);
+    await guest.exportTracks('spotify', tracks);
+
+    expect(server.services.spotify.listRequests('search')).toHaveLength(1);
+  });
+
   it('ignores an expired entry', async () => {
     const [track] = addAvailableTracks(server.catalog, 1);
     await exportTrack('youtubeMusic', track);
@@ -84,11 +104,13 @@ describe('the match cache', () => {
 
   it('does not apply an entry to other text with the same songId', async () => {
     const [track, otherTrack] = addAvailableTracks(server.catalog, 2);
-    await exportTrack('spotify', { ...otherTrack, songId: track.songId });
+    await exportTrack('youtubeMusic', { ...otherTrack, songId: track.songId });
 
-    await exportTrack('spotify', track);
+    await exportTrack('youtubeMusic', track);
 
-    expect(server.services.spotify.playlists[1].songIds).toEqual([track.title]);
+    expect(server.services.youtubeMusic.playlists[1].songIds).toEqual([
+      track.title,
+    ]);
   });
 });
 

@@ -44,15 +44,11 @@ export async function matchSongs(
       selectIsrcMatch(song, candidatesByIsrc.get(song.isrc ?? '') ?? []) ??
       (await findByText(catalog, song));
     idsByKey.set(key, match?.id ?? null);
-    if (match) {
-      newEntries.push({
-        key,
-        remoteSongId: match.id,
-        lifetimeS: catalog.cacheLifetimeS,
-      });
-    } else if (catalog.canCacheMisses) {
-      newEntries.push({ key, remoteSongId: null, lifetimeS: MISS_LIFETIME_S });
-    }
+    newEntries.push({
+      key,
+      remoteSongId: match?.id ?? null,
+      lifetimeS: match ? catalog.cacheLifetimeS : MISS_LIFETIME_S,
+    });
   });
   // When one search fails, the others still reach the cache before the batch is retried.
   await Promise.allSettled(searches);

@@ -31,8 +31,6 @@ export interface RemoteCatalog {
   cacheScope: string;
   /** How long the service's terms allow an id to be kept. */
   cacheLifetimeS: number;
-  /** False where the results depend on the user's country, which the API does not reveal. */
-  canCacheMisses: boolean;
   /** Returns the songs of each ISRC. Absent where the service has no such lookup. */
   findByIsrcs?(isrcs: string[]): Promise<Map<string, RemoteSong[]>>;
   searchSongs(query: SongQuery): Promise<RemoteSong[]>;
@@ -46,6 +44,8 @@ export interface RemoteLibrary {
   /** Appends the songs in order. */
   addSongs(playlistId: string, songIds: string[]): Promise<void>;
   countSongs(playlistId: string): Promise<number>;
+  /** Absent where the service's API cannot delete a playlist. */
+  deletePlaylist?(playlistId: string): Promise<void>;
 }
 
 export type PreviewMedia = Omit<ApplePreview, 'songId'>;
@@ -55,7 +55,11 @@ export interface PreviewCatalog extends RemoteCatalog {
   getMedia(songIds: string[]): Promise<Map<string, PreviewMedia>>;
 }
 
+export type RequestKind = 'search' | 'write';
+
 export interface DailyQuota {
+  /** The number of requests that all users together can send in a day. */
+  requestLimits: Record<RequestKind, number>;
   unitLimit: number;
   /** The quota resets at midnight in this IANA time zone. */
   timeZone: string;

@@ -37,7 +37,6 @@ export function createAppleMusicCatalog(
   return {
     cacheScope: `appleMusic ${storefront}`,
     cacheLifetimeS: CACHE_LIFETIME_S,
-    canCacheMisses: true,
 
     async findByIsrcs(isrcs) {
       const { data } = await requestJson(songsSchema, songsPath, {

@@ -17,11 +17,15 @@ interface JsonClientOptions {
   classifyError(status: number, body: unknown): ProviderErrorKind | undefined;
 }
 
-/** Sends a GET request, or a POST request if there is a `body`, and validates the response. */
+/** Sends a request and validates the response. `method` defaults to GET, or to POST with a `body`. */
 export type JsonClient = <Schema extends z.ZodType>(
   schema: Schema,
   path: string,
-  request?: { query?: Record<string, string | number>; body?: object },
+  request?: {
+    method?: 'DELETE';
+    query?: Record<string, string | number>;
+    body?: object;
+  },
 ) => Promise<z.output<Schema>>;
 
 export function createJsonClient({
@@ -29,12 +33,13 @@ export function createJsonClient({
   getHeaders,
   classifyError,
 }: JsonClientOptions): JsonClient {
-  return async (schema, path, { query = {}, body } = {}) => {
+  return async (schema, path, request = {}) => {
+    const { query = {}, body } = request;
     const url = new URL(apiUrl + path);
     for (const [name, value] of Object.entries(query)) {
       url.searchParams.set(name, String(value));
     }
-    const method = body ? 'POST' : 'GET';
+    const method = request.method ?? (body ? 'POST' : 'GET');
     const response = await fetch(url, {
       method,
       headers: {

@@ -61,18 +61,27 @@ export function createSpotifyProvider(
     writeVisibilityDelayS: 5,
     ...createOAuthFlow(options, {
       authenticateClient: ClientSecretBasic,
-      // The read scope is used only to learn the outcome of a write whose response was lost.
-      scopes: ['playlist-modify-private', 'playlist-read-private'],
+      scopes: [
+        'playlist-modify-private',
+        // Used only to learn the outcome of a write whose response was lost.
+        'playlist-read-private',
+        // Used only to remove the empty playlist of a stopped job, even though that is private.
+        'playlist-modify-public',
+      ],
       usesPkce: false,
       // Lets a user whose account was refused choose another one.
       authorizationParameters: { show_dialog: 'true' },
     }),
-    openCatalog: credentials => createCatalog(createClient(credentials)),
+    openCatalog: credentials =>
+      createCatalog(createClient(credentials), credentials),
     openLibrary: credentials => createLibrary(createClient(credentials)),
   };
 }
 
-function createCatalog(requestJson: JsonClient): RemoteCatalog {
+function createCatalog(
+  requestJson: JsonClient,
+  { accessToken, refreshToken }: Credentials,
+): RemoteCatalog {
   async function searchTracks(q: string): Promise<RemoteSong[]> {
     const { tracks } = await requestJson(searchSchema, '/search', {
       query: { type: 'track', limit: SEARCH_LIMIT, q },
@@ -91,9 +100,9 @@ function createCatalog(requestJson: JsonClient): RemoteCatalog {
   }
 
   return {
-    cacheScope: 'spotify',
+    // Results depend on the user's country, which the API does not reveal, so each grant has its own scope.
+    cacheScope: `spotify ${refreshToken ?? accessToken}`,
     cacheLifetimeS: CACHE_LIFETIME_S,
-    canCacheMisses: false,
     findByIsrcs: async isrcs =>
       new Map(
         await Promise.all(
@@ -146,6 +155,13 @@ function createLibrary(requestJson: JsonClient): RemoteLibrary {
         { query: { fields: 'total', limit: 1 } },
       );
       return total;
+    },
+
+    async deletePlaylist(playlistId) {
+      await requestJson(z.unknown(), '/me/library', {
+        method: 'DELETE',
+        query: { uris: `spotify:playlist:${playlistId}` },
+      });
     },
   };
 }

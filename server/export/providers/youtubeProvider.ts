@@ -65,6 +65,7 @@ export interface YoutubeOptions extends OAuthProviderOptions {
   /** The origin of the result links. */
   siteUrl: string;
   dailyUnitLimit: number;
+  dailySearchLimit: number;
 }
 
 export function createYoutubeProvider(options: YoutubeOptions): ExportProvider {
@@ -81,6 +82,10 @@ export function createYoutubeProvider(options: YoutubeOptions): ExportProvider {
     maxSongsPerWrite: 1,
     writeVisibilityDelayS: 5,
     dailyQuota: {
+      requestLimits: {
+        search: options.dailySearchLimit,
+        write: options.dailyUnitLimit / WRITE_COST_UNITS,
+      },
       unitLimit: options.dailyUnitLimit,
       timeZone: 'America/Los_Angeles',
       estimateUnits: songCount =>
@@ -115,7 +120,6 @@ function createCatalog(requestJson: JsonClient): RemoteCatalog {
   return {
     cacheScope: 'youtubeMusic',
     cacheLifetimeS: CACHE_LIFETIME_S,
-    canCacheMisses: true,
     async searchSongs({ title, artist }) {
       const results = await requestJson(searchSchema, '/search', {
         query: {
@@ -218,6 +222,13 @@ function createLibrary(
         { query: { part: 'id', playlistId, maxResults: 1 } },
       );
       return pageInfo.totalResults;
+    },
+
+    async deletePlaylist(id) {
+      await requestJson(z.unknown(), '/playlists', {
+        method: 'DELETE',
+        query: { id },
+      });
     },
   };
 }
