@@ -13,6 +13,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
 import { ArtistPickerScreen } from '../screens/ArtistPicker/ArtistPickerScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScreen';
+import { ExportHost } from '../screens/Export/ExportHost';
 import { ExportSettingsScreen } from '../screens/Export/ExportSettingsScreen';
 import { LibraryImportScreen } from '../screens/LibraryImport/LibraryImportScreen';
 import { ListenScreen } from '../screens/Listen/ListenScreen';
@@ -161,6 +162,7 @@ export function RootNavigator({
           />
         </Stack.Group>
       </Stack.Navigator>
+      <ExportHost />
     </NavigationContainer>
   );
 }

@@ -11,7 +11,7 @@ describe('planExport', () => {
 
     expect(planExport(playlist)).toEqual({
       tracks: [playlist.tracks[0]],
-      omittedCount: 0,
+      omittedTracks: [],
       privateCount: 1,
     });
   });

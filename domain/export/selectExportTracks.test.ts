@@ -63,8 +63,8 @@ describe('selectExportTracks', () => {
     expect(selectPositions(ride)).toEqual([0, 2]);
   });
 
-  it('counts the omitted tracks', () => {
-    expect(selectExportTracks(ride).omittedCount).toBe(1);
+  it('returns the omitted tracks', () => {
+    expect(selectExportTracks(ride).omittedTracks).toEqual([ride.tracks[1]]);
   });
 
   it('follows the phases of an interval run', () => {

@@ -13,7 +13,7 @@ const MAX_STATE_COUNT = 4_000_000;
 export interface ExportSelection {
   /** In playlist order. */
   tracks: Track[];
-  omittedCount: number;
+  omittedTracks: Track[];
 }
 
 /** A sequence of whole tracks, as a list linked from its last track. */
@@ -123,6 +123,6 @@ export function selectExportTracks({
   const selectedTracks = sequence === null ? tracks : listTracks(sequence);
   return {
     tracks: selectedTracks,
-    omittedCount: tracks.length - selectedTracks.length,
+    omittedTracks: tracks.filter(track => !selectedTracks.includes(track)),
   };
 }

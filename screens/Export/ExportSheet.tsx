@@ -9,20 +9,19 @@ import { FALLBACK_SEARCH_SERVICE } from '../../domain/export/getSongSearchUrl';
 import { planExport } from '../../domain/export/planExport';
 import { formatCount } from '../../domain/format/numbers';
 import type { Connection, ExportJob } from '../../model/export';
-import type { PublicPlaylist } from '../../model/playlist';
 import { useConnections } from '../../stores/export/exportQueries';
+import type { ExportPlaylist } from '../../stores/export/exportRecord';
 import { useStores } from '../../stores/StoresContext';
 import { useIsOnline } from '../../stores/useIsOnline';
-import { Caption } from '../../theme/text';
 import { ConnectingNotice } from './ConnectingNotice';
 import { DestinationButton } from './DestinationButton';
 import { DestinationList, type Destination } from './DestinationList';
-import { formatJobTitle, listOmissions } from './exportText';
+import { EarlierJobNotice } from './EarlierJobNotice';
+import { formatJobTitle } from './exportText';
 import { FileOptions } from './FileOptions';
 import { JobButtons } from './JobButtons';
-import { JobFailure } from './JobFailure';
-import { JobProgress } from './JobProgress';
-import { JobResult } from './JobResult';
+import { JobDetails } from './JobDetails';
+import { SongChoice } from './SongChoice';
 import { SongSearchLinks } from './SongSearchLinks';
 import { StreamingNotice } from './StreamingNotice';
 import { useExportFlow } from './useExportFlow';
@@ -31,9 +30,11 @@ import { useExportFlow } from './useExportFlow';
 type SheetPage = Pick<SheetProps, 'title' | 'children' | 'footer'>;
 
 interface ExportSheetProps {
-  playlist: PublicPlaylist;
-  /** Starts the export at once if the default service is connected and the playlist has no job. */
+  playlist: ExportPlaylist;
+  /** Starts the export at once if the default service is connected and this version has no job. */
   startsWithDefault?: boolean;
+  /** Opens this job in place of the list of services. */
+  initialJobId?: string;
   onClose(): void;
   /** Replaces the songs that a service lacks. Absent where the playlist is read-only. */
   onReplaceSongs?(songIds: string[]): void;
@@ -42,11 +43,20 @@ interface ExportSheetProps {
 export function ExportSheet({
   playlist,
   startsWithDefault = false,
+  initialJobId,
   onClose,
   onReplaceSongs,
 }: ExportSheetProps): ReactElement {
-  const plan = useMemo(() => planExport(playlist), [playlist]);
-  const flow = useExportFlow(playlist, plan.tracks);
+  const [includesAllSongs, setIncludesAllSongs] = useState(false);
+  const plan = useMemo(
+    () => planExport(playlist, { includesAllSongs }),
+    [playlist, includesAllSongs],
+  );
+  const flow = useExportFlow(playlist, {
+    includesAllSongs,
+    initialJobId,
+    opensEarlierJob: startsWithDefault,
+  });
   const connectionsQuery = useConnections();
   const isOnline = useIsOnline();
   const defaultService = useStore(
@@ -63,9 +73,14 @@ export function ExportSheet({
   const offersStreaming = isOnline && (isLoading || connections.length > 0);
   const searchService = defaultService ?? FALLBACK_SEARCH_SERVICE;
   const title = `Export ${formatCount(plan.tracks.length, 'song')}`;
-  const omissions = listOmissions(plan, playlist.mode).map(sentence => (
-    <Caption key={sentence}>{sentence}</Caption>
-  ));
+  const songChoice = (
+    <SongChoice
+      playlist={playlist}
+      plan={plan}
+      includesAllSongs={includesAllSongs}
+      onChange={setIncludesAllSongs}
+    />
+  );
   const flowNotice = flow.connectingService ? (
     <ConnectingNotice
       service={flow.connectingService}
@@ -85,7 +100,7 @@ export function ExportSheet({
       if (
         connection?.status === 'connected' &&
         isOnline &&
-        !flow.job &&
+        !flow.isJobOpen &&
         plan.tracks.length > 0
       ) {
         flow.startExport(connection.service);
@@ -103,22 +118,20 @@ export function ExportSheet({
   }
 
   function createJobPage(job: ExportJob): SheetPage {
-    const hasResult = job.status === 'completed' || job.status === 'cancelled';
     return {
       title: formatJobTitle(job),
       children: (
-        <>
-          {job.status === 'running' && <JobProgress job={job} />}
-          {job.status === 'failed' && <JobFailure job={job} />}
-          {hasResult && (
-            <JobResult
-              job={job}
-              target={playlist}
-              tracks={plan.tracks}
-              onReplaceSongs={onReplaceSongs && replaceSongs}
-            />
-          )}
-        </>
+        <JobDetails
+          job={job}
+          playlist={playlist}
+          plan={flow.jobPlan}
+          onReplaceSongs={onReplaceSongs && replaceSongs}
+          onIncludeAllSongs={() => {
+            setIncludesAllSongs(true);
+            setDestination(job.service);
+            flow.dismissJob(job);
+          }}
+        />
       ),
       footer: (
         <>
@@ -145,7 +158,7 @@ export function ExportSheet({
       title,
       children: (
         <>
-          {omissions}
+          {flow.job && <EarlierJobNotice job={flow.job} flow={flow} />}
           <DestinationList
             connections={connections}
             defaultService={defaultService}
@@ -153,6 +166,7 @@ export function ExportSheet({
             disabled={flow.isPending}
             onChange={setDestination}
           />
+          {songChoice}
         </>
       ),
       footer: (
@@ -180,13 +194,13 @@ export function ExportSheet({
               onRetry={connectionsQuery.refetch}
             />
           )}
-          {omissions}
           <FileOptions
             title={playlist.title}
             tracks={plan.tracks}
             searchService={searchService}
             onShowLinks={() => setPageName('links')}
           />
+          {songChoice}
         </>
       ),
       footer: offersStreaming && (
@@ -226,7 +240,7 @@ export function ExportSheet({
     if (pageName === 'files') {
       return createFilePage();
     }
-    if (flow.job) {
+    if (flow.job && flow.isJobOpen) {
       return createJobPage(flow.job);
     }
     return offersStreaming ? createDestinationPage() : createFilePage();

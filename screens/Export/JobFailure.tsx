@@ -14,9 +14,13 @@ export function JobFailure({ job }: { job: ExportJob }): ReactElement {
   useAnnouncement(`${title}. ${message}`);
   return (
     <EmptyState illustration={icon} title={title} message={message}>
-      {url !== null && addedCount > 0 && (
+      {url !== null && (
         <TextButton
-          label={`Open the ${formatCount(addedCount, 'song')} added so far`}
+          label={
+            addedCount > 0
+              ? `Open the ${formatCount(addedCount, 'song')} added so far`
+              : 'Open the empty playlist it left'
+          }
           onPress={() => shareService.openUrl(url)}
         />
       )}

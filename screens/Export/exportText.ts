@@ -65,7 +65,7 @@ export function describeFailure({ service, failure }: ExportJob): FailureText {
       return {
         icon: 'calendar-clock',
         title: 'No more exports today',
-        message: `Instep has reached its limit with ${name}. Try again tomorrow, or save a file.`,
+        message: `${name} takes only so many songs a day. Try again tomorrow to carry on where it stopped, or save a file.`,
         nextStep: { kind: 'resume', label: 'Try again' },
       };
     case 'no_matches':
@@ -107,19 +107,19 @@ export function describeDelay({
   return `${STREAMING_SERVICE_NAMES[service]} ${cause}. Trying again in ${delay}.`;
 }
 
-/** Returns one sentence for each reason that songs are left out. */
-export function listOmissions(
-  { omittedCount, privateCount }: ExportPlan,
-  mode: Mode,
-): string[] {
-  const sentences: string[] = [];
-  if (omittedCount > 0) {
-    sentences.push(
-      `Left out ${formatCount(omittedCount, 'song')} to keep the tempo in step with your ${WORKOUT_NAMES[mode]}, because other apps play whole songs.`,
-    );
+/** Tells a user who has left the export sheet how the job of the playlist `title` ended. */
+export function describeOutcome(job: ExportJob, title: string | null): string {
+  const name = STREAMING_SERVICE_NAMES[job.service];
+  const subject = title === null ? 'Your playlist' : `“${title}”`;
+  if (job.status !== 'completed') {
+    return `${subject} didn't finish exporting. ${describeFailure(job).title}.`;
   }
-  if (privateCount > 0) {
-    sentences.push(`Left out ${formatCount(privateCount, 'private song')}.`);
-  }
-  return sentences;
+  return `${subject} is in ${name}, with ${formatCount(job.addedCount, 'song')}`;
+}
+
+export function formatAllSongsLabel({
+  tracks,
+  omittedTracks,
+}: ExportPlan): string {
+  return `Export all ${formatCount(tracks.length + omittedTracks.length, 'song')}`;
 }

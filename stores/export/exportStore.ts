@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import { createUuid } from '../../domain/createUuid';
+import { planExport } from '../../domain/export/planExport';
 import { formatTempoTarget } from '../../domain/format/playlistText';
 import { hasErrorCode } from '../../model/errors';
 import {
@@ -9,45 +10,43 @@ import {
   type ApplePreview,
   type ExportJob,
 } from '../../model/export';
-import type { PublicPlaylist } from '../../model/playlist';
-import {
-  streamingServiceSchema,
-  type StreamingService,
-} from '../../model/streamingService';
-import type { Track } from '../../model/track';
+import type { StreamingService } from '../../model/streamingService';
 import type { AppServices } from '../../services/AppServices';
 import type { SessionStore } from '../sessionStore';
 import { StoredValue } from '../StoredValue';
 import type { SyncedStores } from '../sync/SyncedStores';
 import { createApplePreviewLoader } from './createApplePreviewLoader';
 import { getConnectionsQuery, getJobQueryKey } from './exportQueries';
+import {
+  exportRecordSchema,
+  getPlaylistKey,
+  isRecordOfPlaylist,
+  isSameVersion,
+  type ExportPlaylist,
+  type ExportRecord,
+} from './exportRecord';
 
 const MAX_RECORD_COUNT = 10;
-
-const exportRecordSchema = z.object({
-  playlistKey: z.string(),
-  service: streamingServiceSchema,
-  jobId: z.uuid(),
-  /** False until the server accepts the job, and after the user leaves a job that can be resumed. */
-  isShown: z.boolean(),
-});
-type ExportRecord = z.infer<typeof exportRecordSchema>;
 
 export interface ExportState {
   /** The latest first. */
   records: ExportRecord[];
+  /** The job that the export sheet shows now. */
+  openJobId: string | null;
   /** Resolves to false when the user closes the browser. The first connected service becomes the default. */
   connectService(
     service: StreamingService,
     signal: AbortSignal,
   ): Promise<boolean>;
   disconnectService(service: StreamingService): Promise<void>;
-  /** Every call for one playlist and service names the same job, until that job is dismissed. */
+  /** Every call for one version of a playlist and one `choice` names the same job, until that job is dismissed. */
   startJob(
-    service: StreamingService,
-    playlist: PublicPlaylist,
-    tracks: Track[],
-  ): Promise<void>;
+    playlist: ExportPlaylist,
+    choice: Pick<ExportRecord, 'service' | 'includesAllSongs'>,
+  ): Promise<ExportJob>;
+  /** Continues a failed job with the songs that it started with. */
+  resumeJob(record: ExportRecord, playlist: ExportPlaylist): Promise<ExportJob>;
+  stopWatchingJob(jobId: string): void;
   cancelJob(jobId: string): Promise<void>;
   dismissJob(job: ExportJob): void;
   loadApplePreview(songId: string): Promise<ApplePreview | null>;
@@ -58,11 +57,6 @@ export type ExportStore = StoreApi<ExportState>;
 interface ExportDependencies extends Pick<SyncedStores, 'profile'> {
   queryClient: QueryClient;
   session: SessionStore;
-}
-
-/** Identifies a playlist by its songs, because a shared playlist has no id. */
-export function getPlaylistKey({ tracks }: PublicPlaylist): string {
-  return tracks.map(({ songId }) => songId).join(' ');
 }
 
 export function createExportStore(
@@ -81,6 +75,7 @@ export function createExportStore(
 
   const store = createStore<ExportState>((_set, get) => ({
     records: storedRecords.readValue() ?? [],
+    openJobId: null,
     loadApplePreview: createApplePreviewLoader(exportService, queryClient),
 
     async connectService(service, signal) {
@@ -105,33 +100,33 @@ export function createExportStore(
       await reloadConnections();
     },
 
-    async startJob(service, playlist, tracks) {
-      const playlistKey = getPlaylistKey(playlist);
+    startJob(playlist, choice) {
       const record = get().records.find(
         candidate =>
-          candidate.playlistKey === playlistKey &&
-          candidate.service === service,
-      ) ?? { playlistKey, service, jobId: createUuid(), isShown: false };
-      // Stored before the request, whose response can be lost.
-      replaceRecord(record.jobId, record);
-      try {
-        await cacheJob(
-          await exportService.startJob(service, {
-            jobId: record.jobId,
-            title: playlist.title,
-            description: `${formatTempoTarget(playlist)}.`,
-            tracks: tracks.map(track => exportTrackSchema.parse(track)),
-          }),
-        );
-      } catch (error) {
-        // The connection or its owner is gone, and the job with it.
-        if (hasErrorCode(error, 'not_connected', 'not_found')) {
-          replaceRecord(record.jobId, null);
-          await reloadConnections();
-        }
-        throw error;
-      }
-      replaceRecord(record.jobId, { ...record, isShown: true });
+          isRecordOfPlaylist(candidate, playlist) &&
+          isSameVersion(candidate, playlist) &&
+          candidate.service === choice.service &&
+          candidate.includesAllSongs === choice.includesAllSongs,
+      ) ?? {
+        ...choice,
+        jobId: createUuid(),
+        playlistId: playlist.id ?? null,
+        playlistKey: getPlaylistKey(playlist),
+        title: playlist.title,
+        isShown: false,
+        isWatched: false,
+      };
+      return sendJob(record, playlist);
+    },
+
+    resumeJob: sendJob,
+
+    stopWatchingJob(jobId) {
+      saveRecords(
+        get().records.map(record =>
+          record.jobId === jobId ? { ...record, isWatched: false } : record,
+        ),
+      );
     },
 
     async cancelJob(jobId) {
@@ -155,6 +150,38 @@ export function createExportStore(
       reloadConnections();
     },
   }));
+
+  async function sendJob(
+    record: ExportRecord,
+    playlist: ExportPlaylist,
+  ): Promise<ExportJob> {
+    const { jobId, service } = record;
+    const { tracks } = planExport(playlist, record);
+    // Stored before the request, whose response can be lost.
+    replaceRecord(jobId, record);
+    try {
+      const job = await exportService.startJob(service, {
+        jobId,
+        title: playlist.title,
+        description: `${formatTempoTarget(playlist)}.`,
+        tracks: tracks.map(track => exportTrackSchema.parse(track)),
+      });
+      await cacheJob(job);
+      replaceRecord(jobId, {
+        ...record,
+        isShown: true,
+        isWatched: job.status === 'running',
+      });
+      return job;
+    } catch (error) {
+      // The connection or its owner is gone, and the job with it.
+      if (hasErrorCode(error, 'not_connected', 'not_found')) {
+        replaceRecord(jobId, null);
+        await reloadConnections();
+      }
+      throw error;
+    }
+  }
 
   function saveRecords(records: ExportRecord[]): void {
     store.setState({ records });
@@ -186,13 +213,9 @@ export function createExportStore(
     return queryClient.invalidateQueries(getConnectionsQuery(exportService));
   }
 
-  // A job belongs to the user or the guest who started it.
   session.subscribe(({ user }, { user: previousUser }) => {
-    if (user?.id !== previousUser?.id) {
-      saveRecords([]);
-    }
     if (user && !previousUser) {
-      // This request moves the guest's connections to the account.
+      // This request moves the guest's connections and jobs to the account.
       queryClient.prefetchQuery(getConnectionsQuery(exportService));
     }
   });

@@ -40,6 +40,36 @@ test('export result', async ({ page, captureScreen }) => {
   await captureScreen('export-settings');
 });
 
+test('export of a ride', async ({ page, captureScreen }) => {
+  const segments = [
+    { startS: 0, endS: 300, type: 'climb', gradePct: 5, bpm: 75 },
+    { startS: 300, endS: 600, type: 'descent', gradePct: -5, bpm: 100 },
+  ] as const;
+  const tracks = createExportPlaylist()
+    .tracks.slice(0, 6)
+    .map((track, index) => ({
+      ...track,
+      segmentRef: Math.floor(index / 3),
+      playDurationS: 100,
+    }));
+  await openExportSheet(
+    page,
+    createPlaylist({ mode: 'ride', segments: [...segments], tracks }),
+  );
+  await page.getByText(/songs left out/).waitFor();
+  await captureScreen('export-ride');
+
+  await connectAndExport(page, 'spotify');
+  await page.getByText('Ready in Spotify').waitFor();
+  await captureScreen('export-ride-result');
+
+  await clickButton(page, 'Close');
+  await clickButton(page, 'More actions');
+  await clickButton(page, 'Export to…');
+  await page.getByText('You exported this').waitFor();
+  await captureScreen('export-earlier-job');
+});
+
 test('export progress', async ({ page, backend, captureScreen }) => {
   backend.streaming.services.youtubeMusic.rejectRequest(
     'add',

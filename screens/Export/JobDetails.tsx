@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { Notice } from '../../components/Notice';
+import { TextButton } from '../../components/TextButton';
+import type { ExportPlan } from '../../domain/export/planExport';
+import type { ExportJob } from '../../model/export';
+import type { PublicPlaylist } from '../../model/playlist';
+import { formatAllSongsLabel } from './exportText';
+import { JobFailure } from './JobFailure';
+import { JobProgress } from './JobProgress';
+import { JobResult } from './JobResult';
+import { OmittedSongs } from './OmittedSongs';
+import { SongCountCard } from './SongCountCard';
+
+interface JobDetailsProps {
+  job: ExportJob;
+  playlist: PublicPlaylist;
+  /** What `job` exports. Null when `playlist` has been edited since. */
+  plan: ExportPlan | null;
+  onReplaceSongs?(songIds: string[]): void;
+  onIncludeAllSongs(): void;
+}
+
+export function JobDetails({
+  job,
+  playlist,
+  plan,
+  onReplaceSongs,
+  onIncludeAllSongs,
+}: JobDetailsProps): ReactElement {
+  const differences = plan ? (
+    <OmittedSongs plan={plan} mode={playlist.mode} />
+  ) : (
+    <Notice message="This export began before your latest edits, and doesn't include them." />
+  );
+  if (job.status === 'failed') {
+    return (
+      <>
+        <JobFailure job={job} />
+        {!plan && differences}
+      </>
+    );
+  }
+  if (job.status === 'running') {
+    return (
+      <>
+        <JobProgress job={job} />
+        {differences}
+      </>
+    );
+  }
+  return (
+    <>
+      {plan ? (
+        <JobResult
+          job={job}
+          target={playlist}
+          tracks={plan.tracks}
+          onReplaceSongs={onReplaceSongs}
+        />
+      ) : (
+        <SongCountCard
+          count={job.addedCount}
+          totalCount={job.trackCount}
+          caption="added"
+        />
+      )}
+      {differences}
+      {plan && plan.omittedTracks.length > 0 && (
+        <TextButton
+          label={`${formatAllSongsLabel(plan)} instead`}
+          onPress={onIncludeAllSongs}
+        />
+      )}
+    </>
+  );
+}
