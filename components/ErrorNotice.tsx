@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { getErrorMessage, hasErrorCode } from '../model/errors';
+import { useIsOnline } from '../stores/useIsOnline';
 import { Notice } from './Notice';
 
 interface ErrorNoticeProps {
@@ -8,24 +9,38 @@ interface ErrorNoticeProps {
   onRetry?(): void;
 }
 
-/** Shows the server's message, or "Needs connection". */
+/** Shows the server's message, or "Needs connection" until the device reconnects. */
 export function ErrorNotice({
   error,
   onRetry,
 }: ErrorNoticeProps): ReactElement | null {
+  const isOnline = useIsOnline();
+  const [offlineError, setOfflineError] = useState<unknown>(null);
+  useEffect(() => {
+    if (!isOnline) {
+      setOfflineError(error);
+    }
+  }, [error, isOnline]);
+
   if (!error || hasErrorCode(error, 'cancelled')) {
     return null;
   }
   const message = getErrorMessage(error);
   const action = onRetry && { label: 'Try again', onPress: onRetry };
-  return hasErrorCode(error, 'network_unavailable') ? (
+  if (!hasErrorCode(error, 'network_unavailable')) {
+    return <Notice tone="error" message={message} action={action} />;
+  }
+  if (isOnline && error === offlineError) {
+    return action ? (
+      <Notice message="You're back online." action={action} />
+    ) : null;
+  }
+  return (
     <Notice
       tone="warning"
       icon="cloud-off-outline"
       message={message}
       action={action}
     />
-  ) : (
-    <Notice tone="error" message={message} action={action} />
   );
 }

@@ -11,12 +11,13 @@ export function SeedChip({ songId }: { songId: string }): ReactElement {
   const tuning = useStore(build, state => state.settings.tuning);
 
   function addSeed(): void {
-    const isAdded = build.getState().addSeed(songId);
-    showToast(
-      isAdded
-        ? 'New playlists will lean towards this song'
-        : `Maximum ${MAX_SEED_COUNT}`,
-    );
+    if (!build.getState().addSeed(songId)) {
+      showToast(`Maximum ${MAX_SEED_COUNT}`);
+    } else if (tuning.tastePct === 0) {
+      showToast('Added as a seed. It counts once you raise Taste in Tuning.');
+    } else {
+      showToast('New playlists will lean towards this song');
+    }
   }
 
   function removeSeed(): void {
