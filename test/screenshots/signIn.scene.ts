@@ -1,4 +1,4 @@
-import { clickButton } from '../e2e/fixtures';
+import { clickButton, signIn } from '../e2e/fixtures';
 import { test } from './fixtures';
 
 test('sign-in', async ({ page, backend, captureScreen }) => {
@@ -14,4 +14,20 @@ test('sign-in', async ({ page, backend, captureScreen }) => {
 
   await page.setContent(backend.mailbox.messages.at(-1)!.html);
   await captureScreen('sign-in-email');
+});
+
+test('sign-in before a deletion', async ({ page, backend, captureScreen }) => {
+  await page.goto('/delete-account');
+  await page.getByText('Which account?').waitFor();
+  await captureScreen('delete-account-guest');
+
+  await signIn(page, backend);
+  await page.evaluate(() => window.localStorage.removeItem('instep-tokens'));
+  await page.goto('/profile');
+  await page.getByText('Your sign-in has expired').waitFor();
+  await clickButton(page, 'Delete account');
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await clickButton(page, 'Delete account');
+  await page.getByText('Using another account').waitFor();
+  await captureScreen('sign-in-expired');
 });
