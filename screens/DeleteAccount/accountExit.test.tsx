@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { showToast } from '../../components/ToastHost';
-import { FAKE_SIGN_IN_CODE } from '../../dev/devSettings';
-import { expireStoredSession } from '../../test/phone/expireStoredSession';
 import {
-  advanceTime,
+  completeSignIn,
+  expireStoredSession,
+} from '../../test/phone/sessionSteps';
+import {
   enterText,
   pressButton,
   pressByRole,
@@ -14,13 +15,6 @@ import {
 async function confirmDeletion() {
   await enterText('Type DELETE to confirm', 'DELETE');
   await pressButton('Delete account');
-}
-
-async function completeSignIn(email) {
-  await enterText('Email', email);
-  await pressButton('Email me a code');
-  await enterText('Six-digit code', FAKE_SIGN_IN_CODE);
-  await advanceTime(1000);
 }
 
 describe('Delete account with an expired sign-in', () => {

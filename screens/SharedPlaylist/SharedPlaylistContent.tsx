@@ -1,7 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Platform, ScrollView } from 'react-native';
 import styled from 'styled-components/native';
+import { useStore } from 'zustand';
 import { BottomBar } from '../../components/BottomBar';
 import { Button, ButtonRow } from '../../components/Button';
 import { PlaylistSummary } from '../../components/PlaylistSummary';
@@ -18,20 +20,29 @@ import { Column, Gutter, Row } from '../../theme/layout';
 import { Caption } from '../../theme/text';
 import { SIZES, SPACING } from '../../theme/themes';
 import { useLayoutSize } from '../../theme/useLayoutSize';
+import { findSavedPlaylistId } from './useSaveSharedPlaylist';
 
 interface SharedPlaylistContentProps {
   playlist: PublicPlaylist;
   shareId: string;
   onExport(): void;
+  onSave(): Promise<void>;
+  onOpenSaved(playlistId: string): void;
 }
 
 export function SharedPlaylistContent({
   playlist,
   shareId,
   onExport,
+  onSave,
+  onOpenSaved,
 }: SharedPlaylistContentProps): ReactElement {
   const { shareService } = useServices();
-  const { player } = useStores();
+  const { player, shelf } = useStores();
+  const savedPlaylistId = useStore(shelf, state =>
+    findSavedPlaylistId(state, playlist),
+  );
+  const saving = useMutation({ mutationFn: onSave });
   const { isWide } = useLayoutSize();
   const hasPreviews = playlist.tracks.some(track => getPreviewSource(track));
 
@@ -59,6 +70,21 @@ export function SharedPlaylistContent({
           onPress={onExport}
         />
       </ButtonRow>
+      {savedPlaylistId ? (
+        <Button
+          icon="check"
+          label="Open on my Shelf"
+          onPress={() => onOpenSaved(savedPlaylistId)}
+        />
+      ) : (
+        <Button
+          icon="bookmark-outline"
+          label="Save to my Shelf"
+          disabled={playlist.tracks.every(track => track.isPrivate)}
+          isLoading={saving.isPending}
+          onPress={() => saving.mutate()}
+        />
+      )}
       <TrackLegend tracks={playlist.tracks} />
     </Summary>
   );

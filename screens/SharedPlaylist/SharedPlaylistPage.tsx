@@ -20,6 +20,8 @@ interface SharedPlaylistPageProps {
   shareId: string;
   onBuild(): void;
   onExport(playlist: PublicPlaylist): void;
+  onSave(playlist: PublicPlaylist): Promise<void>;
+  onOpenSaved(playlistId: string): void;
 }
 
 /** What a share link shows, in each of its states. It fills its parent and needs no navigator. */
@@ -27,6 +29,8 @@ export function SharedPlaylistPage({
   shareId,
   onBuild,
   onExport,
+  onSave,
+  onOpenSaved,
 }: SharedPlaylistPageProps): ReactElement {
   const { data: playlist, error, refetch } = useSharedPlaylist(shareId);
   if (playlist) {
@@ -35,6 +39,8 @@ export function SharedPlaylistPage({
         playlist={playlist}
         shareId={shareId}
         onExport={() => onExport(playlist)}
+        onSave={() => onSave(playlist)}
+        onOpenSaved={onOpenSaved}
       />
     );
   }

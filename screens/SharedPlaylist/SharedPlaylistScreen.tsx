@@ -7,8 +7,10 @@ import type { PublicPlaylist } from '../../model/playlist';
 import type { ScreenProps } from '../../navigation/routes';
 import { useSharedPlaylist } from '../../stores/sync/useSharedPlaylist';
 import { ExportSheet } from '../Export/ExportSheet';
+import { useRequireSignIn } from '../SignIn/useRequireSignIn';
 import { BrandHeader } from './BrandHeader';
 import { SharedPlaylistPage } from './SharedPlaylistPage';
+import { useSaveSharedPlaylist } from './useSaveSharedPlaylist';
 
 export function SharedPlaylistScreen({
   navigation,
@@ -18,6 +20,8 @@ export function SharedPlaylistScreen({
   const title = useSharedPlaylist(shareId).data?.title;
   const [exportedPlaylist, setExportedPlaylist] =
     useState<PublicPlaylist | null>(null);
+  const requireSignIn = useRequireSignIn();
+  const savePlaylist = useSaveSharedPlaylist(() => requireSignIn('save'));
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   function openBuild(): void {
@@ -40,6 +44,10 @@ export function SharedPlaylistScreen({
         shareId={shareId}
         onBuild={openBuild}
         onExport={setExportedPlaylist}
+        onSave={savePlaylist}
+        onOpenSaved={playlistId =>
+          navigation.navigate('PlaylistDetail', { playlistId })
+        }
       />
       <MiniPlayer onOpen={() => navigation.navigate('Listen')} />
       {exportedPlaylist && (

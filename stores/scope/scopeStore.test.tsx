@@ -3,7 +3,7 @@ import { createNetworkError } from '../../model/errors';
 import { createPlaylist } from '../../test/factories/playlist';
 import { MemoryStore } from '../../test/fakes/MemoryStore';
 import { createTestServices } from '../../test/phone/createTestServices';
-import { expireStoredSession } from '../../test/phone/expireStoredSession';
+import { expireStoredSession } from '../../test/phone/sessionSteps';
 import { listStoredUserIds } from '../StoredValue';
 import { createScopeStore } from './scopeStore';
 

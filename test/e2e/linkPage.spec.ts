@@ -1,5 +1,5 @@
 import { storePlaylist } from '../sync/serverPlaylists';
-import { clickButton, expect, test } from './fixtures';
+import { clickButton, completeSignIn, expect, test } from './fixtures';
 import { connectDevice } from './shelfSteps';
 
 let requestPaths: string[];
@@ -55,6 +55,19 @@ test('previews continue when the link page opens Listen', async ({ page }) => {
   await expect(page).toHaveURL(/\/s\//);
   await expect(
     page.getByRole('button', { name: 'Pause', exact: true }),
+  ).toBeVisible();
+});
+
+test('the link page saves the playlist after a sign-in', async ({
+  page,
+  backend,
+}) => {
+  await clickButton(page, 'Save to my Shelf');
+
+  await completeSignIn(page, backend);
+
+  await expect(
+    page.getByRole('button', { name: 'Open on my Shelf' }),
   ).toBeVisible();
 });
 

@@ -50,6 +50,12 @@ test('shared playlist', async ({ page, backend, captureScreen }) => {
   await clickButton(page, 'Play previews');
   await captureScreen('shared-playing');
 
+  await signIn(page, backend);
+  await page.goto(url);
+  await clickButton(page, 'Save to my Shelf');
+  await page.getByText('Open on my Shelf').waitFor();
+  await captureScreen('shared-saved');
+
   await page.goto('/s/unknown');
   await page.getByText('Not available').waitFor();
   await captureScreen('shared-unavailable');

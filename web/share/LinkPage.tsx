@@ -5,27 +5,55 @@ import { showToast } from '../../components/ToastHost';
 import { NEEDS_CONNECTION_MESSAGE } from '../../model/errors';
 import type { PublicPlaylist } from '../../model/playlist';
 import type { RootNavigation } from '../../navigation/routes';
+import { describeOutcome } from '../../screens/Export/exportText';
+import { JobWatchers } from '../../screens/Export/JobWatchers';
 import { BrandHeader } from '../../screens/SharedPlaylist/BrandHeader';
 import { SharedPlaylistPage } from '../../screens/SharedPlaylist/SharedPlaylistPage';
+import { useSaveSharedPlaylist } from '../../screens/SharedPlaylist/useSaveSharedPlaylist';
 
 interface LinkPageProps {
   shareId: string;
   /** Replaces this page with the whole app. Rejects when its script fails to load. */
-  openApp(onReady: (navigation: RootNavigation) => void): Promise<void>;
+  openApp(): Promise<RootNavigation>;
 }
 
 /** The browser's equivalent of SharedPlaylistScreen for a visitor who opens a share link. */
 export function LinkPage({ shareId, openApp }: LinkPageProps): ReactElement {
   const [sheet, setSheet] = useState<ReactElement | null>(null);
+  const savePlaylist = useSaveSharedPlaylist(signIn);
+
+  function openScreen(navigate: (navigation: RootNavigation) => void): void {
+    openApp().then(navigate, showLoadError);
+  }
 
   function openBuild(): void {
-    openApp(navigation =>
+    openScreen(navigation =>
       navigation.navigate('Tabs', { screen: 'Build' }, { pop: true }),
-    ).catch(showLoadError);
+    );
   }
 
   function openListen(): void {
-    openApp(navigation => navigation.navigate('Listen')).catch(showLoadError);
+    openScreen(navigation => navigation.navigate('Listen'));
+  }
+
+  function openPlaylist(playlistId: string): void {
+    openScreen(navigation =>
+      navigation.navigate('PlaylistDetail', { playlistId }),
+    );
+  }
+
+  /** Resolves when the visitor leaves Sign-in. */
+  async function signIn(): Promise<void> {
+    const navigation = await openApp();
+    navigation.navigate('SignIn', { purpose: 'save' });
+    await new Promise<void>(resolve => {
+      const unsubscribe = navigation.addListener('state', () => {
+        if (navigation.getCurrentRoute()?.name !== 'SignIn') {
+          unsubscribe();
+          resolve();
+        }
+      });
+    });
   }
 
   async function openExportSheet(playlist: PublicPlaylist): Promise<void> {
@@ -45,8 +73,13 @@ export function LinkPage({ shareId, openApp }: LinkPageProps): ReactElement {
         shareId={shareId}
         onBuild={openBuild}
         onExport={playlist => openExportSheet(playlist).catch(showLoadError)}
+        onSave={playlist => savePlaylist(playlist).catch(showLoadError)}
+        onOpenSaved={openPlaylist}
       />
       <MiniPlayer onOpen={openListen} />
+      <JobWatchers
+        onJobEnd={(job, { title }) => showToast(describeOutcome(job, title))}
+      />
       {sheet}
     </Screen>
   );

@@ -13,13 +13,13 @@ export function renderLinkPage(services: AppServices): void {
   const scope = createScopeStore(services);
   const shareId = decodeURIComponent(window.location.pathname.split('/')[2]);
 
-  async function openApp(
-    onReady: (navigation: RootNavigation) => void,
-  ): Promise<void> {
+  async function openApp(): Promise<RootNavigation> {
     const { App } = await import('../../App');
     // With the same stores, playback continues.
-    root.render(
-      <App services={services} existingScope={scope} onReady={onReady} />,
+    return new Promise(resolve =>
+      root.render(
+        <App services={services} existingScope={scope} onReady={resolve} />,
+      ),
     );
   }
 

@@ -1,4 +1,14 @@
+import { FAKE_SIGN_IN_CODE } from '../../dev/devSettings';
 import type { createTestServices } from './createTestServices';
+import { advanceTime, enterText, pressButton } from './renderApp';
+
+/** Completes the open Sign-in screen. */
+export async function completeSignIn(email: string) {
+  await enterText('Email', email);
+  await pressButton('Email me a code');
+  await enterText('Six-digit code', FAKE_SIGN_IN_CODE);
+  await advanceTime(1000);
+}
 
 /** Marks the stored session as expired, as if the server had refused its tokens during an earlier launch. */
 export function expireStoredSession(
