@@ -6,12 +6,18 @@ import { drawWeightedSample } from '../math/drawWeightedSample';
 import { groupByKeys } from '../math/groupByKeys';
 import { calculateSum } from '../math/statistics';
 import { drawLikedIds, findReferences, type Reference } from './findReferences';
-import { planArtistCount } from './samplePlan';
+import { getTempoDemands } from './samplePlan';
 import { selectCharts } from './selectCharts';
 import type { SongSource } from './SongSource';
 
-/** The charts are this many times as long as the sample from them, at popularity 0. */
-const CHART_LENGTH_FACTOR = 2;
+/** About every second well-known artist has an energetic song within 2 BPM of a running cadence. */
+const ARTISTS_PER_TRACK = 10;
+const MIN_ARTIST_COUNT = 160;
+const MAX_ARTIST_COUNT = 3000;
+/** The charts are this many times as long as the sample from them, so that playlists differ. */
+const CHART_LENGTH_FACTOR = 4;
+/** The artist sample grows by these factors, for the songs that each filter removes. */
+const OVERSAMPLING = { decades: 5, hideExplicit: 2 };
 
 export interface SimilarArtist {
   /** From 0 to the weight of the strongest reference, which is at most 1. */
@@ -63,6 +69,21 @@ export async function findArtistAffinities(
   };
 }
 
+/** Returns the number of artists whose songs to read. */
+function planArtistCount(request: GenerateRequest): number {
+  const { decades, hideExplicit, popularity } = request.tuning;
+  const trackCount = Math.max(
+    ...getTempoDemands(request).map(demand => demand.trackCount),
+  );
+  // Few songs are at either end of the popularity scale.
+  const factor =
+    3 ** Math.abs(popularity / 100) *
+    (decades.length > 0 ? OVERSAMPLING.decades : 1) *
+    (hideExplicit ? OVERSAMPLING.hideExplicit : 1);
+  const baseCount = Math.max(ARTISTS_PER_TRACK * trackCount, MIN_ARTIST_COUNT);
+  return Math.min(Math.round(factor * baseCount), MAX_ARTIST_COUNT);
+}
+
 /** An artist that is near several references ranks above one that is near a single one. */
 function sumSimilarities(references: Reference[]): Map<string, SimilarArtist> {
   const terms = references.flatMap(reference =>
@@ -107,11 +128,10 @@ async function findChartScores(
   references: Reference[],
 ): Promise<Map<string, number>> {
   const keys = selectCharts(request, references);
-  // The slider halves the length at its popular end, and doubles it at its obscure end.
-  const totalLength =
-    CHART_LENGTH_FACTOR *
-    planArtistCount(request) *
-    2 ** (-request.tuning.popularity / 100);
+  // At the popular end of the slider, the sample is the whole of the charts and misses no hit.
+  const lengthFactor =
+    CHART_LENGTH_FACTOR ** Math.min(1 - request.tuning.popularity / 100, 1);
+  const totalLength = lengthFactor * planArtistCount(request);
   const charts = await source.findCharts(
     keys,
     Math.ceil(totalLength / Math.max(keys.length, 1)),

@@ -9,14 +9,13 @@ import type { Stratum } from './samplePlan';
 import {
   compareIds,
   getBpmBucket,
+  type ArtistQuery,
   type SongSource,
   type SongSummary,
 } from './SongSource';
 
 const MIN_EXPANDED_SAMPLE_SIZE = 16;
 const EXPANSION_FACTOR = 4;
-/** The artists' songs are read only once, so their limit is above the bucket's sample size. */
-const ARTIST_SAMPLE_FACTOR = 2;
 /**
  * A query with this limit counts as reading the whole bucket. It is four times the longest playlist,
  * and bounds the cost of a large bucket whose songs all lie just outside the tolerance.
@@ -27,9 +26,6 @@ export interface CandidatePoolOptions<
   Item extends SongSummary,
 > extends SongFilterOptions {
   source: SongSource<Item>;
-  /** The artists whose songs are read first. */
-  artistIds: string[];
-  /** The samples of the whole catalogue. */
   strata: Stratum[];
 }
 
@@ -75,45 +71,30 @@ export class CandidatePool<Item extends SongSummary = Song> {
     return this.loadBuckets(new Map(entries));
   }
 
-  /** The first read of a bucket takes the songs of `artistIds`, if there are any, in place of the strata. */
-  async loadBuckets(sampleSizeByBucket: Map<number, number>): Promise<void> {
-    const hasArtists = this.options.artistIds.length > 0;
+  /** With `artistQuery`, its songs stand in for the strata until a bucket expands. */
+  async loadBuckets(
+    sampleSizeByBucket: Map<number, number>,
+    artistQuery: ArtistQuery | null = null,
+  ): Promise<void> {
     const unreadBuckets: number[] = [];
-    const sampledBuckets: number[] = [];
+    const incompleteBuckets: number[] = [];
     for (const [bpmBucket, sampleSize] of sampleSizeByBucket) {
       const bucket = this.getBucket(bpmBucket);
-      const isUnread = bucket.sampleSize === 0;
-      if (isUnread) {
+      if (bucket.sampleSize === 0) {
         unreadBuckets.push(bpmBucket);
       }
-      if (isUnread ? !hasArtists : !bucket.hasAllSongs) {
-        sampledBuckets.push(bpmBucket);
+      if (!bucket.hasAllSongs) {
+        incompleteBuckets.push(bpmBucket);
+        bucket.sampleSize = sampleSize;
       }
-      bucket.sampleSize = sampleSize;
     }
     const songLists = await Promise.all([
       this.findPersonalSongs(unreadBuckets),
-      this.findArtistSongs(unreadBuckets),
-      this.sampleCatalog(sampledBuckets),
+      artistQuery
+        ? this.options.source.findArtistSongs(artistQuery)
+        : this.sampleCatalog(incompleteBuckets),
     ]);
     this.addSongs(songLists.flat());
-  }
-
-  private async findArtistSongs(bpmBuckets: number[]): Promise<Item[]> {
-    const { source, artistIds, tuning } = this.options;
-    if (bpmBuckets.length === 0 || artistIds.length === 0) {
-      return [];
-    }
-    const sampleSizes = bpmBuckets.map(
-      bpmBucket => this.getBucket(bpmBucket).sampleSize,
-    );
-    return source.findArtistSongs({
-      bpmBuckets,
-      limit: ARTIST_SAMPLE_FACTOR * Math.max(...sampleSizes),
-      artistIds,
-      genres: tuning.genres,
-      decades: tuning.decades,
-    });
   }
 
   private async findPersonalSongs(bpmBuckets: number[]): Promise<Item[]> {
@@ -131,9 +112,6 @@ export class CandidatePool<Item extends SongSummary = Song> {
   /** Reads each bucket at its `sampleSize`, and records whether it has more songs. */
   private async sampleCatalog(bpmBuckets: number[]): Promise<Item[]> {
     const { source, strata } = this.options;
-    if (bpmBuckets.length === 0) {
-      return [];
-    }
     const buckets = bpmBuckets.map(bpmBucket => ({
       bpmBucket,
       limit: Math.min(

@@ -8,9 +8,9 @@ import { ListenerFit } from './ListenerFit';
 import {
   addShortSongStrata,
   getTempoDemands,
+  planArtistQuery,
   planSampleSizes,
   planStrata,
-  usesWholeCatalog,
 } from './samplePlan';
 import type { SongSource } from './SongSource';
 import { createTempoRule, type TempoRule } from './tempoMatching';
@@ -54,14 +54,16 @@ export async function createGenerationContext(
     source,
     tuning,
     taste,
-    artistIds: usesWholeCatalog(tuning) ? affinities.sampledArtistIds : [],
     strata: getSegments(request) ? addShortSongStrata(strata) : strata,
     excludedWorkKeys: new Set([
       ...excludedSongs.map(song => song.workKey),
       ...blockedWorkKeys,
     ]),
   });
-  await pool.loadBuckets(planSampleSizes(getTempoDemands(request), tempoRule));
+  await pool.loadBuckets(
+    planSampleSizes(getTempoDemands(request), tempoRule),
+    planArtistQuery(request, tempoRule, affinities.sampledArtistIds),
+  );
   const listenerFit = new ListenerFit(request, seedSongs, affinities);
   return {
     request,

@@ -34,11 +34,12 @@ export interface SampleQuery {
 }
 
 /**
- * Asks for the first `limit` songs of each bucket whose main artist is in `artistIds`, ordered by the
- * artist's position and then by id. An empty `genres` or `decades` admits all.
+ * Asks for the songs in `bpmRanges` whose main artist is in `artistIds`: of each bucket the first
+ * `limit`, by the artist's position and then by id. An empty `genres` or `decades` admits all.
  */
 export interface ArtistQuery {
-  bpmBuckets: number[];
+  /** Disjoint. */
+  bpmRanges: { minBpm: number; maxBpm: number }[];
   limit: number;
   artistIds: string[];
   genres: string[];

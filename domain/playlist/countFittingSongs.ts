@@ -36,7 +36,6 @@ export async function countFittingSongs(
     taste,
     // The order of a sample does not change the count, so one end of the popularity scale is enough.
     strata: planStrata({ ...tuning, popularity: -100 }, [], createRandom(0)),
-    artistIds: [],
     excludedWorkKeys: new Set(
       await source.findWorkKeys([
         ...tuning.seedSongIds,

@@ -20,8 +20,10 @@ export function createMemorySongSource(
   graph = EMPTY_GRAPH,
 ): SongSource {
   const songsById = new Map(songs.map(song => [song.id, song]));
-  const songsByBucket = groupByKeys(songs, song =>
-    song.isPlaylistEligible ? [getBpmBucket(song.bpm)] : [],
+  const eligibleSongs = songs.filter(song => song.isPlaylistEligible);
+  const songsByBucket = groupByBucket(eligibleSongs);
+  const songsByArtistId = groupByKeys(eligibleSongs, song =>
+    song.artistIds.slice(0, 1),
   );
 
   function findSongs(songIds: string[]): Song[] {
@@ -48,10 +50,16 @@ export function createMemorySongSource(
           artistIds: chart.artistIds.slice(0, length),
         })),
 
-    findArtistSongs: async query =>
-      query.bpmBuckets.flatMap(bpmBucket =>
-        selectArtistSongs(query, songsByBucket.get(bpmBucket) ?? []),
-      ),
+    findArtistSongs: async query => {
+      const matches = query.artistIds.flatMap(id =>
+        (songsByArtistId.get(id) ?? [])
+          .filter(song => matchesArtistQuery(query, song))
+          .sort(compareIds),
+      );
+      return [...groupByBucket(matches).values()].flatMap(bucketSongs =>
+        bucketSongs.slice(0, query.limit),
+      );
+    },
 
     sampleSongs: async query =>
       query.buckets.flatMap(({ bpmBucket, limit }) =>
@@ -75,22 +83,22 @@ export function createMemorySongSource(
   };
 }
 
-function selectArtistSongs(
-  { artistIds, genres, decades, limit }: ArtistQuery,
-  bucketSongs: Song[],
-): Song[] {
-  const songsByArtistId = groupByKeys(bucketSongs, song =>
-    song.artistIds.slice(0, 1),
+function groupByBucket(songs: Song[]): Map<number, Song[]> {
+  return groupByKeys(songs, song => [getBpmBucket(song.bpm)]);
+}
+
+function matchesArtistQuery(
+  { bpmRanges, genres, decades }: ArtistQuery,
+  song: Song,
+): boolean {
+  return (
+    !song.isPrivate &&
+    bpmRanges.some(
+      ({ minBpm, maxBpm }) => song.bpm >= minBpm && song.bpm <= maxBpm,
+    ) &&
+    matchesGenres(song, genres) &&
+    matchesDecades(song, decades)
   );
-  return artistIds
-    .flatMap(id => (songsByArtistId.get(id) ?? []).sort(compareIds))
-    .filter(
-      song =>
-        !song.isPrivate &&
-        matchesGenres(song, genres) &&
-        matchesDecades(song, decades),
-    )
-    .slice(0, limit);
 }
 
 function isInSample(

@@ -6,9 +6,10 @@ import type { Tuning } from '../../model/tuning';
 import { countValues } from '../math/countValues';
 import { drawInteger, type Random } from '../math/createRandom';
 import { getPopularityBandOrders } from './popularity';
-import type { SampleQuery } from './SongSource';
+import type { ArtistQuery, SampleQuery } from './SongSource';
 import {
   getMatchingBuckets,
+  getMatchingRanges,
   type BpmRange,
   type TempoRule,
 } from './tempoMatching';
@@ -26,12 +27,8 @@ const CANDIDATES_PER_TRACK = 4;
 /** Half-time and double-time songs rank lower, so fewer of them are read. */
 const INDIRECT_SAMPLE_SHARE = 0.25;
 const MAX_SEED_GENRE_COUNT = 4;
-/** About one well-known artist in three has a song within 2 BPM of a running cadence. */
-const ARTISTS_PER_TRACK = 16;
-const MIN_ARTIST_COUNT = 250;
-const MAX_ARTIST_COUNT = 3000;
-/** Most of an artist sample lies outside the selected decades. */
-const DECADE_OVERSAMPLING = 4;
+/** The artists' songs are read only once, so their limit is above a bucket's sample size. */
+const ARTIST_SAMPLE_FACTOR = 2;
 
 /** A part of the catalogue that gets an equal share of every bucket's sample. */
 export type Stratum = Omit<SampleQuery, 'buckets'>;
@@ -41,7 +38,7 @@ export interface TempoDemand extends BpmRange {
   trackCount: number;
 }
 
-export function usesWholeCatalog(tuning: Tuning): boolean {
+function usesWholeCatalog(tuning: Tuning): boolean {
   return !tuning.privateSongsOnly && !tuning.likedSongsOnly;
 }
 
@@ -100,19 +97,26 @@ export function getTempoDemands(target: TempoTarget): TempoDemand[] {
   ];
 }
 
-/** Returns the number of artists whose songs to read. */
-export function planArtistCount(request: GenerateRequest): number {
-  const { decades, popularity } = request.tuning;
-  const trackCount = Math.max(
-    ...getTempoDemands(request).map(demand => demand.trackCount),
-  );
-  // A less known artist has fewer songs.
-  const obscurityFactor = 4 ** Math.max(-popularity / 100, 0);
-  const artistCount =
-    Math.max(ARTISTS_PER_TRACK * trackCount, MIN_ARTIST_COUNT) *
-    obscurityFactor *
-    (decades.length > 0 ? DECADE_OVERSAMPLING : 1);
-  return Math.min(Math.round(artistCount), MAX_ARTIST_COUNT);
+/** Returns null when the playlist cannot start from the songs of `artistIds`. */
+export function planArtistQuery(
+  request: GenerateRequest,
+  rule: TempoRule,
+  artistIds: string[],
+): ArtistQuery | null {
+  const { tuning } = request;
+  if (artistIds.length === 0 || !usesWholeCatalog(tuning)) {
+    return null;
+  }
+  const demands = getTempoDemands(request);
+  return {
+    bpmRanges: getMatchingRanges(demands, rule),
+    limit:
+      ARTIST_SAMPLE_FACTOR *
+      Math.max(...planSampleSizes(demands, rule).values()),
+    artistIds,
+    genres: tuning.genres,
+    decades: tuning.decades,
+  };
 }
 
 /** Returns the number of songs to read from each bucket. */

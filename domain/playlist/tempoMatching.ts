@@ -49,6 +49,30 @@ export function findMatchedBpm(
   return null;
 }
 
+/** Returns the tempos of the songs that match one of `ranges`, as disjoint ranges. */
+export function getMatchingRanges(
+  ranges: BpmRange[],
+  { toleranceBpm, factors }: TempoRule,
+): BpmRange[] {
+  const songRanges = ranges.flatMap(({ minBpm, maxBpm }) =>
+    factors.map(factor => ({
+      minBpm: (minBpm - toleranceBpm) / factor,
+      maxBpm: (maxBpm + toleranceBpm) / factor,
+    })),
+  );
+  songRanges.sort((first, second) => first.minBpm - second.minBpm);
+  const mergedRanges: BpmRange[] = [];
+  for (const range of songRanges) {
+    const previous = mergedRanges.at(-1);
+    if (previous && range.minBpm <= previous.maxBpm) {
+      previous.maxBpm = Math.max(previous.maxBpm, range.maxBpm);
+    } else {
+      mergedRanges.push(range);
+    }
+  }
+  return mergedRanges;
+}
+
 /** Returns every bucket that can hold a song that matches `range`. */
 export function getMatchingBuckets(
   { minBpm, maxBpm }: BpmRange,

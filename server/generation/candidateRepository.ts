@@ -75,18 +75,11 @@ function createSampleRows(query: SampleQuery): RawBuilder<unknown> {
   `;
 }
 
-/** Reads one index range for each artist and each run of consecutive buckets. */
+/** Reads one index range for each artist and tempo range. */
 export function findArtistSongs(
   database: Database,
-  { bpmBuckets, limit, artistIds, genres, decades }: ArtistQuery,
+  { bpmRanges, limit, artistIds, genres, decades }: ArtistQuery,
 ): Promise<Song[]> {
-  const sortedBuckets = bpmBuckets.toSorted((first, second) => first - second);
-  const firstBuckets = sortedBuckets.filter(
-    bucket => !bpmBuckets.includes(bucket - 1),
-  );
-  const lastBuckets = sortedBuckets.filter(
-    bucket => !bpmBuckets.includes(bucket + 1),
-  );
   const conditions = [IS_SHARED_CANDIDATE];
   if (genres.length > 0) {
     conditions.push(sql`genres && ${genres}`);
@@ -94,21 +87,26 @@ export function findArtistSongs(
   if (decades.length > 0) {
     conditions.push(sql`year / 10 * 10 = ANY(${decades})`);
   }
-  // OFFSET 0 keeps the planner from joining in another order, which would read whole buckets.
+  // The inner ORDER BY makes the planner scan the artist index, and not whole tempo ranges.
+  // Double time is usually faster than every song, and its range is then skipped.
   return selectFields(
     database,
     SONG_FIELDS,
     sql`
       SELECT * FROM (
         SELECT song.*, row_number() OVER (PARTITION BY bpm_bucket ORDER BY artist.ordinality, song.id)
-        FROM unnest(${artistIds}::text[]) WITH ORDINALITY AS artist (id)
-        CROSS JOIN unnest(${firstBuckets}::real[], ${lastBuckets}::real[]) AS run (first_bucket, last_bucket)
+        FROM unnest(
+          ${bpmRanges.map(range => range.minBpm)}::real[],
+          ${bpmRanges.map(range => range.maxBpm)}::real[]
+        ) AS bpm_range (min_bpm, max_bpm)
+        CROSS JOIN unnest(${artistIds}::text[]) WITH ORDINALITY AS artist (id)
         CROSS JOIN LATERAL (
           SELECT * FROM songs
-          WHERE artist_ids[1] COLLATE "C" = artist.id AND bpm >= first_bucket AND bpm < last_bucket + 1
+          WHERE artist_ids[1] COLLATE "C" = artist.id AND bpm BETWEEN min_bpm AND max_bpm
             AND ${sql.join(conditions, sql` AND `)}
-          OFFSET 0
+          ORDER BY bpm
         ) AS song
+        WHERE floor(min_bpm) <= (SELECT max(bpm_bucket) FROM songs WHERE ${IS_SHARED_CANDIDATE})
       ) AS numbered_song
       WHERE row_number <= ${limit}
     `,
