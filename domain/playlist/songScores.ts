@@ -1,5 +1,6 @@
 /** Scores from 0 to 1 that depend on songs alone, not on a slot. */
 import type { Song } from '../../model/song';
+import { isSeasonalTitle } from '../song/playlistEligibility';
 import { interpolateScore } from './interpolateScore';
 
 const NEUTRAL_SCORE = 0.5;
@@ -11,13 +12,10 @@ const SIMILARITY_SHARES = { genre: 0.4, era: 0.2, features: 0.4 };
 /** Just below the score of a song without features. */
 const MAX_BALLAD_SCORE = 0.45;
 
-const SEASONAL_TITLE =
-  /\b(?:christmas|xmas|santa\b|jingle|sleigh|rudolph|reindeer|snowman|mistletoe|let it snow|winter wonderland|(?:silent|holy) night|deck the hall|drummer boy|noël|navidad|weihnacht|halloween|happy birthday)/i;
 const IMITATION_TITLE =
   /\b(?:karaoke|backing track|originally performed|in the style of|parody|ringtone)\b/i;
 const FRAGMENT_TITLE =
   /\b(?:medley|interlude|skit|intro|outro|reprise|overture|snippet|background score)\b/i;
-const NOVELTY_TITLES = [SEASONAL_TITLE, IMITATION_TITLE, FRAGMENT_TITLE];
 const ALTERNATE_VERSION_TITLE =
   /(?:[([]|\s-\s).*\b(?:live|ao vivo|en vivo|remix|acoustic|demo|instrumental|sped up|slowed)\b/i;
 
@@ -26,7 +24,11 @@ export function isBallad(song: Song): boolean {
 }
 
 export function isNovelty({ title }: Song): boolean {
-  return NOVELTY_TITLES.some(pattern => pattern.test(title));
+  return (
+    isSeasonalTitle(title) ||
+    IMITATION_TITLE.test(title) ||
+    FRAGMENT_TITLE.test(title)
+  );
 }
 
 export function isAlternateVersion({ title }: Song): boolean {
