@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { beatDivisionSchema, beatsSchema } from './beats';
 import { songSchema } from './song';
 
 export const MAX_AUDIO_FILE_BYTES = 50 * 1024 * 1024;
@@ -45,12 +46,16 @@ export const NO_STEADY_BEAT_MESSAGE = 'No steady beat found';
 /** The confidence from which a measured tempo counts as verified. */
 export const MIN_VERIFIED_CONFIDENCE = 0.5;
 
-export const tempoAnalysisSchema = z.object({
-  /** Unrounded. */
-  bpm: z.number().positive(),
+export const tempoAnalysisSchema = beatsSchema.extend({
   /** Half or double `bpm`, whichever is more likely. */
   alternateBpm: z.number().positive(),
+  /** Whether `alternateBpm` is likely enough that the user should hear both. */
+  isOctaveUncertain: z.boolean(),
   confidence: z.number().min(0).max(1),
+  verified: z.boolean(),
+  /** The fraction of the recording whose local tempo is within 4 % of `bpm`. */
+  steadiness: z.number().min(0).max(1),
+  subdivision: beatDivisionSchema,
   /** The offset of the first beat, less than one beat period. */
   firstBeatS: z.number().nonnegative(),
   durationS: z.number().positive(),
@@ -61,5 +66,7 @@ export const identificationSchema = z.object({
   song: songSchema.nullable(),
   /** The song's tempo, or the clip's when `song` is null. Null when the clip has no steady beat. */
   bpm: z.number().positive().nullable(),
+  /** Half or double the clip's tempo, when the song is unknown and the octave is in doubt. */
+  alternateBpm: z.number().positive().optional(),
 });
 export type Identification = z.infer<typeof identificationSchema>;

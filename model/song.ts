@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { beatDivisionSchema } from './beats';
 
 export const MAX_SONG_TEXT_LENGTH = 500;
 
@@ -48,6 +49,8 @@ export const songSchema = songMediaSchema.extend({
   year: z.int().nullable(),
   /** The metre: 4 for common time, and 3 for triple metre. */
   beatsPerBar: z.int().nullable(),
+  /** Null unless it was measured from audio at this `bpm`. */
+  beatDivision: beatDivisionSchema.nullable(),
   /** True when a source or the title says so. */
   explicit: z.boolean(),
   /** False when no source rates the song, so that `explicit: false` does not mean clean. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { songSchema } from './song';
+import { MAX_SONG_TEXT_LENGTH, songSchema } from './song';
 
 export const UPLOAD_QUOTA_BYTES = 1024 * 1024 * 1024;
 export const MAX_UPLOAD_COUNT = 200;
@@ -18,6 +18,8 @@ export const uploadBpmSchema = z
 /** A track that a user keeps as a private song. Its id is `song.id`. */
 export const uploadSchema = z.object({
   song: songSchema,
+  /** The tempo before any correction. Null for audio without a steady beat. */
+  measuredBpm: z.number().positive().nullable(),
   sizeBytes: z.int().nonnegative(),
   createdAt: z.iso.datetime(),
 });
@@ -39,4 +41,17 @@ export const createUploadQuerySchema = z.object({
 
 export const uploadParamsSchema = z.object({ songId: z.uuid() });
 
-export const updateUploadRequestSchema = z.object({ bpm: uploadBpmSchema });
+const songTextSchema = z
+  .string()
+  .trim()
+  .max(MAX_SONG_TEXT_LENGTH, `Use at most ${MAX_SONG_TEXT_LENGTH} characters.`);
+
+/** An omitted field keeps its value. */
+export const uploadCorrectionSchema = z
+  .object({
+    title: songTextSchema.min(1, 'Give the song a title.'),
+    artist: songTextSchema,
+    bpm: uploadBpmSchema,
+  })
+  .partial();
+export type UploadCorrection = z.infer<typeof uploadCorrectionSchema>;

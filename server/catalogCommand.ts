@@ -1,5 +1,6 @@
 import { program } from 'commander';
 import { createIngestCommand } from './audio/ingest/ingestCommand';
+import { createReanalyzeCommand } from './audio/reanalysis/reanalyzeCommand';
 import {
   createAllowCommand,
   createCorrectCommand,
@@ -21,6 +22,7 @@ program
   .addCommand(createCorrectCommand())
   .addCommand(createRemoveCommand())
   .addCommand(createAllowCommand())
+  .addCommand(createReanalyzeCommand())
   .parseAsync()
   .catch((error: Error) => {
     console.error(error.message);

@@ -57,6 +57,8 @@ export interface AudioScheduler {
   getCurrentTimeS(): number;
   /** Downloads and decodes `url`. Rejects with `network_unavailable` when its host is unreachable. */
   loadClip(url: string, signal: AbortSignal): Promise<AudioClip>;
+  /** Decodes the content of an audio file. `bytes` is unusable afterwards. */
+  decodeClip(bytes: ArrayBuffer): Promise<AudioClip>;
   scheduleTone(tone: Tone): Cancel;
   /** Unlike a JavaScript timer, this fires while the phone is locked. */
   scheduleCallback(timeS: number, callback: () => void): Cancel;

@@ -69,7 +69,13 @@ export function createScopedStores(
   );
   return {
     ...syncedStores,
-    ...createBpmStores(services, { player, queryClient, session }),
+    ...createBpmStores(services, {
+      ...syncedStores,
+      draft,
+      player,
+      queryClient,
+      session,
+    }),
     activityImport: createActivityImportStore(services.filePicker, {
       ...syncedStores,
       build,

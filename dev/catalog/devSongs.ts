@@ -63,6 +63,7 @@ function createDevSong(bpm: number, index: number): DevSong {
     durationS: Math.round(drawNumber(random, 195, 255)),
     year: FIRST_YEAR + bandIndex + Math.floor(index / DEV_BANDS.length),
     beatsPerBar: TRIPLE_METRE_BPMS.includes(bpm) ? 3 : 4,
+    beatDivision: 2,
     explicit: (index + 1) % EXPLICIT_SONG_INTERVAL === 0,
     isRated: true,
     energy: drawNumber(random, 0.55, 0.95),

@@ -28,7 +28,7 @@ export function createFakeUploadApi(backend: FakeBackend): UploadApi {
       };
     },
     createUpload: () => rejectRequest(backend),
-    correctBpm: () => rejectRequest(backend),
+    correctUpload: () => rejectRequest(backend),
     deleteUpload: () => rejectRequest(backend),
   };
 }

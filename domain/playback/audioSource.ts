@@ -1,7 +1,7 @@
 import type { SongMedia } from '../../model/song';
 
 /** A recording is decoded whole, and ten minutes take about 210 MB. */
-const MAX_FULL_AUDIO_DURATION_S = 600;
+export const MAX_FULL_AUDIO_DURATION_S = 600;
 
 /** The fields that a Song and a Track share. */
 export interface PlayableMedia extends Partial<SongMedia> {

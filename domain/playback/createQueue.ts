@@ -80,7 +80,7 @@ export function getItemBpm({
 }
 
 /** A playlist that was stored without a complete target follows its tracks. */
-function findTargetBpm(
+export function findTargetBpm(
   playlist: PublicPlaylist,
   track: Track | null,
   timeS: number,

@@ -26,6 +26,8 @@ export interface ToneSettings {
   cues: { swing: SwingSample; pauseS: number } | null;
 }
 
+type GridTiming = Pick<BeatGrid, 'beatTimesS' | 'bpm' | 'endS'>;
+
 /** Includes `startS` and excludes `endS`. */
 interface TimeRange {
   startS: number;
@@ -49,7 +51,7 @@ export function listTones(
     .filter(({ timeS }) => timeS >= range.startS && timeS < range.endS);
 }
 
-function listClicks(grid: BeatGrid, range: TimeRange): Tone[] {
+export function listClicks(grid: GridTiming, range: TimeRange): Tone[] {
   return listBeatTimesS(grid, 1, range).map(timeS => ({
     ...TONE_SOUNDS.click,
     timeS,
@@ -79,7 +81,7 @@ function listCues(
 
 /** Returns the beats in `range` whose index is a multiple of `stride`. */
 function listBeatTimesS(
-  grid: BeatGrid,
+  grid: GridTiming,
   stride: number,
   range: TimeRange,
 ): number[] {

@@ -7,6 +7,7 @@ import {
 import { PRIVATE_TRACK_TITLE } from '../../model/share';
 import type { Song, SongMedia } from '../../model/song';
 import type { Track } from '../../model/track';
+import { applySongCorrections } from '../tempo/applySongCorrections';
 
 export type SongsById = ReadonlyMap<string, Song>;
 
@@ -23,10 +24,8 @@ export function resolveOwnPlaylist(
   playlist: Playlist,
   songs: SongsById,
 ): Playlist {
-  return {
-    ...playlist,
-    tracks: playlist.tracks.map(track => resolveTrack(track, songs)),
-  };
+  const tracks = playlist.tracks.map(track => resolveTrack(track, songs));
+  return applySongCorrections({ ...playlist, tracks }, songs);
 }
 
 /**

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { AUDIO_TOO_LARGE_MESSAGE, MAX_AUDIO_FILE_BYTES } from '../../model/bpm';
 import { createSong } from '../../test/factories/song';
 import { createPendingTransfers } from '../../test/fakes/createPendingTransfers';
+import { DECODED_CLIP_URL } from '../../test/fakes/FakeAudioPlayer';
 import { FakePickedFile } from '../../test/fakes/FakePickedFile';
 import { createTestServices } from '../../test/phone/createTestServices';
 import {
@@ -16,7 +17,14 @@ import {
 } from '../../test/phone/renderApp';
 
 const SONG = createSong({ title: 'Overpass', bpm: 150 });
-const ANALYSIS = { bpm: 86.2, confidence: 0.9, durationS: 200 };
+const ANALYSIS = {
+  bpm: 86.2,
+  alternateBpm: 172.4,
+  verified: true,
+  steadiness: 1,
+  beatTimesS: [0],
+  durationS: 200,
+};
 
 async function openTool(
   name,
@@ -107,6 +115,12 @@ describe('Listen', () => {
     await identifyClip({ song: null, bpm: 97.6 });
 
     expect(screen.getByLabelText('98 BPM')).toBeOnTheScreen();
+  });
+
+  it('says when the octave of an unknown song is in doubt', async () => {
+    await identifyClip({ song: null, bpm: 170, alternateBpm: 85 });
+
+    expect(screen.getByText('This could be 85 or 170 BPM')).toBeOnTheScreen();
   });
 
   it('says when it heard no beat', async () => {
@@ -205,6 +219,36 @@ describe('Upload', () => {
     await pressButton('Keep in My uploads');
 
     expect(requests[1].bpm).toBe(172.4);
+  });
+
+  describe('with the octave in doubt', () => {
+    let audioPlayer;
+
+    beforeEach(async () => {
+      const services = await openTool('Upload');
+      audioPlayer = services.audioPlayer;
+      services.api.bpm.analyzeTrack = async () => ({
+        ...ANALYSIS,
+        isOctaveUncertain: true,
+      });
+      services.filePicker.pickFiles.mockResolvedValue([new FakePickedFile()]);
+      await pressButton('Choose a file');
+      await pressButton('Hear 172');
+      await act(() => audioPlayer.advanceClock(1));
+    });
+
+    it('plays the file with a click at the other tempo', () => {
+      const [first, second] = audioPlayer.tones;
+
+      expect(audioPlayer.getAudibleUrls()).toEqual([DECODED_CLIP_URL]);
+      expect(second.timeS - first.timeS).toBeCloseTo(60 / 172.4);
+    });
+
+    it('stops the file when the user leaves the tab', async () => {
+      await pressByRole('tab', 'Shelf');
+
+      expect(audioPlayer.getAudibleUrls()).toEqual([]);
+    });
   });
 
   it('does not retry when the connection returns', async () => {

@@ -5,8 +5,14 @@ import { useLayoutSize } from '../../theme/useLayoutSize';
 import { Dial, DialFace, DialLabel, DialNumeral } from './Dial';
 import { ActivityRings } from './DialRings';
 
+interface TempoDialProps {
+  bpm: number;
+  /** Shows only the number in any window. */
+  isCompact: boolean;
+}
+
 /** A measured tempo. A short window gets only the number, so that half and double time stay in view. */
-export function TempoDial({ bpm }: { bpm: number }): ReactElement {
+export function TempoDial({ bpm, isCompact }: TempoDialProps): ReactElement {
   const { isShort } = useLayoutSize();
   const roundedBpm = Math.round(bpm);
   const statusProps = {
@@ -14,7 +20,7 @@ export function TempoDial({ bpm }: { bpm: number }): ReactElement {
     role: 'status',
     'aria-label': `${roundedBpm} BPM`,
   } as const;
-  if (isShort) {
+  if (isShort || isCompact) {
     return (
       <Centered>
         <Row {...statusProps} $gap="xs" $align="baseline">

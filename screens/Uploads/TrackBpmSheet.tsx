@@ -1,43 +1,26 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { ErrorNotice } from '../../components/ErrorNotice';
-import { NumberField } from '../../components/NumberField';
 import { Sheet } from '../../components/Sheet';
-import { TextButton } from '../../components/TextButton';
 import { parseDecimal } from '../../domain/format/numbers';
 import { uploadBpmSchema } from '../../model/upload';
-import { Row } from '../../theme/layout';
 import { Body } from '../../theme/text';
+import { BpmField } from './BpmField';
 
 interface TrackBpmSheetProps {
   trackName: string;
-  initialBpm?: number;
-  isSaving?: boolean;
-  saveError?: unknown;
   onSave(bpm: number): void;
   onClose(): void;
 }
 
-/** Edits a draft of a track's tempo. */
+/** Asks for the tempo of a track that has no steady beat. */
 export function TrackBpmSheet({
   trackName,
-  initialBpm,
-  isSaving,
-  saveError,
   onSave,
   onClose,
 }: TrackBpmSheetProps): ReactElement {
-  const initialText = initialBpm === undefined ? '' : formatBpm(initialBpm);
-  const [text, setText] = useState(initialText);
+  const [text, setText] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const typedBpm = parseDecimal(text);
-  const result = uploadBpmSchema.safeParse(typedBpm);
-
-  function multiplyBpm(factor: number): void {
-    if (typedBpm !== null) {
-      setText(formatBpm(typedBpm * factor));
-    }
-  }
+  const result = uploadBpmSchema.safeParse(parseDecimal(text));
 
   function submitBpm(): void {
     setHasSubmitted(true);
@@ -49,47 +32,20 @@ export function TrackBpmSheet({
   return (
     <Sheet
       title="Song tempo"
-      hasUnsavedInput={text !== initialText}
+      hasUnsavedInput={text !== ''}
       onClose={onClose}
-      footer={
-        <Button
-          variant="primary"
-          label="Save"
-          isLoading={isSaving}
-          onPress={submitBpm}
-        />
-      }
+      footer={<Button variant="primary" label="Save" onPress={submitBpm} />}
     >
       <Body $color="textSecondary" numberOfLines={2}>
         {trackName}
       </Body>
-      <NumberField
-        label="Beats per minute"
-        autoFocus={initialBpm === undefined}
+      <BpmField
+        autoFocus
         value={text}
         error={hasSubmitted ? result.error?.issues[0].message : null}
         onChangeText={setText}
         onSubmitEditing={submitBpm}
-        trailing={
-          <Row $gap="lg">
-            <TextButton
-              label="Half"
-              disabled={typedBpm === null}
-              onPress={() => multiplyBpm(0.5)}
-            />
-            <TextButton
-              label="Double"
-              disabled={typedBpm === null}
-              onPress={() => multiplyBpm(2)}
-            />
-          </Row>
-        }
       />
-      <ErrorNotice error={saveError} />
     </Sheet>
   );
-}
-
-function formatBpm(bpm: number): string {
-  return String(Number(bpm.toFixed(1)));
 }

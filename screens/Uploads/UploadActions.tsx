@@ -6,21 +6,20 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/ToastHost';
 import { getErrorMessage } from '../../model/errors';
-import type { Song } from '../../model/song';
-import { useCorrectBpm, useDeleteUpload } from '../../stores/bpm/uploadQueries';
+import type { Upload } from '../../model/upload';
+import { useDeleteUpload } from '../../stores/bpm/uploadQueries';
 import { SeedChip } from '../Bpm/SeedChip';
 import { AddToPlaylistButton } from '../PlaylistDetail/AddToPlaylistButton';
-import { TrackBpmSheet } from './TrackBpmSheet';
+import { EditUploadSheet } from './EditUploadSheet';
 
 /** The content of an expanded upload. */
-export function UploadActions({ song }: { song: Song }): ReactElement {
-  const correction = useCorrectBpm(song.id);
+export function UploadActions({ upload }: { upload: Upload }): ReactElement {
+  const { song } = upload;
   const deletion = useDeleteUpload();
-  const [openSheet, setOpenSheet] = useState<'bpm' | 'delete' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'edit' | 'delete' | null>(null);
 
   function closeSheet(): void {
     setOpenSheet(null);
-    correction.reset();
   }
 
   async function deleteSong(): Promise<void> {
@@ -28,7 +27,7 @@ export function UploadActions({ song }: { song: Song }): ReactElement {
       await deletion.mutateAsync(song.id);
       showToast(`Deleted “${song.title}”`);
     } catch (error) {
-      showToast(`Not deleted. ${getErrorMessage(error)}`);
+      showToast(getErrorMessage(error));
     }
   }
 
@@ -40,7 +39,7 @@ export function UploadActions({ song }: { song: Song }): ReactElement {
       <ButtonRow>
         <SeedChip songId={song.id} />
         <EditButtons>
-          <Button grow label="Edit BPM" onPress={() => setOpenSheet('bpm')} />
+          <Button grow label="Edit song" onPress={() => setOpenSheet('edit')} />
           <IconButton
             variant="danger"
             icon="trash-can-outline"
@@ -51,15 +50,8 @@ export function UploadActions({ song }: { song: Song }): ReactElement {
         </EditButtons>
         <AddToPlaylistButton song={song} />
       </ButtonRow>
-      {openSheet === 'bpm' && (
-        <TrackBpmSheet
-          trackName={song.title}
-          initialBpm={song.bpm}
-          isSaving={correction.isPending}
-          saveError={correction.error}
-          onSave={bpm => correction.mutate(bpm, { onSuccess: closeSheet })}
-          onClose={closeSheet}
-        />
+      {openSheet === 'edit' && (
+        <EditUploadSheet upload={upload} onClose={closeSheet} />
       )}
       {openSheet === 'delete' && (
         <ConfirmSheet

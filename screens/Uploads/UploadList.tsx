@@ -57,14 +57,14 @@ export function UploadList({ children }: PropsWithChildren): ReactElement {
           {notices}
         </Header>
       }
-      renderItem={({ item: { song } }) => (
+      renderItem={({ item: upload }) => (
         <Gutter>
           <ExpandableSongRow
-            song={song}
+            song={upload.song}
             expandedSongId={expandedSongId}
             onExpand={setExpandedSongId}
           >
-            <UploadActions song={song} />
+            <UploadActions upload={upload} />
           </ExpandableSongRow>
         </Gutter>
       )}

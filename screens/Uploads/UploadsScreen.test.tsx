@@ -14,7 +14,10 @@ import {
 
 const UPLOAD_LIST = {
   uploads: [
-    { song: createSong({ title: 'Towpath', bpm: 86, isPrivate: true }) },
+    {
+      song: createSong({ title: 'Towpath', bpm: 86, isPrivate: true }),
+      measuredBpm: 120.04,
+    },
   ],
   usedBytes: 12 * 1024 ** 2,
   quotaBytes: 1024 ** 3,
@@ -30,9 +33,13 @@ beforeEach(async () => {
   await pressButton(/My uploads/);
 });
 
-async function saveBpm(text) {
+async function openEditSheet() {
   await pressButton(/^Towpath,/);
-  await pressButton('Edit BPM');
+  await pressButton('Edit song');
+}
+
+async function saveBpm(text) {
+  await openEditSheet();
   await enterText('Beats per minute', text);
   await pressButton('Save');
 }
@@ -70,15 +77,42 @@ it('keeps the typed tempo when saving fails', async () => {
   expect(screen.getByLabelText('Beats per minute')).toHaveDisplayValue('171,5');
 });
 
+it('sends only the title when the tempo is unchanged', async () => {
+  const correctUpload = jest.spyOn(services.api.uploads, 'correctUpload');
+  await openEditSheet();
+
+  await enterText('Title', 'Canal');
+  await pressButton('Save');
+
+  expect(correctUpload.mock.calls[0][1]).toEqual({ title: 'Canal' });
+});
+
+it('offers the measured tempo after an unrelated one was typed', async () => {
+  await openEditSheet();
+
+  await pressButton('Use the measured tempo');
+
+  expect(screen.getByLabelText('Beats per minute')).toHaveDisplayValue('120');
+});
+
 it('reports a failed deletion', async () => {
   await setOnline(services, false);
   await pressButton(/^Towpath,/);
 
   await deleteExpandedUpload();
 
-  expect(
-    await screen.findByText('Not deleted. Needs connection'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+});
+
+it('reports an upload that was already deleted as deleted', async () => {
+  jest
+    .spyOn(services.api.uploads, 'deleteUpload')
+    .mockRejectedValue(new ApiError('not_found', 'Not available'));
+  await pressButton(/^Towpath,/);
+
+  await deleteExpandedUpload();
+
+  expect(await screen.findByText('Deleted “Towpath”')).toBeOnTheScreen();
 });
 
 it('turns off "My music only" when the last upload is deleted', async () => {

@@ -4,3 +4,8 @@ import type { AudioWorkerPool } from './AudioWorkerPool';
 export interface AudioContext extends ServerContext {
   workerPool: AudioWorkerPool;
 }
+
+export type AudioCommandContext = Pick<
+  AudioContext,
+  'database' | 'mediaStore' | 'workerPool'
+>;

@@ -1,4 +1,5 @@
 import type { Generated } from 'kysely';
+import type { TempoMeasurement } from './songs/TempoMeasurement';
 
 /** The file that an ingested or uploaded song was made from. */
 interface AudioFilesTable {
@@ -24,6 +25,7 @@ export interface AudioTables {
   audioFiles: AudioFilesTable;
   /** Deleted uploads, whose titles stay private in the playlists that still have them. */
   uploadTombstones: { songId: string; ownerId: string };
+  tempoMeasurements: TempoMeasurement & { songId: string };
   fingerprints: FingerprintsTable;
   landmarks: { hash: number; frame: number; fingerprintId: number };
 }

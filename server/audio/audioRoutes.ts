@@ -1,4 +1,6 @@
 import multipart from '@fastify/multipart';
+import { z } from 'zod';
+import { songBeatsSchema } from '../../model/beats';
 import { identificationSchema, tempoAnalysisSchema } from '../../model/bpm';
 import { getOptionalUserId } from '../auth/authentication';
 import { registerMediaRoutes } from '../media/mediaRoutes';
@@ -12,6 +14,7 @@ import {
   receiveFile,
 } from './receiveFile';
 import { registerTransferLimit } from './registerTransferLimit';
+import { findSongBeats } from './songs/tempoRepository';
 import { registerUploadRoutes } from './uploads/uploadRoutes';
 
 export async function registerAudioRoutes(
@@ -68,5 +71,24 @@ function registerBpmRoutes(server: Server, context: AudioContext): void {
       const file = await receiveFile(request, reply, workerPool);
       return identifyClip(context, userId, file);
     },
+  );
+
+  server.get(
+    '/songs/:songId/beats',
+    {
+      schema: {
+        summary:
+          "Get the measured beats of a song's full recording and preview",
+        params: z.object({ songId: z.uuid() }),
+        response: { 200: songBeatsSchema },
+      },
+      config: { rateLimit: { max: 1200, timeWindow: '1 minute' } },
+    },
+    async request =>
+      findSongBeats(
+        context.database,
+        request.params.songId,
+        await getOptionalUserId(context, request),
+      ),
   );
 }

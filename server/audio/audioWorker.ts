@@ -25,7 +25,7 @@ import { runSimdFft } from './signal/runSimdFft';
 const MAX_CLIP_DURATION_S = CLIP_DURATION_S + 2;
 
 interface ClipAnalysis {
-  bpm: number | null;
+  tempo: TempoAnalysis | null;
   fingerprint: Fingerprint;
 }
 
@@ -83,7 +83,7 @@ async function analyzeClip(filePath: string): Promise<ClipAnalysis> {
     MAX_CLIP_DURATION_S,
   );
   return {
-    bpm: estimateTempo(samples, runSimdFft)?.bpm ?? null,
+    tempo: estimateTempo(samples, runSimdFft),
     fingerprint: createFingerprint(findSpectralPeaks(samples), CLIP_DENSITY),
   };
 }

@@ -11,14 +11,21 @@ export async function identifyClip(
   userId: string | null,
   { filePath, cancelSignal }: ReceivedFile,
 ): Promise<Identification> {
-  const clip = await workerPool.runJob(
+  const { fingerprint, tempo } = await workerPool.runJob(
     { name: 'analyzeClip', input: filePath },
     cancelSignal,
   );
-  const matches = await rankMatches(database, clip.fingerprint, userId);
+  const matches = await rankMatches(database, fingerprint, userId);
   const songIds = matches
     .filter(match => match.score >= MIN_MATCH_SCORE)
     .map(match => match.songId);
   const [song] = await findSongsByIds(database, songIds, userId);
-  return song ? { song, bpm: song.bpm } : { song: null, bpm: clip.bpm };
+  if (song) {
+    return { song, bpm: song.bpm };
+  }
+  return {
+    song: null,
+    bpm: tempo?.bpm ?? null,
+    alternateBpm: tempo?.isOctaveUncertain ? tempo.alternateBpm : undefined,
+  };
 }

@@ -48,12 +48,14 @@ export function createSongRow(input: SongInput): CreditedSongRow {
   const explicit = input.explicit || hasExplicitTitle(title);
   const identity = deriveSongIdentity(input);
   const { artistIds, identityKey, filmTitle } = identity;
-  const isExcluded = hasExcludedContent({
-    title,
-    artist,
-    labels: allLabels,
-    speechiness,
-  });
+  const isExcluded =
+    ownerId === null &&
+    hasExcludedContent({
+      title,
+      artist,
+      labels: allLabels,
+      speechiness,
+    });
   const row: SongsTable = {
     id: input.id ?? randomUUID(),
     ownerId,
@@ -76,6 +78,7 @@ export function createSongRow(input: SongInput): CreditedSongRow {
     popularity: input.popularity ?? null,
     durationS,
     year: input.year ?? null,
+    beatDivision: input.beatDivision ?? null,
     beatsPerBar: input.beatsPerBar ?? null,
     explicit,
     isRated: explicit || (input.isRated ?? false),

@@ -2,6 +2,7 @@ import { normalizeText } from '../../domain/song/normalizeText';
 import { isPlaylistEligible } from '../../domain/song/playlistEligibility';
 import { mergeSongLabels } from '../../domain/song/songLabels';
 import type { SongSource, SongsTable } from './CatalogTables';
+import { mergeAudioFields } from './mergeAudioFields';
 
 /** From the least to the most reliable. */
 const SOURCE_ORDER: SongSource[] = ['seed', 'dump', 'import', 'ingest'];
@@ -14,15 +15,13 @@ export function mergeSongRows(
   const [preferred, other] = isLessReliable(incoming, stored)
     ? [stored, incoming]
     : [incoming, stored];
-  const tempoRow = [incoming, stored].find(row => row.verified) ?? preferred;
   return applyCorrections({
     ...preferred,
+    ...mergeAudioFields(stored, incoming, preferred),
     id: stored.id,
     workKey: stored.workKey,
     corrections: stored.corrections,
     title: selectPlainerTitle(preferred.title, other.title),
-    bpm: tempoRow.bpm,
-    verified: tempoRow.verified,
     artistIds: mergeLists(stored.artistIds, incoming.artistIds),
     genres: stored.genres.length > 0 ? stored.genres : incoming.genres,
     labels: mergeSongLabels(stored.labels, incoming.labels),
@@ -32,7 +31,6 @@ export function mergeSongRows(
     isRated: stored.isRated || incoming.isRated,
     year: getEarlierYear(stored.year, incoming.year),
     beatsPerBar: preferred.beatsPerBar ?? other.beatsPerBar,
-    durationS: preferred.durationS ?? other.durationS,
     hasExcludedContent:
       stored.hasExcludedContent || incoming.hasExcludedContent,
     recordingId: preferred.recordingId ?? other.recordingId,
@@ -42,10 +40,7 @@ export function mergeSongRows(
     valence: preferred.valence ?? other.valence,
     acousticness: preferred.acousticness ?? other.acousticness,
     previewUrl: preferred.previewUrl ?? other.previewUrl,
-    audioUrl: preferred.audioUrl ?? other.audioUrl,
     artUrl: preferred.artUrl ?? other.artUrl,
-    firstBeatS: preferred.firstBeatS ?? other.firstBeatS,
-    previewFirstBeatS: preferred.previewFirstBeatS ?? other.previewFirstBeatS,
   });
 }
 

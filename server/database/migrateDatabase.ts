@@ -11,6 +11,7 @@ import * as artistGraph from './migrations/008_artist_graph';
 import * as versionVectors from './migrations/009_version_vectors';
 import * as deletedAccounts from './migrations/010_deleted_accounts';
 import * as songCorrections from './migrations/011_song_corrections';
+import * as tempoMeasurements from './migrations/012_tempo_measurements';
 
 /** Applied in key order. A released migration never changes; add a new one. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -25,6 +26,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '009_version_vectors': versionVectors,
   '010_deleted_accounts': deletedAccounts,
   '011_song_corrections': songCorrections,
+  '012_tempo_measurements': tempoMeasurements,
 };
 
 /** Applies the pending migrations in one transaction, under a lock that other instances wait for. */

@@ -2,6 +2,7 @@ import {
   uploadListSchema,
   uploadSchema,
   type Upload,
+  type UploadCorrection,
   type UploadList,
 } from '../../model/upload';
 import type { HttpTransport } from './HttpTransport';
@@ -18,7 +19,7 @@ export interface UploadApi {
     file: AudioFile,
     options: TransferOptions & { bpm?: number },
   ): Promise<Upload>;
-  correctBpm(songId: string, bpm: number): Promise<Upload>;
+  correctUpload(songId: string, correction: UploadCorrection): Promise<Upload>;
   deleteUpload(songId: string): Promise<void>;
 }
 
@@ -33,11 +34,11 @@ export function createHttpUploadApi(transport: HttpTransport): UploadApi {
         file,
         ...options,
       }),
-    correctBpm: (songId, bpm) =>
+    correctUpload: (songId, correction) =>
       transport.requestJson(uploadSchema, {
         method: 'PATCH',
         url: `/uploads/${songId}`,
-        data: { bpm },
+        data: correction,
       }),
     deleteUpload: songId =>
       transport.sendRequest({ method: 'DELETE', url: `/uploads/${songId}` }),

@@ -1,6 +1,11 @@
 import type { Tone } from '../../domain/playback/Tone';
 import type { HttpTransport } from '../api/HttpTransport';
-import type { AudioScheduler, Cancel, ClipSchedule } from '../AudioPlayer';
+import type {
+  AudioClip,
+  AudioScheduler,
+  Cancel,
+  ClipSchedule,
+} from '../AudioPlayer';
 import type { AudioGraph, DecodedBuffer } from './AudioGraph';
 
 /** Covers a whole song on a slow mobile connection. */
@@ -18,11 +23,20 @@ export function createAudioScheduler(
   getGraph: () => AudioGraph,
   transport: Pick<HttpTransport, 'sendRequest'>,
 ): AudioScheduler {
+  async function decodeClip(bytes: ArrayBuffer): Promise<AudioClip> {
+    const buffer = await getGraph().decodeAudio(bytes);
+    return {
+      durationS: buffer.duration,
+      schedulePlayback: schedule =>
+        scheduleBuffer(getGraph(), buffer, schedule),
+    };
+  }
+
   return {
     getCurrentTimeS: () => getGraph().context.currentTime,
 
     async loadClip(url, signal) {
-      const buffer = await getGraph().decodeAudio(
+      return decodeClip(
         await transport.sendRequest<ArrayBuffer>({
           url,
           signal,
@@ -30,12 +44,9 @@ export function createAudioScheduler(
           timeout: DOWNLOAD_TIMEOUT_MS,
         }),
       );
-      return {
-        durationS: buffer.duration,
-        schedulePlayback: schedule =>
-          scheduleBuffer(getGraph(), buffer, schedule),
-      };
     },
+
+    decodeClip,
 
     scheduleTone: tone => scheduleTone(getGraph(), tone),
 

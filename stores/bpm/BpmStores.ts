@@ -1,13 +1,17 @@
 import type { QueryClient } from '@tanstack/react-query';
+import type { Song } from '../../model/song';
 import type { AppServices } from '../../services/AppServices';
 import { CATALOG_QUERY_KEY } from '../catalogQueries';
-import type { Player } from '../player/Player';
 import { subscribeToAccountExit, type SessionStore } from '../sessionStore';
 import { createAnalysisStore, type AnalysisStore } from './analysisStore';
 import {
   createIdentificationStore,
   type IdentificationStore,
 } from './identificationStore';
+import {
+  propagateCorrection,
+  type PlaylistStores,
+} from './propagateCorrection';
 import {
   createUploadQueueStore,
   type UploadQueueStore,
@@ -19,24 +23,32 @@ export interface BpmStores {
   uploadQueue: UploadQueueStore;
   /** Refetches the list of uploads, and every other query whose result can contain one. */
   invalidateUploads(): Promise<void>;
+  /** Updates every playlist that contains the corrected `song`. */
+  applyCorrection(song: Song): void;
 }
 
-interface BpmDependencies {
-  player: Player;
+interface BpmDependencies extends PlaylistStores {
   queryClient: QueryClient;
   session: SessionStore;
 }
 
 export function createBpmStores(
   services: AppServices,
-  { player, queryClient, session }: BpmDependencies,
+  { draft, player, queryClient, session, sync }: BpmDependencies,
 ): BpmStores {
   const identification = createIdentificationStore(services, player);
-  const trackAnalysis = createAnalysisStore(services, invalidateUploads);
+  const trackAnalysis = createAnalysisStore(services, {
+    applyCorrection,
+    invalidateUploads,
+  });
   const uploadQueue = createUploadQueueStore(services, invalidateUploads);
 
   function invalidateUploads(): Promise<void> {
     return queryClient.invalidateQueries({ queryKey: [CATALOG_QUERY_KEY] });
+  }
+
+  function applyCorrection(song: Song): void {
+    propagateCorrection({ draft, player, sync }, song);
   }
 
   // One user's files and private songs must not reach the next user of the device.
@@ -49,5 +61,11 @@ export function createBpmStores(
     rejectedTracks.forEach(dismissTrack);
   });
 
-  return { identification, trackAnalysis, uploadQueue, invalidateUploads };
+  return {
+    identification,
+    trackAnalysis,
+    uploadQueue,
+    applyCorrection,
+    invalidateUploads,
+  };
 }

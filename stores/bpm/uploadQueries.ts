@@ -5,7 +5,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import type { Upload, UploadList } from '../../model/upload';
+import { hasErrorCode } from '../../model/errors';
+import type { Upload, UploadCorrection, UploadList } from '../../model/upload';
 import { useServices } from '../../services/ServicesContext';
 import { CATALOG_QUERY_KEY } from '../catalogQueries';
 import { selectIsSignedIn } from '../sessionStore';
@@ -22,13 +23,14 @@ export function useUploads(): UseQueryResult<UploadList> {
   });
 }
 
-export function useCorrectBpm(
+export function useCorrectUpload(
   songId: string,
-): UseMutationResult<Upload, Error, number> {
+): UseMutationResult<Upload, Error, UploadCorrection> {
   const { api } = useServices();
-  const { invalidateUploads } = useStores();
+  const { applyCorrection, invalidateUploads } = useStores();
   return useMutation({
-    mutationFn: bpm => api.uploads.correctBpm(songId, bpm),
+    mutationFn: correction => api.uploads.correctUpload(songId, correction),
+    onSuccess: ({ song }) => applyCorrection(song),
     onSettled: invalidateUploads,
   });
 }
@@ -54,8 +56,19 @@ export function useDeleteUpload(): UseMutationResult<void, Error, string> {
     });
   }
 
+  /** Another device, or a request whose response was lost, may have deleted the song already. */
+  async function deleteUpload(songId: string): Promise<void> {
+    try {
+      await api.uploads.deleteUpload(songId);
+    } catch (error) {
+      if (!hasErrorCode(error, 'not_found')) {
+        throw error;
+      }
+    }
+  }
+
   return useMutation({
-    mutationFn: songId => api.uploads.deleteUpload(songId),
+    mutationFn: deleteUpload,
     onSuccess(_result, songId) {
       player.preview.getState().stopSound();
       removeFromTuning(songId);

@@ -104,6 +104,32 @@ describe('tones', () => {
   });
 });
 
+describe('an audition', () => {
+  const AUDITION = { bpm: 60, offsetS: 9, durationS: 3, tones: COUNTDOWN };
+
+  it('starts the music at its offset with the first tone', async () => {
+    await preview.playAudition(AUDITION, audio.decodeClip());
+
+    expect(audio.clips).toMatchObject([
+      { offsetS: 9, startTimeS: audio.tones[0].timeS },
+    ]);
+  });
+
+  it('plays the tones alone without a clip', async () => {
+    await preview.playAudition(AUDITION, Promise.resolve(null));
+
+    expect(audio.tones).toHaveLength(3);
+  });
+
+  it('clears its tempo at its end', async () => {
+    await preview.playAudition(AUDITION, audio.decodeClip());
+
+    await audio.advanceClock(4);
+
+    expect(player.preview.getState().auditionBpm).toBeNull();
+  });
+});
+
 it('releaseAudio frees the session that Listen holds', async () => {
   await player.playPlaylist(5);
 

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
+import type { Audition } from '../../domain/playback/planAudition';
 import type { Tone } from '../../domain/playback/Tone';
-import type { Cancel } from '../../services/AudioPlayer';
+import type { AudioClip, Cancel } from '../../services/AudioPlayer';
 import { loadRecording, type RecordingRequest } from './loadRecording';
 import type { PlaybackServices } from './PlaybackEngine';
 
@@ -10,14 +11,20 @@ const PREVIEW_FADE_S = 0.5;
 /** Bluetooth output lags the audio clock, and releasing the session discards what it has buffered. */
 const OUTPUT_DRAIN_S = 0.3;
 
-/** The one short sound outside Listen: a song's preview or a sequence of tones. */
+/** The one short sound outside Listen: a song's preview, an audition or a sequence of tones. */
 export interface PreviewState {
   songId: string | null;
+  auditionBpm: number | null;
   isLoading: boolean;
   /** Resolves when the preview starts or is replaced, and rejects when it cannot play. */
   playPreview(request: RecordingRequest): Promise<void>;
   /** Each `timeS` counts from now. Resolves when the tones are scheduled, and never rejects. */
   playTones(tones: Tone[]): Promise<void>;
+  /** Like `playTones`, over the music of `pendingClip` unless that resolves to null. */
+  playAudition(
+    audition: Audition,
+    pendingClip: Promise<AudioClip | null>,
+  ): Promise<void>;
   stopSound(): void;
 }
 
@@ -32,6 +39,7 @@ export function createPreviewStore(
 
   const store = createStore<PreviewState>(set => ({
     songId: null,
+    auditionBpm: null,
     isLoading: false,
     stopSound,
 
@@ -45,17 +53,8 @@ export function createPreviewStore(
         ]);
         if (!signal.aborted) {
           const startTimeS = audioPlayer.getCurrentTimeS();
-          const endTimeS = startTimeS + clip.durationS;
-          cancellations.push(
-            clip.schedulePlayback({
-              startTimeS,
-              endTimeS,
-              offsetS: 0,
-              rate: 1,
-              fadeOutS: PREVIEW_FADE_S,
-            }),
-            scheduleStop(endTimeS),
-          );
+          scheduleClip(clip, startTimeS, 0, clip.durationS);
+          scheduleStop(startTimeS + clip.durationS);
           set({ isLoading: false });
         }
       } catch (error) {
@@ -71,20 +70,55 @@ export function createPreviewStore(
       // The system refuses the output during a call. The tones are then omitted.
       await audioPlayer.activateSession().catch(stopSound);
       if (!signal.aborted) {
-        const startTimeS = audioPlayer.getCurrentTimeS() + TONE_DELAY_S;
         const endsS = tones.map(({ timeS, durationS }) => timeS + durationS);
-        cancellations.push(
-          ...tones.map(tone =>
-            audioPlayer.scheduleTone({
-              ...tone,
-              timeS: startTimeS + tone.timeS,
-            }),
-          ),
-          scheduleStop(startTimeS + Math.max(0, ...endsS)),
-        );
+        scheduleTones(tones, Math.max(0, ...endsS));
       }
     },
+
+    async playAudition({ bpm, offsetS, durationS, tones }, pendingClip) {
+      const signal = beginSound();
+      set({ auditionBpm: bpm, isLoading: true });
+      await audioPlayer.activateSession().catch(stopSound);
+      const clip = await pendingClip;
+      if (signal.aborted) {
+        return;
+      }
+      const startTimeS = scheduleTones(tones, durationS);
+      if (clip) {
+        scheduleClip(clip, startTimeS, offsetS, durationS);
+      }
+      set({ isLoading: false });
+    },
   }));
+
+  /** Also schedules the stop, after `durationS`. Returns the time from which the tones count. */
+  function scheduleTones(tones: Tone[], durationS: number): number {
+    const startTimeS = audioPlayer.getCurrentTimeS() + TONE_DELAY_S;
+    cancellations.push(
+      ...tones.map(tone =>
+        audioPlayer.scheduleTone({ ...tone, timeS: startTimeS + tone.timeS }),
+      ),
+    );
+    scheduleStop(startTimeS + durationS);
+    return startTimeS;
+  }
+
+  function scheduleClip(
+    clip: AudioClip,
+    startTimeS: number,
+    offsetS: number,
+    durationS: number,
+  ): void {
+    cancellations.push(
+      clip.schedulePlayback({
+        startTimeS,
+        endTimeS: startTimeS + durationS,
+        offsetS,
+        rate: 1,
+        fadeOutS: PREVIEW_FADE_S,
+      }),
+    );
+  }
 
   /** Returns a signal that aborts when the new sound is stopped or replaced. */
   function beginSound(): AbortSignal {
@@ -106,14 +140,16 @@ export function createPreviewStore(
     return abortController.signal;
   }
 
-  function scheduleStop(endTimeS: number): Cancel {
-    return audioPlayer.scheduleCallback(endTimeS + OUTPUT_DRAIN_S, stopSound);
+  function scheduleStop(endTimeS: number): void {
+    cancellations.push(
+      audioPlayer.scheduleCallback(endTimeS + OUTPUT_DRAIN_S, stopSound),
+    );
   }
 
   function cancelSound(): void {
     cancellations.forEach(cancel => cancel());
     cancellations = [];
-    store.setState({ songId: null, isLoading: false });
+    store.setState({ songId: null, auditionBpm: null, isLoading: false });
   }
 
   function stopSound(): void {

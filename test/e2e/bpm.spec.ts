@@ -116,7 +116,7 @@ test.describe('My uploads', () => {
     await clickButton(page, 'Delete');
     await getSongRow(page, 'Deleted').waitFor({ state: 'hidden' });
     await getSongRow(page, 'Corrected').click();
-    await clickButton(page, 'Edit BPM');
+    await clickButton(page, 'Edit song');
     await page.getByLabel('Beats per minute').fill('160');
     await clickButton(page, 'Save');
 

@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { measureDrift } from '../../bench/playback/measureDrift';
 import {
   measureCues,
   measureGaps,
@@ -41,6 +42,16 @@ test.describe('a 158.3 BPM song locked to 170 for three minutes', () => {
     expect(result.clickCount).toBeGreaterThan(505);
     expect(result.maxClickOffsetMs).toBeLessThan(20);
   });
+});
+
+test('the click stays within 30 ms of the beats of a song that drifts by 3 %', async () => {
+  const result = await measureDrift(renderer, {
+    targetBpm: 128,
+    hasBeats: true,
+  });
+
+  expect(result.clickCount).toBeGreaterThan(370);
+  expect(result.maxClickOffsetMs).toBeLessThan(30);
 });
 
 test('impact tones stay within 20 ms of the beat for three minutes', async () => {

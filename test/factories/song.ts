@@ -25,6 +25,7 @@ export function createSong(overrides: Partial<Song> = {}): Song {
     durationS: 200,
     year: null,
     beatsPerBar: 4,
+    beatDivision: null,
     explicit: false,
     isRated: true,
     energy: 0.7,

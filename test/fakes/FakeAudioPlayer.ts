@@ -11,9 +11,10 @@ import type {
 import { ListenerSet } from '../../services/ListenerSet';
 import type { NetworkMonitor } from '../../services/NetworkMonitor';
 
+export const DECODED_CLIP_URL = 'decoded';
 const DEFAULT_CLIP_DURATION_S = 30;
 /** More than the longest promise chain between a download and its playback. */
-const MICROTASK_FLUSH_COUNT = 10;
+const MICROTASK_FLUSH_COUNT = 20;
 
 /** Records what is scheduled, on an audio clock that only `advanceClock` moves. */
 export class FakeAudioPlayer implements AudioPlayer {
@@ -100,13 +101,12 @@ export class FakeAudioPlayer implements AudioPlayer {
     if (!this.networkMonitor.isOnline()) {
       throw createNetworkError();
     }
-    if (this.failingUrls.has(url)) {
-      throw new Error(`Cannot decode ${url}`);
-    }
-    return {
-      durationS: this.durationsByUrl.get(url) ?? DEFAULT_CLIP_DURATION_S,
-      schedulePlayback: schedule => this.scheduleClip({ ...schedule, url }),
-    };
+    return this.createClip(url);
+  }
+
+  /** The clip is listed under DECODED_CLIP_URL. */
+  decodeClip(): Promise<AudioClip> {
+    return this.createClip(DECODED_CLIP_URL);
   }
 
   scheduleTone(tone: Tone): Cancel {
@@ -122,6 +122,16 @@ export class FakeAudioPlayer implements AudioPlayer {
     const entry = { timeS, callback };
     this.callbacks.add(entry);
     return () => this.callbacks.delete(entry);
+  }
+
+  private async createClip(url: string): Promise<AudioClip> {
+    if (this.failingUrls.has(url)) {
+      throw new Error(`Cannot decode ${url}`);
+    }
+    return {
+      durationS: this.durationsByUrl.get(url) ?? DEFAULT_CLIP_DURATION_S,
+      schedulePlayback: schedule => this.scheduleClip({ ...schedule, url }),
+    };
   }
 
   private scheduleClip(clip: ClipSchedule & { url: string }): Cancel {

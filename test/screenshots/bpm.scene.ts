@@ -108,7 +108,7 @@ test('my uploads', async ({ page, backend, captureScreen }) => {
   );
   await getSongRow(page, 'Garage Demo').click({ timeout: 60_000 });
   await captureScreen('uploads');
-  await clickButton(page, 'Edit BPM');
+  await clickButton(page, 'Edit song');
   await captureScreen('uploads-edit');
   await clickButton(page, 'Save');
 

@@ -9,6 +9,7 @@ import { useStores } from '../../../stores/StoresContext';
 import { Card } from '../../../theme/layout';
 import { AddToPlaylistButton } from '../../PlaylistDetail/AddToPlaylistButton';
 import { BuildButton } from '../BuildButton';
+import { OctaveDoubtCard } from '../OctaveDoubtCard';
 import { OctavePicker } from '../OctavePicker';
 import { SeedChip } from '../SeedChip';
 import { TempoDial } from '../TempoDial';
@@ -16,11 +17,14 @@ import { TempoDial } from '../TempoDial';
 interface IdentificationResultProps {
   song: Song | null;
   measuredBpm: number;
+  /** Set when the octave is in doubt. */
+  alternateBpm?: number;
 }
 
 export function IdentificationResult({
   song,
   measuredBpm,
+  alternateBpm,
 }: IdentificationResultProps): ReactElement {
   const { startListening } = useStores().identification.getState();
   const [factor, setFactor] = useState(1);
@@ -57,7 +61,14 @@ export function IdentificationResult({
           detail="This is the tempo it heard."
         />
       )}
-      <TempoDial bpm={bpm} />
+      <TempoDial bpm={bpm} isCompact={alternateBpm !== undefined} />
+      {alternateBpm !== undefined && (
+        <OctaveDoubtCard
+          measuredBpm={measuredBpm}
+          alternateBpm={alternateBpm}
+          analyzedFile={null}
+        />
+      )}
       <OctavePicker
         measuredBpm={measuredBpm}
         measuredLabel={song ? 'Original' : 'As heard'}

@@ -24,10 +24,14 @@ export function ListenPanel(toolLinks: ToolLinks): ReactElement {
   if (step.status !== 'done') {
     return <ListenStage step={step} />;
   }
-  const { song, bpm } = step.result;
+  const { song, bpm, alternateBpm } = step.result;
   return bpm === null ? (
     <ListenProblem problem="noBeat" {...toolLinks} />
   ) : (
-    <IdentificationResult song={song} measuredBpm={bpm} />
+    <IdentificationResult
+      song={song}
+      measuredBpm={bpm}
+      alternateBpm={alternateBpm}
+    />
   );
 }

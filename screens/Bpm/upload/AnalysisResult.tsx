@@ -1,23 +1,24 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { Button, ButtonRow } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { ScrollPanel } from '../../../components/ScrollPanel';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { formatClock } from '../../../domain/format/time';
-import {
-  MIN_VERIFIED_CONFIDENCE,
-  type TempoAnalysis,
-} from '../../../model/bpm';
-import type { AudioFile } from '../../../services/api/postAudioFile';
+import type { TempoAnalysis } from '../../../model/bpm';
+import type { PickedFile } from '../../../services/FilePicker';
 import { useStores } from '../../../stores/StoresContext';
 import { BuildButton } from '../BuildButton';
 import { FileCard } from '../FileCard';
+import { OctaveDoubtCard } from '../OctaveDoubtCard';
 import { OctavePicker } from '../OctavePicker';
 import { TempoDial } from '../TempoDial';
 import { KeepTrackControl } from './KeepTrackControl';
 
+const MIN_STEADINESS = 0.7;
+
 interface AnalysisResultProps {
-  file: AudioFile | null;
+  file: PickedFile | null;
   analysis: TempoAnalysis;
 }
 
@@ -25,8 +26,10 @@ export function AnalysisResult({
   file,
   analysis,
 }: AnalysisResultProps): ReactElement {
-  const { pickTrack } = useStores().trackAnalysis.getState();
-  const [factor, setFactor] = useState(1);
+  const { factor, pickTrack, selectFactor } = useStore(
+    useStores().trackAnalysis,
+  );
+  const warning = getWarning(analysis);
   const bpm = analysis.bpm * factor;
   useAnnouncement(`${Math.round(analysis.bpm)} BPM`);
   return (
@@ -39,21 +42,32 @@ export function AnalysisResult({
       }
     >
       <FileCard file={file} detail={formatClock(analysis.durationS)}>
-        <KeepTrackControl correctedBpm={factor === 1 ? undefined : bpm} />
+        <KeepTrackControl />
       </FileCard>
-      <TempoDial bpm={bpm} />
-      {analysis.confidence < MIN_VERIFIED_CONFIDENCE && (
-        <Notice
-          tone="warning"
-          message="The beat is faint, so this is an estimate. Tap along to check it."
+      <TempoDial bpm={bpm} isCompact={analysis.isOctaveUncertain} />
+      {analysis.isOctaveUncertain && (
+        <OctaveDoubtCard
+          measuredBpm={analysis.bpm}
+          alternateBpm={analysis.alternateBpm}
+          analyzedFile={file && { file, analysis }}
         />
       )}
       <OctavePicker
         measuredBpm={analysis.bpm}
         measuredLabel="Measured"
         factor={factor}
-        onChange={setFactor}
+        onChange={selectFactor}
       />
+      {warning && <Notice tone="warning" message={warning} />}
     </ScrollPanel>
   );
+}
+
+function getWarning({ verified, steadiness }: TempoAnalysis): string | null {
+  if (steadiness < MIN_STEADINESS) {
+    return 'The tempo changes during this song, so this is its main tempo.';
+  }
+  return verified
+    ? null
+    : "The beat isn't clear, so this is an estimate. Tap along to check it.";
 }

@@ -5,26 +5,24 @@ import { Button } from '../../../components/Button';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Notice } from '../../../components/Notice';
 import { TextButton } from '../../../components/TextButton';
+import { getErrorMessage } from '../../../model/errors';
 import type { Navigation } from '../../../navigation/routes';
 import { useStores } from '../../../stores/StoresContext';
 import { Column, Row } from '../../../theme/layout';
 import { useRequireSignIn } from '../../SignIn/useRequireSignIn';
 import { TransferProgress } from '../TransferProgress';
 
-/** Keeps the analysed file as a private song, at `correctedBpm` if that is set. */
-export function KeepTrackControl({
-  correctedBpm,
-}: {
-  correctedBpm?: number;
-}): ReactElement {
+/** Keeps the analysed file as a private song, at the selected tempo. */
+export function KeepTrackControl(): ReactElement {
   const navigation = useNavigation<Navigation>();
   const requireSignIn = useRequireSignIn();
   const { trackAnalysis } = useStores();
-  const upload = useStore(trackAnalysis, state => state.upload);
+  const { correctionError, factor, selectFactor, upload } =
+    useStore(trackAnalysis);
 
   async function keepTrack(): Promise<void> {
     if (await requireSignIn('upload')) {
-      await trackAnalysis.getState().keepTrack(correctedBpm);
+      await trackAnalysis.getState().keepTrack();
     }
   }
 
@@ -39,6 +37,16 @@ export function KeepTrackControl({
           onPress={trackAnalysis.getState().resetUpload}
         />
       </Row>
+    );
+  }
+  if (upload.status === 'done' && correctionError) {
+    return (
+      <Notice
+        tone="warning"
+        message={`Still kept at ${Math.round(upload.result.song.bpm)} BPM`}
+        detail={getErrorMessage(correctionError)}
+        action={{ label: 'Try again', onPress: () => selectFactor(factor) }}
+      />
     );
   }
   if (upload.status === 'done') {

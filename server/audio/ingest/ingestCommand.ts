@@ -1,12 +1,8 @@
-import { availableParallelism } from 'node:os';
-import { Command, InvalidArgumentError } from 'commander';
+import { Command } from 'commander';
 import { AUDIO_FILE_EXTENSIONS } from '../../../model/bpm';
 import { listFiles } from '../../catalog/listFiles';
-import { runCatalogUpdate } from '../../catalog/runCatalogUpdate';
-import { parseEnvironment, serverEnvironmentSchema } from '../../environment';
-import { createDirectoryMediaStore } from '../../media/MediaStore';
-import { AudioWorkerPool } from '../AudioWorkerPool';
 import { vacuumFingerprints } from '../fingerprint/fingerprintRepository';
+import { createWorkersOption, runAudioCommand } from '../runAudioCommand';
 import { ingestFiles, type IngestResult } from './ingestFiles';
 
 const AUDIO_FILE_PATTERN = new RegExp(
@@ -30,12 +26,7 @@ export function createIngestCommand(): Command {
       '--full-length',
       'let everyone play the whole recording; only for audio that you have the rights to',
     )
-    .option(
-      '--workers <count>',
-      'the number of files to analyse at once',
-      parseWorkerCount,
-      Math.min(8, availableParallelism()),
-    )
+    .addOption(createWorkersOption())
     .option('--json', 'print the totals as JSON')
     .action(ingestPaths);
 }
@@ -45,10 +36,6 @@ async function ingestPaths(
   inputPaths: string[],
   options: CommandOptions,
 ): Promise<void> {
-  const { MEDIA_DIRECTORY } = parseEnvironment(
-    serverEnvironmentSchema.pick({ MEDIA_DIRECTORY: true }),
-    process.env,
-  );
   const filePaths = await listFiles(inputPaths, AUDIO_FILE_PATTERN);
   if (filePaths.length === 0) {
     throw new Error(
@@ -65,14 +52,12 @@ async function ingestPaths(
     );
   }
 
-  await runCatalogUpdate(async database => {
-    const mediaStore = createDirectoryMediaStore(MEDIA_DIRECTORY);
-    const workerPool = new AudioWorkerPool(options.workers);
-    await ingestFiles({ database, mediaStore, workerPool }, filePaths, {
+  await runAudioCommand(options.workers, async context => {
+    await ingestFiles(context, filePaths, {
       includesFullLength: options.fullLength ?? false,
       onResult: printProgress,
-    }).finally(() => workerPool.close());
-    await vacuumFingerprints(database);
+    });
+    await vacuumFingerprints(context.database);
   });
 
   const { added, unchanged, skipped } = counts;
@@ -93,17 +78,10 @@ async function ingestPaths(
 function describeResult(result: IngestResult): string {
   switch (result.status) {
     case 'added':
-      return `${result.tempo.bpm.toFixed(1)} BPM${result.tempo.verified ? '' : ', unverified'}`;
+      return `measured ${result.tempo.bpm.toFixed(1)} BPM${result.tempo.verified ? '' : ', unverified'}`;
     case 'unchanged':
       return 'already ingested';
     case 'skipped':
       return `skipped. ${result.reason}`;
   }
-}
-
-function parseWorkerCount(argument: string): number {
-  if (!/^[1-9]\d?$/.test(argument)) {
-    throw new InvalidArgumentError('Expected an integer from 1 to 99.');
-  }
-  return Number(argument);
 }

@@ -1,18 +1,10 @@
 import path from 'node:path';
+import type { SongTempo } from '../../../domain/tempo/correctTempo';
 import { hasErrorCode } from '../../../model/errors';
-import type { Database } from '../../database/Database';
-import type { MediaStore } from '../../media/MediaStore';
-import type { AudioWorkerPool } from '../AudioWorkerPool';
+import type { AudioCommandContext } from '../AudioContext';
 import { findIngestedSong } from '../songs/audioFileRepository';
 import { hashFile } from '../songs/hashFile';
-import type { SongTempo } from '../songs/SongTempo';
 import { storeSong } from '../songs/storeSong';
-
-export interface IngestContext {
-  database: Database;
-  mediaStore: MediaStore;
-  workerPool: AudioWorkerPool;
-}
 
 export type IngestResult =
   | { status: 'added'; tempo: SongTempo }
@@ -32,7 +24,7 @@ class FileError extends Error {}
  * of the database or the media store stops the run, and a later run resumes it.
  */
 export async function ingestFiles(
-  context: IngestContext,
+  context: AudioCommandContext,
   filePaths: string[],
   { includesFullLength, onResult }: IngestOptions,
 ): Promise<void> {
@@ -69,7 +61,7 @@ export async function ingestFiles(
 }
 
 async function ingestFile(
-  { database, mediaStore, workerPool }: IngestContext,
+  { database, mediaStore, workerPool }: AudioCommandContext,
   filePath: string,
   includesFullLength: boolean,
 ): Promise<IngestResult> {

@@ -1,3 +1,7 @@
+import {
+  correctTempo,
+  type SongTempo,
+} from '../../../domain/tempo/correctTempo';
 import { NO_STEADY_BEAT_MESSAGE } from '../../../model/bpm';
 import { ApiError } from '../../../model/errors';
 import type { MediaFile } from '../../media/MediaStore';
@@ -14,10 +18,14 @@ import { estimateTempo } from '../../../domain/analysis/estimateTempo';
 import { runSimdFft } from '../signal/runSimdFft';
 import { encodeMp3 } from './encodeMp3';
 import { estimateEnergy } from '../../../domain/analysis/estimateEnergy';
+import { getPreviewRange, PREVIEW_FILE_NAME } from './preview';
 import { readTags, type Tags } from './readTags';
-import { correctTempo, createSongTempo, type SongTempo } from './SongTempo';
+import {
+  createTempoMeasurement,
+  getSongTempo,
+  type TempoMeasurement,
+} from './TempoMeasurement';
 
-const PREVIEW_DURATION_S = 30;
 const PREVIEW_FADE_S = 0.3;
 
 export interface SongRequest {
@@ -32,6 +40,8 @@ export interface SongRequest {
 export interface PreparedSong {
   tags: Tags;
   tempo: SongTempo;
+  /** Null for audio without a steady beat. */
+  measurement: TempoMeasurement | null;
   durationS: number;
   energy: number;
   fingerprint: Fingerprint;
@@ -49,25 +59,21 @@ export async function prepareSong({
   const file = await readAudioFile(filePath);
   const samples = await decodeTrack(file);
   const durationS = samples.length / ANALYSIS_SAMPLE_RATE_HZ;
-  // A third of the way through is usually past the introduction.
-  const startS = Math.max(
-    0,
-    Math.min(durationS / 3, durationS - PREVIEW_DURATION_S),
-  );
-  const endS = Math.min(durationS, startS + PREVIEW_DURATION_S);
-  const tempo = determineTempo(samples, startS, bpm);
+  const estimate = estimateTempo(samples, runSimdFft);
+  const measurement = estimate && createTempoMeasurement(estimate);
+  const tempo = determineTempo(measurement, bpm);
   const tags = await readTags(file);
   return {
     tags,
     tempo,
+    measurement,
     durationS,
     energy: estimateEnergy(samples),
     fingerprint: createFingerprint(findSpectralPeaks(samples), SONG_DENSITY),
     preview: {
-      name: 'preview.mp3',
+      name: PREVIEW_FILE_NAME,
       bytes: await encodeMp3(file, {
-        startS,
-        endS,
+        ...getPreviewRange(durationS),
         fadeS: PREVIEW_FADE_S,
         bitrateKbps: 128,
       }),
@@ -80,19 +86,16 @@ export async function prepareSong({
 }
 
 function determineTempo(
-  samples: Float32Array,
-  previewStartS: number,
+  measurement: TempoMeasurement | null,
   statedBpm?: number,
 ): SongTempo {
-  const analysis = estimateTempo(samples, runSimdFft);
-  const measuredTempo = analysis && createSongTempo(analysis, previewStartS);
   if (statedBpm !== undefined) {
-    return correctTempo(measuredTempo, statedBpm);
+    return correctTempo(measurement, statedBpm);
   }
-  if (!measuredTempo) {
+  if (!measurement) {
     throw new ApiError('no_steady_beat', NO_STEADY_BEAT_MESSAGE);
   }
-  return measuredTempo;
+  return getSongTempo(measurement);
 }
 
 function isPlayableEverywhere(

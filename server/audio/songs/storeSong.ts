@@ -15,6 +15,7 @@ import type {
 import { insertFingerprint } from '../fingerprint/fingerprintRepository';
 import { upsertAudioFile } from './audioFileRepository';
 import type { PreparedSong } from './prepareSong';
+import { upsertTempoMeasurement } from './tempoRepository';
 
 export interface SongOrigin extends MediaLocation {
   /** Titles an untagged file. */
@@ -45,6 +46,9 @@ export async function storeSong(
       'conflict',
       'Another file with this title and artist is already in the catalogue.',
     );
+  }
+  if (song.measurement) {
+    await upsertTempoMeasurement(transaction, songId, song.measurement);
   }
   await insertFingerprint(transaction, songId, song.fingerprint);
   await mediaStore.saveFiles(origin, listMediaFiles(song));
@@ -84,6 +88,6 @@ function createSongInput(song: PreparedSong, origin: SongOrigin): SongInput {
   };
 }
 
-function cleanName(text: string): string {
+export function cleanName(text: string): string {
   return truncateText(cleanText(text), MAX_SONG_TEXT_LENGTH);
 }

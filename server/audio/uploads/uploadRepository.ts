@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import type { Upload } from '../../../model/upload';
+import type { SongsTable } from '../../catalog/CatalogTables';
 import { convertRowToSong, SONG_COLUMNS } from '../../catalog/songRepository';
 import type { Database } from '../../database/Database';
-import type { SongTempo } from '../songs/SongTempo';
+import { allocateChangeNumber } from '../../sync/changeRepository';
 
 export interface StoredUpload extends Upload {
   contentHash: string;
@@ -22,27 +23,80 @@ export async function findUploads(
       'sizeBytes',
       'audioFiles.createdAt',
     ])
+    .select(({ selectFrom }) =>
+      selectFrom('tempoMeasurements')
+        .select('tempoMeasurements.bpm')
+        .whereRef('tempoMeasurements.songId', '=', 'songs.id')
+        .as('measuredBpm'),
+    )
     .where('ownerId', '=', userId)
     .orderBy('audioFiles.createdAt', 'desc')
     .execute();
-  return rows.map(({ contentHash, sizeBytes, createdAt, ...songRow }) => ({
-    song: convertRowToSong(songRow),
-    contentHash,
-    sizeBytes,
-    createdAt: createdAt.toISOString(),
-  }));
+  return rows.map(
+    ({ contentHash, measuredBpm, sizeBytes, createdAt, ...songRow }) => ({
+      song: convertRowToSong(songRow),
+      contentHash,
+      measuredBpm,
+      sizeBytes,
+      createdAt: createdAt.toISOString(),
+    }),
+  );
 }
 
-export async function updateSongTempo(
+/** Stores the title and artist of `row`, and the columns that are derived from them. */
+export async function updateSongNames(
   database: Database,
-  songId: string,
-  tempo: SongTempo,
+  row: SongsTable,
 ): Promise<void> {
+  const {
+    title,
+    artist,
+    artistIds,
+    workKey,
+    explicit,
+    isRated,
+    searchName,
+    searchWords,
+  } = row;
   await database
     .updateTable('songs')
-    .set(tempo)
-    .where('id', '=', songId)
+    .set({
+      title,
+      artist,
+      artistIds,
+      workKey,
+      explicit,
+      isRated,
+      searchName,
+      searchWords,
+    })
+    .where('id', '=', row.id)
     .execute();
+}
+
+/**
+ * Makes every device fetch the playlists of `userId` that contain `songId` again. Their revisions
+ * stay the same, so that an edit that is pending on a device causes no conflict.
+ */
+export async function markPlaylistsChanged(
+  transaction: Database,
+  userId: string,
+  songId: string,
+): Promise<void> {
+  const playlists = await transaction
+    .selectFrom('playlists')
+    .select('id')
+    .where('userId', '=', userId)
+    .where(sql<boolean>`strpos(content::text, ${songId}) > 0`)
+    .execute();
+  for (const { id } of playlists) {
+    await transaction
+      .updateTable('playlists')
+      .set({ changeNumber: await allocateChangeNumber(transaction, userId) })
+      .where('userId', '=', userId)
+      .where('id', '=', id)
+      .execute();
+  }
 }
 
 export async function replaceSongWithTombstone(

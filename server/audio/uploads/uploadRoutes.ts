@@ -1,6 +1,6 @@
 import {
   createUploadQuerySchema,
-  updateUploadRequestSchema,
+  uploadCorrectionSchema,
   uploadListSchema,
   uploadParamsSchema,
   uploadSchema,
@@ -11,7 +11,7 @@ import type { Server } from '../../ServerContext';
 import type { AudioContext } from '../AudioContext';
 import { AUDIO_BODY_SCHEMA, receiveFile } from '../receiveFile';
 import {
-  correctUploadBpm,
+  correctUpload,
   createUpload,
   deleteUpload,
   listUploads,
@@ -58,20 +58,20 @@ export function registerUploadRoutes(
     '/uploads/:songId',
     {
       schema: {
-        summary: 'Correct the tempo of a private song',
+        summary: 'Correct the title, artist or tempo of a private song',
         security: BEARER_SECURITY,
         params: uploadParamsSchema,
-        body: updateUploadRequestSchema,
+        body: uploadCorrectionSchema,
         response: { 200: uploadSchema },
       },
       config: { rateLimit: { max: 120, timeWindow: '1 minute' } },
     },
     async request =>
-      correctUploadBpm(
+      correctUpload(
         context,
         await requireUserId(context, request),
         request.params.songId,
-        request.body.bpm,
+        request.body,
       ),
   );
 

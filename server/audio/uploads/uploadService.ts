@@ -1,22 +1,28 @@
+import { correctTempo } from '../../../domain/tempo/correctTempo';
 import { ApiError } from '../../../model/errors';
+import type { Song } from '../../../model/song';
 import {
   MAX_UPLOAD_COUNT,
   UPLOAD_QUOTA_BYTES,
   UPLOAD_QUOTA_MESSAGE,
   type Upload,
+  type UploadCorrection,
   type UploadList,
 } from '../../../model/upload';
 import { runUserTransaction } from '../../auth/runUserTransaction';
+import type { SongsTable } from '../../catalog/CatalogTables';
+import { createSongRow } from '../../catalog/createSongRow';
 import type { Database } from '../../database/Database';
 import type { AudioContext } from '../AudioContext';
 import type { ReceivedFile } from '../receiveFile';
 import { hashFile } from '../songs/hashFile';
-import { correctTempo } from '../songs/SongTempo';
-import { storeSong, sumMediaBytes } from '../songs/storeSong';
+import { cleanName, storeSong, sumMediaBytes } from '../songs/storeSong';
+import { findMeasuredTempo, updateSongTempo } from '../songs/tempoRepository';
 import {
   findUploads,
+  markPlaylistsChanged,
   replaceSongWithTombstone,
-  updateSongTempo,
+  updateSongNames,
   type StoredUpload,
 } from './uploadRepository';
 
@@ -51,7 +57,7 @@ export async function createUpload(
   if (earlierUpload) {
     return bpm === undefined
       ? earlierUpload
-      : correctUploadBpm(context, userId, earlierUpload.song.id, bpm);
+      : correctUpload(context, userId, earlierUpload.song.id, { bpm });
   }
   requireQuota(earlierUploads, 0);
 
@@ -78,17 +84,27 @@ export async function createUpload(
   });
 }
 
-export function correctUploadBpm(
+export function correctUpload(
   { database }: AudioContext,
   userId: string,
   songId: string,
-  bpm: number,
+  { bpm, ...names }: UploadCorrection,
 ): Promise<Upload> {
   return changeUploads(database, userId, async (transaction, uploads) => {
-    const upload = requireUpload(uploads, songId);
-    const tempo = correctTempo(upload.song, bpm);
-    await updateSongTempo(transaction, songId, tempo);
-    return { ...upload, song: { ...upload.song, ...tempo } };
+    const { song } = requireUpload(uploads, songId);
+    if (Object.keys(names).length > 0) {
+      await updateSongNames(transaction, createRenamedRow(song, names));
+    }
+    if (bpm !== undefined) {
+      const measuredTempo = await findMeasuredTempo(transaction, songId);
+      await updateSongTempo(
+        transaction,
+        songId,
+        correctTempo(measuredTempo, bpm),
+      );
+    }
+    await markPlaylistsChanged(transaction, userId, songId);
+    return requireUpload(await findUploads(transaction, userId), songId);
   });
 }
 
@@ -103,6 +119,20 @@ export function deleteUpload(
     // If deleteFiles fails, the rollback keeps the song, so that the user can retry.
     await mediaStore.deleteFiles({ ownerId: userId, contentHash });
   });
+}
+
+function createRenamedRow(
+  song: Song,
+  { title, artist }: UploadCorrection,
+): SongsTable {
+  const { row } = createSongRow({
+    ...song,
+    source: 'upload',
+    title: cleanName(title ?? '') || song.title,
+    artist: cleanName(artist ?? song.artist),
+  });
+  // The displayed credit no longer has the separators by which its artists were split.
+  return artist === undefined ? { ...row, artistIds: song.artistIds } : row;
 }
 
 /** Runs `change` in a transaction that has exclusive access to the uploads of `userId`. */

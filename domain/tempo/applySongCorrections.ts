@@ -1,0 +1,49 @@
+import type { PublicPlaylist } from '../../model/playlist';
+import type { Song } from '../../model/song';
+import type { Track } from '../../model/track';
+import { findTargetBpm } from '../playback/createQueue';
+import { getSegmentBpm } from '../playlist/playlistEdits';
+import { getTotalS } from '../playlist/trackLayout';
+
+/** Gives each private track the names and tempo that its song in `songs` has now. */
+export function applySongCorrections<Playlist extends PublicPlaylist>(
+  playlist: Playlist,
+  songs: ReadonlyMap<string, Song>,
+): Playlist {
+  const tracks = playlist.tracks.map((track, index): Track => {
+    const song = songs.get(track.songId);
+    if (!song?.isPrivate) {
+      return track;
+    }
+    return {
+      ...track,
+      title: song.title,
+      artist: song.artist,
+      artistIds: song.artistIds,
+      bpm: song.bpm,
+      matchedBpm:
+        song.bpm === track.bpm
+          ? track.matchedBpm
+          : findNearestOctave(song.bpm, getTrackTargetBpm(playlist, index)),
+      verified: song.verified,
+      firstBeatS: song.firstBeatS,
+      previewFirstBeatS: song.previewFirstBeatS,
+    };
+  });
+  return { ...playlist, tracks };
+}
+
+function getTrackTargetBpm(playlist: PublicPlaylist, index: number): number {
+  const track = playlist.tracks[index];
+  const midpointS =
+    getTotalS(playlist.tracks.slice(0, index)) + track.durationS / 2;
+  return (
+    getSegmentBpm(playlist, track) ?? findTargetBpm(playlist, track, midpointS)
+  );
+}
+
+/** Returns `bpm`, its half or its double, whichever needs the smallest change of rate to reach `targetBpm`. */
+function findNearestOctave(bpm: number, targetBpm: number): number {
+  const octaveCount = Math.round(Math.log2(targetBpm / bpm));
+  return bpm * 2 ** Math.sign(octaveCount);
+}
