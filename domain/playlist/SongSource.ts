@@ -61,6 +61,7 @@ export type SongSummary = Pick<
   | 'workKey'
   | 'genres'
   | 'bpm'
+  | 'beatDivision'
   | 'year'
   | 'explicit'
   | 'isRated'

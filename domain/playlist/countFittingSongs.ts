@@ -11,7 +11,7 @@ import { getTempoDemands, planStrata } from './samplePlan';
 import type { SongSource, SongSummary } from './SongSource';
 import {
   createTempoRule,
-  findMatchedBpm,
+  findSongMatchedBpm,
   getMatchingBuckets,
   type BpmRange,
 } from './tempoMatching';
@@ -47,8 +47,8 @@ export async function countFittingSongs(
   function listFittingSongs(): SongSummary[] {
     return buckets
       .flatMap(bucket => pool.getSongs(bucket))
-      .filter(({ bpm }) =>
-        ranges.some(range => findMatchedBpm(bpm, range, rule) !== null),
+      .filter(song =>
+        ranges.some(range => findSongMatchedBpm(song, range, rule) !== null),
       );
   }
 

@@ -13,7 +13,7 @@ import { getTempoDemands } from './samplePlan';
 import { compareIds, type SongSource } from './SongSource';
 import {
   createTempoRule,
-  findMatchedBpm,
+  findSongMatchedBpm,
   getMatchingBuckets,
   type BpmRange,
   type TempoRule,
@@ -95,7 +95,7 @@ function matchRange(
   range: BpmRange,
   rule: TempoRule,
 ): NearMiss | null {
-  const matchedBpm = findMatchedBpm(song.bpm, range, rule);
+  const matchedBpm = findSongMatchedBpm(song, range, rule);
   if (matchedBpm === null) {
     return null;
   }

@@ -32,6 +32,23 @@ describe('triple metre', () => {
   });
 });
 
+describe('half time', () => {
+  it.each([
+    [2, 1],
+    [null, 1],
+    [3, 0],
+  ] as const)(
+    'for a song with beatDivision %s gives %d tracks',
+    async (beatDivision, trackCount) => {
+      const { tracks } = await generateFromSongs(
+        createSongs(1, { bpm: 80, beatDivision }),
+      );
+
+      expect(tracks).toHaveLength(trackCount);
+    },
+  );
+});
+
 describe('with keepArtistsApart off', () => {
   const byOneArtist = createSongs(9, { artistIds: ['one'] });
   const tuning = {

@@ -6,7 +6,7 @@ import type { PlaylistDraft } from './PlaylistDraft';
 import { getSlotBpm, getSlotBpmRange, needsEnergy, type Slot } from './Slot';
 import { hasTripleMetre, isBallad } from './songScores';
 import {
-  findMatchedBpm,
+  findSongMatchedBpm,
   getMatchingBuckets,
   type TempoRule,
 } from './tempoMatching';
@@ -128,8 +128,8 @@ function matchSong(
     return null;
   }
   const bpm = getSlotBpm(target, slot, durationS);
-  const matchedBpm = findMatchedBpm(
-    song.bpm,
+  const matchedBpm = findSongMatchedBpm(
+    song,
     { minBpm: bpm, maxBpm: bpm },
     rule,
   );

@@ -1,4 +1,5 @@
 import type { GenerationTarget } from '../../model/generation';
+import type { Song } from '../../model/song';
 import type { Tuning } from '../../model/tuning';
 import { getBpmBucket } from './SongSource';
 
@@ -47,6 +48,18 @@ export function findMatchedBpm(
     }
   }
   return null;
+}
+
+/** As `findMatchedBpm`, but a beat that divides in three is not doubled, because it has no pulse halfway. */
+export function findSongMatchedBpm(
+  { bpm, beatDivision }: Pick<Song, 'bpm' | 'beatDivision'>,
+  range: BpmRange,
+  rule: TempoRule,
+): number | null {
+  const matchedBpm = findMatchedBpm(bpm, range, rule);
+  return beatDivision === 3 && matchedBpm === bpm * HALF_TIME_FACTOR
+    ? null
+    : matchedBpm;
 }
 
 /** Returns the tempos of the songs that match one of `ranges`, as disjoint ranges. */

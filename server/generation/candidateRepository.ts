@@ -24,6 +24,7 @@ const SUMMARY_FIELDS = createFieldList([
   'workKey',
   'genres',
   'bpm',
+  'beatDivision',
   'year',
   'explicit',
   'isRated',

@@ -77,6 +77,7 @@ export function createRandomCatalog({
           : 150 + drawIntegerBelow(150),
       explicit: random() < 0.2,
       year: index % 10 === 0 ? null : 1980 + (index % 40),
+      beatDivision: index % 17 === 0 ? 3 : null,
       beatsPerBar: index % 13 === 0 ? 3 : 4,
       energy: drawFeature(),
       danceability: drawFeature(),

@@ -26,9 +26,15 @@ export const GENERATION_RULES: Record<
         Math.min(generationCase.response.appliedToleranceBpm, 10),
     ),
 
-  'uses half and double time only where allowed': ({ request, response }) =>
+  'uses half and double time only where allowed': ({
+    request,
+    response,
+    songsById,
+  }) =>
     response.tracks.every(track =>
-      getFactors(request).includes(track.matchedBpm / track.bpm),
+      getFactors(request, songsById.get(track.songId)!).includes(
+        track.matchedBpm / track.bpm,
+      ),
     ),
 
   'covers the required time or reports the shortfall': ({
@@ -124,7 +130,6 @@ function findQualifyingSongs(
   toleranceBpm: number,
 ): Song[] {
   const { request, response } = generationCase;
-  const factors = getFactors(request);
   const startS = sumPlayTime(response.tracks.slice(0, position));
   const earlierSongs = getTrackSongs(generationCase).slice(0, position);
   return songs.filter(song => {
@@ -134,7 +139,7 @@ function findQualifyingSongs(
       startS + song.durationS! / 2,
     );
     return (
-      factors.some(
+      getFactors(request, song).some(
         factor => Math.abs(song.bpm * factor - bpm) <= toleranceBpm,
       ) &&
       !earlierSongs.some(other => other.workKey === song.workKey) &&
@@ -171,14 +176,14 @@ function getExpectedBpm(
   return startBpm + (endBpm - startBpm) * level;
 }
 
-function getFactors(request: GenerateRequest): number[] {
+function getFactors(request: GenerateRequest, song: Song): number[] {
   if (!request.tuning.allowHalfAndDouble) {
     return [1];
   }
   const spansOddBeatCount =
     request.mode === 'golf' &&
     Math.round((request.swingDurationS! * request.targetBpm!) / 60) % 2 === 1;
-  return spansOddBeatCount ? [1, 0.5] : [1, 0.5, 2];
+  return spansOddBeatCount || song.beatDivision === 3 ? [1, 0.5] : [1, 0.5, 2];
 }
 
 function getRequiredS({
