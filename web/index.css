@@ -54,7 +54,8 @@ body {
 }
 
 /* The frame around an input shows its focus. */
-input:focus-visible {
+input:focus-visible,
+textarea:focus-visible {
   outline: none;
 }
 

@@ -1,8 +1,8 @@
 import { matchSongNames } from '../../domain/library/matchSongNames';
+import { createMemorySongSource } from '../../domain/playlist/createMemorySongSource';
 import {
   listPopularArtists,
   listSimilarArtists,
-  type ArtistSource,
 } from '../../domain/taste/suggestArtists';
 import {
   matchSongsRequestSchema,
@@ -19,16 +19,7 @@ export function createFakeTasteApi(
   backend: FakeBackend,
   songs: Song[],
 ): TasteApi {
-  const source: ArtistSource = {
-    findNeighbours: async artistIds =>
-      createArtistGraph(songs).neighbours.filter(({ artistId }) =>
-        artistIds.includes(artistId),
-      ),
-    findCharts: async keys =>
-      createArtistGraph(songs).charts.filter(chart =>
-        keys.some(({ genre }) => genre === chart.genre),
-      ),
-  };
+  const source = createMemorySongSource(songs, createArtistGraph(songs));
   return {
     async listPopularArtists(query) {
       backend.beginRequest();

@@ -4,6 +4,14 @@ import { formatTuning } from './tuningText';
 it.each([
   [{}, 'All genres · ±2 BPM'],
   [
+    {
+      likedSongsOnly: true,
+      excludedGenres: ['country'],
+      decades: [1990, 1980],
+    },
+    'Liked songs only · All but Country · 1980s, 1990s · ±2 BPM',
+  ],
+  [
     { genres: ['rock', 'pop'], toleranceBpm: 3, seedSongIds: ['a', 'b'] },
     'Pop, Rock · ±3 BPM · 2 seed songs',
   ],

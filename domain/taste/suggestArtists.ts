@@ -1,31 +1,20 @@
 /** The suggestions of the artist picker. They run on the server. */
 import type { PopularArtistsQuery } from '../../model/artistSuggestions';
 import type { Artist } from '../../model/song';
-import {
-  DEFAULT_LANGUAGE,
-  type ArtistChart,
-  type ArtistNeighbours,
-  type ChartKey,
-} from '../neighbours/ArtistGraph';
-import { GENRE_IDS } from '../../model/genre';
+import { DEFAULT_TUNING } from '../../model/tuning';
+import { selectCharts } from '../playlist/selectCharts';
+import type { SongSource } from '../playlist/SongSource';
 
 const POPULAR_ARTIST_COUNT = 48;
 const SIMILAR_ARTIST_COUNT = 20;
 
-export interface ArtistSource {
-  findNeighbours(artistIds: string[]): Promise<ArtistNeighbours[]>;
-  findCharts(keys: ChartKey[], length: number): Promise<ArtistChart[]>;
-}
-
 /** Takes the best-known artists from each chart in turn. */
 export async function listPopularArtists(
-  source: ArtistSource,
-  query: PopularArtistsQuery,
+  source: SongSource,
+  { genre, locale }: PopularArtistsQuery,
 ): Promise<Artist[]> {
-  const keys = (query.genre ? [query.genre] : GENRE_IDS).map(genre => ({
-    genre,
-    language: DEFAULT_LANGUAGE,
-  }));
+  const tuning = { ...DEFAULT_TUNING, genres: genre ? [genre] : [] };
+  const keys = selectCharts({ tuning, locale }, []);
   const charts = await source.findCharts(keys, POPULAR_ARTIST_COUNT);
   const artistIds = charts
     .flatMap(chart => chart.artistIds.map((id, rank) => ({ id, rank })))
@@ -38,7 +27,7 @@ export async function listPopularArtists(
 }
 
 export async function listSimilarArtists(
-  source: ArtistSource,
+  source: SongSource,
   artistId: string,
 ): Promise<Artist[]> {
   const [artist] = await source.findNeighbours([artistId]);
@@ -51,7 +40,7 @@ export async function listSimilarArtists(
 
 /** Returns the known artists in the order of `artistIds`. */
 async function findArtists(
-  source: ArtistSource,
+  source: SongSource,
   artistIds: string[],
 ): Promise<Artist[]> {
   const rows = await source.findNeighbours(artistIds);

@@ -130,3 +130,15 @@ it('loads the genres when the connection returns', async () => {
     await screen.findByRole('checkbox', { name: 'Rock' }),
   ).toBeOnTheScreen();
 });
+
+it('deselects a genre that is then left out', async () => {
+  await openTuning();
+  await pressByRole('checkbox', 'Rock');
+  await pressButton(/Leave out/);
+
+  fireEvent.press(screen.getAllByRole('checkbox', { name: 'Rock' }).at(-1)!);
+  await pressButton('Done');
+  await pressButton('Apply');
+
+  expect(await screen.findByText('All but Rock · ±2 BPM')).toBeOnTheScreen();
+});

@@ -2,7 +2,6 @@ import { matchSongNames } from '../../domain/library/matchSongNames';
 import {
   listPopularArtists,
   listSimilarArtists,
-  type ArtistSource,
 } from '../../domain/taste/suggestArtists';
 import {
   popularArtistsQuerySchema,
@@ -13,10 +12,7 @@ import {
   matchSongsRequestSchema,
   matchSongsResponseSchema,
 } from '../../model/library';
-import {
-  findArtistCharts,
-  findArtistNeighbours,
-} from '../neighbours/neighbourRepository';
+import { createDatabaseSongSource } from '../generation/createDatabaseSongSource';
 import type { Server, ServerContext } from '../ServerContext';
 import { createDatabaseLibraryCatalog } from './libraryRepository';
 
@@ -27,10 +23,7 @@ export function registerTasteRoutes(
   server: Server,
   { database }: ServerContext,
 ): void {
-  const source: ArtistSource = {
-    findCharts: (keys, length) => findArtistCharts(database, keys, length),
-    findNeighbours: artistIds => findArtistNeighbours(database, artistIds),
-  };
+  const source = createDatabaseSongSource(database, null);
 
   server.get(
     '/artists/popular',

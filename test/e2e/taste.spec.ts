@@ -1,0 +1,21 @@
+import { DEV_SONGS } from '../../dev/catalog/devSongs';
+import { clickButton, expect, test } from './fixtures';
+import { getTrackTitles } from './playlistSteps';
+import { importSongs } from './tasteSteps';
+
+test('"Liked songs only" builds a playlist from an imported library', async ({
+  page,
+}) => {
+  const songs = DEV_SONGS.filter((_song, index) => index % 2 === 0);
+  await importSongs(page, songs);
+  await clickButton(page, 'Build a playlist');
+  await clickButton(page, 'Tune');
+  await page.getByRole('switch', { name: /Liked songs only/ }).click();
+  await clickButton(page, 'Apply');
+
+  await clickButton(page, 'Generate');
+
+  expect(songs.map(({ title }) => title)).toEqual(
+    expect.arrayContaining(await getTrackTitles(page)),
+  );
+});
