@@ -37,6 +37,10 @@ export function DeletionSummary(): ReactElement {
           text={`${uploadCount ? formatCount(uploadCount, 'upload') : 'Your uploads'} will be deleted`}
         />
       )}
+      <Consequence
+        icon="heart-outline"
+        text="Your likes, blocks and imports will be deleted"
+      />
       <Consequence icon="golf" text="Your swings and rides will be deleted" />
     </ListCard>
   );

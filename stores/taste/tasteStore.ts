@@ -92,7 +92,8 @@ function setRating<Rating>(
   rating: Rating | null,
 ): UndoRating | null {
   const { value, updateFields } = ratings.getState();
-  const previousRating = Object.hasOwn(value, id) ? value[id] : null;
+  // An artist's id can be the name of an inherited property, such as "constructor".
+  const previousRating = Object.keys(value).includes(id) ? value[id] : null;
   return updateFields({ [id]: rating })
     ? () => updateFields({ [id]: previousRating })
     : null;

@@ -42,7 +42,22 @@
         <li>Your playlists, run settings and swing times.</li>
         <li>The rides you import, including their route.</li>
         <li>The songs you choose to keep. Only you can find or play them.</li>
+        <li>
+          Your taste: the songs and artists you like or block, what Instep found
+          in a library you imported, and the songs of your last five playlists.
+        </li>
       </ul>
+      <h2>Your taste and your library</h2>
+      <p>
+        Your taste is used only to choose your songs. Without an account it is
+        kept on your device, and is sent with each request for a playlist
+        without being stored.
+      </p>
+      <p>
+        A library file is read on your device. Only its titles and artists are
+        sent, to look them up, and those that Instep doesn't have are discarded.
+        You can remove an import, a like or a block in Profile.
+      </p>
       <h2>Camera, microphone and files</h2>
       <p>
         Swing video and motion are read on your device and never sent. A
@@ -52,7 +67,8 @@
       <h2>What others get</h2>
       <p>
         A share link shows a playlist's name, songs, tempos and hills. It never
-        shows who you are or where you rode, and you can turn it off.
+        shows who you are, what you like or block, or where you rode, and you
+        can turn it off.
       </p>
       <p>
         When you export, the service that you pick gets the playlist's name and
