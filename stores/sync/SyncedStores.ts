@@ -1,13 +1,4 @@
 import { decodeRideFields, encodeRideEdit } from '../../domain/sync/rideFields';
-import { libraryImportSchema, type LibraryImport } from '../../model/library';
-import {
-  artistRatingsSchema,
-  playlistHistorySchema,
-  songRatingsSchema,
-  type ArtistRatings,
-  type PlaylistHistory,
-  type SongRatings,
-} from '../../model/rating';
 import { rideSchema, type Ride } from '../../model/ride';
 import {
   DEFAULT_RUN_SETTINGS,
@@ -24,18 +15,18 @@ import { LocalReplica } from './LocalReplica';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createShelfStore, type ShelfStore } from './shelfStore';
 import { createSyncStore, type SyncStore } from './syncStore';
+import {
+  createTasteRecordStores,
+  type TasteRecordStores,
+} from './TasteRecordStores';
 
 /** The stores whose data follows the account across devices. All but `shelf` also work signed out. */
-export interface SyncedStores {
+export interface SyncedStores extends TasteRecordStores {
   shelf: ShelfStore;
   profile: SettingsStore<Profile>;
   runSettings: SettingsStore<RunSettings>;
   rides: CollectionStore<Ride>;
   swingMeasures: CollectionStore<SwingMeasure>;
-  songRatings: SettingsStore<SongRatings>;
-  artistRatings: SettingsStore<ArtistRatings>;
-  playlistHistory: SettingsStore<PlaylistHistory>;
-  libraryImports: CollectionStore<LibraryImport>;
   sync: SyncStore;
 }
 
@@ -99,33 +90,7 @@ export function createSyncedStores(
       kind: 'swingMeasure',
       schema: swingMeasureSchema,
     }),
-    songRatings: createSettingsStore({
-      table,
-      clock,
-      kind: 'songRatings',
-      schema: songRatingsSchema,
-      getDefaults: () => ({}),
-    }),
-    artistRatings: createSettingsStore({
-      table,
-      clock,
-      kind: 'artistRatings',
-      schema: artistRatingsSchema,
-      getDefaults: () => ({}),
-    }),
-    playlistHistory: createSettingsStore({
-      table,
-      clock,
-      kind: 'playlistHistory',
-      schema: playlistHistorySchema,
-      getDefaults: () => ({ recentPlaylists: [] }),
-    }),
-    libraryImports: createCollectionStore({
-      table,
-      clock,
-      kind: 'libraryImport',
-      schema: libraryImportSchema,
-    }),
+    ...createTasteRecordStores(table, clock),
     sync: createSyncStore({
       services,
       session,

@@ -8,11 +8,11 @@ import {
   MAX_LIBRARY_NAME_LENGTH,
 } from '../../model/library';
 import { StorageFullError } from '../sync/StorageFullError';
-import type { SyncedStores } from '../sync/SyncedStores';
+import type { TasteRecordStores } from '../sync/TasteRecordStores';
 
 /** Replaces the import `replacedId`, or else one with the same songs. Throws ApiError and then changes nothing. */
 export function saveLibraryImport(
-  libraryImports: SyncedStores['libraryImports'],
+  libraryImports: TasteRecordStores['libraryImports'],
   name: string,
   result: LibraryImportResult,
   replacedId?: string,

@@ -11,7 +11,7 @@ import {
 import type { Artist } from '../../model/song';
 import { SYSTEM_CLOCK, type Clock } from '../sync/Clock';
 import type { SettingsStore } from '../sync/settingsStore';
-import type { SyncedStores } from '../sync/SyncedStores';
+import type { TasteRecordStores } from '../sync/TasteRecordStores';
 
 /** Restores the previous rating. */
 type UndoRating = () => void;
@@ -28,7 +28,12 @@ export type TasteStore = StoreApi<TasteState>;
 
 /** Combines the synced records that make up a user's taste. */
 export function createTasteStore(
-  { songRatings, artistRatings, playlistHistory, libraryImports }: SyncedStores,
+  {
+    songRatings,
+    artistRatings,
+    playlistHistory,
+    libraryImports,
+  }: TasteRecordStores,
   clock: Clock = SYSTEM_CLOCK,
 ): TasteStore {
   const store = createStore<TasteState>((_set, get) => ({
