@@ -57,7 +57,7 @@ export function SongRow({
   const playTime =
     playDurationS === null ? fullTime : formatClock(playDurationS);
   const isCut = playTime !== fullTime;
-  const duration = isCut ? `${playTime} of ${fullTime}` : fullTime;
+  const duration = isCut ? `${playTime}\u00A0of\u00A0${fullTime}` : fullTime;
   const label = [
     song.title,
     artist,

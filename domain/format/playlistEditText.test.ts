@@ -1,5 +1,6 @@
 import { createPlaylist, createTrack } from '../../test/factories/playlist';
 import {
+  describeAddition,
   describeFill,
   describeRefill,
   describeRegeneration,
@@ -34,6 +35,15 @@ describe('describeReplacement', () => {
     ['Those songs are no longer in the playlist', createEdit([B], [B])],
   ])('returns "%s"', (expected, edit) => {
     expect(describeReplacement([A.songId], edit)).toBe(expected);
+  });
+});
+
+describe('describeAddition', () => {
+  it.each([
+    ['Added “B”', createEdit([A], [A, B])],
+    ['Added “B” in place of “A”', createEdit([A], [B])],
+  ])('returns "%s"', (expected, edit) => {
+    expect(describeAddition(edit)).toBe(expected);
   });
 });
 

@@ -28,6 +28,18 @@ export function describeRegeneration(edit: PlaylistEdit): string {
     : `Picked ${formatCount(newCount, 'new song')}`;
 }
 
+export function describeAddition(edit: PlaylistEdit): string {
+  const message = `Added ${formatTracks(getAddedTracks(edit))}`;
+  const removedTracks = getRemovedTracks(edit);
+  return removedTracks.length === 0
+    ? message
+    : `${message} in place of ${formatTracks(removedTracks)}`;
+}
+
+export function describeRemoval(edit: PlaylistEdit): string {
+  return `Removed ${formatTracks(getRemovedTracks(edit))}`;
+}
+
 export function describeFill(edit: PlaylistEdit): string {
   return (
     describeChange(getAddedTracks(edit), getRemovedTracks(edit)) ??

@@ -86,6 +86,22 @@ describe('addSong', () => {
     ]);
   });
 
+  it('removes a track that has no time left in its segment', () => {
+    const song = createSong({ bpm: 75 });
+
+    expect(
+      addSong(ride, song).tracks.filter(track => track.segmentRef === 1),
+    ).toMatchObject([{ songId: song.id, playDurationS: 200 }]);
+  });
+
+  it('divides a segment between two added songs', () => {
+    const { tracks } = addSongs(ride, createSongs(2, { bpm: 75 }));
+
+    expect(tracks.map(track => track.playDurationS)).toEqual([
+      100, 100, 100, 300,
+    ]);
+  });
+
   it('deletes the song from removedSongIds', () => {
     const song = createSong();
 

@@ -9,7 +9,12 @@ import { replaceTracks } from './playlistEdits';
 import { getTempoDemands } from './samplePlan';
 import { createTempoRule, findMatchedBpm } from './tempoMatching';
 import { findTargetBpm, hasTargetTempo } from './tempoOffsets';
-import { getSegments, getShape, isSteady } from './TempoTarget';
+import {
+  getSegmentDurationsS,
+  getSegments,
+  getShape,
+  isSteady,
+} from './TempoTarget';
 import { getTotalS, groupTracksBySegment } from './trackLayout';
 
 export interface Placement extends Pick<
@@ -109,7 +114,10 @@ export function addSong(
     }),
   );
   return {
-    ...replaceTracks(playlist, tracks),
+    ...replaceTracks(
+      playlist,
+      removeOverflow(playlist, tracks, placement.segmentRef),
+    ),
     removedSongIds: playlist.removedSongIds.filter(id => id !== song.id),
   };
 }
@@ -126,6 +134,26 @@ export function addSongs(playlist: Playlist, songs: Song[]): Playlist {
       isSteady(playlist) ? { ...placement, position } : placement,
     );
   }, playlist);
+}
+
+/** Removes the unpinned tracks that start after the end of the segment at `segmentRef`. */
+function removeOverflow(
+  playlist: Playlist,
+  tracks: Track[],
+  segmentRef: number | null,
+): Track[] {
+  if (segmentRef === null) {
+    return tracks;
+  }
+  let remainingS = getSegmentDurationsS(playlist)[segmentRef];
+  return tracks.filter(track => {
+    if (track.segmentRef !== segmentRef) {
+      return true;
+    }
+    const hasTime = remainingS > 0;
+    remainingS -= track.durationS;
+    return hasTime || track.isPinned;
+  });
 }
 
 /** Returns the locations that `song` can take. Of two with one tempo, the first is preferred. */
@@ -147,7 +175,8 @@ function listLocations(playlist: Playlist, song: Song): Location[] {
     }));
   }
 
-  // The boundary cuts the last track of a segment, so the song goes first, where the most time is free.
+  // The song goes first in a segment, because the boundary cuts the last track.
+  // The segment with the most unpinned time is preferred.
   const groups = groupTracksBySegment(tracks, segments.length);
   const freeTimesS = segments.map(
     ({ startS, endS }, segmentRef) =>

@@ -53,10 +53,11 @@ async function createRevisionContext(
       excludedSongs,
     });
   }
+  // Only this track steers the new ones, so the favoured artists are left out.
   const { songId } = request.tracks[change.position];
   return createGenerationContext(
     source,
-    { ...request, tuning: { ...tuning, tastePct: 100 } },
+    { ...request, tuning: { ...tuning, artists: [], tastePct: 100 } },
     { seedSongs: trackSongs.filter(({ id }) => id === songId), excludedSongs },
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import { ItemCover } from '../../components/player/ItemCover';
 import type { QueueItem } from '../../domain/playback/createQueue';
-import { getSegments } from '../../domain/playlist/TempoTarget';
+import { getSegments, isSteady } from '../../domain/playlist/TempoTarget';
 import type { PublicPlaylist } from '../../model/playlist';
 import { Centered, Column } from '../../theme/layout';
 import { RADII, SIZES, SPACING } from '../../theme/themes';
@@ -46,7 +46,9 @@ export function NowPlayingPanel({
             item={item}
           />
         )}
-        {!segments && !playlist.swing && <QueueChart />}
+        {!segments && !playlist.swing && (
+          <QueueChart isSteady={isSteady(playlist)} />
+        )}
         {playlist.swing && <CueControls playlist={playlist} />}
         <SoundChips playlist={playlist} />
         <NextItemCaption playlist={playlist} />

@@ -44,7 +44,7 @@ export function AddSongSheet({
         key={song.id}
         song={song}
         matchedBpm={placement.matchedBpm}
-        note={createPlacementNote(playlist, song, placement)}
+        note={createPlacementNote(playlist, song, segmentRef)}
         onPress={canAdd ? () => addSong(song) : undefined}
       >
         <IconButton

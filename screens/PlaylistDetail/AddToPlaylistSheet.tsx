@@ -3,10 +3,7 @@ import { DividedList, ListRowFrame } from '../../components/ListRow';
 import { PlaylistCover } from '../../components/PlaylistCover';
 import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
-import {
-  findAdditionError,
-  findPlacement,
-} from '../../domain/playlist/addSongs';
+import { findAdditionError } from '../../domain/playlist/addSongs';
 import { normalizeText } from '../../domain/song/normalizeText';
 import type { Playlist } from '../../model/playlist';
 import type { Song } from '../../model/song';
@@ -73,11 +70,7 @@ function PlaylistOption({
   onAdded,
 }: PlaylistOptionProps): ReactElement {
   const { edits } = usePlaylistEdits(playlist.id);
-  const note = createPlacementNote(
-    playlist,
-    song,
-    findPlacement(playlist, song),
-  );
+  const note = createPlacementNote(playlist, song, null);
 
   function addSong(): void {
     edits.addSong(song, null);

@@ -1,4 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { playlistSchema } from '../../model/playlist';
+import { StoredValue } from '../../stores/StoredValue';
+import { createSegments } from '../../test/factories/generation';
+import { createPlaylist, createTrack } from '../../test/factories/playlist';
 import { createSong } from '../../test/factories/song';
 import { createTestServices } from '../../test/phone/createTestServices';
 import {
@@ -14,7 +18,6 @@ import {
   renderApp,
   renderAppAtPath,
   setOnline,
-  signInDevice,
 } from '../../test/phone/renderApp';
 import { TRACK_LABEL_PATTERN } from '../../test/trackLabel';
 
@@ -281,6 +284,46 @@ it('adds a searched song with its distance from the target', async () => {
   expect((await getTrackRows()).at(-1)).toHaveAccessibleName(
     /^Overpass, .*20 BPM slow/,
   );
+});
+
+it('adds a song from the BPM tab', async () => {
+  await generatePlaylist([
+    createSong({ title: 'Overpass', bpm: 140 }),
+    ...createSongs(4, { durationS: 500 }),
+  ]);
+  await pressButton('Back');
+  await pressByRole('tab', 'BPM');
+  await pressByRole('radio', 'Search');
+  await enterText('Song or artist', 'overpass');
+  await pressButton(/^Overpass, /);
+  await pressButton('Add to a playlist');
+
+  await pressButton('Steady 160, 20 BPM slow');
+
+  expect(await screen.findByText('Added “Overpass”')).toBeOnTheScreen();
+});
+
+it('shows no tempo chart for a steady playlist', async () => {
+  await generatePlaylist(createSongs(4, { durationS: 500 }));
+  await getTrackRows();
+
+  expect(screen.queryByLabelText(/^Tempo chart/)).toBeNull();
+});
+
+it('shows both lengths of a track that its segment cuts', async () => {
+  const services = createTestServices();
+  const ride = createPlaylist({
+    mode: 'ride',
+    segments: createSegments([{ durationS: 100, bpm: 160 }]),
+    tracks: [createTrack({ segmentRef: 0, playDurationS: 100 })],
+  });
+  new StoredValue(services.keyValueStore, 'draft', playlistSchema).writeValue(
+    ride,
+  );
+
+  await renderAppAtPath(`playlist/${ride.id}`, services);
+
+  expect(await screen.findByText(/1:40\sof\s3:20/)).toBeOnTheScreen();
 });
 
 it('says why Export leads when the songs have no full audio', async () => {

@@ -44,7 +44,7 @@ export function TrackActionButton({
       onPress={() => onPress()}
     >
       {!isNarrow && glyph}
-      <Body $color={color} $weight="semiBold">
+      <Body $color={color} $weight="semiBold" $align="center">
         {label}
       </Body>
     </Frame>

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ButtonRow } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import type { Track } from '../../model/track';
-import { Column } from '../../theme/layout';
+import { Column, Row } from '../../theme/layout';
 import type { PendingEdit, PlaylistEdits } from './createPlaylistEdits';
 import { NeverSheet } from './NeverSheet';
 import { TrackActionButton } from './TrackActionButton';
@@ -64,7 +64,7 @@ export function TrackActions({
         />
       </ButtonRow>
       {hasSecondRow && (
-        <ButtonRow>
+        <Row $gap="sm" $align="stretch">
           <TrackActionButton
             icon="playlist-plus"
             label="More like this"
@@ -72,29 +72,27 @@ export function TrackActions({
             isLoading={pendingEdit === 'moreLikeThis'}
             onPress={() => edits.addSimilarTracks(track)}
           />
-          <ButtonRow>
-            <IconButton
-              variant="outlined"
-              icon="arrow-up"
-              label="Move up"
-              disabled={position === 0}
-              onPress={() => edits.moveTrack(position, position - 1)}
-            />
-            <IconButton
-              variant="outlined"
-              icon="arrow-down"
-              label="Move down"
-              disabled={isLast}
-              onPress={() => edits.moveTrack(position, position + 1)}
-            />
-            <IconButton
-              variant="danger"
-              icon="trash-can-outline"
-              label={`Remove ${title}`}
-              onPress={() => edits.removeTrack(track)}
-            />
-          </ButtonRow>
-        </ButtonRow>
+          <IconButton
+            variant="outlined"
+            icon="arrow-up"
+            label="Move up"
+            disabled={position === 0}
+            onPress={() => edits.moveTrack(position, position - 1)}
+          />
+          <IconButton
+            variant="outlined"
+            icon="arrow-down"
+            label="Move down"
+            disabled={isLast}
+            onPress={() => edits.moveTrack(position, position + 1)}
+          />
+          <IconButton
+            variant="danger"
+            icon="trash-can-outline"
+            label={`Remove ${title}`}
+            onPress={() => edits.removeTrack(track)}
+          />
+        </Row>
       )}
       {isSheetOpen && (
         <NeverSheet

@@ -1,8 +1,10 @@
 import { showToast } from '../../components/ToastHost';
 import {
+  describeAddition,
   describeFill,
   describeRefill,
   describeRegeneration,
+  describeRemoval,
   describeReplacement,
   describeSegmentBpm,
   describeSimilarTracks,
@@ -117,26 +119,24 @@ export function createPlaylistEdits(
   }
 
   function changeSongs(
-    message: string,
+    describeEdit: (edit: PlaylistEdit) => string,
     applyEdit: (playlist: Playlist) => Playlist,
   ): void {
     const edit = runLocalEdit(applyEdit);
     if (edit) {
-      reportAndRefill(message, edit);
+      reportAndRefill(describeEdit(edit), edit);
     }
   }
 
   return {
     addSong: (song, segmentRef) =>
-      changeSongs(`Added ${formatTracks([song])}`, playlist =>
+      changeSongs(describeAddition, playlist =>
         addSong(playlist, song, findPlacement(playlist, song, segmentRef)),
       ),
     addSongs: songs =>
-      changeSongs(`Added ${formatTracks(songs)}`, playlist =>
-        addSongs(playlist, songs),
-      ),
+      changeSongs(describeAddition, playlist => addSongs(playlist, songs)),
     removeTrack: track =>
-      changeSongs(`Removed ${formatTracks([track])}`, playlist =>
+      changeSongs(describeRemoval, playlist =>
         removeSongs(playlist, [track.songId]),
       ),
 

@@ -2,6 +2,7 @@ import { describeSegment } from '../../components/segmentStyles';
 import type { SongNote } from '../../components/SongRow';
 import {
   findAdditionError,
+  findPlacement,
   type Placement,
 } from '../../domain/playlist/addSongs';
 import { getAppliedToleranceBpm } from '../../domain/playlist/tempoOffsets';
@@ -25,18 +26,20 @@ export function createOffsetNote(
   };
 }
 
-/** Says how `song` would fit at `placement`, or why it cannot be added. */
+/** Says how `song` would fit the segment at `segmentRef`, or for null where it fits best, or why it cannot be added. */
 export function createPlacementNote(
   playlist: Playlist,
   song: Song,
-  placement: Placement,
+  segmentRef: number | null,
 ): SongNote {
   const errorText = findAdditionError(playlist, song);
   if (errorText) {
     return { text: errorText, color: 'textSecondary' };
   }
+  const placement = findPlacement(playlist, song, segmentRef);
   const { text, color } = createOffsetNote(playlist, placement.offsetBpm);
-  const locationText = describeLocation(playlist, placement);
+  const locationText =
+    segmentRef === null && describeLocation(playlist, placement);
   return { text: locationText ? `${text} · ${locationText}` : text, color };
 }
 

@@ -27,7 +27,7 @@ export function SearchSheet<Result>({
   const [text, setText] = useState('');
   const search = useSearch(text);
   const initialContent = suggestions?.results.length ? (
-    <Column>
+    <Column $gap="xs">
       <Label role="heading">{suggestions.title}</Label>
       {suggestions.results.map(renderResult)}
     </Column>
