@@ -46,19 +46,22 @@ export async function dequeueStaleArtistIds(
 }
 
 /** Returns the shared, playlist-eligible songs that credit one of `artistIds`. */
-export function findArtistSongs(
+export async function findArtistSongs(
   database: Database,
   artistIds: string[],
 ): Promise<ArtistSong[]> {
+  // Each lookup would otherwise read the whole pending list that recent writes have left.
+  await sql`SELECT gin_clean_pending_list('songs_artist_ids_idx')`.execute(
+    database,
+  );
   return database
     .selectFrom('songs')
-    .select(ARTIST_SONG_COLUMNS)
-    .where(
-      sql<boolean>`id IN (
-        SELECT songs.id FROM unnest(${artistIds}::text[]) AS artist_id
-        JOIN songs ON artist_ids @> ARRAY[artist_id] AND is_playlist_eligible AND owner_id IS NULL
-      )`,
+    .innerJoin(sql`unnest(${artistIds}::text[])`.as('artistId'), join =>
+      join.on(sql<boolean>`artist_ids @> ARRAY[artist_id]`),
     )
+    .select(ARTIST_SONG_COLUMNS)
+    .distinctOn('id')
+    .where(sql<boolean>`is_playlist_eligible AND owner_id IS NULL`)
     .execute();
 }
 
