@@ -17,6 +17,10 @@ const SONGS = [
   { title: "Don't Wait", artist: 'The Coldwater', genres: ['pop'] },
   { title: 'Voltage', artist: 'AB/CD feat. Quillon' },
   { title: 'Love', artist: 'Unheard', popularity: 0 },
+  { title: 'Mr. Lantern', artist: 'Philippa Knight', popularity: 85 },
+  { title: '21 Harbours', artist: 'Tides', popularity: 80 },
+  { title: "Keep On Climbin'", artist: 'Tides', popularity: 85 },
+  { title: 'Keep On Climbing', artist: 'Tribute Act', popularity: 10 },
   { title: '夜の散歩', artist: '月' },
   {
     title: 'Airport Jokes',
@@ -77,6 +81,29 @@ describe('GET /songs/search', () => {
     ['a Japanese prefix', '夜の', '夜の散歩'],
   ])('finds a song with %s', async (_case, query, expectedTitle) => {
     expect((await searchTitles(query))[0]).toBe(expectedTitle);
+  });
+
+  it.each([
+    ['a spelled-out abbreviation', 'mister lantern', 'Mr. Lantern'],
+    ['a spelled-out number', 'twenty one harbours', '21 Harbours'],
+    ['an artist spelled by sound', 'filipa nite lantern', 'Mr. Lantern'],
+    ['a wrong word', 'stay on climbin tides', "Keep On Climbin'"],
+    ['an extra word', 'keep on climbin higher', "Keep On Climbin'"],
+  ])('finds a well-known song with %s', async (_case, query, expectedTitle) => {
+    expect((await searchTitles(query))[0]).toBe(expectedTitle);
+  });
+
+  it('puts a well-known song just before an obscure one with the typed spelling', async () => {
+    expect(await searchTitles('keep on climbing')).toEqual([
+      "Keep On Climbin'",
+      'Keep On Climbing',
+    ]);
+  });
+
+  it('keeps an obscure song first when the query names its artist', async () => {
+    expect((await searchTitles('keep on climbing tribute act'))[0]).toBe(
+      'Keep On Climbing',
+    );
   });
 
   it('ranks the most popular match first', async () => {

@@ -12,6 +12,7 @@ import * as versionVectors from './migrations/009_version_vectors';
 import * as deletedAccounts from './migrations/010_deleted_accounts';
 import * as songCorrections from './migrations/011_song_corrections';
 import * as tempoMeasurements from './migrations/012_tempo_measurements';
+import * as songTrigrams from './migrations/013_song_trigrams';
 
 /** Applied in key order. A released migration never changes; add a new one. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -27,6 +28,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '010_deleted_accounts': deletedAccounts,
   '011_song_corrections': songCorrections,
   '012_tempo_measurements': tempoMeasurements,
+  '013_song_trigrams': songTrigrams,
 };
 
 /** Applies the pending migrations in one transaction, under a lock that other instances wait for. */

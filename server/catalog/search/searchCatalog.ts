@@ -6,6 +6,7 @@ import { listCorrectedQueries, removeStopWords } from './listCorrectedQueries';
 import { rankCandidates } from './rankCandidates';
 import type { Candidate, SearchTable } from './searchRepository';
 import type { SearchTerm } from './SearchTerm';
+import { isWellKnown, mergeSuggestions, suggestSongs } from './suggestSongs';
 
 const MAX_TERM_COUNT = 12;
 const MIN_SINGLE_WORD_MATCH_COUNT = 10;
@@ -43,25 +44,55 @@ async function findBestMatches(
     );
   }
 
+  async function findCorrectedMatches(
+    terms: SearchTerm[],
+  ): Promise<Candidate[] | null> {
+    for await (const correctedTerms of listCorrectedQueries(
+      database,
+      terms,
+      privateWords,
+    )) {
+      const matches = await findMatches(correctedTerms);
+      if (matches.length > 0) {
+        return matches;
+      }
+    }
+    return null;
+  }
+
   const typedTerms = parseQuery(query);
   if (typedTerms.length === 0) {
     return [];
   }
+  const typedText = typedTerms.map(term => term.word).join(' ');
   const exactMatches = await findMatches(typedTerms);
-  if (!isPossiblyMisspelled(typedTerms, exactMatches.length)) {
-    return exactMatches;
-  }
-  for await (const terms of listCorrectedQueries(
-    database,
-    typedTerms,
-    privateWords,
-  )) {
-    const matches = await findMatches(terms);
-    if (matches.length > 0) {
-      return matches;
-    }
-  }
-  return exactMatches;
+  const suggestions =
+    table === 'songs' && !hasObviousMatch(exactMatches, typedText)
+      ? await suggestSongs(database, typedText)
+      : [];
+  const correctedMatches = isPossiblyMisspelled(typedTerms, exactMatches.length)
+    ? await findCorrectedMatches(typedTerms)
+    : null;
+  return mergeSuggestions(
+    typedText,
+    correctedMatches ?? exactMatches,
+    suggestions,
+  ).slice(0, MAX_SEARCH_RESULT_COUNT);
+}
+
+/** Returns true when `typedText` starts the title or the artist of a well-known match, and continues with the other. */
+function hasObviousMatch(matches: Candidate[], typedText: string): boolean {
+  return matches
+    .filter(isWellKnown)
+    .flatMap(({ searchName, mainArtistId }) => [
+      `${searchName} ${mainArtistId}`,
+      `${mainArtistId} ${searchName}`,
+    ])
+    .some(
+      fullName =>
+        fullName.startsWith(typedText) ||
+        `the ${fullName}`.startsWith(typedText),
+    );
 }
 
 function parseQuery(query: string): SearchTerm[] {

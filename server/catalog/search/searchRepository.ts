@@ -9,6 +9,9 @@ export const ALL_TIERS = [...POPULAR_TIERS, 3];
 const MAX_CANDIDATE_COUNT = 40;
 /** Bounds the rows that one query reads, however many match. */
 const MAX_SCANNED_ROW_COUNT = 600;
+/** The trigram indexes hold only the songs from this popularity. */
+export const MIN_WELL_KNOWN_POPULARITY = 60;
+const MAX_WELL_KNOWN_SONG_COUNT = 20;
 const LAST_CODE_POINT = '\u{10ffff}';
 
 /** The fields of a song or artist that ranking needs. */
@@ -73,6 +76,24 @@ export async function findByWords(
     WHERE ${filterTerm ? matchTerms([filterTerm]) : true}
     ORDER BY popularity DESC NULLS LAST
     LIMIT ${MAX_CANDIDATE_COUNT}
+  `.execute(database);
+  return rows;
+}
+
+/** Returns the popular songs whose title, alone or with the artist, shares the most trigrams with each of `texts`. */
+export async function findWellKnownSongs(
+  database: Database,
+  texts: string[],
+): Promise<Candidate[]> {
+  const fullName = sql`(search_name || ' ' || artist_ids[1])`;
+  const { rows } = await sql<Candidate>`
+    SELECT DISTINCT matches.* FROM unnest(${texts}::text[]) AS query, LATERAL (
+      ${SONG_CANDIDATES}
+      WHERE popularity >= ${sql.lit(MIN_WELL_KNOWN_POPULARITY)} AND owner_id IS NULL
+        AND (search_name % query OR ${fullName} % query)
+      ORDER BY greatest(similarity(search_name, query), similarity(${fullName}, query)) * popularity DESC
+      LIMIT ${MAX_WELL_KNOWN_SONG_COUNT}
+    ) AS matches
   `.execute(database);
   return rows;
 }
