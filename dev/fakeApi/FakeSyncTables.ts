@@ -11,13 +11,14 @@ import {
 import type { PlaylistChange } from '../../domain/sync/selectChangePage';
 import type { Playlist } from '../../model/playlist';
 import type { RecordKey, RecordKind } from '../../model/sync';
+import type { KeyValueStore } from '../../services/KeyValueStore';
 import type { FakeBackend } from './FakeBackend';
 
 interface RecordRow extends StoredRecord {
   changeNumber: number;
 }
 
-let lastTransaction: Promise<unknown> = Promise.resolve();
+const lastTransactionByStore = new WeakMap<KeyValueStore, Promise<unknown>>();
 
 /** One user's rows of the server's sync tables. */
 export class FakeSyncTables implements AccountTables {
@@ -34,8 +35,11 @@ export class FakeSyncTables implements AccountTables {
   runTransaction<Result>(
     run: (tables: this) => Promise<Result>,
   ): Promise<Result> {
+    const { serverStore } = this.backend.options;
+    const lastTransaction =
+      lastTransactionByStore.get(serverStore) ?? Promise.resolve();
     const transaction = lastTransaction.then(() => run(this));
-    lastTransaction = Promise.allSettled([transaction]);
+    lastTransactionByStore.set(serverStore, Promise.allSettled([transaction]));
     return transaction;
   }
 

@@ -46,6 +46,22 @@ export function setTerrainBpm<Item extends Segment>(
   );
 }
 
+/** Gives every segment of `type` the BPM that it has in `previousSegments`. */
+export function restoreTerrainBpm<Item extends Segment>(
+  segments: Item[],
+  type: Item['type'],
+  previousSegments: Item[],
+): Item[] {
+  return segments.map(segment => {
+    const previous = previousSegments.find(
+      ({ startS }) => startS === segment.startS,
+    );
+    return previous && segment.type === type
+      ? { ...segment, bpm: previous.bpm }
+      : segment;
+  });
+}
+
 /** Sets the BPM of the segment at `segmentIndex` only. */
 export function setSegmentBpm<Item extends Segment>(
   segments: Item[],

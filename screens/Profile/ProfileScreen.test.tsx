@@ -69,7 +69,9 @@ describe('Sign out', () => {
 
     await pressButton('Sign out');
 
-    expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Sign in' }),
+    ).toBeOnTheScreen();
   });
 
   it('warns about an unsynced edit', async () => {

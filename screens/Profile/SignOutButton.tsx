@@ -4,27 +4,40 @@ import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { formatCount } from '../../domain/format/numbers';
 import { useStores } from '../../stores/StoresContext';
+import { waitForSync } from '../../stores/sync/waitForSync';
 
 export function SignOutButton(): ReactElement {
   const { draft, session, sync } = useStores();
-  const pendingCount = useStore(sync, state => state.pendingCount);
+  const { pendingCount, hasPendingLinkDeletion } = useStore(sync);
   const editedDraft = useStore(draft, state =>
     state.isEdited ? state.playlist : null,
   );
   const [isConfirming, setIsConfirming] = useState(false);
+  const [isSyncing, setIsSyncing] = useState(false);
   const { signOut } = session.getState();
   const warnings = [
     pendingCount > 0 &&
       "Your other devices won't get unsynced changes until you sign in here again.",
+    hasPendingLinkDeletion &&
+      'Until then, the link to a playlist you deleted still works.',
     editedDraft && `“${editedDraft.title}” isn't saved, and will be discarded.`,
   ].filter(Boolean);
 
+  async function syncAndSignOut(): Promise<void> {
+    const userId = session.getState().user?.id;
+    setIsSyncing(true);
+    await waitForSync(sync);
+    setIsSyncing(false);
+    if (sync.getState().pendingCount > 0 || draft.getState().isEdited) {
+      setIsConfirming(true);
+    } else if (session.getState().user?.id === userId) {
+      await signOut();
+    }
+  }
+
   return (
     <>
-      <Button
-        label="Sign out"
-        onPress={warnings.length > 0 ? () => setIsConfirming(true) : signOut}
-      />
+      <Button label="Sign out" isLoading={isSyncing} onPress={syncAndSignOut} />
       {isConfirming && (
         <ConfirmSheet
           title={

@@ -28,20 +28,16 @@ export function ShareSheet({
 }: ShareSheetProps): ReactElement | null {
   const { shelf } = useStores();
   const playlist = useStore(shelf, state => state.playlists[playlistId]);
-  const { url, isChanging, error, setShared } = useShareLink(playlistId);
+  const { url, isConfirmed, isChanging, error, setShared } =
+    useShareLink(playlistId);
 
-  useEffect(() => {
-    if (!shelf.getState().playlists[playlistId]?.shareId) {
-      setShared(true);
-    }
-  }, [playlistId, setShared, shelf]);
+  useEffect(() => setShared(true), [setShared]);
 
   if (!playlist) {
     return null;
   }
-  const placeholder = isChanging
-    ? 'Creating a link…'
-    : 'No link. Only you can open this playlist.';
+  const hasFailed = error !== null;
+  const isLoading = isChanging || (!isConfirmed && !hasFailed);
   return (
     <Sheet
       title="Share playlist"
@@ -57,8 +53,8 @@ export function ShareSheet({
           <Button
             variant="primary"
             icon="link-variant"
-            label="Create link"
-            isLoading={isChanging}
+            label={hasFailed ? 'Try again' : 'Create link'}
+            isLoading={isLoading}
             onPress={() => setShared(true)}
           />
         )
@@ -74,7 +70,9 @@ export function ShareSheet({
       <Card $background="background" $padding="md">
         <Row $gap="md">
           <Icon
-            name={url ? 'link-variant' : 'lock-outline'}
+            name={
+              url || isLoading || hasFailed ? 'link-variant' : 'lock-outline'
+            }
             color={url ? 'accent' : 'textSecondary'}
           />
           <Body
@@ -83,7 +81,7 @@ export function ShareSheet({
             numberOfLines={url ? 1 : undefined}
             $color={url ? 'textPrimary' : 'textSecondary'}
           >
-            {url ?? placeholder}
+            {url ?? getPlaceholder(isLoading, hasFailed)}
           </Body>
         </Row>
       </Card>
@@ -102,4 +100,13 @@ export function ShareSheet({
       <ErrorNotice error={error} />
     </Sheet>
   );
+}
+
+function getPlaceholder(isLoading: boolean, hasFailed: boolean): string {
+  if (isLoading) {
+    return 'Getting the link…';
+  }
+  return hasFailed
+    ? "Couldn't get the link."
+    : 'No link. Only you can open this playlist.';
 }

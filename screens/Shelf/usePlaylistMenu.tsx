@@ -15,7 +15,7 @@ interface PlaylistMenu {
 }
 
 export function usePlaylistMenu(): PlaylistMenu {
-  const { shelf } = useStores();
+  const { shelf, sync } = useStores();
   const requireSignIn = useRequireSignIn();
   const [menuPlaylist, setMenuPlaylist] = useState<SavedPlaylist | null>(null);
   const [renamedPlaylist, setRenamedPlaylist] = useState<SavedPlaylist | null>(
@@ -31,12 +31,21 @@ export function usePlaylistMenu(): PlaylistMenu {
 
   function deletePlaylist({ id, title, shareId }: SavedPlaylist): void {
     const undoDeletion = shelf.getState().deletePlaylist(id);
-    if (undoDeletion) {
-      showToast(`Deleted “${title}”${shareId ? ' and its link' : ''}`, {
-        label: 'Undo',
-        onPress: undoDeletion,
-      });
+    if (!undoDeletion) {
+      return;
     }
+    const linkText = ['idle', 'syncing'].includes(sync.getState().status)
+      ? 'Turning off its link.'
+      : 'Its link works until you sync.';
+    showToast(`Deleted “${title}”${shareId ? `. ${linkText}` : ''}`, {
+      label: 'Undo',
+      onPress() {
+        const restoredId = undoDeletion();
+        if (shareId && restoredId && restoredId !== id) {
+          showToast(`“${title}” is back. Share it again for a new link.`);
+        }
+      },
+    });
   }
 
   const sheet = (

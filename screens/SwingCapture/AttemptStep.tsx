@@ -5,7 +5,10 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { KIND_NOUNS } from '../../domain/golf/swingText';
 import { useServices } from '../../services/ServicesContext';
-import { isCaptureRunning } from '../../stores/golf/CaptureState';
+import {
+  getAttemptIndex,
+  isCaptureRunning,
+} from '../../stores/golf/CaptureState';
 import type { SwingCaptureBinding } from '../../stores/golf/useSwingCapture';
 import { Centered, Column } from '../../theme/layout';
 import { Body, Title } from '../../theme/text';
@@ -35,9 +38,10 @@ export function AttemptStep({
   const { keepScreenAwake } = useServices();
   const { height } = useWindowDimensions();
   const { hasLargeText, isShort } = useLayoutSize();
-  const { phase, swings, lastSwingIndex } = useStore(capture.store);
+  const { phase, swings, lastSwingIndex, redoIndex } = useStore(capture.store);
   useEffect(keepScreenAwake, [keepScreenAwake]);
 
+  const attemptIndex = getAttemptIndex({ swings, redoIndex });
   const isCamera = method === 'camera';
   const isRunning = isCaptureRunning(phase);
   const lastSwing = lastSwingIndex === null ? null : swings[lastSwingIndex];
@@ -56,24 +60,30 @@ export function AttemptStep({
     onEnterTimes();
   }
 
+  function renderSecondaryButton(): ReactElement {
+    if (redoIndex !== null) {
+      return <Button grow label="Cancel redo" onPress={capture.cancelRedo} />;
+    }
+    if (lastSwingIndex !== null && phase.name !== 'missed') {
+      return (
+        <Button
+          grow
+          label={`Redo last ${KIND_NOUNS[kind]}`}
+          onPress={() => capture.redoSwing(lastSwingIndex)}
+        />
+      );
+    }
+    return (
+      <Button grow={hasLargeText} label="Enter times" onPress={enterTimes} />
+    );
+  }
+
   return (
     <CaptureFrame
       method={method}
       buttons={
         <>
-          {lastSwingIndex !== null && phase.name !== 'missed' ? (
-            <Button
-              grow
-              label={`Redo last ${KIND_NOUNS[kind]}`}
-              onPress={() => capture.redoSwing(lastSwingIndex)}
-            />
-          ) : (
-            <Button
-              grow={hasLargeText}
-              label="Enter times"
-              onPress={enterTimes}
-            />
-          )}
+          {renderSecondaryButton()}
           {isRunning ? (
             <Button
               grow
@@ -93,11 +103,11 @@ export function AttemptStep({
         </>
       }
     >
-      <CaptureProgress swings={swings} />
+      <CaptureProgress swings={swings} attemptIndex={attemptIndex} />
       <Centered $gap={isCamera ? 'md' : 'xl'}>
         <Column $gap="xs">
           <Title $align="center">
-            {SWING_TITLES[kind]} {swings.indexOf(null) + 1} of {swings.length}
+            {SWING_TITLES[kind]} {attemptIndex + 1} of {swings.length}
           </Title>
           {!hasLargeText && instruction}
         </Column>

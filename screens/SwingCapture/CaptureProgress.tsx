@@ -4,11 +4,15 @@ import type { CaptureState } from '../../stores/golf/CaptureState';
 import { Row } from '../../theme/layout';
 import { OPACITIES, RADII, SIZES } from '../../theme/themes';
 
+interface CaptureProgressProps extends Pick<CaptureState, 'swings'> {
+  attemptIndex?: number;
+}
+
 /** One segment for each swing: full when captured, and dimmed for the current attempt. */
 export function CaptureProgress({
   swings,
-}: Pick<CaptureState, 'swings'>): ReactElement {
-  const currentIndex = swings.indexOf(null);
+  attemptIndex,
+}: CaptureProgressProps): ReactElement {
   return (
     <Row
       accessible
@@ -23,7 +27,7 @@ export function CaptureProgress({
         <Segment
           key={index}
           $isCaptured={swing !== null}
-          $isCurrent={index === currentIndex}
+          $isCurrent={index === attemptIndex}
         />
       ))}
     </Row>

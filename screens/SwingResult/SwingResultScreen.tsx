@@ -9,7 +9,6 @@ import { showToast } from '../../components/ToastHost';
 import { KIND_NOUNS } from '../../domain/golf/swingText';
 import type { SwingMeasure } from '../../model/swing';
 import type { ScreenProps } from '../../navigation/routes';
-import { useSaveMeasure } from '../../stores/golf/useSaveMeasure';
 import { useStores } from '../../stores/StoresContext';
 import { MeasureResult } from './MeasureResult';
 import { ResultButtons } from './ResultButtons';
@@ -18,8 +17,7 @@ export function SwingResultScreen({
   navigation,
   route,
 }: ScreenProps<'SwingResult'>): ReactElement {
-  const { swingMeasures } = useStores();
-  const saveMeasure = useSaveMeasure();
+  const { golf, swingMeasures } = useStores();
   // Keeps the content on the screen during the closing transition.
   const [deletedMeasure, setDeletedMeasure] = useState<SwingMeasure>();
   const measure =
@@ -28,15 +26,21 @@ export function SwingResultScreen({
     ) ?? deletedMeasure;
 
   function deleteMeasure(item: SwingMeasure): void {
-    const { id, ...fields } = item;
-    if (swingMeasures.getState().deleteItem(id)) {
-      setDeletedMeasure(item);
-      navigation.goBack();
-      showToast('Measure deleted', {
-        label: 'Undo',
-        onPress: () => saveMeasure(fields),
-      });
+    const undoDeletion = swingMeasures.getState().deleteItem(item.id);
+    if (!undoDeletion) {
+      return;
     }
+    setDeletedMeasure(item);
+    navigation.goBack();
+    showToast('Measure deleted', {
+      label: 'Undo',
+      onPress() {
+        const newId = undoDeletion();
+        if (newId) {
+          golf.getState().replaceMeasureId(item, newId);
+        }
+      },
+    });
   }
 
   if (!measure) {
@@ -44,8 +48,8 @@ export function SwingResultScreen({
       <Screen header={<StackHeader />}>
         <EmptyState
           illustration="golf"
-          title="This measure was deleted"
-          message="It was removed on another device."
+          title="This measure isn't here"
+          message="It may have been deleted, here or on another device."
         >
           <Button label="Go back" onPress={navigation.goBack} />
         </EmptyState>

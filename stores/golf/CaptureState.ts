@@ -24,10 +24,20 @@ export type CapturePhase =
 
 export interface CaptureState {
   phase: CapturePhase;
-  /** SWING_COUNT elements. The next attempt fills the first null. */
+  /** SWING_COUNT elements. */
   swings: (CapturedSwing | null)[];
   /** The index of the swing that was captured most recently. */
   lastSwingIndex: number | null;
+  /** The index of the swing that is being redone. It stays in `swings` until there is a new one. */
+  redoIndex: number | null;
+}
+
+/** Returns the index that the next swing is stored at, or -1 when the capture is complete. */
+export function getAttemptIndex({
+  swings,
+  redoIndex,
+}: Pick<CaptureState, 'swings' | 'redoIndex'>): number {
+  return redoIndex ?? swings.indexOf(null);
 }
 
 /** In these phases the capture proceeds without a touch. */

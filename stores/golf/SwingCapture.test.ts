@@ -122,6 +122,29 @@ describe('SwingCapture', () => {
     ).toEqual(['1.8', '1.6', '1.8']);
   });
 
+  it('keeps the swing when its redo is missed', async () => {
+    const { capture, performSwings, advanceUntilPhase } = setUpCapture();
+    capture.startCapture();
+    await performSwings(3);
+    const { swings } = capture.store.getState();
+
+    capture.redoSwing(1);
+    await advanceUntilPhase('missed');
+
+    expect(capture.store.getState().swings).toBe(swings);
+  });
+
+  it('returns to the review when a redo is cancelled', async () => {
+    const { capture, getPhase, performSwings } = setUpCapture();
+    capture.startCapture();
+    await performSwings(3);
+    capture.redoSwing(1);
+
+    capture.cancelRedo();
+
+    expect(getPhase().name).toBe('complete');
+  });
+
   it('reports a source that stops sending', async () => {
     const { capture, getPhase, advanceUntilPhase } = setUpCapture();
 

@@ -16,6 +16,7 @@ import {
   type CapturePhase,
   type CaptureProblem,
   type CaptureState,
+  getAttemptIndex,
   isCaptureRunning,
 } from './CaptureState';
 import { CAPTURE_TONES, COUNTDOWN_S } from './captureTones';
@@ -53,6 +54,7 @@ export class SwingCapture<Sample = unknown> {
     phase: { name: 'inactive' },
     swings: Array(SWING_COUNT).fill(null),
     lastSwingIndex: null,
+    redoIndex: null,
   }));
 
   private recorder: SwingRecorder<Sample> | null = null;
@@ -128,12 +130,23 @@ export class SwingCapture<Sample = unknown> {
 
   redoSwing = (swingIndex: number): void => {
     this.pauseCapture();
-    this.replaceSwing(swingIndex, null);
-    this.store.setState({ lastSwingIndex: null });
+    this.store.setState({ lastSwingIndex: null, redoIndex: swingIndex });
     this.startCapture();
   };
 
-  replaceSwing = (swingIndex: number, swing: CapturedSwing | null): void => {
+  cancelRedo = (): void => {
+    this.pauseCapture();
+    this.store.setState(({ redoIndex }) => ({
+      lastSwingIndex: redoIndex,
+      redoIndex: null,
+    }));
+    if (this.isComplete()) {
+      this.stopSource();
+    }
+    this.enterPhase({ name: this.isComplete() ? 'complete' : 'ready' });
+  };
+
+  replaceSwing = (swingIndex: number, swing: CapturedSwing): void => {
     this.store.setState(({ swings }) => ({
       swings: swings.map((other, index) =>
         index === swingIndex ? swing : other,
@@ -146,7 +159,7 @@ export class SwingCapture<Sample = unknown> {
   }
 
   private isComplete(): boolean {
-    return !this.store.getState().swings.includes(null);
+    return getAttemptIndex(this.store.getState()) === -1;
   }
 
   private hasSignal(): boolean {
@@ -230,6 +243,8 @@ export class SwingCapture<Sample = unknown> {
 
   private blockCapture(problem: CaptureProblem): void {
     this.deactivateCapture();
+    // Ending a redo keeps the captured swings reachable without the sensor.
+    this.store.setState({ redoIndex: null });
     this.enterPhase({ name: 'blocked', problem });
   }
 
@@ -284,9 +299,9 @@ export class SwingCapture<Sample = unknown> {
   }
 
   private acceptSwing(swing: CapturedSwing): void {
-    const swingIndex = this.store.getState().swings.indexOf(null);
+    const swingIndex = getAttemptIndex(this.store.getState());
     this.replaceSwing(swingIndex, swing);
-    this.store.setState({ lastSwingIndex: swingIndex });
+    this.store.setState({ lastSwingIndex: swingIndex, redoIndex: null });
     const name = this.isComplete() ? 'complete' : 'captured';
     this.options.tonePlayer.playTones(CAPTURE_TONES[name]);
     this.enterPhase({ name });

@@ -15,6 +15,20 @@ describe('createGolfStore', () => {
     });
   });
 
+  it.each([
+    ['selects a restored measure that was selected', 'full-1', 'restored'],
+    ['does not select another restored measure', 'full-2', 'full-1'],
+  ])('%s', (_description, deletedId, expectedId) => {
+    const store = createGolfStore(new MemoryStore());
+    store.getState().selectMeasure({ id: 'full-1', kind: 'full' });
+
+    store
+      .getState()
+      .replaceMeasureId({ id: deletedId, kind: 'full' }, 'restored');
+
+    expect(store.getState().settings.measureIds.full).toBe(expectedId);
+  });
+
   it('replaces only the measure of the current kind with a preset', () => {
     const store = createGolfStore(new MemoryStore());
     store.getState().selectMeasure({ id: 'putt-1', kind: 'putt' });

@@ -31,6 +31,8 @@ interface GolfState {
   selectKind(kind: SwingKind): void;
   selectPreset(preset: SwingPreset): void;
   selectMeasure(measure: SwingMeasure): void;
+  /** Keeps `measure` selected, if it was, after Undo has given it `newId`. */
+  replaceMeasureId(measure: SwingMeasure, newId: string): void;
 }
 
 export type GolfStore = StoreApi<GolfState>;
@@ -60,6 +62,12 @@ export function createGolfStore(keyValueStore: KeyValueStore): GolfStore {
           kind,
           measureIds: { ...get().settings.measureIds, [kind]: id },
         });
+      },
+      replaceMeasureId({ id, kind }, newId) {
+        const { measureIds } = get().settings;
+        if (measureIds[kind] === id) {
+          updateSettings({ measureIds: { ...measureIds, [kind]: newId } });
+        }
       },
     };
   });

@@ -16,6 +16,8 @@ import { StorageFullError } from './StorageFullError';
 
 export type Entries<Value> = ReadonlyMap<string, SyncEntry<Value>>;
 export type EntryUpdate<Value> = (entry: SyncEntry<Value>) => SyncEntry<Value>;
+/** Returns the id that the item has afterwards, or null when it was not restored. */
+export type UndoDeletion = () => string | null;
 
 /**
  * The sync entries of one account, each under its own storage key. An update starts from the stored

@@ -52,6 +52,18 @@ describe('collections', () => {
     expect(rides.getState().items).toEqual([items[1], items[0]]);
   });
 
+  it('restores a deleted item once, however often Undo runs', () => {
+    const { rides } = createDevice();
+    const ride = createRideRecord();
+    rides.getState().saveItem(ride);
+    const undoDeletion = rides.getState().deleteItem(ride.id);
+
+    undoDeletion();
+    const id = undoDeletion();
+
+    expect(rides.getState().items).toEqual([{ ...ride, id }]);
+  });
+
   it('deletes an item on every device', async () => {
     const { phone, tablet } = await createDevicePair();
     const measure = createSwingMeasureRecord();

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
+import { createUuid } from '../../domain/createUuid';
 import { preserveUnknownValues } from '../../domain/sync/preserveUnknownValues';
 import { formatRecordKey } from '../../domain/sync/recordKey';
 import { getLocalValue, type SyncEntry } from '../../domain/sync/SyncEntry';
@@ -12,20 +13,21 @@ import {
   type SettingsKind,
 } from '../../model/sync';
 import type { Clock } from './Clock';
-import type { EntryTable } from './EntryTable';
+import type { EntryTable, UndoDeletion } from './EntryTable';
 
 interface CollectionItem extends RecordFields {
   id: string;
   createdAt: string;
 }
 
-/** An action returns false when the storage is full. */
+/** An action returns false or null when the storage is full. */
 export interface CollectionState<Item> {
   /** Newest first. */
   items: Item[];
-  /** Adds `item`, or replaces the one with its id. A deleted id is final, so Undo needs a new one. */
+  /** Adds `item`, or replaces the one with its id. */
   saveItem(item: Item): boolean;
-  deleteItem(id: string): boolean;
+  /** A deleted id is final, so the item returns under a new one. */
+  deleteItem(id: string): UndoDeletion | null;
 }
 
 export type CollectionStore<Item> = StoreApi<CollectionState<Item>>;
@@ -77,8 +79,7 @@ export function createCollectionStore<Item extends CollectionItem>({
   }
 
   function saveItem(item: Item): boolean {
-    const entryId = formatRecordKey({ kind, id: item.id });
-    const entry = table.readEntry(entryId);
+    const entry = readEntry(item.id);
     const stored = decodeEntry(entry);
     const fields = recordFieldsSchema.parse(
       preserveUnknownValues({
@@ -87,9 +88,26 @@ export function createCollectionStore<Item extends CollectionItem>({
         edited: schema.parse(item),
       }),
     );
+    return queueFields(item.id, stored ? encodeEdit(stored, fields) : fields);
+  }
+
+  function deleteItem(id: string): UndoDeletion | null {
+    const fields = getLocalValue(readEntry(id));
+    if (!fields || !queueFields(id, null)) {
+      return null;
+    }
+    const newId = createUuid();
+    return () => (queueFields(newId, { ...fields, id: newId }) ? newId : null);
+  }
+
+  function readEntry(id: string): SyncEntry<RecordFields> {
+    return table.readEntry(formatRecordKey({ kind, id }));
+  }
+
+  function queueFields(id: string, fields: RecordFields | null): boolean {
     return table.queueValue(
-      entryId,
-      stored ? encodeEdit(stored, fields) : fields,
+      formatRecordKey({ kind, id }),
+      fields,
       clock.getTimestamp(),
     );
   }
@@ -97,12 +115,7 @@ export function createCollectionStore<Item extends CollectionItem>({
   const store = createStore<CollectionState<Item>>(() => ({
     items: listItems(),
     saveItem,
-    deleteItem: id =>
-      table.queueValue(
-        formatRecordKey({ kind, id }),
-        null,
-        clock.getTimestamp(),
-      ),
+    deleteItem,
   }));
 
   table.cache.subscribe(() => {

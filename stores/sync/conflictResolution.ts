@@ -18,16 +18,22 @@ export function keepOnlyCopy(
   { updatePlaylist, deletePlaylist }: ShelfState,
   { latest, copy }: Conflict,
 ): (() => void) | null {
+  // The deletion goes first, because it can be cancelled if the storage fills up.
+  const undoDeletion = deletePlaylist(copy.id);
+  if (!undoDeletion) {
+    return null;
+  }
   const isReplaced = updatePlaylist(latest.id, () => ({
     ...copy,
     conflictOfId: latest.conflictOfId,
   }));
   if (!isReplaced) {
+    undoDeletion();
     return null;
   }
-  const undoDeletion = deletePlaylist(copy.id);
   return () => {
-    undoDeletion?.();
-    updatePlaylist(latest.id, () => latest);
+    if (undoDeletion()) {
+      updatePlaylist(latest.id, () => latest);
+    }
   };
 }

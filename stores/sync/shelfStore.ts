@@ -16,7 +16,7 @@ import { parseKnownValues } from '../../model/knownValues';
 import { playlistSchema, type Playlist } from '../../model/playlist';
 import { playlistJsonSchema, type PlaylistJson } from '../../model/syncJson';
 import type { Clock } from './Clock';
-import type { EntryTable } from './EntryTable';
+import type { EntryTable, UndoDeletion } from './EntryTable';
 import { createPlaylistSelector, type ShelfContent } from './playlistSelector';
 
 /** A deletion is not sent for this long, so that Undo keeps the playlist's id and share link. */
@@ -31,8 +31,7 @@ export interface ShelfState extends ShelfContent {
     playlistId: string,
     edit: (playlist: Playlist) => Playlist,
   ): boolean;
-  /** Returns a function that undoes the deletion. */
-  deletePlaylist(playlistId: string): (() => void) | null;
+  deletePlaylist(playlistId: string): UndoDeletion | null;
   /** Records the server's answer to creating or revoking a link. It is not an edit. */
   setShareId(playlistId: string, shareId: string | null): void;
 }
@@ -104,7 +103,7 @@ export function createShelfStore({
     );
   }
 
-  function deletePlaylist(playlistId: string): (() => void) | null {
+  function deletePlaylist(playlistId: string): UndoDeletion | null {
     const userId = getUserId();
     const previousEntry = table.readEntry(playlistId);
     const playlist = getLocalValue(previousEntry);
@@ -123,33 +122,30 @@ export function createShelfStore({
     let isUndone = false;
     return () => {
       if (isUndone || getUserId() !== userId) {
-        return;
+        return null;
       }
       isUndone = true;
       cancelTimer();
       undoablePlaylistIds.delete(playlistId);
-      restorePlaylist(playlist, previousEntry);
+      return restorePlaylist(playlist, previousEntry);
     };
   }
 
   function restorePlaylist(
     playlist: PlaylistJson,
     previousEntry: SyncEntry<PlaylistJson>,
-  ): void {
+  ): string | null {
     if (canCancelDeletion(table.readEntry(playlist.id))) {
-      table.applyUserEdit(playlist.id, entry =>
+      const isCancelled = table.applyUserEdit(playlist.id, entry =>
         cancelDeletion(entry, previousEntry),
       );
-    } else {
-      // The server never reuses the id of a deleted playlist.
-      const id = createUuid();
-      const updatedAt = clock.getTimestamp();
-      table.queueValue(
-        id,
-        { ...playlist, id, updatedAt, conflictOfId: null },
-        updatedAt,
-      );
+      return isCancelled ? playlist.id : null;
     }
+    // The server never reuses the id of a deleted playlist.
+    const id = createUuid();
+    const updatedAt = clock.getTimestamp();
+    const value = { ...playlist, id, updatedAt, conflictOfId: null };
+    return table.queueValue(id, value, updatedAt) ? id : null;
   }
 
   table.cache.subscribe(entries => store.setState(selectPlaylists(entries)));

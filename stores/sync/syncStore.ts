@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { getLocalValue } from '../../domain/sync/SyncEntry';
 import { ApiError, getErrorMessage } from '../../model/errors';
 import type { AppServices } from '../../services/AppServices';
 import { selectIsSignedIn, type SessionStore } from '../sessionStore';
@@ -19,6 +20,8 @@ export interface SyncStoreState {
   status: SyncStatus;
   /** The number of playlists and records with edits that the server has not stored. */
   pendingCount: number;
+  /** True while a deleted playlist's share link still works, because the server lacks the deletion. */
+  hasPendingLinkDeletion: boolean;
   /** The time of the last complete sync since launch or sign-in, in ISO 8601 format. */
   lastSuccessAt: string | null;
   /** Why the last sync failed or a record was refused. A refused playlist has its own message. */
@@ -55,7 +58,7 @@ export function createSyncStore({
 
   const store = createStore<SyncStoreState>(() => ({
     status: getBlockedStatus() ?? 'syncing',
-    pendingCount: countPendingEntries(),
+    ...getPendingState(),
     lastSuccessAt: null,
     errorMessage: null,
     storageFailureCount: 0,
@@ -72,11 +75,18 @@ export function createSyncStore({
     return networkMonitor.isOnline() ? null : 'offline';
   }
 
-  function countPendingEntries(): number {
-    return (
-      listPendingIds(replica.playlists).length +
-      listPendingIds(replica.records).length
-    );
+  function getPendingState(): Pick<
+    SyncStoreState,
+    'pendingCount' | 'hasPendingLinkDeletion'
+  > {
+    const { playlists, records } = replica;
+    return {
+      pendingCount:
+        listPendingIds(playlists).length + listPendingIds(records).length,
+      hasPendingLinkDeletion: [...playlists.cache.getState().values()].some(
+        entry => entry.snapshot.value?.shareId && !getLocalValue(entry),
+      ),
+    };
   }
 
   function findRecordRejection(): string | null {
@@ -140,9 +150,7 @@ export function createSyncStore({
   }
 
   for (const table of [replica.playlists, replica.records]) {
-    table.cache.subscribe(() =>
-      store.setState({ pendingCount: countPendingEntries() }),
-    );
+    table.cache.subscribe(() => store.setState(getPendingState()));
     table.editListeners.subscribe(({ isStored }) => {
       if (isStored) {
         scheduleRun(EDIT_DEBOUNCE_MS);

@@ -1,16 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useStore } from 'zustand';
-import { waitForTimeout } from '../../domain/waitForTimeout';
 import { ApiError, NEEDS_CONNECTION_MESSAGE } from '../../model/errors';
 import { getShareUrl } from '../../model/share';
 import { useServices } from '../../services/ServicesContext';
 import { useStores } from '../StoresContext';
 import type { SyncedStores } from './SyncedStores';
-
-const UPLOAD_TIMEOUT_MS = 10_000;
+import { waitForSync } from './waitForSync';
 
 interface ShareLinkControls {
-  /** Null while the playlist is not shared. */
+  /** False until the server has answered, because another device may have revoked the stored link. */
+  isConfirmed: boolean;
+  /** Null while the playlist is not shared or `isConfirmed` is false. */
   url: string | null;
   isChanging: boolean;
   error: unknown;
@@ -25,6 +26,7 @@ export function useShareLink(playlistId: string): ShareLinkControls {
     stores.shelf,
     state => state.playlists[playlistId]?.shareId,
   );
+  const [isConfirmed, setIsConfirmed] = useState(false);
   const { mutate, isPending, error } = useMutation({
     async mutationFn(isShared: boolean) {
       const { setShareId } = stores.shelf.getState();
@@ -39,9 +41,15 @@ export function useShareLink(playlistId: string): ShareLinkControls {
         setShareId(playlistId, null);
       }
     },
+    onSuccess: () => setIsConfirmed(true),
+    onError() {
+      // Only the response may have been lost.
+      stores.sync.getState().syncNow();
+    },
   });
   return {
-    url: shareId ? getShareUrl(api.serverUrl, shareId) : null,
+    isConfirmed,
+    url: isConfirmed && shareId ? getShareUrl(api.serverUrl, shareId) : null,
     isChanging: isPending,
     error,
     setShared: mutate,
@@ -53,14 +61,8 @@ async function uploadPlaylist(
   { shelf, sync }: SyncedStores,
   playlistId: string,
 ): Promise<void> {
-  if (shelf.getState().playlists[playlistId]?.syncState === 'synced') {
-    return;
-  }
-  await Promise.race([
-    sync.getState().syncNow(),
-    waitForTimeout(UPLOAD_TIMEOUT_MS),
-  ]);
-
+  // Also for a synced playlist, because a restored server may have a link that this device revoked.
+  await waitForSync(sync);
   const playlist = shelf.getState().playlists[playlistId];
   if (playlist?.rejectionMessage) {
     throw new ApiError('invalid_request', playlist.rejectionMessage);

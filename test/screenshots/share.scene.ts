@@ -22,7 +22,10 @@ test('share sheet', async ({ page, context, backend, captureScreen }) => {
   await captureScreen('share-offline');
 
   await context.setOffline(false);
-  await clickButton(page, 'Create link');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Try again' })
+    .click();
   await page.getByText('Copy link').waitFor();
   await captureScreen('share');
 

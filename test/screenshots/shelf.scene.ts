@@ -21,14 +21,14 @@ test('empty shelf', async ({ page, backend, captureScreen }) => {
   await captureScreen('shelf-empty');
 
   let abortSync = async () => {};
-  await page.route('**/sync', route => {
+  await page.route('**/sync/versions', route => {
     abortSync = () => route.abort();
   });
   await signIn(page, backend);
   await openTab(page, 'Shelf');
   await captureScreen('shelf-loading');
 
-  await page.route('**/sync', route => route.abort());
+  await page.route('**/sync/versions', route => route.abort());
   await abortSync();
   await page.getByText("Couldn't load your playlists").waitFor();
   await captureScreen('shelf-error');

@@ -51,6 +51,9 @@ export const imitateNewerServer: ProtocolVariant = api => {
     putPlaylist: async request =>
       convertResponse(await api.putPlaylist(convertRequest(request))),
     recoverPlaylist: request => api.recoverPlaylist(convertRequest(request)),
+    putRecord: async request =>
+      convertResponse(await api.putRecord(convertRequest(request))),
+    recoverRecord: request => api.recoverRecord(convertRequest(request)),
     async getChanges(cursor, epoch) {
       const changes = convertResponse(await api.getChanges(cursor, epoch));
       return { ...changes, records: [...changes.records, record] };

@@ -1,5 +1,5 @@
-import { createAppStores } from '../../stores/AppStores';
 import { createListenSettingsStore } from '../../stores/player/listenSettingsStore';
+import { createScopeStore } from '../../stores/scope/scopeStore';
 import { createTestServices } from '../phone/createTestServices';
 import { loadDeviceStorage } from './releaseFixtures';
 
@@ -7,7 +7,7 @@ function launchOffline(name: 'signedInDevice' | 'guestDevice') {
   const services = createTestServices();
   services.networkMonitor.setOnline(false);
   const { keyValueStore } = loadDeviceStorage(name);
-  return createAppStores({ ...services, keyValueStore });
+  return createScopeStore({ ...services, keyValueStore }).getState().stores;
 }
 
 /** Returns the JSON under each key that contains `keyPart`, without the app's schemas. */

@@ -184,6 +184,34 @@ describe('Ride mode', () => {
     ).toBeOnTheScreen();
   });
 
+  it('selects a deleted ride again after Undo', async () => {
+    await importFile(createHillyRide());
+    await pressButton('Replace ride');
+    await importFile(createTcxRideWithOneClimb());
+    await pressButton('Replace ride');
+    await pressByRole('radio', 'Sunday hills');
+    await pressButton('Replace ride');
+    await pressButton('Delete Sunday hills');
+
+    await pressButton('Undo');
+
+    expect(
+      screen.getByRole('heading', { name: 'Sunday hills' }),
+    ).toBeOnTheScreen();
+  });
+
+  it("undoes a terrain tempo that replaced a section's own", async () => {
+    await importFile(createTcxRideWithOneClimb());
+    await pressButton('Edit one section');
+    await increaseStepper('Section BPM', 5);
+    await increaseStepper('Cruise BPM', 2);
+
+    await pressButton('Undo');
+
+    expect(screen.getByLabelText('Section BPM')).toHaveTextContent(/95/);
+    expect(screen.getByText('2 sections · mixed')).toBeOnTheScreen();
+  });
+
   it('stores a file that is imported twice once', async () => {
     await importFile(createHillyRide());
     await pressButton('Replace ride');

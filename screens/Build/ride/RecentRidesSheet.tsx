@@ -5,7 +5,6 @@ import { IconButton } from '../../../components/IconButton';
 import { DividedList, ListRow } from '../../../components/ListRow';
 import { runAfterSheetCloses, Sheet } from '../../../components/Sheet';
 import { showToast } from '../../../components/ToastHost';
-import { createUuid } from '../../../domain/createUuid';
 import { formatRideSummary } from '../../../domain/format/activityText';
 import type { Ride } from '../../../model/ride';
 import type { Units } from '../../../model/user';
@@ -24,7 +23,7 @@ export function RecentRidesSheet({
   onClose,
 }: RecentRidesSheetProps): ReactElement {
   const { activityImport, build, rides } = useStores();
-  const { items, saveItem, deleteItem } = useStore(rides);
+  const { items, deleteItem } = useStore(rides);
 
   function importRide(): void {
     onClose();
@@ -38,13 +37,20 @@ export function RecentRidesSheet({
 
   function deleteRide(ride: Ride): void {
     onClose();
-    if (deleteItem(ride.id)) {
-      // A deleted id cannot be used again.
-      showToast(`Deleted “${ride.name}”`, {
-        label: 'Undo',
-        onPress: () => saveItem({ ...ride, id: createUuid() }),
-      });
+    const undoDeletion = deleteItem(ride.id);
+    if (!undoDeletion) {
+      return;
     }
+    showToast(`Deleted “${ride.name}”`, {
+      label: 'Undo',
+      onPress() {
+        const rideId = undoDeletion();
+        const { settings, updateSettings } = build.getState();
+        if (rideId && settings.rideId === ride.id) {
+          updateSettings({ rideId });
+        }
+      },
+    });
   }
 
   return (

@@ -4,12 +4,11 @@ import { Notice } from '../../../components/Notice';
 import { listRideNotices } from '../../../domain/activity/importNotices';
 import { formatRideTitle } from '../../../domain/format/formatRideTitle';
 import { getElevationPoints } from '../../../domain/ride/createRide';
-import type { RideSegment } from '../../../model/segment';
 import { useStores } from '../../../stores/StoresContext';
 import { BuildLayout } from '../BuildLayout';
 import { RideCard } from './RideCard';
 import { RideEmptyState } from './RideEmptyState';
-import { TerrainTempoList } from './TerrainTempoList';
+import { TerrainTempoList, type SegmentsEdit } from './TerrainTempoList';
 
 export function RidePanel(): ReactElement {
   const { build, profile, rides } = useStores();
@@ -27,8 +26,15 @@ export function RidePanel(): ReactElement {
   if (!ride) {
     return <RideEmptyState />;
   }
-  const saveSegments = (segments: RideSegment[]): boolean =>
-    rides.getState().saveItem({ ...ride, segments });
+  /** Edits the latest version, because an Undo can run after another device's edit has arrived. */
+  const editSegments = (edit: SegmentsEdit): boolean => {
+    const { items, saveItem } = rides.getState();
+    const latest = items.find(({ id }) => id === ride.id);
+    return (
+      latest !== undefined &&
+      saveItem({ ...latest, segments: edit(latest.segments) })
+    );
+  };
 
   return (
     <BuildLayout
@@ -39,12 +45,12 @@ export function RidePanel(): ReactElement {
         key={ride.id}
         ride={ride}
         elevation={elevation}
-        onChangeSegments={saveSegments}
+        onChangeSegments={segments => editSegments(() => segments)}
       />
       {listRideNotices(ride).map(message => (
         <Notice key={message} message={message} />
       ))}
-      <TerrainTempoList segments={ride.segments} onChange={saveSegments} />
+      <TerrainTempoList segments={ride.segments} onEdit={editSegments} />
     </BuildLayout>
   );
 }

@@ -1,40 +1,55 @@
 import type { ReactElement } from 'react';
 import { ListCard } from '../../../components/ListRow';
 import { SEGMENT_STYLES } from '../../../components/segmentStyles';
+import { showToast } from '../../../components/ToastHost';
 import { formatCount } from '../../../domain/format/numbers';
 import { formatMinutes } from '../../../domain/format/time';
 import {
+  restoreTerrainBpm,
   setTerrainBpm,
   summarizeTerrain,
+  type TerrainSummary,
 } from '../../../domain/ride/terrainBpm';
 import type { RideSegment } from '../../../model/segment';
 import { TerrainTempoRow } from './TerrainTempoRow';
 
+export type SegmentsEdit = (segments: RideSegment[]) => RideSegment[];
+
 interface TerrainTempoListProps {
   segments: RideSegment[];
-  onChange(segments: RideSegment[]): void;
+  /** Returns false when the edit was not stored. */
+  onEdit(edit: SegmentsEdit): boolean;
 }
 
 export function TerrainTempoList({
   segments,
-  onChange,
+  onEdit,
 }: TerrainTempoListProps): ReactElement {
+  function changeBpm({ type, hasMixedBpm }: TerrainSummary, bpm: number): void {
+    if (onEdit(latest => setTerrainBpm(latest, type, bpm)) && hasMixedBpm) {
+      showToast(`All ${type} sections now have one tempo`, {
+        label: 'Undo',
+        onPress: () =>
+          onEdit(latest => restoreTerrainBpm(latest, type, segments)),
+      });
+    }
+  }
+
   return (
     <ListCard>
-      {summarizeTerrain(segments).map(
-        ({ type, segmentCount, durationS, bpm, hasMixedBpm }) => (
+      {summarizeTerrain(segments).map(summary => {
+        const { type, segmentCount, durationS, bpm, hasMixedBpm } = summary;
+        return (
           <TerrainTempoRow
             key={type}
             type={type}
             stepperLabel={`${SEGMENT_STYLES[type].label} BPM`}
             detail={`${formatCount(segmentCount, 'section')} · ${hasMixedBpm ? 'mixed' : formatMinutes(durationS)}`}
             bpm={bpm}
-            onChange={nextBpm =>
-              onChange(setTerrainBpm(segments, type, nextBpm))
-            }
+            onChange={nextBpm => changeBpm(summary, nextBpm)}
           />
-        ),
-      )}
+        );
+      })}
     </ListCard>
   );
 }
