@@ -10,6 +10,10 @@ function listAccountKeys({ keyValueStore }: Device) {
   return keyValueStore.getAllKeys().filter(key => key.startsWith('account/'));
 }
 
+function deleteAccount({ session }: Device) {
+  return session.getState().deleteAccount(session.getState().user.id);
+}
+
 describe('sign-out', () => {
   it('removes synced data from the device', async () => {
     const { phone } = await createDevicePair();
@@ -69,11 +73,7 @@ describe.each(['putPlaylist', 'putRecord', 'getChanges'] as const)(
 
     it('leaves no key after account deletion', async () => {
       const phone = await createEditedDevice();
-      interceptNextResponse(
-        phone,
-        methodName,
-        phone.session.getState().deleteAccount,
-      );
+      interceptNextResponse(phone, methodName, () => deleteAccount(phone));
 
       await phone.syncNow();
 
@@ -85,7 +85,7 @@ describe.each(['putPlaylist', 'putRecord', 'getChanges'] as const)(
 it('erases pending edits when another device has deleted the account', async () => {
   const { phone, tablet, id } = await createDevicePair();
   phone.renamePlaylist(id, 'Unsynced');
-  await tablet.session.getState().deleteAccount();
+  await deleteAccount(tablet);
 
   await phone.syncNow();
 
