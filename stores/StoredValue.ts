@@ -64,3 +64,18 @@ export function listStoredUserIds(keyValueStore: KeyValueStore): string[] {
     .map(key => key.split('/')[1]);
   return [...new Set(userIds)];
 }
+
+export function moveAccountKeys(
+  keyValueStore: KeyValueStore,
+  fromUserId: string,
+  toUserId: string,
+): void {
+  const fromPrefix = getAccountKeyPrefix(fromUserId);
+  for (const key of keyValueStore.getAllKeys()) {
+    const text = key.startsWith(fromPrefix) && keyValueStore.getString(key);
+    if (text) {
+      keyValueStore.setString(key.replace(fromUserId, toUserId), text);
+      keyValueStore.removeKey(key);
+    }
+  }
+}

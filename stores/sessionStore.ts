@@ -6,7 +6,11 @@ import type { AppServices } from '../services/AppServices';
 import { removeKeysWithPrefix } from '../services/KeyValueStore';
 import { removePendingCode } from './pendingCode';
 import { removeScopedKeys } from './scope/removeScopedKeys';
-import { getAccountKeyPrefix, StoredValue } from './StoredValue';
+import {
+  getAccountKeyPrefix,
+  moveAccountKeys,
+  StoredValue,
+} from './StoredValue';
 
 const storedSessionSchema = z.object({
   /** The user as of sign-in. */
@@ -82,7 +86,7 @@ export function createSessionStore({
     requestCode: email => api.auth.requestCode(email),
 
     async signInWithCode(request) {
-      saveUser(await api.auth.verifyCode(request));
+      await saveUser(await api.auth.verifyCode(request));
     },
 
     async signInWithProvider(providerId, signal) {
@@ -100,7 +104,7 @@ export function createSessionStore({
       if ('identityToken' in result) {
         return result;
       }
-      saveUser(result);
+      await saveUser(result);
       return null;
     },
 
@@ -155,7 +159,16 @@ export function createSessionStore({
     store.setState(session);
   }
 
-  function saveUser(user: User): void {
+  async function saveUser(user: User): Promise<void> {
+    const previousUser = store.getState().user;
+    // An account that has a new id and was not deleted is newer than a restored backup.
+    if (
+      previousUser?.email === user.email &&
+      previousUser.id !== user.id &&
+      !(await api.auth.isAccountDeleted(previousUser.id))
+    ) {
+      moveAccountKeys(keyValueStore, previousUser.id, user.id);
+    }
     removePendingCode(keyValueStore);
     saveSession({ user, isExpired: false });
   }

@@ -93,6 +93,16 @@ it('erases pending edits when another device has deleted the account', async () 
 });
 
 describe('an expired session', () => {
+  it('gives nothing of a deleted account to a new one with the same email', async () => {
+    const { phone, tablet } = await createDevicePair();
+    phone.session.setState({ isExpired: true });
+    await deleteAccount(tablet);
+
+    await phone.signIn();
+
+    expect(phone.listTitles()).toEqual([]);
+  });
+
   it('accepts edits and does not sync them', async () => {
     const { phone, id } = await createDevicePair();
     phone.session.setState({ isExpired: true });

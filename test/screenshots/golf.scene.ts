@@ -81,6 +81,11 @@ test('golf capture with the phone', async ({ page, captureScreen }) => {
   await performSwing(2);
   await captureScreen('swing-capture-review');
 
+  await page.getByRole('button', { name: /^Redo/ }).nth(1).click();
+  await clickButton(page, 'Pause');
+  await captureScreen('swing-capture-redo');
+  await clickButton(page, 'Cancel redo');
+
   await clickButton(page, 'See result');
   await captureScreen('swing-result');
 });

@@ -265,3 +265,19 @@ it('writes nothing when the epoch changes without a loss', async () => {
 
   expect(await sync.getChanges(null)).toEqual(expectedChanges);
 });
+
+it('gives an account that the backup lacks its data at the next sign-in', async () => {
+  const { email } = phone.app.session.getState().user!;
+  await restoreBackup();
+  await testServer.database.deleteFrom('refreshTokens').execute();
+  await testServer.database.deleteFrom('users').execute();
+  await phone.syncReliably();
+  const tablet = new SimulatedDevice(testServer);
+
+  for (const device of [phone, tablet]) {
+    await device.signIn(email);
+    await device.syncReliably();
+  }
+
+  expect(listTitles(tablet)).toEqual(['Original']);
+});
