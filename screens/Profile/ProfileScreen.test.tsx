@@ -69,9 +69,7 @@ describe('Sign out', () => {
 
     await pressButton('Sign out');
 
-    expect(
-      await screen.findByRole('button', { name: 'Sign in' }),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
 
   it('warns about an unsynced edit', async () => {

@@ -28,7 +28,7 @@ export function SignOutButton(): ReactElement {
     setIsSyncing(true);
     await waitForSync(sync);
     setIsSyncing(false);
-    if (sync.getState().pendingCount > 0 || draft.getState().isEdited) {
+    if (sync.getState().pendingCount > 0 || editedDraft) {
       setIsConfirming(true);
     } else if (session.getState().user?.id === userId) {
       await signOut();
