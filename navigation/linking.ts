@@ -36,7 +36,8 @@ export function createLinkingOptions(
         Taste: 'taste',
         ArtistPicker: 'taste/pick',
         LibraryImport: 'taste/import',
-        SignIn: 'sign-in',
+        // `purpose` is ignored, because no action resumes after a link or a reload.
+        SignIn: { path: 'sign-in', parse: { purpose: () => undefined } },
       },
     },
   };

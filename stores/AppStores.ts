@@ -54,7 +54,7 @@ export function createScopedStores(
 ): ScopedStores {
   const syncedStores = createSyncedStores(services, session);
   const build = createBuildStore(services.keyValueStore);
-  const draft = createDraftStore(services.keyValueStore, session);
+  const draft = createDraftStore(services.keyValueStore);
   const player = createPlayer(services);
   followPlaylistEdits(player.listen, {
     draft,

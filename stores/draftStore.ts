@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import { playlistSchema, type Playlist } from '../model/playlist';
 import type { KeyValueStore } from '../services/KeyValueStore';
-import { subscribeToAccountExit, type SessionStore } from './sessionStore';
 import { StoredValue } from './StoredValue';
 
 export interface DraftState {
@@ -17,10 +16,7 @@ export interface DraftState {
 export type DraftStore = StoreApi<DraftState>;
 
 /** The draft is stored, because the system can end the app while the user reads the sign-in email. */
-export function createDraftStore(
-  keyValueStore: KeyValueStore,
-  session: SessionStore,
-): DraftStore {
+export function createDraftStore(keyValueStore: KeyValueStore): DraftStore {
   const storedDraft = new StoredValue(
     keyValueStore,
     'draft',
@@ -42,7 +38,5 @@ export function createDraftStore(
     storedDraft.writeValueIfPossible(playlist);
     storedIsEdited.writeValueIfPossible(isEdited);
   });
-  // The draft can contain the account's private songs.
-  subscribeToAccountExit(session, () => store.getState().setPlaylist(null));
   return store;
 }

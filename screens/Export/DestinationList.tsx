@@ -54,3 +54,18 @@ export function DestinationList({
     </DividedList>
   );
 }
+
+/** Falls back to a connected service, and then to the first one. Returns undefined for a file. */
+export function selectConnection(
+  connections: Connection[],
+  destination: Destination | null,
+): Connection | undefined {
+  if (destination === 'file') {
+    return undefined;
+  }
+  return (
+    connections.find(({ service }) => service === destination) ??
+    connections.find(({ status }) => status === 'connected') ??
+    connections[0]
+  );
+}

@@ -1,13 +1,14 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { ApiError } from '../../model/errors';
-import { playlistSchema } from '../../model/playlist';
-import { StoredValue } from '../../stores/StoredValue';
 import { createPlaylist, createTrack } from '../../test/factories/playlist';
 import {
   FAKE_PLAYLIST_URL,
   REFUSED_RESULT,
 } from '../../test/fakes/FakeExportService';
-import { createTestServices } from '../../test/phone/createTestServices';
+import {
+  createExportServices,
+  renderDraft,
+} from '../../test/phone/exportSteps';
 import {
   advanceTime,
   pressButton,
@@ -27,21 +28,14 @@ const RUNNING_RESULT = {
   url: null,
 } as const;
 
-let services: ReturnType<typeof createTestServices>;
+let services: ReturnType<typeof createExportServices>;
 
 beforeEach(() => {
-  services = createTestServices();
-  services.authBrowser.runFlow.mockResolvedValue({
-    code: 'code',
-    verifier: 'verifier',
-  });
+  services = createExportServices();
 });
 
 function openPlaylist(playlist = PLAYLIST) {
-  new StoredValue(services.keyValueStore, 'draft', playlistSchema).writeValue(
-    playlist,
-  );
-  return renderAppAtPath(`playlist/${playlist.id}`, services);
+  return renderDraft(playlist, services);
 }
 
 async function openSheet(playlist = PLAYLIST) {
@@ -257,49 +251,6 @@ describe('the end of a job', () => {
     await endJob({});
 
     expect(screen.queryByText(COMPLETION_TEXT)).toBeNull();
-  });
-});
-
-describe('a ride', () => {
-  const segments = [
-    { startS: 0, endS: 200, type: 'climb', gradePct: 5, bpm: 75 },
-    { startS: 200, endS: 400, type: 'descent', gradePct: -5, bpm: 100 },
-  ];
-  const tracks = [0, 0, 1].map(segmentRef =>
-    createTrack({
-      title: segments[segmentRef].type,
-      segmentRef,
-      playDurationS: 100 + 100 * segmentRef,
-    }),
-  );
-  const openRideSheet = () =>
-    openSheet(createPlaylist({ mode: 'ride', segments, tracks }));
-
-  beforeEach(openRideSheet);
-
-  it('sends only the songs that keep it on its segments', async () => {
-    await pressButton('Connect Spotify and export');
-
-    expect(services.exportService.requests[0].tracks).toHaveLength(2);
-  });
-
-  it('names the omitted song after a one-tap export', async () => {
-    await pressButton('Connect Spotify and export');
-    screen.unmount();
-
-    await openRideSheet();
-
-    await screen.findByText('Ready in Spotify');
-    expect(screen.getByText('“climb”')).toBeOnTheScreen();
-  });
-
-  it('sends every song on request', async () => {
-    await pressButton('Connect Spotify and export');
-    await pressButton('Export all 3 songs instead');
-
-    await pressButton('Export to Spotify');
-
-    expect(services.exportService.requests[1].tracks).toHaveLength(3);
   });
 });
 

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -8,14 +8,18 @@ import { SkeletonRows } from '../../components/Skeleton';
 import { FALLBACK_SEARCH_SERVICE } from '../../domain/export/getSongSearchUrl';
 import { planExport } from '../../domain/export/planExport';
 import { formatCount } from '../../domain/format/numbers';
-import type { Connection, ExportJob } from '../../model/export';
+import type { ExportJob } from '../../model/export';
 import { useConnections } from '../../stores/export/exportQueries';
 import type { ExportPlaylist } from '../../stores/export/exportRecord';
 import { useStores } from '../../stores/StoresContext';
 import { useIsOnline } from '../../stores/useIsOnline';
 import { ConnectingNotice } from './ConnectingNotice';
 import { DestinationButton } from './DestinationButton';
-import { DestinationList, type Destination } from './DestinationList';
+import {
+  DestinationList,
+  selectConnection,
+  type Destination,
+} from './DestinationList';
 import { EarlierJobNotice } from './EarlierJobNotice';
 import { formatJobTitle } from './exportText';
 import { FileOptions } from './FileOptions';
@@ -25,6 +29,7 @@ import { SongChoice } from './SongChoice';
 import { SongSearchLinks } from './SongSearchLinks';
 import { StreamingNotice } from './StreamingNotice';
 import { useExportFlow } from './useExportFlow';
+import { useOneTapExport } from './useOneTapExport';
 
 /** Every page shares one Sheet, because iOS cannot replace one modal with another in a single update. */
 type SheetPage = Pick<SheetProps, 'title' | 'children' | 'footer'>;
@@ -90,22 +95,10 @@ export function ExportSheet({
     <ErrorNotice error={flow.error} />
   );
 
-  const mayStartRef = useRef(startsWithDefault);
-  useEffect(() => {
-    if (mayStartRef.current && !isLoading) {
-      mayStartRef.current = false;
-      const connection = connections.find(
-        ({ service }) => service === defaultService,
-      );
-      if (
-        connection?.status === 'connected' &&
-        isOnline &&
-        !flow.isJobOpen &&
-        plan.tracks.length > 0
-      ) {
-        flow.startExport(connection.service);
-      }
-    }
+  useOneTapExport(flow, {
+    isEnabled: startsWithDefault && plan.tracks.length > 0,
+    isLoading,
+    connection: connections.find(({ service }) => service === defaultService),
   });
 
   function showFiles(): void {
@@ -247,19 +240,4 @@ export function ExportSheet({
   }
 
   return <Sheet {...createPage()} onClose={onClose} />;
-}
-
-/** Falls back to a connected service, and then to the first one. Returns undefined for a file. */
-function selectConnection(
-  connections: Connection[],
-  destination: Destination | null,
-): Connection | undefined {
-  if (destination === 'file') {
-    return undefined;
-  }
-  return (
-    connections.find(({ service }) => service === destination) ??
-    connections.find(({ status }) => status === 'connected') ??
-    connections[0]
-  );
 }

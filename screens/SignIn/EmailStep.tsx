@@ -11,6 +11,7 @@ import { ProviderButtons } from './ProviderButtons';
 
 interface EmailStepProps {
   title: string;
+  message: string;
   email: string;
   onChangeEmail(email: string): void;
   onCodeSent(recipient: CodeRecipient): void;
@@ -18,6 +19,7 @@ interface EmailStepProps {
 
 export function EmailStep({
   title,
+  message,
   email,
   onChangeEmail,
   onCodeSent,
@@ -41,10 +43,7 @@ export function EmailStep({
   return (
     <>
       <Title>{title}</Title>
-      <Body $color="textSecondary">
-        Keep your playlists on every device. It's free, and there is no
-        password.
-      </Body>
+      <Body $color="textSecondary">{message}</Body>
       <TextField
         label="Email"
         placeholder="name@example.com"

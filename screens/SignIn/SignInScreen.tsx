@@ -20,9 +20,14 @@ import { AccountSwitchNotice } from './AccountSwitchNotice';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 
-const DEFAULT_TEXT = { title: 'Sign in to Instep', submitLabel: 'Sign in' };
+const DEFAULT_TEXT = {
+  title: 'Sign in to Instep',
+  message:
+    "Keep your playlists on every device. It's free, and there is no password.",
+  submitLabel: 'Sign in',
+};
 
-const TEXT_BY_PURPOSE: Record<SignInPurpose, typeof DEFAULT_TEXT> = {
+const TEXT_BY_PURPOSE: Record<SignInPurpose, Partial<typeof DEFAULT_TEXT>> = {
   save: { title: 'Sign in to save it', submitLabel: 'Sign in and save' },
   share: { title: 'Sign in to share it', submitLabel: 'Sign in and share' },
   upload: {
@@ -31,6 +36,8 @@ const TEXT_BY_PURPOSE: Record<SignInPurpose, typeof DEFAULT_TEXT> = {
   },
   deleteAccount: {
     title: 'Sign in to delete your account',
+    message:
+      'Your sign-in has expired. The account is deleted as soon as you sign in to it again.',
     submitLabel: 'Sign in and delete',
   },
 };
@@ -53,8 +60,10 @@ export function SignInScreen({
   const maySwitchAccount =
     expiredEmail !== undefined && expiredEmail !== pendingCode?.recipient.email;
   const purpose = route.params?.purpose;
-  const { title, submitLabel } =
-    (purpose && TEXT_BY_PURPOSE[purpose]) || DEFAULT_TEXT;
+  const { title, message, submitLabel } = {
+    ...DEFAULT_TEXT,
+    ...(purpose && TEXT_BY_PURPOSE[purpose]),
+  };
 
   function showCodeStep(recipient: CodeRecipient): void {
     const previousRoutes = navigation.getState().routes.slice(0, -1);
@@ -88,6 +97,7 @@ export function SignInScreen({
       ) : (
         <EmailStep
           title={title}
+          message={message}
           email={email}
           onChangeEmail={setEmail}
           onCodeSent={showCodeStep}

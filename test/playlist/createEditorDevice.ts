@@ -16,7 +16,7 @@ export function createEditorDevice(songs: Song[], device = createDevice()) {
     { serverUrl: device.api.serverUrl, serverStore, networkMonitor },
     songs,
   );
-  const draft = createDraftStore(device.keyValueStore, device.session);
+  const draft = createDraftStore(device.keyValueStore);
   const taste = createTasteStore(device);
   const generator = new PlaylistGenerator(generation, taste);
   const editor = new PlaylistEditor(generator, draft, device.shelf);

@@ -65,7 +65,7 @@ test('export of a ride', async ({ page, captureScreen }) => {
 
   await clickButton(page, 'Close');
   await clickButton(page, 'More actions');
-  await clickButton(page, 'Export to…');
+  await clickButton(page, /^Export to…/);
   await page.getByText('You exported this').waitFor();
   await captureScreen('export-earlier-job');
 });
