@@ -61,7 +61,7 @@ export const songSchema = songMediaSchema.extend({
   acousticness: featureSchema,
   /** False for songs that are searchable but never used in a playlist. */
   isPlaylistEligible: z.boolean(),
-  /** True for a user's own upload. */
+  /** True for the user's own music: an upload, or a file on a device. See `getSongOrigin`. */
   isPrivate: z.boolean(),
 });
 export type Song = z.infer<typeof songSchema>;
