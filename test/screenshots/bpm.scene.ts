@@ -1,3 +1,4 @@
+import type { TempoAnalysis } from '../../model/bpm';
 import {
   createMusicFile,
   FAKE_MICROPHONE_OPTIONS,
@@ -22,6 +23,19 @@ const SLOW_UPLINK = {
   latency: 0,
   downloadThroughput: -1,
   uploadThroughput: 20_000,
+};
+
+const UNCERTAIN_ANALYSIS: TempoAnalysis = {
+  bpm: 86,
+  alternateBpm: 172,
+  isOctaveUncertain: true,
+  confidence: 0.9,
+  verified: true,
+  steadiness: 1,
+  subdivision: 2,
+  beatTimesS: [0.1],
+  firstBeatS: 0.1,
+  durationS: 30,
 };
 
 test.use(FAKE_MICROPHONE_OPTIONS);
@@ -87,6 +101,20 @@ test('upload and listen', async ({ page, backend, captureScreen }) => {
   await clickButton(page, 'Listen again');
   await page.getByText('Microphone access is off').waitFor();
   await captureScreen('bpm-listen-denied');
+});
+
+test('octave in doubt', async ({ page, backend, captureScreen }) => {
+  await page.route(`${backend.url}/bpm/analyse`, route =>
+    route.fulfill({ json: UNCERTAIN_ANALYSIS }),
+  );
+  await openTool(page, 'Upload');
+  await pickFiles(
+    page,
+    'Choose a file',
+    createMusicFile('Garage Demo', { bpm: 86, durationS: 30 }),
+  );
+  await clickButton(page, 'Hear 172');
+  await captureScreen('bpm-upload-doubt');
 });
 
 test('my uploads', async ({ page, backend, captureScreen }) => {

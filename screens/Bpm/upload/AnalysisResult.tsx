@@ -15,6 +15,7 @@ import { OctavePicker } from '../OctavePicker';
 import { TempoDial } from '../TempoDial';
 import { KeepTrackControl } from './KeepTrackControl';
 
+/** Below this fraction of a song at its tempo, the result has a warning. */
 const MIN_STEADINESS = 0.7;
 
 interface AnalysisResultProps {

@@ -1,4 +1,5 @@
 import { writeFile } from 'node:fs/promises';
+import { fileTypeFromBuffer } from 'file-type';
 import { encodeWav } from '../../../domain/encodeWav';
 import { UPLOAD_QUOTA_BYTES, type Upload } from '../../../model/upload';
 import { createId3Tag } from '../../../test/audio/createId3Tag';
@@ -110,6 +111,14 @@ describe('my uploads', () => {
         .select('hasExcludedContent')
         .execute(),
     ).toEqual([{ hasExcludedContent: false }]);
+  });
+
+  it('stores an MP3 that starts inside a frame as one that starts with a frame', async () => {
+    const { song } = await keepFile(musicMp3.subarray(100));
+
+    const response = await sendRequest('GET', song.audioUrl, owner);
+
+    expect((await fileTypeFromBuffer(response.rawPayload))?.ext).toBe('mp3');
   });
 
   it('refuses a track with no steady beat', async () => {
