@@ -18,8 +18,9 @@ const ACCENT_SPINE_INDEX = 2;
 
 export function EmptyShelf(): ReactElement {
   const navigation = useNavigation<Navigation>();
-  const { session, sync } = useStores();
+  const { session, shelf, sync } = useStores();
   const isGuest = useStore(session, state => state.user === null);
+  const unsupportedCount = useStore(shelf, state => state.unsupportedCount);
   const { status, lastSuccessAt, errorMessage, syncNow } = useStore(sync);
 
   // Until a sync succeeds, the account may have playlists that this device has not fetched.
@@ -48,7 +49,7 @@ export function EmptyShelf(): ReactElement {
       <SyncNotice />
       <EmptyState
         illustration={<ShelfDrawing />}
-        title="No playlists yet"
+        title={unsupportedCount > 0 ? 'No other playlists' : 'No playlists yet'}
         message="Pick a tempo, a run, a swing or a ride, and save the music that fits."
       >
         <Button
