@@ -33,6 +33,12 @@ describe('findPlacement', () => {
     });
   });
 
+  it('does not double a beat that divides in three', () => {
+    const song = createSong({ bpm: 80, beatDivision: 3 });
+
+    expect(findPlacement(steady, song).matchedBpm).toBe(80);
+  });
+
   it('keeps the direct tempo when half and double time are off', () => {
     const playlist = createPlaylist({ tuning: { allowHalfAndDouble: false } });
 

@@ -7,7 +7,7 @@ import { formatCount } from '../format/numbers';
 import { createGenerationTarget } from './generationRequests';
 import { replaceTracks } from './playlistEdits';
 import { getTempoDemands } from './samplePlan';
-import { createTempoRule, findMatchedBpm } from './tempoMatching';
+import { createTempoRule, findMatchedBpm, hasPulseAt } from './tempoMatching';
 import { findTargetBpm, hasTargetTempo } from './tempoOffsets';
 import {
   getSegmentDurationsS,
@@ -84,6 +84,7 @@ export function findPlacement(
         offsetBpm: song.bpm * factor - targetBpm,
       })),
     )
+    .filter(({ matchedBpm }) => hasPulseAt(song, matchedBpm))
     .reduce((best, placement) =>
       Math.abs(placement.offsetBpm) < Math.abs(best.offsetBpm)
         ? placement

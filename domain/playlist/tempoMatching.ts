@@ -50,16 +50,24 @@ export function findMatchedBpm(
   return null;
 }
 
-/** As `findMatchedBpm`, but a beat that divides in three is not doubled, because it has no pulse halfway. */
-export function findSongMatchedBpm(
+/** A beat that divides in three cannot be doubled, because it has no pulse halfway. */
+export function hasPulseAt(
   { bpm, beatDivision }: Pick<Song, 'bpm' | 'beatDivision'>,
+  matchedBpm: number,
+): boolean {
+  return beatDivision !== 3 || matchedBpm !== bpm * HALF_TIME_FACTOR;
+}
+
+/** As `findMatchedBpm`, but only for a tempo at which `song` has a pulse. */
+export function findSongMatchedBpm(
+  song: Pick<Song, 'bpm' | 'beatDivision'>,
   range: BpmRange,
   rule: TempoRule,
 ): number | null {
-  const matchedBpm = findMatchedBpm(bpm, range, rule);
-  return beatDivision === 3 && matchedBpm === bpm * HALF_TIME_FACTOR
-    ? null
-    : matchedBpm;
+  const matchedBpm = findMatchedBpm(song.bpm, range, rule);
+  return matchedBpm !== null && hasPulseAt(song, matchedBpm)
+    ? matchedBpm
+    : null;
 }
 
 /** Returns the tempos of the songs that match one of `ranges`, as disjoint ranges. */
