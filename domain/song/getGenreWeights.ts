@@ -2,7 +2,7 @@ import type { GenreId } from '../../model/genre';
 import { mapGenreLabel } from './mapGenreLabel';
 import type { LabelKind } from './songLabels';
 
-type GenreWeights = Partial<Record<GenreId, number>>;
+export type GenreWeights = Partial<Record<GenreId, number>>;
 
 /** Also cancels the general categories that list the same artists. */
 const INDIAN_MUSIC: GenreWeights = {
@@ -35,7 +35,10 @@ const WEIGHTS_BY_CATEGORY = new Map<string, GenreWeights>([
   ['brazil', { latin: 0.5 }],
   ['alt rock', { rock: 0.7, indie: 0.2 }],
   ['alternative', { rock: 0.5, indie: 0.2 }],
-  ['garage rock', { indie: 1, rock: 0.5 }],
+  ['garage rock', { indie: 0.8, rock: 0.5 }],
+  ['dancehall', { world: 0.7, reggae: 0.4 }],
+  ['acoustic', { chill: 0.75, folk: 0.4 }],
+  ['sleep', { chill: 1 }],
   ['electro', { dance: 0.3, pop: 0.3 }],
   ['electronic', { electronic: 0.5, dance: 0.4 }],
   ['dance', { pop: 0.5, dance: 0.2 }],
@@ -51,14 +54,13 @@ const WEIGHTS_BY_CATEGORY = new Map<string, GenreWeights>([
   ['singer songwriter', { folk: 0.3, pop: 0.2 }],
 
   // These are so mixed that they decide a genre only with other evidence.
-  ['acoustic', { folk: 0.4 }],
   ['afrobeat', { world: 0.4 }],
   ['anime', { 'asian-pop': 0.4 }],
-  ['dancehall', { reggae: 0.4, world: 0.3 }],
+  ['jamaican dancehall', { reggae: 0.55, world: -1 }],
+  ['opera', { classical: 0.55 }],
   ['goth', { metal: 0.4, classical: -1 }],
   ['jazz', { jazz: 0.55 }],
   ['rock n roll', { rock: 0.5 }],
-  ['sad', { 'hip-hop': 0.4 }],
   ['songwriter', { folk: 0.2, pop: 0.2 }],
   ['folk', { folk: 0.5 }],
   ['funk', { soul: 0.2 }],
@@ -68,6 +70,9 @@ const WEIGHTS_BY_CATEGORY = new Map<string, GenreWeights>([
   ['pop', { pop: 0.5 }],
   ['r n b', { soul: 0.2 }],
   ['reggae', { reggae: 0.3 }],
+  ['piano', { chill: 0.5 }],
+  ['sad', { chill: 0.4, 'hip-hop': 0.4 }],
+  ['soul', { soul: 0.55 }],
 ]);
 
 /** A playlist of one of these genres also holds the current hits of every other genre. */

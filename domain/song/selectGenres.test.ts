@@ -43,6 +43,24 @@ describe('selectSongGenres', () => {
     ).toEqual(['punk', 'rock']);
   });
 
+  it('needs more evidence for an unrelated second genre', () => {
+    expect(
+      selectFirstSongGenres({ artist: ['pop', 'dance pop', 'pop punk'] }),
+    ).toEqual(['pop']);
+  });
+
+  it("does not give a ballad its band's loud genre", () => {
+    const evidence = [{ kind: 'artist', label: 'punk', weight: 1 }];
+
+    expect(selectSongGenres({}, evidence, { energy: 0.3 })).toEqual([]);
+  });
+
+  it("keeps a song's own label whatever its sound", () => {
+    expect(selectSongGenres({ song: ['punk'] }, [], { energy: 0.3 })).toEqual([
+      'punk',
+    ]);
+  });
+
   it('lists at most three genres', () => {
     expect(
       selectFirstSongGenres({ song: ['pop', 'rock', 'folk', 'jazz'] }),

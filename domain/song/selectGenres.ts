@@ -1,5 +1,7 @@
 import type { GenreId } from '../../model/genre';
-import { getGenreWeights } from './getGenreWeights';
+import { getGenreWeights, type GenreWeights } from './getGenreWeights';
+import { mapGenreLabel } from './mapGenreLabel';
+import { matchesGenreSound, type SongSound } from './matchesGenreSound';
 import type { SongLabels } from './songLabels';
 import type { WeightedLabel } from './weighLabels';
 
@@ -7,7 +9,18 @@ const MAX_GENRE_COUNT = 3;
 /** One reliable label reaches this weight. A mixed category or one playlist label does not. */
 const MIN_GENRE_WEIGHT = 0.6;
 /** A further genre needs this fraction of the strongest genre's weight. */
-const MIN_RELATIVE_WEIGHT = 0.5;
+const MIN_FRACTION = 0.85;
+/** The lower fractions for the genres that often go with the strongest one. */
+const MIN_FRACTIONS_BY_STRONGEST_GENRE: Partial<Record<GenreId, GenreWeights>> =
+  {
+    rock: { punk: 0.3, indie: 0.4, folk: 0.5, metal: 0.65 },
+    indie: { rock: 0.5, pop: 0.6 },
+    punk: { rock: 0.4 },
+    metal: { rock: 0.4 },
+    dance: { electronic: 0.5, pop: 0.6 },
+    electronic: { dance: 0.5 },
+    soul: { pop: 0.5 },
+  };
 /** Outweighs the labels of the artist's other songs, but not several labels of the artist. */
 const OWN_LABEL_WEIGHT = 1.7;
 
@@ -19,33 +32,46 @@ export function selectGenres(evidence: WeightedLabel[]): GenreId[] {
   return genreIds.length > 0 ? genreIds : selectStrongestGenres(evidence);
 }
 
-/** A song inherits the evidence about its main artist, and adds the labels that describe it alone. */
+/** A song inherits the evidence about its main artist where its `sound` allows, and adds its own labels. */
 export function selectSongGenres(
   { song: ownLabels = [] }: SongLabels,
   artistEvidence: WeightedLabel[],
+  sound: SongSound = {},
 ): GenreId[] {
   const ownEvidence = ownLabels.map((label): WeightedLabel => ({
     kind: 'song',
     label,
     weight: OWN_LABEL_WEIGHT,
   }));
-  return selectGenres([...ownEvidence, ...artistEvidence]);
+  const ownGenreIds = ownLabels.flatMap(mapGenreLabel);
+  return selectGenres([...ownEvidence, ...artistEvidence]).filter(
+    genreId =>
+      ownGenreIds.includes(genreId) || matchesGenreSound(sound, genreId),
+  );
 }
 
 function selectStrongestGenres(evidence: WeightedLabel[]): GenreId[] {
-  const weights = sumGenreWeights(evidence);
-  const minWeight = Math.max(
-    MIN_GENRE_WEIGHT,
-    MIN_RELATIVE_WEIGHT * Math.max(...weights.values()),
-  );
-  return [...weights]
-    .filter(([, weight]) => weight >= minWeight)
+  const rankedGenres = [...sumGenreWeights(evidence)]
+    .map(([id, weight]) => ({ id, weight }))
+    .filter(({ weight }) => weight >= MIN_GENRE_WEIGHT)
     .sort(
-      ([firstId, first], [secondId, second]) =>
-        second - first || firstId.localeCompare(secondId),
+      (first, second) =>
+        second.weight - first.weight || first.id.localeCompare(second.id),
+    );
+  const [strongest] = rankedGenres;
+  return rankedGenres
+    .filter(
+      ({ id, weight }) =>
+        weight >= strongest.weight * getMinFraction(strongest.id, id),
     )
     .slice(0, MAX_GENRE_COUNT)
-    .map(([genreId]) => genreId);
+    .map(({ id }) => id);
+}
+
+function getMinFraction(strongestId: GenreId, genreId: GenreId): number {
+  return (
+    MIN_FRACTIONS_BY_STRONGEST_GENRE[strongestId]?.[genreId] ?? MIN_FRACTION
+  );
 }
 
 function sumGenreWeights(evidence: WeightedLabel[]): Map<GenreId, number> {

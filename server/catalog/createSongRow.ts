@@ -71,6 +71,7 @@ export function createSongRow(input: SongInput): CreditedSongRow {
     genres: selectSongGenres(
       labels,
       weighLabels(artistIds[0], [{ artistIds, labels }]),
+      input,
     ),
     labels,
     bpm: input.bpm,

@@ -8,6 +8,8 @@ const ARTIST_SONG_COLUMNS = [
   'labels',
   'genres',
   'year',
+  'energy',
+  'acousticness',
   'searchName',
   'workKey',
   'corrections',

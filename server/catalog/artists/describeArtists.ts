@@ -29,7 +29,8 @@ export function describeArtists(
     const mainSongs = artistSongs.filter(song => song.artistIds[0] === id);
     for (const song of mainSongs) {
       song.genres =
-        song.corrections.genres ?? selectSongGenres(song.labels, evidence);
+        song.corrections.genres ??
+        selectSongGenres(song.labels, evidence, song);
     }
     unifyWorkKeys(artistSongs);
     profiles.push({

@@ -15,6 +15,9 @@ import {
 } from './parseCells';
 import { parseDuration } from './parseDuration';
 
+/** "Dance/Electronic" is one genre of the music stores. */
+const LABEL_SEPARATOR = /[,;|]|(?<!dance ?)\/|\/(?! ?electronic)/i;
+
 /** A `track_genre` column holds Spotify's categories, several of which do not mean what they say. */
 const LABEL_BY_CATEGORY = new Map([
   ['dub', 'dubstep'],
@@ -101,7 +104,9 @@ function parseLabels(record: string[], columns: ColumnMap): SongLabels {
 }
 
 function splitLabels(cell: string): string[] {
-  return cell === '' ? [] : (parseListLiteral(cell) ?? cell.split(/[,;|/]/));
+  return cell === ''
+    ? []
+    : (parseListLiteral(cell) ?? cell.split(LABEL_SEPARATOR));
 }
 
 /** A decade gives its last year, so that an exact year from another table, being earlier, replaces it. */
