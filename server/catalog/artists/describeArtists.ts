@@ -26,12 +26,10 @@ export function describeArtists(
   for (const id of artistIds) {
     const artistSongs = songsByArtistId.get(id) ?? [];
     const evidence = weighLabels(id, artistSongs);
-    const mainSongs = artistSongs.filter(song => song.artistIds[0] === id);
-    for (const song of mainSongs) {
-      song.genres =
-        song.corrections.genres ??
-        selectSongGenres(song.labels, evidence, song);
-    }
+    assignGenres(
+      artistSongs.filter(song => song.artistIds[0] === id),
+      evidence,
+    );
     unifyWorkKeys(artistSongs);
     profiles.push({
       id,
@@ -42,6 +40,17 @@ export function describeArtists(
     });
   }
   return { profiles, songs };
+}
+
+/** Without evidence, songs keep their genres, which release 0.1.0 stored without their labels. */
+function assignGenres(songs: ArtistSong[], evidence: WeightedLabel[]): void {
+  if (evidence.length === 0) {
+    return;
+  }
+  for (const song of songs) {
+    song.genres =
+      song.corrections.genres ?? selectSongGenres(song.labels, evidence, song);
+  }
 }
 
 /** Songs that share an artist and a title are one work, whichever artist each credits first. */

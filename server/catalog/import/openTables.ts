@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import type { Readable } from 'node:stream';
+import { pipeline, type Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import yauzl from 'yauzl';
 import { matchesFileName } from '../listFiles';
@@ -12,7 +12,8 @@ export async function* openTables(filePath: string): AsyncGenerator<Readable> {
   if (/\.zip$/i.test(filePath)) {
     yield* openZipMembers(filePath);
   } else if (/\.gz$/i.test(filePath)) {
-    yield createReadStream(filePath).compose(createGunzip());
+    // An error destroys the gunzip stream, so it reaches the consumer.
+    yield pipeline(createReadStream(filePath), createGunzip(), () => {});
   } else {
     yield createReadStream(filePath);
   }

@@ -7,6 +7,8 @@ const EXPLICIT_RATING =
   /^(?:true|t|yes|y|x|1|1[.,]0|e|explicit|wahr|vrai|verdadero|verdadeiro|vero|waar|sant|sann|sand|tosi|prawda|pravda|igaz|истина|ja|oui|s[iíì]|sim)$/i;
 const CLEAN_RATING =
   /^(?:false|f|no|n|0|0[.,]0|clean|cleaned|not ?explicit|falsch|faux|falso|onwaar|falskt?|usann|epätosi|fałsz|nepravda|hamis|ложь|nein|non|não|nee)$/i;
+/** The days since 30 December 1899. */
+const SERIAL_DATE = /^[1-5]\d{4}$/;
 const YEAR = /(?<!\d)(?:19|20)\d\d(?!\d)/;
 const TIME_SIGNATURE = /^([2-9]|1[0-2])(?:[.,]0+| ?[/|] ?(?:2|4|8|16))?$/;
 const MAX_URL_LENGTH = 2000;
@@ -31,8 +33,11 @@ export function parseExplicitRating(cell: string): boolean | null {
   return CLEAN_RATING.test(cell) ? false : null;
 }
 
-/** Returns the four-digit year in a date of any order. */
+/** Returns the year of a spreadsheet's serial date, or the four-digit year in any other date. */
 export function parseYear(cell: string): number | null {
+  if (SERIAL_DATE.test(cell)) {
+    return new Date(Date.UTC(1899, 11, 30 + Number(cell))).getUTCFullYear();
+  }
   const match = YEAR.exec(cell);
   return match && Number(match[0]);
 }

@@ -216,6 +216,7 @@ describe('cell values', () => {
   it.each([
     ['Release Date', '1984-06-04', 1984],
     ['Release Date', '4/6/1984', 1984],
+    ['Release Date', '30847', 1984],
     ['year', '0', null],
     ['decade', '1980', 1989],
   ])('reads %s %s as the year %s', async (header, cell, expectedYear) => {

@@ -18,12 +18,15 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     INSERT INTO stale_artists SELECT id FROM artists;
   `.execute(database);
 
-  // A missing rating was stored as false, so only true is evidence. The origin of an imported genre
-  // was not stored, so it becomes the weakest kind of label.
+  // A missing rating was stored as false, so only true is evidence. An imported genre may have
+  // described a playlist, so only the genres from tags become labels.
   await sql`
     UPDATE songs SET
       is_rated = explicit OR source = 'seed',
-      labels = jsonb_build_object(CASE source WHEN 'import' THEN 'playlist' ELSE 'song' END, genres)
-    WHERE explicit OR genres <> '{}'
+      labels = CASE
+        WHEN source <> 'import' AND genres <> '{}' THEN jsonb_build_object('song', genres)
+        ELSE '{}'
+      END
+    WHERE explicit OR (source <> 'import' AND genres <> '{}')
   `.execute(database);
 }
