@@ -36,6 +36,8 @@ export const runSettingsSchema = z.object({
   heightCm: heightCmSchema.nullable(),
   /** An imported or edited cadence, which overrides the estimate. */
   importedCadenceSpm: z.number().positive().nullable(),
+  /** The pace at which the runner has `importedCadenceSpm`. Null means the goal pace. */
+  cadencePaceSPerKm: z.number().positive().nullable().default(null),
   source: z.enum(['manual', 'fit', 'gpx', 'tcx']),
   intervals: intervalWorkoutSchema.default(DEFAULT_INTERVAL_WORKOUT),
 });
@@ -46,6 +48,7 @@ export const DEFAULT_RUN_SETTINGS: RunSettings = {
   goalTimeS: 3000,
   heightCm: null,
   importedCadenceSpm: null,
+  cadencePaceSPerKm: null,
   source: 'manual',
   intervals: DEFAULT_INTERVAL_WORKOUT,
 };
