@@ -38,7 +38,7 @@ export function encodeLibraryContent(content: LibraryContent): string {
 /** Returns an empty library for invalid `text`. */
 export function decodeLibraryContent(text: string): LibraryContent {
   try {
-    const { songs, artists } = contentSchema.parse(JSON.parse(text));
+    const { songs, artists } = z.compile(contentSchema).parse(JSON.parse(text));
     return {
       songs: songs.map(([id, title, artist, bpm, durationS, verified]) => ({
         id,
