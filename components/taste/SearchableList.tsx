@@ -23,6 +23,7 @@ interface SearchableListProps<Item> {
   /** Its identity must be stable. */
   getSearchText(item: Item): string;
   renderItem(item: Item, index: number, visibleItems: Item[]): ReactElement;
+  /** Hidden during a search, so that the results stay above the keyboard. */
   header?: ReactNode;
 }
 
@@ -60,7 +61,7 @@ export function SearchableList<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <Header $gap="md">
-          {header}
+          {searchText === '' && header}
           {isSearchable && (
             <SearchField
               label={searchLabel}

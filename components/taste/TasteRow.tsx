@@ -29,7 +29,7 @@ export function TasteRow({
         radius={kind === 'artist' ? RADII.round : RADII.control}
       />
       <Column $grow>
-        <Body $weight="medium" numberOfLines={2}>
+        <Body $weight="medium" numberOfLines={1}>
           {name}
         </Body>
         {detail !== undefined && <Caption numberOfLines={1}>{detail}</Caption>}

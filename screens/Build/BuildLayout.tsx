@@ -79,9 +79,9 @@ export function BuildLayout({
           {children}
           {!isWide && (
             <>
+              <TasteInvitation onPress={openArtistPicker} />
               <TuningSummary onPress={openTuning} />
               <UnsavedPlaylistNotice />
-              <TasteInvitation onPress={openArtistPicker} />
             </>
           )}
         </ScrollPanel>
