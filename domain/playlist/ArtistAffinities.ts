@@ -15,7 +15,7 @@ const ARTISTS_PER_TRACK = 10;
 const MIN_ARTIST_COUNT = 160;
 const MAX_ARTIST_COUNT = 3000;
 /** The charts are this many times as long as the sample from them, so that playlists differ. */
-const CHART_LENGTH_FACTOR = 4;
+const CHART_LENGTH_FACTOR = 5;
 /** The artist sample grows by these factors, for the songs that each filter removes. */
 const OVERSAMPLING = { decades: 5, hideExplicit: 2 };
 

@@ -2,7 +2,6 @@ import type { GenerateRequest } from '../../model/generation';
 import type { Song } from '../../model/song';
 import type { TrackScores } from '../../model/track';
 import { MAX_TOLERANCE_BPM } from '../../model/tuning';
-import { countValues } from '../math/countValues';
 import type { Random } from '../math/createRandom';
 import { interpolateScore } from './interpolateScore';
 import type { ListenerFit } from './ListenerFit';
@@ -16,6 +15,8 @@ import {
   findUnderusedGenres,
   scoreArtistVariety,
   scoreBoundaryFit,
+  scoreStyleTurn,
+  STYLE_WINDOW_LENGTH,
 } from './slotScores';
 import {
   hasTripleMetre,
@@ -27,14 +28,10 @@ import {
   scoreWorkoutEnergy,
 } from './songScores';
 
-/** A style counts as overused by its share of this many earlier tracks. */
-const STYLE_WINDOW_LENGTH = 8;
-
 /** The parts of a song's score that are the same in every slot. */
 interface SongTerms {
   baseScore: number;
   energyScore: number;
-  /** The id of the song's reference, or else its main genre. */
   style: string | undefined;
 }
 
@@ -116,15 +113,15 @@ export class CandidateRanker {
     );
     const earlierSongs = draft.getEarlierSongs(position, STYLE_WINDOW_LENGTH);
     const previousSong = earlierSongs.at(-1);
-    const styleCounts = countValues(
-      earlierSongs.map(song => this.getSongTerms(song).style),
+    const earlierStyles = earlierSongs.map(
+      song => this.getSongTerms(song).style,
     );
     return song => {
-      const styleCount = styleCounts.get(this.getSongTerms(song).style) ?? 0;
+      const { style } = this.getSongTerms(song);
       return (
         WEIGHTS.transition *
           (previousSong ? scoreSongSimilarity(song, previousSong) : 0) +
-        WEIGHTS.overusedStyle * (styleCount / STYLE_WINDOW_LENGTH) +
+        WEIGHTS.styleTurn * scoreStyleTurn(style, earlierStyles) +
         WEIGHTS.genreBalance * Number(hasOverlap(genres, song.genres)) +
         (hasOverlap(artistIds, song.artistIds)
           ? WEIGHTS.favouredArtist
@@ -142,7 +139,7 @@ export class CandidateRanker {
           calculateQualityScore(song) +
           WEIGHTS.jitter * this.random(),
         energyScore: calculateEnergyScore(song),
-        style: this.listenerFit.getReference(song)?.artistId ?? song.genres[0],
+        style: this.listenerFit.getStyle(song),
       };
       this.termsBySong.set(song, terms);
     }
@@ -151,7 +148,9 @@ export class CandidateRanker {
 
   private calculateListenerScore(song: Song): number {
     const { listenerFit } = this;
-    const { tastePct, popularity } = this.request.tuning;
+    const { genres, tastePct, popularity } = this.request.tuning;
+    const chartRankWeight =
+      WEIGHTS.chartRank + (WEIGHTS.chartRankSlider * popularity) / 100;
     const chartScore = listenerFit.getChartScore(song);
     return (
       WEIGHTS.artistFit * listenerFit.scoreArtist(song) +
@@ -160,7 +159,8 @@ export class CandidateRanker {
         (listenerFit.scoreSeedSimilarity(song) ?? 0) +
       WEIGHTS.likedSong * listenerFit.scoreLikedSong(song) +
       WEIGHTS.chartArtist * Number(chartScore !== undefined || song.isPrivate) +
-      WEIGHTS.chartRank * (1 + popularity / 100) * (chartScore ?? 0)
+      chartRankWeight * ((chartScore ?? 0.5) - 0.5) +
+      WEIGHTS.mainGenre * Number(genres.includes(song.genres[0]))
     );
   }
 }

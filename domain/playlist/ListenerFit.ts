@@ -54,9 +54,15 @@ export class ListenerFit {
     return this.affinities.chartScores.get(song.artistIds[0]);
   }
 
-  /** Returns the reference that the song's artist is most similar to. */
-  getReference(song: Song): Reference | undefined {
-    return this.affinities.similarArtists.get(song.artistIds[0])?.reference;
+  /** Returns the group that takes turns with the others: the song's reference, or its genre in an untuned playlist. */
+  getStyle(song: Song): string | undefined {
+    const isUntuned =
+      this.affinities.similarArtists.size === 0 &&
+      this.seedSongs.length === 0 &&
+      this.request.tuning.genres.length === 0;
+    return isUntuned
+      ? (song.genres[0] ?? '')
+      : this.getReference(song)?.artistId;
   }
 
   /** Returns the most direct link between `song` and the listener, or null when there is none. */
@@ -81,6 +87,11 @@ export class ListenerFit {
     return reference.seedTitle === null
       ? { type: 'similarArtist', name: reference.name }
       : { type: 'seedSong', name: reference.seedTitle };
+  }
+
+  /** Returns the reference that the song's artist is most similar to. */
+  private getReference(song: Song): Reference | undefined {
+    return this.affinities.similarArtists.get(song.artistIds[0])?.reference;
   }
 }
 

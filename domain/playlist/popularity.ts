@@ -2,8 +2,9 @@
 import type { Song } from '../../model/song';
 import type { Tuning } from '../../model/tuning';
 
-/** The popularity of a song that has none. */
+/** A song without a popularity is sampled as if it had this one. */
 const NEUTRAL_POPULARITY = 50;
+const NEUTRAL_SCORE = 0.5;
 
 /** The lower bounds of bands 1 to 6. The `popularity_band` column has the same definition. */
 const BAND_THRESHOLDS = [1, 25, 45, 60, 70, 85];
@@ -48,6 +49,7 @@ export function getTargetPopularity(
 /** Returns 1 at `targetPopularity`, and 0 a whole scale away. */
 export function scorePopularity(song: Song, targetPopularity: number): number {
   // Sources also report 0 for a withdrawn release of a hit, so 0 counts as unknown.
-  const popularity = song.popularity || NEUTRAL_POPULARITY;
-  return 1 - Math.abs(popularity - targetPopularity) / 100;
+  return song.popularity
+    ? 1 - Math.abs(song.popularity - targetPopularity) / 100
+    : NEUTRAL_SCORE;
 }

@@ -7,9 +7,12 @@ export const WEIGHTS = {
   likedSong: 12,
   /** For an artist of the playlist's styles, and for the user's own songs. */
   chartArtist: 3,
-  /** Falls to 0 at the obscure end of the slider, and doubles at the popular end. */
   chartRank: 1.5,
-  popularity: 3,
+  /** Added to `chartRank` at the popular end of the slider, and subtracted at the obscure end. */
+  chartRankSlider: 7,
+  /** For a song whose strongest genre is a selected one. */
+  mainGenre: 2,
+  popularity: 5,
   /** Added to `popularity` at either end of the slider. */
   popularitySlider: 9,
 
@@ -26,7 +29,7 @@ export const WEIGHTS = {
   privateSong: 1,
   playable: 0.2,
   /** Varies the result between random seeds. */
-  jitter: 2.5,
+  jitter: 3,
 
   // The slot
   tempoFit: 2.5,
@@ -36,8 +39,8 @@ export const WEIGHTS = {
   segmentBoundaryFit: 10,
 
   // The other tracks
-  transition: 5,
-  overusedStyle: -3,
+  transition: 6,
+  styleTurn: 8,
   genreBalance: 8,
   artistVariety: 14,
   /** Replaces `artistVariety` for a favoured artist below its share. */

@@ -14,7 +14,9 @@ const MAX_OVERSHOOT_S = 180;
 const REGULAR_DURATION_S = 160;
 /** A time this short holds only a fragment of a song. */
 const FRAGMENT_DURATION_S = 60;
-const MAX_GENRE_TURN_LENGTH = 3;
+const MAX_TURN_LENGTH = 3;
+/** The number of earlier tracks in which a style can be overused. */
+export const STYLE_WINDOW_LENGTH = 8;
 
 /** Prefers a song that ends just past the boundary, or a regular song that leaves room for another. */
 export function scoreBoundaryFit(
@@ -42,13 +44,26 @@ export function findUnderusedGenres(
   const turnLength = clampNumber(
     Math.floor(trackCount / genres.length),
     1,
-    MAX_GENRE_TURN_LENGTH,
+    MAX_TURN_LENGTH,
   );
   const counts = genres.map(genre =>
     Math.floor(draft.countGenreTracks(genre) / turnLength),
   );
   const minCount = Math.min(...counts);
   return genres.filter((_genre, index) => counts[index] === minCount);
+}
+
+/** Prefers the previous track's style for a turn of a few tracks, and then the least used one. */
+export function scoreStyleTurn(
+  style: string | undefined,
+  earlierStyles: (string | undefined)[],
+): number {
+  if (style === undefined) {
+    return 0;
+  }
+  const useCount = earlierStyles.filter(other => other === style).length;
+  const allowance = style === earlierStyles.at(-1) ? MAX_TURN_LENGTH - 1 : 0;
+  return interpolateScore(useCount - allowance, STYLE_WINDOW_LENGTH, -1);
 }
 
 /** Returns the favoured artists that are below their share. A weight of 1 is all that the spacing allows. */
