@@ -12,16 +12,20 @@ import { selectNeighbours } from './selectNeighbours';
 const MAX_CHART_LENGTH = 2000;
 /** For an artist in this many lists, listening has half of MAX_LISTENING_SHARE. */
 const HALF_SHARE_LIST_COUNT = 5;
-const MAX_LISTENING_SHARE = 0.85;
+const MAX_LISTENING_SHARE = 0.9;
 
 /** Derives the neighbours and the charts of a set of artists. */
 export class ArtistGraphBuilder {
   /** The best known first. */
   readonly artists: RankedArtist[];
+  private readonly familiarityById: Map<string, number>;
   private readonly labelIndex: LabelIndex;
 
   constructor(artists: ArtistFeatures[]) {
     this.artists = rankArtists(artists);
+    this.familiarityById = new Map(
+      this.artists.map(({ id, familiarity }) => [id, familiarity]),
+    );
     this.labelIndex = new LabelIndex(this.artists);
   }
 
@@ -36,7 +40,7 @@ export class ArtistGraphBuilder {
     const similarities = new Map(
       listeningNeighbours.map(({ artistId, similarity }) => [
         artistId,
-        listeningShare * similarity,
+        listeningShare * similarity * (this.familiarityById.get(artistId) ?? 0),
       ]),
     );
     for (const { artistId, similarity } of this.labelIndex.findNeighbours(

@@ -3,9 +3,8 @@ import { NO_TASTE, type GenerateRequest } from '../../model/generation';
 import type { Song } from '../../model/song';
 import type { Random } from '../math/createRandom';
 import { drawWeightedSample } from '../math/drawWeightedSample';
-import { groupByKeys } from '../math/groupByKeys';
-import { calculateSum } from '../math/statistics';
 import { drawLikedIds, findReferences, type Reference } from './findReferences';
+import { rankSimilarArtists, type SimilarArtist } from './rankSimilarArtists';
 import { getTempoDemands } from './samplePlan';
 import { selectCharts } from './selectCharts';
 import type { SongSource } from './SongSource';
@@ -15,16 +14,9 @@ const ARTISTS_PER_TRACK = 10;
 const MIN_ARTIST_COUNT = 160;
 const MAX_ARTIST_COUNT = 3000;
 /** The charts are this many times as long as the sample from them, so that playlists differ. */
-const CHART_LENGTH_FACTOR = 5;
-/** The artist sample grows by these factors, for the songs that each filter removes. */
-const OVERSAMPLING = { decades: 5, hideExplicit: 2 };
-
-export interface SimilarArtist {
-  /** From 0 to the weight of the strongest reference, which is at most 1. */
-  similarity: number;
-  /** The reference that adds most to `similarity`. */
-  reference: Reference;
-}
+const CHART_LENGTH_FACTOR = 6;
+/** The artist sample grows by these factors, because few songs suit each of these tunings. */
+const OVERSAMPLING = { decades: 5, hideExplicit: 2, popular: 3, obscure: 8 };
 
 export interface ArtistAffinities {
   /** The references and their neighbours, the most similar first. */
@@ -43,7 +35,7 @@ export async function findArtistAffinities(
 ): Promise<ArtistAffinities> {
   const { tuning, taste = NO_TASTE } = request;
   const references = await findReferences(source, request, seedSongs, random);
-  const similarArtists = sumSimilarities(references);
+  const similarArtists = rankSimilarArtists(references);
   const chartScores = await findChartScores(source, request, references);
 
   const artistCount = planArtistCount(request);
@@ -56,11 +48,13 @@ export async function findArtistAffinities(
     tuning.genres.length > 0
       ? artistCount
       : Math.max(artistCount - personalIds.length, 0);
+  // At the obscure end of the slider this is -1, which keeps the top of a chart out of the sample.
+  const topBias = 1 + tuning.popularity / 50;
   const chartIds = drawWeightedSample(
     random,
     [...chartScores],
     chartArtistCount,
-    ([, score]) => 1 + score,
+    ([, score]) => 1 + score * topBias,
   ).map(([id]) => id);
   return {
     similarArtists,
@@ -75,51 +69,14 @@ function planArtistCount(request: GenerateRequest): number {
   const trackCount = Math.max(
     ...getTempoDemands(request).map(demand => demand.trackCount),
   );
-  // Few songs are at either end of the popularity scale.
+  const endFactor =
+    popularity < 0 ? OVERSAMPLING.obscure : OVERSAMPLING.popular;
   const factor =
-    3 ** Math.abs(popularity / 100) *
+    endFactor ** Math.abs(popularity / 100) *
     (decades.length > 0 ? OVERSAMPLING.decades : 1) *
     (hideExplicit ? OVERSAMPLING.hideExplicit : 1);
   const baseCount = Math.max(ARTISTS_PER_TRACK * trackCount, MIN_ARTIST_COUNT);
   return Math.min(Math.round(factor * baseCount), MAX_ARTIST_COUNT);
-}
-
-/** An artist that is near several references ranks above one that is near a single one. */
-function sumSimilarities(references: Reference[]): Map<string, SimilarArtist> {
-  const terms = references.flatMap(reference =>
-    reference.neighbours.map(({ artistId, similarity }) => ({
-      artistId,
-      reference,
-      // Without this scale, a reference with little data would have no influence beside a famous one.
-      value:
-        (reference.weight * similarity) / reference.neighbours[0].similarity,
-    })),
-  );
-  terms.sort((first, second) => second.value - first.value);
-  const totals = [...groupByKeys(terms, term => [term.artistId])]
-    .map(([artistId, artistTerms]) => ({
-      artistId,
-      reference: artistTerms[0].reference,
-      sum: calculateSum(artistTerms.map(term => term.value)),
-    }))
-    .sort((first, second) => second.sum - first.sum);
-
-  const maxWeight = Math.max(...references.map(({ weight }) => weight));
-  const similarArtists = new Map(
-    references.map(reference => [
-      reference.artistId,
-      { similarity: reference.weight, reference },
-    ]),
-  );
-  for (const { artistId, reference, sum } of totals) {
-    if (!similarArtists.has(artistId)) {
-      similarArtists.set(artistId, {
-        similarity: (maxWeight * sum) / totals[0].sum,
-        reference,
-      });
-    }
-  }
-  return similarArtists;
 }
 
 async function findChartScores(

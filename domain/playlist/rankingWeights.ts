@@ -1,10 +1,10 @@
 /** Each weight multiplies a term from 0 to 1. Measure a change with the generate-taste benchmark. */
 export const WEIGHTS = {
   // The listener
-  artistFit: 24,
+  artistFit: 32,
   /** At a taste of 100 %. */
   seedSimilarity: 8,
-  likedSong: 12,
+  likedSong: 16,
   /** For an artist of the playlist's styles, and for the user's own songs. */
   chartArtist: 3,
   chartRank: 1.5,
@@ -19,17 +19,17 @@ export const WEIGHTS = {
   // The song
   energy: 7,
   /** With the energy that it lacks, this outweighs a similar or favoured artist. */
-  ballad: -25,
-  tripleMetre: -25,
+  ballad: -32,
+  tripleMetre: -32,
   /** Outweighs a boundary fit, at which intros and skits would win short segments. */
-  novelty: -40,
+  novelty: -50,
   alternateVersion: -3,
   beatClarity: 1.5,
   verified: 1,
   privateSong: 1,
   playable: 0.2,
   /** Varies the result between random seeds. */
-  jitter: 3,
+  jitter: 3.5,
 
   // The slot
   tempoFit: 2.5,
@@ -40,9 +40,9 @@ export const WEIGHTS = {
 
   // The other tracks
   transition: 6,
-  styleTurn: 8,
+  styleTurn: 14,
   genreBalance: 8,
   artistVariety: 14,
   /** Replaces `artistVariety` for a favoured artist below its share. */
-  favouredArtist: 22,
+  favouredArtist: 26,
 };

@@ -8,8 +8,6 @@ const LABEL_PATTERN_BY_LANGUAGE = {
   ko: /^k pop\b/,
   zh: /^(?:mando|canto)pop$/,
 };
-/** Relative to the weight of the artist's strongest label. */
-const MIN_LABEL_WEIGHT = 0.5;
 /** The lead of a language's score over that of English, times the length of the text in bytes. */
 const MIN_EVIDENCE = 4;
 /** A single foreign word has a large lead, and must not be enough. */
@@ -20,12 +18,11 @@ export function detectArtistLanguage(
   titles: string,
   labelWeights: Record<string, number>,
 ): string {
-  const minWeight = MIN_LABEL_WEIGHT * Math.max(...Object.values(labelWeights));
-  const labels = Object.keys(labelWeights).filter(
-    label => labelWeights[label] >= minWeight,
+  const [mainLabel = ''] = Object.keys(labelWeights).sort(
+    (first, second) => labelWeights[second] - labelWeights[first],
   );
   for (const [language, pattern] of Object.entries(LABEL_PATTERN_BY_LANGUAGE)) {
-    if (labels.some(label => pattern.test(label))) {
+    if (pattern.test(mainLabel)) {
       return language;
     }
   }

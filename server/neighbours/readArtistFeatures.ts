@@ -4,7 +4,7 @@ import type { Database } from '../database/Database';
 import { detectArtistLanguage } from './detectArtistLanguage';
 
 /** These limits bound the memory of a refresh, whatever the size of the catalogue. */
-const MAX_ARTIST_COUNT = 200_000;
+const MAX_ARTIST_COUNT = 100_000;
 const MAX_COLLABORATOR_COUNT = 100;
 const MAX_TITLES_LENGTH = 200;
 

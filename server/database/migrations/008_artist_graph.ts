@@ -23,7 +23,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       PRIMARY KEY (language, genre)
     );
 
-    CREATE INDEX songs_main_artist_idx ON songs ((artist_ids[1] COLLATE "C"), bpm)
-      WHERE is_playlist_eligible AND owner_id IS NULL;
+    -- Not partial, because the planner ignores the statistics of a partial index.
+    CREATE INDEX songs_main_artist_idx ON songs ((artist_ids[1] COLLATE "C"), bpm);
   `.execute(database);
 }
