@@ -59,6 +59,7 @@ describe('neighbours', () => {
       const artists = [
         createArtistFeatures('subject', { ...SKA, listCount }),
         createArtistFeatures('by label', { ...SKA, listCount }),
+        createArtistFeatures('by listening', { listCount }),
       ];
 
       expect(

@@ -56,7 +56,7 @@ describe('ranking', () => {
   });
 
   it.each([
-    'Santa on a Scooter',
+    'Christmas on a Scooter',
     'Harbour (In the Style of Tides)',
     'Harbour - Reprise',
   ])('keeps the novelty title %j out of a run', async title => {
