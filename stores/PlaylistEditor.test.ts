@@ -64,6 +64,18 @@ it("keeps a segment's tracks and tempo when no song fits the new tempo", async (
   expect(editor.getPlaylist(rideId)).toEqual(ride);
 });
 
+it("clears missingArtists when a segment's tempo changes", async () => {
+  const tuning = { artists: [{ id: 'mona vale', weight: 1 }] };
+  const rideId = await device.generateDraft({ ...RIDE, tuning });
+
+  const edit = await editor.changeSegmentBpm(rideId, [0], 161);
+
+  expect(edit).toMatchObject({
+    before: { missingArtists: [{ id: 'mona vale' }] },
+    after: { missingArtists: [] },
+  });
+});
+
 it('does not report a deleted playlist as saved', () => {
   device.draft.getState().setPlaylist(null);
 

@@ -216,7 +216,8 @@ export class PlaylistEditor {
           `Too few songs fit ${bpm} BPM. The playlist is unchanged.`,
         );
       }
-      return result;
+      // `missingArtists` holds only for the previous tempos.
+      return { ...result, missingArtists: [] };
     });
   }
 

@@ -40,9 +40,8 @@ test('tuning and playlist', async ({ page, captureScreen }) => {
 });
 
 test('like, never and add a song', async ({ page, captureScreen }) => {
-  const [nearMiss, ...songs] = DEV_SONGS.filter(
-    ({ bpm }) => Math.abs(bpm - 160) <= 2,
-  );
+  const nearMiss = DEV_SONGS.find(({ bpm }) => bpm > 162 && bpm < 170)!;
+  const songs = DEV_SONGS.filter(({ bpm }) => Math.abs(bpm - 160) <= 2);
   const reason = { type: 'similarArtist', name: 'Kite Season' } as const;
   await openDraft(
     page,
