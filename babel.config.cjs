@@ -1,3 +1,5 @@
+const { inlineAnalysisPlugin } = require('./scripts/inlineAnalysisPlugin.cjs');
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
@@ -7,6 +9,7 @@ module.exports = {
       'transform-inline-environment-variables',
       { include: ['INSTEP_SERVER_URL'] },
     ],
+    inlineAnalysisPlugin,
     'react-native-worklets/plugin',
   ],
   env: {

@@ -2,10 +2,17 @@ const { availableParallelism } = require('node:os');
 
 const transformedPackages = [
   '(jest-)?react-native[^/]*',
+  '@borewit/text-codec',
   '@exodus/bytes',
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify/flash-list',
+  'media-typer',
+  'music-metadata',
+  'strtok3',
+  'token-types',
+  'uuid',
+  'win-guid',
 ];
 
 const createProject = platform => ({

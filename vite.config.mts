@@ -122,6 +122,18 @@ export default defineConfig(({ mode }) => ({
         name => `${import.meta.dirname}/web/${name}.html`,
       ),
       moduleTypes,
+      // music-metadata imports each parser on demand, and a failed download would read as absent tags.
+      output: {
+        codeSplitting: {
+          groups: [
+            {
+              name: 'musicMetadata',
+              test: /node_modules[\\/]music-metadata/,
+              includeDependenciesRecursively: false,
+            },
+          ],
+        },
+      },
     },
   },
 }));

@@ -43,8 +43,6 @@ export interface DeviceSong extends Pick<
   identityKey: string;
   file: DeviceFile;
   problem: FileProblem | null;
-  /** Songs with the same embedded picture share an id. */
-  artworkId: string | null;
   /** Null until a source gives one. */
   bpm: number | null;
   bpmSource: BpmSource | null;

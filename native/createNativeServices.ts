@@ -11,6 +11,7 @@ import { swingServices } from './golf/swingServices';
 import { GradientView } from './GradientView';
 import { createKeychainTokenStore } from './keychainTokenStore';
 import { createMmkvStore } from './mmkvStore';
+import { createNativeMusicServices } from './music/createNativeMusicServices';
 import { createNetworkMonitor } from './networkMonitor';
 import { permissionService } from './permissionService';
 import { shareService } from './shareService';
@@ -19,6 +20,7 @@ export function createNativeServices(serverUrl: string): AppServices {
   const transport = new HttpTransport(serverUrl, createKeychainTokenStore());
   const keyValueStore = createMmkvStore('instep');
   return {
+    ...createNativeMusicServices(),
     ...swingServices,
     api: new HttpApiClient(transport),
     audioPlayer: createNativeAudioPlayer(transport),

@@ -6,11 +6,11 @@ import {
   types,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
-import { Buffer } from 'buffer';
 import { Platform } from 'react-native';
-import { read, stat, unlink } from 'react-native-fs';
+import { stat, unlink } from 'react-native-fs';
 import type { FileKind, FilePicker, PickedFile } from '../services/FilePicker';
 import { appendFilePart } from './appendFilePart';
+import { readFileRange, toFilePath } from './localFiles';
 
 const PICKER_TYPES: Record<FileKind, string> = {
   // Neither platform has a registered type for FIT, GPX or TCX.
@@ -21,24 +21,32 @@ const PICKER_TYPES: Record<FileKind, string> = {
 };
 
 export const filePicker: FilePicker = {
-  async pickFiles({ kind, allowMultiple }) {
-    try {
-      const documents = await pick({
-        type: PICKER_TYPES[kind],
-        allowMultiSelection: allowMultiple,
-      });
-      return await Promise.all(documents.map(createPickedFile));
-    } catch (error) {
-      if (
-        isErrorWithCode(error) &&
-        error.code === errorCodes.OPERATION_CANCELED
-      ) {
-        return [];
-      }
-      throw error;
-    }
+  async pickFiles({ kind, allowMultiple = false }) {
+    const documents = await pickDocuments(kind, allowMultiple);
+    return Promise.all(documents.map(createPickedFile));
   },
 };
+
+/** Resolves to an empty array when the user cancels. */
+export async function pickDocuments(
+  kind: FileKind,
+  allowMultiple: boolean,
+): Promise<DocumentPickerResponse[]> {
+  try {
+    return await pick({
+      type: PICKER_TYPES[kind],
+      allowMultiSelection: allowMultiple,
+    });
+  } catch (error) {
+    if (
+      isErrorWithCode(error) &&
+      error.code === errorCodes.OPERATION_CANCELED
+    ) {
+      return [];
+    }
+    throw error;
+  }
+}
 
 /** On Android, copies the document on first use, so that a file over a size limit is refused without a copy. */
 async function createPickedFile(
@@ -49,7 +57,7 @@ async function createPickedFile(
   const getLocalUri = (): Promise<string> =>
     (localUri ??= copyDocument(document.uri));
   const getLocalPath = async (): Promise<string> =>
-    decodeURIComponent((await getLocalUri()).replace('file://', ''));
+    toFilePath(await getLocalUri());
 
   // iOS has already imported the document into a temporary directory, which it may clear while the
   // file waits in the upload queue. There, `keepLocalCopy` only moves the file.
@@ -60,16 +68,8 @@ async function createPickedFile(
   return {
     name,
     sizeBytes: document.size ?? (await stat(await getLocalPath())).size,
-    async readBytes(offset, length) {
-      // For a `length` of 0, `read` returns the rest of the file on iOS.
-      if (length <= 0) {
-        return new Uint8Array();
-      }
-      return Buffer.from(
-        await read(await getLocalPath(), length, offset, 'base64'),
-        'base64',
-      );
-    },
+    readBytes: async (offset, length) =>
+      readFileRange(await getLocalPath(), offset, length),
     async appendToFormData(formData, fieldName) {
       appendFilePart(formData, fieldName, {
         uri: await getLocalUri(),
@@ -89,7 +89,7 @@ async function createPickedFile(
 }
 
 /** An Android content URI supports neither `stat` nor reads at an offset reliably. */
-async function copyDocument(uri: string): Promise<string> {
+export async function copyDocument(uri: string): Promise<string> {
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'document' }],
     destination: 'cachesDirectory',

@@ -12,6 +12,9 @@ import type {
   PermissionStatus,
 } from '../services/PermissionService';
 
+/** Android 13 split the storage permission by media type. */
+const MEDIA_PERMISSION_API_LEVEL = 33;
+
 /** Neither platform has a runtime permission for the raw accelerometer and gyroscope. */
 const NATIVE_PERMISSIONS: Partial<Record<Permission, NativePermission>> =
   Platform.OS === 'ios'
@@ -19,6 +22,10 @@ const NATIVE_PERMISSIONS: Partial<Record<Permission, NativePermission>> =
     : {
         camera: PERMISSIONS.ANDROID.CAMERA,
         microphone: PERMISSIONS.ANDROID.RECORD_AUDIO,
+        music:
+          Number(Platform.Version) >= MEDIA_PERMISSION_API_LEVEL
+            ? PERMISSIONS.ANDROID.READ_MEDIA_AUDIO
+            : PERMISSIONS.ANDROID.READ_EXTERNAL_STORAGE,
       };
 
 const STATUSES: Record<NativeStatus, PermissionStatus> = {

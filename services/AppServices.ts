@@ -8,13 +8,14 @@ import type { FilePicker } from './FilePicker';
 import type { ForegroundMonitor } from './ForegroundMonitor';
 import type { GradientViewProps } from './GradientView';
 import type { KeyValueStore } from './KeyValueStore';
+import type { MusicServices } from './MusicServices';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { PermissionService } from './PermissionService';
 import type { ShareService } from './ShareService';
 import type { SwingServices } from './SwingServices';
 
 /** Every platform capability that the app uses. An optional one is absent where the platform lacks it. */
-export interface AppServices extends SwingServices {
+export interface AppServices extends MusicServices, SwingServices {
   api: ApiClient;
   audioPlayer: AudioPlayer;
   audioRecorder: AudioRecorder;

@@ -1,4 +1,4 @@
-export type Permission = 'camera' | 'microphone' | 'motion';
+export type Permission = 'camera' | 'microphone' | 'motion' | 'music';
 
 /** `unavailable` means that the device lacks the hardware. */
 export type PermissionStatus = 'granted' | 'denied' | 'unavailable';

@@ -11,6 +11,7 @@ import { createDraftStore, type DraftStore } from './draftStore';
 import { followPlaylistEdits } from './player/followPlaylistEdits';
 import { createExportStore, type ExportStore } from './export/exportStore';
 import { createGolfStore, type GolfStore } from './golf/golfStore';
+import { createMusicStores, type MusicStores } from './music/MusicStores';
 import { createPlayer, type Player } from './player/Player';
 import { PlaylistEditor } from './PlaylistEditor';
 import { PlaylistGenerator } from './PlaylistGenerator';
@@ -20,7 +21,7 @@ import { createSyncedStores, type SyncedStores } from './sync/SyncedStores';
 import { createTasteStore, type TasteStore } from './taste/tasteStore';
 
 /** These stores last as long as the process, and hold no account's content. */
-interface DeviceStores {
+interface DeviceStores extends MusicStores {
   appearance: AppearanceStore;
   session: SessionStore;
 }
@@ -43,6 +44,7 @@ export type AppStores = DeviceStores & ScopedStores;
 
 export function createDeviceStores(services: AppServices): DeviceStores {
   return {
+    ...createMusicStores(services),
     appearance: createAppearanceStore(services.keyValueStore),
     session: createSessionStore(services),
   };

@@ -10,6 +10,7 @@ import { swingServices } from './golf/swingServices';
 import { GradientView } from './GradientView';
 import { createLocalStore } from './localStore';
 import { foregroundMonitor, networkMonitor } from './monitors';
+import { musicServices } from './music/musicServices';
 import { permissionService } from './permissionService';
 import { shareService } from './shareService';
 import { tokenStore } from './tokenStore';
@@ -18,6 +19,7 @@ export function createWebServices(): AppServices {
   const transport = new HttpTransport(window.location.origin, tokenStore);
   const keyValueStore = createLocalStore('instep');
   return {
+    ...musicServices,
     ...swingServices,
     api: new HttpApiClient(transport),
     audioPlayer: createWebAudioPlayer(transport),

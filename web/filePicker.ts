@@ -12,24 +12,33 @@ const ACCEPTED_TYPES: Record<FileKind, string> = {
 };
 
 export const filePicker: FilePicker = {
-  pickFiles: ({ kind, allowMultiple = false }) =>
-    new Promise(resolve => {
-      const input = document.createElement('input');
-      input.type = 'file';
-      input.hidden = true;
-      input.accept = ACCEPTED_TYPES[kind];
-      input.multiple = allowMultiple;
-      for (const eventName of ['change', 'cancel']) {
-        input.addEventListener(eventName, () => {
-          resolve(Array.from(input.files ?? [], createPickedFile));
-          input.remove();
-        });
-      }
-      // Safari fires no event on a detached input.
-      document.body.append(input);
-      input.click();
-    }),
+  async pickFiles({ kind, allowMultiple = false }) {
+    const files = await openFileDialog(kind, allowMultiple);
+    return files.map(createPickedFile);
+  },
 };
+
+export function openFileDialog(
+  kind: FileKind,
+  allowMultiple: boolean,
+): Promise<File[]> {
+  return new Promise(resolve => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.hidden = true;
+    input.accept = ACCEPTED_TYPES[kind];
+    input.multiple = allowMultiple;
+    for (const eventName of ['change', 'cancel']) {
+      input.addEventListener(eventName, () => {
+        resolve(Array.from(input.files ?? []));
+        input.remove();
+      });
+    }
+    // Safari fires no event on a detached input.
+    document.body.append(input);
+    input.click();
+  });
+}
 
 export function createPickedFile(file: File): PickedFile {
   return {

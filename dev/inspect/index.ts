@@ -2,6 +2,7 @@ import { InvalidArgumentError, Option, program } from 'commander';
 import { swingKindSchema } from '../../model/swing';
 import { inspectActivity } from './inspectActivity';
 import { inspectLibrary } from './inspectLibrary';
+import { inspectSong } from './inspectSong';
 import { inspectFrames, inspectMotion } from './inspectSwings';
 
 /** Returns a command action that prints one JSON line per file. A file's error does not stop the others. */
@@ -43,6 +44,12 @@ program
   .description('the songs in an export of a music library')
   .argument('<file...>', '.json, .xml, .csv, .txt, .m3u or .zip files')
   .action(createAction(inspectLibrary));
+
+program
+  .command('song')
+  .description('the tags of a song, as a device reads them')
+  .argument('<file...>', 'audio files')
+  .action(createAction(inspectSong));
 
 program
   .command('motion')

@@ -1,4 +1,3 @@
-import { describe, expect, it } from 'vitest';
 import { songSchema } from '../../model/song';
 import { createUuid } from '../createUuid';
 import { getSongOrigin, toDeviceSongId } from './songOrigin';

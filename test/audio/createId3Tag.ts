@@ -7,10 +7,11 @@ export const COVER_PNG = Buffer.from(
   'base64',
 );
 
-interface Id3Fields {
+export interface Id3Fields {
   title?: string;
   artist?: string;
   genre?: string;
+  taggedBpm?: number;
   cover?: Buffer;
   /** Version 3 is valid only while each frame is under 128 bytes. */
   version?: 3 | 4;
@@ -21,6 +22,7 @@ export function createId3Tag({
   title = 'Title',
   artist = 'Artist',
   genre = 'Rock',
+  taggedBpm = 0,
   cover = COVER_PNG,
   version = 4,
 }: Id3Fields = {}) {
@@ -28,6 +30,7 @@ export function createId3Tag({
     createFrame('TIT2', Buffer.from(UTF8_ENCODING + title)),
     createFrame('TPE1', Buffer.from(UTF8_ENCODING + artist)),
     createFrame('TCON', Buffer.from(UTF8_ENCODING + genre)),
+    createFrame('TBPM', Buffer.from(UTF8_ENCODING + taggedBpm)),
     createFrame(
       'APIC',
       Buffer.concat([

@@ -3,6 +3,7 @@ import { createFakeSensors } from '../../dev/golf/createFakeSensors';
 import { FakeApiClient } from '../../dev/fakeApi/FakeApiClient';
 import type { Song } from '../../model/song';
 import { ListenerSet } from '../../services/ListenerSet';
+import { createFakeMusicServices } from '../fakes/createFakeMusicServices';
 import { FakeAudioPlayer } from '../fakes/FakeAudioPlayer';
 import { FakeAudioRecorder } from '../fakes/FakeAudioRecorder';
 import { FakeExportService } from '../fakes/FakeExportService';
@@ -23,6 +24,7 @@ export function createTestServices({
 }: TestServicesOptions = {}) {
   const networkMonitor = new FakeNetworkMonitor();
   return {
+    ...createFakeMusicServices(),
     ...createFakeSensors(),
     keepScreenAwake: jest.fn(() => jest.fn()),
     api: new FakeApiClient(

@@ -7,6 +7,9 @@
     <uses-permission android:name="android.permission.CAMERA" />
     <!-- Song identification. -->
     <uses-permission android:name="android.permission.RECORD_AUDIO" />
+    <!-- The scan for music. Android 10 also needs requestLegacyExternalStorage to read a file by its path. -->
+    <uses-permission android:name="android.permission.READ_MEDIA_AUDIO" />
+    <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" android:maxSdkVersion="32" />
     <!-- Playback in the background. A media notification does not need POST_NOTIFICATIONS. -->
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK" />
@@ -15,7 +18,6 @@
     <uses-permission android:name="android.permission.WAKE_LOCK" />
 
     <!-- react-native-fs, NetInfo and react-native-keychain merge these in for features that the app does not use. -->
-    <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
     <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
     <uses-permission android:name="android.permission.USE_BIOMETRIC" tools:node="remove" />
@@ -33,6 +35,7 @@
       android:icon="@mipmap/ic_launcher"
       android:allowBackup="false"
       android:appCategory="audio"
+      android:requestLegacyExternalStorage="true"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
       android:supportsRtl="false"

@@ -1,0 +1,60 @@
+import type { DeviceSong } from '../../model/deviceSong';
+import type { Song } from '../../model/song';
+import { isPlaylistEligible } from '../song/playlistEligibility';
+import { findOctaveFactor } from '../tempo/findOctaveFactor';
+
+/** A song that can be played and matched to a target. */
+export type ReadySong = DeviceSong & { bpm: number };
+
+export function isReadySong(song: DeviceSong): song is ReadySong {
+  return song.problem === null && song.bpm !== null;
+}
+
+export function needsAnalysis(song: DeviceSong): boolean {
+  return song.problem === null && song.measurement === null;
+}
+
+/** The content filter does not apply to the user's own music. */
+export function isEligibleSong(song: DeviceSong): song is ReadySong {
+  return (
+    isReadySong(song) &&
+    isPlaylistEligible({ durationS: song.durationS, hasExcludedContent: false })
+  );
+}
+
+/** The result has no URL or path: playback finds the file by the song's id. */
+export function convertToSong(song: ReadySong): Song {
+  const { measurement, bpm, bpmSource } = song;
+  const measuredBpm = measurement?.bpm ?? null;
+  const factor = measuredBpm && findOctaveFactor(measuredBpm, bpm);
+  return {
+    id: song.id,
+    title: song.title,
+    artist: song.artist,
+    artistIds: song.artistIds,
+    workKey: song.workKey,
+    genres: song.genres,
+    year: song.year,
+    explicit: song.explicit,
+    durationS: song.durationS,
+    bpm,
+    verified: bpmSource === 'user' || (measurement?.verified ?? false),
+    beatDivision: measurement && factor === 1 ? measurement.beatDivision : null,
+    energy: measurement?.energy ?? null,
+    isPlaylistEligible: isEligibleSong(song),
+    isPrivate: true,
+    isRated: false,
+    recordingId: null,
+    isrc: null,
+    popularity: null,
+    beatsPerBar: null,
+    danceability: null,
+    valence: null,
+    acousticness: null,
+    previewUrl: null,
+    audioUrl: null,
+    artUrl: null,
+    firstBeatS: null,
+    previewFirstBeatS: null,
+  };
+}

@@ -1,0 +1,140 @@
+import { applyNewTags } from '../../domain/music/deviceSongEdits';
+import type { DeviceFile, DeviceSong } from '../../model/deviceSong';
+import type { MusicFiles, PickedMusicFile } from '../../services/MusicServices';
+import type { SongTable } from './SongTable';
+
+/** Each save sorts the library and renders its screen, so new songs are saved in batches. */
+const SAVE_INTERVAL_MS = 1500;
+
+export interface ScanResult {
+  addedCount: number;
+  /** Known songs whose file was found at another path, or came back. */
+  foundCount: number;
+  /** Songs whose file has gone since the last scan. */
+  missingCount: number;
+  /** Picked files that the library already has. */
+  duplicateCount: number;
+  /** Files that could not be copied or read. */
+  failedCount: number;
+}
+
+export type ScanProgressListener = (progress: {
+  doneCount: number;
+  totalCount: number;
+}) => void;
+
+/** One pass that brings `table` in step with the files. It reads tags, and decodes no audio. */
+export class LibraryScanner {
+  private readonly result: ScanResult = {
+    addedCount: 0,
+    foundCount: 0,
+    missingCount: 0,
+    duplicateCount: 0,
+    failedCount: 0,
+  };
+  private readonly unsavedSongs = new Map<string, DeviceSong>();
+  /** The known songs whose file was not listed or has changed, by path. */
+  private readonly absentSongs = new Map<string, DeviceSong>();
+
+  constructor(
+    private readonly musicFiles: MusicFiles,
+    private readonly table: SongTable,
+    private readonly onProgress: ScanProgressListener,
+  ) {}
+
+  async addPickedFiles(files: PickedMusicFile[]): Promise<ScanResult> {
+    await this.indexFiles(files.map(file => () => file.saveCopy()));
+    return this.result;
+  }
+
+  /** `files` is every music file that the app can read. */
+  async reconcileFiles(files: DeviceFile[]): Promise<ScanResult> {
+    const newFiles = new Map(files.map(file => [file.path, file]));
+    for (const song of this.table.listSongs()) {
+      const { path, sizeBytes } = song.file;
+      const isUnchanged = newFiles.get(path)?.sizeBytes === sizeBytes;
+      if (isUnchanged && song.problem !== 'missing') {
+        newFiles.delete(path);
+      } else {
+        this.absentSongs.set(path, song);
+      }
+    }
+    await this.indexFiles([...newFiles.values()].map(file => async () => file));
+    await this.markAbsentSongs();
+    return this.result;
+  }
+
+  private async indexFiles(
+    fileLoaders: (() => Promise<DeviceFile>)[],
+  ): Promise<void> {
+    // The tag parsers are large, and launch does not need them.
+    const { readDeviceSong } =
+      await import('../../domain/music/readDeviceSong');
+    let savedAtMs = Date.now();
+    for (const [doneCount, loadFile] of fileLoaders.entries()) {
+      this.onProgress({ doneCount, totalCount: fileLoaders.length });
+      try {
+        const file = await loadFile();
+        await this.addSong(
+          await readDeviceSong(file, this.musicFiles.openFile(file)),
+        );
+      } catch {
+        this.result.failedCount += 1;
+      }
+      if (Date.now() - savedAtMs >= SAVE_INTERVAL_MS) {
+        await this.saveSongs();
+        savedAtMs = Date.now();
+      }
+    }
+    await this.saveSongs();
+  }
+
+  private async addSong(song: DeviceSong): Promise<void> {
+    const { id, file, problem, durationS } = song;
+    const knownSong = this.unsavedSongs.get(id) ?? this.table.getSong(id);
+    const earlierSong = this.absentSongs.get(file.path);
+    if (knownSong && this.isAbsent(knownSong)) {
+      this.absentSongs.delete(knownSong.file.path);
+      this.unsavedSongs.set(id, { ...knownSong, file, problem });
+      this.result.foundCount += 1;
+    } else if (knownSong) {
+      await this.discardDuplicate(file);
+    } else if (earlierSong && earlierSong.durationS === durationS) {
+      this.absentSongs.delete(file.path);
+      this.unsavedSongs.set(earlierSong.id, applyNewTags(earlierSong, song));
+    } else {
+      this.unsavedSongs.set(id, song);
+      this.result.addedCount += 1;
+    }
+  }
+
+  private isAbsent({ id, file, problem }: DeviceSong): boolean {
+    return problem === 'missing' || this.absentSongs.get(file.path)?.id === id;
+  }
+
+  private async discardDuplicate(file: DeviceFile): Promise<void> {
+    if (file.isCopy) {
+      await this.musicFiles.deleteCopy(file);
+      this.result.duplicateCount += 1;
+    }
+  }
+
+  private async saveSongs(): Promise<void> {
+    const songs = [...this.unsavedSongs.values()];
+    this.unsavedSongs.clear();
+    await this.table.saveSongs(songs);
+  }
+
+  /** A playable song keeps its tempo and corrections for when its file comes back. */
+  private async markAbsentSongs(): Promise<void> {
+    const songs = [...this.absentSongs.values()]
+      .flatMap(({ id }) => this.table.getSong(id) ?? [])
+      .filter(({ problem }) => problem !== 'missing');
+    const missingSongs = songs
+      .filter(({ problem }) => problem === null)
+      .map((song): DeviceSong => ({ ...song, problem: 'missing' }));
+    this.result.missingCount = missingSongs.length;
+    await this.table.saveSongs(missingSongs);
+    await this.table.removeSongs(songs.filter(({ problem }) => problem));
+  }
+}

@@ -1,0 +1,30 @@
+import { needsAnalysis } from '../../domain/music/convertToSong';
+import { applyCatalogMatch } from '../../domain/music/deviceSongEdits';
+import { MAX_MATCH_BATCH_SIZE } from '../../model/library';
+import type { TasteApi } from '../../services/api/TasteApi';
+import type { SongTable } from './SongTable';
+
+/**
+ * Gives the songs that still wait for a tempo the catalogue's. Only songs with an artist tag are
+ * sent, by title and artist.
+ */
+export async function matchCatalogTempos(
+  api: Pick<TasteApi, 'matchSongs'>,
+  table: SongTable,
+): Promise<void> {
+  const songs = table
+    .listSongs()
+    .filter(song => needsAnalysis(song) && song.bpm === null && song.artist);
+  for (let start = 0; start < songs.length; start += MAX_MATCH_BATCH_SIZE) {
+    const batch = songs.slice(start, start + MAX_MATCH_BATCH_SIZE);
+    const matches = await api.matchSongs(
+      batch.map(({ title, artist }) => ({ title, artist })),
+    );
+    await table.saveSongs(
+      matches.flatMap((match, index) => {
+        const song = table.getSong(batch[index].id);
+        return song && match.song ? applyCatalogMatch(song, match.song) : [];
+      }),
+    );
+  }
+}
