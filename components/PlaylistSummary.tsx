@@ -1,6 +1,6 @@
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { formatPlaylistLength } from '../domain/format/playlistText';
-import { isSteady } from '../domain/playlist/TempoTarget';
+import { getTempoPlan } from '../domain/playlist/TempoTarget';
 import type { PublicPlaylist } from '../model/playlist';
 import { Column, Row } from '../theme/layout';
 import { Caption, Heading, Label, Title } from '../theme/text';
@@ -8,7 +8,7 @@ import { SIZES } from '../theme/themes';
 import { useLayoutSize } from '../theme/useLayoutSize';
 import { ElevationChart } from './ElevationChart';
 import { PlaylistCover } from './PlaylistCover';
-import { getTrackBars } from './tempoBars';
+import { getPlaylistBars } from './tempoBars';
 import { TempoChart } from './TempoChart';
 import { TempoTag } from './TempoTag';
 
@@ -20,17 +20,18 @@ export function PlaylistSummary({
   playlist,
   children,
 }: PropsWithChildren<{ playlist: PublicPlaylist }>): ReactElement {
-  const { segments, elevation } = playlist;
+  const { elevation, tracks } = playlist;
+  const plan = getTempoPlan(playlist);
   const { hasLargeText, isNarrow, isWide } = useLayoutSize();
   const phoneCoverSize = isNarrow ? SIZES.coverLarge : SIZES.coverHero;
   const chartHeight = isWide ? SIZES.illustration : SIZES.listRow;
-  const bars = useMemo(() => getTrackBars(playlist.tracks), [playlist.tracks]);
+  const bars = useMemo(() => getPlaylistBars(playlist), [playlist]);
   return (
     <>
       <Row $gap="lg">
         {!hasLargeText && (
           <PlaylistCover
-            tracks={playlist.tracks}
+            tracks={tracks}
             size={isWide ? SIZES.coverTablet : phoneCoverSize}
           />
         )}
@@ -45,16 +46,18 @@ export function PlaylistSummary({
           </Row>
         </Column>
       </Row>
-      {segments?.length && elevation?.length ? (
+      {plan.type === 'segments' && elevation?.length ? (
         <ElevationChart
           hasTempoLabels
-          segments={segments}
+          segments={plan.segments}
           elevation={elevation}
           height={chartHeight}
         />
       ) : (
         bars.length > 0 &&
-        !isSteady(playlist) && <TempoChart bars={bars} height={chartHeight} />
+        plan.type !== 'steady' && (
+          <TempoChart bars={bars} height={chartHeight} />
+        )
       )}
     </>
   );

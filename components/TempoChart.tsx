@@ -9,6 +9,7 @@ import Svg, { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { TEMPO_COLORS } from '../theme/colors';
 import { DURATIONS_MS, SIZES } from '../theme/themes';
+import { EFFORT_STYLES } from './segmentStyles';
 import { describeTempoBars, layOutTempoBars, type TempoBar } from './tempoBars';
 import { useMeasuredWidth } from './useMeasuredWidth';
 
@@ -19,7 +20,7 @@ interface TempoChartProps {
   height?: number;
 }
 
-/** One bar for each track or segment: as wide as its time, and as high and as warm as its tempo. */
+/** One bar for each track or segment: as wide as its time, and as high and as warm as its tempo or effort. */
 export const TempoChart = memo(function TempoChartView({
   bars,
   activeIndex,
@@ -40,9 +41,11 @@ export const TempoChart = memo(function TempoChartView({
   const pathsByColor = new Map<string, string>();
   layOutTempoBars(bars, width, height).forEach(({ path, level }, index) => {
     const isDimmed = activeIndex !== undefined && index !== activeIndex;
-    const color = isDimmed
-      ? colors.surfaceRaised
+    const { effort } = bars[index];
+    const ownColor = effort
+      ? colors[EFFORT_STYLES[effort].color]
       : TEMPO_COLORS[Math.round(level * (TEMPO_COLORS.length - 1))];
+    const color = isDimmed ? colors.surfaceRaised : ownColor;
     pathsByColor.set(color, (pathsByColor.get(color) ?? '') + path);
   });
 

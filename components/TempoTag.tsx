@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { formatTempoTarget } from '../domain/format/playlistText';
+import { getTempoPlan } from '../domain/playlist/TempoTarget';
 import type { PlaylistTarget } from '../model/playlist';
 import { useServices } from '../services/ServicesContext';
 import { DARK_COLORS } from '../theme/colors';
@@ -11,18 +12,19 @@ import { RADII, SIZES, SPACING } from '../theme/themes';
 export function TempoTag({ target }: { target: PlaylistTarget }): ReactElement {
   const { GradientView } = useServices();
   const { accent, highlight } = DARK_COLORS;
+  const plan = getTempoPlan(target);
   return (
     <Frame>
-      {target.shape && (
+      {plan.type === 'shape' && (
         <GradientView
           colors={
-            target.shape.curve === 'fade'
+            plan.shape.curve === 'fade'
               ? [highlight, accent]
               : [accent, highlight]
           }
         />
       )}
-      <TagText $isOnGradient={target.shape !== null} $weight="semiBold">
+      <TagText $isOnGradient={plan.type === 'shape'} $weight="semiBold">
         {formatTempoTarget(target)}
       </TagText>
     </Frame>

@@ -1,6 +1,7 @@
+import { getSegments } from '../domain/playlist/TempoTarget';
 import { getPlayDurationS } from '../domain/playlist/trackLayout';
-import type { Segment } from '../model/segment';
-import type { Track } from '../model/track';
+import type { PublicPlaylist } from '../model/playlist';
+import type { Effort, Segment } from '../model/segment';
 import { RADII, SPACING } from '../theme/themes';
 
 /** Up to this range, tempos differ only by the tolerance. They get a wide scale, so that they look steady. */
@@ -8,10 +9,18 @@ const MAX_STEADY_RANGE_BPM = 8;
 const STEADY_SCALE_BPM = 50;
 const MIN_HEIGHT_FRACTION = 0.4;
 const MAX_GAP_FRACTION = 0.25;
+const EFFORT_HEIGHT_FRACTIONS: Record<Effort, number> = {
+  easy: 0.35,
+  steady: 0.6,
+  hard: 0.85,
+  allOut: 1,
+};
 
 export interface TempoBar {
   durationS: number;
   bpm: number;
+  /** Replaces the tempo as the source of the bar's height and colour. */
+  effort?: Effort;
 }
 
 export interface BarShape {
@@ -20,17 +29,22 @@ export interface BarShape {
   level: number;
 }
 
-export function getTrackBars(tracks: Track[]): TempoBar[] {
-  return tracks.map(track => ({
-    durationS: getPlayDurationS(track),
-    bpm: track.matchedBpm,
-  }));
+/** Returns a bar for each segment, or without segments for each track. */
+export function getPlaylistBars(playlist: PublicPlaylist): TempoBar[] {
+  const segments = getSegments(playlist);
+  return segments
+    ? getSegmentBars(segments)
+    : playlist.tracks.map(track => ({
+        durationS: getPlayDurationS(track),
+        bpm: track.matchedBpm,
+      }));
 }
 
 export function getSegmentBars(segments: Segment[]): TempoBar[] {
-  return segments.map(({ startS, endS, bpm }) => ({
+  return segments.map(({ startS, endS, bpm, effort }) => ({
     durationS: endS - startS,
     bpm,
+    effort,
   }));
 }
 
@@ -49,10 +63,12 @@ export function layOutTempoBars(
   const widthPerSecond = (width - gap * (bars.length - 1)) / totalS;
 
   let x = 0;
-  return bars.map(({ durationS, bpm }) => {
+  return bars.map(({ durationS, bpm, effort }) => {
     const barWidth = durationS * widthPerSecond;
-    const top =
-      ((maxBpm - bpm) / rangeBpm) * (1 - MIN_HEIGHT_FRACTION) * height;
+    const heightFraction = effort
+      ? EFFORT_HEIGHT_FRACTIONS[effort]
+      : 1 - ((maxBpm - bpm) / rangeBpm) * (1 - MIN_HEIGHT_FRACTION);
+    const top = (1 - heightFraction) * height;
     const path = createRoundedRectanglePath(x, top, barWidth, height - top);
     x += barWidth + gap;
     return { path, level: (bpm - minBpm) / rangeBpm };

@@ -57,3 +57,6 @@ export const segmentSchema = rideSegmentSchema.extend({
   musicSegmentRef: z.int().nonnegative().optional(),
 });
 export type Segment = z.infer<typeof segmentSchema>;
+
+/** The fields of a segment that decide which songs fit it. */
+export type SegmentMusic = Pick<Segment, 'bpm' | 'effort'>;

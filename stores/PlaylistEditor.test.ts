@@ -57,9 +57,9 @@ it("keeps a segment's tracks and tempo when no song fits the new tempo", async (
   const rideId = await device.generateDraft(RIDE);
   const ride = editor.getPlaylist(rideId);
 
-  await expect(editor.changeSegmentBpm(rideId, [0], 120)).rejects.toThrow(
-    'Too few songs fit 120 BPM',
-  );
+  await expect(
+    editor.changeSegmentMusic(rideId, [0], { bpm: 120 }),
+  ).rejects.toThrow('Too few songs fit 120 BPM');
 
   expect(editor.getPlaylist(rideId)).toEqual(ride);
 });

@@ -7,14 +7,19 @@ import {
   recordRemovedSongs,
   type PlaylistEdit,
 } from '../domain/playlist/PlaylistEdit';
-import { hasSameLayout, setSegmentBpm } from '../domain/playlist/playlistEdits';
+import {
+  hasSameLayout,
+  setSegmentMusic,
+} from '../domain/playlist/playlistEdits';
 import { revertEdit } from '../domain/playlist/revertEdit';
+import { listTrackSpans } from '../domain/playlist/trackLayout';
 import { ApiError } from '../model/errors';
 import {
   playlistSchema,
   type Playlist,
   type PlaylistTarget,
 } from '../model/playlist';
+import type { SegmentMusic } from '../model/segment';
 import type { Tuning } from '../model/tuning';
 import type { DraftStore } from './draftStore';
 import type { PlaylistGenerator } from './PlaylistGenerator';
@@ -199,21 +204,25 @@ export class PlaylistEditor {
     );
   }
 
-  changeSegmentBpm(
+  changeSegmentMusic(
     playlistId: string,
     segmentRefs: number[],
-    bpm: number,
+    music: SegmentMusic,
   ): Promise<PlaylistEdit> {
     return this.requestEdit(playlistId, async playlist => {
       const result = await this.generator.reviseTracks(
-        setSegmentBpm(playlist, segmentRefs, bpm),
+        setSegmentMusic(playlist, segmentRefs, music),
         { type: 'fill' },
       );
-      const usedRefs = new Set(result.tracks.map(track => track.segmentRef));
+      const usedRefs = new Set(
+        listTrackSpans(result, result.tracks).flatMap(span =>
+          span.item ? [span.segmentRef] : [],
+        ),
+      );
       if (!segmentRefs.every(segmentRef => usedRefs.has(segmentRef))) {
         throw new ApiError(
           'not_found',
-          `Too few songs fit ${bpm} BPM. The playlist is unchanged.`,
+          `Too few songs fit ${music.bpm} BPM. The playlist is unchanged.`,
         );
       }
       // `missingArtists` holds only for the previous tempos.

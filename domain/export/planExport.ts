@@ -1,4 +1,7 @@
 import type { PublicPlaylist } from '../../model/playlist';
+import type { Track } from '../../model/track';
+import { getSegments } from '../playlist/TempoTarget';
+import { listTrackSpans } from '../playlist/trackLayout';
 import { selectExportTracks, type ExportSelection } from './selectExportTracks';
 
 export interface ExportPlan extends ExportSelection {
@@ -10,15 +13,29 @@ export interface ExportPlan extends ExportSelection {
  * `includesAllSongs` keeps the other tracks even where they drift off their segments.
  */
 export function planExport(
-  { tracks, segments }: Pick<PublicPlaylist, 'tracks' | 'segments'>,
+  playlist: PublicPlaylist,
   { includesAllSongs = false } = {},
 ): ExportPlan {
-  const publicTracks = tracks.filter(track => !track.isPrivate);
+  const tracks = sortByFirstStart(playlist).filter(track => !track.isPrivate);
   return {
     ...selectExportTracks({
-      tracks: publicTracks,
-      segments: includesAllSongs ? null : segments,
+      tracks,
+      segments: includesAllSongs ? null : getSegments(playlist),
     }),
-    privateCount: tracks.length - publicTracks.length,
+    privateCount: playlist.tracks.length - tracks.length,
   };
+}
+
+/** A track that several segments share can start later than its position implies. */
+function sortByFirstStart(playlist: PublicPlaylist): Track[] {
+  const startSBySongId = new Map(
+    listTrackSpans(playlist, playlist.tracks)
+      .filter(({ resumeS }) => resumeS === 0)
+      .map(({ item, startS }) => [item?.track.songId, startS]),
+  );
+  const getStartS = ({ songId }: Track): number =>
+    startSBySongId.get(songId) ?? playlist.totalS;
+  return [...playlist.tracks].sort(
+    (first, second) => getStartS(first) - getStartS(second),
+  );
 }

@@ -4,11 +4,19 @@
  * export, by dynamic programming over track index and elapsed seconds.
  */
 import type { Playlist } from '../../model/playlist';
-import type { Segment } from '../../model/segment';
+import type { Effort, Segment } from '../../model/segment';
 import type { Track } from '../../model/track';
 
 /** Bounds the work. The result is optimal up to about six hours; longer playlists use coarser time buckets. */
 const MAX_STATE_COUNT = 4_000_000;
+
+/** Where one song spans several short segments, the tempo of the hardest matters most. */
+const EFFORT_WEIGHTS: Record<Effort, number> = {
+  easy: 0.5,
+  steady: 1,
+  hard: 2,
+  allOut: 2,
+};
 
 export interface ExportSelection {
   /** In playlist order. */
@@ -21,7 +29,7 @@ interface Sequence {
   lastTrack: Track | null;
   previous: Sequence | null;
   elapsedS: number;
-  /** The time during which the playing track suits the current segment. */
+  /** The time during which the playing track suits the current segment, weighted by its effort. */
   matchedS: number;
   /** The index of the segment that contains `elapsedS`. */
   segmentIndex: number;
@@ -46,10 +54,17 @@ function appendTrack(
   const elapsedS = sequence.elapsedS + track.durationS;
   let { matchedS, segmentIndex } = sequence;
   for (; segmentIndex < segments.length; segmentIndex += 1) {
-    const { startS, endS, type, bpm } = segments[segmentIndex];
+    const {
+      startS,
+      endS,
+      type,
+      bpm,
+      effort = 'steady',
+    } = segments[segmentIndex];
     if (type === ownSegment?.type && bpm === ownSegment.bpm) {
       matchedS +=
-        Math.min(endS, elapsedS) - Math.max(startS, sequence.elapsedS);
+        EFFORT_WEIGHTS[effort] *
+        (Math.min(endS, elapsedS) - Math.max(startS, sequence.elapsedS));
     }
     if (endS > elapsedS) {
       break;

@@ -7,12 +7,18 @@ import {
   subtractTracks,
   type PlaylistEdit,
 } from '../playlist/PlaylistEdit';
-import { getSegments, getShape } from '../playlist/TempoTarget';
+import { getTempoPlan, type TempoPlan } from '../playlist/TempoTarget';
 import { formatCount } from './numbers';
 import { truncateText } from './truncateText';
 
 /** A message quotes up to three titles, and has to fit a toast. */
 const MAX_QUOTED_TITLE_LENGTH = 28;
+
+const REPAIR_PURPOSES: Record<TempoPlan['type'], string> = {
+  steady: 'keep the length',
+  shape: 'keep the curve',
+  segments: 'fill the section',
+};
 
 export function describeRegeneration(edit: PlaylistEdit): string {
   const { tracks, shortfallS } = edit.after;
@@ -118,7 +124,7 @@ function appendSideEffects(
 ): string {
   const change = describeChange(addedTracks, removedTracks);
   return change
-    ? `${message}. ${change} to ${describePurpose(playlist)}.`
+    ? `${message}. ${change} to ${REPAIR_PURPOSES[getTempoPlan(playlist).type]}.`
     : message;
 }
 
@@ -137,11 +143,4 @@ function describeChange(
   return addedTracks.length === removedTracks.length
     ? `Replaced ${formatTracks(removedTracks)}`
     : `Replaced ${formatTracks(removedTracks)} with ${formatTracks(addedTracks)}`;
-}
-
-function describePurpose(playlist: Playlist): string {
-  if (getShape(playlist)) {
-    return 'keep the curve';
-  }
-  return getSegments(playlist) ? 'fill the section' : 'keep the length';
 }

@@ -1,5 +1,6 @@
 import type { PlaylistTarget, PublicPlaylist } from '../../model/playlist';
 import type { Shape } from '../../model/tempo';
+import { getTempoPlan, listTargetBpms } from '../playlist/TempoTarget';
 import { formatCount } from './numbers';
 import { formatMinutes } from './time';
 
@@ -10,21 +11,21 @@ export const CURVE_NAMES: Record<Shape['curve'], string> = {
 };
 
 /** Returns "170 BPM", "Bell 120–160" or, for segments, "75–100 BPM". */
-export function formatTempoTarget({
-  shape,
-  segments,
-  targetBpm,
-}: PlaylistTarget): string {
-  if (shape) {
-    return `${CURVE_NAMES[shape.curve]} ${shape.startBpm}–${shape.endBpm}`;
+export function formatTempoTarget(target: PlaylistTarget): string {
+  const plan = getTempoPlan(target);
+  if (plan.type === 'shape') {
+    const { curve, startBpm, endBpm } = plan.shape;
+    return `${CURVE_NAMES[curve]} ${startBpm}–${endBpm}`;
   }
-  if (segments?.length) {
-    const tempos = segments.map(({ bpm }) => bpm);
-    const minBpm = Math.min(...tempos);
-    const maxBpm = Math.max(...tempos);
-    return minBpm === maxBpm ? `${minBpm} BPM` : `${minBpm}–${maxBpm} BPM`;
-  }
-  return targetBpm === null ? 'Mixed tempo' : `${targetBpm} BPM`;
+  const bpms = listTargetBpms(target);
+  return bpms.length === 0 ? 'Mixed tempo' : `${formatBpmRange(bpms)} BPM`;
+}
+
+/** Returns "162–178", or "170" when all `bpms` are equal. */
+export function formatBpmRange(bpms: number[]): string {
+  const minBpm = Math.min(...bpms);
+  const maxBpm = Math.max(...bpms);
+  return minBpm === maxBpm ? String(minBpm) : `${minBpm}–${maxBpm}`;
 }
 
 /** Returns "9 songs · 32 min". */

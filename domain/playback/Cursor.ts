@@ -1,11 +1,11 @@
-import type { QueueItem } from './createQueue';
+import { getResumeS, type QueueItem } from './createQueue';
 
 /** A position in a queue. An `index` equal to the queue's length is its end. */
 export interface Cursor {
   index: number;
   /** The elapsed time in the item. */
   positionS: number;
-  /** The item time of the recording's first sample. It moves when the rate changes in mid-song. */
+  /** The item time at which the song starts or resumes. It moves when the rate changes in mid-song. */
   audioStartS: number;
 }
 
@@ -34,10 +34,14 @@ export function relocateCursor(
   if (!nextItem || !isSameSong(item, nextItem) || isRestart) {
     return nextCursor;
   }
-  const recordingOffsetS = (cursor.positionS - cursor.audioStartS) * item.rate;
+  const recordingOffsetS =
+    (cursor.positionS + getResumeS(item) - cursor.audioStartS) * item.rate;
   return {
     ...nextCursor,
-    audioStartS: nextCursor.positionS - recordingOffsetS / nextItem.rate,
+    audioStartS:
+      nextCursor.positionS +
+      getResumeS(nextItem) -
+      recordingOffsetS / nextItem.rate,
   };
 }
 

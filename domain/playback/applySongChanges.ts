@@ -1,3 +1,4 @@
+import { fillWindows, type SegmentWindow } from '../playlist/segmentWindows';
 import type { QueueItem } from './createQueue';
 import { findItemIndex } from './Cursor';
 
@@ -27,7 +28,7 @@ export function applySongChanges(
   return items;
 }
 
-/** Ends the item at `index` at `timeS`. Songs of its tempo follow, and then the click. */
+/** Ends the item at `index` at `timeS`. Songs of its tempo follow, also in the segments that share its tracks, and then the click. */
 function refillSegment(
   queue: QueueItem[],
   index: number,
@@ -35,35 +36,59 @@ function refillSegment(
   skippedSongIds: Set<string>,
 ): QueueItem[] {
   const current = queue[index];
-  const lastIndex = queue
-    .map(({ segmentRef }) => segmentRef)
-    .lastIndexOf(current.segmentRef);
-  const endS = Math.round(queue[lastIndex].startS + queue[lastIndex].durationS);
-  const excludedSongIds = new Set(skippedSongIds);
-  const items = [{ ...current, durationS: timeS - current.startS }];
-
-  let startS = timeS;
-  for (const item of [...queue.slice(index), ...queue.slice(0, index)]) {
-    const { track, source, targetBpm } = item;
-    const isSuitable = source && targetBpm === current.targetBpm;
-    if (track && isSuitable && !excludedSongIds.has(track.songId)) {
-      const durationS = Math.min(track.durationS, endS - startS);
-      items.push({
-        ...item,
-        startS,
-        durationS,
-        segmentRef: current.segmentRef,
-      });
-      excludedSongIds.add(track.songId);
-      startS += track.durationS;
-    }
-  }
+  const remainingItems = queue.slice(index);
+  const sharesMusic = (item: QueueItem): boolean =>
+    item.musicSegmentRef === current.musicSegmentRef;
+  const replacedItems = remainingItems.filter(sharesMusic);
+  const songs = listWholeSongs(
+    [...replacedItems, ...remainingItems, ...queue].filter(
+      ({ targetBpm }) => targetBpm === current.targetBpm,
+    ),
+    skippedSongIds,
+  );
   const click = { ...current, track: null, source: null, rate: 1 };
-  items.push({ ...click, startS, durationS: endS - startS });
-
+  const newItems = fillWindows(listWindows(replacedItems, timeS), songs).map(
+    ({ item, ...span }) => ({
+      ...(item ?? click),
+      ...span,
+      musicSegmentRef: current.musicSegmentRef,
+    }),
+  );
   return [
     ...queue.slice(0, index),
-    ...items.filter(({ durationS }) => durationS > 0),
-    ...queue.slice(lastIndex + 1),
-  ];
+    { ...current, durationS: timeS - current.startS },
+    ...newItems,
+    ...remainingItems.filter(item => !sharesMusic(item)),
+  ]
+    .filter(({ durationS }) => durationS > 0)
+    .sort((first, second) => first.startS - second.startS);
+}
+
+/** Returns the first item of each song that has audio and was not skipped, with the song's whole duration. */
+function listWholeSongs(
+  items: QueueItem[],
+  skippedSongIds: Set<string>,
+): QueueItem[] {
+  const excludedSongIds = new Set(skippedSongIds);
+  const songs: QueueItem[] = [];
+  for (const item of items) {
+    if (item.track && item.source && !excludedSongIds.has(item.track.songId)) {
+      excludedSongIds.add(item.track.songId);
+      songs.push({ ...item, durationS: item.track.durationS });
+    }
+  }
+  return songs;
+}
+
+/** Returns the time from `timeS` on that `items` occupy in each segment. */
+function listWindows(items: QueueItem[], timeS: number): SegmentWindow[] {
+  const windows = new Map<number, SegmentWindow>();
+  for (const item of items) {
+    const segmentRef = item.segmentRef ?? 0;
+    const startS =
+      windows.get(segmentRef)?.startS ?? Math.max(item.startS, timeS);
+    const endS = Math.round(item.startS + item.durationS);
+    windows.set(segmentRef, { segmentRef, startS, durationS: endS - startS });
+  }
+  return [...windows.values()];
 }

@@ -2,19 +2,14 @@ import type { PublicPlaylist } from '../../model/playlist';
 import { MIN_BPM } from '../../model/tempo';
 import type { Track } from '../../model/track';
 import { clampNumber } from '../math/clampNumber';
+import { getMusicSegmentRef } from '../playlist/segmentWindows';
 import {
+  findTargetBpm,
   getRequiredDurationS,
-  getSegmentDurationsS,
   getSegments,
-  getShape,
-  getTargetBpm,
+  getTempoPlan,
 } from '../playlist/TempoTarget';
-import {
-  getPlayDurationS,
-  getTotalS,
-  groupTracksBySegment,
-  layOutTracks,
-} from '../playlist/trackLayout';
+import { getPlayDurationS, listTrackSpans } from '../playlist/trackLayout';
 import { getListenSource, type AudioSource } from './audioSource';
 import type { PlaybackMode } from './playbackMode';
 
@@ -23,12 +18,18 @@ const MAX_RATE_CHANGE = 0.08;
 /** Without music, a shape changes tempo this often. */
 const SHAPE_STEP_DURATION_S = 60;
 
+const NO_SEGMENT = { segmentRef: null, musicSegmentRef: null, resumeS: 0 };
+
 interface Slot {
   /** Null where only the click plays. */
   track: Track | null;
   /** The time that the slot occupies in the playlist. */
   durationS: number;
   segmentRef: number | null;
+  /** Equal for the slots that play one segment's tracks. */
+  musicSegmentRef: number | null;
+  /** The time for which the song has played in earlier segments. It continues from there. */
+  resumeS: number;
 }
 
 export interface QueueItem extends Slot {
@@ -54,7 +55,8 @@ export function createQueue(
     const startS = endS;
     endS += durationS;
     const targetBpm = Math.round(
-      findTargetBpm(playlist, track, startS + durationS / 2),
+      findTargetBpm(playlist, startS + durationS / 2) ??
+        getFallbackBpm(playlist, track),
     );
     return {
       ...slot,
@@ -66,7 +68,9 @@ export function createQueue(
         track && isLocked ? calculateLockRate(track.matchedBpm, targetBpm) : 1,
     };
   });
-  return items.filter(item => item.hasFixedDuration || item.source);
+  return items.filter(
+    item => item.hasFixedDuration || (item.source && item.resumeS === 0),
+  );
 }
 
 /** Returns the tempo at which the item starts, provided that its audio loads. */
@@ -79,17 +83,14 @@ export function getItemBpm({
   return track && source ? track.matchedBpm * rate : targetBpm;
 }
 
+/** Returns the elapsed time that the item skips of its audio. A preview is too short to continue, so it starts again. */
+export function getResumeS({ source, resumeS }: QueueItem): number {
+  return source?.isPreview ? 0 : resumeS;
+}
+
 /** A playlist that was stored without a complete target follows its tracks. */
-export function findTargetBpm(
-  playlist: PublicPlaylist,
-  track: Track | null,
-  timeS: number,
-): number {
-  const fallbackBpm = (track ?? playlist.tracks.at(0))?.matchedBpm ?? MIN_BPM;
-  return getTargetBpm(
-    { ...playlist, targetBpm: playlist.targetBpm ?? fallbackBpm },
-    timeS,
-  );
+function getFallbackBpm(playlist: PublicPlaylist, track: Track | null): number {
+  return (track ?? playlist.tracks.at(0))?.matchedBpm ?? MIN_BPM;
 }
 
 /** Returns the rate that brings `matchedBpm` nearest to `targetBpm`. */
@@ -103,28 +104,23 @@ function calculateLockRate(matchedBpm: number, targetBpm: number): number {
 
 /** A segment that its tracks do not fill ends with a slot that has no track. */
 function listTrackSlots(playlist: PublicPlaylist): Slot[] {
-  if (!getSegments(playlist)) {
-    return playlist.tracks.map(createTrackSlot);
+  const segments = getSegments(playlist);
+  if (!segments) {
+    return playlist.tracks.map(track => ({
+      track,
+      durationS: getPlayDurationS(track),
+      ...NO_SEGMENT,
+    }));
   }
-  const durationsS = getSegmentDurationsS(playlist);
-  return groupTracksBySegment(
-    layOutTracks(playlist, playlist.tracks),
-    durationsS.length,
-  ).flatMap((tracks, segmentRef) => {
-    const slots = tracks.map(createTrackSlot);
-    const durationS = durationsS[segmentRef] - getTotalS(tracks);
-    return durationS > 0
-      ? [...slots, { track: null, durationS, segmentRef }]
-      : slots;
-  });
-}
-
-function createTrackSlot(track: Track): Slot {
-  return {
-    track,
-    durationS: getPlayDurationS(track),
-    segmentRef: track.segmentRef,
-  };
+  return listTrackSpans(playlist, playlist.tracks).map(
+    ({ item, durationS, segmentRef, resumeS }) => ({
+      track: item?.track ?? null,
+      durationS,
+      segmentRef,
+      musicSegmentRef: getMusicSegmentRef(segments, segmentRef),
+      resumeS,
+    }),
+  );
 }
 
 function listClickSlots(playlist: PublicPlaylist): Slot[] {
@@ -132,10 +128,11 @@ function listClickSlots(playlist: PublicPlaylist): Slot[] {
     return listTrackSlots({ ...playlist, tracks: [] });
   }
   const totalS = Math.max(playlist.totalS, getRequiredDurationS(playlist));
-  const stepS = getShape(playlist) ? SHAPE_STEP_DURATION_S : totalS;
+  const stepS =
+    getTempoPlan(playlist).type === 'shape' ? SHAPE_STEP_DURATION_S : totalS;
   return Array.from({ length: Math.ceil(totalS / stepS) }, (_, index) => ({
     track: null,
     durationS: Math.min(stepS, totalS - index * stepS),
-    segmentRef: null,
+    ...NO_SEGMENT,
   }));
 }

@@ -5,7 +5,7 @@ import {
   getBeatTimeS,
   type BeatGrid,
 } from './BeatGrid';
-import { getItemBpm, type QueueItem } from './createQueue';
+import { getItemBpm, getResumeS, type QueueItem } from './createQueue';
 
 /** The fade of a song that is cut at its `playDurationS`. */
 const CUT_FADE_S = 2;
@@ -36,14 +36,15 @@ export function planItem(
     return { durationS, music: null, grids: [createClickGrid(item, 0)] };
   }
 
-  const naturalEndS = audioStartS + audio.durationS / rate;
+  const startS = audioStartS - getResumeS(item);
+  const naturalEndS = startS + audio.durationS / rate;
   const durationS = item.hasFixedDuration ? item.durationS : naturalEndS;
   const endS = Math.min(naturalEndS, durationS);
   const measuredTimesS =
     audio.beats && fitBeatTimesS(audio.beats, track.matchedBpm);
   const beatTimesS = measuredTimesS ?? [source.firstBeatS ?? 0];
   const musicGrid: BeatGrid = {
-    beatTimesS: beatTimesS.map(timeS => audioStartS + timeS / rate),
+    beatTimesS: beatTimesS.map(timeS => startS + timeS / rate),
     endS,
     bpm: getItemBpm(item),
     songBeatStride: track.matchedBpm > track.bpm ? 2 : 1,
@@ -57,7 +58,7 @@ export function planItem(
   return {
     durationS,
     music: {
-      startS: audioStartS,
+      startS,
       endS,
       fadeOutS: endS < naturalEndS ? CUT_FADE_S : 0,
     },

@@ -2,7 +2,7 @@ import type { Track } from '../../model/track';
 import { getOffsetBpm } from './tempoOffsets';
 import {
   getRequiredDurationS,
-  getShape,
+  getTempoPlan,
   type TempoTarget,
 } from './TempoTarget';
 import { getTotalS } from './trackLayout';
@@ -31,7 +31,7 @@ export class CurveFit {
 
   /** Returns the number of `tracks` before the first that does not fit, when they start at `startS`. */
   countFittingTracks(tracks: Track[], startS: number): number {
-    if (!getShape(this.target)) {
+    if (getTempoPlan(this.target).type !== 'shape') {
       return tracks.length;
     }
     let trackStartS = startS;

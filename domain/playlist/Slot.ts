@@ -1,6 +1,6 @@
 import type { BpmRange } from './tempoMatching';
 import {
-  getSegments,
+  findSegment,
   getTargetBpm,
   isWorkout,
   type TempoTarget,
@@ -29,8 +29,7 @@ export function getSlotBpm(
   { segmentRef, startS }: Slot,
   durationS: number,
 ): number {
-  const segment =
-    segmentRef === null ? null : getSegments(target)?.[segmentRef];
+  const segment = findSegment(target, segmentRef);
   return segment?.bpm ?? getTargetBpm(target, startS + durationS / 2);
 }
 

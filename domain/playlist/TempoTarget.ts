@@ -1,3 +1,4 @@
+/** The one interpretation of a playlist's target fields. */
 import type { PlaylistTarget } from '../../model/playlist';
 import type { Segment } from '../../model/segment';
 import type { Shape } from '../../model/tempo';
@@ -6,29 +7,66 @@ import { clampNumber } from '../math/clampNumber';
 /** A run playlist outlasts its run by this much. */
 export const RUN_MARGIN_S = 5 * 60;
 
-/** The tempo over time. A playlist and a generation request both have these fields. */
+/** The stored form of a TempoPlan. A playlist and a generation request both have these fields. */
 export type TempoTarget = Pick<
   PlaylistTarget,
   'mode' | 'targetBpm' | 'shape' | 'durationS' | 'goalTimeS' | 'segments'
 >;
 
-/** Returns the unrounded tempo at `timeS`. Past the end, the final tempo holds. */
+/** The tempo over time. `bpm` is null in a playlist whose target only a newer release can read. */
+export type TempoPlan =
+  | { type: 'steady'; durationS: number; bpm: number | null }
+  | { type: 'shape'; durationS: number; shape: Shape }
+  | { type: 'segments'; durationS: number; segments: Segment[] };
+
+/** Ignores the fields that the mode does not use. */
+export function getTempoPlan(target: TempoTarget): TempoPlan {
+  const { mode, shape, segments } = target;
+  if (isWorkout(target) && segments?.length) {
+    const { endS } = segments[segments.length - 1];
+    return { type: 'segments', durationS: endS, segments };
+  }
+  const durationS = (mode === 'run' ? target.goalTimeS : target.durationS) ?? 0;
+  if (mode === 'tempo' && shape) {
+    return { type: 'shape', durationS, shape };
+  }
+  return { type: 'steady', durationS, bpm: target.targetBpm };
+}
+
+export function isWorkout({ mode }: TempoTarget): boolean {
+  return mode === 'run' || mode === 'ride';
+}
+
+/** Returns the unrounded tempo at `timeS`, or null if `target` has none. Past the end, the final tempo holds. */
+export function findTargetBpm(
+  target: TempoTarget,
+  timeS: number,
+): number | null {
+  const plan = getTempoPlan(target);
+  switch (plan.type) {
+    case 'steady':
+      return plan.bpm;
+    case 'shape':
+      return plan.durationS > 0
+        ? getShapeBpm(plan.shape, timeS / plan.durationS)
+        : null;
+    case 'segments': {
+      const { segments } = plan;
+      const segment = segments.find(({ endS }) => timeS < endS);
+      return (segment ?? segments[segments.length - 1]).bpm;
+    }
+  }
+}
+
+/** `findTargetBpm` for a validated generation request. */
 export function getTargetBpm(target: TempoTarget, timeS: number): number {
-  const segments = getSegments(target);
-  if (segments) {
-    const segment = segments.find(({ endS }) => timeS < endS);
-    return (segment ?? segments[segments.length - 1]).bpm;
-  }
-  const shape = getShape(target);
-  if (shape && target.durationS) {
-    return getShapeBpm(shape, timeS / target.durationS);
-  }
-  if (target.targetBpm === null) {
+  const bpm = findTargetBpm(target, timeS);
+  if (bpm === null) {
     throw new RangeError(
       `A target of mode ${target.mode} has no targetBpm, shape or segments`,
     );
   }
-  return target.targetBpm;
+  return bpm;
 }
 
 /** `progress` is the elapsed share of the playlist, and is clamped to 0–1. */
@@ -41,43 +79,34 @@ export function getShapeBpm(shape: Shape, progress: number): number {
   return shape.startBpm + (shape.endBpm - shape.startBpm) * level;
 }
 
-export function isWorkout({ mode }: TempoTarget): boolean {
-  return mode === 'run' || mode === 'ride';
+/** Returns the tempos that the user set: the one target, the ends of a shape, or each segment's. */
+export function listTargetBpms(target: TempoTarget): number[] {
+  const plan = getTempoPlan(target);
+  switch (plan.type) {
+    case 'steady':
+      return plan.bpm === null ? [] : [plan.bpm];
+    case 'shape':
+      return [plan.shape.startBpm, plan.shape.endBpm];
+    case 'segments':
+      return plan.segments.map(({ bpm }) => bpm);
+  }
 }
 
-export function getShape({ mode, shape }: TempoTarget): Shape | null {
-  return mode === 'tempo' ? shape : null;
-}
-
-/** Returns the segments of a ride or an interval run, and null for any other target. */
+/** Returns null for a steady tempo or a shape. */
 export function getSegments(target: TempoTarget): Segment[] | null {
-  return isWorkout(target) && target.segments?.length ? target.segments : null;
+  const plan = getTempoPlan(target);
+  return plan.type === 'segments' ? plan.segments : null;
 }
 
-/** Returns whether the tempo is the same at all times. */
-export function isSteady(target: TempoTarget): boolean {
-  return !getShape(target) && !getSegments(target);
-}
-
-/** Returns the time that each segment's tracks fill. The last segment of a run includes RUN_MARGIN_S. */
-export function getSegmentDurationsS(target: TempoTarget): number[] {
-  const segments = getSegments(target) ?? [];
-  return segments.map(({ startS, endS }, index) => {
-    const isLast = index === segments.length - 1;
-    return endS - startS + (isLast ? getMarginS(target) : 0);
-  });
+export function findSegment(
+  target: TempoTarget,
+  segmentRef: number | null,
+): Segment | undefined {
+  return segmentRef === null ? undefined : getSegments(target)?.[segmentRef];
 }
 
 /** Returns the minimum length of a playlist for `target`. */
 export function getRequiredDurationS(target: TempoTarget): number {
-  const segments = getSegments(target);
-  if (segments) {
-    return segments[segments.length - 1].endS + getMarginS(target);
-  }
-  const durationS = target.mode === 'run' ? target.goalTimeS : target.durationS;
-  return (durationS ?? 0) + getMarginS(target);
-}
-
-function getMarginS({ mode }: TempoTarget): number {
-  return mode === 'run' ? RUN_MARGIN_S : 0;
+  const marginS = target.mode === 'run' ? RUN_MARGIN_S : 0;
+  return getTempoPlan(target).durationS + marginS;
 }

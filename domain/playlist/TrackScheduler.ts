@@ -6,9 +6,10 @@ import { TimeSlicer } from '../TimeSlicer';
 import { createTrack } from './createTrack';
 import type { GenerationContext } from './GenerationContext';
 import type { PlaylistDraft } from './PlaylistDraft';
+import { getMusicDurationsS } from './segmentWindows';
 import { selectCandidates, type Candidate } from './selectCandidates';
 import type { Slot } from './Slot';
-import { getSegmentDurationsS, getSegments } from './TempoTarget';
+import { getSegments } from './TempoTarget';
 import {
   getShortfallS,
   getTotalS,
@@ -85,7 +86,7 @@ export class TrackScheduler {
       await this.fillGap(tracks.length, null, getShortfallS(request, tracks));
       return;
     }
-    const durationsS = getSegmentDurationsS(request);
+    const durationsS = getMusicDurationsS(request);
     const groups = groupTracksBySegment(tracks, durationsS.length);
     let position = 0;
     for (const [segmentRef, segmentTracks] of groups.entries()) {

@@ -7,14 +7,9 @@ import { formatCount } from '../format/numbers';
 import { createGenerationTarget } from './generationRequests';
 import { replaceTracks } from './playlistEdits';
 import { getTempoDemands } from './samplePlan';
+import { getMusicDurationsS } from './segmentWindows';
 import { createTempoRule, findMatchedBpm, hasPulseAt } from './tempoMatching';
-import { findTargetBpm, hasTargetTempo } from './tempoOffsets';
-import {
-  getSegmentDurationsS,
-  getSegments,
-  getShape,
-  isSteady,
-} from './TempoTarget';
+import { findTargetBpm, getTempoPlan } from './TempoTarget';
 import { getTotalS, groupTracksBySegment } from './trackLayout';
 
 export interface Placement extends Pick<
@@ -54,7 +49,7 @@ export function filterFittingSongs<Item extends Pick<Song, 'id' | 'bpm'>>(
     createGenerationTarget(playlist),
     playlist.tuning,
   );
-  const ranges = hasTargetTempo(playlist) ? getTempoDemands(playlist) : [];
+  const ranges = getTempoDemands(playlist);
   const usedIds = new Set(playlist.tracks.map(({ songId }) => songId));
   return songs.filter(
     ({ id, bpm }) =>
@@ -125,6 +120,7 @@ export function addSong(
 
 /** In a steady playlist, `songs` are spaced evenly, because they can be by one artist. */
 export function addSongs(playlist: Playlist, songs: Song[]): Playlist {
+  const isSteady = getTempoPlan(playlist).type === 'steady';
   const interval = playlist.tracks.length / (songs.length + 1);
   return songs.reduce((current, song, index) => {
     const placement = findPlacement(current, song);
@@ -132,7 +128,7 @@ export function addSongs(playlist: Playlist, songs: Song[]): Playlist {
     return addSong(
       current,
       song,
-      isSteady(playlist) ? { ...placement, position } : placement,
+      isSteady ? { ...placement, position } : placement,
     );
   }, playlist);
 }
@@ -146,7 +142,7 @@ function removeOverflow(
   if (segmentRef === null) {
     return tracks;
   }
-  let remainingS = getSegmentDurationsS(playlist)[segmentRef];
+  let remainingS = getMusicDurationsS(playlist)[segmentRef];
   return tracks.filter(track => {
     if (track.segmentRef !== segmentRef) {
       return true;
@@ -160,11 +156,12 @@ function removeOverflow(
 /** Returns the locations that `song` can take. Of two with one tempo, the first is preferred. */
 function listLocations(playlist: Playlist, song: Song): Location[] {
   const { tracks } = playlist;
-  const segments = getSegments(playlist);
-  if (!segments) {
-    const positions = getShape(playlist)
-      ? [...tracks.keys(), tracks.length]
-      : [tracks.length];
+  const plan = getTempoPlan(playlist);
+  if (plan.type !== 'segments') {
+    const positions =
+      plan.type === 'shape'
+        ? [...tracks.keys(), tracks.length]
+        : [tracks.length];
     return positions.map(position => ({
       position,
       segmentRef: null,
@@ -178,20 +175,20 @@ function listLocations(playlist: Playlist, song: Song): Location[] {
 
   // The song goes first in a segment, because the boundary cuts the last track.
   // The segment with the most unpinned time is preferred.
-  const groups = groupTracksBySegment(tracks, segments.length);
-  const freeTimesS = segments.map(
-    ({ startS, endS }, segmentRef) =>
-      endS -
-      startS -
-      getTotalS(groups[segmentRef].filter(track => track.isPinned)),
+  const durationsS = getMusicDurationsS(playlist);
+  const groups = groupTracksBySegment(tracks, durationsS.length);
+  const freeTimesS = durationsS.map(
+    (durationS, segmentRef) =>
+      durationS - getTotalS(groups[segmentRef].filter(track => track.isPinned)),
   );
   let position = 0;
-  return segments
+  return plan.segments
     .map(({ bpm }, segmentRef) => {
       const location = { position, segmentRef, targetBpm: bpm };
       position += groups[segmentRef].length;
       return location;
     })
+    .filter(({ segmentRef }) => durationsS[segmentRef] > 0)
     .sort(
       (first, second) =>
         freeTimesS[second.segmentRef] - freeTimesS[first.segmentRef],

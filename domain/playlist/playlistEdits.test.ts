@@ -4,7 +4,7 @@ import { createSong } from '../../test/factories/song';
 import {
   moveTrack,
   removeTracks,
-  setSegmentBpm,
+  setSegmentMusic,
   type EditablePlaylist,
 } from './playlistEdits';
 import type { TempoTarget } from './TempoTarget';
@@ -115,9 +115,9 @@ describe('moveTrack', () => {
   });
 });
 
-describe('setSegmentBpm', () => {
+describe('setSegmentMusic', () => {
   it('sets the tempo of the given segments', () => {
-    expect(setSegmentBpm(ride, [0, 2], 95).segments).toMatchObject([
+    expect(setSegmentMusic(ride, [0, 2], { bpm: 95 }).segments).toMatchObject([
       { bpm: 95 },
       { bpm: 75 },
       { bpm: 95 },
@@ -125,7 +125,7 @@ describe('setSegmentBpm', () => {
   });
 
   it('empties only the segments whose tempo changes', () => {
-    const edited = setSegmentBpm(ride, [0, 1], 75);
+    const edited = setSegmentMusic(ride, [0, 1], { bpm: 75 });
 
     expect(edited.tracks.map(track => track.title)).toEqual(['C', 'D', 'E']);
   });

@@ -2,9 +2,11 @@
  * Edits that need no connection. After one, `getShortfallS` and `findUnfilledSegmentRefs` report
  * what is missing, and a `fill` change adds it.
  */
+import type { SegmentMusic } from '../../model/segment';
 import type { Track } from '../../model/track';
 import { isSameJson } from '../sync/isSameJson';
-import { getSegments, type TempoTarget } from './TempoTarget';
+import { listSharedSegmentRefs } from './segmentWindows';
+import { findSegment, getSegments, type TempoTarget } from './TempoTarget';
 import { getTotalS, layOutTracks } from './trackLayout';
 
 export interface EditablePlaylist extends TempoTarget {
@@ -33,7 +35,8 @@ export function canMoveTrack(
   return (
     track !== undefined &&
     destination !== undefined &&
-    getSegmentBpm(playlist, track) === getSegmentBpm(playlist, destination)
+    findSegment(playlist, track.segmentRef)?.bpm ===
+      findSegment(playlist, destination.segmentRef)?.bpm
   );
 }
 
@@ -53,22 +56,24 @@ export function moveTrack<T extends EditablePlaylist>(
   return replaceTracks(playlist, tracks);
 }
 
-/** Sets the tempo of the segments at `segmentRefs`, and removes the tracks of those that change. */
-export function setSegmentBpm<T extends EditablePlaylist>(
+/** Changes the segments at `segmentRefs` and those that share their tracks, and removes the tracks of each that differs. */
+export function setSegmentMusic<T extends EditablePlaylist>(
   playlist: T,
   segmentRefs: number[],
-  bpm: number,
+  music: SegmentMusic,
 ): T {
-  const segments = playlist.segments?.map((segment, segmentRef) =>
-    segmentRefs.includes(segmentRef) ? { ...segment, bpm } : segment,
-  );
-  const changedPlaylist = { ...playlist, segments: segments ?? null };
+  const segments = getSegments(playlist) ?? [];
+  const changedRefs = listSharedSegmentRefs(segments, segmentRefs);
+  const changedPlaylist = {
+    ...playlist,
+    segments: segments.map((segment, segmentRef) =>
+      changedRefs.includes(segmentRef) ? { ...segment, ...music } : segment,
+    ),
+  };
   return replaceTracks(
     changedPlaylist,
-    playlist.tracks.filter(
-      track =>
-        getSegmentBpm(playlist, track) ===
-        getSegmentBpm(changedPlaylist, track),
+    playlist.tracks.filter(({ segmentRef }) =>
+      hasSameMusic(playlist, changedPlaylist, segmentRef),
     ),
   );
 }
@@ -81,7 +86,7 @@ export function replaceTracks<T extends EditablePlaylist>(
   return { ...playlist, tracks, totalS: getTotalS(tracks) };
 }
 
-/** Compares the order of the songs, their segments and the tempos of the segments. */
+/** Compares the order of the songs, their segments and the tempos and efforts of the segments. */
 export function hasSameLayout(
   first: EditablePlaylist,
   second: EditablePlaylist,
@@ -92,15 +97,20 @@ export function hasSameLayout(
 function getLayout({ tracks, segments }: EditablePlaylist): object {
   return {
     tracks: tracks.map(({ songId, segmentRef }) => [songId, segmentRef]),
-    segmentBpms: segments?.map(({ bpm }) => bpm),
+    segments: segments?.map(({ bpm, effort }) => [bpm, effort]),
   };
 }
 
-export function getSegmentBpm(
-  target: TempoTarget,
-  { segmentRef }: Track,
-): number | undefined {
-  return segmentRef === null
-    ? undefined
-    : getSegments(target)?.[segmentRef]?.bpm;
+/** Compares the tempo and the effort of the segment at `segmentRef`. */
+export function hasSameMusic(
+  first: TempoTarget,
+  second: TempoTarget,
+  segmentRef: number | null,
+): boolean {
+  const firstSegment = findSegment(first, segmentRef);
+  const secondSegment = findSegment(second, segmentRef);
+  return (
+    firstSegment?.bpm === secondSegment?.bpm &&
+    firstSegment?.effort === secondSegment?.effort
+  );
 }

@@ -1,7 +1,7 @@
 import { createSegments } from '../../test/factories/generation';
 import { createPlaylist, createTrack } from '../../test/factories/playlist';
 import { removeSongs } from './PlaylistEdit';
-import { moveTrack, replaceTracks, setSegmentBpm } from './playlistEdits';
+import { moveTrack, replaceTracks, setSegmentMusic } from './playlistEdits';
 import { revertEdit } from './revertEdit';
 
 const [A, B, C, D, E] = [...'ABCDE'].map(title => createTrack({ title }));
@@ -73,11 +73,11 @@ describe('with segments', () => {
   });
 
   it("keeps another segment's later tempo", () => {
-    const after = setSegmentBpm(ride, [0], 70);
+    const after = setSegmentMusic(ride, [0], { bpm: 70 });
 
     const { segments } = revertEdit(
       { before: ride, after },
-      setSegmentBpm(after, [1], 100),
+      setSegmentMusic(after, [1], { bpm: 100 }),
     );
 
     expect(segments.map(({ bpm }) => bpm)).toEqual([80, 100]);
@@ -87,7 +87,10 @@ describe('with segments', () => {
     const after = removeSongs(ride, [A.songId]);
 
     expect(
-      revertEdit({ before: ride, after }, setSegmentBpm(after, [0], 120)),
+      revertEdit(
+        { before: ride, after },
+        setSegmentMusic(after, [0], { bpm: 120 }),
+      ),
     ).toBeNull();
   });
 });

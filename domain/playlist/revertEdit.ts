@@ -9,7 +9,7 @@ import {
   subtractTracks,
   type PlaylistEdit,
 } from './PlaylistEdit';
-import { getSegmentBpm, hasSameLayout, replaceTracks } from './playlistEdits';
+import { hasSameLayout, hasSameMusic, replaceTracks } from './playlistEdits';
 
 /**
  * Reverses `edit` in `current`, and keeps every change that was made since, on any device.
@@ -59,12 +59,13 @@ function revertRemovedSongIds(
 
 function revertSegments(
   { before, after }: PlaylistEdit,
-  { segments }: Playlist,
+  current: Playlist,
 ): Segment[] | null {
+  const { segments } = current;
   return (
     segments &&
     segments.map((segment, index) =>
-      before.segments && segment.bpm === after.segments?.[index].bpm
+      before.segments && hasSameMusic(current, after, index)
         ? before.segments[index]
         : segment,
     )
@@ -82,12 +83,11 @@ function revertTracks(edit: PlaylistEdit, playlist: Playlist): Track[] | null {
     !hasSameLayout(edit.before, edit.after);
   const areAdditionsGone =
     addedTracks.length > 0 && tracks.length === playlist.tracks.length;
-  const hasTempoChanged = restoredTracks.some(
-    track =>
-      getSegmentBpm(playlist, track) !== getSegmentBpm(edit.before, track),
+  const hasMusicChanged = restoredTracks.some(
+    ({ segmentRef }) => !hasSameMusic(playlist, edit.before, segmentRef),
   );
   const exceedsLimit = tracks.length + restoredTracks.length > MAX_TRACK_COUNT;
-  if (isMove || areAdditionsGone || hasTempoChanged || exceedsLimit) {
+  if (isMove || areAdditionsGone || hasMusicChanged || exceedsLimit) {
     return null;
   }
 

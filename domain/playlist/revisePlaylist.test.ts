@@ -10,7 +10,7 @@ import {
 import { createSong } from '../../test/factories/song';
 import { createMemorySongSource } from './createMemorySongSource';
 import { generatePlaylist } from './generatePlaylist';
-import { removeTracks, setSegmentBpm } from './playlistEdits';
+import { removeTracks, setSegmentMusic } from './playlistEdits';
 import { revisePlaylist } from './revisePlaylist';
 
 const RIDE: GenerateInput = {
@@ -233,7 +233,9 @@ describe('fill', () => {
   });
 
   it('gives a segment tracks at its new tempo', async () => {
-    const playlist = setSegmentBpm(await createPlaylist(RIDE), [1], 100);
+    const playlist = setSegmentMusic(await createPlaylist(RIDE), [1], {
+      bpm: 100,
+    });
 
     const { tracks } = await applyChange(
       playlist,
@@ -251,7 +253,7 @@ describe('fill', () => {
     const ride = await createPlaylist(RIDE);
 
     const { tracks } = await applyChange(
-      setSegmentBpm(ride, [1], 100),
+      setSegmentMusic(ride, [1], { bpm: 100 }),
       FILL,
       createSongs(5, { bpm: 100 }),
     );

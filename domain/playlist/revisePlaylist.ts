@@ -9,7 +9,7 @@ import {
 import { PlaylistReviser } from './PlaylistReviser';
 import type { SongSource } from './SongSource';
 import { getAppliedToleranceBpm, listOffsetsBpm } from './tempoOffsets';
-import { isSteady } from './TempoTarget';
+import { getTempoPlan } from './TempoTarget';
 import { getShortfallS, layOutTracks } from './trackLayout';
 
 const SIMILAR_TRACK_COUNT = 3;
@@ -110,7 +110,7 @@ async function addSimilarTracks(
   position: number,
 ): Promise<number> {
   let addedCount = 0;
-  if (isSteady(request)) {
+  if (getTempoPlan(request).type === 'steady') {
     while (
       addedCount < SIMILAR_TRACK_COUNT &&
       (await reviser.insertTrack(position + addedCount))

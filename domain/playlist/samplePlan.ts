@@ -5,7 +5,9 @@ import type { Song } from '../../model/song';
 import type { Tuning } from '../../model/tuning';
 import { countValues } from '../math/countValues';
 import { drawInteger, type Random } from '../math/createRandom';
+import { calculateSum } from '../math/statistics';
 import { getPopularityBandOrders } from './popularity';
+import { getMusicDurationsS } from './segmentWindows';
 import type { ArtistQuery, SampleQuery } from './SongSource';
 import {
   getMatchingBuckets,
@@ -16,8 +18,7 @@ import {
 import {
   getRequiredDurationS,
   getSegments,
-  getShape,
-  getTargetBpm,
+  listTargetBpms,
   type TempoTarget,
 } from './TempoTarget';
 
@@ -77,21 +78,25 @@ export function addShortSongStrata(strata: Stratum[]): Stratum[] {
 export function getTempoDemands(target: TempoTarget): TempoDemand[] {
   const segments = getSegments(target);
   if (segments) {
+    const durationsS = getMusicDurationsS(target);
     return [...new Set(segments.map(({ bpm }) => bpm))].map(bpm => ({
       minBpm: bpm,
       maxBpm: bpm,
-      trackCount: segments
-        .filter(segment => segment.bpm === bpm)
-        .map(({ startS, endS }) => estimateTrackCount(endS - startS))
-        .reduce((sum, count) => sum + count),
+      trackCount: calculateSum(
+        durationsS
+          .filter((_durationS, segmentRef) => segments[segmentRef].bpm === bpm)
+          .map(estimateTrackCount),
+      ),
     }));
   }
-  const startBpm = getTargetBpm(target, 0);
-  const endBpm = getShape(target)?.endBpm ?? startBpm;
+  const bpms = listTargetBpms(target);
+  if (bpms.length === 0) {
+    return [];
+  }
   return [
     {
-      minBpm: Math.min(startBpm, endBpm),
-      maxBpm: Math.max(startBpm, endBpm),
+      minBpm: Math.min(...bpms),
+      maxBpm: Math.max(...bpms),
       trackCount: estimateTrackCount(getRequiredDurationS(target)),
     },
   ];

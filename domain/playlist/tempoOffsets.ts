@@ -1,30 +1,13 @@
 /** An offset is a track's matched tempo minus its target, in BPM. */
 import type { Playlist } from '../../model/playlist';
 import type { Track } from '../../model/track';
-import { getSegmentBpm } from './playlistEdits';
 import {
-  getSegments,
-  getShape,
-  getTargetBpm,
+  findSegment,
+  findTargetBpm,
+  getTempoPlan,
   type TempoTarget,
 } from './TempoTarget';
 import { getPlayDurationS } from './trackLayout';
-
-/** Returns false for a playlist whose target only a newer release can read. */
-export function hasTargetTempo(target: TempoTarget): boolean {
-  return Boolean(
-    target.targetBpm ??
-    getSegments(target) ??
-    (getShape(target) && target.durationS),
-  );
-}
-
-export function findTargetBpm(
-  target: TempoTarget,
-  timeS: number,
-): number | null {
-  return hasTargetTempo(target) ? getTargetBpm(target, timeS) : null;
-}
 
 /** Returns the offset that `track` has when it starts at `startS`. */
 export function getOffsetBpm(
@@ -33,7 +16,7 @@ export function getOffsetBpm(
   startS: number,
 ): number {
   const targetBpm =
-    getSegmentBpm(target, track) ??
+    findSegment(target, track.segmentRef)?.bpm ??
     findTargetBpm(target, startS + track.durationS / 2) ??
     track.matchedBpm;
   return track.matchedBpm - targetBpm;
@@ -59,7 +42,7 @@ export function getAppliedToleranceBpm({
 
 /** Returns the tracks that an edit of other tracks has shifted off the shape. */
 export function findOffCurveTracks(playlist: Playlist): Track[] {
-  if (!getShape(playlist)) {
+  if (getTempoPlan(playlist).type !== 'shape') {
     return [];
   }
   const offsetsBpm = listOffsetsBpm(playlist, playlist.tracks);

@@ -1,8 +1,13 @@
 import type { Track } from '../../model/track';
 import { calculateSum } from '../math/statistics';
 import {
+  fillWindows,
+  getMusicDurationsS,
+  groupWindowsBySegment,
+  type Span,
+} from './segmentWindows';
+import {
   getRequiredDurationS,
-  getSegmentDurationsS,
   getSegments,
   type TempoTarget,
 } from './TempoTarget';
@@ -30,7 +35,7 @@ export function getSurplusS(
   const requiredS =
     segmentRef === null
       ? getRequiredDurationS(target)
-      : getSegmentDurationsS(target)[segmentRef];
+      : getMusicDurationsS(target)[segmentRef];
   const durationsS = tracks
     .filter(track => track.segmentRef === segmentRef)
     .map(track => track.durationS);
@@ -42,7 +47,7 @@ export function findUnfilledSegmentRefs(
   target: TempoTarget,
   tracks: Track[],
 ): number[] {
-  const durationsS = getSegmentDurationsS(target);
+  const durationsS = getMusicDurationsS(target);
   return groupTracksBySegment(tracks, durationsS.length).flatMap(
     (segmentTracks, segmentRef) =>
       getTotalS(segmentTracks) < durationsS[segmentRef] ? [segmentRef] : [],
@@ -65,7 +70,7 @@ export function groupTracksBySegment(
 
 /** Recomputes `position` and `playDurationS` from the order and `segmentRef` of `tracks`. */
 export function layOutTracks(target: TempoTarget, tracks: Track[]): Track[] {
-  const durationsS = getSegmentDurationsS(target);
+  const durationsS = getMusicDurationsS(target);
   const timedTracks = getSegments(target)
     ? groupTracksBySegment(tracks, durationsS.length).flatMap(
         (segmentTracks, segmentRef) =>
@@ -75,6 +80,25 @@ export function layOutTracks(target: TempoTarget, tracks: Track[]): Track[] {
   return timedTracks.map((track, position) =>
     track.position === position ? track : { ...track, position },
   );
+}
+
+/** Returns what plays in each segment, in order of time. A span without an item has no track. */
+export function listTrackSpans(
+  target: TempoTarget,
+  tracks: Track[],
+): Span<{ track: Track }>[] {
+  const windowGroups = groupWindowsBySegment(target);
+  return groupTracksBySegment(layOutTracks(target, tracks), windowGroups.length)
+    .flatMap((segmentTracks, segmentRef) =>
+      fillWindows(
+        windowGroups[segmentRef],
+        segmentTracks.map(track => ({
+          track,
+          durationS: getPlayDurationS(track),
+        })),
+      ),
+    )
+    .sort((first, second) => first.startS - second.startS);
 }
 
 /**

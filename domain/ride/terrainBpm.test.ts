@@ -26,7 +26,7 @@ describe('setTerrainBpm', () => {
 
 describe('setSegmentBpm', () => {
   it('sets only the segment at the index', () => {
-    expect(listBpms(setSegmentBpm(SEGMENTS, 2, 80))).toEqual([75, 90, 80]);
+    expect(listBpms(setSegmentBpm(SEGMENTS, [2], 80))).toEqual([75, 90, 80]);
   });
 });
 
@@ -51,9 +51,11 @@ describe('summarizeTerrain', () => {
   });
 
   it('reports the BPM that covers the most time', () => {
-    expect(summarizeTerrain(setSegmentBpm(SEGMENTS, 0, 70))[0]).toMatchObject({
-      bpm: 75,
-      hasMixedBpm: true,
-    });
+    expect(summarizeTerrain(setSegmentBpm(SEGMENTS, [0], 70))[0]).toMatchObject(
+      {
+        bpm: 75,
+        hasMixedBpm: true,
+      },
+    );
   });
 });

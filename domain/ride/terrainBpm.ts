@@ -62,14 +62,16 @@ export function restoreTerrainBpm<Item extends Segment>(
   });
 }
 
-/** Sets the BPM of the segment at `segmentIndex` only. */
+/** Sets the BPM of the segments at `segmentIndexes`. */
 export function setSegmentBpm<Item extends Segment>(
   segments: Item[],
-  segmentIndex: number,
+  segmentIndexes: number[],
   bpm: number,
 ): Item[] {
   return segments.map((segment, index) =>
-    index === segmentIndex ? { ...segment, bpm: clampBpm(bpm) } : segment,
+    segmentIndexes.includes(index)
+      ? { ...segment, bpm: clampBpm(bpm) }
+      : segment,
   );
 }
 

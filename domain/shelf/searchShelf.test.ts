@@ -34,6 +34,7 @@ describe('a tempo', () => {
     createPlaylist({ title: 'Park', targetBpm: 170 }),
     createPlaylist({
       title: 'Hills',
+      mode: 'tempo',
       shape: { curve: 'rise', startBpm: 150, endBpm: 170 },
     }),
     createPlaylist({ title: 'Route 170', targetBpm: 160 }),

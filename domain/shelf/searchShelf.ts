@@ -1,8 +1,8 @@
 import Fuse from 'fuse.js';
 import type { SavedPlaylist } from '../../model/playlist';
 import type { Track } from '../../model/track';
+import { listTargetBpms } from '../playlist/TempoTarget';
 import { normalizeText } from '../song/normalizeText';
-import { listTargetBpms } from './listTargetBpms';
 
 export interface ShelfItem {
   playlist: SavedPlaylist;

@@ -1,5 +1,5 @@
 import type { Playlist } from '../../model/playlist';
-import { listTargetBpms } from './listTargetBpms';
+import { listTargetBpms } from '../playlist/TempoTarget';
 
 export const SORT_ORDERS = ['recent', 'title', 'tempo', 'length'] as const;
 export type SortOrder = (typeof SORT_ORDERS)[number];

@@ -7,9 +7,8 @@ import type { Playlist } from '../../model/playlist';
 import type { SentPlaylist } from '../../model/sync';
 import { clampNumber } from '../math/clampNumber';
 import {
+  findTargetBpm,
   getSegments,
-  getShape,
-  getTargetBpm,
   RUN_MARGIN_S,
   type TempoTarget,
 } from '../playlist/TempoTarget';
@@ -61,10 +60,7 @@ function deriveMatchedBpm(
   bpm: number,
   timeS: number,
 ): number {
-  if (target.targetBpm === null && !getShape(target) && !getSegments(target)) {
-    return bpm;
-  }
-  const targetBpm = getTargetBpm(target, timeS);
+  const targetBpm = findTargetBpm(target, timeS) ?? bpm;
   return [bpm, bpm * 2, bpm / 2].sort(
     (first, second) =>
       Math.abs(first - targetBpm) - Math.abs(second - targetBpm),

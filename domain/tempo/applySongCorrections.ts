@@ -1,8 +1,7 @@
 import type { PublicPlaylist } from '../../model/playlist';
 import type { Song } from '../../model/song';
 import type { Track } from '../../model/track';
-import { findTargetBpm } from '../playback/createQueue';
-import { getSegmentBpm } from '../playlist/playlistEdits';
+import { findSegment, findTargetBpm } from '../playlist/TempoTarget';
 import { getTotalS } from '../playlist/trackLayout';
 
 /** Gives each private track the names and tempo that its song in `songs` has now. */
@@ -38,7 +37,9 @@ function getTrackTargetBpm(playlist: PublicPlaylist, index: number): number {
   const midpointS =
     getTotalS(playlist.tracks.slice(0, index)) + track.durationS / 2;
   return (
-    getSegmentBpm(playlist, track) ?? findTargetBpm(playlist, track, midpointS)
+    findSegment(playlist, track.segmentRef)?.bpm ??
+    findTargetBpm(playlist, midpointS) ??
+    track.matchedBpm
   );
 }
 

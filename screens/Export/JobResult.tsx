@@ -8,6 +8,7 @@ import {
 } from '../../domain/export/getExportShortfallS';
 import { formatCount } from '../../domain/format/numbers';
 import { formatMinutes } from '../../domain/format/time';
+import { getTempoPlan } from '../../domain/playlist/TempoTarget';
 import type { ExportJob } from '../../model/export';
 import type { PlaylistTarget } from '../../model/playlist';
 import type { Track } from '../../model/track';
@@ -77,7 +78,7 @@ export function JobResult({
           <SongLinkList tracks={missingTracks} service={job.service} />
         </Column>
       )}
-      {(target.shape || target.segments) && (
+      {getTempoPlan(target).type !== 'steady' && (
         <Caption $align="center">
           Turn shuffle off, so the tempo follows your plan.
         </Caption>

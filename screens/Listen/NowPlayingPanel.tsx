@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import { ItemCover } from '../../components/player/ItemCover';
 import type { QueueItem } from '../../domain/playback/createQueue';
-import { getSegments, isSteady } from '../../domain/playlist/TempoTarget';
+import { getTempoPlan } from '../../domain/playlist/TempoTarget';
 import type { PublicPlaylist } from '../../model/playlist';
 import { Centered, Column } from '../../theme/layout';
 import { RADII, SIZES, SPACING } from '../../theme/themes';
@@ -28,7 +28,7 @@ export function NowPlayingPanel({
   item,
 }: NowPlayingPanelProps): ReactElement {
   const { isNarrow, isWide } = useLayoutSize();
-  const segments = getSegments(playlist);
+  const plan = getTempoPlan(playlist);
   return (
     <Container $isWide={isWide}>
       <Artwork item={item} />
@@ -39,15 +39,15 @@ export function NowPlayingPanel({
           <SeekBar item={item} />
         </Column>
         <TransportControls />
-        {segments && (
+        {plan.type === 'segments' && (
           <SegmentProgress
             playlist={playlist}
-            segments={segments}
+            segments={plan.segments}
             item={item}
           />
         )}
-        {!segments && !playlist.swing && (
-          <QueueChart isSteady={isSteady(playlist)} />
+        {plan.type !== 'segments' && !playlist.swing && (
+          <QueueChart isSteady={plan.type === 'steady'} />
         )}
         {playlist.swing && <CueControls playlist={playlist} />}
         <SoundChips playlist={playlist} />

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { Icon } from '../../components/Icon';
 import { ListRowFrame } from '../../components/ListRow';
 import { ItemCover } from '../../components/player/ItemCover';
-import { SEGMENT_STYLES } from '../../components/segmentStyles';
+import { getSegmentStyle } from '../../components/segmentStyles';
 import { formatClock } from '../../domain/format/time';
 import { getItemBpm, type QueueItem } from '../../domain/playback/createQueue';
 import { describeItem } from '../../domain/playback/describeItem';
+import { findSegment } from '../../domain/playlist/TempoTarget';
 import type { PublicPlaylist } from '../../model/playlist';
 import { Column } from '../../theme/layout';
 import { Body, Caption, Footnote, Numeral } from '../../theme/text';
@@ -25,8 +26,8 @@ export function QueueRow({
   onPress,
 }: QueueRowProps): ReactElement {
   const { title, artist } = describeItem(item, playlist);
-  const segment = playlist.segments?.[item.segmentRef ?? -1];
-  const segmentStyle = segment && SEGMENT_STYLES[segment.type];
+  const segment = findSegment(playlist, item.segmentRef);
+  const segmentStyle = segment && getSegmentStyle(segment);
   const length =
     item.source?.isPreview && !item.hasFixedDuration
       ? 'Preview'
@@ -54,7 +55,9 @@ export function QueueRow({
         >
           {title}
         </Body>
-        <Caption numberOfLines={1}>{`${artist} · ${length}`}</Caption>
+        <Caption
+          numberOfLines={1}
+        >{`${item.resumeS > 0 ? 'Continues' : artist} · ${length}`}</Caption>
       </Column>
       {isCurrent && <Icon name="volume-high" color="accent" />}
       <Column $align="flex-end">

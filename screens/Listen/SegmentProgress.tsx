@@ -1,10 +1,14 @@
 import { useMemo, type ReactElement } from 'react';
 import { ElevationChart } from '../../components/ElevationChart';
 import { Icon } from '../../components/Icon';
-import { SEGMENT_STYLES } from '../../components/segmentStyles';
+import { getSegmentStyle } from '../../components/segmentStyles';
 import { getSegmentBars } from '../../components/tempoBars';
 import { TempoChart } from '../../components/TempoChart';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import {
+  formatSegmentTitle,
+  getSegmentName,
+} from '../../domain/format/segmentText';
 import { formatClock } from '../../domain/format/time';
 import type { QueueItem } from '../../domain/playback/createQueue';
 import type { PublicPlaylist } from '../../model/playlist';
@@ -38,10 +42,10 @@ export function SegmentProgress({
   const segment = segments[index];
   const nextSegment: Segment | undefined = segments[index + 1];
   const isFinished = !nextSegment && elapsedS > segment.endS;
-  const { icon, color } = isFinished
-    ? FINISH_STYLE
-    : SEGMENT_STYLES[segment.type];
-  const title = isFinished ? 'Workout done' : getSegmentTitle(segments, index);
+  const { icon, color } = isFinished ? FINISH_STYLE : getSegmentStyle(segment);
+  const title = isFinished
+    ? 'Workout done'
+    : formatSegmentTitle(segments, index);
   useAnnouncement(title);
   return (
     <Card $padding="md" $gap="sm">
@@ -51,7 +55,7 @@ export function SegmentProgress({
           <Label>{title}</Label>
           <Caption>
             {nextSegment
-              ? `Then ${SEGMENT_STYLES[nextSegment.type].label.toLowerCase()} · ${nextSegment.bpm}\u00a0BPM`
+              ? `Then ${getSegmentName(nextSegment).toLowerCase()} · ${nextSegment.bpm}\u00a0BPM`
               : `${formatClock(segment.endS)} in all`}
           </Caption>
         </Column>
@@ -62,7 +66,7 @@ export function SegmentProgress({
           </Row>
         )}
       </Row>
-      {playlist.mode === 'ride' ? (
+      {playlist.mode === 'ride' && !segment.effort ? (
         <ElevationChart
           segments={segments}
           elevation={playlist.elevation ?? NO_ELEVATION}
@@ -73,14 +77,4 @@ export function SegmentProgress({
       )}
     </Card>
   );
-}
-
-/** Returns "Climb", or "Fast 2 of 6" for a type that repeats. */
-function getSegmentTitle(segments: Segment[], index: number): string {
-  const segment = segments[index];
-  const { label } = SEGMENT_STYLES[segment.type];
-  const repeats = segments.filter(({ type }) => type === segment.type);
-  return repeats.length > 1
-    ? `${label} ${repeats.indexOf(segment) + 1} of ${repeats.length}`
-    : label;
 }

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton';
-import { describeSegment } from '../../components/segmentStyles';
 import { SongRow } from '../../components/SongRow';
+import { describeSegment } from '../../domain/format/segmentText';
 import {
   findAdditionError,
   findPlacement,
 } from '../../domain/playlist/addSongs';
+import { findSegment } from '../../domain/playlist/TempoTarget';
 import type { Playlist } from '../../model/playlist';
 import type { Song } from '../../model/song';
 import { useSongSearch } from '../../stores/catalogQueries';
@@ -29,7 +30,7 @@ export function AddSongSheet({
   onClose,
 }: AddSongSheetProps): ReactElement {
   const likedSongs = useFittingLikedSongs(playlist);
-  const segment = segmentRef !== null && playlist.segments?.[segmentRef];
+  const segment = findSegment(playlist, segmentRef);
 
   function addSong(song: Song): void {
     onClose();

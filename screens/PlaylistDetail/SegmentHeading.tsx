@@ -2,32 +2,36 @@ import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { getSegmentStyle } from '../../components/segmentStyles';
+import { Touchable } from '../../components/Touchable';
 import {
   describeSegment,
-  SEGMENT_STYLES,
-} from '../../components/segmentStyles';
-import { Touchable } from '../../components/Touchable';
-import { formatClock } from '../../domain/format/time';
+  formatSegmentTimes,
+  getSegmentName,
+} from '../../domain/format/segmentText';
 import type { Segment } from '../../model/segment';
 import { Row } from '../../theme/layout';
 import { Caption, Label, Numeral } from '../../theme/text';
 import { RADII, SIZES, SPACING } from '../../theme/themes';
 
 interface SegmentHeadingProps {
-  segment: Segment;
+  /** The segment at `segmentRef`, and the later ones that share its tracks. */
+  segments: Segment[];
   segmentRef: number;
   onEdit(segmentRef: number): void;
   onAddSong(segmentRef: number): void;
 }
 
 export const SegmentHeading = memo(function SegmentHeadingView({
-  segment,
+  segments,
   segmentRef,
   onEdit,
   onAddSong,
 }: SegmentHeadingProps): ReactElement {
-  const { label, icon, color } = SEGMENT_STYLES[segment.type];
-  const timeRange = `${formatClock(segment.startS)}–${formatClock(segment.endS)}`;
+  const [segment] = segments;
+  const { icon, color } = getSegmentStyle(segment);
+  const label = [...new Set(segments.map(getSegmentName))].join(', ');
+  const timeRange = formatSegmentTimes(segments);
   return (
     <Container>
       <TempoButton
@@ -37,7 +41,7 @@ export const SegmentHeading = memo(function SegmentHeadingView({
       >
         <Icon name={icon} color={color} />
         <Row $grow $wrap $gap="sm" $align="baseline">
-          <Label>{label}</Label>
+          <Label numberOfLines={2}>{label}</Label>
           <Caption>{timeRange}</Caption>
         </Row>
         <Numeral $size="small" $color={color}>

@@ -13,12 +13,13 @@ import Sortable, {
 import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { SegmentSheet } from '../../components/section/SegmentSheet';
 import { SkeletonRows } from '../../components/Skeleton';
+import { getSegments } from '../../domain/playlist/TempoTarget';
 import type { Playlist } from '../../model/playlist';
 import { Gutter } from '../../theme/layout';
 import { SIZES, SPACING } from '../../theme/themes';
 import { EditableTrackRow } from './EditableTrackRow';
-import { SegmentBpmSheet } from './SegmentBpmSheet';
 import { SegmentHeading } from './SegmentHeading';
 import {
   createTrackListItems,
@@ -50,6 +51,7 @@ export function TrackList({
   onScrollOffset,
 }: TrackListProps): ReactElement {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const segments = getSegments(playlist);
   const items = useMemo(() => createTrackListItems(playlist), [playlist]);
   const { mountedCount, reportScrollOffset } = useMountedRowCount(items.length);
   const mountedItems = useMemo(
@@ -86,7 +88,7 @@ export function TrackList({
       if (item.kind === 'segment') {
         return (
           <SegmentHeading
-            segment={item.segment}
+            segments={item.segments}
             segmentRef={item.segmentRef}
             onEdit={setEditedSegmentRef}
             onAddSong={onAddSong}
@@ -166,12 +168,13 @@ export function TrackList({
           />
         )}
       </ListEnd>
-      {playlist.segments && editedSegmentRef !== null && (
-        <SegmentBpmSheet
-          segments={playlist.segments}
+      {segments && editedSegmentRef !== null && (
+        <SegmentSheet
+          segments={segments}
           segmentRef={editedSegmentRef}
-          isSaving={pendingEdit === 'segmentBpm'}
-          onSave={edits.changeSegmentBpm}
+          isSaving={pendingEdit === 'segmentMusic'}
+          getSaveLabel={bpm => `Pick songs at ${bpm} BPM`}
+          onSave={edits.changeSegmentMusic}
           onClose={() => setEditedSegmentRef(null)}
         />
       )}

@@ -29,6 +29,7 @@ import { findOffCurveTracks } from '../../domain/playlist/tempoOffsets';
 import { findUnfilledSegmentRefs } from '../../domain/playlist/trackLayout';
 import { getErrorMessage } from '../../model/errors';
 import type { Playlist } from '../../model/playlist';
+import type { SegmentMusic } from '../../model/segment';
 import type { Song } from '../../model/song';
 import type { Track } from '../../model/track';
 import type { AppStores } from '../../stores/AppStores';
@@ -36,7 +37,7 @@ import { showUndoToast } from './showUndoToast';
 
 /** An edit that waits for a response. */
 export type PendingEdit =
-  'regenerate' | 'fill' | 'swap' | 'moreLikeThis' | 'segmentBpm';
+  'regenerate' | 'fill' | 'swap' | 'moreLikeThis' | 'segmentMusic';
 
 export interface PlaylistEdits {
   /** With a null `segmentRef`, the song goes where it fits best. */
@@ -50,7 +51,7 @@ export interface PlaylistEdits {
   regenerateTracks(): Promise<void>;
   fillPlaylist(liftedRestrictions: Restriction[]): Promise<void>;
   replaceSongs(songIds: string[]): Promise<void>;
-  changeSegmentBpm(segmentRefs: number[], bpm: number): Promise<void>;
+  changeSegmentMusic(segmentRefs: number[], music: SegmentMusic): Promise<void>;
 }
 
 /** Each edit ends in a toast that says what changed and offers Undo, or that gives the reason it failed. */
@@ -186,11 +187,11 @@ export function createPlaylistEdits(
       runRequest('fill', editor.replaceSongs(playlistId, songIds), edit =>
         describeReplacement(songIds, edit),
       ),
-    changeSegmentBpm: (segmentRefs, bpm) =>
+    changeSegmentMusic: (segmentRefs, music) =>
       runRequest(
-        'segmentBpm',
-        editor.changeSegmentBpm(playlistId, segmentRefs, bpm),
-        edit => describeSegmentBpm(bpm, edit),
+        'segmentMusic',
+        editor.changeSegmentMusic(playlistId, segmentRefs, music),
+        edit => describeSegmentBpm(music.bpm, edit),
       ),
   };
 }

@@ -1,12 +1,12 @@
-import { describeSegment } from '../../components/segmentStyles';
 import type { SongNote } from '../../components/SongRow';
+import { describeSegment } from '../../domain/format/segmentText';
 import {
   findAdditionError,
   findPlacement,
   type Placement,
 } from '../../domain/playlist/addSongs';
 import { getAppliedToleranceBpm } from '../../domain/playlist/tempoOffsets';
-import { getShape } from '../../domain/playlist/TempoTarget';
+import { getTempoPlan } from '../../domain/playlist/TempoTarget';
 import type { Playlist } from '../../model/playlist';
 import type { Song } from '../../model/song';
 
@@ -47,8 +47,9 @@ function describeLocation(
   playlist: Playlist,
   { position, segmentRef }: Placement,
 ): string | null {
-  if (playlist.segments && segmentRef !== null) {
-    return describeSegment(playlist.segments[segmentRef]);
+  const plan = getTempoPlan(playlist);
+  if (plan.type === 'segments' && segmentRef !== null) {
+    return describeSegment(plan.segments[segmentRef]);
   }
-  return getShape(playlist) && `As song ${position + 1}`;
+  return plan.type === 'shape' ? `As song ${position + 1}` : null;
 }

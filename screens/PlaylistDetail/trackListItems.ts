@@ -1,4 +1,5 @@
 import type { SongNote } from '../../components/SongRow';
+import { groupWindowsBySegment } from '../../domain/playlist/segmentWindows';
 import {
   getAppliedToleranceBpm,
   listOffsetsBpm,
@@ -12,9 +13,9 @@ import { createOffsetNote } from './tempoFitNotes';
 
 export type TrackListItem =
   | { kind: 'track'; key: string; track: Track; note?: SongNote }
-  | { kind: 'segment'; key: string; segment: Segment; segmentRef: number };
+  | { kind: 'segment'; key: string; segments: Segment[]; segmentRef: number };
 
-/** Returns the tracks, with a heading before each segment's. */
+/** Returns the tracks, with a heading before each segment's. Segments that share their tracks have one heading. */
 export function createTrackListItems(playlist: Playlist): TrackListItem[] {
   const offsetsBpm = listOffsetsBpm(playlist, playlist.tracks);
   const createTrackItem = (track: Track): TrackListItem => ({
@@ -28,17 +29,18 @@ export function createTrackListItems(playlist: Playlist): TrackListItem[] {
   if (!segments) {
     return playlist.tracks.map(createTrackItem);
   }
-  return groupTracksBySegment(playlist.tracks, segments.length).flatMap(
-    (tracks, segmentRef) => [
-      {
-        kind: 'segment',
-        key: `segment ${segmentRef}`,
-        segment: segments[segmentRef],
-        segmentRef,
-      },
-      ...tracks.map(createTrackItem),
-    ],
-  );
+  const trackGroups = groupTracksBySegment(playlist.tracks, segments.length);
+  return groupWindowsBySegment(playlist).flatMap((windows, segmentRef) => {
+    const heading: TrackListItem = {
+      kind: 'segment',
+      key: `segment ${segmentRef}`,
+      segments: windows.map(window => segments[window.segmentRef]),
+      segmentRef,
+    };
+    return windows.length === 0
+      ? []
+      : [heading, ...trackGroups[segmentRef].map(createTrackItem)];
+  });
 }
 
 /** Converts a drag between item indexes to track positions. Returns null if it passed no other track. */

@@ -99,7 +99,7 @@ describe('a ride on two devices', () => {
     const { items, saveItem } = rides.getState();
     saveItem({
       ...items[0],
-      segments: setSegmentBpm(items[0].segments, index, bpm),
+      segments: setSegmentBpm(items[0].segments, [index], bpm),
     });
   }
 

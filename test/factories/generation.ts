@@ -24,12 +24,18 @@ export function createSongs(count: number, overrides: Partial<Song> = {}) {
 
 /** Returns contiguous segments from time 0. */
 export function createSegments(
-  spans: { durationS: number; bpm: number; type?: Segment['type'] }[],
+  spans: ({ durationS: number; bpm: number } & Partial<Segment>)[],
 ): Segment[] {
   let endS = 0;
-  return spans.map(({ durationS, bpm, type = 'cruise' }) => {
+  return spans.map(({ durationS, ...fields }) => {
     endS += durationS;
-    return { startS: endS - durationS, endS, type, gradePct: 0, bpm };
+    return {
+      startS: endS - durationS,
+      endS,
+      type: 'cruise',
+      gradePct: 0,
+      ...fields,
+    };
   });
 }
 

@@ -224,7 +224,7 @@ export class SyncSimulation {
       });
     const index = drawInteger(this.random, 0, SEGMENTS.length - 1);
     const bpm = drawInteger(this.random, 60, 120);
-    saveItem({ ...ride, segments: setSegmentBpm(ride.segments, index, bpm) });
+    saveItem({ ...ride, segments: setSegmentBpm(ride.segments, [index], bpm) });
   }
 
   private createOrDeleteMeasure({ app }: SimulatedDevice) {

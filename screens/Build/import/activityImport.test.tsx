@@ -142,7 +142,9 @@ describe('Ride mode', () => {
     await pressButton('Edit one section');
     await pressButton('Next section');
 
+    await pressButton(/^Climb.*75 BPM/);
     await increaseStepper('Section BPM', 1);
+    await pressButton('Use 76 BPM');
 
     expect(screen.getByText('2 sections · mixed')).toBeOnTheScreen();
   });
@@ -203,12 +205,14 @@ describe('Ride mode', () => {
   it("undoes a terrain tempo that replaced a section's own", async () => {
     await importFile(createTcxRideWithOneClimb());
     await pressButton('Edit one section');
+    await pressButton(/^Cruise.*90 BPM/);
     await increaseStepper('Section BPM', 5);
+    await pressButton('Use 95 BPM');
     await increaseStepper('Cruise BPM', 2);
 
     await pressButton('Undo');
 
-    expect(screen.getByLabelText('Section BPM')).toHaveTextContent(/95/);
+    expect(screen.getByText('95 BPM')).toBeOnTheScreen();
     expect(screen.getByText('2 sections · mixed')).toBeOnTheScreen();
   });
 

@@ -10,7 +10,7 @@ import { Card, Column, Row } from '../../../theme/layout';
 import { Body, Caption } from '../../../theme/text';
 import { RecentRidesSheet } from './RecentRidesSheet';
 import { ScrubbableChart } from './ScrubbableChart';
-import { SegmentEditor } from './SegmentEditor';
+import { SelectedSegment } from './SelectedSegment';
 
 interface RideCardProps {
   ride: Ride;
@@ -66,12 +66,12 @@ export function RideCard({
         />
       )}
       {selectedIndex !== null && (
-        <SegmentEditor
+        <SelectedSegment
           segments={segments}
           index={selectedIndex}
           onSelect={selectSegment}
-          onChangeBpm={bpm =>
-            onChangeSegments(setSegmentBpm(segments, selectedIndex, bpm))
+          onChangeBpm={(indexes, bpm) =>
+            onChangeSegments(setSegmentBpm(segments, indexes, bpm))
           }
           onClose={() => setMarkerS(null)}
         />

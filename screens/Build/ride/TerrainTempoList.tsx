@@ -43,7 +43,6 @@ export function TerrainTempoList({
           <TerrainTempoRow
             key={type}
             type={type}
-            stepperLabel={`${SEGMENT_STYLES[type].label} BPM`}
             detail={`${formatCount(segmentCount, 'section')} · ${hasMixedBpm ? 'mixed' : formatMinutes(durationS)}`}
             bpm={bpm}
             onChange={nextBpm => changeBpm(summary, nextBpm)}

@@ -12,7 +12,6 @@ import { useScaledWidth } from '../../../theme/useScaledWidth';
 
 interface TerrainTempoRowProps {
   type: Terrain;
-  stepperLabel: string;
   detail: string;
   bpm: number;
   onChange(bpm: number): void;
@@ -20,7 +19,6 @@ interface TerrainTempoRowProps {
 
 export function TerrainTempoRow({
   type,
-  stepperLabel,
   detail,
   bpm,
   onChange,
@@ -35,7 +33,7 @@ export function TerrainTempoRow({
         <Caption>{detail}</Caption>
       </Column>
       <Stepper
-        label={stepperLabel}
+        label={`${label} BPM`}
         size="medium"
         color={color}
         value={bpm}

@@ -1,36 +1,39 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { IconButton } from '../../../components/IconButton';
+import { ListRow } from '../../../components/ListRow';
+import { SegmentSheet } from '../../../components/section/SegmentSheet';
+import { SEGMENT_STYLES } from '../../../components/segmentStyles';
 import { TextButton } from '../../../components/TextButton';
 import { formatMinutes } from '../../../domain/format/time';
 import type { RideSegment } from '../../../model/segment';
 import { Column, Row } from '../../../theme/layout';
 import { Caption } from '../../../theme/text';
-import { TerrainTempoRow } from './TerrainTempoRow';
 
-interface SegmentEditorProps {
+interface SelectedSegmentProps {
   segments: RideSegment[];
   index: number;
   onSelect(index: number): void;
-  onChangeBpm(bpm: number): void;
+  onChangeBpm(indexes: number[], bpm: number): void;
   onClose(): void;
 }
 
-export function SegmentEditor({
+/** The segment under the chart's marker. Pressing it opens the section editor. */
+export function SelectedSegment({
   segments,
   index,
   onSelect,
   onChangeBpm,
   onClose,
-}: SegmentEditorProps): ReactElement {
+}: SelectedSegmentProps): ReactElement {
   const { type, startS, endS, gradePct, bpm } = segments[index];
+  const [isEditing, setIsEditing] = useState(false);
   return (
     <Column>
-      <TerrainTempoRow
-        type={type}
-        stepperLabel="Section BPM"
+      <ListRow
+        {...SEGMENT_STYLES[type]}
         detail={`${formatMinutes(endS - startS)} at ${Math.round(gradePct)}%`}
-        bpm={bpm}
-        onChange={onChangeBpm}
+        value={`${bpm} BPM`}
+        onPress={() => setIsEditing(true)}
       />
       <Row $justify="space-between" $wrap>
         <Row>
@@ -52,6 +55,15 @@ export function SegmentEditor({
         </Row>
         <TextButton label="Done" onPress={onClose} />
       </Row>
+      {isEditing && (
+        <SegmentSheet
+          segments={segments}
+          segmentRef={index}
+          getSaveLabel={draftBpm => `Use ${draftBpm} BPM`}
+          onSave={(indexes, music) => onChangeBpm(indexes, music.bpm)}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
     </Column>
   );
 }
