@@ -1,10 +1,15 @@
-import { calculateMean, calculateQuantile } from '../math/statistics';
+import { calculateMean } from '../math/statistics';
+import { fitTapPeriod } from './fitTapPeriod';
 
 export const MIN_TAP_COUNT = 4;
 /** A longer gap between two taps starts a new measurement. */
 export const TAP_TIMEOUT_MS = 2500;
 
 const MS_PER_MINUTE = 60_000;
+/** Bounds the work for one tap. */
+const MAX_FITTED_TAP_COUNT = 64;
+/** The relative difference from which intervals belong to another tempo. */
+const TEMPO_CHANGE_FRACTION = 0.12;
 
 /** Returns the taps of the current measurement after a tap at `timeMs`. */
 export function addTap(
@@ -15,44 +20,49 @@ export function addTap(
   if (intervalMs === 0) {
     return tapTimesMs;
   }
-  const isSameMeasurement = intervalMs > 0 && intervalMs <= TAP_TIMEOUT_MS;
-  return isSameMeasurement ? [...tapTimesMs, timeMs] : [timeMs];
+  if (intervalMs < 0 || intervalMs > TAP_TIMEOUT_MS) {
+    return [timeMs];
+  }
+  const timesMs = [...tapTimesMs, timeMs];
+  return hasTempoChanged(timesMs) ? timesMs.slice(-MIN_TAP_COUNT) : timesMs;
 }
 
 /**
- * Returns the unrounded BPM of the least-squares line through the increasing `tapTimesMs`, or null
- * for fewer than MIN_TAP_COUNT taps.
+ * Returns the unrounded BPM of the increasing `tapTimesMs`, allowing for missed and stray taps, or
+ * null for fewer than MIN_TAP_COUNT taps.
  */
 export function calculateTapTempo(
   tapTimesMs: readonly number[],
 ): number | null {
-  if (tapTimesMs.length < MIN_TAP_COUNT) {
-    return null;
+  const periodMs = estimatePeriod(tapTimesMs);
+  return periodMs === null ? null : MS_PER_MINUTE / periodMs;
+}
+
+/** Whether the last MIN_TAP_COUNT taps agree with each other, and none with the earlier tempo. */
+function hasTempoChanged(timesMs: readonly number[]): boolean {
+  const earlierPeriodMs = estimatePeriod(timesMs.slice(0, -MIN_TAP_COUNT));
+  if (earlierPeriodMs === null) {
+    return false;
   }
-  return MS_PER_MINUTE / fitSlope(assignBeatIndices(tapTimesMs), tapTimesMs);
+  const intervalsMs = listIntervals(timesMs.slice(-MIN_TAP_COUNT));
+  const meanMs = calculateMean(intervalsMs);
+  return intervalsMs.every(
+    intervalMs =>
+      isSameTempo(intervalMs, meanMs) &&
+      !isSameTempo(intervalMs, earlierPeriodMs),
+  );
 }
 
-/** An interval of twice the median is a missed tap, and advances the index by two. */
-function assignBeatIndices(tapTimesMs: readonly number[]): number[] {
-  const intervalsMs = tapTimesMs
-    .slice(1)
-    .map((timeMs, index) => timeMs - tapTimesMs[index]);
-  const medianMs = calculateQuantile(intervalsMs, 0.5);
-
-  const beatIndices = [0];
-  intervalsMs.forEach((intervalMs, index) => {
-    beatIndices.push(beatIndices[index] + Math.round(intervalMs / medianMs));
-  });
-  return beatIndices;
+function isSameTempo(intervalMs: number, periodMs: number): boolean {
+  return Math.abs(intervalMs / periodMs - 1) < TEMPO_CHANGE_FRACTION;
 }
 
-function fitSlope(xs: readonly number[], ys: readonly number[]): number {
-  const meanX = calculateMean(xs);
-  let covariance = 0;
-  let variance = 0;
-  xs.forEach((x, index) => {
-    covariance += (x - meanX) * (ys[index] - ys[0]);
-    variance += (x - meanX) ** 2;
-  });
-  return covariance / variance;
+function estimatePeriod(timesMs: readonly number[]): number | null {
+  return timesMs.length < MIN_TAP_COUNT
+    ? null
+    : fitTapPeriod(timesMs.slice(-MAX_FITTED_TAP_COUNT));
+}
+
+function listIntervals(timesMs: readonly number[]): number[] {
+  return timesMs.slice(1).map((timeMs, index) => timeMs - timesMs[index]);
 }
