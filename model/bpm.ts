@@ -43,9 +43,6 @@ export const DAMAGED_AUDIO_MESSAGE =
   'That audio file is damaged or incomplete. Try another copy.';
 export const NO_STEADY_BEAT_MESSAGE = 'No steady beat found';
 
-/** The confidence from which a measured tempo counts as verified. */
-export const MIN_VERIFIED_CONFIDENCE = 0.5;
-
 export const tempoAnalysisSchema = beatsSchema.extend({
   /** Half or double `bpm`, whichever is more likely. */
   alternateBpm: z.number().positive(),
@@ -55,7 +52,7 @@ export const tempoAnalysisSchema = beatsSchema.extend({
   verified: z.boolean(),
   /** The fraction of the recording whose local tempo is within 4 % of `bpm`. */
   steadiness: z.number().min(0).max(1),
-  subdivision: beatDivisionSchema,
+  beatDivision: beatDivisionSchema,
   /** The offset of the first beat, less than one beat period. */
   firstBeatS: z.number().nonnegative(),
   durationS: z.number().positive(),

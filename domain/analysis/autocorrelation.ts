@@ -1,4 +1,6 @@
 import type { Fft } from '../signal/Fft';
+import { interpolateSample } from '../signal/samples';
+import { convertToPeriodFrames } from './spectrogram';
 
 /** 12 s of onset frames, which holds eight beats at the slowest tempo. */
 const WINDOW_SIZE = 1024;
@@ -7,19 +9,17 @@ const WINDOW_SIZE = 1024;
 const FFT_SIZE = 2 * WINDOW_SIZE;
 
 /**
- * Returns the generalised autocorrelation by lag in frames, summed over `bands` and over
- * half-overlapping windows, and scaled to 1 at lag 0. It inverts the magnitude spectrum instead of
- * the power spectrum, which narrows the peaks.
+ * Returns the generalised autocorrelation of `onsets` by lag in frames, summed over half-overlapping
+ * windows and scaled to 1 at lag 0. It inverts the magnitude spectrum instead of the power spectrum,
+ * which narrows the peaks.
  */
 export function calculateAutocorrelation(
-  bands: Float32Array[],
+  onsets: Float32Array,
   fft: Fft,
 ): Float32Array {
   const magnitudes = new Float32Array(FFT_SIZE);
-  for (const band of bands) {
-    for (const start of listWindowStarts(band.length)) {
-      addMagnitudes(band.subarray(start, start + WINDOW_SIZE), magnitudes, fft);
-    }
+  for (const start of listWindowStarts(onsets.length)) {
+    addMagnitudes(onsets.subarray(start, start + WINDOW_SIZE), magnitudes, fft);
   }
 
   // The real part of a forward transform is the inverse transform of a real, even spectrum.
@@ -27,6 +27,18 @@ export function calculateAutocorrelation(
   const scale = transform[0] > 0 ? 1 / transform[0] : 0;
   return new Float32Array(WINDOW_SIZE).map(
     (_, lag) => transform[2 * lag] * scale,
+  );
+}
+
+/** Returns `autocorrelation` at each of `beatLags`, which count beats at `bpm`. */
+export function sampleAutocorrelation(
+  autocorrelation: Float32Array,
+  bpm: number,
+  beatLags: number[],
+): number[] {
+  const periodFrames = convertToPeriodFrames(bpm);
+  return beatLags.map(beatLag =>
+    interpolateSample(autocorrelation, beatLag * periodFrames),
   );
 }
 

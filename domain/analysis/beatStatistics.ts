@@ -1,39 +1,49 @@
-import { calculateMean } from '../math/statistics';
-import { interpolateSample } from '../signal/samples';
-import { ONSET_DELAY_S, ONSET_FRAME_RATE_HZ } from './onsetStrength';
+import { calculateMean, calculateSum } from '../math/statistics';
+import { FRAME_RATE_HZ } from './spectrogram';
+import { sampleBeatPhase } from './trackBeats';
 
-/** A local tempo is measured over one bar. */
-const SPAN_BEAT_COUNT = 4;
-const STEADY_TOLERANCE = 0.04;
+/** The time of an onset whose strength peaks at frame 0, as measured on synthesised notes. */
+export const ONSET_DELAY_S = 0.008;
+const SMOOTHING_RADIUS_BEATS = 2;
+/** The lead in onset strength that a triplet needs, so that an undivided beat counts as duple. */
+const MIN_TRIPLET_LEAD = 0.1;
 
-/** Returns the fraction of local tempos that are within STEADY_TOLERANCE of `bpm`. */
-export function measureSteadiness(beatTimesS: number[], bpm: number): number {
-  const localBpms = beatTimesS
-    .slice(SPAN_BEAT_COUNT)
-    .map(
-      (timeS, index) => (60 * SPAN_BEAT_COUNT) / (timeS - beatTimesS[index]),
+/** Averages each beat with its neighbours, which removes the jitter of whole frames. */
+export function calculateBeatTimes(beatFrames: number[]): number[] {
+  return beatFrames.map((_, index) => {
+    const radius = Math.min(
+      SMOOTHING_RADIUS_BEATS,
+      index,
+      beatFrames.length - 1 - index,
     );
-  const steadyBpms = localBpms.filter(
-    localBpm => Math.abs(localBpm / bpm - 1) <= STEADY_TOLERANCE,
+    const frame = calculateMean(
+      beatFrames.slice(index - radius, index + radius + 1),
+    );
+    return frame / FRAME_RATE_HZ + ONSET_DELAY_S;
+  });
+}
+
+/** Returns the circular mean of the beats' offsets from a constant grid at `bpm`. */
+export function fitFirstBeat(beatTimesS: number[], bpm: number): number {
+  const periodS = 60 / bpm;
+  const angles = beatTimesS.map(timeS => (2 * Math.PI * timeS) / periodS);
+  const meanAngle = Math.atan2(
+    calculateSum(angles.map(Math.sin)),
+    calculateSum(angles.map(Math.cos)),
   );
-  return steadyBpms.length / Math.max(1, localBpms.length);
+  return ((meanAngle / (2 * Math.PI) + 1) % 1) * periodS;
 }
 
 /** Compares the `onsets` at half and at two thirds of each beat. */
-export function detectSubdivision(
+export function detectBeatDivision(
   onsets: Float32Array,
-  beatTimesS: number[],
+  beatFrames: number[],
 ): 2 | 3 {
-  const [duple, triple] = [1 / 2, 2 / 3].map(phase =>
-    calculateMean(
-      beatTimesS.slice(1).map((endS, index) => {
-        const timeS = endS - (1 - phase) * (endS - beatTimesS[index]);
-        return interpolateSample(
-          onsets,
-          (timeS - ONSET_DELAY_S) * ONSET_FRAME_RATE_HZ,
-        );
-      }),
-    ),
+  const dupleStrength = calculateMean(
+    sampleBeatPhase(onsets, beatFrames, 1 / 2),
   );
-  return triple > duple ? 3 : 2;
+  const tripletStrength = calculateMean(
+    sampleBeatPhase(onsets, beatFrames, 2 / 3),
+  );
+  return tripletStrength - dupleStrength >= MIN_TRIPLET_LEAD ? 3 : 2;
 }

@@ -1,4 +1,3 @@
-import { MIN_VERIFIED_CONFIDENCE } from '../../model/bpm';
 import { synthesizeMusic } from '../../test/audio/synthesizeMusic';
 import {
   synthesizeHum,
@@ -8,9 +7,42 @@ import {
 import { ANALYSIS_SAMPLE_RATE_HZ } from '../signal/sampleRate';
 import { concatenateSamples, mixChannels } from '../signal/samples';
 import { estimateTempo } from './estimateTempo';
+import { MIN_VERIFIED_CONFIDENCE } from './TempoEstimate';
 import { createJavaScriptFft } from '../signal/createJavaScriptFft';
 
 const fft = createJavaScriptFft();
+
+/** Returns a decaying noise burst and bass note at each of `timesS`, in a recording of `durationS`. */
+function synthesizeDrum(timesS: number[], durationS: number, gain = 1) {
+  const hit = synthesizeNoise(1)
+    .subarray(0, 1000)
+    .map(
+      (noise, index) =>
+        gain * Math.exp(-index / 200) * (noise + Math.sin(index / 20)),
+    );
+  const samples = new Float32Array(durationS * ANALYSIS_SAMPLE_RATE_HZ);
+  for (const timeS of timesS) {
+    samples.set(hit, Math.round(timeS * ANALYSIS_SAMPLE_RATE_HZ));
+  }
+  return samples;
+}
+
+/** Returns 20 s at 120 BPM, with a quieter note at the fraction `offbeatPhase` of each beat. */
+function synthesizeGroove(offbeatPhase: number) {
+  const beatTimesS = Array.from({ length: 38 }, (_, index) => 0.2 + index / 2);
+  const offbeatTimesS = beatTimesS.map(timeS => timeS + offbeatPhase / 2);
+  return mixChannels([
+    synthesizeDrum(beatTimesS, 20),
+    synthesizeDrum(offbeatTimesS, 20, 0.3),
+  ]);
+}
+
+/** One minute of beats whose tempo drifts 3 % above and below 120 BPM. */
+const DRIFTING_BEAT_TIMES_S = Array.from(
+  { length: 120 },
+  (_, index) =>
+    0.2 + index / 2 + 0.29 * (1 - Math.cos((2 * Math.PI * index) / 120)),
+);
 
 describe('estimateTempo', () => {
   it.each([84, 97.3, 120, 128.55, 150])(
@@ -92,6 +124,72 @@ describe('estimateTempo', () => {
     expect(estimateTempo(samples, fft)?.confidence).toBeLessThan(
       MIN_VERIFIED_CONFIDENCE,
     );
+  });
+
+  it('tracks each beat of a drifting tempo within 15 ms', () => {
+    const { beatTimesS } = estimateTempo(
+      synthesizeDrum(DRIFTING_BEAT_TIMES_S, 61),
+      fft,
+    )!;
+
+    const errorsS = DRIFTING_BEAT_TIMES_S.map((timeS, index) =>
+      Math.abs(timeS - beatTimesS[index]),
+    );
+    expect(Math.max(...errorsS)).toBeLessThan(0.015);
+  });
+
+  it('returns the mean of a drifting tempo', () => {
+    const samples = synthesizeDrum(DRIFTING_BEAT_TIMES_S, 61);
+
+    expect(estimateTempo(samples, fft)?.bpm).toBeCloseTo(120, 0);
+  });
+
+  it('puts no beat in the silence before the music', () => {
+    const samples = synthesizeMusic({ firstBeatS: 5, durationS: 15 });
+
+    expect(estimateTempo(samples, fft)?.beatTimesS[0]).toBeCloseTo(5, 1);
+  });
+
+  it('keeps the tempo across a break that is not a whole number of beats', () => {
+    const samples = concatenateSamples([
+      synthesizeMusic(),
+      synthesizeMusic({ firstBeatS: 4.3, durationS: 15 }),
+    ]);
+
+    expect(estimateTempo(samples, fft)?.bpm).toBeCloseTo(120, 0);
+  });
+
+  it.each([
+    ['straight', 1 / 2, 2],
+    ['swung', 2 / 3, 3],
+  ])('detects the division of a %s beat', (_, offbeatPhase, expected) => {
+    expect(
+      estimateTempo(synthesizeGroove(offbeatPhase), fft)?.beatDivision,
+    ).toBe(expected);
+  });
+
+  it('is certain of the octave at a moderate tempo', () => {
+    expect(estimateTempo(synthesizeMusic(), fft)?.isOctaveUncertain).toBe(
+      false,
+    );
+  });
+
+  it('is uncertain of the octave of a slow song with eighth notes', () => {
+    expect(
+      estimateTempo(synthesizeMusic({ bpm: 76 }), fft)?.isOctaveUncertain,
+    ).toBe(true);
+  });
+
+  it('returns an unverified tempo for held notes in free time', () => {
+    const notes = [7, 13, 5, 17, 9, 6, 15, 11, 8, 19, 10, 14].map(
+      (length, noteIndex) =>
+        new Float32Array(length * 1000 + noteIndex * 137).map(
+          (_, index) =>
+            Math.exp(-index / 8000) * Math.sin(index * (0.1 + length / 100)),
+        ),
+    );
+
+    expect(estimateTempo(concatenateSamples(notes), fft)?.verified).toBe(false);
   });
 
   it.each([

@@ -1,33 +1,29 @@
-import type { Fft } from '../signal/Fft';
-import { sumRange } from '../signal/samples';
-import { iterateFrames } from '../signal/shortTimeFft';
+import { calculateMeanPower } from '../signal/samples';
+import type { Spectrogram } from './spectrogram';
 
-/** 186 ms, which spans many periods of mains hum. */
-const WINDOW_SIZE = 2048;
-/** Bands of 86 Hz, which average out the fluctuation of noise. */
-const BAND_WIDTH_BINS = 16;
-const BAND_COUNT = WINDOW_SIZE / 2 / BAND_WIDTH_BINS;
-
-const FRAMING = { windowSize: WINDOW_SIZE, hopSize: WINDOW_SIZE };
+/** 186 ms, which averages out mains hum and most of the fluctuation of noise. */
+const BLOCK_FRAME_COUNT = 16;
 
 /**
- * Returns the fraction of the spectral magnitude that is new from one window to the next. It is 0
- * for silence and a constant tone, and 0.1 for constant noise.
+ * Returns the fraction of the spectral magnitude that is new from one block to the next: at most 0.07
+ * for silence, hum and noise, about 0.25 for music, and about 0.4 for speech.
  */
-export function measureSpectralChange(samples: Float32Array, fft: Fft): number {
-  const previousMagnitudes = new Float32Array(BAND_COUNT).fill(Infinity);
+export function measureSpectralChange(spectrogram: Spectrogram): number {
   let totalRise = 0;
-  let totalMagnitude = 0;
-  for (const { power } of iterateFrames(samples, FRAMING, fft)) {
-    for (let band = 0; band < BAND_COUNT; band++) {
-      const startBin = band * BAND_WIDTH_BINS;
-      const magnitude = Math.sqrt(
-        sumRange(power, startBin, startBin + BAND_WIDTH_BINS),
-      );
-      totalRise += Math.max(0, magnitude - previousMagnitudes[band]);
-      totalMagnitude += magnitude;
-      previousMagnitudes[band] = magnitude;
+  let totalLevel = 0;
+  for (const magnitudes of spectrogram.flat()) {
+    let previousLevel = Infinity;
+    for (
+      let end = BLOCK_FRAME_COUNT;
+      end <= magnitudes.length;
+      end += BLOCK_FRAME_COUNT
+    ) {
+      const block = magnitudes.subarray(end - BLOCK_FRAME_COUNT, end);
+      const level = Math.sqrt(calculateMeanPower(block));
+      totalRise += Math.max(0, level - previousLevel);
+      totalLevel += level;
+      previousLevel = level;
     }
   }
-  return totalMagnitude > 0 ? totalRise / totalMagnitude : 0;
+  return totalLevel > 0 ? totalRise / totalLevel : 0;
 }

@@ -84,7 +84,7 @@ export class SongAnalyzer {
         {
           bpm: tempo?.bpm ?? null,
           verified: tempo?.verified ?? false,
-          beatDivision: tempo?.subdivision ?? null,
+          beatDivision: tempo?.beatDivision ?? null,
           energy,
         },
       ),

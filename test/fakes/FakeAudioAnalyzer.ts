@@ -31,7 +31,7 @@ function createEstimate(bpm: number, durationS: number) {
     beatTimesS: Array.from({ length: beatCount }, (_, i) => (i * 60) / bpm),
     firstBeatS: 0,
     steadiness: 1,
-    subdivision: 2 as const,
+    beatDivision: 2 as const,
     durationS,
   };
 }

@@ -32,7 +32,7 @@ const UNCERTAIN_ANALYSIS: TempoAnalysis = {
   confidence: 0.9,
   verified: true,
   steadiness: 1,
-  subdivision: 2,
+  beatDivision: 2,
   beatTimesS: [0.1],
   firstBeatS: 0.1,
   durationS: 30,

@@ -12,7 +12,7 @@ export interface TempoMeasurement extends SongTempo, SongBeats {
 export function createTempoMeasurement(
   estimate: TempoEstimate,
 ): TempoMeasurement {
-  const { bpm, verified, steadiness, subdivision, firstBeatS, beatTimesS } =
+  const { bpm, verified, steadiness, beatDivision, firstBeatS, beatTimesS } =
     estimate;
   const { startS, endS } = getPreviewRange(estimate.durationS);
   const periodS = 60 / bpm;
@@ -24,7 +24,7 @@ export function createTempoMeasurement(
     bpm,
     verified,
     steadiness,
-    beatDivision: subdivision,
+    beatDivision,
     firstBeatS,
     previewFirstBeatS: firstBeatS + skippedBeatCount * periodS - startS,
     fullBeats: { bpm, beatTimesS: beatTimesS.map(roundToMillisecond) },
