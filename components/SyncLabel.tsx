@@ -1,22 +1,12 @@
 import type { ReactElement } from 'react';
 import type { SavedPlaylist } from '../model/playlist';
-import type { ColorName } from '../theme/colors';
-import { Row } from '../theme/layout';
-import { Footnote, LARGE_TEXT_MAX_SCALE } from '../theme/text';
-import { SIZES } from '../theme/themes';
-import { Icon, type IconName } from './Icon';
-
-interface SyncDescription {
-  text: string;
-  icon: IconName;
-  color: ColorName;
-}
+import { StatusLabel, type StatusDescription } from './StatusLabel';
 
 export function describePlaylistSync({
   syncState,
   rejectionMessage,
   conflictOfId,
-}: SavedPlaylist): SyncDescription {
+}: SavedPlaylist): StatusDescription {
   if (rejectionMessage !== null) {
     return { text: "Can't sync", icon: 'cloud-alert-outline', color: 'error' };
   }
@@ -45,13 +35,5 @@ export function SyncLabel({
 }: {
   playlist: SavedPlaylist;
 }): ReactElement {
-  const { text, icon, color } = describePlaylistSync(playlist);
-  return (
-    <Row $gap="xs">
-      <Icon name={icon} color={color} size={SIZES.iconSmall} />
-      <Footnote $color={color} maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>
-        {text}
-      </Footnote>
-    </Row>
-  );
+  return <StatusLabel {...describePlaylistSync(playlist)} />;
 }

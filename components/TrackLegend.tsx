@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { getPreviewSource } from '../domain/playback/audioSource';
 import { STREAMING_SERVICE_NAMES } from '../model/streamingService';
 import type { Track } from '../model/track';
 import { useSearchService } from '../stores/export/useSearchService';
+import { useAudioResolver } from '../stores/player/useAudioResolver';
 import { Column, Row } from '../theme/layout';
 import { Footnote } from '../theme/text';
 import { SIZES } from '../theme/themes';
@@ -15,8 +15,8 @@ export function TrackLegend({
   tracks: Track[];
 }): ReactElement | null {
   const serviceName = STREAMING_SERVICE_NAMES[useSearchService()];
-  const hasLinkBadge = tracks.some(
-    track => !track.isPrivate && !getPreviewSource(track),
+  const hasLinkBadge = useAudioResolver(({ findPreviewSource }) =>
+    tracks.some(track => !track.isPrivate && !findPreviewSource(track)),
   );
   const hasUnverifiedTempo = tracks.some(track => !track.verified);
   if (!hasLinkBadge && !hasUnverifiedTempo) {

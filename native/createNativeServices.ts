@@ -4,6 +4,7 @@ import type { AppServices } from '../services/AppServices';
 import { createHttpExportService } from '../services/httpExportService';
 import { createNativeAudioPlayer } from './audio/createNativeAudioPlayer';
 import { authBrowser } from './authBrowser';
+import { createDownloadFiles } from './createDownloadFiles';
 import { createNativeAudioRecorder } from './createNativeAudioRecorder';
 import { filePicker } from './filePicker';
 import { foregroundMonitor } from './foregroundMonitor';
@@ -26,6 +27,7 @@ export function createNativeServices(serverUrl: string): AppServices {
     audioPlayer: createNativeAudioPlayer(transport),
     audioRecorder: createNativeAudioRecorder(),
     authBrowser,
+    downloadFiles: createDownloadFiles(transport),
     exportService: createHttpExportService(transport, keyValueStore),
     filePicker,
     foregroundMonitor,

@@ -3,6 +3,7 @@ import type { ApiClient } from './api/ApiClient';
 import type { AudioPlayer } from './AudioPlayer';
 import type { AudioRecorder } from './AudioRecorder';
 import type { AuthBrowser } from './AuthBrowser';
+import type { DownloadFiles } from './DownloadFiles';
 import type { ExportService } from './ExportService';
 import type { FilePicker } from './FilePicker';
 import type { ForegroundMonitor } from './ForegroundMonitor';
@@ -20,6 +21,7 @@ export interface AppServices extends MusicServices, SwingServices {
   audioPlayer: AudioPlayer;
   audioRecorder: AudioRecorder;
   authBrowser: AuthBrowser;
+  downloadFiles: DownloadFiles;
   exportService: ExportService;
   filePicker: FilePicker;
   foregroundMonitor: ForegroundMonitor;

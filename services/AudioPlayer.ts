@@ -1,4 +1,5 @@
 import type { Tone } from '../domain/playback/Tone';
+import type { EncodedAudio } from './EncodedAudio';
 import type { Unsubscribe } from './ListenerSet';
 
 /** Stops what was scheduled and frees its resources. Call it once, also after a natural end. */
@@ -57,8 +58,8 @@ export interface AudioScheduler {
   getCurrentTimeS(): number;
   /** Downloads and decodes `url`. Rejects with `network_unavailable` when its host is unreachable. */
   loadClip(url: string, signal: AbortSignal): Promise<AudioClip>;
-  /** Decodes the content of an audio file. `bytes` is unusable afterwards. */
-  decodeClip(bytes: ArrayBuffer): Promise<AudioClip>;
+  /** Decodes an audio file, unless `signal` aborts before it starts. An ArrayBuffer is unusable afterwards. */
+  decodeClip(audio: EncodedAudio, signal?: AbortSignal): Promise<AudioClip>;
   scheduleTone(tone: Tone): Cancel;
   /** Unlike a JavaScript timer, this fires while the phone is locked. */
   scheduleCallback(timeS: number, callback: () => void): Cancel;

@@ -7,16 +7,26 @@ import {
 import { createAppearanceStore, type AppearanceStore } from './appearanceStore';
 import { createBpmStores, type BpmStores } from './bpm/BpmStores';
 import { createBuildStore, type BuildStore } from './buildStore';
+import { DownloadedSongs } from './download/DownloadedSongs';
+import {
+  createDownloadStore,
+  type DownloadStore,
+} from './download/downloadStore';
 import { createDraftStore, type DraftStore } from './draftStore';
 import { followPlaylistEdits } from './player/followPlaylistEdits';
 import { createExportStore, type ExportStore } from './export/exportStore';
 import { createGolfStore, type GolfStore } from './golf/golfStore';
 import { createMusicStores, type MusicStores } from './music/MusicStores';
+import { AudioResolver } from './player/AudioResolver';
 import { createPlayer, type Player } from './player/Player';
 import { PlaylistEditor } from './PlaylistEditor';
 import { PlaylistGenerator } from './PlaylistGenerator';
 import { createQueryClient } from './queryClient';
-import { createSessionStore, type SessionStore } from './sessionStore';
+import {
+  createSessionStore,
+  subscribeToAccountExit,
+  type SessionStore,
+} from './sessionStore';
 import { createSyncedStores, type SyncedStores } from './sync/SyncedStores';
 import { createTasteStore, type TasteStore } from './taste/tasteStore';
 
@@ -29,7 +39,9 @@ interface DeviceStores extends MusicStores {
 /** These stores last for one AccountScope. */
 interface ScopedStores extends BpmStores, SyncedStores {
   activityImport: ActivityImportStore;
+  audioResolver: AudioResolver;
   build: BuildStore;
+  downloads: DownloadStore;
   draft: DraftStore;
   golf: GolfStore;
   playlistEditor: PlaylistEditor;
@@ -52,12 +64,19 @@ export function createDeviceStores(services: AppServices): DeviceStores {
 
 export function createScopedStores(
   services: AppServices,
-  { session }: DeviceStores,
+  { deviceMusic, session }: DeviceStores,
 ): ScopedStores {
   const syncedStores = createSyncedStores(services, session);
   const build = createBuildStore(services.keyValueStore);
   const draft = createDraftStore(services.keyValueStore);
-  const player = createPlayer(services);
+  const downloadedSongs = new DownloadedSongs(services);
+  const audioResolver = new AudioResolver(
+    services,
+    deviceMusic,
+    downloadedSongs,
+  );
+  subscribeToAccountExit(session, () => audioResolver.dispose());
+  const player = createPlayer({ ...services, audioResolver });
   followPlaylistEdits(player.listen, {
     draft,
     shelf: syncedStores.shelf,
@@ -82,8 +101,15 @@ export function createScopedStores(
       ...syncedStores,
       build,
     }),
+    audioResolver,
     player,
     build,
+    downloads: createDownloadStore(services, {
+      audioResolver,
+      downloadedSongs,
+      session,
+      shelf: syncedStores.shelf,
+    }),
     draft,
     golf: createGolfStore(services.keyValueStore),
     playlistGenerator,

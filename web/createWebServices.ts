@@ -5,6 +5,7 @@ import { createHttpExportService } from '../services/httpExportService';
 import { createWebAudioPlayer } from './audio/createWebAudioPlayer';
 import { audioRecorder } from './audioRecorder';
 import { authBrowser } from './authBrowser';
+import { createDownloadFiles } from './createDownloadFiles';
 import { filePicker } from './filePicker';
 import { swingServices } from './golf/swingServices';
 import { GradientView } from './GradientView';
@@ -25,6 +26,7 @@ export function createWebServices(): AppServices {
     audioPlayer: createWebAudioPlayer(transport),
     audioRecorder,
     authBrowser,
+    downloadFiles: createDownloadFiles(transport),
     exportService: createHttpExportService(transport, keyValueStore),
     filePicker,
     foregroundMonitor,

@@ -1,36 +1,28 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
-import {
-  getPreviewSource,
-  type PlayableMedia,
-} from '../../domain/playback/audioSource';
 import { hasErrorCode, NEEDS_CONNECTION_MESSAGE } from '../../model/errors';
-import type { RecordingRequest } from '../../stores/player/loadRecording';
+import type { RecordingRequest } from '../../stores/player/AudioResolver';
 import { useIsSongPlaying } from '../../stores/player/useIsSongPlaying';
 import { useStores } from '../../stores/StoresContext';
 import { Centered } from '../../theme/layout';
 import { RADII, SIZES, SPACING } from '../../theme/themes';
-import { CoverArt } from '../CoverArt';
 import { Icon } from '../Icon';
 import { TouchTarget } from '../IconButton';
 import { showToast } from '../ToastHost';
 
-interface PreviewButtonProps {
-  /** A Track, a Song, or `{id, title, previewUrl}` for audio from outside the catalogue. */
-  song: PlayableMedia & { title: string } & (
-      { songId: string } | { id: string }
-    );
-  size?: number;
+interface PreviewButtonProps extends PropsWithChildren, RecordingRequest {
+  title: string;
 }
 
-/** A song's cover, which plays and stops its preview. Without audio it is only the cover. */
+/** Plays and stops a song's preview. `children` is its cover. */
 export function PreviewButton({
-  song,
-  size = SIZES.coverMedium,
+  songId,
+  title,
+  source,
+  children,
 }: PreviewButtonProps): ReactElement {
-  const songId = 'songId' in song ? song.songId : song.id;
   const { colors } = useTheme();
   const { listen, preview } = useStores().player;
   const isPlaying = useIsSongPlaying(songId);
@@ -38,30 +30,26 @@ export function PreviewButton({
     preview,
     state => state.isLoading && state.songId === songId,
   );
-  const source = getPreviewSource(song);
-  const cover = (
-    <CoverArt songId={songId} artUrl={song.artUrl ?? null} size={size} />
-  );
-  if (!source) {
-    return cover;
-  }
 
-  function togglePreview(request: RecordingRequest): void {
+  function togglePreview(): void {
     if (isPlaying) {
       preview.getState().stopSound();
       listen.getState().pausePlayback();
     } else {
-      preview.getState().playPreview(request).catch(showPreviewError);
+      preview
+        .getState()
+        .playPreview({ songId, source })
+        .catch(showPreviewError);
     }
   }
 
   return (
     <TouchTarget
-      aria-label={`${isPlaying ? 'Pause' : 'Preview'} ${song.title}`}
+      aria-label={`${isPlaying ? 'Pause' : 'Preview'} ${title}`}
       aria-busy={isLoading}
-      onPress={() => togglePreview({ songId, source })}
+      onPress={togglePreview}
     >
-      {cover}
+      {children}
       <Centered style={StyleSheet.absoluteFill}>
         <Badge>
           {isLoading ? (

@@ -1,4 +1,6 @@
+import { hasErrorCode } from '../../model/errors';
 import type { SongMedia } from '../../model/song';
+import type { Track } from '../../model/track';
 
 /** A recording is decoded whole, and ten minutes take about 210 MB. */
 export const MAX_FULL_AUDIO_DURATION_S = 600;
@@ -9,9 +11,48 @@ export interface PlayableMedia extends Partial<SongMedia> {
 }
 
 export interface AudioSource {
+  /** Identifies the audio. Unless `deviceSongId` is set, it is also its address. */
   url: string;
   isPreview: boolean;
   firstBeatS: number | null;
+  /** The song on this device whose file has the audio. */
+  deviceSongId?: string;
+}
+
+/** Why one of the user's own songs has no source on this device. */
+export const UNAVAILABLE_REASONS = [
+  'otherDevice',
+  'fileProblem',
+  'deletedUpload',
+] as const;
+export type UnavailableReason = (typeof UNAVAILABLE_REASONS)[number];
+
+export type FindSource = (track: Track) => AudioSource | null;
+
+/** The server's `firstBeatS` does not apply to the file, which can start at another offset. */
+export function createDeviceSource(deviceSongId: string): AudioSource {
+  return {
+    url: `device:${deviceSongId}`,
+    isPreview: false,
+    firstBeatS: null,
+    deviceSongId,
+  };
+}
+
+export function isServerUrl(url: string): boolean {
+  return url.startsWith('/');
+}
+
+/** Another host that is unreachable from an online device is a broken link. */
+export function isConnectionError(
+  error: unknown,
+  url: string,
+  isOnline: boolean,
+): boolean {
+  return (
+    hasErrorCode(error, 'network_unavailable') &&
+    (isServerUrl(url) || !isOnline)
+  );
 }
 
 /** Returns the full recording, or else the preview. */

@@ -5,8 +5,9 @@ import {
 } from '../../test/factories/playback';
 import { createPlaylist, createTrack } from '../../test/factories/playlist';
 import { removeTracks } from '../playlist/playlistEdits';
+import { getListenSource } from './audioSource';
 import { createQueue, getItemBpm } from './createQueue';
-import { getDefaultMode } from './playbackMode';
+import { getAudioAvailability, getDefaultMode } from './playbackMode';
 
 const RISE = {
   shape: { curve: 'rise', startBpm: 120, endBpm: 160 },
@@ -135,21 +136,26 @@ describe('the click alone', () => {
 describe('getDefaultMode', () => {
   const previewOnly = { audioUrl: null, previewUrl: '/preview' };
 
+  function findMode(playlist) {
+    const availability = getAudioAvailability(playlist, getListenSource);
+    return getDefaultMode(playlist, availability);
+  }
+
   it('is the segment clock for a ride with full audio', () => {
-    expect(getDefaultMode(createRidePlaylist())).toBe('segmentClock');
+    expect(findMode(createRidePlaylist())).toBe('segmentClock');
   });
 
   it('is null for a ride with only previews', () => {
-    expect(getDefaultMode(createRidePlaylist(previewOnly))).toBeNull();
+    expect(findMode(createRidePlaylist(previewOnly))).toBeNull();
   });
 
   it('is a sequence for previews without segments', () => {
     const playlist = createPlaylist({ tracks: [createTrack(previewOnly)] });
 
-    expect(getDefaultMode(playlist)).toBe('sequence');
+    expect(findMode(playlist)).toBe('sequence');
   });
 
   it('is null without any audio', () => {
-    expect(getDefaultMode(createPlaylist())).toBeNull();
+    expect(findMode(createPlaylist())).toBeNull();
   });
 });

@@ -10,7 +10,11 @@ import {
   getTempoPlan,
 } from '../playlist/TempoTarget';
 import { getPlayDurationS, listTrackSpans } from '../playlist/trackLayout';
-import { getListenSource, type AudioSource } from './audioSource';
+import {
+  getListenSource,
+  type AudioSource,
+  type FindSource,
+} from './audioSource';
 import type { PlaybackMode } from './playbackMode';
 
 /** A larger change of rate is audible as an effect. */
@@ -46,6 +50,7 @@ export function createQueue(
   playlist: PublicPlaylist,
   mode: PlaybackMode,
   isLocked: boolean,
+  findSource: FindSource = getListenSource,
 ): QueueItem[] {
   const slots =
     mode === 'clickOnly' ? listClickSlots(playlist) : listTrackSlots(playlist);
@@ -60,7 +65,7 @@ export function createQueue(
     );
     return {
       ...slot,
-      source: track && getListenSource(track),
+      source: track && findSource(track),
       startS,
       hasFixedDuration: mode !== 'sequence',
       targetBpm,

@@ -1,6 +1,6 @@
 import type { PublicPlaylist } from '../../model/playlist';
 import { getSegments } from '../playlist/TempoTarget';
-import { getListenSource } from './audioSource';
+import type { FindSource } from './audioSource';
 
 /**
  * - `sequence`: each song that has audio plays to its end.
@@ -12,10 +12,11 @@ export type PlaybackMode = 'sequence' | 'segmentClock' | 'clickOnly';
 export type AudioAvailability = 'full' | 'previews' | 'none';
 
 /** Returns the best audio that any track has. */
-export function getAudioAvailability({
-  tracks,
-}: PublicPlaylist): AudioAvailability {
-  const sources = tracks.flatMap(track => getListenSource(track) ?? []);
+export function getAudioAvailability(
+  { tracks }: PublicPlaylist,
+  findSource: FindSource,
+): AudioAvailability {
+  const sources = tracks.flatMap(track => findSource(track) ?? []);
   if (sources.length === 0) {
     return 'none';
   }
@@ -23,8 +24,10 @@ export function getAudioAvailability({
 }
 
 /** Returns null when the user must choose: no track has audio, or segments have only previews. */
-export function getDefaultMode(playlist: PublicPlaylist): PlaybackMode | null {
-  const availability = getAudioAvailability(playlist);
+export function getDefaultMode(
+  playlist: PublicPlaylist,
+  availability: AudioAvailability,
+): PlaybackMode | null {
   if (getSegments(playlist)) {
     return availability === 'full' ? 'segmentClock' : null;
   }

@@ -7,6 +7,7 @@ import {
 import { PRIVATE_TRACK_TITLE } from '../../model/share';
 import type { Song, SongMedia } from '../../model/song';
 import type { Track } from '../../model/track';
+import { isDeviceSongId } from '../song/songOrigin';
 import { applySongCorrections } from '../tempo/applySongCorrections';
 
 export type SongsById = ReadonlyMap<string, Song>;
@@ -29,8 +30,8 @@ export function resolveOwnPlaylist(
 }
 
 /**
- * Redacts each track that is in `uploadIds` or that its owner's client marked as private, and
- * removes every `reason`, which reveals the owner's taste.
+ * Redacts each track that is in `uploadIds`, that its owner's client marked as private, or that is a
+ * file on a device, whose title can be its name. Removes every `reason`, which reveals the owner's taste.
  */
 export function createPublicPlaylist(
   playlist: Playlist,
@@ -40,7 +41,9 @@ export function createPublicPlaylist(
   return publicPlaylistSchema.parse({
     ...playlist,
     tracks: playlist.tracks.map((track, index) =>
-      track.isPrivate || uploadIds.has(track.songId)
+      track.isPrivate ||
+      uploadIds.has(track.songId) ||
+      isDeviceSongId(track.songId)
         ? redactTrack(track, index)
         : { ...resolveTrack(track, songs), reason: null },
     ),

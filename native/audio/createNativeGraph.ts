@@ -21,10 +21,10 @@ export function createNativeGraph(): NativeGraph {
   return {
     context,
 
-    decodeAudio(bytes) {
+    decodeAudio(audio) {
       // Only a collection frees a played song, and Hermes would start one after this song is decoded.
       gc();
-      return context.decodeAudioData(bytes);
+      return context.decodeAudioData(audio);
     },
 
     createSource: (buffer: AudioBuffer, rate) =>

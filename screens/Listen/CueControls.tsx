@@ -4,8 +4,6 @@ import { useStore } from 'zustand';
 import { ListCard } from '../../components/ListRow';
 import { Stepper } from '../../components/Stepper';
 import { SwitchRow } from '../../components/SwitchRow';
-import { getAudioAvailability } from '../../domain/playback/playbackMode';
-import type { PublicPlaylist } from '../../model/playlist';
 import {
   MAX_CUE_PAUSE_S,
   MIN_CUE_PAUSE_S,
@@ -16,13 +14,9 @@ import { Body } from '../../theme/text';
 import { SIZES, SPACING } from '../../theme/themes';
 import { useScaledWidth } from '../../theme/useScaledWidth';
 
-export function CueControls({
-  playlist,
-}: {
-  playlist: PublicPlaylist;
-}): ReactElement {
+export function CueControls(): ReactElement {
   const { listen, settings } = useStores().player;
-  const { mode, selectMode } = useStore(listen);
+  const { availability, mode, selectMode } = useStore(listen);
   const { areCuesOn, cuePauseS, changeSettings } = useStore(settings);
   const minWidth = useScaledWidth(SIZES.labelMinWidth);
   return (
@@ -49,7 +43,7 @@ export function CueControls({
           />
         </PauseRow>
       )}
-      {getAudioAvailability(playlist) !== 'none' && (
+      {availability !== 'none' && (
         <SwitchRow
           label="Music"
           value={mode !== 'clickOnly'}

@@ -6,7 +6,6 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { formatTempoTarget } from '../../domain/format/playlistText';
-import { getAudioAvailability } from '../../domain/playback/playbackMode';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectCurrentItem } from '../../stores/player/PlaybackState';
 import { useStores } from '../../stores/StoresContext';
@@ -43,7 +42,7 @@ export function ListenScreen({
     if (item) {
       return <NowPlayingPanel playlist={playlist} item={item} />;
     }
-    if (!mode && getAudioAvailability(playlist) !== 'none') {
+    if (!mode && listen.availability !== 'none') {
       return <PreviewOptions playlist={playlist} onSelect={selectMode} />;
     }
     const playableCount = listen.queue.length - listen.skippedItems.length;

@@ -17,21 +17,28 @@ export function NoAudioOptions({
 }: NoAudioOptionsProps): ReactElement {
   const [isExportOpen, setIsExportOpen] = useState(false);
   const soundName = playlist.swing ? 'swing cues' : 'the click';
+  const canExport = playlist.tracks.some(track => !track.isPrivate);
+  const suggestion = canExport
+    ? 'Export them to your streaming service'
+    : 'Add their files to My music';
   return (
     <EmptyState
       illustration="music-off"
       title="These songs can't play here"
-      message={`Export them to your streaming service, or keep the tempo with ${soundName}.`}
+      message={`${suggestion}, or keep the tempo with ${soundName}.`}
     >
-      <Button
-        label="Export"
-        icon="export-variant"
-        variant="primary"
-        onPress={() => setIsExportOpen(true)}
-      />
+      {canExport && (
+        <Button
+          label="Export"
+          icon="export-variant"
+          variant="primary"
+          onPress={() => setIsExportOpen(true)}
+        />
+      )}
       <Button
         label={`Play ${soundName}`}
         icon="metronome"
+        variant={canExport ? undefined : 'primary'}
         onPress={() => onSelect('clickOnly')}
       />
       {isExportOpen && (

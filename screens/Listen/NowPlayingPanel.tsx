@@ -49,7 +49,7 @@ export function NowPlayingPanel({
         {plan.type !== 'segments' && !playlist.swing && (
           <QueueChart isSteady={plan.type === 'steady'} />
         )}
-        {playlist.swing && <CueControls playlist={playlist} />}
+        {playlist.swing && <CueControls />}
         <SoundChips playlist={playlist} />
         <NextItemCaption playlist={playlist} />
       </Column>

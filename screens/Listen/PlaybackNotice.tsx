@@ -55,7 +55,8 @@ function getHint(
 ): string | null {
   const omittedCount = playlist.tracks.length - listen.queue.length;
   if (listen.mode === 'sequence' && listen.index === 0 && omittedCount > 0) {
-    return `Skipping ${formatCount(omittedCount, 'song')} with no preview.`;
+    const hasOwnSongs = playlist.tracks.some(track => track.isPrivate);
+    return `Skipping ${formatCount(omittedCount, 'song')} ${hasOwnSongs ? "that can't play here" : 'with no preview'}.`;
   }
   const item = selectCurrentItem(listen);
   if (!item || !listen.hasMusic) {

@@ -6,9 +6,9 @@ import {
 } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
 import { TextButton } from '../../components/TextButton';
-import {
-  getAudioAvailability,
-  type PlaybackMode,
+import type {
+  AudioAvailability,
+  PlaybackMode,
 } from '../../domain/playback/playbackMode';
 import { getSegments } from '../../domain/playlist/TempoTarget';
 import type { PublicPlaylist } from '../../model/playlist';
@@ -32,14 +32,19 @@ export function QueueSheet({
   mode,
   onClose,
 }: QueueSheetProps): ReactElement {
-  const { queue, index, selectMode, skipToIndex, resumePlayback } = useStore(
-    useStores().player.listen,
-  );
+  const {
+    availability,
+    queue,
+    index,
+    selectMode,
+    skipToIndex,
+    resumePlayback,
+  } = useStore(useStores().player.listen);
   const [earlierCount, setEarlierCount] = useState(EARLIER_ROW_COUNT);
   const [laterCount, setLaterCount] = useState(PAGE_ROW_COUNT);
   const startIndex = Math.max(index - earlierCount, 0);
   const endIndex = index + laterCount;
-  const modeOptions = listModeOptions(playlist);
+  const modeOptions = listModeOptions(playlist, availability);
 
   function playItem(itemIndex: number): void {
     skipToIndex(itemIndex);
@@ -86,8 +91,8 @@ export function QueueSheet({
 
 function listModeOptions(
   playlist: PublicPlaylist,
+  availability: AudioAvailability,
 ): SegmentOption<PlaybackMode>[] {
-  const availability = getAudioAvailability(playlist);
   const noMusic = { value: 'clickOnly', label: 'No music' } as const;
   if (availability === 'none') {
     return [noMusic];

@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 import { Button, ButtonRow } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { showToast } from '../../components/ToastHost';
-import { getListenSource } from '../../domain/playback/audioSource';
 import type { Playlist } from '../../model/playlist';
+import { useAudioResolver } from '../../stores/player/useAudioResolver';
 import { useStores } from '../../stores/StoresContext';
 import { Column } from '../../theme/layout';
 import { Caption } from '../../theme/text';
@@ -62,8 +62,16 @@ export function PlaylistButtons({
       taste.getState().rememberPlaylist(playlist);
     },
   } as const;
-  const fullCount = countFullTracks(playlist);
-  const isExportPrimary = fullCount < playlist.tracks.length / 2;
+  const { tracks } = playlist;
+  // An export leaves out the user's own songs, so those never count for it.
+  const streamingOnlyCount = useAudioResolver(
+    ({ findListenSource }) =>
+      tracks.filter(
+        track =>
+          !track.isPrivate && findListenSource(track)?.isPreview !== false,
+      ).length,
+  );
+  const isExportPrimary = streamingOnlyCount > tracks.length / 2;
 
   return (
     <Column $gap="sm">
@@ -100,14 +108,9 @@ export function PlaylistButtons({
       </ButtonRow>
       {isExportPrimary && (
         <Caption>
-          {`${fullCount === 0 ? 'These songs' : 'Most songs'} play in full only in your streaming service.`}
+          {`${streamingOnlyCount === tracks.length ? 'These songs' : 'Most songs'} play in full only in your streaming service.`}
         </Caption>
       )}
     </Column>
   );
-}
-
-function countFullTracks({ tracks }: Playlist): number {
-  return tracks.filter(track => getListenSource(track)?.isPreview === false)
-    .length;
 }

@@ -13,6 +13,7 @@ import type { Navigation } from '../../navigation/routes';
 import { Column, Gutter, Row } from '../../theme/layout';
 import { SIZES, SPACING } from '../../theme/themes';
 import { useLayoutSize } from '../../theme/useLayoutSize';
+import { DownloadCard } from '../Download/DownloadCard';
 import { ExportSheet } from '../Export/ExportSheet';
 import { ShareSheet } from '../Share/ShareSheet';
 import {
@@ -51,6 +52,7 @@ export function PlaylistContent({
         <PlaylistSyncStatus playlistId={playlist.id} />
       </PlaylistSummary>
       <PlaylistButtons playlist={playlist} onOpenSheet={setOpenSheet} />
+      <DownloadCard playlist={playlist} />
       <PlaylistSyncNotice playlistId={playlist.id} />
       <PlaylistNotices
         playlist={playlist}

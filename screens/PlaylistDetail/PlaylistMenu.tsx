@@ -6,6 +6,8 @@ import { RenameSheet } from '../../components/RenameSheet';
 import { formatTuning } from '../../domain/format/tuningText';
 import type { Playlist } from '../../model/playlist';
 import type { Navigation } from '../../navigation/routes';
+import { usePlaylistDownload } from '../../stores/download/usePlaylistDownload';
+import { useStartDownload } from '../Download/useStartDownload';
 
 interface PlaylistMenuProps {
   playlist: Playlist;
@@ -22,6 +24,14 @@ export function PlaylistMenu({
 }: PlaylistMenuProps): ReactElement {
   const navigation = useNavigation<Navigation>();
   const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | null>(null);
+  const canDownload = usePlaylistDownload(playlist)?.status === 'available';
+  const startDownload = useStartDownload();
+  const downloadAction = {
+    icon: 'tray-arrow-down',
+    label: 'Download',
+    detail: 'Listen without signal',
+    onPress: () => startDownload(playlist.id),
+  } as const;
   const exportAction = {
     icon: 'export-variant',
     label: 'Export to…',
@@ -58,6 +68,7 @@ export function PlaylistMenu({
               onPress: () =>
                 navigation.navigate('Tuning', { playlistId: playlist.id }),
             },
+            ...(canDownload ? [downloadAction] : []),
             ...(playlist.tracks.length > 0 ? [exportAction] : []),
           ]}
           onClose={() => setOpenSheet(null)}

@@ -14,6 +14,7 @@ import { BlockedTracksNotice } from './BlockedTracksNotice';
 import type { PlaylistEdits } from './createPlaylistEdits';
 import { MissingArtistsNotice } from './MissingArtistsNotice';
 import { ShortageNotice } from './ShortageNotice';
+import { UnavailableSongsNotice } from './UnavailableSongsNotice';
 
 interface PlaylistNoticesProps {
   playlist: Playlist;
@@ -55,6 +56,12 @@ export function PlaylistNotices({
             label: isShort(playlist) ? 'Add songs' : 'Refit',
             onPress: () => edits.fillPlaylist([]),
           }}
+        />
+      )}
+      {!isFilling && (
+        <UnavailableSongsNotice
+          tracks={playlist.tracks}
+          onReplace={edits.replaceSongs}
         />
       )}
       <MissingArtistsNotice playlist={playlist} onAdd={edits.addSongs} />

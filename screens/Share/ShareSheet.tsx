@@ -89,7 +89,7 @@ export function ShareSheet({
         Anyone with the link can see the songs and play previews, with no
         account.
         {playlist.tracks.some(({ isPrivate }) => isPrivate) &&
-          ` Your uploads appear as “${PRIVATE_TRACK_TITLE}”.`}
+          ` Your own music appears as “${PRIVATE_TRACK_TITLE}”.`}
       </Caption>
       {url && playlist.syncState === 'pending' && (
         <Notice

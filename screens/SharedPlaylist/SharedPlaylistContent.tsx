@@ -10,11 +10,11 @@ import { PlaylistSummary } from '../../components/PlaylistSummary';
 import { TextButton } from '../../components/TextButton';
 import { TrackLegend } from '../../components/TrackLegend';
 import { TrackRow } from '../../components/TrackRow';
-import { getPreviewSource } from '../../domain/playback/audioSource';
 import { APP_SCHEME } from '../../model/browserFlow';
 import type { PublicPlaylist } from '../../model/playlist';
 import type { Track } from '../../model/track';
 import { useServices } from '../../services/ServicesContext';
+import { useAudioResolver } from '../../stores/player/useAudioResolver';
 import { useStores } from '../../stores/StoresContext';
 import { Column, Gutter, Row } from '../../theme/layout';
 import { Caption } from '../../theme/text';
@@ -44,7 +44,9 @@ export function SharedPlaylistContent({
   );
   const saving = useMutation({ mutationFn: onSave });
   const { isWide } = useLayoutSize();
-  const hasPreviews = playlist.tracks.some(track => getPreviewSource(track));
+  const hasPreviews = useAudioResolver(({ findListenSource }) =>
+    playlist.tracks.some(findListenSource),
+  );
 
   const summary = (
     <Summary $gap="md">

@@ -5,6 +5,7 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { MODE_ICONS, MODE_LABELS } from '../../components/modeOptions';
 import { PlaylistCover } from '../../components/PlaylistCover';
+import { StatusLabel } from '../../components/StatusLabel';
 import { describePlaylistSync, SyncLabel } from '../../components/SyncLabel';
 import { TempoTag } from '../../components/TempoTag';
 import { Touchable } from '../../components/Touchable';
@@ -15,10 +16,12 @@ import {
 import type { ShelfItem } from '../../domain/shelf/searchShelf';
 import type { SavedPlaylist } from '../../model/playlist';
 import type { Navigation } from '../../navigation/routes';
+import { usePlaylistDownload } from '../../stores/download/usePlaylistDownload';
 import { Column, Row } from '../../theme/layout';
 import { Caption, Label } from '../../theme/text';
 import { SIZES, SPACING } from '../../theme/themes';
 import { useLayoutSize } from '../../theme/useLayoutSize';
+import { describeDownload } from '../Download/describeDownload';
 
 interface PlaylistRowProps extends ShelfItem {
   onOpenMenu(playlist: SavedPlaylist): void;
@@ -34,6 +37,11 @@ export const PlaylistRow = memo(function PlaylistRowView({
   const phoneCoverSize = isNarrow ? SIZES.coverMedium : SIZES.coverLarge;
   const hasSyncLabel =
     playlist.syncState !== 'synced' || playlist.conflictOfId !== null;
+  const download = usePlaylistDownload(playlist);
+  const downloadLabel =
+    download && download.status !== 'available'
+      ? describeDownload(download.status, download.counts)
+      : null;
   const detail = matchedTrack
     ? `${matchedTrack.title} · ${matchedTrack.artist}`
     : formatPlaylistLength(playlist);
@@ -43,6 +51,7 @@ export const PlaylistRow = memo(function PlaylistRowView({
     detail,
     formatTempoTarget(playlist),
     hasSyncLabel && describePlaylistSync(playlist).text,
+    downloadLabel?.text,
   ];
 
   return (
@@ -75,6 +84,7 @@ export const PlaylistRow = memo(function PlaylistRowView({
           <TagLine $wrap>
             <TempoTag target={playlist} />
             {hasSyncLabel && <SyncLabel playlist={playlist} />}
+            {downloadLabel && <StatusLabel {...downloadLabel} />}
           </TagLine>
         </Column>
       </OpenButton>

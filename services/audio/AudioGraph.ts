@@ -1,4 +1,5 @@
 /** The part of the Web Audio API that browsers and react-native-audio-api share, and what differs between them. */
+import type { EncodedAudio } from '../EncodedAudio';
 
 interface GraphParam {
   value: number;
@@ -38,7 +39,7 @@ export interface SourceChain {
 
 export interface AudioGraph {
   context: GraphContext;
-  decodeAudio(bytes: ArrayBuffer): Promise<DecodedBuffer>;
+  decodeAudio(audio: EncodedAudio): Promise<DecodedBuffer>;
   /** Returns a chain that plays at `rate` and at the original pitch. */
   createSource(buffer: DecodedBuffer, rate: number): SourceChain;
   setEndedListener(source: SourceNode, listener: (() => void) | null): void;

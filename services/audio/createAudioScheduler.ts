@@ -1,4 +1,5 @@
 import type { Tone } from '../../domain/playback/Tone';
+import { ApiError } from '../../model/errors';
 import type { HttpTransport } from '../api/HttpTransport';
 import type {
   AudioClip,
@@ -6,6 +7,7 @@ import type {
   Cancel,
   ClipSchedule,
 } from '../AudioPlayer';
+import type { EncodedAudio } from '../EncodedAudio';
 import type { AudioGraph, DecodedBuffer } from './AudioGraph';
 
 /** Covers a whole song on a slow mobile connection. */
@@ -23,8 +25,29 @@ export function createAudioScheduler(
   getGraph: () => AudioGraph,
   transport: Pick<HttpTransport, 'sendRequest'>,
 ): AudioScheduler {
-  async function decodeClip(bytes: ArrayBuffer): Promise<AudioClip> {
-    const buffer = await getGraph().decodeAudio(bytes);
+  let decoderIdle: Promise<void> = Promise.resolve();
+
+  /** A decode takes twice its result's memory and cannot be cancelled, so only one runs at a time. */
+  function decodeClip(
+    audio: EncodedAudio,
+    signal?: AbortSignal,
+  ): Promise<AudioClip> {
+    const clip = decoderIdle.then(() => createClip(audio, signal));
+    decoderIdle = clip.then(
+      () => {},
+      () => {},
+    );
+    return clip;
+  }
+
+  async function createClip(
+    audio: EncodedAudio,
+    signal?: AbortSignal,
+  ): Promise<AudioClip> {
+    if (signal?.aborted) {
+      throw new ApiError('cancelled', 'Cancelled');
+    }
+    const buffer = await getGraph().decodeAudio(audio);
     return {
       durationS: buffer.duration,
       schedulePlayback: schedule =>
@@ -43,6 +66,7 @@ export function createAudioScheduler(
           responseType: 'arraybuffer',
           timeout: DOWNLOAD_TIMEOUT_MS,
         }),
+        signal,
       );
     },
 

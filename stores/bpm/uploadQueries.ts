@@ -37,7 +37,7 @@ export function useCorrectUpload(
 
 export function useDeleteUpload(): UseMutationResult<void, Error, string> {
   const { api } = useServices();
-  const { build, invalidateUploads, player, trackAnalysis } = useStores();
+  const { build, invalidateUploads, player, sync, trackAnalysis } = useStores();
   const uploads = useUploads().data?.uploads ?? [];
 
   /** Without an eligible upload, `privateSongsOnly` would leave no song to generate from. */
@@ -72,6 +72,8 @@ export function useDeleteUpload(): UseMutationResult<void, Error, string> {
     onSuccess(_result, songId) {
       player.preview.getState().stopSound();
       removeFromTuning(songId);
+      // The saved playlists lose the song's audio, which releases its download.
+      sync.getState().syncNow();
       const { upload, resetUpload } = trackAnalysis.getState();
       if (upload.status === 'done' && upload.result.song.id === songId) {
         resetUpload();

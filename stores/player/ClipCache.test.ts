@@ -9,14 +9,7 @@ let cache;
 beforeEach(() => {
   const player = createTestPlayer();
   audio = player.audio;
-  cache = new ClipCache(
-    {
-      api: { bpm: player.bpmApi },
-      audioPlayer: audio,
-      networkMonitor: player.networkMonitor,
-    },
-    () => {},
-  );
+  cache = new ClipCache(player, () => {});
 });
 
 function retainUrls(urls) {

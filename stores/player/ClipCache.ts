@@ -1,12 +1,10 @@
-import { hasErrorCode } from '../../model/errors';
+import { isConnectionError } from '../../domain/playback/audioSource';
 import type { NetworkMonitor } from '../../services/NetworkMonitor';
-import {
-  isServerUrl,
-  loadRecording,
-  type Recording,
-  type RecordingRequest,
-  type RecordingServices,
-} from './loadRecording';
+import type {
+  AudioResolver,
+  Recording,
+  RecordingRequest,
+} from './AudioResolver';
 
 /** An `offline` clip can load on a retry. A `failed` one is missing or damaged. */
 export type ClipStatus = 'loading' | 'ready' | 'offline' | 'failed';
@@ -25,7 +23,8 @@ export class ClipCache {
   private readonly failedUrls = new Set<string>();
 
   constructor(
-    private readonly services: RecordingServices & {
+    private readonly services: {
+      audioResolver: AudioResolver;
       networkMonitor: NetworkMonitor;
     },
     private readonly onChange: () => void,
@@ -87,13 +86,13 @@ export class ClipCache {
     entry.abortController = new AbortController();
     const { signal } = entry.abortController;
     try {
-      entry.recording = await loadRecording(
-        this.services,
+      entry.recording = await this.services.audioResolver.loadRecording(
         entry.request,
         signal,
       );
     } catch (error) {
-      entry.isOffline = this.isConnectionError(url, error);
+      const isOnline = this.services.networkMonitor.isOnline();
+      entry.isOffline = isConnectionError(error, url, isOnline);
       if (!entry.isOffline && !signal.aborted) {
         this.failedUrls.add(url);
       }
@@ -102,13 +101,5 @@ export class ClipCache {
     if (!signal.aborted) {
       this.onChange();
     }
-  }
-
-  /** Another host that is unreachable from an online device is a broken link. */
-  private isConnectionError(url: string, error: unknown): boolean {
-    return (
-      hasErrorCode(error, 'network_unavailable') &&
-      (isServerUrl(url) || !this.services.networkMonitor.isOnline())
-    );
   }
 }

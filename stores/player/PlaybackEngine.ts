@@ -6,8 +6,8 @@ import { findGrid } from '../../domain/playback/planItem';
 import type { AudioPlayer, Cancel } from '../../services/AudioPlayer';
 import type { Unsubscribe } from '../../services/ListenerSet';
 import type { NetworkMonitor } from '../../services/NetworkMonitor';
+import type { AudioResolver } from './AudioResolver';
 import { ClipCache } from './ClipCache';
-import type { RecordingServices } from './loadRecording';
 import {
   IDLE_PLAYBACK,
   ZERO_PROGRESS,
@@ -22,8 +22,9 @@ import { SoundSchedule, type TimedItem } from './SoundSchedule';
 const RESTART_THRESHOLD_S = 3;
 const RETRY_INTERVAL_S = 10;
 
-export interface PlaybackServices extends RecordingServices {
+export interface PlaybackServices {
   audioPlayer: AudioPlayer;
+  audioResolver: AudioResolver;
   networkMonitor: NetworkMonitor;
 }
 

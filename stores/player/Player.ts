@@ -15,7 +15,7 @@ import { ZERO_PROGRESS } from './PlaybackState';
 import { createPreviewStore, type PreviewStore } from './previewStore';
 
 interface PlayerServices extends PlaybackServices {
-  api: PlaybackServices['api'] & { serverUrl: string };
+  api: { serverUrl: string };
   keyValueStore: KeyValueStore;
 }
 

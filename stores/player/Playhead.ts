@@ -6,8 +6,8 @@ import {
 } from '../../domain/playback/Cursor';
 import { planItem, type ItemPlan } from '../../domain/playback/planItem';
 import type { AudioScheduler } from '../../services/AudioPlayer';
+import type { Recording, RecordingRequest } from './AudioResolver';
 import type { ClipCache, ClipStatus } from './ClipCache';
-import type { Recording, RecordingRequest } from './loadRecording';
 import type { TimedItem } from './SoundSchedule';
 
 /** Covers the latency of the time stretcher, so that playback starts with its first sample. */

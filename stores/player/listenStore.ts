@@ -7,7 +7,9 @@ import {
 import { createQueue } from '../../domain/playback/createQueue';
 import type { ToneSettings } from '../../domain/playback/listTones';
 import {
+  getAudioAvailability,
   getDefaultMode,
+  type AudioAvailability,
   type PlaybackMode,
 } from '../../domain/playback/playbackMode';
 import type { PublicPlaylist } from '../../model/playlist';
@@ -30,6 +32,7 @@ export interface ListenState extends PlaybackState {
   playlist: ListenPlaylist | null;
   /** Null until the user chooses, for a playlist that has no default mode. */
   mode: PlaybackMode | null;
+  availability: AudioAvailability;
   startPlaylist(playlist: ListenPlaylist, mode?: PlaybackMode): void;
   /** Applies an edit of the playlist without interrupting it. */
   updatePlaylist(playlist: ListenPlaylist): void;
@@ -53,19 +56,27 @@ export function createListenStore(
   progressStore: ProgressStore,
   stopOtherSounds: () => void,
 ): ListenStore {
+  const { audioResolver } = services;
+  const { findListenSource } = audioResolver;
   let engine: PlaybackEngine | null = null;
   let songChanges: SongChange[] = [];
+  let sourceUrls: (string | undefined)[] = [];
 
   const store = createStore<ListenState>((set, get) => ({
     ...IDLE_PLAYBACK,
     playlist: null,
     mode: null,
+    availability: 'none',
 
     startPlaylist(playlist, mode) {
       get().stopPlayback();
-      set({ playlist, mode: mode ?? getDefaultMode(playlist) });
+      const availability = getAudioAvailability(playlist, findListenSource);
+      set({ playlist, mode: mode ?? getDefaultMode(playlist, availability) });
       configureEngine();
       get().resumePlayback();
+      if (!audioResolver.isLibraryLoaded()) {
+        restartWithLibrary(playlist, mode);
+      }
     },
 
     updatePlaylist(playlist) {
@@ -113,14 +124,39 @@ export function createListenStore(
     }
   }
 
+  /** Playback does not wait for the library, because a browser starts audio only during a press. */
+  async function restartWithLibrary(
+    playlist: ListenPlaylist,
+    mode?: PlaybackMode,
+  ): Promise<void> {
+    const initialUrls = sourceUrls;
+    await audioResolver.loadLibrary();
+    const isInPlayer = store.getState().playlist === playlist;
+    if (isInPlayer && !shallow(initialUrls, listSourceUrls())) {
+      store.getState().startPlaylist(playlist, mode);
+    }
+  }
+
+  function listSourceUrls(): (string | undefined)[] {
+    const tracks = store.getState().playlist?.tracks ?? [];
+    return tracks.map(track => findListenSource(track)?.url);
+  }
+
   function configureEngine(): void {
     const { playlist, mode } = store.getState();
-    if (!playlist || !mode) {
+    if (!playlist) {
+      return;
+    }
+    sourceUrls = listSourceUrls();
+    store.setState({
+      availability: getAudioAvailability(playlist, findListenSource),
+    });
+    if (!mode) {
       return;
     }
     const settings = settingsStore.getState();
     const queue = applySongChanges(
-      createQueue(playlist, mode, settings.isLocked),
+      createQueue(playlist, mode, settings.isLocked, findListenSource),
       songChanges,
     );
     const toneSettings = getToneSettings(playlist, settings);
@@ -143,6 +179,11 @@ export function createListenStore(
   }
 
   settingsStore.subscribe(configureEngine);
+  audioResolver.changes.subscribe(() => {
+    if (!shallow(sourceUrls, listSourceUrls())) {
+      configureEngine();
+    }
+  });
   return store;
 }
 

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { Audition } from '../../domain/playback/planAudition';
 import type { Tone } from '../../domain/playback/Tone';
 import type { AudioClip, Cancel } from '../../services/AudioPlayer';
-import { loadRecording, type RecordingRequest } from './loadRecording';
+import type { RecordingRequest } from './AudioResolver';
 import type { PlaybackServices } from './PlaybackEngine';
 
 /** Lets the audio thread receive the first tone before it is due. */
@@ -34,7 +34,7 @@ export function createPreviewStore(
   services: PlaybackServices,
   pauseOtherSounds: () => void,
 ): PreviewStore {
-  const { audioPlayer } = services;
+  const { audioPlayer, audioResolver } = services;
   let cancellations: Cancel[] = [];
 
   const store = createStore<PreviewState>(set => ({
@@ -48,7 +48,7 @@ export function createPreviewStore(
       set({ songId: request.songId, isLoading: true });
       try {
         const [{ clip }] = await Promise.all([
-          loadRecording(services, request, signal),
+          audioResolver.loadRecording(request, signal),
           audioPlayer.activateSession(),
         ]);
         if (!signal.aborted) {

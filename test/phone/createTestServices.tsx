@@ -6,6 +6,7 @@ import { ListenerSet } from '../../services/ListenerSet';
 import { createFakeMusicServices } from '../fakes/createFakeMusicServices';
 import { FakeAudioPlayer } from '../fakes/FakeAudioPlayer';
 import { FakeAudioRecorder } from '../fakes/FakeAudioRecorder';
+import { FakeDownloadFiles } from '../fakes/FakeDownloadFiles';
 import { FakeExportService } from '../fakes/FakeExportService';
 import { FakeNetworkMonitor } from '../fakes/FakeNetworkMonitor';
 import { MemoryStore } from '../fakes/MemoryStore';
@@ -34,6 +35,7 @@ export function createTestServices({
     audioPlayer: new FakeAudioPlayer(networkMonitor),
     audioRecorder: new FakeAudioRecorder(),
     authBrowser: { runFlow: jest.fn() },
+    downloadFiles: new FakeDownloadFiles(networkMonitor),
     exportService: new FakeExportService(networkMonitor),
     filePicker: { pickFiles: jest.fn().mockResolvedValue([]) },
     foregroundMonitor: new ListenerSet<boolean>(),

@@ -108,6 +108,15 @@ describe('a playlist that another device has synced', () => {
     ]);
   });
 
+  it('loses the audio of a deleted upload', async () => {
+    const url = `/uploads/${upload.song.id}`;
+    await testServer.server.inject({ method: 'DELETE', url, headers });
+
+    await device.syncReliably();
+
+    expect(device.listPlaylists()[0].tracks[0].audioUrl).toBeNull();
+  });
+
   it('keeps an offline edit, without a conflict', async () => {
     const [{ id }] = device.listPlaylists();
     await device.setOnline(false);

@@ -116,6 +116,7 @@ export function deleteUpload(
   return changeUploads(database, userId, async (transaction, uploads) => {
     const { contentHash } = requireUpload(uploads, songId);
     await replaceSongWithTombstone(transaction, userId, songId);
+    await markPlaylistsChanged(transaction, userId, songId);
     // If deleteFiles fails, the rollback keeps the song, so that the user can retry.
     await mediaStore.deleteFiles({ ownerId: userId, contentHash });
   });

@@ -1,0 +1,28 @@
+import type { UnavailableReason } from '../playback/audioSource';
+import { formatCount } from './numbers';
+
+export function describeUnavailableSongs(
+  reason: UnavailableReason,
+  songCount: number,
+): { message: string; detail: string } {
+  const songs = formatCount(songCount, 'song');
+  const [be, files, them] =
+    songCount === 1 ? ['is', 'file', 'it'] : ['are', 'files', 'them'];
+  switch (reason) {
+    case 'otherDevice':
+      return {
+        message: `${songs} ${be}n't on this device.`,
+        detail: `Listen on the device that has the ${files}, or add ${them} to My music here.`,
+      };
+    case 'fileProblem':
+      return {
+        message: `${formatCount(songCount, 'file')} ${be} missing or won't play.`,
+        detail: `Add ${them} to My music again.`,
+      };
+    case 'deletedUpload':
+      return {
+        message: `${songs} ${be} no longer in your uploads.`,
+        detail: `Listen plays without ${them}.`,
+      };
+  }
+}

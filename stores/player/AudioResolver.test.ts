@@ -1,0 +1,71 @@
+import { createSongFile } from '../../test/audio/songFile';
+import { createPlaylist, createTrack } from '../../test/factories/playlist';
+import { DECODED_CLIP_URL } from '../../test/fakes/FakeAudioPlayer';
+import { MemoryStore } from '../../test/fakes/MemoryStore';
+import { createMusicDevice } from '../../test/music/createMusicDevice';
+import { createTestPlayer } from '../../test/player/createTestPlayer';
+
+const SONG = { title: 'Overpass', artist: 'The Low Gears', durationS: 180 };
+
+let device;
+
+beforeEach(async () => {
+  device = createMusicDevice();
+  await device.scanFiles({ 'overpass.wav': createSongFile(SONG) });
+});
+
+async function playTracks(...trackOverrides) {
+  const player = createTestPlayer(new MemoryStore(), device.deviceMusic);
+  const tracks = trackOverrides.map(overrides =>
+    createTrack({ bpm: 170, previewUrl: '/preview', ...SONG, ...overrides }),
+  );
+  player.getState().startPlaylist(createPlaylist({ tracks }));
+  await new Promise(resolve => setTimeout(resolve));
+  await player.audio.advanceClock(1);
+  return player;
+}
+
+describe('a catalogue track that the user owns as a file', () => {
+  it('plays from the file, although the server has it', async () => {
+    const { audio } = await playTracks({ audioUrl: '/full' });
+
+    expect(audio.getAudibleUrls()).toEqual([DECODED_CLIP_URL]);
+    expect(audio.requestedUrls).toEqual([]);
+  });
+
+  it('has the beats of the file', async () => {
+    const player = await playTracks({});
+
+    expect(player.getState()).toMatchObject({
+      hasMusic: true,
+      isPhaseUnknown: false,
+    });
+  });
+
+  it('plays its preview when the file has gone', async () => {
+    device.services.musicFiles.ownFiles.clear();
+
+    const { audio } = await playTracks({});
+
+    expect(audio.getAudibleUrls()).toEqual(['/preview']);
+  });
+
+  it('is not skipped when playback starts before the library has loaded', async () => {
+    device = createMusicDevice(device.services);
+
+    const { audio } = await playTracks({ previewUrl: null }, { title: 'B' });
+
+    expect(audio.getAudibleUrls()).toEqual([DECODED_CLIP_URL]);
+  });
+});
+
+it.each([
+  ['a live version', { title: 'Overpass (Live)' }],
+  ['a remix', { title: 'Overpass - Night Remix' }],
+  ['a cover', { artist: 'Mona Vale' }],
+  ['a longer recording', { durationS: 215 }],
+])('does not play the file for %s', async (_description, overrides) => {
+  const { audio } = await playTracks(overrides);
+
+  expect(audio.getAudibleUrls()).toEqual(['/preview']);
+});
