@@ -13,7 +13,7 @@ import type { SongSource } from './SongSource';
 const LIKED_ARTIST_COUNT = 12;
 const LIKED_SONG_COUNT = 4;
 /** The weight of the taste beside that of a seed or a favoured artist. */
-const TASTE_SHARE = 0.5;
+const TASTE_SHARE = 0.25;
 
 /** An artist whose neighbours a playlist draws from. */
 export interface Reference extends ArtistNeighbours {

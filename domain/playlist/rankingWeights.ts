@@ -22,7 +22,7 @@ export const WEIGHTS = {
   ballad: -32,
   tripleMetre: -32,
   /** Outweighs a boundary fit, at which intros and skits would win short segments. */
-  novelty: -50,
+  novelty: -70,
   alternateVersion: -3,
   beatClarity: 1.5,
   verified: 1,
@@ -36,7 +36,7 @@ export const WEIGHTS = {
   directTempo: 0.8,
   boundaryFit: 2,
   /** An exported ride plays whole songs, so each must end near its segment's boundary. */
-  segmentBoundaryFit: 10,
+  segmentBoundaryFit: 40,
 
   // The other tracks
   transition: 6,
