@@ -7,6 +7,9 @@ export function drawWeightedSample<Item>(
   count: number,
   getWeight: (item: Item, index: number) => number,
 ): Item[] {
+  if (count === 0) {
+    return [];
+  }
   return items
     .map((item, index) => ({
       item,

@@ -80,6 +80,6 @@ export interface SongSource<Item extends SongSummary = Song> {
   findArtistSongs(query: ArtistQuery): Promise<Item[]>;
   /** Samples the playlist-eligible songs of the shared catalogue. */
   sampleSongs(query: SampleQuery): Promise<Item[]>;
-  /** Returns playlist-eligible songs only. */
+  /** Returns playlist-eligible songs only. A song can be in the result twice. */
   findPersonalSongs(query: PersonalQuery): Promise<Item[]>;
 }

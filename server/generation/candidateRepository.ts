@@ -138,16 +138,20 @@ export async function findPersonalSongs(
     return [];
   }
   // With bpm_bucket in place of floor(bpm), the planner could read those buckets' whole index ranges.
+  // `songIds` is joined, because planning `id = ANY` takes long for thousands of ids.
   return selectFields(
     database,
     SONG_FIELDS,
     sql`
-      SELECT * FROM songs
-      WHERE floor(bpm) = ANY(${bpmBuckets}) AND (
-        (${IS_SHARED_CANDIDATE} AND artist_ids && ${artistIds})
-        OR (${IS_SHARED_CANDIDATE} AND id = ANY(${songIds}))
-        OR (is_playlist_eligible AND owner_id = ${userId})
-      )
+      SELECT * FROM (
+        SELECT * FROM songs
+        WHERE (${IS_SHARED_CANDIDATE} AND artist_ids && ${artistIds})
+          OR (is_playlist_eligible AND owner_id = ${userId})
+        UNION ALL
+        SELECT songs.* FROM unnest(${songIds}::uuid[]) AS song_id
+        JOIN songs ON id = song_id AND ${IS_SHARED_CANDIDATE}
+      ) AS personal_song
+      WHERE floor(bpm) = ANY(${bpmBuckets})
     `,
   );
 }
