@@ -21,12 +21,7 @@ const GENRE_STEM = /g[eéê]ne?r/;
  * or an empty list for any other table.
  */
 export function translateExportifyHeaders(headers: string[]): string[] {
-  const trailingCount =
-    headers.length - TRACK_HEADERS.length - FEATURE_HEADERS.length;
-  const middleCount =
-    trailingCount > MAX_MIDDLE_COLUMN_COUNT
-      ? trailingCount - ALBUM_COLUMN_COUNT
-      : trailingCount;
+  const middleCount = countMiddleColumns(headers);
   const isExportifyTable =
     headers[TRACK_HEADERS.length - 1] === 'isrc' &&
     headers[0].includes('uri') &&
@@ -39,4 +34,20 @@ export function translateExportifyHeaders(headers: string[]): string[] {
     .slice(TRACK_HEADERS.length, TRACK_HEADERS.length + middleCount)
     .map(header => (GENRE_STEM.test(header) ? 'artistgenres' : ''));
   return [...TRACK_HEADERS, ...middleHeaders, ...FEATURE_HEADERS];
+}
+
+/** Most languages keep the header "Tempo", which locates the features even when a user has added columns. */
+function countMiddleColumns(headers: string[]): number {
+  if (headers.includes('tempo')) {
+    return (
+      headers.indexOf('tempo') -
+      FEATURE_HEADERS.indexOf('tempo') -
+      TRACK_HEADERS.length
+    );
+  }
+  const otherCount =
+    headers.length - TRACK_HEADERS.length - FEATURE_HEADERS.length;
+  return otherCount > MAX_MIDDLE_COLUMN_COUNT
+    ? otherCount - ALBUM_COLUMN_COUNT
+    : otherCount;
 }
