@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import styled from 'styled-components/native';
 import { getSongSearchUrl } from '../domain/export/getSongSearchUrl';
 import type { Song, SongMedia } from '../model/song';
@@ -22,6 +23,9 @@ export function SongCover({ song }: { song: CoverSong }): ReactElement {
   const source = useAudioResolver(({ findPreviewSource }) =>
     findPreviewSource({ ...song, songId: song.id }),
   );
+  const isLibraryLoaded = useAudioResolver(resolver =>
+    resolver.isLibraryLoaded(),
+  );
   const cover = (
     <CoverArt songId={song.id} artUrl={song.artUrl} size={SIZES.coverMedium} />
   );
@@ -34,7 +38,16 @@ export function SongCover({ song }: { song: CoverSong }): ReactElement {
   }
   const searchUrl = getSongSearchUrl(service, song);
   if (searchUrl === null) {
-    return cover;
+    return isLibraryLoaded ? (
+      <View accessible role="img" aria-label={`${song.title} can't play here`}>
+        {cover}
+        <Badge>
+          <Icon name="music-note-off" color="onScrim" size={SIZES.iconSmall} />
+        </Badge>
+      </View>
+    ) : (
+      cover
+    );
   }
   return (
     <Touchable
@@ -42,14 +55,14 @@ export function SongCover({ song }: { song: CoverSong }): ReactElement {
       onPress={() => shareService.openUrl(searchUrl)}
     >
       {cover}
-      <LinkBadge>
+      <Badge>
         <Icon name="open-in-new" color="onScrim" size={SIZES.iconSmall} />
-      </LinkBadge>
+      </Badge>
     </Touchable>
   );
 }
 
-const LinkBadge = styled.View`
+const Badge = styled.View`
   position: absolute;
   right: 0;
   bottom: 0;

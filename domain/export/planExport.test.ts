@@ -1,9 +1,27 @@
 import { createPlaylist, createTrack } from '../../test/factories/playlist';
+import { toDeviceSongId } from '../song/songOrigin';
 import { getExportShortfallS } from './getExportShortfallS';
 import { getSongSearchUrl } from './getSongSearchUrl';
 import { planExport } from './planExport';
 
 describe('planExport', () => {
+  it.each([
+    [false, 0],
+    [true, 1],
+  ])(
+    'with includesDeviceSongs %s keeps %d device songs',
+    (includesDeviceSongs, expectedCount) => {
+      const songId = toDeviceSongId(createTrack().songId);
+      const playlist = createPlaylist({
+        tracks: [createTrack({ songId, isPrivate: true })],
+      });
+
+      expect(planExport(playlist, { includesDeviceSongs }).tracks).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
+
   it('removes private songs', () => {
     const playlist = createPlaylist({
       tracks: [createTrack(), createTrack({ isPrivate: true })],

@@ -2,6 +2,7 @@ import type { PublicPlaylist } from '../../model/playlist';
 import type { Track } from '../../model/track';
 import { getSegments } from '../playlist/TempoTarget';
 import { listTrackSpans } from '../playlist/trackLayout';
+import { isDeviceSongId } from '../song/songOrigin';
 import { selectExportTracks, type ExportSelection } from './selectExportTracks';
 
 export interface ExportPlan extends ExportSelection {
@@ -11,12 +12,16 @@ export interface ExportPlan extends ExportSelection {
 /**
  * Selects the tracks to export. Private songs are removed first, because they exist only in Instep.
  * `includesAllSongs` keeps the other tracks even where they drift off their segments.
+ * `includesDeviceSongs` keeps the user's own files, for a playlist file, which reaches no service.
  */
 export function planExport(
   playlist: PublicPlaylist,
-  { includesAllSongs = false } = {},
+  { includesAllSongs = false, includesDeviceSongs = false } = {},
 ): ExportPlan {
-  const tracks = sortByFirstStart(playlist).filter(track => !track.isPrivate);
+  const tracks = sortByFirstStart(playlist).filter(
+    track =>
+      !track.isPrivate || (includesDeviceSongs && isDeviceSongId(track.songId)),
+  );
   return {
     ...selectExportTracks({
       tracks,

@@ -6,7 +6,7 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { Sheet, type SheetProps } from '../../components/Sheet';
 import { SkeletonRows } from '../../components/Skeleton';
 import { FALLBACK_SEARCH_SERVICE } from '../../domain/export/getSongSearchUrl';
-import { planExport } from '../../domain/export/planExport';
+import { planExport, type ExportPlan } from '../../domain/export/planExport';
 import { formatCount } from '../../domain/format/numbers';
 import type { ExportJob } from '../../model/export';
 import { useConnections } from '../../stores/export/exportQueries';
@@ -57,6 +57,10 @@ export function ExportSheet({
     () => planExport(playlist, { includesAllSongs }),
     [playlist, includesAllSongs],
   );
+  const filePlan = useMemo(
+    () => planExport(playlist, { includesAllSongs, includesDeviceSongs: true }),
+    [playlist, includesAllSongs],
+  );
   const flow = useExportFlow(playlist, {
     includesAllSongs,
     initialJobId,
@@ -75,17 +79,11 @@ export function ExportSheet({
 
   const connections = connectionsQuery.data ?? [];
   const isLoading = connectionsQuery.isPending || flow.isLoadingJob;
-  const offersStreaming = isOnline && (isLoading || connections.length > 0);
+  const hasStreamingSongs = plan.tracks.length > 0;
+  const offersStreaming =
+    hasStreamingSongs && isOnline && (isLoading || connections.length > 0);
   const searchService = defaultService ?? FALLBACK_SEARCH_SERVICE;
-  const title = `Export ${formatCount(plan.tracks.length, 'song')}`;
-  const songChoice = (
-    <SongChoice
-      playlist={playlist}
-      plan={plan}
-      includesAllSongs={includesAllSongs}
-      onChange={setIncludesAllSongs}
-    />
-  );
+  const title = formatTitle(plan);
   const flowNotice = flow.connectingService ? (
     <ConnectingNotice
       service={flow.connectingService}
@@ -100,6 +98,17 @@ export function ExportSheet({
     isLoading,
     connection: connections.find(({ service }) => service === defaultService),
   });
+
+  function renderSongChoice(shownPlan: ExportPlan): ReactElement {
+    return (
+      <SongChoice
+        playlist={playlist}
+        plan={shownPlan}
+        includesAllSongs={includesAllSongs}
+        onChange={setIncludesAllSongs}
+      />
+    );
+  }
 
   function showFiles(): void {
     setPageName('files');
@@ -159,7 +168,7 @@ export function ExportSheet({
             disabled={flow.isPending}
             onChange={setDestination}
           />
-          {songChoice}
+          {renderSongChoice(plan)}
         </>
       ),
       footer: (
@@ -177,10 +186,10 @@ export function ExportSheet({
 
   function createFilePage(): SheetPage {
     return {
-      title,
+      title: formatTitle(filePlan),
       children: (
         <>
-          {!offersStreaming && (
+          {hasStreamingSongs && !offersStreaming && (
             <StreamingNotice
               isOnline={isOnline}
               error={connectionsQuery.error}
@@ -189,11 +198,11 @@ export function ExportSheet({
           )}
           <FileOptions
             title={playlist.title}
-            tracks={plan.tracks}
+            tracks={filePlan.tracks}
             searchService={searchService}
             onShowLinks={() => setPageName('links')}
           />
-          {songChoice}
+          {renderSongChoice(filePlan)}
         </>
       ),
       footer: offersStreaming && (
@@ -206,7 +215,7 @@ export function ExportSheet({
   }
 
   function createPage(): SheetPage {
-    if (plan.tracks.length === 0) {
+    if (filePlan.tracks.length === 0) {
       return {
         title: 'Export',
         children: (
@@ -240,4 +249,8 @@ export function ExportSheet({
   }
 
   return <Sheet {...createPage()} onClose={onClose} />;
+}
+
+function formatTitle({ tracks }: ExportPlan): string {
+  return `Export ${formatCount(tracks.length, 'song')}`;
 }

@@ -11,10 +11,12 @@ import {
   formatSongList,
 } from '../../domain/export/playlistFiles';
 import { formatCount } from '../../domain/format/numbers';
+import { isDeviceSongId } from '../../domain/song/songOrigin';
 import type { StreamingService } from '../../model/streamingService';
 import type { Track } from '../../model/track';
 import { resolveUrl } from '../../services/api/resolveUrl';
 import { useServices } from '../../services/ServicesContext';
+import { useStores } from '../../stores/StoresContext';
 
 type FileFormat = 'csv' | 'm3u8' | 'text';
 
@@ -34,8 +36,17 @@ export function FileOptions({
   onShowLinks,
 }: FileOptionsProps): ReactElement {
   const { api, shareService } = useServices();
+  const { audioResolver } = useStores();
+  const deviceSongCount = tracks.filter(({ songId }) =>
+    isDeviceSongId(songId),
+  ).length;
 
   function getLocation(track: Track): string {
+    if (isDeviceSongId(track.songId)) {
+      // A player looks for a relative name beside the playlist file, and skips one that it cannot find.
+      const name = audioResolver.findDeviceSong(track)?.file.name;
+      return `./${name ?? track.title}`;
+    }
     const url =
       track.audioUrl ??
       track.previewUrl ??
@@ -75,7 +86,11 @@ export function FileOptions({
         <ListRow
           icon="file-music-outline"
           label="M3U8 file"
-          detail="For music players"
+          detail={
+            deviceSongCount > 0
+              ? 'For music players. Save it beside your songs'
+              : 'For music players'
+          }
           onPress={() => fileExport.mutate('m3u8')}
         />
         <ListRow
@@ -84,12 +99,14 @@ export function FileOptions({
           detail="One song on each line"
           onPress={() => fileExport.mutate('text')}
         />
-        <ListRow
-          icon="magnify"
-          label="Find each song"
-          detail="A search link for every song"
-          onPress={onShowLinks}
-        />
+        {deviceSongCount < tracks.length && (
+          <ListRow
+            icon="magnify"
+            label="Find each song"
+            detail="A search link for every song"
+            onPress={onShowLinks}
+          />
+        )}
       </DividedList>
       {fileExport.isSuccess && fileExport.variables === 'text' && (
         <Notice

@@ -10,6 +10,7 @@ import { TrackLegend } from '../../components/TrackLegend';
 import type { Playlist } from '../../model/playlist';
 import type { Track } from '../../model/track';
 import type { Navigation } from '../../navigation/routes';
+import { usePreparedBeats } from '../../stores/player/deviceFileHooks';
 import { Column, Gutter, Row } from '../../theme/layout';
 import { SIZES, SPACING } from '../../theme/themes';
 import { useLayoutSize } from '../../theme/useLayoutSize';
@@ -45,6 +46,7 @@ export function PlaylistContent({
     (segmentRef: number | null) => setAddition({ segmentRef }),
     [],
   );
+  usePreparedBeats(playlist.tracks);
 
   const summary = (
     <Summary $gap="md">

@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 import type { OfflineCounts } from '../../domain/download/countOfflineTracks';
 import type { Playlist } from '../../model/playlist';
 import type { Track } from '../../model/track';
+import { useFileCheck } from '../player/deviceFileHooks';
 import { useAudioResolver } from '../player/useAudioResolver';
 import { useStores } from '../StoresContext';
 import type { QueueState } from './DownloadQueue';
@@ -33,6 +34,7 @@ export function usePlaylistDownload({
   tracks,
 }: Playlist): PlaylistDownload | null {
   const { downloads, session } = useStores();
+  useFileCheck(tracks);
   const counts = useAudioResolver(resolver =>
     resolver.countOfflineTracks(tracks),
   );

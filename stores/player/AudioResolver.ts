@@ -19,6 +19,7 @@ import {
 } from '../../domain/playback/audioSource';
 import { isDeviceSongId } from '../../domain/song/songOrigin';
 import type { Beats } from '../../model/beats';
+import type { DeviceSong } from '../../model/deviceSong';
 import type { Track } from '../../model/track';
 import type { BpmApi } from '../../services/api/BpmApi';
 import type { AudioClip, AudioScheduler } from '../../services/AudioPlayer';
@@ -85,8 +86,14 @@ export class AudioResolver {
     this.findDownloadedSource(song) ??
     getPreviewSource(song);
 
+  /** Returns the song on this device whose file plays in place of `song`. */
+  findDeviceSong = (song: SongReference): DeviceSong | null => {
+    const deviceSong = this.deviceMusic.getState().findSong(song);
+    return deviceSong?.problem === null ? deviceSong : null;
+  };
+
   hasDeviceFile = (song: SongReference): boolean =>
-    this.findDeviceSource(song) !== null;
+    this.findDeviceSong(song) !== null;
 
   /** Returns null for a catalogue track, and for one of the user's own that can play. */
   findUnavailableReason = (track: Track): UnavailableReason | null => {
@@ -142,10 +149,8 @@ export class AudioResolver {
   }
 
   private findDeviceSource(song: SongReference): AudioSource | null {
-    const deviceSong = this.deviceMusic.getState().findSong(song);
-    return deviceSong?.problem === null
-      ? createDeviceSource(deviceSong.id)
-      : null;
+    const deviceSong = this.findDeviceSong(song);
+    return deviceSong && createDeviceSource(deviceSong.id);
   }
 
   private findDownloadedSource(song: PlayableSong): AudioSource | null {

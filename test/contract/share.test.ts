@@ -1,4 +1,5 @@
 import { DEV_SONGS } from '../../dev/catalog/devSongs';
+import { toDeviceSongId } from '../../domain/song/songOrigin';
 import { publicPlaylistSchema } from '../../model/playlist';
 import { createPutRequest } from '../factories/mutations';
 import { createPlaylist, createTrack } from '../factories/playlist';
@@ -36,6 +37,23 @@ describeApiContract(({ createClient, signIn }) => {
     const { openLink } = await sharePlaylist(createTrack({ isPrivate: true }));
 
     expect((await openLink()).tracks[0].title).toBe('Private track');
+  });
+
+  describe('a song from a file on a device', () => {
+    const songId = toDeviceSongId(DEV_SONGS[0].id);
+    const title = 'voice_memo_03';
+
+    it("is unchanged in its owner's playlist", async () => {
+      const track = createTrack({ songId, title, isPrivate: true });
+
+      expect((await sharePlaylist(track)).playlist.tracks).toEqual([track]);
+    });
+
+    it('has no name on the link, even when it is not marked as private', async () => {
+      const { openLink } = await sharePlaylist(createTrack({ songId, title }));
+
+      expect(JSON.stringify(await openLink())).not.toContain(title);
+    });
   });
 
   it('returns the same link for a playlist that is already shared', async () => {
