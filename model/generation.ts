@@ -18,8 +18,8 @@ export const DEFAULT_DURATION_S = 30 * 60;
 export const MAX_ACTIVITY_DURATION_S = 24 * 3600;
 export const MAX_FITTING_SONG_COUNT = 1000;
 
-export const MAX_LIKED_ARTIST_COUNT = 10_000;
-export const MAX_LIKED_SONG_COUNT = 25_000;
+const MAX_LIKED_ARTIST_COUNT = 10_000;
+const MAX_LIKED_SONG_COUNT = 25_000;
 export const MAX_BLOCKED_ARTIST_COUNT = 2000;
 export const MAX_BLOCKED_SONG_COUNT = 5000;
 export const MAX_RECENT_SONG_COUNT = 500;
@@ -110,7 +110,7 @@ const nearMissSchema = z.object({
 export type NearMiss = z.infer<typeof nearMissSchema>;
 
 /** A favoured artist that has no song within the tolerance. */
-export const missingArtistSchema = artistSchema.extend({
+const missingArtistSchema = artistSchema.extend({
   /** Up to three songs within the widest tolerance, the nearest first. */
   nearMisses: z.array(nearMissSchema),
 });
