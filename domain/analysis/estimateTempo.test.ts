@@ -1,4 +1,7 @@
-import { synthesizeMusic } from '../../test/audio/synthesizeMusic';
+import {
+  synthesizeFreeTimeMusic,
+  synthesizeMusic,
+} from '../../test/audio/synthesizeMusic';
 import {
   synthesizeHum,
   synthesizeNoise,
@@ -181,15 +184,7 @@ describe('estimateTempo', () => {
   });
 
   it('returns an unverified tempo for held notes in free time', () => {
-    const notes = [7, 13, 5, 17, 9, 6, 15, 11, 8, 19, 10, 14].map(
-      (length, noteIndex) =>
-        new Float32Array(length * 1000 + noteIndex * 137).map(
-          (_, index) =>
-            Math.exp(-index / 8000) * Math.sin(index * (0.1 + length / 100)),
-        ),
-    );
-
-    expect(estimateTempo(concatenateSamples(notes), fft)?.verified).toBe(false);
+    expect(estimateTempo(synthesizeFreeTimeMusic(), fft)?.verified).toBe(false);
   });
 
   it.each([

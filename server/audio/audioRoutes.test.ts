@@ -2,6 +2,7 @@ import { encodeWav } from '../../domain/encodeWav';
 import { postAudio } from '../../test/audio/postAudio';
 import {
   createMusicWav,
+  synthesizeFreeTimeMusic,
   synthesizeMusic,
 } from '../../test/audio/synthesizeMusic';
 import { synthesizeNoise } from '../../test/audio/synthesizeNoise';
@@ -127,6 +128,10 @@ describe('POST /bpm/identify', () => {
   it.each([
     ['noise', noiseWav],
     ['silence', encodeWav(synthesizeNoise(10, 0), ANALYSIS_SAMPLE_RATE_HZ)],
+    [
+      'music in free time',
+      encodeWav(synthesizeFreeTimeMusic(), ANALYSIS_SAMPLE_RATE_HZ),
+    ],
   ])('returns no song and no tempo for %s', async (_, clip) => {
     expect(await identifyClip(clip)).toEqual({ song: null, bpm: null });
   });

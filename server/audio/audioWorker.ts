@@ -82,8 +82,10 @@ async function analyzeClip(filePath: string): Promise<ClipAnalysis> {
     await readAudioFile(filePath),
     MAX_CLIP_DURATION_S,
   );
+  const tempo = estimateTempo(samples, runSimdFft);
   return {
-    tempo: estimateTempo(samples, runSimdFft),
+    // An identification has no confidence field, so it omits a tempo that is only a guess.
+    tempo: tempo?.confidence === 0 ? null : tempo,
     fingerprint: createFingerprint(findSpectralPeaks(samples), CLIP_DENSITY),
   };
 }

@@ -1,6 +1,7 @@
 import { encodeWav } from '../../domain/encodeWav';
 import { createRandom, drawItem } from '../../domain/math/createRandom';
 import { ANALYSIS_SAMPLE_RATE_HZ } from '../../domain/signal/sampleRate';
+import { concatenateSamples } from '../../domain/signal/samples';
 
 const SCALE_SEMITONES = [0, 2, 4, 5, 7, 9, 11, 12, 14, 16];
 
@@ -63,4 +64,20 @@ export function createMusicWav(options: MusicOptions = {}) {
     synthesizeMusic(options),
     options.sampleRateHz ?? ANALYSIS_SAMPLE_RATE_HZ,
   );
+}
+
+/** Returns 13 s of held notes whose lengths share no pulse. */
+export function synthesizeFreeTimeMusic() {
+  const sampleCounts = [
+    7000, 13_137, 5274, 17_411, 9548, 6685, 15_822, 11_959, 9096, 20_233,
+    11_370, 15_507,
+  ];
+  const notes = sampleCounts.map(sampleCount => {
+    const radiansPerSample = 0.1 + sampleCount / 100_000;
+    return new Float32Array(sampleCount).map(
+      (_, index) =>
+        Math.exp(-index / 8000) * Math.sin(index * radiansPerSample),
+    );
+  });
+  return concatenateSamples(notes);
 }
