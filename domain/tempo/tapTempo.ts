@@ -1,5 +1,5 @@
 import { calculateMean } from '../math/statistics';
-import { fitTapPeriod } from './fitTapPeriod';
+import { fitTapPeriod, listIntervals } from './fitTapPeriod';
 
 export const MIN_TAP_COUNT = 4;
 /** A longer gap between two taps starts a new measurement. */
@@ -61,8 +61,4 @@ function estimatePeriod(timesMs: readonly number[]): number | null {
   return timesMs.length < MIN_TAP_COUNT
     ? null
     : fitTapPeriod(timesMs.slice(-MAX_FITTED_TAP_COUNT));
-}
-
-function listIntervals(timesMs: readonly number[]): number[] {
-  return timesMs.slice(1).map((timeMs, index) => timeMs - timesMs[index]);
 }
