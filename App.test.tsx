@@ -19,10 +19,10 @@ function mockLibrary() {
   );
 }
 
-jest.mock('fast-xml-parser', () => mockLibrary());
 jest.mock('fflate', () => mockLibrary());
 jest.mock('fit-file-parser', () => mockLibrary());
 jest.mock('jszip', () => mockLibrary());
+jest.mock('saxes', () => mockLibrary());
 jest.mock('react-native-vision-camera', () => mockLibrary());
 jest.mock('react-native-sensors', () => ({}));
 jest.mock('react-native-watch-connectivity', () => ({}));
@@ -30,10 +30,10 @@ jest.mock('react-native-wear-connectivity', () => ({}));
 jest.mock('@sayem314/react-native-keep-awake', () => ({}));
 
 it.each([
-  'fast-xml-parser',
   'fflate',
   'fit-file-parser',
   'jszip',
+  'saxes',
   'react-native-vision-camera',
 ])('starts without loading %s', async libraryName => {
   await renderApp({ ...createTestServices(), ...swingServices });

@@ -14,6 +14,8 @@ export interface ActivityPoint {
   tS: number;
   /** True when recording was paused between the previous point and this one. */
   isAfterPause: boolean;
+  /** True when the athlete stood still between the previous point and this one. */
+  isStanding: boolean;
 }
 
 /** A run, ride or planned route read from a file. It is never stored or sent. */
@@ -29,11 +31,13 @@ export interface Activity {
   distanceM: number | null;
   /** Whole seconds. Null for a route without time. */
   movingTimeS: number | null;
-  /** Whole steps per minute of both feet. Null unless this is a run with cadence. */
+  /** Whole steps per minute of both feet. Null without cadence, and for pedal or swimming strokes. */
   cadenceSpm: number | null;
   /** The device's own total, where the file has one. */
   deviceAscentM: number | null;
-  /** True when the file is cut off, so that the end of the activity may be missing. */
+  /** True for a route, whose time is missing or a planner's estimate. */
+  isPlanned: boolean;
+  /** True when the file is cut off or damaged, so that this is only the start of the activity. */
   isTruncated: boolean;
   points: ActivityPoint[];
 }

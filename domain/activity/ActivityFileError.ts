@@ -5,7 +5,6 @@ import {
   MAX_EXPANDED_SIZE_MB,
   MAX_FILE_SIZE_MB,
   MAX_FIT_SIZE_MB,
-  MAX_XML_FRAGMENT_SIZE_MB,
 } from './importLimits';
 
 const MAX_QUOTED_LENGTH = 40;
@@ -15,6 +14,16 @@ const FAILURES = {
     code: 'unsupported_media',
     message:
       'This type of file isn’t supported. Choose a .fit, .gpx or .tcx file, or a zip of them.',
+  },
+  webPage: {
+    code: 'unsupported_media',
+    message:
+      'This is a web page, not an activity. Sign in to the site, then download the file again.',
+  },
+  waypointsOnly: {
+    code: 'unsupported_media',
+    message:
+      'This file has only waypoints, with no path between them. Export it as a track or a route.',
   },
   utf16Text: {
     code: 'unsupported_media',
@@ -59,10 +68,6 @@ const FAILURES = {
   fitTooLarge: {
     code: 'payload_too_large',
     message: `This .fit file is over ${MAX_FIT_SIZE_MB} MB. Choose a shorter recording.`,
-  },
-  fragmentTooLarge: {
-    code: 'payload_too_large',
-    message: `This file has a block of over ${MAX_XML_FRAGMENT_SIZE_MB} MB that isn’t track data. Export only the track.`,
   },
   entryTooLarge: {
     code: 'payload_too_large',

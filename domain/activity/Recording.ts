@@ -29,7 +29,21 @@ export interface Recording {
   averageCadence: number | null;
   /** True when the file logs its timer, so that `isAfterPause` marks every pause. */
   hasTimerEvents: boolean;
+  /** True for a course or a route, whose times are a planner's estimates. */
+  isPlanned: boolean;
   isTruncated: boolean;
+}
+
+export function createSample(isAfterPause: boolean): Sample {
+  return {
+    timeS: null,
+    lat: null,
+    lon: null,
+    eleM: null,
+    distanceM: null,
+    cadence: null,
+    isAfterPause,
+  };
 }
 
 export function createRecording(fileType: ActivityFileType): Recording {
@@ -44,6 +58,7 @@ export function createRecording(fileType: ActivityFileType): Recording {
     totalStepCount: null,
     averageCadence: null,
     hasTimerEvents: false,
+    isPlanned: false,
     isTruncated: false,
   };
 }

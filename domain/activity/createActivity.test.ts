@@ -218,10 +218,32 @@ describe('cadence', () => {
     ).toBe(170);
   });
 
-  it('is null for a ride', () => {
-    expect(
-      measureSamples(createSamples(), { declaredSport: 'ride' }).cadenceSpm,
-    ).toBeNull();
+  it.each([
+    ['both feet at a slow jog', 1.9, 125, 125],
+    ['both feet at a walk', 1.3, 108, 108],
+    ['one foot at a walk', 1.3, 54, 108],
+    ['one foot at a slow jog', 1.7, 80, 160],
+    ['one foot at a sprint', 6.5, 105, 210],
+  ])('recognizes the steps of %s', (_, speedMps, cadence, expected) => {
+    const samples = createSamples([{ durationS: 500, speedMps, cadence }]);
+    expect(measureSamples(samples).cadenceSpm).toBe(expected);
+  });
+
+  it.each(['ride', 'other'])(
+    'is kept for a run whose declared sport is %s',
+    declaredSport => {
+      expect(
+        measureSamples(createSamples(), { declaredSport }).cadenceSpm,
+      ).toBe(170);
+    },
+  );
+
+  it.each([
+    ['pedal strokes', 'ride', { speedMps: 5.5, cadence: 85 }],
+    ['swimming strokes', 'other', { speedMps: 1, cadence: 32 }],
+  ])('is null for %s', (_, declaredSport, leg) => {
+    const samples = createSamples([{ durationS: 500, ...leg }]);
+    expect(measureSamples(samples, { declaredSport }).cadenceSpm).toBeNull();
   });
 });
 

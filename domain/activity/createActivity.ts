@@ -1,6 +1,6 @@
 import type { Activity, ActivityPoint } from '../../model/activity';
 import { calculateSum } from '../math/statistics';
-import { calculateCadence } from './calculateCadence';
+import { calculateCadence, isOnFoot } from './calculateCadence';
 import {
   type Interval,
   isMoving,
@@ -89,6 +89,7 @@ function createPoints(
       distanceM,
       tS,
       isAfterPause: interval.isPause,
+      isStanding: !isMoving(interval),
     };
   });
 }
@@ -129,6 +130,8 @@ export function createActivity(
           intervals,
         )
       : recording.declaredSport;
+  const hasSteps =
+    cadenceSpm !== null && (sport === 'run' || isOnFoot(cadenceSpm, intervals));
   const startS = samples.find(sample => sample.timeS !== null)?.timeS;
   return {
     name: recordedName || fileName.replace(DIRECTORY_AND_EXTENSIONS, ''),
@@ -138,8 +141,9 @@ export function createActivity(
     startedAt: startS ? new Date(startS * 1000).toISOString() : null,
     distanceM,
     movingTimeS,
-    cadenceSpm: sport === 'run' ? cadenceSpm : null,
+    cadenceSpm: hasSteps ? cadenceSpm : null,
     deviceAscentM: keepPositive(recording.totalAscentM),
+    isPlanned: recording.isPlanned || movingTimeS === null,
     isTruncated: recording.isTruncated,
     points,
   };

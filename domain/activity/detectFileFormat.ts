@@ -44,5 +44,7 @@ export async function detectFileFormat(
   if (rootName === 'TrainingCenterDatabase') {
     return 'tcx';
   }
-  throw new ActivityFileError('unknownType');
+  throw new ActivityFileError(
+    rootName?.toLowerCase() === 'html' ? 'webPage' : 'unknownType',
+  );
 }

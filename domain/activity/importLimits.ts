@@ -12,6 +12,3 @@ export const MAX_ARCHIVE_ENTRY_COUNT = 200;
 
 /** Admits a gzip file inside a zip inside a zip. */
 export const MAX_ARCHIVE_DEPTH = 3;
-
-/** The XML between two consecutive points, which is parsed in one synchronous call. */
-export const MAX_XML_FRAGMENT_SIZE_MB = 1;

@@ -65,6 +65,7 @@ describe('parseActivityFile', () => {
       '<?xml version="1.0"?><kml><gpx/></kml>',
       'isn’t supported',
     ],
+    ['a sign-in page', '<!DOCTYPE html><html>Sign in</html>', 'a web page'],
     ['an empty file', '', 'is empty'],
     ['UTF-16 text', Buffer.from('\uFEFF<gpx/>', 'utf16le'), 'UTF-16'],
   ])('names the cause when it refuses %s', async (_, content, expected) => {
@@ -199,18 +200,18 @@ describe('archives', () => {
     ).rejects.toThrow('over 200 files');
   });
 
-  it('refuses an entry that declares over 50 MB', async () => {
-    await expect(
-      parseContent(createZipWithDeclaredSize([FIT], 51 * BYTES_PER_MB)),
-    ).rejects.toThrow('unpacks to over 50 MB');
+  it('refuses an entry that expands to over 50 MB', async () => {
+    const zip = zipSync(
+      { 'a.gpx': new Uint8Array(51 * BYTES_PER_MB) },
+      { level: 1 },
+    );
+    await expect(parseContent(zip)).rejects.toThrow('unpacks to over 50 MB');
   });
 
-  it('refuses entries that declare over 100 MB together', async () => {
-    await expect(
-      parseContent(
-        createZipWithDeclaredSize([FIT, GPX, TCX], 40 * BYTES_PER_MB),
-      ),
-    ).rejects.toThrow('unpacks to over 100 MB');
+  it('refuses entries that expand to over 100 MB together', async () => {
+    const gzip = gzipSync(Buffer.alloc(35 * BYTES_PER_MB));
+    const zip = zipSync({ 'a.gz': gzip, 'b.gz': gzip, 'c.gz': gzip });
+    await expect(parseContent(zip)).rejects.toThrow('unpacks to over 100 MB');
   });
 
   it('refuses an entry that expands past its declared size', async () => {

@@ -30,7 +30,11 @@ import { readTcx } from './xml/readTcx';
 const EXPANSION_PROGRESS = 0.3;
 
 /** The failures of zip entries that are not activity files, such as photos and tables. */
-const UNRELATED_ENTRY_REASONS: FailureReason[] = ['unknownType', 'emptyFile'];
+const UNRELATED_ENTRY_REASONS: FailureReason[] = [
+  'unknownType',
+  'webPage',
+  'emptyFile',
+];
 
 interface ImportContext {
   budget: ArchiveBudget;

@@ -31,6 +31,16 @@ export function parseSportName(name: string): Sport {
   );
 }
 
+export function hasCyclingSpeed(intervals: Interval[]): boolean {
+  const movingIntervals = intervals.filter(isMoving);
+  const sprintTimeS = sumDurations(
+    movingIntervals.filter(
+      ({ speedMps }) => (speedMps ?? 0) > SPRINT_SPEED_MPS,
+    ),
+  );
+  return sprintTimeS > sumDurations(movingIntervals) * MAX_RUN_SPRINT_SHARE;
+}
+
 /** Infers the sport of a file that declares none: by speed, then by name, then by step length. */
 export function inferSport(
   {
@@ -41,13 +51,7 @@ export function inferSport(
   }: Pick<Activity, 'name' | 'distanceM' | 'movingTimeS' | 'cadenceSpm'>,
   intervals: Interval[],
 ): Sport {
-  const movingIntervals = intervals.filter(isMoving);
-  const sprintTimeS = sumDurations(
-    movingIntervals.filter(
-      ({ speedMps }) => (speedMps ?? 0) > SPRINT_SPEED_MPS,
-    ),
-  );
-  if (sprintTimeS > sumDurations(movingIntervals) * MAX_RUN_SPRINT_SHARE) {
+  if (hasCyclingSpeed(intervals)) {
     return 'ride';
   }
   // A name that is only a number is not one of Strava's codes.

@@ -97,7 +97,9 @@ async function readArchive(
   archive: ReadableFile,
   reportProgress: ProgressReporter,
 ): Promise<LibraryEntry[]> {
-  const zipEntries = await openZip(archive, new ArchiveBudget());
+  const zipEntries = (await openZip(archive, new ArchiveBudget())).filter(
+    ({ path }) => ARCHIVED_EXPORT_NAME.test(path),
+  );
   const entryLists: LibraryEntry[][] = [];
   for (const [index, { expandFile }] of zipEntries.entries()) {
     const reportFile = scaleProgress(
@@ -106,14 +108,12 @@ async function readArchive(
       (index + 1) / zipEntries.length,
     );
     const file = await expandFile(scaleProgress(reportFile, 0, DECODING_SHARE));
-    if (ARCHIVED_EXPORT_NAME.test(file.name)) {
-      entryLists.push(
-        await readDocument(
-          file,
-          scaleProgress(reportFile, DECODING_SHARE, 1),
-        ).catch(skipUnrelatedFile),
-      );
-    }
+    entryLists.push(
+      await readDocument(
+        file,
+        scaleProgress(reportFile, DECODING_SHARE, 1),
+      ).catch(skipUnrelatedFile),
+    );
   }
   return entryLists.flat();
 }

@@ -16,14 +16,17 @@ export function parseContent(
 
 /** Returns one point every 5 s. */
 export function createActivityPoints(legs: Leg[]): ActivityPoint[] {
-  return simulateTrack(legs).map(({ lat, lon, eleM, distanceM, timeS }) => ({
-    lat,
-    lon,
-    eleM,
-    distanceM,
-    tS: timeS - START_TIME_S,
-    isAfterPause: false,
-  }));
+  return simulateTrack(legs).map(
+    ({ lat, lon, eleM, distanceM, timeS }, index, points) => ({
+      lat,
+      lon,
+      eleM,
+      distanceM,
+      tS: timeS - START_TIME_S,
+      isAfterPause: false,
+      isStanding: distanceM === points[index - 1]?.distanceM,
+    }),
+  );
 }
 
 export function createRideActivity(
@@ -40,6 +43,7 @@ export function createRideActivity(
     movingTimeS: points[points.length - 1].tS,
     cadenceSpm: null,
     deviceAscentM: null,
+    isPlanned: false,
     isTruncated: false,
     points,
     ...overrides,

@@ -17,15 +17,14 @@ export class ArchiveBudget {
   private entryCount = 0;
   private expandedBytes = 0;
 
-  addEntry(): void {
-    this.entryCount += 1;
+  addEntries(entryCount: number): void {
+    this.entryCount += entryCount;
     if (this.entryCount > MAX_ARCHIVE_ENTRY_COUNT) {
       throw new ActivityFileError('tooManyEntries');
     }
   }
 
   addExpandedBytes(sizeBytes: number): void {
-    assertEntrySize(sizeBytes);
     this.expandedBytes += sizeBytes;
     if (this.expandedBytes > MAX_EXPANDED_SIZE_MB * BYTES_PER_MB) {
       throw new ActivityFileError('archiveTooLarge');

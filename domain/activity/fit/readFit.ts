@@ -63,7 +63,29 @@ function selectSessionSamples(
   });
 }
 
+/** The parser overwrites a native field with a developer field of the same name, whose unit can differ. */
+function removeDeveloperFields({
+  field_descriptions: descriptions = [],
+  records = [],
+  sessions = [],
+}: ParsedFit): void {
+  const names = new Set(descriptions.flatMap(field => field.field_name ?? []));
+  for (const message of [...records, ...sessions]) {
+    names.forEach(name => Reflect.deleteProperty(message, name));
+  }
+}
+
+function readTotals(session: FitSession): Partial<Recording> {
+  return {
+    totalDistanceM: session.total_distance ?? null,
+    totalTimeS: session.total_timer_time ?? null,
+    totalAscentM: session.total_ascent ?? null,
+    averageCadence: session.avg_cadence ?? null,
+  };
+}
+
 function readRecordings({ messages, isTruncated }: DecodedFit): Recording[] {
+  removeDeveloperFields(messages);
   const { records = [], events = [], sessions = [], course } = messages;
   const timerEvents = events.filter(({ event }) => event === 'timer');
   const recording: Recording = {
@@ -74,16 +96,11 @@ function readRecordings({ messages, isTruncated }: DecodedFit): Recording[] {
     ),
     samples: readFitSamples(records, timerEvents),
     hasTimerEvents: timerEvents.length > 0,
+    isPlanned: course !== undefined && sessions.length === 0,
     isTruncated,
   };
   if (sessions.length === 0) {
-    // A device writes the session when it saves the activity. A course has none.
-    return [
-      {
-        ...recording,
-        isTruncated: isTruncated || (records.length > 0 && !course),
-      },
-    ];
+    return [recording];
   }
   // A multisport session beside others only sums them up.
   const sortedSessions = sessions
@@ -97,10 +114,8 @@ function readRecordings({ messages, isTruncated }: DecodedFit): Recording[] {
         ? recording.declaredSport
         : readSport(session),
     samples: selectSessionSamples(recording.samples, sortedSessions, index),
-    totalDistanceM: session.total_distance ?? null,
-    totalTimeS: session.total_timer_time ?? null,
-    totalAscentM: session.total_ascent ?? null,
-    averageCadence: session.avg_cadence ?? null,
+    // A session can precede its records, so its totals include the part that is cut off.
+    ...(isTruncated ? {} : readTotals(session)),
   }));
 }
 

@@ -1,7 +1,7 @@
 import type { ParsedFit } from 'fit-file-parser';
 import type { Sample } from '../Recording';
 
-type FitRecord = NonNullable<ParsedFit['records']>[number];
+export type FitRecord = NonNullable<ParsedFit['records']>[number];
 type FitEvent = NonNullable<ParsedFit['events']>[number];
 
 interface Pause {

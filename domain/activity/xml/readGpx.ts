@@ -1,39 +1,35 @@
 import type { ReadableFile } from '../../../model/readableFile';
+import { ActivityFileError } from '../ActivityFileError';
 import type { ProgressReporter } from '../progressReporter';
-import { createRecording, type Recording, type Sample } from '../Recording';
-import { parseSportName } from '../sport';
-import type { XmlElement } from './parseXmlFragment';
 import {
-  createAttributeReader,
-  createElementReader,
-  readXmlDocument,
-} from './readXmlDocument';
+  createRecording,
+  createSample,
+  type Recording,
+  type Sample,
+} from '../Recording';
+import { parseSportName } from '../sport';
+import { readXmlElements, type XmlElement } from './readXmlElements';
 import { parseNumber, parseTime } from './xmlValues';
 
 /** A track that starts within this time of the previous one continues it. */
 const MAX_TRACK_GAP_S = 30 * 60;
 
-const readLat = createAttributeReader('lat');
-const readLon = createAttributeReader('lon');
-const readTime = createElementReader('time');
-const readElevation = createElementReader('ele');
-const readCadence = createElementReader(
-  'cad',
-  'cadence',
-  'Cadence',
-  'RunCadence',
-);
-
-function readSample(markup: string, isAfterPause: boolean): Sample {
-  return {
-    timeS: parseTime(readTime(markup)),
-    lat: parseNumber(readLat(markup)),
-    lon: parseNumber(readLon(markup)),
-    eleM: parseNumber(readElevation(markup)),
-    distanceM: null,
-    cadence: parseNumber(readCadence(markup)),
-    isAfterPause,
-  };
+/** Stores the value of a point's descendant in `sample`. The first of duplicated elements applies. */
+function readPointValue(sample: Sample, { name, text }: XmlElement): void {
+  switch (name) {
+    case 'time':
+      sample.timeS ??= parseTime(text);
+      break;
+    case 'ele':
+      sample.eleM ??= parseNumber(text);
+      break;
+    case 'cad':
+    case 'cadence':
+    case 'Cadence':
+    case 'RunCadence':
+      sample.cadence ??= parseNumber(text);
+      break;
+  }
 }
 
 function isContinuation(previous: Recording, next: Recording): boolean {
@@ -72,48 +68,72 @@ export async function readGpx(
   // Receives the name that precedes the first track or route.
   const header = createRecording('gpx');
   let current = header;
+  let sample: Sample | null = null;
   let isSegmentStart = false;
+  let hasWaypoints = false;
 
-  function visitPoint(name: string, markup: string): void {
-    if (name === 'trkpt' || name === 'rtept') {
-      current.samples.push(readSample(markup, isSegmentStart));
-      isSegmentStart = false;
-    }
-  }
-
-  function visitElement(element: XmlElement): void {
-    switch (element.name) {
-      case 'gpx':
-        element.children.forEach(visitElement);
-        break;
-      case 'metadata':
-        header.name =
-          element.children.find(child => child.name === 'name')?.text ?? null;
+  function openElement({ name, attributes }: XmlElement): void {
+    switch (name) {
+      case 'trkpt':
+      case 'rtept':
+        sample = createSample(isSegmentStart);
+        sample.lat = parseNumber(attributes.lat);
+        sample.lon = parseNumber(attributes.lon);
+        isSegmentStart = false;
         break;
       case 'trk':
-      case 'rte':
         current = createRecording('gpx');
-        (element.name === 'trk' ? tracks : routes).push(current);
-        element.children.forEach(visitElement);
+        tracks.push(current);
+        break;
+      case 'rte':
+        current = { ...createRecording('gpx'), isPlanned: true };
+        routes.push(current);
         break;
       case 'trkseg':
         isSegmentStart = true;
-        element.children.forEach(visitElement);
         break;
-      case 'name':
-        current.name ??= element.text;
-        break;
-      case 'type':
-        current.declaredSport = parseSportName(element.text);
+      case 'wpt':
+        hasWaypoints = true;
         break;
     }
   }
 
-  const { isTruncated } = await readXmlDocument(
+  function closeElement(element: XmlElement): void {
+    if (!sample) {
+      readDescription(element);
+    } else if (element.name === 'trkpt' || element.name === 'rtept') {
+      current.samples.push(sample);
+      sample = null;
+    } else {
+      readPointValue(sample, element);
+    }
+  }
+
+  function readDescription({ parent, name, text }: XmlElement): void {
+    switch (`${parent?.name}/${name}`) {
+      case 'gpx/name':
+      case 'metadata/name':
+        header.name = text;
+        break;
+      case 'trk/name':
+      case 'rte/name':
+        current.name ??= text;
+        break;
+      case 'trk/type':
+      case 'rte/type':
+        current.declaredSport = parseSportName(text);
+        break;
+    }
+  }
+
+  const { isTruncated } = await readXmlElements(
     file,
-    { visitElement, visitPoint },
+    { openElement, closeElement },
     reportProgress,
   );
+  if (hasWaypoints && !isTruncated && current === header) {
+    throw new ActivityFileError('waypointsOnly');
+  }
   const tracksWithPoints = tracks.filter(track => track.samples.length > 0);
   const recordings =
     tracksWithPoints.length > 0

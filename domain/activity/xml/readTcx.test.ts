@@ -53,6 +53,26 @@ describe('TCX import', () => {
     ]);
   });
 
+  it.each([120, 900])(
+    'takes the last of running totals when a lap has a pause of %i s',
+    async pauseS => {
+      const leg = { durationS: 500, speedMps: 3 };
+      const points = simulateTrack([
+        leg,
+        leg,
+        { durationS: pauseS, speedMps: 0 },
+        leg,
+      ]);
+      const tcx = encodeTcx('Running', [
+        { points: points.slice(0, 101) },
+        { points: points.slice(101), totalTimeS: 1500, totalDistanceM: 4500 },
+      ]);
+      expect(await parseContent(tcx)).toMatchObject([
+        { movingTimeS: 1500, distanceM: 4500 },
+      ]);
+    },
+  );
+
   it('sums laps that get longer and have no points', async () => {
     const tcx = encodeTcx('Running', [
       { points: [], totalTimeS: 300, totalDistanceM: 1000 },

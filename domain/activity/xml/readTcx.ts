@@ -1,36 +1,20 @@
 import type { ReadableFile } from '../../../model/readableFile';
 import type { ProgressReporter } from '../progressReporter';
-import { createRecording, type Recording, type Sample } from '../Recording';
+import {
+  createRecording,
+  createSample,
+  type Recording,
+  type Sample,
+} from '../Recording';
 import { parseSportName } from '../sport';
-import type { XmlElement } from './parseXmlFragment';
-import { createElementReader, readXmlDocument } from './readXmlDocument';
+import { readXmlElements, type XmlElement } from './readXmlElements';
 import { addLapTotals, createLap, type Lap } from './tcxLaps';
 import { parseNumber, parseTime } from './xmlValues';
 
-const readTime = createElementReader('Time');
-const readLat = createElementReader('LatitudeDegrees');
-const readLon = createElementReader('LongitudeDegrees');
-const readElevation = createElementReader('AltitudeMeters');
-const readDistance = createElementReader('DistanceMeters');
-const readCadence = createElementReader('Cadence');
-const readRunCadence = createElementReader('RunCadence');
-
-/** The elements on the path from the root to a track or to a lap's totals. */
-const CONTAINER_NAMES = [
-  'TrainingCenterDatabase',
-  'Activities',
-  'MultiSportSession',
-  'FirstSport',
-  'NextSport',
-  'Transition',
-  'Activity',
-  'Courses',
-  'Course',
-  'Lap',
-  'Track',
-  'Extensions',
-  'LX',
-];
+/** The elements whose children are a lap's totals. */
+const LAP_CONTAINER_NAMES = ['Lap', 'Extensions', 'LX'];
+/** A `Name` elsewhere is that of a device, an author or a course point. */
+const NAMED_ELEMENTS = ['Activity', 'Course'];
 
 interface TcxActivity {
   recording: Recording;
@@ -47,17 +31,49 @@ function createTcxActivity(sportName: string): TcxActivity {
   };
 }
 
-function readSample(markup: string, isAfterPause: boolean): Sample {
-  return {
-    timeS: parseTime(readTime(markup)),
-    lat: parseNumber(readLat(markup)),
-    lon: parseNumber(readLon(markup)),
-    eleM: parseNumber(readElevation(markup)),
-    distanceM: parseNumber(readDistance(markup)),
-    cadence:
-      parseNumber(readRunCadence(markup)) || parseNumber(readCadence(markup)),
-    isAfterPause,
-  };
+/** Stores the value of a trackpoint's descendant in `sample`. The first of duplicated elements applies. */
+function readPointValue(sample: Sample, { name, text }: XmlElement): void {
+  switch (name) {
+    case 'Time':
+      sample.timeS ??= parseTime(text);
+      break;
+    case 'LatitudeDegrees':
+      sample.lat ??= parseNumber(text);
+      break;
+    case 'LongitudeDegrees':
+      sample.lon ??= parseNumber(text);
+      break;
+    case 'AltitudeMeters':
+      sample.eleM ??= parseNumber(text);
+      break;
+    case 'DistanceMeters':
+      sample.distanceM ??= parseNumber(text);
+      break;
+    case 'Cadence':
+      sample.cadence ??= parseNumber(text);
+      break;
+    case 'RunCadence':
+      sample.cadence = parseNumber(text) || sample.cadence;
+      break;
+  }
+}
+
+function readLapValue(lap: Lap, { name, text }: XmlElement): void {
+  switch (name) {
+    case 'TotalTimeSeconds':
+      lap.timeS = parseNumber(text);
+      break;
+    case 'DistanceMeters':
+      lap.distanceM = parseNumber(text);
+      break;
+    case 'Steps':
+      lap.stepCount = parseNumber(text);
+      break;
+    case 'Cadence':
+    case 'AvgRunCadence':
+      lap.averageCadence ||= parseNumber(text);
+      break;
+  }
 }
 
 /** Returns the activities and courses of a TCX file. */
@@ -67,25 +83,21 @@ export async function readTcx(
 ): Promise<Recording[]> {
   let activity = createTcxActivity('');
   let lap = createLap();
+  let sample: Sample | null = null;
   let isAfterPause = false;
   const activities = [activity];
 
-  function visitPoint(name: string, markup: string): void {
-    if (name === 'Trackpoint') {
-      const sample = readSample(markup, isAfterPause);
-      activity.recording.samples.push(sample);
-      lap.firstPointTimeS ??= sample.timeS;
-      lap.lastPointTimeS = sample.timeS ?? lap.lastPointTimeS;
-      isAfterPause = false;
-    }
-  }
-
-  function visitElement(element: XmlElement): void {
-    switch (element.name) {
+  function openElement({ name, attributes }: XmlElement): void {
+    switch (name) {
+      case 'Trackpoint':
+        sample = createSample(isAfterPause);
+        isAfterPause = false;
+        break;
       case 'Activity':
       case 'Course':
       case 'Transition':
-        activity = createTcxActivity(element.attributes.Sport ?? element.name);
+        activity = createTcxActivity(attributes.Sport ?? name);
+        activity.recording.isPlanned = name === 'Course';
         activities.push(activity);
         lap = createLap();
         break;
@@ -95,34 +107,29 @@ export async function readTcx(
         break;
       case 'Track':
         // Within a lap, the device starts a new track after each pause.
-        isAfterPause = lap.trackCount > 0;
-        lap.trackCount += 1;
+        isAfterPause = lap.samples.length > 0;
         break;
-      case 'TotalTimeSeconds':
-        lap.timeS = parseNumber(element.text);
-        break;
-      case 'DistanceMeters':
-        lap.distanceM = parseNumber(element.text);
-        break;
-      case 'Steps':
-        lap.stepCount = parseNumber(element.text);
-        break;
-      case 'Cadence':
-      case 'AvgRunCadence':
-        lap.averageCadence ||= parseNumber(element.text);
-        break;
-      case 'Name':
-        activity.recording.name ??= element.text;
-        break;
-    }
-    if (CONTAINER_NAMES.includes(element.name)) {
-      element.children.forEach(visitElement);
     }
   }
 
-  const { isTruncated } = await readXmlDocument(
+  function closeElement(element: XmlElement): void {
+    const parentName = element.parent?.name ?? '';
+    if (sample && element.name === 'Trackpoint') {
+      activity.recording.samples.push(sample);
+      lap.samples.push(sample);
+      sample = null;
+    } else if (sample) {
+      readPointValue(sample, element);
+    } else if (LAP_CONTAINER_NAMES.includes(parentName)) {
+      readLapValue(lap, element);
+    } else if (element.name === 'Name' && NAMED_ELEMENTS.includes(parentName)) {
+      activity.recording.name ??= element.text;
+    }
+  }
+
+  const { isTruncated } = await readXmlElements(
     file,
-    { visitElement, visitPoint },
+    { openElement, closeElement },
     reportProgress,
   );
   const recordings = activities.map(({ recording, laps }) =>

@@ -1,17 +1,23 @@
 import { calculateSum } from '../../math/statistics';
-import type { Recording } from '../Recording';
+import {
+  isMoving,
+  measureIntervals,
+  sumDistances,
+  sumDurations,
+} from '../measureIntervals';
+import type { Recording, Sample } from '../Recording';
 
 /** The difference between a lap's timer and its points that sampling can explain. */
 const TIMER_TOLERANCE_S = 30;
+/** The same for a lap's distance, as a ratio. */
+const MAX_DISTANCE_RATIO = 1.1;
 
 export interface Lap {
   timeS: number | null;
   distanceM: number | null;
   stepCount: number | null;
   averageCadence: number | null;
-  trackCount: number;
-  firstPointTimeS: number | null;
-  lastPointTimeS: number | null;
+  samples: Sample[];
 }
 
 export function createLap(): Lap {
@@ -20,15 +26,14 @@ export function createLap(): Lap {
     distanceM: null,
     stepCount: null,
     averageCadence: null,
-    trackCount: 0,
-    firstPointTimeS: null,
-    lastPointTimeS: null,
+    samples: [],
   };
 }
 
 /** Returns the time that the lap's points cover. */
-function measureElapsedS({ firstPointTimeS, lastPointTimeS }: Lap): number {
-  return (lastPointTimeS ?? 0) - (firstPointTimeS ?? 0);
+function measureElapsedS({ samples }: Lap): number {
+  const timesS = samples.flatMap(sample => sample.timeS ?? []);
+  return (timesS.at(-1) ?? 0) - (timesS.at(0) ?? 0);
 }
 
 /** Some apps leave a lap's totals at 0 although it has points. */
@@ -36,20 +41,40 @@ function isUnmeasured(lap: Lap): boolean {
   return lap.timeS === 0 && measureElapsedS(lap) > TIMER_TOLERANCE_S;
 }
 
-function matchesElapsedTime(lap: Lap, timeS: number): boolean {
-  return Math.abs(timeS - measureElapsedS(lap)) <= TIMER_TOLERANCE_S;
+/** A timer reads at least the moving time of the lap's points, and at most their elapsed time. */
+function isPossibleTimerTime(lap: Lap, timeS: number): boolean {
+  const movingS = sumDurations(measureIntervals(lap.samples).filter(isMoving));
+  return (
+    timeS >= movingS - TIMER_TOLERANCE_S &&
+    timeS <= measureElapsedS(lap) + TIMER_TOLERANCE_S
+  );
+}
+
+/** Returns the distance between the first and the last point of `laps`, along their track. */
+function measureDistanceM(laps: Lap[]): number {
+  return sumDistances(measureIntervals(laps.flatMap(lap => lap.samples)));
+}
+
+/** Long pauses can make either reading of the times possible, and then the distances decide. */
+function exceedsPoints(laps: Lap[]): boolean {
+  const statedM = calculateSum(laps.map(lap => lap.distanceM ?? 0));
+  return (
+    laps.some(lap => !isPossibleTimerTime(lap, lap.timeS ?? 0)) ||
+    statedM > measureDistanceM(laps) * MAX_DISTANCE_RATIO
+  );
 }
 
 /** Some converters write running totals: a lap's points then match the increase of its time, not the time itself. */
 function hasRunningTotals(laps: Lap[]): boolean {
   const timesS = laps.map(lap => lap.timeS ?? 0);
   return (
-    laps.some((lap, index) => !matchesElapsedTime(lap, timesS[index])) &&
+    laps.length > 1 &&
     laps.every(
       (lap, index) =>
-        lap.firstPointTimeS !== null &&
-        matchesElapsedTime(lap, timesS[index] - (timesS[index - 1] ?? 0)),
-    )
+        lap.samples.length > 0 &&
+        isPossibleTimerTime(lap, timesS[index] - (timesS[index - 1] ?? 0)),
+    ) &&
+    exceedsPoints(laps)
   );
 }
 

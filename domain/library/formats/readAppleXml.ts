@@ -1,10 +1,12 @@
 /** Reads the property list that Apple Music and iTunes export for a library or a playlist. */
-import { SaxesParser } from 'saxes';
 import type { ReadableFile } from '../../../model/readableFile';
 import type { ProgressReporter } from '../../activity/progressReporter';
+import {
+  readXmlElements,
+  type XmlElement,
+} from '../../activity/xml/readXmlElements';
 import type { LibraryEntry } from '../LibraryEntry';
 import { LibraryFileError } from '../LibraryFileError';
-import { readTextChunks } from '../readTextChunks';
 
 // The number of ancestors of each element in plist > dict > dict ("Tracks") > dict > field.
 const SECTION_DEPTH = 2;
@@ -17,17 +19,20 @@ export async function readAppleXml(
   file: ReadableFile,
   reportProgress: ProgressReporter,
 ): Promise<LibraryEntry[]> {
-  const parser = new SaxesParser({ position: false });
   const entries: LibraryEntry[] = [];
   const trackFields = new Map<string, string>();
-  let depth = 0;
-  let text = '';
   let key = '';
   let isInTracks = false;
 
-  function closeElement(name: string): void {
+  function openElement({ name, depth }: XmlElement): void {
+    if (depth === 0 && name !== 'plist') {
+      throw new LibraryFileError('unknownXml');
+    }
+  }
+
+  function closeElement({ name, text, depth }: XmlElement): void {
     if (name === 'key') {
-      key = text.trim();
+      key = text;
       isInTracks = depth === SECTION_DEPTH ? key === 'Tracks' : isInTracks;
     } else if (isInTracks && depth === FIELD_DEPTH && name !== 'false') {
       trackFields.set(key, text);
@@ -46,28 +51,13 @@ export async function readAppleXml(
     trackFields.clear();
   }
 
-  function appendText(part: string): void {
-    text += part;
+  const { isTruncated } = await readXmlElements(
+    file,
+    { openElement, closeElement },
+    reportProgress,
+  );
+  if (isTruncated) {
+    throw new LibraryFileError('damagedFile');
   }
-
-  parser.on('opentag', ({ name }) => {
-    if (depth === 0 && name !== 'plist') {
-      throw new LibraryFileError('unknownXml');
-    }
-    depth += 1;
-    text = '';
-  });
-  parser.on('text', appendText);
-  parser.on('cdata', appendText);
-  parser.on('closetag', ({ name }) => {
-    depth -= 1;
-    closeElement(name);
-  });
-  parser.on('error', () => {
-    throw new LibraryFileError(depth === 0 ? 'unknownXml' : 'damagedFile');
-  });
-
-  await readTextChunks(file, chunk => parser.write(chunk), reportProgress);
-  parser.close();
   return entries;
 }
