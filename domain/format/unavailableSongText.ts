@@ -12,7 +12,7 @@ export function describeUnavailableSongs(
     case 'otherDevice':
       return {
         message: `${songs} ${be}n't on this device.`,
-        detail: `Listen on the device that has the ${files}, or add ${them} to My music here.`,
+        detail: `Use the one that has the ${files}, or add ${them} to My music.`,
       };
     case 'fileProblem':
       return {

@@ -19,7 +19,10 @@ export function describeDownload(
       icon: 'tray-arrow-down',
       color: 'accent',
       text: 'Listen without signal',
-      detail: `${pendingSongs} to download`,
+      detail:
+        counts.pendingCount > 0
+          ? `${pendingSongs} to download`
+          : 'Takes no extra space',
     },
     downloading: {
       icon: 'tray-arrow-down',

@@ -47,15 +47,20 @@ export function usePlaylistDownload({
   );
 
   function getStatus({
+    downloadedBytes,
     pendingCount,
     readyCount,
     trackCount,
   }: OfflineCounts): DownloadStatus | null {
+    // Songs that only another playlist has downloaded would leave with that playlist.
+    if (!isRequested && (pendingCount > 0 || downloadedBytes > 0)) {
+      return 'available';
+    }
     if (readyCount === trackCount) {
       return trackCount > 0 ? 'ready' : null;
     }
     if (!isRequested) {
-      return pendingCount > 0 ? 'available' : null;
+      return null;
     }
     if (pendingCount === 0) {
       return readyCount > 0 ? 'partlyReady' : null;
