@@ -2,6 +2,7 @@ import { HttpApiClient } from '../services/api/HttpApiClient';
 import { HttpTransport } from '../services/api/HttpTransport';
 import type { AppServices } from '../services/AppServices';
 import { createHttpExportService } from '../services/httpExportService';
+import { accelerometer } from './accelerometer';
 import { createNativeAudioPlayer } from './audio/createNativeAudioPlayer';
 import { authBrowser } from './authBrowser';
 import { createDownloadFiles } from './createDownloadFiles';
@@ -23,6 +24,7 @@ export function createNativeServices(serverUrl: string): AppServices {
   return {
     ...createNativeMusicServices(),
     ...swingServices,
+    accelerometer,
     api: new HttpApiClient(transport),
     audioPlayer: createNativeAudioPlayer(transport),
     audioRecorder: createNativeAudioRecorder(),

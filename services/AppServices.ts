@@ -9,6 +9,7 @@ import type { FilePicker } from './FilePicker';
 import type { ForegroundMonitor } from './ForegroundMonitor';
 import type { GradientViewProps } from './GradientView';
 import type { KeyValueStore } from './KeyValueStore';
+import type { Accelerometer } from './MotionSource';
 import type { MusicServices } from './MusicServices';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { PermissionService } from './PermissionService';
@@ -17,6 +18,7 @@ import type { SwingServices } from './SwingServices';
 
 /** Every platform capability that the app uses. An optional one is absent where the platform lacks it. */
 export interface AppServices extends MusicServices, SwingServices {
+  accelerometer: Accelerometer;
   api: ApiClient;
   audioPlayer: AudioPlayer;
   audioRecorder: AudioRecorder;

@@ -1,4 +1,5 @@
 import type { MotionSample } from '../domain/golf/motion/MotionSample';
+import type { AccelerationSample } from '../domain/steps/AccelerationSample';
 import type { Unsubscribe } from './ListenerSet';
 
 export type SensorEvent<Sample> =
@@ -13,3 +14,6 @@ export interface SensorSource<Sample> {
 
 /** The gyroscope and accelerometer of the phone or of a paired watch. */
 export type MotionSource = SensorSource<MotionSample>;
+
+/** The phone's accelerometer alone, at a rate that suits steps. */
+export type Accelerometer = SensorSource<AccelerationSample>;

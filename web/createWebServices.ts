@@ -2,6 +2,7 @@ import { HttpApiClient } from '../services/api/HttpApiClient';
 import { HttpTransport } from '../services/api/HttpTransport';
 import type { AppServices } from '../services/AppServices';
 import { createHttpExportService } from '../services/httpExportService';
+import { accelerometer } from './accelerometer';
 import { createWebAudioPlayer } from './audio/createWebAudioPlayer';
 import { audioRecorder } from './audioRecorder';
 import { authBrowser } from './authBrowser';
@@ -22,6 +23,7 @@ export function createWebServices(): AppServices {
   return {
     ...musicServices,
     ...swingServices,
+    accelerometer,
     api: new HttpApiClient(transport),
     audioPlayer: createWebAudioPlayer(transport),
     audioRecorder,

@@ -2,11 +2,12 @@ import { getPresetSwing } from '../../domain/golf/swingPresets';
 import type { AppServices } from '../../services/AppServices';
 import { START_TONE } from '../../stores/golf/captureTones';
 import { createGolfStore } from '../../stores/golf/golfStore';
+import { simulatedRunner } from '../steps/simulatedRunner';
 import { createFakeSensors } from './createFakeSensors';
 
 const MAX_BACKSWING_VARIATION_S = 0.06;
 
-/** Replaces the sensors in `services` with those of a golfer who swings near Tour tempo at each start tone. */
+/** Replaces the sensors in `services` with those of a runner, and of a golfer who swings near Tour tempo at each start tone. */
 export function addFakeSensors(services: AppServices): AppServices {
   const sensors = createFakeSensors();
   const { audioPlayer, keyValueStore } = services;
@@ -22,6 +23,7 @@ export function addFakeSensors(services: AppServices): AppServices {
   return {
     ...services,
     ...sensors,
+    accelerometer: simulatedRunner,
     permissionService: {
       ...services.permissionService,
       requestPermission: async permission =>

@@ -12,7 +12,7 @@ export function addSensorMenuItem(services: AppServices): AppServices {
     z.boolean(),
   );
   const hasFakeSensors = storedChoice.readValue() ?? false;
-  DevSettings.addMenuItem('Switch real or simulated golf sensors', () => {
+  DevSettings.addMenuItem('Switch real or simulated sensors', () => {
     storedChoice.writeValue(!hasFakeSensors);
     DevSettings.reload();
   });

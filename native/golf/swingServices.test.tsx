@@ -66,6 +66,8 @@ describe('phoneMotionSource', () => {
     async moduleName => {
       const unsubscribe = phoneMotionSource.subscribe(jest.fn());
       await jest.advanceTimersByTimeAsync(0);
+      DeviceEventEmitter.emit('RNSensorsAccelerometer', { x: 0, y: 0, z: 0 });
+      DeviceEventEmitter.emit('RNSensorsGyroscope', { x: 0, y: 0, z: 0 });
 
       unsubscribe();
 

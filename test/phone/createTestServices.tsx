@@ -4,6 +4,7 @@ import { FakeApiClient } from '../../dev/fakeApi/FakeApiClient';
 import type { Song } from '../../model/song';
 import { ListenerSet } from '../../services/ListenerSet';
 import { createFakeMusicServices } from '../fakes/createFakeMusicServices';
+import { FakeAccelerometer } from '../fakes/FakeAccelerometer';
 import { FakeAudioPlayer } from '../fakes/FakeAudioPlayer';
 import { FakeAudioRecorder } from '../fakes/FakeAudioRecorder';
 import { FakeDownloadFiles } from '../fakes/FakeDownloadFiles';
@@ -28,6 +29,7 @@ export function createTestServices({
     ...createFakeMusicServices(),
     ...createFakeSensors(),
     keepScreenAwake: jest.fn(() => jest.fn()),
+    accelerometer: new FakeAccelerometer(),
     api: new FakeApiClient(
       { serverUrl: 'https://instep.test', serverStore, networkMonitor },
       songs,

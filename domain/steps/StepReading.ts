@@ -1,0 +1,9 @@
+/** `cadenceSpm` counts the steps of both feet. */
+export type StepEstimate =
+  | { gait: 'run' | 'walk'; cadenceSpm: number }
+  | { gait: 'none'; cadenceSpm: null };
+
+/** The estimate for the window that ends at `timeS` on the sensor's clock. */
+export type StepReading = StepEstimate & { timeS: number };
+
+export const READING_INTERVAL_S = 1;
