@@ -2,8 +2,10 @@ import { memo, type ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import styled from 'styled-components/native';
+import { isDeviceSongId } from '../domain/song/songOrigin';
 import { resolveUrl } from '../services/api/resolveUrl';
 import { useServices } from '../services/ServicesContext';
+import { useDeviceCover } from '../stores/music/deviceMusicQueries';
 import { COVER_PALETTES } from '../theme/colors';
 import { RADII } from '../theme/themes';
 import { COVER_PATTERNS } from './coverPatterns';
@@ -39,6 +41,7 @@ export const CoverArt = memo(function CoverArtView({
           />
         ))}
       </Svg>
+      {isDeviceSongId(songId) && <DeviceCover songId={songId} />}
       {artUrl !== null && (
         <Image
           source={{ uri: resolveUrl(api.serverUrl, artUrl) }}
@@ -48,6 +51,17 @@ export const CoverArt = memo(function CoverArtView({
     </Frame>
   );
 });
+
+function DeviceCover({ songId }: { songId: string }): ReactElement | null {
+  const uri = useDeviceCover(songId);
+  return uri === null ? null : (
+    <Image
+      source={{ uri }}
+      resizeMethod="resize"
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
 
 function hashText(text: string): number {
   const prime = 1_000_003;

@@ -41,6 +41,8 @@ export const tuningSchema = z.object({
   popularity: z.int().min(-100).max(100).default(0),
   hideExplicit: z.boolean().default(false),
   allowHalfAndDouble: z.boolean().default(true),
+  /** Generates on the device, from its own files. The server ignores it. */
+  deviceSongsOnly: z.boolean().default(false),
   /** Restricts generation to the user's own uploads. */
   privateSongsOnly: z.boolean().default(false),
   /** Restricts generation to the `likedSongIds` of the request's taste. */

@@ -17,6 +17,7 @@ import { ExportHost } from '../screens/Export/ExportHost';
 import { ExportSettingsScreen } from '../screens/Export/ExportSettingsScreen';
 import { LibraryImportScreen } from '../screens/LibraryImport/LibraryImportScreen';
 import { ListenScreen } from '../screens/Listen/ListenScreen';
+import { MyMusicScreen } from '../screens/MyMusic/MyMusicScreen';
 import { PlaylistDetailScreen } from '../screens/PlaylistDetail/PlaylistDetailScreen';
 import { SharedPlaylistScreen } from '../screens/SharedPlaylist/SharedPlaylistScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
@@ -26,7 +27,6 @@ import { SwingHistoryScreen } from '../screens/SwingHistory/SwingHistoryScreen';
 import { SwingResultScreen } from '../screens/SwingResult/SwingResultScreen';
 import { TasteScreen } from '../screens/Taste/TasteScreen';
 import { TuningScreen } from '../screens/Tuning/TuningScreen';
-import { UploadsScreen } from '../screens/Uploads/UploadsScreen';
 import { useServices } from '../services/ServicesContext';
 import type { Theme } from '../theme/themes';
 import { createLinkingOptions } from './linking';
@@ -110,9 +110,9 @@ export function RootNavigator({
           options={{ title: 'Swing history' }}
         />
         <Stack.Screen
-          name="Uploads"
-          getComponent={() => UploadsScreen}
-          options={{ title: 'My uploads' }}
+          name="MyMusic"
+          getComponent={() => MyMusicScreen}
+          options={{ title: 'My music' }}
         />
         <Stack.Screen
           name="Taste"

@@ -61,7 +61,8 @@ describe('every control has a role and a name', () => {
     'tuning',
     'export-settings',
     'delete-account',
-    'my-uploads',
+    'my-music',
+    'my-music/uploads',
     'swing/history',
     'swing/measure/camera/full',
   ])('at /%s', async path => {

@@ -32,7 +32,7 @@ export function createLinkingOptions(
           'swing/measure/:method(phone|camera|watch)/:kind(full|putt)',
         SwingResult: 'swing/result/:measureId',
         SwingHistory: 'swing/history',
-        Uploads: 'my-uploads',
+        MyMusic: 'my-music/:list(device|liked|uploads)?',
         Taste: 'taste',
         ArtistPicker: 'taste/pick',
         LibraryImport: 'taste/import',

@@ -18,6 +18,8 @@ export type TabParams = {
 /** What the user was doing when the app asked for a sign-in. */
 export type SignInPurpose = 'save' | 'share' | 'upload' | 'deleteAccount';
 
+export type MusicListName = 'device' | 'liked' | 'uploads';
+
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Listen: undefined;
@@ -28,7 +30,7 @@ export type StackParams = {
   SwingCapture: { method: CaptureMethod; kind: SwingKind };
   SwingResult: { measureId: string };
   SwingHistory: undefined;
-  Uploads: undefined;
+  MyMusic: { list?: MusicListName } | undefined;
   Taste: undefined;
   ArtistPicker: { from?: 'build' } | undefined;
   LibraryImport: undefined;

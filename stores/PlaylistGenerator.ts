@@ -12,7 +12,7 @@ import type { TasteStore } from './taste/tasteStore';
 /** Sends the generation request for a playlist, and returns the playlist with the response applied. */
 export class PlaylistGenerator {
   constructor(
-    private readonly api: GenerationApi,
+    readonly api: GenerationApi,
     private readonly taste: TasteStore,
   ) {}
 

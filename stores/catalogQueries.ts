@@ -5,9 +5,11 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { findReadySongs } from '../domain/music/convertToSong';
 import { createSongCountRequest } from '../domain/playlist/generationRequests';
+import { isDeviceSongId } from '../domain/song/songOrigin';
 import type { SongCountResponse } from '../model/generation';
-import type { Genre } from '../model/genre';
+import { getGenres, type Genre } from '../model/genre';
 import type { PlaylistTarget } from '../model/playlist';
 import type { Artist, Song } from '../model/song';
 import type { Tuning } from '../model/tuning';
@@ -15,7 +17,7 @@ import { useServices } from '../services/ServicesContext';
 import { useStores } from './StoresContext';
 import { useDebouncedValue } from './useDebouncedValue';
 
-/** The first element of the key of every query whose result changes with the user's uploads. */
+/** The first element of the key of every query whose result changes with the user's own music. */
 export const CATALOG_QUERY_KEY = 'catalog';
 
 export function useSongSearch(text: string): UseQueryResult<Song[]> {
@@ -28,24 +30,32 @@ export function useArtistSearch(text: string): UseQueryResult<Artist[]> {
   return useSearch('artists', text, api.catalog.searchArtists);
 }
 
-export function useGenres(): UseQueryResult<Genre[]> {
+export function useGenres(deviceSongsOnly = false): UseQueryResult<Genre[]> {
   const { api } = useServices();
+  const { deviceMusic } = useStores();
+
+  async function listDeviceGenres(): Promise<Genre[]> {
+    await deviceMusic.getState().loadLibrary();
+    return getGenres(deviceMusic.getState().songs.flatMap(song => song.genres));
+  }
+
   return useQuery({
-    queryKey: [CATALOG_QUERY_KEY, 'genres'],
-    queryFn: () => api.catalog.listGenres(),
+    queryKey: [CATALOG_QUERY_KEY, 'genres', deviceSongsOnly],
+    queryFn: () =>
+      deviceSongsOnly ? listDeviceGenres() : api.catalog.listGenres(),
   });
 }
 
 /** Sends no request for blank `text`, and keeps the previous results while the next ones load. */
-function useSearch<Result>(
+export function useSearch<Result>(
   searchName: string,
   text: string,
-  searchCatalog: (query: string, signal: AbortSignal) => Promise<Result[]>,
+  runSearch: (query: string, signal: AbortSignal) => Promise<Result[]>,
 ): UseQueryResult<Result[]> {
   const query = useDebouncedValue(text.trim());
   return useQuery({
     queryKey: [CATALOG_QUERY_KEY, 'search', searchName, query],
-    queryFn: ({ signal }) => searchCatalog(query, signal),
+    queryFn: ({ signal }) => runSearch(query, signal),
     enabled: query !== '',
     placeholderData: query === '' ? undefined : keepPreviousData,
   });
@@ -54,9 +64,22 @@ function useSearch<Result>(
 /** Omits the songs that no longer exist. */
 export function useSongs(songIds: string[]): UseQueryResult<Song[]> {
   const { api } = useServices();
+  const { loadLibrary, getSong } = useStores().deviceMusic.getState();
+
+  async function findSongs(): Promise<Song[]> {
+    const serverIds = songIds.filter(id => !isDeviceSongId(id));
+    const deviceIds = songIds.filter(isDeviceSongId);
+    if (deviceIds.length > 0) {
+      await loadLibrary();
+    }
+    const serverSongs =
+      serverIds.length > 0 ? await api.catalog.getSongs(serverIds) : [];
+    return [...serverSongs, ...findReadySongs(deviceIds, getSong)];
+  }
+
   return useQuery({
     queryKey: [CATALOG_QUERY_KEY, 'songs', songIds],
-    queryFn: () => api.catalog.getSongs(songIds),
+    queryFn: findSongs,
     enabled: songIds.length > 0,
     placeholderData: keepPreviousData,
   });
@@ -66,7 +89,7 @@ export function useFittingSongCount(
   target: PlaylistTarget | null,
   tuning: Tuning,
 ): UseQueryResult<SongCountResponse> {
-  const { api } = useServices();
+  const { playlistGenerator } = useStores();
   const debouncedTarget = useDebouncedValue(target);
   const debouncedTuning = useDebouncedValue(tuning);
   const taste = useStore(useStores().taste);
@@ -76,7 +99,8 @@ export function useFittingSongCount(
   );
   return useQuery({
     queryKey: [CATALOG_QUERY_KEY, 'songCount', request],
-    queryFn: ({ signal }) => api.generation.countFittingSongs(request, signal),
+    queryFn: ({ signal }) =>
+      playlistGenerator.api.countFittingSongs(request, signal),
     placeholderData: keepPreviousData,
   });
 }

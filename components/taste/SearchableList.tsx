@@ -7,6 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import styled from 'styled-components/native';
+import { filterByWords } from '../../domain/filterByWords';
 import { Gutter } from '../../theme/layout';
 import { SPACING } from '../../theme/themes';
 import { EmptyState } from '../EmptyState';
@@ -36,16 +37,11 @@ export function SearchableList<Item extends { id: string }>({
   header,
 }: SearchableListProps<Item>): ReactElement {
   const [searchText, setSearchText] = useState('');
-  const query = useDeferredValue(searchText.trim().toLowerCase());
-  const visibleItems = useMemo(() => {
-    const words = query.split(/\s+/);
-    return query === ''
-      ? items
-      : items.filter(item => {
-          const text = getSearchText(item).toLowerCase();
-          return words.every(word => text.includes(word));
-        });
-  }, [items, query, getSearchText]);
+  const query = useDeferredValue(searchText);
+  const visibleItems = useMemo(
+    () => filterByWords(items, query, getSearchText),
+    [items, query, getSearchText],
+  );
   const isSearchable =
     items.length >= MIN_SEARCHABLE_ITEM_COUNT || searchText !== '';
 

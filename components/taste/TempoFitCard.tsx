@@ -3,8 +3,10 @@ import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { formatCount } from '../../domain/format/numbers';
 import { formatMinutes } from '../../domain/format/time';
-import { summarizeTempos } from '../../domain/taste/summarizeTempos';
-import type { ListedSong } from '../../model/rating';
+import {
+  summarizeTempos,
+  type SummarizedSong,
+} from '../../domain/taste/summarizeTempos';
 import { MAX_BPM, MIN_BPM } from '../../model/tempo';
 import { useStores } from '../../stores/StoresContext';
 import { useCadenceBpm } from '../../stores/taste/useCadenceBpm';
@@ -19,7 +21,7 @@ const AXIS_BPMS = [MIN_BPM, (MIN_BPM + MAX_BPM) / 2, MAX_BPM];
 export function TempoFitCard({
   songs,
 }: {
-  songs: Pick<ListedSong, 'bpm' | 'durationS'>[];
+  songs: SummarizedSong[];
 }): ReactElement {
   const targetBpm = useCadenceBpm();
   const tuning = useStore(useStores().build, state => state.settings.tuning);

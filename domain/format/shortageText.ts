@@ -19,8 +19,11 @@ const RESTRICTION_TEXTS: Record<
     cause: 'the songs you removed',
     action: 'Allow removed songs',
   },
-  privateSongsOnly: { cause: 'My music only', action: 'Use all music' },
-  likedSongsOnly: { cause: 'Liked songs only', action: 'Use all songs' },
+  privateSongsOnly: {
+    cause: 'using only your uploads',
+    action: 'Use all music',
+  },
+  likedSongsOnly: { cause: 'using only liked songs', action: 'Use all songs' },
   excludedGenres: {
     cause: 'the genres you left out',
     action: 'Allow those genres',

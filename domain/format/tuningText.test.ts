@@ -5,11 +5,10 @@ it.each([
   [{}, 'All genres · ±2 BPM'],
   [
     {
-      likedSongsOnly: true,
       excludedGenres: ['country'],
       decades: [1990, 1980],
     },
-    'Liked songs only · All but Country · 1980s, 1990s · ±2 BPM',
+    'All but Country · 1980s, 1990s · ±2 BPM',
   ],
   [
     { genres: ['rock', 'pop'], toleranceBpm: 3, seedSongIds: ['a', 'b'] },

@@ -17,7 +17,6 @@ export function formatPopularity(popularity: number): string {
 
 /** The text of each setting. It is empty where the setting has no effect. */
 interface TuningTexts {
-  source: string;
   genres: string;
   decades: string;
   artists: string;
@@ -31,7 +30,6 @@ export function describeTuning(tuning: Tuning): TuningTexts {
   const artistNames = tuning.artists.map(({ name }) => name);
   const seedCount = tuning.seedSongIds.length;
   return {
-    source: formatSource(tuning),
     genres: formatGenreFilter(tuning),
     decades: formatDecades(tuning.decades),
     artists: formatNames(artistNames, 'artist'),
@@ -57,13 +55,6 @@ export function formatGenres(genreIds: string[]): string {
 
 export function formatDecades(decades: number[]): string {
   return formatNames(decades.map(decade => `${decade}s`).sort(), 'decade');
-}
-
-function formatSource({ likedSongsOnly, privateSongsOnly }: Tuning): string {
-  if (likedSongsOnly) {
-    return privateSongsOnly ? 'My liked music only' : 'Liked songs only';
-  }
-  return privateSongsOnly ? 'My music only' : '';
 }
 
 function formatGenreFilter({ genres, excludedGenres }: Tuning): string {

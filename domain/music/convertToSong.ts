@@ -22,6 +22,11 @@ export function isEligibleSong(song: DeviceSong): song is ReadySong {
   );
 }
 
+/** A scan would add a song again whose own file still exists. */
+export function isRemovableSong({ file, problem }: DeviceSong): boolean {
+  return file.isCopy || problem === 'missing';
+}
+
 /** The result has no URL or path: playback finds the file by the song's id. */
 export function convertToSong(song: ReadySong): Song {
   const { measurement, bpm, bpmSource } = song;
@@ -57,4 +62,14 @@ export function convertToSong(song: ReadySong): Song {
     firstBeatS: null,
     previewFirstBeatS: null,
   };
+}
+
+export function findReadySongs(
+  songIds: string[],
+  getSong: (songId: string) => DeviceSong | undefined,
+): Song[] {
+  return [...new Set(songIds)]
+    .flatMap(songId => getSong(songId) ?? [])
+    .filter(isReadySong)
+    .map(convertToSong);
 }

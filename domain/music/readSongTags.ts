@@ -1,9 +1,9 @@
+import { Buffer } from 'buffer';
 import {
   parseFromTokenizer,
   selectCover,
   type IAudioMetadata,
   type IOptions,
-  type IPicture,
 } from 'music-metadata';
 import type { ReadableFile } from '../../model/readableFile';
 import { createFileTokenizer } from './createFileTokenizer';
@@ -13,6 +13,7 @@ const PROTECTED_CODEC_IDS = ['drms', 'aavd', 'enca'];
 /** The iTunes rating, as an MP4 atom and as the text field of other tag formats. */
 const ADVISORY_TAG_ID = /^rtng$|itunesadvisory$/i;
 const EXPLICIT_ADVISORIES = [1, 4];
+const MAX_COVER_BYTES = 2 * 1024 * 1024;
 
 export interface SongTags {
   title: string;
@@ -67,11 +68,13 @@ export async function readSongTags(file: ReadableFile): Promise<SongTags> {
   };
 }
 
-export async function readSongCover(
-  file: ReadableFile,
-): Promise<IPicture | null> {
+/** Returns the embedded cover as a data URI. */
+export async function readCoverUri(file: ReadableFile): Promise<string | null> {
   const metadata = await parseMetadata(file, { skipPostHeaders: true });
-  return selectCover(metadata?.common.picture);
+  const cover = selectCover(metadata?.common.picture);
+  return cover && cover.data.length <= MAX_COVER_BYTES
+    ? `data:${cover.format};base64,${Buffer.from(cover.data).toString('base64')}`
+    : null;
 }
 
 /** Unreadable tags count as absent, because the decoder decides whether a file is valid. */

@@ -2,6 +2,7 @@
 import type { Song } from '../../model/song';
 import { MAX_TOLERANCE_BPM } from '../../model/tuning';
 import type { GenerationContext } from './GenerationContext';
+import { usesOwnMusic } from './musicSource';
 import type { PlaylistDraft } from './PlaylistDraft';
 import { getSlotBpm, getSlotBpmRange, needsEnergy, type Slot } from './Slot';
 import { hasTripleMetre, isBallad } from './songScores';
@@ -31,7 +32,7 @@ export async function selectCandidates(
   draft: PlaylistDraft,
   slot: Slot,
 ): Promise<Candidate[]> {
-  const { tempoRule } = context;
+  const { request, tempoRule } = context;
   for (
     let toleranceBpm = tempoRule.toleranceBpm;
     toleranceBpm <= MAX_TOLERANCE_BPM;
@@ -43,7 +44,10 @@ export async function selectCandidates(
       return candidates;
     }
   }
-  return [];
+  // The user's own music can be one album, so there an artist repeats before a slot stays empty.
+  return usesOwnMusic(request.tuning) && slot.nearbyArtistIds.size > 0
+    ? selectCandidates(context, draft, { ...slot, nearbyArtistIds: new Set() })
+    : [];
 }
 
 async function selectAtTolerance(

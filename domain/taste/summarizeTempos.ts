@@ -1,4 +1,3 @@
-import type { ListedSong } from '../../model/rating';
 import { MAX_BPM, MIN_BPM } from '../../model/tempo';
 import type { Tuning } from '../../model/tuning';
 import { clampNumber } from '../math/clampNumber';
@@ -6,6 +5,12 @@ import { createTempoRule, findMatchedBpm } from '../playlist/tempoMatching';
 
 const BIN_WIDTH_BPM = 5;
 const BIN_COUNT = (MAX_BPM - MIN_BPM) / BIN_WIDTH_BPM + 1;
+
+export interface SummarizedSong {
+  /** Null while it is unknown. */
+  bpm: number | null;
+  durationS: number | null;
+}
 
 interface TempoBin {
   songCount: number;
@@ -21,7 +26,7 @@ interface TempoSummary {
 
 /** A song fits when its tempo matches `targetBpm` under the tolerance and the half-time rule of `tuning`. */
 export function summarizeTempos(
-  songs: Pick<ListedSong, 'bpm' | 'durationS'>[],
+  songs: SummarizedSong[],
   targetBpm: number,
   tuning: Tuning,
 ): TempoSummary {
@@ -36,6 +41,9 @@ export function summarizeTempos(
     fittingDurationS: 0,
   };
   for (const { bpm, durationS } of songs) {
+    if (bpm === null) {
+      continue;
+    }
     const binIndex = Math.round((bpm - MIN_BPM) / BIN_WIDTH_BPM);
     const bin = summary.bins[clampNumber(binIndex, 0, BIN_COUNT - 1)];
     bin.songCount += 1;

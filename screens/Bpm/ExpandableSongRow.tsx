@@ -1,12 +1,13 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { SongRow } from '../../components/SongRow';
+import { SongRow, type SongNote } from '../../components/SongRow';
 import type { Song } from '../../model/song';
 import { Card, Column } from '../../theme/layout';
 import { SPACING } from '../../theme/themes';
 
 interface ExpandableSongRowProps extends PropsWithChildren {
   song: Song;
+  note?: SongNote;
   /** At most one row of a list is expanded. */
   expandedSongId: string | null;
   onExpand(songId: string | null): void;
@@ -15,6 +16,7 @@ interface ExpandableSongRowProps extends PropsWithChildren {
 /** A song that shows `children` below it while it is expanded. */
 export function ExpandableSongRow({
   song,
+  note,
   expandedSongId,
   onExpand,
   children,
@@ -24,6 +26,7 @@ export function ExpandableSongRow({
     <Panel $background={isExpanded ? 'surface' : 'background'}>
       <SongRow
         song={song}
+        note={note}
         isExpanded={isExpanded}
         onPress={() => onExpand(isExpanded ? null : song.id)}
       />

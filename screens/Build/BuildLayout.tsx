@@ -9,6 +9,7 @@ import { useStores } from '../../stores/StoresContext';
 import { Column, Row } from '../../theme/layout';
 import { useLayoutSize } from '../../theme/useLayoutSize';
 import { ImportStatus } from './import/ImportStatus';
+import { MusicSourceCard } from './MusicSourceCard';
 import { TasteInvitation } from './TasteInvitation';
 import { TuningOverview } from './TuningOverview';
 import { TuningSummary } from './TuningSummary';
@@ -80,6 +81,7 @@ export function BuildLayout({
           {!isWide && (
             <>
               <TasteInvitation onPress={openArtistPicker} />
+              <MusicSourceCard />
               <TuningSummary onPress={openTuning} />
               <UnsavedPlaylistNotice />
             </>
@@ -91,6 +93,7 @@ export function BuildLayout({
           <ScrollPanel footer={footer}>
             <UnsavedPlaylistNotice />
             <TasteInvitation onPress={openArtistPicker} />
+            <MusicSourceCard />
             <TuningOverview target={fullTarget} onPress={openTuning} />
           </ScrollPanel>
         </Column>

@@ -47,9 +47,7 @@ export function TuningOverview({
 
 function listSettings(tuning: Tuning): Omit<ListRowProps, 'onPress'>[] {
   const texts = describeTuning(tuning);
-  const filters = [texts.source, texts.decades, texts.explicitSongs].filter(
-    Boolean,
-  );
+  const filters = [texts.decades, texts.explicitSongs].filter(Boolean);
   return [
     { icon: 'music-note', label: 'Genres', value: texts.genres },
     {

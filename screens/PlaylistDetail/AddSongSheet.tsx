@@ -10,6 +10,10 @@ import { findSegment } from '../../domain/playlist/TempoTarget';
 import type { Playlist } from '../../model/playlist';
 import type { Song } from '../../model/song';
 import { useSongSearch } from '../../stores/catalogQueries';
+import {
+  useDeviceSongSearch,
+  useFittingDeviceSongs,
+} from '../../stores/music/deviceMusicQueries';
 import { useFittingLikedSongs } from '../../stores/useFittingLikedSongs';
 import { SearchSheet } from '../Tuning/SearchSheet';
 import { createPlacementNote } from './tempoFitNotes';
@@ -30,6 +34,8 @@ export function AddSongSheet({
   onClose,
 }: AddSongSheetProps): ReactElement {
   const likedSongs = useFittingLikedSongs(playlist);
+  const deviceSongs = useFittingDeviceSongs(playlist);
+  const { deviceSongsOnly } = playlist.tuning;
   const segment = findSegment(playlist, segmentRef);
 
   function addSong(song: Song): void {
@@ -63,9 +69,13 @@ export function AddSongSheet({
     <SearchSheet
       title={segment ? `Add to ${describeSegment(segment)}` : 'Add a song'}
       searchLabel="Song or artist"
-      useSearch={useSongSearch}
+      useSearch={deviceSongsOnly ? useDeviceSongSearch : useSongSearch}
       renderResult={renderSong}
-      suggestions={{ title: 'From your likes', results: likedSongs }}
+      suggestions={
+        deviceSongsOnly
+          ? { title: 'From your music', results: deviceSongs }
+          : { title: 'From your likes', results: likedSongs }
+      }
       onClose={onClose}
     />
   );

@@ -9,6 +9,7 @@ import {
   describeShortfall,
 } from '../../domain/format/shortageText';
 import type { Restriction } from '../../domain/playlist/diagnoseShortage';
+import { usesOwnMusic } from '../../domain/playlist/musicSource';
 import type { Playlist } from '../../model/playlist';
 import { MAX_TOLERANCE_BPM } from '../../model/tuning';
 import type { Navigation } from '../../navigation/routes';
@@ -28,6 +29,8 @@ export function ShortageNotice({
 }: ShortageNoticeProps): ReactElement {
   const navigation = useNavigation<Navigation>();
   const { data: diagnosis } = useShortageDiagnosis(playlist);
+  const { tracks, tuning } = playlist;
+  const countText = `Only ${formatCount(tracks.length, 'song')} found`;
   const shortfallText = `Even at ±${MAX_TOLERANCE_BPM} BPM, this is ${describeShortfall(playlist)}`;
 
   function createAction(): TextButtonProps {
@@ -36,6 +39,12 @@ export function ShortageNotice({
         label: 'Change tuning',
         onPress: () =>
           navigation.navigate('Tuning', { playlistId: playlist.id }),
+      };
+    }
+    if (diagnosis === null && tuning.deviceSongsOnly) {
+      return {
+        label: 'Open My music',
+        onPress: () => navigation.navigate('MyMusic'),
       };
     }
     if (diagnosis === null) {
@@ -54,7 +63,11 @@ export function ShortageNotice({
   return (
     <Notice
       tone="warning"
-      message={`Only ${formatCount(playlist.tracks.length, 'song')} found; widen genres`}
+      message={
+        usesOwnMusic(tuning)
+          ? `${countText} in your music`
+          : `${countText}; widen genres`
+      }
       detail={
         diagnosis === undefined
           ? shortfallText

@@ -5,7 +5,6 @@ import { ListCard, ListRow } from '../../components/ListRow';
 import { formatCount } from '../../domain/format/numbers';
 import { STREAMING_SERVICE_NAMES } from '../../model/streamingService';
 import type { Navigation } from '../../navigation/routes';
-import { useUploads } from '../../stores/bpm/uploadQueries';
 import { useStores } from '../../stores/StoresContext';
 
 /** The rows that open another screen. */
@@ -14,7 +13,6 @@ export function LibraryList(): ReactElement {
   const { profile, swingMeasures } = useStores();
   const defaultExport = useStore(profile, state => state.value.defaultExport);
   const measureCount = useStore(swingMeasures, state => state.items.length);
-  const uploads = useUploads().data?.uploads;
   return (
     <ListCard>
       <ListRow
@@ -24,12 +22,6 @@ export function LibraryList(): ReactElement {
           defaultExport ? STREAMING_SERVICE_NAMES[defaultExport] : 'Not set'
         }
         onPress={() => navigation.navigate('ExportSettings')}
-      />
-      <ListRow
-        icon="music-box-multiple-outline"
-        label="My uploads"
-        value={uploads ? formatCount(uploads.length, 'song') : ''}
-        onPress={() => navigation.navigate('Uploads')}
       />
       <ListRow
         icon="golf"

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { ChoiceRow, type Choice } from '../../components/ChoiceRow';
 import { HeightSheet } from '../../components/HeightSheet';
 import { ListCard, ListRow } from '../../components/ListRow';
 import { formatHeight } from '../../domain/format/height';
 import type { Units } from '../../model/user';
 import type { Appearance } from '../../stores/appearanceStore';
 import { useStores } from '../../stores/StoresContext';
-import { ChoiceRow, type Choice } from './ChoiceRow';
 
 const UNIT_CHOICES: Choice<Units>[] = [
   { value: 'metric', label: 'Metric', detail: 'Kilometres and centimetres' },

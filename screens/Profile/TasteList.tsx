@@ -15,6 +15,12 @@ export function TasteList(): ReactElement {
   return (
     <ListCard>
       <ListRow
+        icon="music-box-multiple-outline"
+        label="My music"
+        value=""
+        onPress={() => navigation.navigate('MyMusic')}
+      />
+      <ListRow
         icon="heart-outline"
         label="Your taste"
         value={artistCount > 0 ? formatCount(artistCount, 'artist') : ''}

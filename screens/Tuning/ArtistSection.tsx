@@ -16,6 +16,7 @@ import {
   type FavouredArtist,
 } from '../../model/tuning';
 import { useArtistSearch } from '../../stores/catalogQueries';
+import { useDeviceArtistSearch } from '../../stores/music/deviceMusicQueries';
 import { useStores } from '../../stores/StoresContext';
 import { Column, Row } from '../../theme/layout';
 import { Body, Caption } from '../../theme/text';
@@ -26,7 +27,9 @@ import type { TuningSectionProps } from './TuningSectionProps';
 const DEFAULT_WEIGHT = 0.7;
 const LEAN_RANGE_PCT = { min: 10, max: 100, step: 10 };
 
-interface ArtistSectionProps extends TuningSectionProps<'artists'> {
+interface ArtistSectionProps extends TuningSectionProps<
+  'artists' | 'deviceSongsOnly'
+> {
   /** Undefined until the songs are counted. */
   songCounts: SongCountResponse['artists'] | undefined;
 }
@@ -34,6 +37,7 @@ interface ArtistSectionProps extends TuningSectionProps<'artists'> {
 export const ArtistSection = memo(function ArtistSectionView({
   artists,
   songCounts,
+  deviceSongsOnly,
   onChange,
 }: ArtistSectionProps): ReactElement {
   const [isSearching, setIsSearching] = useState(false);
@@ -92,7 +96,7 @@ export const ArtistSection = memo(function ArtistSectionView({
         <SearchSheet
           title="Add an artist"
           searchLabel="Search artists"
-          useSearch={useArtistSearch}
+          useSearch={deviceSongsOnly ? useDeviceArtistSearch : useArtistSearch}
           renderResult={artist => (
             <ListRow
               key={artist.id}

@@ -16,15 +16,18 @@ const COLLAPSED_GENRE_COUNT = 7;
 export const GenreSection = memo(function GenreSectionView({
   genres: selectedIds,
   excludedGenres,
+  deviceSongsOnly,
   onChange,
-}: TuningSectionProps<'genres' | 'excludedGenres'>): ReactElement {
+}: TuningSectionProps<
+  'genres' | 'excludedGenres' | 'deviceSongsOnly'
+>): ReactElement {
   const {
     data: catalogGenres = [],
     error,
     isPending,
     isSuccess,
     refetch,
-  } = useGenres();
+  } = useGenres(deviceSongsOnly);
   const [isExpanded, setIsExpanded] = useState(false);
   // A selected genre stays removable when the catalogue no longer has it.
   const genres = [

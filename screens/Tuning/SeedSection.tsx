@@ -9,6 +9,7 @@ import { showToast } from '../../components/ToastHost';
 import type { Song } from '../../model/song';
 import { MAX_SEED_COUNT } from '../../model/tuning';
 import { useSongs, useSongSearch } from '../../stores/catalogQueries';
+import { useDeviceSongSearch } from '../../stores/music/deviceMusicQueries';
 import { Card, Column, Row } from '../../theme/layout';
 import { Body, Caption } from '../../theme/text';
 import { SIZES } from '../../theme/themes';
@@ -20,8 +21,11 @@ const TASTE_RANGE_PCT = { min: 0, max: 100, step: 5 };
 export const SeedSection = memo(function SeedSectionView({
   seedSongIds,
   tastePct,
+  deviceSongsOnly,
   onChange,
-}: TuningSectionProps<'seedSongIds' | 'tastePct'>): ReactElement {
+}: TuningSectionProps<
+  'seedSongIds' | 'tastePct' | 'deviceSongsOnly'
+>): ReactElement {
   const { data: songs } = useSongs(seedSongIds);
   const [isSearching, setIsSearching] = useState(false);
 
@@ -88,7 +92,7 @@ export const SeedSection = memo(function SeedSectionView({
         <SearchSheet
           title="Add a seed song"
           searchLabel="Search songs"
-          useSearch={useSongSearch}
+          useSearch={deviceSongsOnly ? useDeviceSongSearch : useSongSearch}
           renderResult={song => (
             <SongRow
               key={song.id}

@@ -5,10 +5,17 @@ import { Button } from '../../components/Button';
 import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { FittingSongCount } from '../../components/FittingSongCount';
+import { ListCard } from '../../components/ListRow';
+import { MusicSourceRow } from '../../components/MusicSourceRow';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { TextButton } from '../../components/TextButton';
 import { describeRegeneration } from '../../domain/format/playlistEditText';
+import {
+  createSourceFields,
+  getMusicSource,
+  usesOwnMusic,
+} from '../../domain/playlist/musicSource';
 import { DEFAULT_TUNING, type Tuning } from '../../model/tuning';
 import type { ScreenProps } from '../../navigation/routes';
 import { useFittingSongCount } from '../../stores/catalogQueries';
@@ -67,11 +74,16 @@ export function TuningScreen({
     [],
   );
 
+  /** A reset must not make a playlist need a connection. */
+  function resetTuning(): void {
+    setTuning({ ...DEFAULT_TUNING, deviceSongsOnly: tuning.deviceSongsOnly });
+  }
+
   return (
     <Screen
       header={
         <StackHeader title="Tuning" dismissal="close">
-          <TextButton label="Reset" onPress={() => setTuning(DEFAULT_TUNING)} />
+          <TextButton label="Reset" onPress={resetTuning} />
         </StackHeader>
       }
       footer={
@@ -94,6 +106,7 @@ export function TuningScreen({
         <GenreSection
           genres={tuning.genres}
           excludedGenres={tuning.excludedGenres}
+          deviceSongsOnly={tuning.deviceSongsOnly}
           onChange={changeTuning}
         />
         <StyleFilters
@@ -104,6 +117,7 @@ export function TuningScreen({
         />
         <ArtistSection
           artists={tuning.artists}
+          deviceSongsOnly={tuning.deviceSongsOnly}
           songCounts={songCounts?.artists}
           onChange={changeTuning}
         />
@@ -114,18 +128,25 @@ export function TuningScreen({
         <SeedSection
           seedSongIds={tuning.seedSongIds}
           tastePct={tuning.tastePct}
+          deviceSongsOnly={tuning.deviceSongsOnly}
           onChange={changeTuning}
         />
-        <PopularitySection
-          popularity={tuning.popularity}
-          onChange={changeTuning}
-        />
+        {!usesOwnMusic(tuning) && (
+          <PopularitySection
+            popularity={tuning.popularity}
+            onChange={changeTuning}
+          />
+        )}
+        <ListCard>
+          <MusicSourceRow
+            source={getMusicSource(tuning)}
+            onChange={source => changeTuning(createSourceFields(source))}
+          />
+        </ListCard>
         <FilterSwitches
           hideExplicit={tuning.hideExplicit}
           allowHalfAndDouble={tuning.allowHalfAndDouble}
           keepArtistsApart={tuning.keepArtistsApart}
-          likedSongsOnly={tuning.likedSongsOnly}
-          privateSongsOnly={tuning.privateSongsOnly}
           onChange={changeTuning}
         />
       </Column>

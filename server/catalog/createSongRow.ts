@@ -1,4 +1,5 @@
 import { hash, randomUUID } from 'node:crypto';
+import { formatArtistCredit } from '../../domain/song/cleanName';
 import { truncateText } from '../../domain/format/truncateText';
 import { deriveSongIdentity } from '../../domain/song/deriveSongIdentity';
 import { hasExplicitTitle } from '../../domain/song/explicitContent';
@@ -110,8 +111,4 @@ export function createSongRow(input: SongInput): CreditedSongRow {
 
 function hashIdentityKey(identityKey: string): string {
   return hash('sha1', identityKey, 'base64');
-}
-
-export function formatArtistCredit(artist: string): string {
-  return artist.replace(/\s*;\s*/g, ', ');
 }

@@ -1,4 +1,5 @@
 import { applyNewTags } from '../../domain/music/deviceSongEdits';
+import type { ScanResult } from '../../domain/music/ScanResult';
 import type { DeviceFile, DeviceSong } from '../../model/deviceSong';
 import type { MusicFiles, PickedMusicFile } from '../../services/MusicServices';
 import type { SongTable } from './SongTable';
@@ -6,22 +7,10 @@ import type { SongTable } from './SongTable';
 /** Each save sorts the library and renders its screen, so new songs are saved in batches. */
 const SAVE_INTERVAL_MS = 1500;
 
-export interface ScanResult {
-  addedCount: number;
-  /** Known songs whose file was found at another path, or came back. */
-  foundCount: number;
-  /** Songs whose file has gone since the last scan. */
-  missingCount: number;
-  /** Picked files that the library already has. */
-  duplicateCount: number;
-  /** Files that could not be copied or read. */
-  failedCount: number;
-}
-
-export type ScanProgressListener = (progress: {
+export interface ScanProgress {
   doneCount: number;
   totalCount: number;
-}) => void;
+}
 
 /** One pass that brings `table` in step with the files. It reads tags, and decodes no audio. */
 export class LibraryScanner {
@@ -35,12 +24,18 @@ export class LibraryScanner {
   private readonly unsavedSongs = new Map<string, DeviceSong>();
   /** The known songs whose file was not listed or has changed, by path. */
   private readonly absentSongs = new Map<string, DeviceSong>();
+  private isCancelled = false;
 
   constructor(
     private readonly musicFiles: MusicFiles,
     private readonly table: SongTable,
-    private readonly onProgress: ScanProgressListener,
+    private readonly onProgress: (progress: ScanProgress) => void,
   ) {}
+
+  /** Stops after the current file, and keeps the songs that were read. */
+  cancelScan(): void {
+    this.isCancelled = true;
+  }
 
   async addPickedFiles(files: PickedMusicFile[]): Promise<ScanResult> {
     await this.indexFiles(files.map(file => () => file.saveCopy()));
@@ -60,7 +55,9 @@ export class LibraryScanner {
       }
     }
     await this.indexFiles([...newFiles.values()].map(file => async () => file));
-    await this.markAbsentSongs();
+    if (!this.isCancelled) {
+      await this.markAbsentSongs();
+    }
     return this.result;
   }
 
@@ -72,6 +69,9 @@ export class LibraryScanner {
       await import('../../domain/music/readDeviceSong');
     let savedAtMs = Date.now();
     for (const [doneCount, loadFile] of fileLoaders.entries()) {
+      if (this.isCancelled) {
+        break;
+      }
       this.onProgress({ doneCount, totalCount: fileLoaders.length });
       try {
         const file = await loadFile();

@@ -14,7 +14,8 @@ const PAGE_IDS = Array.from({ length: 256 }, (_, index) =>
  * validated on read, which would take seconds for a large library; their keys carry the format version.
  */
 export class SongTable {
-  readonly changes = new ListenerSet();
+  /** Emits the saved songs, or none after a load or a removal. */
+  readonly changes = new ListenerSet<DeviceSong[]>();
   /** In the order of `listSongs`. */
   private songsById = new Map<string, DeviceSong>();
   private readonly pages = new Map(PAGE_IDS.map(id => [id, new Set<string>()]));
@@ -97,7 +98,7 @@ export class SongTable {
       const songs: DeviceSong[] = JSON.parse(text ?? '[]');
       songs.forEach(song => this.setSong(song));
     }
-    this.changes.emit();
+    this.changes.emit([]);
   }
 
   private setSong(song: DeviceSong): void {
@@ -113,7 +114,7 @@ export class SongTable {
     if (songs.length === 0) {
       return;
     }
-    this.changes.emit();
+    this.changes.emit(songs.filter(({ id }) => this.songsById.has(id)));
     const pageIds = new Set(songs.map(({ id }) => getPageId(id)));
     await Promise.all([...pageIds].map(pageId => this.writePage(pageId)));
   }

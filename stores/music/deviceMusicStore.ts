@@ -8,6 +8,7 @@ import { deriveSongIdentity } from '../../domain/song/deriveSongIdentity';
 import type { DeviceSong } from '../../model/deviceSong';
 import type { UploadCorrection } from '../../model/upload';
 import type { KeyValueStore } from '../../services/KeyValueStore';
+import type { Unsubscribe } from '../../services/ListenerSet';
 import type { MusicServices } from '../../services/MusicServices';
 import { StoredValue } from '../StoredValue';
 import { AnalysisQueue, type AnalysisState } from './AnalysisQueue';
@@ -22,6 +23,9 @@ interface DeviceMusicState extends DeviceSongLookup {
   /** Ordered by artist, then title. */
   songs: DeviceSong[];
   analysis: AnalysisState;
+  getSong(songId: string): DeviceSong | undefined;
+  /** Reports the songs that were added or changed. */
+  subscribeToSongs(listener: (songs: DeviceSong[]) => void): Unsubscribe;
   /** Starts the analysis of the songs that need it, unless it is paused. */
   analyzeNewSongs(): Promise<void>;
   setAnalysisPaused(isPaused: boolean): void;
@@ -60,6 +64,10 @@ export function createDeviceMusicStore(
 
     // Other music plays without the library. A scan reports a storage that cannot be read.
     loadLibrary: () => table.loadSongs().catch(() => set({ isLoaded: true })),
+
+    getSong: songId => table.getSong(songId),
+
+    subscribeToSongs: table.changes.subscribe,
 
     findSong: reference => findSong(table, reference),
 

@@ -135,7 +135,7 @@ describe('the music permission', () => {
 
     await device.scanFiles({ 'Music/01.wav': OVERPASS });
 
-    expect(device.musicScan.getState().problem).toBe('permissionDenied');
+    expect(device.musicScan.getState().isPermissionDenied).toBe(true);
     expect(device.listSongs()).toEqual([]);
   });
 

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
+import type { ScanResult } from '../../domain/music/ScanResult';
 import type { TasteApi } from '../../services/api/TasteApi';
 import type { AppServices } from '../../services/AppServices';
 import { StoredValue } from '../StoredValue';
 import type { DeviceMusicStore } from './deviceMusicStore';
-import { LibraryScanner, type ScanResult } from './LibraryScanner';
+import { LibraryScanner, type ScanProgress } from './LibraryScanner';
 import { matchCatalogTempos } from './matchCatalogTempos';
 import type { SongTable } from './SongTable';
 
@@ -13,19 +14,24 @@ export type MusicScanServices = Pick<
   'keyValueStore' | 'musicFiles' | 'permissionService'
 > & { api: { taste: Pick<TasteApi, 'matchSongs'> } };
 
-/** Each action resolves to null when it is cancelled or fails. */
+/** An action resolves to null when it is cancelled, denied or fails. */
 interface MusicScanState {
   /** Null unless a scan runs. `totalCount` is 0 while the directories are listed. */
-  progress: { doneCount: number; totalCount: number } | null;
-  problem: 'permissionDenied' | 'storageFailed' | null;
+  progress: ScanProgress | null;
+  isPermissionDenied: boolean;
+  /** True when the last scan could not read or write the library. */
+  hasFailed: boolean;
   addPickedFiles(): Promise<ScanResult | null>;
   /** Asks for the permission that `scanLocation` needs. Later rescans include that location. */
   scanDevice(): Promise<ScanResult | null>;
   /** Finds new, moved and missing files. */
   rescanFiles(): Promise<ScanResult | null>;
+  cancelScan(): void;
 }
 
 export type MusicScanStore = StoreApi<MusicScanState>;
+
+type Scan = (scanner: LibraryScanner) => Promise<ScanResult>;
 
 export function createMusicScanStore(
   { api, keyValueStore, musicFiles, permissionService }: MusicScanServices,
@@ -37,77 +43,82 @@ export function createMusicScanStore(
     'device/musicScan',
     z.boolean(),
   );
+  let currentScanner: LibraryScanner | null = null;
+  let lastScan: Promise<ScanResult | null> = Promise.resolve(null);
 
-  return createStore<MusicScanState>(set => {
-    async function runScan(
-      scanFiles: (scanner: LibraryScanner) => Promise<ScanResult>,
-    ): Promise<ScanResult | null> {
-      set({ progress: { doneCount: 0, totalCount: 0 }, problem: null });
-      try {
-        await table.loadSongs();
-        const result = await scanFiles(
-          new LibraryScanner(musicFiles, table, progress => set({ progress })),
-        );
-        if (result.addedCount > 0) {
-          // Without a connection, the songs wait for their measurement.
-          matchCatalogTempos(api.taste, table).catch(() => undefined);
-        }
-        deviceMusic.getState().analyzeNewSongs();
-        return result;
-      } catch {
-        set({ problem: 'storageFailed' });
-        return null;
-      } finally {
-        set({ progress: null });
-      }
-    }
+  const store = createStore<MusicScanState>(() => ({
+    progress: null,
+    isPermissionDenied: false,
+    hasFailed: false,
 
-    async function requestScanPermission(): Promise<boolean> {
-      const status = await permissionService.requestPermission('music');
-      const isGranted = status === 'granted';
-      wasScanPermitted.writeValueIfPossible(isGranted);
-      set({ problem: isGranted ? null : 'permissionDenied' });
-      return isGranted;
-    }
-
-    /** Without access to `scanLocation`, its songs cannot play, so they count as missing. */
-    function rescan(shouldRequestAccess: boolean): Promise<ScanResult | null> {
-      return queueScan(async scanner => {
-        const hasAccess =
-          musicFiles.scanLocation === 'documents' ||
-          (shouldRequestAccess && (await requestScanPermission()));
-        const copies = await musicFiles.listCopies();
-        const scannedFiles = hasAccess ? await musicFiles.scanFiles() : [];
-        return scanner.reconcileFiles([...copies, ...scannedFiles]);
+    async addPickedFiles() {
+      const files = await musicFiles.pickFiles().catch(() => {
+        store.setState({ hasFailed: true });
+        return [];
       });
+      if (files.length === 0) {
+        return null;
+      }
+      store.setState({ isPermissionDenied: false });
+      return queueScan(scanner => scanner.addPickedFiles(files));
+    },
+
+    scanDevice: async () =>
+      (await requestPermission()) ? queueScan(reconcileFiles) : null,
+
+    rescanFiles: () => queueScan(reconcileFiles),
+
+    cancelScan: () => currentScanner?.cancelScan(),
+  }));
+
+  async function requestPermission(): Promise<boolean> {
+    const status = await permissionService.requestPermission('music');
+    const isGranted = status === 'granted';
+    wasScanPermitted.writeValueIfPossible(isGranted);
+    store.setState({ isPermissionDenied: !isGranted });
+    return isGranted;
+  }
+
+  /** Once the permission is revoked, the scanned songs cannot play, so they count as missing. */
+  async function reconcileFiles(scanner: LibraryScanner): Promise<ScanResult> {
+    const canScan =
+      musicFiles.scanLocation === 'documents' ||
+      (wasScanPermitted.readValue() && (await requestPermission()));
+    const copies = await musicFiles.listCopies();
+    const scannedFiles = canScan ? await musicFiles.scanFiles() : [];
+    return scanner.reconcileFiles(copies.concat(scannedFiles));
+  }
+
+  /** Scans run one after another, so that none lists a copy that another is still adding. */
+  function queueScan(scan: Scan): Promise<ScanResult | null> {
+    lastScan = lastScan.then(() => runScan(scan));
+    return lastScan;
+  }
+
+  async function runScan(scan: Scan): Promise<ScanResult | null> {
+    store.setState({
+      progress: { doneCount: 0, totalCount: 0 },
+      hasFailed: false,
+    });
+    currentScanner = new LibraryScanner(musicFiles, table, progress =>
+      store.setState({ progress }),
+    );
+    try {
+      await table.loadSongs();
+      const result = await scan(currentScanner);
+      if (result.addedCount > 0) {
+        // Without a connection, the songs wait for their measurement.
+        matchCatalogTempos(api.taste, table).catch(() => undefined);
+      }
+      deviceMusic.getState().analyzeNewSongs();
+      return result;
+    } catch {
+      store.setState({ hasFailed: true });
+      return null;
+    } finally {
+      store.setState({ progress: null });
     }
+  }
 
-    let lastScan: Promise<ScanResult | null> = Promise.resolve(null);
-    /** Scans run one after another, so that none lists a copy that another is still adding. */
-    function queueScan(
-      scanFiles: (scanner: LibraryScanner) => Promise<ScanResult>,
-    ): Promise<ScanResult | null> {
-      lastScan = lastScan.then(() => runScan(scanFiles));
-      return lastScan;
-    }
-
-    return {
-      progress: null,
-      problem: null,
-
-      async addPickedFiles() {
-        const files = await musicFiles.pickFiles().catch(() => {
-          set({ problem: 'storageFailed' });
-          return [];
-        });
-        return files.length === 0
-          ? null
-          : queueScan(scanner => scanner.addPickedFiles(files));
-      },
-
-      scanDevice: () => rescan(true),
-
-      rescanFiles: () => rescan(wasScanPermitted.readValue() ?? false),
-    };
-  });
+  return store;
 }

@@ -5,6 +5,8 @@ import {
   createScopedStores,
   type AppStores,
 } from '../AppStores';
+import { createGenerationRouter } from '../music/createGenerationRouter';
+import { followDeviceSongs } from '../music/followDeviceSongs';
 import { isAccountExit } from '../sessionStore';
 import { bindServices } from './bindServices';
 import { watchAccountDeletions } from './watchAccountDeletions';
@@ -31,11 +33,21 @@ export function createScopeStore(services: AppServices): ScopeStore {
     // Each scope has its own copy of the session, which stays signed out once the scope has ended.
     const session = createStore(deviceStores.session.getState);
     const baseStores = { ...deviceStores, session };
-    const scopedStores = createScopedStores(
-      bindServices(services, controller.signal),
-      baseStores,
+    const generation = createGenerationRouter(
+      services.api.generation,
+      deviceStores.deviceMusic,
+      () => stores.taste.getState(),
     );
-    return { index, stores: { ...baseStores, ...scopedStores } };
+    const scopedServices = {
+      ...bindServices(services, controller.signal),
+      api: { ...services.api, generation },
+    };
+    const stores: AppStores = {
+      ...baseStores,
+      ...createScopedStores(scopedServices, baseStores),
+    };
+    followDeviceSongs(stores.deviceMusic, stores);
+    return { index, stores };
   }
 
   deviceStores.session.subscribe((state, previousState) => {

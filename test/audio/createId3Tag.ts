@@ -1,3 +1,5 @@
+import { Buffer } from 'buffer';
+
 const UTF8_ENCODING = '\x03';
 const FRONT_COVER = '\x03';
 

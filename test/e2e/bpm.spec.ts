@@ -99,7 +99,7 @@ test('Listen identifies a kept track through the microphone', async ({
 
 test.describe('My uploads', () => {
   test.beforeEach(async ({ page, backend }) => {
-    await page.goto('/my-uploads');
+    await page.goto('/my-music/uploads');
     await clickButton(page, 'Sign in to add songs');
     await completeSignIn(page, backend);
   });

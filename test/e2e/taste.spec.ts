@@ -3,15 +3,14 @@ import { clickButton, expect, test } from './fixtures';
 import { getTrackTitles } from './playlistSteps';
 import { importSongs } from './tasteSteps';
 
-test('"Liked songs only" builds a playlist from an imported library', async ({
+test('"Liked songs" builds a playlist from an imported library', async ({
   page,
 }) => {
   const songs = DEV_SONGS.filter((_song, index) => index % 2 === 0);
   await importSongs(page, songs);
   await clickButton(page, 'Build a playlist');
-  await clickButton(page, 'Tune');
-  await page.getByRole('switch', { name: /Liked songs only/ }).click();
-  await clickButton(page, 'Apply');
+  await page.getByRole('button', { name: /Music from/ }).click();
+  await page.getByRole('radio', { name: /^Liked songs/ }).click();
 
   await clickButton(page, 'Generate');
 

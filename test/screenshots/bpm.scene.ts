@@ -118,7 +118,7 @@ test('octave in doubt', async ({ page, backend, captureScreen }) => {
 });
 
 test('my uploads', async ({ page, backend, captureScreen }) => {
-  await page.goto('/my-uploads');
+  await page.goto('/my-music/uploads');
   await captureScreen('uploads-signed-out');
   await clickButton(page, 'Sign in to add songs');
   await completeSignIn(page, backend);

@@ -58,7 +58,7 @@ export function KeepTrackControl(): ReactElement {
         action={{
           label: 'Open',
           accessibilityLabel: 'Open My uploads',
-          onPress: () => navigation.navigate('Uploads'),
+          onPress: () => navigation.navigate('MyMusic', { list: 'uploads' }),
         }}
       />
     );

@@ -64,7 +64,7 @@ export function UploadPanel({
           <Button
             grow
             label="My uploads"
-            onPress={() => navigation.navigate('Uploads')}
+            onPress={() => navigation.navigate('MyMusic', { list: 'uploads' })}
           />
           <Button
             grow

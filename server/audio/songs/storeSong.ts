@@ -1,8 +1,6 @@
 import path from 'node:path';
-import { truncateText } from '../../../domain/format/truncateText';
+import { cleanName } from '../../../domain/song/cleanName';
 import { ApiError } from '../../../model/errors';
-import { MAX_SONG_TEXT_LENGTH } from '../../../model/song';
-import { cleanText } from '../../catalog/cleanText';
 import type { SongInput } from '../../catalog/createSongRow';
 import { saveSongs } from '../../catalog/saveSongs';
 import type { Database } from '../../database/Database';
@@ -86,8 +84,4 @@ function createSongInput(song: PreparedSong, origin: SongOrigin): SongInput {
     audioUrl: fullLength && createMediaUrl(origin, fullLength.name),
     artUrl: cover && createMediaUrl(origin, cover.name),
   };
-}
-
-export function cleanName(text: string): string {
-  return truncateText(cleanText(text), MAX_SONG_TEXT_LENGTH);
 }

@@ -1,3 +1,4 @@
+import { cleanName } from '../../../domain/song/cleanName';
 import { correctTempo } from '../../../domain/tempo/correctTempo';
 import { ApiError } from '../../../model/errors';
 import type { Song } from '../../../model/song';
@@ -16,7 +17,7 @@ import type { Database } from '../../database/Database';
 import type { AudioContext } from '../AudioContext';
 import type { ReceivedFile } from '../receiveFile';
 import { hashFile } from '../songs/hashFile';
-import { cleanName, storeSong, sumMediaBytes } from '../songs/storeSong';
+import { storeSong, sumMediaBytes } from '../songs/storeSong';
 import { findMeasuredTempo, updateSongTempo } from '../songs/tempoRepository';
 import {
   findUploads,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { cleanText } from '../../../domain/song/cleanText';
 import { GENRE_IDS } from '../../../model/genre';
 import { MAX_SONG_TEXT_LENGTH } from '../../../model/song';
-import { cleanText } from '../cleanText';
 import { MAX_SONG_BPM, MIN_SONG_BPM } from '../import/findSkipReason';
 
 const nameSchema = z

@@ -1,6 +1,6 @@
 import pg from 'pg';
+import { cleanText } from '../../../domain/song/cleanText';
 import type { Database } from '../../database/Database';
-import { cleanText } from '../cleanText';
 import type { SongInput } from '../createSongRow';
 import { findSkipReason } from '../import/findSkipReason';
 import {

@@ -1,5 +1,5 @@
+import { formatArtistCredit } from '../../../domain/song/cleanName';
 import { MAX_SONG_TEXT_LENGTH, type Song } from '../../../model/song';
-import { formatArtistCredit } from '../createSongRow';
 
 export const MIN_SONG_BPM = 20;
 export const MAX_SONG_BPM = 400;

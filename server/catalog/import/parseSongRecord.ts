@@ -1,5 +1,5 @@
+import { cleanText } from '../../../domain/song/cleanText';
 import type { SongLabels } from '../../../domain/song/songLabels';
-import { cleanText } from '../cleanText';
 import type { SongInput } from '../createSongRow';
 import type { Feature, Scales } from './detectScales';
 import { getCell, type ColumnMap } from './mapColumns';

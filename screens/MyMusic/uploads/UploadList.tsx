@@ -1,30 +1,33 @@
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import styled from 'styled-components/native';
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorNotice } from '../../components/ErrorNotice';
-import { ScrollPanel } from '../../components/ScrollPanel';
-import { SkeletonRows } from '../../components/Skeleton';
-import { formatByteCount } from '../../domain/format/formatByteCount';
-import { MAX_UPLOAD_COUNT, UPLOAD_QUOTA_BYTES } from '../../model/upload';
-import { useUploads } from '../../stores/bpm/uploadQueries';
-import { Gutter } from '../../theme/layout';
-import { SPACING } from '../../theme/themes';
-import { ExpandableSongRow } from '../Bpm/ExpandableSongRow';
+import { EmptyState } from '../../../components/EmptyState';
+import { ErrorNotice } from '../../../components/ErrorNotice';
+import { ScrollPanel } from '../../../components/ScrollPanel';
+import { SkeletonRows } from '../../../components/Skeleton';
+import { formatByteCount } from '../../../domain/format/formatByteCount';
+import { MAX_UPLOAD_COUNT, UPLOAD_QUOTA_BYTES } from '../../../model/upload';
+import { useUploads } from '../../../stores/bpm/uploadQueries';
+import { Gutter } from '../../../theme/layout';
+import { SPACING } from '../../../theme/themes';
+import { useLayoutSize } from '../../../theme/useLayoutSize';
+import { ExpandableSongRow } from '../../Bpm/ExpandableSongRow';
+import { QueueCard } from './QueueCard';
 import { QuotaCard } from './QuotaCard';
 import { RejectedTrackList } from './RejectedTrackList';
 import { UploadActions } from './UploadActions';
 
 const MOUNTED_VIEWPORT_COUNT = 5;
 
-/** `children` appear above the songs. */
-export function UploadList({ children }: PropsWithChildren): ReactElement {
+export function UploadList(): ReactElement {
   const { data, error, isLoading, refetch } = useUploads();
+  const { hasLargeText } = useLayoutSize();
   const [expandedSongId, setExpandedSongId] = useState<string | null>(null);
   const notices = (
     <>
       <ErrorNotice error={error} onRetry={refetch} />
-      {children}
+      {/* With large text, the card would make the footer taller than the screen. */}
+      {hasLargeText && <QueueCard />}
       <RejectedTrackList />
     </>
   );
@@ -36,9 +39,9 @@ export function UploadList({ children }: PropsWithChildren): ReactElement {
         {isLoading && <SkeletonRows label="Loading uploads" />}
         {!isLoading && !error && (
           <EmptyState
-            illustration="music-box-multiple-outline"
-            title="Bring your own music"
-            message={`Instep measures each song and fits it into your playlists. Keep up to ${MAX_UPLOAD_COUNT} songs or ${formatByteCount(UPLOAD_QUOTA_BYTES)}. Only you can play them.`}
+            illustration="tray-arrow-up"
+            title="Your songs on every device"
+            message={`Uploads play wherever you sign in. Keep up to ${MAX_UPLOAD_COUNT} songs or ${formatByteCount(UPLOAD_QUOTA_BYTES)}. Only you can play them.`}
           />
         )}
       </ScrollPanel>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { ProgressBar } from '../../components/ProgressBar';
-import { StatisticRow } from '../../components/StatisticRow';
-import { formatByteCount } from '../../domain/format/formatByteCount';
-import type { UploadList } from '../../model/upload';
-import { Card } from '../../theme/layout';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { StatisticRow } from '../../../components/StatisticRow';
+import { formatByteCount } from '../../../domain/format/formatByteCount';
+import type { UploadList } from '../../../model/upload';
+import { Card } from '../../../theme/layout';
 
 const NEARLY_FULL_FRACTION = 0.9;
 

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
-import { parseDecimal } from '../../domain/format/numbers';
-import { uploadBpmSchema } from '../../model/upload';
-import { Body } from '../../theme/text';
-import { BpmField } from './BpmField';
+import { Button } from '../../../components/Button';
+import { Sheet } from '../../../components/Sheet';
+import { parseDecimal } from '../../../domain/format/numbers';
+import { uploadBpmSchema } from '../../../model/upload';
+import { Body } from '../../../theme/text';
+import { BpmField } from '../BpmField';
 
 interface TrackBpmSheetProps {
   trackName: string;

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { ApiError } from '../../model/errors';
-import { createSong } from '../../test/factories/song';
-import { createPendingTransfers } from '../../test/fakes/createPendingTransfers';
-import { FakePickedFile } from '../../test/fakes/FakePickedFile';
+import { ApiError } from '../../../model/errors';
+import { createSong } from '../../../test/factories/song';
+import { createPendingTransfers } from '../../../test/fakes/createPendingTransfers';
+import { FakePickedFile } from '../../../test/fakes/FakePickedFile';
 import {
   enterText,
   pressButton,
@@ -10,7 +10,7 @@ import {
   renderAppAtPath,
   setOnline,
   signInDevice,
-} from '../../test/phone/renderApp';
+} from '../../../test/phone/renderApp';
 
 const UPLOAD_LIST = {
   uploads: [
@@ -30,8 +30,13 @@ beforeEach(async () => {
   services = await signInDevice();
   services.api.uploads.listUploads = async () => UPLOAD_LIST;
   await renderAppAtPath('profile', services);
-  await pressButton(/My uploads/);
+  await openUploads();
 });
+
+async function openUploads() {
+  await pressButton(/My music/);
+  await pressByRole('radio', 'Uploads');
+}
 
 async function openEditSheet() {
   await pressButton(/^Towpath,/);
@@ -115,16 +120,17 @@ it('reports an upload that was already deleted as deleted', async () => {
   expect(await screen.findByText('Deleted “Towpath”')).toBeOnTheScreen();
 });
 
-it('turns off "My music only" when the last upload is deleted', async () => {
+it('builds from the catalogue again when the last upload is deleted', async () => {
   services.api.uploads.deleteUpload = async () => {};
   await pressButton('Build from these');
   await pressByRole('tab', 'Profile');
-  await pressButton(/My uploads/);
+  await openUploads();
   await pressButton(/^Towpath,/);
 
   await deleteExpandedUpload();
 
-  expect(await openTuningSummary()).not.toHaveTextContent(/My music only/);
+  await openTuningSummary();
+  expect(screen.getByText('The catalogue')).toBeOnTheScreen();
 });
 
 it('removes a deleted upload from the seeds', async () => {

@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { Button, ButtonRow } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { IconButton } from '../../components/IconButton';
-import { Notice } from '../../components/Notice';
-import { showToast } from '../../components/ToastHost';
-import { getErrorMessage } from '../../model/errors';
-import type { Upload } from '../../model/upload';
-import { useDeleteUpload } from '../../stores/bpm/uploadQueries';
-import { SeedChip } from '../Bpm/SeedChip';
-import { AddToPlaylistButton } from '../PlaylistDetail/AddToPlaylistButton';
+import { Button, ButtonRow } from '../../../components/Button';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { IconButton } from '../../../components/IconButton';
+import { Notice } from '../../../components/Notice';
+import { showToast } from '../../../components/ToastHost';
+import { getErrorMessage } from '../../../model/errors';
+import type { Upload } from '../../../model/upload';
+import { useDeleteUpload } from '../../../stores/bpm/uploadQueries';
+import { SeedChip } from '../../Bpm/SeedChip';
+import { AddToPlaylistButton } from '../../PlaylistDetail/AddToPlaylistButton';
 import { EditUploadSheet } from './EditUploadSheet';
 
 /** The content of an expanded upload. */

@@ -1,3 +1,4 @@
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
@@ -7,31 +8,37 @@ import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
 import { parseDecimal } from '../../domain/format/numbers';
 import { findOctaveFactor } from '../../domain/tempo/findOctaveFactor';
-import { uploadCorrectionSchema, type Upload } from '../../model/upload';
-import { useCorrectUpload } from '../../stores/bpm/uploadQueries';
+import {
+  uploadCorrectionSchema,
+  type UploadCorrection,
+} from '../../model/upload';
 import { BpmField, formatBpm } from './BpmField';
 
-interface EditUploadSheetProps {
-  upload: Upload;
+interface EditSongSheetProps {
+  song: { title: string; artist: string; bpm: number | null };
+  measuredBpm: number | null;
+  correction: UseMutationResult<unknown, Error, UploadCorrection>;
   onClose(): void;
 }
 
-/** Edits a draft of an upload's title, artist and tempo. */
-export function EditUploadSheet({
-  upload: { song, measuredBpm },
+/** Edits a draft of a song's title, artist and tempo. */
+export function EditSongSheet({
+  song,
+  measuredBpm,
+  correction,
   onClose,
-}: EditUploadSheetProps): ReactElement {
-  const correction = useCorrectUpload(song.id);
+}: EditSongSheetProps): ReactElement {
+  const initialBpmText = song.bpm === null ? '' : formatBpm(song.bpm);
   const [title, setTitle] = useState(song.title);
   const [artist, setArtist] = useState(song.artist);
-  const [bpmText, setBpmText] = useState(formatBpm(song.bpm));
+  const [bpmText, setBpmText] = useState(initialBpmText);
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
   // Sending an unchanged tempo would round it and mark it as verified.
   const changes = {
     ...(title !== song.title && { title }),
     ...(artist !== song.artist && { artist }),
-    ...(bpmText !== formatBpm(song.bpm) && { bpm: parseDecimal(bpmText) }),
+    ...(bpmText !== initialBpmText && { bpm: parseDecimal(bpmText) }),
   };
   const result = uploadCorrectionSchema.safeParse(changes);
   const errors =
@@ -81,7 +88,7 @@ export function EditUploadSheet({
         onSubmitEditing={submitChanges}
       />
       {measuredBpm !== null &&
-        findOctaveFactor(measuredBpm, song.bpm) === null && (
+        findOctaveFactor(measuredBpm, song.bpm ?? measuredBpm) === null && (
           <Notice
             message={`Instep measured ${formatBpm(measuredBpm)} BPM`}
             detail="The click follows the beat only at that tempo, its half or its double."

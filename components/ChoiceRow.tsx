@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { ActionSheet } from '../../components/ActionSheet';
-import type { IconName } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
+import { ActionSheet } from './ActionSheet';
+import type { IconName } from './Icon';
+import { ListRow } from './ListRow';
 
 export interface Choice<Value> {
   value: Value;

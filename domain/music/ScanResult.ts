@@ -1,0 +1,11 @@
+export interface ScanResult {
+  addedCount: number;
+  /** Known songs whose file was found at another path, or came back. */
+  foundCount: number;
+  /** Songs whose file has gone since the last scan. */
+  missingCount: number;
+  /** Picked files that the library already has. */
+  duplicateCount: number;
+  /** Files that could not be copied or read. */
+  failedCount: number;
+}

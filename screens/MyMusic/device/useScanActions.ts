@@ -1,0 +1,33 @@
+import { useMemo } from 'react';
+import { showToast } from '../../../components/ToastHost';
+import { describeScanResult } from '../../../domain/format/deviceMusicText';
+import type { ScanResult } from '../../../domain/music/ScanResult';
+import { useStores } from '../../../stores/StoresContext';
+
+interface ScanActions {
+  pickFiles(): Promise<void>;
+  scanDevice(): Promise<void>;
+  /** Says nothing unless something changed. */
+  rescanFiles(): Promise<void>;
+}
+
+/** The actions of MusicScanStore, each followed by a toast of its result. */
+export function useScanActions(): ScanActions {
+  const { musicScan } = useStores();
+  return useMemo(() => {
+    const { addPickedFiles, scanDevice, rescanFiles } = musicScan.getState();
+    return {
+      pickFiles: async () => showResult(await addPickedFiles()),
+      scanDevice: async () =>
+        showResult(await scanDevice(), 'No new songs found.'),
+      rescanFiles: async () => showResult(await rescanFiles()),
+    };
+  }, [musicScan]);
+}
+
+function showResult(result: ScanResult | null, unchangedText = ''): void {
+  const text = result && (describeScanResult(result) || unchangedText);
+  if (text) {
+    showToast(text);
+  }
+}

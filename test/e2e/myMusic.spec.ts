@@ -1,0 +1,33 @@
+import { clickButton, expect, pickFiles, test } from './fixtures';
+import { getSeekBar } from './listenSteps';
+import { ALBUM_TITLES, createAlbumFiles } from './musicSteps';
+import { getTrackRows, getTrackTitles } from './playlistSteps';
+
+const ANALYSIS_TIMEOUT_MS = 60_000;
+
+test('an album plays locked to its target after a restart, without the API or an account', async ({
+  page,
+}) => {
+  // A browser still has to download the client itself.
+  await page.route('**/*', route =>
+    route.request().resourceType() === 'xhr' ? route.abort() : route.continue(),
+  );
+  await page.goto('/my-music');
+  await pickFiles(page, 'Choose files', await createAlbumFiles());
+  await expect(getTrackRows(page)).toHaveCount(ALBUM_TITLES.length, {
+    timeout: ANALYSIS_TIMEOUT_MS,
+  });
+  await clickButton(page, 'Build from my music');
+  const suggestion = await page.getByText(/^Set to \d+ BPM/).innerText();
+  const [targetBpm] = suggestion.match(/\d+/)!;
+  await clickButton(page, 'Generate');
+  await page.waitForURL(/playlist/);
+
+  await page.reload();
+  expect((await getTrackTitles(page)).sort()).toEqual([...ALBUM_TITLES].sort());
+  await clickButton(page, 'Listen');
+  await page.getByRole('checkbox', { name: 'Click' }).click();
+
+  await expect(getSeekBar(page)).not.toHaveAttribute('aria-valuenow', '0');
+  await expect(page.getByLabel(`Playing at ${targetBpm} BPM`)).toBeVisible();
+});
