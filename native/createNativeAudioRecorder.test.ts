@@ -1,8 +1,14 @@
+import { Platform } from 'react-native';
 import AudioRecord from 'react-native-audio-record';
 import { unlink, writeFile } from 'react-native-fs';
 import { encodeWav } from '../domain/encodeWav';
+import {
+  audioApiModule as mockAudioApi,
+  resetSimulatedPhone,
+} from '../test/nativeAudio/simulatedPhone';
 import { createNativeAudioRecorder } from './createNativeAudioRecorder';
 
+jest.mock('react-native-audio-api', () => mockAudioApi);
 jest.mock('react-native-audio-record', () => ({
   init: jest.fn(),
   on: jest.fn(),
@@ -15,11 +21,15 @@ jest.mock('react-native-fs', () => ({
   writeFile: jest.fn(),
 }));
 
-let recorder, recording, onSamples;
+let phone, recorder, recording, onSamples;
 
 beforeEach(async () => {
   jest.clearAllMocks();
   jest.clearAllTimers();
+  phone = resetSimulatedPhone();
+  AudioRecord.start.mockImplementation(() => {
+    phone.otherAppState = Platform.OS === 'ios' ? 'paused' : 'playing';
+  });
   onSamples = jest.fn();
   recorder = createNativeAudioRecorder();
   recording = await recorder.startRecording(onSamples);
@@ -32,6 +42,12 @@ it('initialises the library once, for 16 kHz mono', async () => {
   expect(AudioRecord.init.mock.calls).toMatchObject([
     [{ sampleRate: 16_000, channels: 1, bitsPerSample: 16 }],
   ]);
+});
+
+it("leaves another app's music playing afterwards", async () => {
+  await recording.stopRecording();
+
+  expect(phone.otherAppState).toBe('playing');
 });
 
 it('decodes base64 little-endian samples', () => {

@@ -1,4 +1,6 @@
 import { Buffer } from 'buffer';
+import { Platform } from 'react-native';
+import { AudioManager } from 'react-native-audio-api';
 import AudioRecord from 'react-native-audio-record';
 import { CachesDirectoryPath, unlink, writeFile } from 'react-native-fs';
 import { createUuid } from '../domain/createUuid';
@@ -29,6 +31,7 @@ export function createNativeAudioRecorder(): AudioRecorder {
         signalEnd = resolve;
       });
       await previousRecordingEnd;
+      await setSessionActivity(true);
 
       // On Android, each `init` creates a recorder that is never released, and needs the permission.
       if (!isInitialized) {
@@ -47,11 +50,36 @@ export function createNativeAudioRecorder(): AudioRecorder {
 
       return {
         sampleRateHz: CLIP_SAMPLE_RATE_HZ,
-        stopRecording: () => stopRecorder().then(signalEnd),
+        stopRecording: () =>
+          stopRecorder()
+            .then(() => setSessionActivity(false))
+            .then(signalEnd),
         createClipFile,
       };
     },
   };
+}
+
+/**
+ * On iOS the recorder activates the session and never deactivates it, so another app's music would
+ * not resume. AudioManager deactivates only a session that it has activated itself.
+ */
+async function setSessionActivity(isActive: boolean): Promise<void> {
+  if (Platform.OS !== 'ios') {
+    return;
+  }
+  if (isActive) {
+    AudioManager.setAudioSessionOptions({
+      iosCategory: 'record',
+      iosMode: 'default',
+    });
+  }
+  await AudioManager.setAudioSessionActivity(isActive).catch(error =>
+    console.warn(
+      `Failed to set the audio session's activity to ${isActive}`,
+      error,
+    ),
+  );
 }
 
 /** The library also writes the recording to the documents directory, which the system backs up. */
