@@ -31,7 +31,7 @@ export function MiniPlayer({
   if (!item || !listen.playlist) {
     return null;
   }
-  const { title, artist } = describeItem(item, listen.playlist);
+  const { title, artist } = describeItem(item, listen.playlist, listen.mode);
   const isActive = selectIsActive(listen);
   return (
     <Container>
@@ -44,7 +44,9 @@ export function MiniPlayer({
                 {title}
               </Body>
               <Row>
-                <Caption {...TEXT_PROPS}>{artist}</Caption>
+                <Caption {...TEXT_PROPS}>
+                  {listen.section?.segment ? listen.section.title : artist}
+                </Caption>
                 <Tempo {...TEXT_PROPS}>
                   {`\u00a0· ${Math.round(listen.bpm)} BPM`}
                 </Tempo>

@@ -1,4 +1,9 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import {
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
@@ -16,7 +21,7 @@ interface PreviewButtonProps extends PropsWithChildren, RecordingRequest {
   title: string;
 }
 
-/** Plays and stops a song's preview. `children` is its cover. */
+/** Plays and stops a song's preview, which never outlasts the button. `children` is its cover. */
 export function PreviewButton({
   songId,
   title,
@@ -31,11 +36,24 @@ export function PreviewButton({
     state => state.isLoading && state.songId === songId,
   );
 
+  // A list reuses this button for other songs, so `songId` can differ from the one that it started.
+  const startedSongId = useRef<string>(undefined);
+
+  useEffect(
+    () => () => {
+      if (preview.getState().songId === startedSongId.current) {
+        preview.getState().stopSound();
+      }
+    },
+    [preview],
+  );
+
   function togglePreview(): void {
     if (isPlaying) {
       preview.getState().stopSound();
       listen.getState().pausePlayback();
     } else {
+      startedSongId.current = songId;
       preview
         .getState()
         .playPreview({ songId, source })

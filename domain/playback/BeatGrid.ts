@@ -4,15 +4,16 @@ import { findOctaveFactor } from '../tempo/findOctaveFactor';
 
 const SECONDS_PER_MINUTE = 60;
 
-/** The beats until `endS`, in item time. */
+/** A time this near to a beat counts as that beat, whatever the floating-point error. */
+const BEAT_TOLERANCE = 1e-6;
+
+/** The beats of an item, as positions in its recording. */
 export interface BeatGrid {
   /** At least one, ascending. After the last, the beats continue evenly at `bpm`. */
   beatTimesS: number[];
-  endS: number;
   bpm: number;
   /** 2 for a half-time song, which has a beat on every second beat of the grid; otherwise 1. */
   songBeatStride: number;
-  hasMusic: boolean;
   /** True for music whose beats are unknown, so that the grid can fall between them. */
   isPhaseUnknown: boolean;
 }
@@ -40,6 +41,22 @@ export function countBeats(beats: Beats, timeS: number): number {
   return (
     knownIndex +
     (timeS - beatTimesS[knownIndex]) / getIntervalAfterS(beats, index)
+  );
+}
+
+/** Returns the time of the first beat at or after `timeS`. */
+export function findNextBeatS(beats: Beats, timeS: number): number {
+  return getBeatTimeS(
+    beats,
+    Math.ceil(countBeats(beats, timeS) - BEAT_TOLERANCE),
+  );
+}
+
+/** Returns the time of the last beat at or before `timeS`. */
+export function findPreviousBeatS(beats: Beats, timeS: number): number {
+  return getBeatTimeS(
+    beats,
+    Math.floor(countBeats(beats, timeS) + BEAT_TOLERANCE),
   );
 }
 

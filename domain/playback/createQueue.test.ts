@@ -4,9 +4,9 @@ import {
   INTERVAL_SEGMENTS,
 } from '../../test/factories/playback';
 import { createPlaylist, createTrack } from '../../test/factories/playlist';
-import { removeTracks } from '../playlist/playlistEdits';
 import { getListenSource } from './audioSource';
 import { createQueue, getItemBpm } from './createQueue';
+import { listSections } from './listSections';
 import { getAudioAvailability, getDefaultMode } from './playbackMode';
 
 const RISE = {
@@ -89,47 +89,50 @@ it.each([
 });
 
 describe('the segment clock', () => {
-  it('keeps a track without audio', () => {
-    const playlist = createRidePlaylist({ audioUrl: null });
+  it('gives a preview the time of its song', () => {
+    const playlist = createRidePlaylist({
+      audioUrl: null,
+      previewUrl: '/preview',
+    });
 
-    expect(createQueue(playlist, 'segmentClock', true)).toHaveLength(3);
+    expect(createQueue(playlist, 'segmentClock', true)[0]).toMatchObject({
+      hasFixedDuration: true,
+      durationS: 30,
+    });
   });
 
-  it('gives the unfilled time of a segment to the click', () => {
-    const ride = createRidePlaylist();
-    const playlist = removeTracks(ride, [ride.tracks[1].songId]);
+  it("targets each track's segment", () => {
+    const queue = createQueue(createRidePlaylist(), 'segmentClock', true);
 
-    expect(createQueue(playlist, 'segmentClock', true)).toMatchObject([
-      { startS: 0 },
-      { startS: 30, track: null, targetBpm: 90 },
-      { startS: 50, targetBpm: 75 },
-    ]);
+    expect(queue.map(item => item.targetBpm)).toEqual([90, 90, 75]);
   });
 });
 
-describe('the click alone', () => {
-  it('lasts a run and five minutes when there are no tracks', () => {
+describe('listSections', () => {
+  it('gives a steady run one section, with its five-minute margin', () => {
     const run = createPlaylist({ mode: 'run', goalTimeS: 3000, tracks: [] });
 
-    expect(createQueue(run, 'clickOnly', true)).toMatchObject([
+    expect(listSections(run)).toMatchObject([
       { durationS: 3300, targetBpm: 160 },
     ]);
   });
 
   it('follows a shape in steps of a minute', () => {
-    const playlist = createPlaylist({ ...RISE, tracks: [] });
+    const sections = listSections(createPlaylist({ ...RISE, tracks: [] }));
 
-    const queue = createQueue(playlist, 'clickOnly', true);
-
-    expect(queue.map(getItemBpm)).toEqual([130, 150]);
+    expect(sections.map(section => section.targetBpm)).toEqual([130, 150]);
   });
 
-  it('has one item for each segment', () => {
+  it('has one section for each segment, and then the margin', () => {
     const run = createPlaylist({ mode: 'run', segments: INTERVAL_SEGMENTS });
 
-    expect(createQueue(run, 'clickOnly', true)).toMatchObject(
-      INTERVAL_SEGMENTS.map(({ startS, bpm }) => ({ startS, targetBpm: bpm })),
-    );
+    expect(listSections(run)).toMatchObject([
+      ...INTERVAL_SEGMENTS.map(({ startS, bpm }) => ({
+        startS,
+        targetBpm: bpm,
+      })),
+      { type: 'finish', durationS: 300 },
+    ]);
   });
 });
 

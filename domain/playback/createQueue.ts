@@ -1,105 +1,82 @@
 import type { PublicPlaylist } from '../../model/playlist';
-import { MIN_BPM } from '../../model/tempo';
 import type { Track } from '../../model/track';
 import { clampNumber } from '../math/clampNumber';
-import { getMusicSegmentRef } from '../playlist/segmentWindows';
-import {
-  findTargetBpm,
-  getRequiredDurationS,
-  getSegments,
-  getTempoPlan,
-} from '../playlist/TempoTarget';
-import { getPlayDurationS, listTrackSpans } from '../playlist/trackLayout';
+import { findSegment, findTargetBpm } from '../playlist/TempoTarget';
+import { getPlayDurationS, layOutTracks } from '../playlist/trackLayout';
 import {
   getListenSource,
   type AudioSource,
   type FindSource,
 } from './audioSource';
-import type { PlaybackMode } from './playbackMode';
+import { hasSongs, type PlaybackMode } from './playbackMode';
 
 /** A larger change of rate is audible as an effect. */
-const MAX_RATE_CHANGE = 0.08;
-/** Without music, a shape changes tempo this often. */
-const SHAPE_STEP_DURATION_S = 60;
+export const MAX_RATE_CHANGE = 0.08;
 
-const NO_SEGMENT = { segmentRef: null, musicSegmentRef: null, resumeS: 0 };
-
-interface Slot {
-  /** Null where only the click plays. */
+/** A song that can play. `track` and `source` are null for the click of a section without songs. */
+export interface QueueItem {
   track: Track | null;
-  /** The time that the slot occupies in the playlist. */
-  durationS: number;
-  segmentRef: number | null;
-  /** Equal for the slots that play one segment's tracks. */
-  musicSegmentRef: number | null;
-  /** The time for which the song has played in earlier segments. It continues from there. */
-  resumeS: number;
-}
-
-export interface QueueItem extends Slot {
   source: AudioSource | null;
-  /** The playlist time at which the item starts. */
+  segmentRef: number | null;
+  /** The total duration of the earlier tracks. */
   startS: number;
+  /** The time that the track occupies in the playlist. */
+  durationS: number;
   /** True when the item lasts `durationS`, whatever its audio lasts. */
   hasFixedDuration: boolean;
   targetBpm: number;
   rate: number;
 }
 
+/** Returns an item for each track that has audio. */
 export function createQueue(
   playlist: PublicPlaylist,
   mode: PlaybackMode,
   isLocked: boolean,
   findSource: FindSource = getListenSource,
 ): QueueItem[] {
-  const slots =
-    mode === 'clickOnly' ? listClickSlots(playlist) : listTrackSlots(playlist);
+  const tracks = hasSongs(mode) ? layOutTracks(playlist, playlist.tracks) : [];
   let endS = 0;
-  const items = slots.map((slot): QueueItem => {
-    const { track, durationS } = slot;
+  const items = tracks.map((track, index): QueueItem => {
+    const { segmentRef, matchedBpm } = track;
+    const source = findSource(track);
+    const durationS = getPlayDurationS(track);
     const startS = endS;
     endS += durationS;
+    // A playlist that was stored without a complete target follows its tracks.
     const targetBpm = Math.round(
-      findTargetBpm(playlist, startS + durationS / 2) ??
-        getFallbackBpm(playlist, track),
+      findSegment(playlist, segmentRef)?.bpm ??
+        findTargetBpm(playlist, startS + durationS / 2) ??
+        matchedBpm,
     );
+    const isCutByNextTrack =
+      durationS < track.durationS &&
+      tracks[index + 1]?.segmentRef === segmentRef;
     return {
-      ...slot,
-      source: track && findSource(track),
+      track,
+      source,
+      segmentRef,
       startS,
-      hasFixedDuration: mode !== 'sequence',
+      durationS,
+      hasFixedDuration:
+        mode === 'segmentClock' && (source?.isPreview || isCutByNextTrack),
       targetBpm,
-      rate:
-        track && isLocked ? calculateLockRate(track.matchedBpm, targetBpm) : 1,
+      rate: isLocked ? calculateLockRate(matchedBpm, targetBpm) : 1,
     };
   });
-  return items.filter(
-    item => item.hasFixedDuration || (item.source && item.resumeS === 0),
-  );
+  return items.filter(item => item.source);
 }
 
 /** Returns the tempo at which the item starts, provided that its audio loads. */
-export function getItemBpm({
-  track,
-  source,
-  rate,
-  targetBpm,
-}: QueueItem): number {
-  return track && source ? track.matchedBpm * rate : targetBpm;
-}
-
-/** Returns the elapsed time that the item skips of its audio. A preview is too short to continue, so it starts again. */
-export function getResumeS({ source, resumeS }: QueueItem): number {
-  return source?.isPreview ? 0 : resumeS;
-}
-
-/** A playlist that was stored without a complete target follows its tracks. */
-function getFallbackBpm(playlist: PublicPlaylist, track: Track | null): number {
-  return (track ?? playlist.tracks.at(0))?.matchedBpm ?? MIN_BPM;
+export function getItemBpm({ track, rate, targetBpm }: QueueItem): number {
+  return track ? track.matchedBpm * rate : targetBpm;
 }
 
 /** Returns the rate that brings `matchedBpm` nearest to `targetBpm`. */
-function calculateLockRate(matchedBpm: number, targetBpm: number): number {
+export function calculateLockRate(
+  matchedBpm: number,
+  targetBpm: number,
+): number {
   return clampNumber(
     targetBpm / matchedBpm,
     1 - MAX_RATE_CHANGE,
@@ -107,37 +84,9 @@ function calculateLockRate(matchedBpm: number, targetBpm: number): number {
   );
 }
 
-/** A segment that its tracks do not fill ends with a slot that has no track. */
-function listTrackSlots(playlist: PublicPlaylist): Slot[] {
-  const segments = getSegments(playlist);
-  if (!segments) {
-    return playlist.tracks.map(track => ({
-      track,
-      durationS: getPlayDurationS(track),
-      ...NO_SEGMENT,
-    }));
-  }
-  return listTrackSpans(playlist, playlist.tracks).map(
-    ({ item, durationS, segmentRef, resumeS }) => ({
-      track: item?.track ?? null,
-      durationS,
-      segmentRef,
-      musicSegmentRef: getMusicSegmentRef(segments, segmentRef),
-      resumeS,
-    }),
-  );
-}
-
-function listClickSlots(playlist: PublicPlaylist): Slot[] {
-  if (getSegments(playlist)) {
-    return listTrackSlots({ ...playlist, tracks: [] });
-  }
-  const totalS = Math.max(playlist.totalS, getRequiredDurationS(playlist));
-  const stepS =
-    getTempoPlan(playlist).type === 'shape' ? SHAPE_STEP_DURATION_S : totalS;
-  return Array.from({ length: Math.ceil(totalS / stepS) }, (_, index) => ({
-    track: null,
-    durationS: Math.min(stepS, totalS - index * stepS),
-    ...NO_SEGMENT,
-  }));
+export function findSongIndex(
+  items: QueueItem[],
+  songId: string | undefined,
+): number {
+  return items.findIndex(({ track }) => track?.songId === songId);
 }

@@ -4,10 +4,11 @@ import { createPlaylist } from '../../test/factories/playlist';
 import { createQueue } from './createQueue';
 import { listTones, TONE_SOUNDS } from './listTones';
 import { planItem } from './planItem';
+import { Voice } from './Voice';
 
-const SILENT = { isClickOn: false, cues: null };
-const CLICK = { isClickOn: true, cues: null };
-const CUES = { isClickOn: false, cues: { swing: TOUR_SWING, pauseS: 4 } };
+const SILENT = { click: 'withoutMusic', cues: null };
+const CLICK = { click: 'always', cues: null };
+const CUES = { click: 'never', cues: { swing: TOUR_SWING, pauseS: 4 } };
 
 /** A song locked to 120 BPM. */
 function createItem(trackOverrides = {}) {
@@ -17,40 +18,48 @@ function createItem(trackOverrides = {}) {
 }
 
 function createAudio(durationS, beats = null) {
-  return { durationS, beats };
+  return { levels: { startS: 0, endS: durationS }, beats };
 }
 
-function listTimesS(plan, settings, soundName, endS = 60) {
-  return listTones(plan, settings, { startS: 0, endS })
+/** The voice starts at time 0 and ends with its item. */
+function createVoice(item, audio) {
+  const plan = planItem(item, audio);
+  const voice = new Voice({ url: '/A', plan, offsetS: 0, rate: item.rate }, 0);
+  voice.fadeOut = { endTimeS: voice.getTimeS(plan.endS), durationS: 0 };
+  return voice;
+}
+
+function listTimesS(voice, settings, soundName, endS = 60) {
+  return listTones(voice, settings, { startS: 0, endS })
     .filter(tone => tone.frequencyHz === TONE_SOUNDS[soundName].frequencyHz)
     .map(tone => Number(tone.timeS.toFixed(6)));
 }
 
 describe('the click', () => {
   it("starts on the song's first beat", () => {
-    const plan = planItem(createItem({ firstBeatS: 0.2 }), createAudio(30));
+    const voice = createVoice(createItem({ firstBeatS: 0.2 }), createAudio(30));
 
-    expect(listTimesS(plan, CLICK, 'click', 1.5)).toEqual([0.2, 0.7, 1.2]);
+    expect(listTimesS(voice, CLICK, 'click', 1.5)).toEqual([0.2, 0.7, 1.2]);
   });
 
   it('follows the rate of a locked song', () => {
-    const plan = planItem(
+    const voice = createVoice(
       createItem({ bpm: 114, firstBeatS: 0.2 }),
       createAudio(30),
     );
 
-    expect(listTimesS(plan, CLICK, 'click', 1)).toEqual([0.19, 0.69]);
+    expect(listTimesS(voice, CLICK, 'click', 1)).toEqual([0.19, 0.69]);
   });
 
   it('leaves a beat at the very end to the next item', () => {
-    const plan = planItem(createItem(), createAudio(30));
+    const voice = createVoice(createItem(), createAudio(30));
 
-    expect(listTimesS(plan, CLICK, 'click').at(-1)).toBe(29.5);
+    expect(listTimesS(voice, CLICK, 'click').at(-1)).toBe(29.5);
   });
 
   it('is silent during music when it is off', () => {
     expect(
-      listTimesS(planItem(createItem(), createAudio(30)), SILENT, 'click'),
+      listTimesS(createVoice(createItem(), createAudio(30)), SILENT, 'click'),
     ).toEqual([]);
   });
 
@@ -58,7 +67,7 @@ describe('the click', () => {
     const item = { ...createItem({ firstBeatS: 0.2 }), hasFixedDuration: true };
 
     const timesS = listTimesS(
-      planItem(item, createAudio(10)),
+      createVoice(item, createAudio(10)),
       SILENT,
       'click',
       11,
@@ -70,40 +79,40 @@ describe('the click', () => {
 
 describe('swing cues', () => {
   it('are spaced by the backswing and the downswing', () => {
-    const plan = planItem(createItem(), createAudio(30));
+    const voice = createVoice(createItem(), createAudio(30));
 
     const timesS = ['takeaway', 'top', 'impact'].map(
-      soundName => listTimesS(plan, CUES, soundName)[0],
+      soundName => listTimesS(voice, CUES, soundName)[0],
     );
 
     expect(timesS).toEqual([4.43, 5.23, 5.5]);
   });
 
   it('repeat on the first beat after the pause and the swing', () => {
-    const plan = planItem(createItem({ firstBeatS: 0.2 }), createAudio(20));
+    const voice = createVoice(createItem({ firstBeatS: 0.2 }), createAudio(20));
 
-    expect(listTimesS(plan, CUES, 'impact')).toEqual([5.7, 11.2, 16.7]);
+    expect(listTimesS(voice, CUES, 'impact')).toEqual([5.7, 11.2, 16.7]);
   });
 
   it("put impact on a half-time song's own beat", () => {
-    const plan = planItem(
+    const voice = createVoice(
       createItem({ bpm: 60, matchedBpm: 120 }),
       createAudio(20),
     );
 
-    expect(listTimesS(plan, CUES, 'impact')).toEqual([6, 12, 18]);
+    expect(listTimesS(voice, CUES, 'impact')).toEqual([6, 12, 18]);
   });
 
   it('start no swing that the song would end before', () => {
-    const plan = planItem(createItem(), createAudio(10.5));
+    const voice = createVoice(createItem(), createAudio(10.5));
 
-    expect(listTimesS(plan, CUES, 'takeaway')).toEqual([4.43]);
+    expect(listTimesS(voice, CUES, 'takeaway')).toEqual([4.43]);
   });
 
   it('replace the click when there is no music', () => {
-    const plan = planItem(createItem(), null);
+    const voice = createVoice(createItem(), null);
 
-    expect(listTones(plan, CUES, { startS: 0, endS: 6 })).toMatchObject([
+    expect(listTones(voice, CUES, { startS: 0, endS: 6 })).toMatchObject([
       TONE_SOUNDS.takeaway,
       TONE_SOUNDS.top,
       TONE_SOUNDS.impact,
@@ -113,8 +122,11 @@ describe('swing cues', () => {
 
 describe('with measured beats', () => {
   function listClickTimesS(trackOverrides, beats, endS) {
-    const plan = planItem(createItem(trackOverrides), createAudio(30, beats));
-    return listTimesS(plan, CLICK, 'click', endS);
+    const voice = createVoice(
+      createItem(trackOverrides),
+      createAudio(30, beats),
+    );
+    return listTimesS(voice, CLICK, 'click', endS);
   }
 
   it('the click follows them at the rate of a locked song', () => {
@@ -162,9 +174,9 @@ describe('with measured beats', () => {
     );
     const item = createItem({ bpm: 60, matchedBpm: 120 });
 
-    const plan = planItem(item, createAudio(20, { bpm: 60, beatTimesS }));
+    const voice = createVoice(item, createAudio(20, { bpm: 60, beatTimesS }));
 
-    expect(listTimesS(plan, CUES, 'impact')).toEqual([6.786, 12.894, 19.074]);
+    expect(listTimesS(voice, CUES, 'impact')).toEqual([6.786, 12.894, 19.074]);
   });
 });
 
@@ -174,12 +186,12 @@ it('lists each tone once wherever a range is split', () => {
       fc.integer({ min: 110, max: 130 }),
       fc.double({ min: 0, max: 30, noNaN: true }),
       (bpm, splitS) => {
-        const plan = planItem(
+        const voice = createVoice(
           createItem({ bpm, firstBeatS: 0.137 }),
           createAudio(30),
         );
         const countTones = (startS, endS) =>
-          listTones(plan, { ...CUES, isClickOn: true }, { startS, endS })
+          listTones(voice, { ...CUES, click: 'always' }, { startS, endS })
             .length;
 
         expect(countTones(0, splitS) + countTones(splitS, 40)).toBe(

@@ -25,10 +25,7 @@ export function planAudition(
   const offsetS = (totalS - durationS) / 2;
   const endS = offsetS + durationS;
   const beatTimesS = (recording && fitBeatTimesS(recording, bpm)) ?? [0];
-  const clicks = listClicks(
-    { bpm, beatTimesS, endS },
-    { startS: offsetS, endS },
-  );
+  const clicks = listClicks({ bpm, beatTimesS }, { startS: offsetS, endS });
   return {
     bpm,
     offsetS,

@@ -1,85 +1,58 @@
 import type { Beats } from '../../model/beats';
-import {
-  countBeats,
-  fitBeatTimesS,
-  getBeatTimeS,
-  type BeatGrid,
-} from './BeatGrid';
-import { getItemBpm, getResumeS, type QueueItem } from './createQueue';
-
-/** The fade of a song that is cut at its `playDurationS`. */
-const CUT_FADE_S = 2;
+import { findPreviousBeatS, fitBeatTimesS, type BeatGrid } from './BeatGrid';
+import type { QueueItem } from './createQueue';
+import type { AudioLevels } from './measureLevels';
 
 /** What is known of an item's audio once it has loaded. */
 interface LoadedAudio {
-  durationS: number;
+  levels: Pick<AudioLevels, 'startS' | 'endS'>;
   beats: Beats | null;
 }
 
-/** What sounds during one queue item. Times are elapsed seconds from the item's start. */
+/** What sounds during one queue item. Times are positions in its recording, so no rate changes them. */
 export interface ItemPlan {
-  durationS: number;
-  music: { startS: number; endS: number; fadeOutS: number } | null;
-  /** One grid for the music, then one for any time without it. */
-  grids: BeatGrid[];
+  startS: number;
+  /** The last beat, on which the next item takes over. Infinite for a section's click. */
+  joinS: number;
+  endS: number;
+  /** Null without audio. The click fills any time from here to `endS`. */
+  musicEndS: number | null;
+  grid: BeatGrid;
 }
 
-/** Without measured beats, the music's grid is even, from the song's `firstBeatS`. */
-export function planItem(
-  item: QueueItem,
-  audio: LoadedAudio | null,
-  audioStartS = 0,
-): ItemPlan {
-  const { track, source, rate } = item;
+/** Without measured beats, the grid is even, from the song's `firstBeatS`. */
+export function planItem(item: QueueItem, audio: LoadedAudio | null): ItemPlan {
+  const { track, source } = item;
   if (!track || !source || !audio) {
-    const { durationS } = item;
-    return { durationS, music: null, grids: [createClickGrid(item, 0)] };
+    return planClick(item);
   }
-
-  const startS = audioStartS - getResumeS(item);
-  const naturalEndS = startS + audio.durationS / rate;
-  const durationS = item.hasFixedDuration ? item.durationS : naturalEndS;
-  const endS = Math.min(naturalEndS, durationS);
-  const measuredTimesS =
-    audio.beats && fitBeatTimesS(audio.beats, track.matchedBpm);
-  const beatTimesS = measuredTimesS ?? [source.firstBeatS ?? 0];
-  const musicGrid: BeatGrid = {
-    beatTimesS: beatTimesS.map(timeS => startS + timeS / rate),
-    endS,
-    bpm: getItemBpm(item),
+  const { levels, beats } = audio;
+  const measuredTimesS = beats && fitBeatTimesS(beats, track.matchedBpm);
+  const grid: BeatGrid = {
+    beatTimesS: measuredTimesS ?? [source.firstBeatS ?? 0],
+    bpm: track.matchedBpm,
     songBeatStride: track.matchedBpm > track.bpm ? 2 : 1,
-    hasMusic: true,
     isPhaseUnknown: !measuredTimesS && source.firstBeatS === null,
   };
-  const nextBeatS = getBeatTimeS(
-    musicGrid,
-    Math.ceil(countBeats(musicGrid, endS)),
-  );
+  const endS = item.hasFixedDuration
+    ? levels.startS + item.durationS
+    : levels.endS;
   return {
-    durationS,
-    music: {
-      startS,
-      endS,
-      fadeOutS: endS < naturalEndS ? CUT_FADE_S : 0,
-    },
-    grids:
-      endS < durationS
-        ? [musicGrid, createClickGrid(item, nextBeatS)]
-        : [musicGrid],
+    startS: levels.startS,
+    joinS: findPreviousBeatS(grid, endS),
+    endS,
+    musicEndS: levels.endS,
+    grid,
   };
 }
 
-export function findGrid({ grids }: ItemPlan, positionS: number): BeatGrid {
-  return grids.find(({ endS }) => positionS < endS) ?? grids[grids.length - 1];
-}
-
-function createClickGrid(item: QueueItem, firstBeatS: number): BeatGrid {
-  return {
-    beatTimesS: [firstBeatS],
-    endS: item.durationS,
-    bpm: item.targetBpm,
+function planClick({ track, durationS, targetBpm }: QueueItem): ItemPlan {
+  const grid: BeatGrid = {
+    beatTimesS: [0],
+    bpm: targetBpm,
     songBeatStride: 1,
-    hasMusic: false,
     isPhaseUnknown: false,
   };
+  const endS = track ? findPreviousBeatS(grid, durationS) : Infinity;
+  return { startS: 0, joinS: endS, endS, musicEndS: null, grid };
 }

@@ -4,10 +4,21 @@ import type { FindSource } from './audioSource';
 
 /**
  * - `sequence`: each song that has audio plays to its end.
- * - `segmentClock`: each track lasts its `playDurationS`, and the click replaces missing audio.
- * - `clickOnly`: the target tempo, without music.
+ * - `segmentClock`: the section clock decides which songs play, and the click replaces missing audio.
+ * - `clickOnly`: the section clock and the click, without music.
+ * - `coach`: the section clock and its cues, over another app's music.
  */
-export type PlaybackMode = 'sequence' | 'segmentClock' | 'clickOnly';
+export const PLAYBACK_MODES = [
+  'sequence',
+  'segmentClock',
+  'clickOnly',
+  'coach',
+] as const;
+export type PlaybackMode = (typeof PLAYBACK_MODES)[number];
+
+export function hasSongs(mode: PlaybackMode | null): boolean {
+  return mode === 'sequence' || mode === 'segmentClock';
+}
 
 export type AudioAvailability = 'full' | 'previews' | 'none';
 

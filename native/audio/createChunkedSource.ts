@@ -47,16 +47,18 @@ export function createChunkedSource(
   return {
     output: source,
     latencyS: pitchCorrection ? STRETCH_LATENCY_S : 0,
-    startSource(timeS, offsetS, endTimeS) {
+    startSource(timeS, offsetS) {
       startFrame = Math.round(offsetS * sampleRate);
       source.onBufferEnded = enqueueChunk;
       // The library throws a RangeError for its own default offset.
       source.start(timeS, 0);
-      source.stop(endTimeS);
       for (let count = 0; count < QUEUED_CHUNK_COUNT; count += 1) {
         enqueueChunk();
       }
     },
+    changeRate: pitchCorrection
+      ? (nextRate, timeS) => source.playbackRate.setValueAtTime(nextRate, timeS)
+      : null,
     releaseSource() {
       source.onBufferEnded = null;
       source.stop(0);

@@ -1,274 +1,335 @@
-import { DeviceEventEmitter, Image } from 'react-native';
+/** Runs Listen's stores on the native adapters, on a simulated phone. */
+import { DeviceEventEmitter, Image, Platform } from 'react-native';
+import { NO_SONG_BEATS } from '../../model/beats';
+import { createPlayer } from '../../stores/player/Player';
 import {
-  AudioContext,
-  AudioManager,
-  PlaybackNotificationManager,
-} from 'react-native-audio-api';
+  createPlayablePlaylist,
+  createRidePlaylist,
+} from '../../test/factories/playback';
+import { FakeNetworkMonitor } from '../../test/fakes/FakeNetworkMonitor';
+import { MemoryStore } from '../../test/fakes/MemoryStore';
+import {
+  audioApiModule as mockAudioApi,
+  speechModule as mockSpeech,
+  resetSimulatedPhone,
+} from '../../test/nativeAudio/simulatedPhone';
+import { createTestResolver } from '../../test/player/createTestResolver';
 import { createNativeAudioPlayer } from './createNativeAudioPlayer';
 
-const mockListeners = new Map();
+jest.mock('react-native-audio-api', () => mockAudioApi);
+jest.mock('@mhpdev/react-native-speech', () => mockSpeech);
 
-jest.mock('react-native-audio-api', () => {
-  function addListener(eventName, listener) {
-    mockListeners.set(eventName, listener);
-    return { remove: () => mockListeners.delete(eventName) };
+const STEP_S = 0.1;
+const FULL_VOLUME = [{ gain: 0.8, rate: 1 }];
+const DUCKED = [{ gain: 0.2, rate: 1 }];
+
+let phone;
+let listen;
+
+async function advanceTime(durationS) {
+  for (let elapsedS = 0; elapsedS < durationS; elapsedS += STEP_S) {
+    await jest.advanceTimersByTimeAsync(1000 * STEP_S);
+    phone.contexts.forEach(context => context.advanceClock(STEP_S));
   }
-  return {
-    AudioContext: jest.fn(),
-    AudioManager: {
-      setAudioSessionOptions: jest.fn(),
-      setAudioSessionActivity: jest.fn(),
-      observeAudioInterruptions: jest.fn(),
-      addSystemEventListener: addListener,
-    },
-    PlaybackNotificationManager: {
-      show: jest.fn(),
-      hide: jest.fn(),
-      enableControl: jest.fn(),
-      addEventListener: addListener,
-    },
-  };
-});
-
-const SAMPLE_RATE_HZ = 100;
-const SCHEDULE = {
-  startTimeS: 11,
-  endTimeS: 40,
-  offsetS: 0,
-  rate: 1,
-  fadeOutS: 0,
-};
-const NOW_PLAYING = {
-  title: 'Title',
-  artist: 'Artist',
-  album: 'Playlist',
-  artUrl: null,
-  durationS: 30,
-  positionS: 4,
-  isPlaying: true,
-};
-
-let context;
-let source;
-let chunkPositionsS;
-let oscillator;
-let player;
-
-function createNode() {
-  const createParam = () => ({
-    setValueAtTime: jest.fn(),
-    linearRampToValueAtTime: jest.fn(),
-  });
-  return {
-    connect: jest.fn(),
-    start: jest.fn(),
-    stop: jest.fn(),
-    gain: createParam(),
-    playbackRate: createParam(),
-  };
 }
 
-/** Each sample is its own position in seconds. */
-function createBuffer(numberOfChannels, length, sampleRate) {
-  const samples = new Float32Array(length).map(
-    (_, index) => index / sampleRate,
-  );
-  return {
-    numberOfChannels,
-    length,
-    sampleRate,
-    getChannelData: () => samples,
-  };
+async function playPlaylist(playlist = createPlayablePlaylist(), mode) {
+  listen.getState().startPlaylist(playlist, mode);
+  await advanceTime(4);
 }
 
-async function scheduleClip(overrides = {}) {
-  const clip = await player.loadClip('/song', new AbortController().signal);
-  return clip.schedulePlayback({ ...SCHEDULE, ...overrides });
+async function emitEvent(eventName, payload) {
+  phone.events.emit(eventName, payload);
+  await advanceTime(2);
 }
 
 beforeEach(() => {
-  jest.clearAllMocks();
-  globalThis.gc = jest.fn();
-  chunkPositionsS = [];
-  source = {
-    ...createNode(),
-    enqueueBuffer: chunk => chunkPositionsS.push(chunk.getChannelData(0)[0]),
-  };
-  oscillator = createNode();
-  context = {
-    currentTime: 10,
-    resume: jest.fn(),
-    suspend: jest.fn(),
-    decodeAudioData: jest.fn(async () =>
-      createBuffer(1, 30 * SAMPLE_RATE_HZ, SAMPLE_RATE_HZ),
-    ),
-    createBuffer,
-    createBufferQueueSource: () => source,
-    createOscillator: () => oscillator,
-    createGain: createNode,
-  };
-  AudioContext.mockImplementation(() => context);
+  jest.clearAllTimers();
+  jest.spyOn(console, 'warn').mockImplementation();
   jest
     .spyOn(Image, 'resolveAssetSource')
     .mockReturnValue({ uri: 'file:///Instep%20App/artwork.png' });
-  player = createNativeAudioPlayer({ sendRequest: jest.fn() });
+  globalThis.gc = () => {};
+  DeviceEventEmitter.removeAllListeners('audioOutputDisconnected');
+  phone = resetSimulatedPhone();
+  const audioPlayer = createNativeAudioPlayer({ sendRequest: async () => {} });
+  listen = createPlayer({
+    api: { serverUrl: 'https://instep.test' },
+    audioPlayer,
+    audioResolver: createTestResolver(
+      { getBeats: async () => NO_SONG_BEATS },
+      audioPlayer,
+    ),
+    keyValueStore: new MemoryStore(),
+    networkMonitor: new FakeNetworkMonitor(),
+  }).listen;
 });
 
-describe('the session', () => {
+describe('playback', () => {
   it('opens no audio device before the first sound', () => {
-    expect(AudioContext).not.toHaveBeenCalled();
+    expect(phone.contexts).toEqual([]);
   });
 
-  it('sets the playback category on every activation', async () => {
-    await player.activateSession();
-    await player.activateSession();
+  it("pauses another app's music", async () => {
+    await playPlaylist();
 
-    expect(AudioManager.setAudioSessionOptions).toHaveBeenNthCalledWith(
-      2,
-      expect.objectContaining({ iosCategory: 'playback' }),
-    );
+    expect(phone.otherAppState).toBe('paused');
   });
 
-  it('resumes only after an earlier suspension completes', async () => {
-    await player.activateSession();
-    context.suspend.mockReturnValue(new Promise(() => {}));
+  it('has one song at full volume after a join', async () => {
+    await playPlaylist();
 
-    player.suspendSession();
-    player.activateSession();
-    await jest.advanceTimersByTimeAsync(0);
+    await advanceTime(30);
 
-    expect(context.resume).toHaveBeenCalledTimes(1);
+    expect(phone.listAudibleMusic()).toEqual(FULL_VOLUME);
   });
 
-  it('activates after a refused activation', async () => {
-    jest.spyOn(console, 'warn').mockImplementation();
-    AudioManager.setAudioSessionActivity.mockRejectedValueOnce(new Error());
-    await expect(player.activateSession()).rejects.toThrow();
+  it('is heard after Pause and Play in quick succession', async () => {
+    await playPlaylist();
 
-    await player.activateSession();
+    phone.events.emit('playbackNotificationPause');
+    await emitEvent('playbackNotificationPlay');
 
-    expect(context.resume).toHaveBeenCalledTimes(1);
+    expect(phone.listAudibleMusic()).toEqual(FULL_VOLUME);
   });
 
-  it('gives up the audio focus on release', async () => {
-    await player.activateSession();
+  it('glides from an unstretched song to a tempo override', async () => {
+    await playPlaylist();
 
-    await player.releaseSession();
+    listen.getState().setTempoOverride(168);
+    await advanceTime(6);
 
-    expect(AudioManager.observeAudioInterruptions).toHaveBeenLastCalledWith(
-      false,
-    );
-  });
-});
-
-describe('a clip', () => {
-  it('is decoded after a garbage collection', async () => {
-    await scheduleClip();
-
-    expect(gc.mock.invocationCallOrder[0]).toBeLessThan(
-      context.decodeAudioData.mock.invocationCallOrder[0],
-    );
+    expect(phone.listAudibleMusic()).toEqual([{ gain: 0.8, rate: 1.05 }]);
   });
 
-  it("starts early by the time stretcher's latency", async () => {
-    await scheduleClip({ rate: 1.02 });
+  it('frees the session and the audio focus when it is closed', async () => {
+    await playPlaylist();
 
-    expect(source.start).toHaveBeenCalledWith(10.92, 0);
-  });
+    await emitEvent('playbackNotificationDismissed');
 
-  it('skips what it missed when it starts late', async () => {
-    await scheduleClip({ startTimeS: 9 });
-
-    const [[timeS]] = source.start.mock.calls;
-    expect(timeS - chunkPositionsS[0]).toBeCloseTo(9);
+    expect(phone).toMatchObject({ isSessionActive: false, isObserving: false });
   });
 });
 
-describe('a callback', () => {
-  it('runs on the ended event of the audio thread', () => {
-    const callback = jest.fn();
-    player.scheduleCallback(12, callback);
+describe('a stream that fails to start', () => {
+  it('is replaced', async () => {
+    phone.failingStartCount = 1;
 
-    oscillator.onEnded();
+    await playPlaylist();
 
-    expect(callback).toHaveBeenCalledTimes(1);
+    expect(phone.listAudibleMusic()).toEqual(FULL_VOLUME);
   });
 
-  it('is unregistered when it is cancelled', () => {
-    const cancel = player.scheduleCallback(12, jest.fn());
+  it('is reported when its replacement fails too', async () => {
+    phone.failingStartCount = 2;
 
-    cancel();
+    await playPlaylist();
 
-    expect(oscillator.onEnded).toBeNull();
+    expect(listen.getState()).toMatchObject({
+      status: 'paused',
+      isOutputBusy: true,
+    });
+  });
+
+  it('does not affect a later Play', async () => {
+    phone.failingStartCount = 2;
+    await playPlaylist();
+
+    await emitEvent('playbackNotificationPlay');
+
+    expect(phone.listAudibleMusic()).toEqual(FULL_VOLUME);
+  });
+});
+
+describe('a stream that dies without an event', () => {
+  it('is replaced', async () => {
+    await playPlaylist();
+
+    phone.contexts[0].isStreamDead = true;
+    await advanceTime(7);
+
+    expect(phone.listAudibleMusic()).toEqual(FULL_VOLUME);
+  });
+
+  it('keeps the position in the song, although the new clock starts at 0', async () => {
+    await playPlaylist();
+
+    phone.contexts[0].isStreamDead = true;
+    await advanceTime(7);
+
+    expect(phone.nowPlaying.elapsedTime).toBeCloseTo(4, 0);
+  });
+
+  it('pauses Listen if its clock never ran', async () => {
+    listen.getState().startPlaylist(createPlayablePlaylist());
+
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(listen.getState().status).toBe('paused');
+  });
+});
+
+describe('a call', () => {
+  it('keeps Play from making a sound', async () => {
+    phone.setInCall(true);
+
+    await playPlaylist();
+
+    expect(phone.listAudibleMusic()).toEqual([]);
+  });
+
+  it('silences the music', async () => {
+    await playPlaylist();
+
+    phone.setInCall(true);
+    await advanceTime(10);
+
+    expect(phone.listAudibleMusic()).toEqual([]);
+  });
+
+  it('is followed by the music', async () => {
+    await playPlaylist();
+    phone.setInCall(true);
+    await advanceTime(10);
+
+    phone.setInCall(false);
+    await advanceTime(1);
+
+    expect(phone.listAudibleMusic()).toEqual(FULL_VOLUME);
+  });
+});
+
+describe('a navigation prompt', () => {
+  beforeEach(async () => {
+    await playPlaylist();
+    await emitEvent('duck');
+  });
+
+  it('ducks the music', () => {
+    expect(phone.listAudibleMusic()).toEqual(DUCKED);
+  });
+
+  it('gives the volume back at its end, also after a second prompt', async () => {
+    await emitEvent('duck');
+
+    await emitEvent('interruption', { type: 'ended', shouldResume: false });
+
+    expect(phone.listAudibleMusic()).toEqual(FULL_VOLUME);
+  });
+
+  it('does not duck a playlist that starts after the focus was abandoned', async () => {
+    await playPlaylist();
+
+    expect(phone.listAudibleMusic()).toEqual(FULL_VOLUME);
+  });
+});
+
+describe('headphones', () => {
+  beforeEach(() => playPlaylist());
+
+  it.each([
+    ['OldDeviceUnavailable', []],
+    ['NewDeviceAvailable', FULL_VOLUME],
+  ])(
+    'with the route change %s leave the music at %j',
+    async (reason, expected) => {
+      await emitEvent('routeChange', { reason });
+
+      expect(phone.listAudibleMusic()).toEqual(expected);
+    },
+  );
+
+  it("silence the music on the Android receiver's event", () => {
+    DeviceEventEmitter.emit('audioOutputDisconnected');
+
+    expect(phone.listAudibleMusic()).toEqual([]);
+  });
+});
+
+describe('a spoken cue', () => {
+  beforeEach(() => playPlaylist(createRidePlaylist()));
+
+  it('ducks the music', () => {
+    expect(phone.listAudibleMusic()).toEqual(DUCKED);
+  });
+
+  it.each(['onFinish', 'onError', 'onStopped'])(
+    'gives the volume back after %s',
+    async eventName => {
+      phone.endUtterance(eventName);
+      await advanceTime(1);
+
+      expect(phone.listAudibleMusic()).toEqual(FULL_VOLUME);
+    },
+  );
+
+  it('gives the volume back when the engine reports no end', async () => {
+    await advanceTime(23);
+
+    expect(phone.listAudibleMusic()).toEqual(FULL_VOLUME);
+  });
+
+  it('is not ended by a late event of the previous cue', async () => {
+    listen.getState().skipToNextSection();
+    await advanceTime(1);
+
+    await emitEvent('onStopped', { id: '1' });
+
+    expect(phone.utterance.text).toBe('Climb. 30 seconds');
+  });
+
+  it('stops for a call', () => {
+    phone.setInCall(true);
+
+    expect(phone.utterance).toBeNull();
+  });
+});
+
+it('keeps the full volume on a phone without a speech engine', async () => {
+  phone.hasSpeechEngine = false;
+
+  await playPlaylist(createRidePlaylist());
+
+  expect(phone.listAudibleMusic()).toEqual(FULL_VOLUME);
+});
+
+describe('the coach', () => {
+  beforeEach(() => playPlaylist(createRidePlaylist(), 'coach'));
+
+  it("speaks while another app's music plays", () => {
+    expect(phone).toMatchObject({
+      otherAppState: 'playing',
+      utterance: { text: 'Cruise. 50 seconds' },
+    });
+  });
+
+  it('ducks that music only on Android', () => {
+    expect(phone.utterance.ducksOtherApp).toBe(Platform.OS === 'android');
   });
 });
 
 describe('the lock screen', () => {
-  beforeEach(async () => {
-    player.setNowPlaying(NOW_PLAYING);
-    await jest.advanceTimersByTimeAsync(0);
-  });
-
-  it('shows the song and its position', () => {
-    expect(PlaybackNotificationManager.show.mock.calls[0][0]).toMatchObject({
-      title: 'Title',
-      elapsedTime: 4,
-      state: 'playing',
-    });
-  });
+  beforeEach(() => playPlaylist());
 
   it("shows the app's artwork by its path when the song has none", () => {
-    expect(PlaybackNotificationManager.show.mock.calls[0][0].artwork).toEqual({
+    expect(phone.nowPlaying.artwork).toEqual({
       uri: '/Instep App/artwork.png',
     });
   });
 
-  it('disables the controls that would hide Next and Previous', () => {
-    expect(PlaybackNotificationManager.enableControl).toHaveBeenCalledWith(
-      'skipForward',
-      false,
+  it('has Next and Previous, and not the controls that would hide them', () => {
+    expect(phone.enabledControls).toEqual(
+      new Set(['play', 'pause', 'nextTrack', 'previousTrack', 'seekTo']),
     );
   });
-});
-
-describe('events', () => {
-  const listener = jest.fn();
-  let unsubscribe;
-
-  beforeEach(() => {
-    unsubscribe = player.subscribe(listener);
-  });
-
-  afterEach(() => unsubscribe());
 
   it.each([
-    ['playbackNotificationNextTrack', {}, [{ type: 'next' }]],
-    [
-      'playbackNotificationSeekTo',
-      { value: 12 },
-      [{ type: 'seek', positionS: 12 }],
-    ],
-    ['interruption', { type: 'began' }, [{ type: 'interruptionBegan' }]],
-    [
-      'interruption',
-      { type: 'ended', shouldResume: true },
-      [{ type: 'interruptionEnded', shouldResume: true }],
-    ],
-    [
-      'routeChange',
-      { reason: 'OldDeviceUnavailable' },
-      [{ type: 'outputDisconnected' }],
-    ],
-    ['routeChange', { reason: 'NewDeviceAvailable' }, []],
-  ])('converts %s %j', (eventName, payload, expectedEvents) => {
-    mockListeners.get(eventName)(payload);
+    ['playbackNotificationPause', {}, { title: 'A', state: 'paused' }],
+    ['playbackNotificationNextTrack', {}, { title: 'B', state: 'playing' }],
+    ['playbackNotificationSeekTo', { value: 12 }, { elapsedTime: 12 }],
+  ])('applies %s', async (eventName, payload, expected) => {
+    await emitEvent(eventName, payload);
 
-    expect(listener.mock.calls.flat()).toEqual(expectedEvents);
-  });
-
-  it("converts the Android receiver's event", () => {
-    DeviceEventEmitter.emit('audioOutputDisconnected');
-
-    expect(listener).toHaveBeenCalledWith({ type: 'outputDisconnected' });
+    expect(phone.nowPlaying).toMatchObject(expected);
   });
 });

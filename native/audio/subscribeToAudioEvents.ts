@@ -4,7 +4,6 @@ import {
   PlaybackNotificationManager,
 } from 'react-native-audio-api';
 import type { AudioEvent } from '../../services/AudioPlayer';
-import type { Unsubscribe } from '../../services/ListenerSet';
 
 /** Sent by AudioOutputReceiver.kt, because the library reports route changes only on iOS. */
 const ANDROID_OUTPUT_EVENT_NAME = 'audioOutputDisconnected';
@@ -17,36 +16,34 @@ const COMMAND_EVENTS = [
   ['playbackNotificationDismissed', 'stop'],
 ] as const;
 
+/** The subscriptions last as long as the app. */
 export function subscribeToAudioEvents(
   listener: (event: AudioEvent) => void,
-): Unsubscribe {
-  const subscriptions = [
-    ...COMMAND_EVENTS.map(([eventName, type]) =>
-      PlaybackNotificationManager.addEventListener(eventName, () =>
-        listener({ type }),
+): void {
+  for (const [eventName, type] of COMMAND_EVENTS) {
+    PlaybackNotificationManager.addEventListener(eventName, () =>
+      listener({ type }),
+    );
+  }
+  PlaybackNotificationManager.addEventListener(
+    'playbackNotificationSeekTo',
+    ({ value }) => listener({ type: 'seek', positionS: value }),
+  );
+  AudioManager.addSystemEventListener(
+    'interruption',
+    ({ type, shouldResume }) =>
+      listener(
+        type === 'began'
+          ? { type: 'interruptionBegan' }
+          : { type: 'interruptionEnded', shouldResume },
       ),
-    ),
-    PlaybackNotificationManager.addEventListener(
-      'playbackNotificationSeekTo',
-      ({ value }) => listener({ type: 'seek', positionS: value }),
-    ),
-    AudioManager.addSystemEventListener(
-      'interruption',
-      ({ type, shouldResume }) =>
-        listener(
-          type === 'began'
-            ? { type: 'interruptionBegan' }
-            : { type: 'interruptionEnded', shouldResume },
-        ),
-    ),
-    AudioManager.addSystemEventListener('routeChange', ({ reason }) => {
-      if (reason === 'OldDeviceUnavailable') {
-        listener({ type: 'outputDisconnected' });
-      }
-    }),
-    DeviceEventEmitter.addListener(ANDROID_OUTPUT_EVENT_NAME, () =>
-      listener({ type: 'outputDisconnected' }),
-    ),
-  ];
-  return () => subscriptions.forEach(subscription => subscription.remove());
+  );
+  AudioManager.addSystemEventListener('routeChange', ({ reason }) => {
+    if (reason === 'OldDeviceUnavailable') {
+      listener({ type: 'outputDisconnected' });
+    }
+  });
+  DeviceEventEmitter.addListener(ANDROID_OUTPUT_EVENT_NAME, () =>
+    listener({ type: 'outputDisconnected' }),
+  );
 }

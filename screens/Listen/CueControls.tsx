@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { ListCard } from '../../components/ListRow';
 import { Stepper } from '../../components/Stepper';
 import { SwitchRow } from '../../components/SwitchRow';
+import type { SwingTempo } from '../../model/swing';
 import {
   MAX_CUE_PAUSE_S,
   MIN_CUE_PAUSE_S,
@@ -13,8 +14,9 @@ import { Row } from '../../theme/layout';
 import { Body } from '../../theme/text';
 import { SIZES, SPACING } from '../../theme/themes';
 import { useScaledWidth } from '../../theme/useScaledWidth';
+import { SwingRow } from './SwingRow';
 
-export function CueControls(): ReactElement {
+export function CueControls({ swing }: { swing: SwingTempo }): ReactElement {
   const { listen, settings } = useStores().player;
   const { availability, mode, selectMode } = useStore(listen);
   const { areCuesOn, cuePauseS, changeSettings } = useStore(settings);
@@ -27,6 +29,7 @@ export function CueControls(): ReactElement {
         value={areCuesOn}
         onChange={value => changeSettings({ areCuesOn: value })}
       />
+      {areCuesOn && <SwingRow ownSwing={swing} />}
       {areCuesOn && (
         <PauseRow $gap="sm" $justify="flex-end" $wrap>
           <Body $weight="medium" $grow style={{ minWidth }}>
@@ -43,7 +46,7 @@ export function CueControls(): ReactElement {
           />
         </PauseRow>
       )}
-      {availability !== 'none' && (
+      {availability !== 'none' && mode !== 'coach' && (
         <SwitchRow
           label="Music"
           value={mode !== 'clickOnly'}

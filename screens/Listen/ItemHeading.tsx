@@ -19,8 +19,8 @@ export function ItemHeading({
   playlist,
   item,
 }: ItemHeadingProps): ReactElement {
-  const { bpm, hasMusic, status } = useStore(useStores().player.listen);
-  const { title, artist } = describeItem(item, playlist);
+  const { bpm, hasMusic, mode, status } = useStore(useStores().player.listen);
+  const { title, artist } = describeItem(item, playlist, mode);
   const { track } = item;
   const isEstimate = hasMusic && !track?.verified;
   const roundedBpm = Math.round(bpm);

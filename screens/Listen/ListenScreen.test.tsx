@@ -83,6 +83,7 @@ it("shows the song's own tempo when Lock to target is off", async () => {
   await startListening(createPlaylist({ tracks }));
 
   await pressByRole('checkbox', 'Lock to target');
+  await advanceClock(2);
 
   expect(screen.getByLabelText('Playing at 158 BPM')).toBeVisible();
 });
@@ -123,6 +124,28 @@ it('plays again from the first song after the end of the list', async () => {
   expect(getHeading('A')).toBeVisible();
 });
 
+describe('the workout view', () => {
+  beforeEach(() => startListening(createRidePlaylist()));
+
+  it('stops the countdown on Stay here', async () => {
+    await advanceClock(10.2);
+
+    await pressButton('Stay here');
+    await advanceClock(60);
+
+    expect(screen.getByRole('timer')).toHaveTextContent('0:40');
+  });
+
+  it('goes back through the list of sections after Next section', async () => {
+    await pressButton('Next section');
+
+    await pressButton('All sections');
+    await pressByRole('radio', /^Cruise/);
+
+    expect(screen.getByText('Next: Climb 0:30 at 75')).toBeVisible();
+  });
+});
+
 describe('missing audio', () => {
   it('skips a song without audio, with a notice', async () => {
     const tracks = [createTrack(), createPlayableTrack('B')];
@@ -148,6 +171,18 @@ describe('missing audio', () => {
     await pressButton('Play the click');
 
     expect(audio.tones[0]).toMatchObject(TONE_SOUNDS.click);
+  });
+
+  it('coaches over another app from the playlist', async () => {
+    await openPlaylist(createRidePlaylist({ audioUrl: null }));
+
+    await pressButton('Coach me');
+    await advanceClock(1);
+
+    expect(audio).toMatchObject({
+      sharing: 'mixed',
+      spokenTexts: ['Cruise. 50 seconds'],
+    });
   });
 
   it('offers Export when every song fails', async () => {
@@ -232,6 +267,18 @@ it('repeats swing cues without music after the pause that the golfer sets', asyn
   expect(secondTakeaway.timeS - firstImpact.timeS).toBeCloseTo(6.43);
 });
 
+it('spaces the cues 2:1 after a change to Putt', async () => {
+  const golf = { mode: 'golf', swing: TOUR_SWING };
+  await startListening({ ...createPlayablePlaylist(), ...golf });
+
+  await pressButton(/^Swing/);
+  await pressByRole('radio', 'Putt');
+  await advanceClock(10);
+
+  const [takeaway, top, impact] = audio.tones.map(({ timeS }) => timeS);
+  expect((top - takeaway) / (impact - top)).toBeCloseTo(2);
+});
+
 describe('the mini player', () => {
   beforeEach(async () => {
     await startListening();
@@ -259,6 +306,15 @@ describe('a preview button', () => {
 
     await pressButton('Preview B');
     await pressButton('Pause B');
+
+    expect(audio.getAudibleUrls()).toEqual([]);
+  });
+
+  it('stops its song when the screen is left', async () => {
+    await openPlaylist();
+
+    await pressButton('Preview B');
+    await pressButton('Back');
 
     expect(audio.getAudibleUrls()).toEqual([]);
   });

@@ -6,6 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { formatTempoTarget } from '../../domain/format/playlistText';
+import { hasSongs } from '../../domain/playback/playbackMode';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectCurrentItem } from '../../stores/player/PlaybackState';
 import { useStores } from '../../stores/StoresContext';
@@ -14,13 +15,15 @@ import { NowPlayingPanel } from './NowPlayingPanel';
 import { PlaybackNotice } from './PlaybackNotice';
 import { PreviewOptions } from './PreviewOptions';
 import { QueueSheet } from './QueueSheet';
+import { SoundSheet } from './SoundSheet';
+import { WorkoutPanel } from './WorkoutPanel';
 
 export function ListenScreen({
   navigation,
 }: ScreenProps<'Listen'>): ReactElement {
   const listen = useStore(useStores().player.listen);
-  const [isQueueOpen, setIsQueueOpen] = useState(false);
-  const { playlist, mode, selectMode } = listen;
+  const [sheetName, setSheetName] = useState<'queue' | 'sound' | null>(null);
+  const { playlist, mode, section, selectMode } = listen;
   const item = selectCurrentItem(listen);
 
   function renderContent(): ReactElement {
@@ -39,6 +42,9 @@ export function ListenScreen({
         </EmptyState>
       );
     }
+    if (item && section && section.type !== 'step') {
+      return <WorkoutPanel playlist={playlist} section={section} item={item} />;
+    }
     if (item) {
       return <NowPlayingPanel playlist={playlist} item={item} />;
     }
@@ -46,7 +52,7 @@ export function ListenScreen({
       return <PreviewOptions playlist={playlist} onSelect={selectMode} />;
     }
     const playableCount = listen.queue.length - listen.skippedItems.length;
-    if (playableCount <= 0) {
+    if (playableCount <= 0 && (!mode || hasSongs(mode))) {
       return <NoAudioOptions playlist={playlist} onSelect={selectMode} />;
     }
     return (
@@ -73,21 +79,27 @@ export function ListenScreen({
         <StackHeader dismissal="minimize" title={playlist?.title ?? 'Listen'}>
           {item && (
             <IconButton
+              icon="volume-high"
+              label="Sound"
+              onPress={() => setSheetName('sound')}
+            />
+          )}
+          {item && listen.queue.length > 0 && (
+            <IconButton
               icon="playlist-music"
               label="Queue"
-              onPress={() => setIsQueueOpen(true)}
+              onPress={() => setSheetName('queue')}
             />
           )}
         </StackHeader>
       }
     >
       {renderContent()}
-      {isQueueOpen && playlist && mode && (
-        <QueueSheet
-          playlist={playlist}
-          mode={mode}
-          onClose={() => setIsQueueOpen(false)}
-        />
+      {playlist && sheetName === 'queue' && (
+        <QueueSheet playlist={playlist} onClose={() => setSheetName(null)} />
+      )}
+      {playlist && sheetName === 'sound' && (
+        <SoundSheet playlist={playlist} onClose={() => setSheetName(null)} />
       )}
     </Screen>
   );

@@ -1,25 +1,19 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { getItemBpm } from '../../domain/playback/createQueue';
-import { describeItem } from '../../domain/playback/describeItem';
-import type { PublicPlaylist } from '../../model/playlist';
+import { hasSongs } from '../../domain/playback/playbackMode';
 import { useStores } from '../../stores/StoresContext';
 import { Caption } from '../../theme/text';
 
-export function NextItemCaption({
-  playlist,
-}: {
-  playlist: PublicPlaylist;
-}): ReactElement | null {
-  const { queue, index, mode } = useStore(useStores().player.listen);
-  if (mode === 'clickOnly') {
+export function NextItemCaption(): ReactElement | null {
+  const { nextItem, mode } = useStore(useStores().player.listen);
+  if (!hasSongs(mode)) {
     return null;
   }
-  const item = queue.at(index + 1);
   return (
     <Caption $align="center" numberOfLines={1}>
-      {item
-        ? `Next: ${describeItem(item, playlist).title} · ${Math.round(getItemBpm(item))} BPM`
+      {nextItem?.track
+        ? `Next: ${nextItem.track.title} · ${Math.round(getItemBpm(nextItem))} BPM`
         : 'Nothing after this'}
     </Caption>
   );

@@ -25,7 +25,7 @@ export function NoAudioOptions({
     <EmptyState
       illustration="music-off"
       title="These songs can't play here"
-      message={`${suggestion}, or keep the tempo with ${soundName}.`}
+      message={`${suggestion}. Instep can coach you over any music app, or keep the tempo with ${soundName}.`}
     >
       {canExport && (
         <Button
@@ -35,6 +35,11 @@ export function NoAudioOptions({
           onPress={() => setIsExportOpen(true)}
         />
       )}
+      <Button
+        label="Coach over my music"
+        icon="account-voice"
+        onPress={() => onSelect('coach')}
+      />
       <Button
         label={`Play ${soundName}`}
         icon="metronome"

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Notice } from '../../components/Notice';
 import { formatCount } from '../../domain/format/numbers';
+import { hasSongs } from '../../domain/playback/playbackMode';
 import { NEEDS_CONNECTION_MESSAGE } from '../../model/errors';
 import type { PublicPlaylist } from '../../model/playlist';
 import type { ListenSettings } from '../../stores/player/listenSettingsStore';
@@ -53,8 +54,11 @@ function getHint(
   listen: ListenState,
   { isLocked, isClickOn, areCuesOn }: ListenSettings,
 ): string | null {
+  if (listen.mode === 'coach' && listen.section?.startS === 0) {
+    return 'Start your music in its own app. Instep plays over it.';
+  }
   const omittedCount = playlist.tracks.length - listen.queue.length;
-  if (listen.mode === 'sequence' && listen.index === 0 && omittedCount > 0) {
+  if (hasSongs(listen.mode) && listen.index === 0 && omittedCount > 0) {
     const hasOwnSongs = playlist.tracks.some(track => track.isPrivate);
     return `Skipping ${formatCount(omittedCount, 'song')} ${hasOwnSongs ? "that can't play here" : 'with no preview'}.`;
   }

@@ -32,6 +32,11 @@ export function PreviewOptions({
         icon="fast-forward"
         onPress={() => onSelect('sequence')}
       />
+      <Button
+        label="Coach over my music"
+        icon="account-voice"
+        onPress={() => onSelect('coach')}
+      />
     </EmptyState>
   );
 }

@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { TempoChart } from '../../components/TempoChart';
 import { getItemBpm } from '../../domain/playback/createQueue';
+import { createClickItem } from '../../domain/playback/listSections';
 import { useStores } from '../../stores/StoresContext';
 import { SIZES, SPACING } from '../../theme/themes';
 
@@ -11,17 +12,21 @@ export function QueueChart({
 }: {
   isSteady: boolean;
 }): ReactElement | null {
-  const { queue, index } = useStore(useStores().player.listen);
-  const bars = useMemo(
-    () =>
-      queue.map(item => ({ durationS: item.durationS, bpm: getItemBpm(item) })),
-    [queue],
+  const { queue, index, sections, section } = useStore(
+    useStores().player.listen,
   );
+  const bars = useMemo(() => {
+    const items = section ? sections.map(createClickItem) : queue;
+    return items.map(item => ({
+      durationS: item.durationS,
+      bpm: getItemBpm(item),
+    }));
+  }, [queue, section, sections]);
   return bars.length > 1 ? (
     <TempoChart
       height={isSteady ? SPACING.sm : SIZES.listRow}
       bars={bars}
-      activeIndex={index}
+      activeIndex={section ? sections.indexOf(section) : index}
     />
   ) : null;
 }

@@ -55,9 +55,7 @@ export function QueueRow({
         >
           {title}
         </Body>
-        <Caption
-          numberOfLines={1}
-        >{`${item.resumeS > 0 ? 'Continues' : artist} · ${length}`}</Caption>
+        <Caption numberOfLines={1}>{`${artist} · ${length}`}</Caption>
       </Column>
       {isCurrent && <Icon name="volume-high" color="accent" />}
       <Column $align="flex-end">

@@ -7,6 +7,15 @@ import { NeverSheet } from '../PlaylistDetail/NeverSheet';
 import { useTrackBlock } from '../PlaylistDetail/useTrackBlock';
 import { useTrackLike } from '../PlaylistDetail/useTrackLike';
 
+/** Returns the current track, unless a share link has given it a placeholder id. */
+export function useRatableTrack(): Track | null {
+  return useStore(useStores().player.listen, ({ item, playlist }) =>
+    item?.track && (!item.track.isPrivate || playlist?.id !== undefined)
+      ? item.track
+      : null,
+  );
+}
+
 export function LikeButton({ track }: { track: Track }): ReactElement {
   const { isLiked, toggleLike } = useTrackLike(track);
   return (

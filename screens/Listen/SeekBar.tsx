@@ -3,10 +3,10 @@ import { useStore } from 'zustand';
 import { Slider } from '../../components/Slider';
 import { formatClock } from '../../domain/format/time';
 import type { QueueItem } from '../../domain/playback/createQueue';
-import type { PlaybackState } from '../../stores/player/PlaybackState';
 import { useStores } from '../../stores/StoresContext';
 import { Column, Row } from '../../theme/layout';
 import { Caption } from '../../theme/text';
+import { describeSource } from './describeSource';
 import { usePositionS } from './usePositionS';
 
 export function SeekBar({ item }: { item: QueueItem }): ReactElement {
@@ -42,21 +42,4 @@ export function SeekBar({ item }: { item: QueueItem }): ReactElement {
       </Row>
     </Column>
   );
-}
-
-/** Returns an empty string for a full recording and for the click alone. */
-function describeSource(
-  { track, source }: QueueItem,
-  { clipStatus, hasMusic }: PlaybackState,
-): string {
-  if (!source) {
-    return track ? 'No preview' : '';
-  }
-  if (clipStatus === 'loading') {
-    return 'Loading…';
-  }
-  if (!hasMusic) {
-    return 'Keeping time';
-  }
-  return source.isPreview ? 'Preview' : '';
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Chip } from '../../components/Chip';
+import { hasSongs } from '../../domain/playback/playbackMode';
 import type { PublicPlaylist } from '../../model/playlist';
 import { useStores } from '../../stores/StoresContext';
 import { Row } from '../../theme/layout';
@@ -12,14 +13,14 @@ export function SoundChips({
   playlist: PublicPlaylist;
 }): ReactElement | null {
   const { listen, settings } = useStores().player;
-  const hasSongs = useStore(listen, ({ mode }) => mode !== 'clickOnly');
-  const { isLocked, isClickOn, areCuesOn, changeSettings } = useStore(settings);
-  if (!hasSongs && !(playlist.swing && areCuesOn)) {
+  const mode = useStore(listen, state => state.mode);
+  const { isLocked, areCuesOn, changeSettings } = useStore(settings);
+  if (mode === 'clickOnly' && !(playlist.swing && areCuesOn)) {
     return null;
   }
   return (
     <Row $gap="sm" $wrap>
-      {hasSongs && (
+      {hasSongs(mode) && (
         <Chip
           grow
           label="Lock to target"
@@ -28,13 +29,20 @@ export function SoundChips({
           onChange={value => changeSettings({ isLocked: value })}
         />
       )}
-      <Chip
-        grow
-        label="Click"
-        icon="metronome"
-        isSelected={isClickOn}
-        onChange={value => changeSettings({ isClickOn: value })}
-      />
+      <ClickChip grow />
     </Row>
+  );
+}
+
+export function ClickChip({ grow }: { grow?: boolean }): ReactElement {
+  const { isClickOn, changeSettings } = useStore(useStores().player.settings);
+  return (
+    <Chip
+      grow={grow}
+      label="Click"
+      icon="metronome"
+      isSelected={isClickOn}
+      onChange={value => changeSettings({ isClickOn: value })}
+    />
   );
 }

@@ -4,28 +4,30 @@ import styled, { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { Icon } from '../../components/Icon';
 import { TouchTarget } from '../../components/IconButton';
-import {
-  selectCurrentItem,
-  selectIsActive,
-} from '../../stores/player/PlaybackState';
+import { selectIsActive } from '../../stores/player/PlaybackState';
 import { useStores } from '../../stores/StoresContext';
 import { Row } from '../../theme/layout';
 import { RADII } from '../../theme/themes';
-import { LikeButton, NeverButton } from './RatingButtons';
+import { LikeButton, NeverButton, useRatableTrack } from './RatingButtons';
 
 /** Larger than other controls, because they are pressed while running. */
 const BUTTON_SIZE = 72;
 const GLYPH_SIZE = 40;
 
-export function TransportControls(): ReactElement {
+export function TransportControls({
+  hasRatings = false,
+}: {
+  hasRatings?: boolean;
+}): ReactElement {
   const { colors } = useTheme();
   const listen = useStore(useStores().player.listen);
   const isActive = selectIsActive(listen);
   const isLoading = listen.status === 'loading';
-  const track = selectCurrentItem(listen)?.track;
-  // A share link gives a private track a placeholder id.
-  const canRate =
-    track && (!track.isPrivate || listen.playlist?.id !== undefined);
+  const track = useRatableTrack();
+  const canRate = hasRatings && track !== null;
+  const itemCount = listen.item?.track
+    ? listen.queue.length
+    : listen.sections.length;
   return (
     <Row $justify={canRate ? 'space-between' : 'space-evenly'}>
       {canRate && <NeverButton track={track} />}
@@ -49,7 +51,7 @@ export function TransportControls(): ReactElement {
       </PlayButton>
       <RoundButton
         aria-label="Next"
-        disabled={listen.queue.length === 1}
+        disabled={itemCount === 1}
         onPress={listen.skipToNext}
       >
         <Icon name="skip-next" size={GLYPH_SIZE} />

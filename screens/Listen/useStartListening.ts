@@ -21,10 +21,12 @@ export function useStartListening(): (
       playlist.id === undefined
         ? playlist === listen.playlist
         : playlist.id === listen.playlist?.id;
-    if (isInPlayer && selectCurrentItem(listen) && mode === undefined) {
-      listen.resumePlayback();
-    } else {
+    if (!isInPlayer || !selectCurrentItem(listen)) {
       listen.startPlaylist(playlist, mode);
+    } else if (mode) {
+      listen.selectMode(mode);
+    } else {
+      listen.resumePlayback();
     }
     navigation.navigate('Listen');
   };

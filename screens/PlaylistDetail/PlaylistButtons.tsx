@@ -2,12 +2,15 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button, ButtonRow } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { TextButton } from '../../components/TextButton';
 import { showToast } from '../../components/ToastHost';
 import type { Playlist } from '../../model/playlist';
 import { useAudioResolver } from '../../stores/player/useAudioResolver';
 import { useStores } from '../../stores/StoresContext';
-import { Column } from '../../theme/layout';
+import { Column, Row } from '../../theme/layout';
 import { Caption } from '../../theme/text';
+import { SIZES } from '../../theme/themes';
+import { useScaledWidth } from '../../theme/useScaledWidth';
 import { useStartListening } from '../Listen/useStartListening';
 import { useRequireSignIn } from '../SignIn/useRequireSignIn';
 
@@ -26,6 +29,7 @@ export function PlaylistButtons({
   const isSaved = useStore(shelf, state => playlist.id in state.playlists);
   const requireSignIn = useRequireSignIn();
   const startListening = useStartListening();
+  const captionMinWidth = useScaledWidth(SIZES.fieldMinWidth);
   const isEmpty = playlist.tracks.length === 0;
 
   async function savePlaylist(): Promise<void> {
@@ -107,9 +111,15 @@ export function PlaylistButtons({
         </ButtonRow>
       </ButtonRow>
       {isExportPrimary && (
-        <Caption>
-          {`${streamingOnlyCount === tracks.length ? 'These songs' : 'Most songs'} play in full only in your streaming service.`}
-        </Caption>
+        <Row $gap="sm" $wrap>
+          <Caption $grow style={{ minWidth: captionMinWidth }}>
+            {`${streamingOnlyCount === tracks.length ? 'These songs' : 'Most songs'} play in full only in your streaming service.`}
+          </Caption>
+          <TextButton
+            label="Coach me"
+            onPress={() => startListening(playlist, 'coach')}
+          />
+        </Row>
       )}
     </Column>
   );

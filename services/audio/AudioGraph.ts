@@ -5,10 +5,15 @@ interface GraphParam {
   value: number;
   setValueAtTime(value: number, timeS: number): unknown;
   linearRampToValueAtTime(value: number, timeS: number): unknown;
+  cancelScheduledValues(timeS: number): unknown;
 }
 
 interface GraphNode {
   connect(destination: GraphNode | GraphParam): unknown;
+}
+
+export interface GainNode extends GraphNode {
+  gain: GraphParam;
 }
 
 interface SourceNode extends GraphNode {
@@ -18,12 +23,15 @@ interface SourceNode extends GraphNode {
 
 export interface DecodedBuffer {
   duration: number;
+  sampleRate: number;
+  numberOfChannels: number;
+  getChannelData(channelIndex: number): Float32Array;
 }
 
 interface GraphContext {
   currentTime: number;
   destination: GraphNode;
-  createGain(): GraphNode & { gain: GraphParam };
+  createGain(): GainNode;
   createOscillator(): SourceNode & { frequency: GraphParam };
 }
 
@@ -32,8 +40,10 @@ export interface SourceChain {
   output: GraphNode;
   /** The delay from the source to `output`. */
   latencyS: number;
-  /** The buffer's position `offsetS` reaches `output` at `timeS + latencyS`. Output after `endTimeS` is unused. */
-  startSource(timeS: number, offsetS: number, endTimeS: number): void;
+  /** The buffer's position `offsetS` reaches `output` at `timeS + latencyS`. */
+  startSource(timeS: number, offsetS: number): void;
+  /** Null at a rate of 1, which bypasses the time stretcher. */
+  changeRate: ((rate: number, timeS: number) => void) | null;
   releaseSource(): void;
 }
 

@@ -1,30 +1,24 @@
+import { measureLevels } from '../../domain/playback/measureLevels';
 import type { Tone } from '../../domain/playback/Tone';
 import { ApiError } from '../../model/errors';
 import type { HttpTransport } from '../api/HttpTransport';
-import type {
-  AudioClip,
-  AudioScheduler,
-  Cancel,
-  ClipSchedule,
-} from '../AudioPlayer';
+import type { AudioClip, AudioScheduler, Cancel } from '../AudioPlayer';
 import type { EncodedAudio } from '../EncodedAudio';
-import type { AudioGraph, DecodedBuffer } from './AudioGraph';
+import type { AudioGraph } from './AudioGraph';
+import { BufferPlayback, MIN_RAMP_S } from './BufferPlayback';
+import { listChannels } from './listChannels';
+import { MusicVolume } from './MusicVolume';
 
 /** Covers a whole song on a slow mobile connection. */
 const DOWNLOAD_TIMEOUT_MS = 90_000;
-/** The audio thread renders ahead of `currentTime`, so it starts a nearer sound late. */
-const RENDER_MARGIN_S = 0.03;
-/** The shortest ramp that makes no audible pop. */
-const MIN_RAMP_S = 0.002;
 const TONE_GAIN = 0.45;
-/** Leaves headroom for a tone on top of the music. */
-const MUSIC_GAIN = 0.8;
 
 /** `getGraph` is first called when a sound is needed, so that app start-up opens no audio device. */
 export function createAudioScheduler(
   getGraph: () => AudioGraph,
   transport: Pick<HttpTransport, 'sendRequest'>,
 ): AudioScheduler {
+  const musicVolume = new MusicVolume();
   let decoderIdle: Promise<void> = Promise.resolve();
 
   /** A decode takes twice its result's memory and cannot be cancelled, so only one runs at a time. */
@@ -48,10 +42,18 @@ export function createAudioScheduler(
       throw new ApiError('cancelled', 'Cancelled');
     }
     const buffer = await getGraph().decodeAudio(audio);
+    const levels = measureLevels(listChannels(buffer), buffer.sampleRate);
     return {
       durationS: buffer.duration,
+      levels,
       schedulePlayback: schedule =>
-        scheduleBuffer(getGraph(), buffer, schedule),
+        new BufferPlayback(
+          getGraph(),
+          buffer,
+          schedule,
+          levels.gain,
+          musicVolume,
+        ),
     };
   }
 
@@ -74,46 +76,11 @@ export function createAudioScheduler(
 
     scheduleTone: tone => scheduleTone(getGraph(), tone),
 
+    duckMusic: () => musicVolume.startDucking(),
+
     scheduleCallback: (timeS, callback) =>
       scheduleCallback(getGraph(), timeS, callback),
   };
-}
-
-function scheduleBuffer(
-  graph: AudioGraph,
-  buffer: DecodedBuffer,
-  { startTimeS, endTimeS, offsetS, rate, fadeOutS }: ClipSchedule,
-): Cancel {
-  const { context } = graph;
-  // This can copy the samples, which takes time, so the clock is read afterwards.
-  const { output, latencyS, startSource, releaseSource } = graph.createSource(
-    buffer,
-    rate,
-  );
-
-  const audibleTimeS = Math.max(
-    startTimeS,
-    context.currentTime + RENDER_MARGIN_S + latencyS,
-  );
-  const fullGainTimeS = audibleTimeS + MIN_RAMP_S;
-  const fadeTimeS = Math.max(fullGainTimeS, endTimeS - fadeOutS - MIN_RAMP_S);
-  const silentTimeS = Math.max(endTimeS, fadeTimeS + MIN_RAMP_S);
-
-  const envelope = context.createGain();
-  envelope.gain.value = 0;
-  envelope.gain.setValueAtTime(0, audibleTimeS);
-  envelope.gain.linearRampToValueAtTime(MUSIC_GAIN, fullGainTimeS);
-  envelope.gain.setValueAtTime(MUSIC_GAIN, fadeTimeS);
-  envelope.gain.linearRampToValueAtTime(0, silentTimeS);
-  output.connect(envelope);
-  envelope.connect(context.destination);
-
-  startSource(
-    audibleTimeS - latencyS,
-    offsetS + (audibleTimeS - startTimeS) * rate,
-    silentTimeS,
-  );
-  return releaseSource;
 }
 
 function scheduleTone(

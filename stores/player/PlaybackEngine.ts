@@ -1,26 +1,25 @@
-import { countBeats } from '../../domain/playback/BeatGrid';
-import { getItemBpm, type QueueItem } from '../../domain/playback/createQueue';
-import { createCursor } from '../../domain/playback/Cursor';
-import type { ToneSettings } from '../../domain/playback/listTones';
-import { findGrid } from '../../domain/playback/planItem';
+import {
+  listSectionTones,
+  type ToneSettings,
+} from '../../domain/playback/listTones';
 import type { AudioPlayer, Cancel } from '../../services/AudioPlayer';
 import type { Unsubscribe } from '../../services/ListenerSet';
 import type { NetworkMonitor } from '../../services/NetworkMonitor';
 import type { AudioResolver } from './AudioResolver';
 import { ClipCache } from './ClipCache';
-import {
-  IDLE_PLAYBACK,
-  ZERO_PROGRESS,
-  type PlaybackProgress,
-  type PlaybackState,
-  type PlaybackStatus,
+import { describePlayhead } from './describePlayhead';
+import { START_DELAY_S } from './Mixer';
+import type {
+  PlaybackProgress,
+  PlaybackState,
+  PlaybackStatus,
 } from './PlaybackState';
-import { Playhead } from './Playhead';
-import { SoundSchedule, type TimedItem } from './SoundSchedule';
+import { Playhead, type Program } from './Playhead';
+import { SoundSchedule } from './SoundSchedule';
+import { SpokenCues } from './SpokenCues';
 
-/** Later than this in an item, Previous restarts the item. */
-const RESTART_THRESHOLD_S = 3;
-const RETRY_INTERVAL_S = 10;
+/** About ten seconds. */
+const RETRY_TICK_COUNT = 10;
 
 export interface PlaybackServices {
   audioPlayer: AudioPlayer;
@@ -28,53 +27,60 @@ export interface PlaybackServices {
   networkMonitor: NetworkMonitor;
 }
 
+export interface SoundSettings extends ToneSettings {
+  isCountdownOn: boolean;
+  isSpeechOn: boolean;
+}
+
 type Listener = (state: PlaybackState, progress: PlaybackProgress) => void;
 
 /**
- * Plays one queue. Every command changes the playhead and then calls `updatePlayback`, which also
- * runs once a second from the audio clock. No JavaScript timer is involved.
+ * Plays one program, once. Every command changes the playhead and then calls `updatePlayback`, which
+ * also runs once a second from the audio clock. No JavaScript timer is involved.
  */
 export class PlaybackEngine {
+  readonly playhead: Playhead;
+  readonly clipCache: ClipCache;
   private readonly audioPlayer: AudioPlayer;
-  private readonly clipCache: ClipCache;
-  private readonly playhead: Playhead;
   private readonly soundSchedule: SoundSchedule;
+  private readonly spokenCues: SpokenCues;
   private readonly unsubscribeFromNetwork: Unsubscribe;
   /** Null while paused. Each activation has its own object, so a late one changes nothing. */
   private activation: { isComplete: boolean } | null = null;
+  /** Nothing loads before the first Play. */
+  private hasStarted = false;
   private isOutputBusy = false;
   private cancelTick: Cancel | null = null;
-  private nextRetryTimeS = 0;
+  private tickCount = 0;
 
   constructor(
     services: PlaybackServices,
-    queue: QueueItem[],
-    private toneSettings: ToneSettings,
+    program: Program,
+    private settings: SoundSettings,
     private readonly listener: Listener,
   ) {
     const { audioPlayer, networkMonitor } = services;
     this.audioPlayer = audioPlayer;
     this.clipCache = new ClipCache(services, () => this.updatePlayback());
-    this.playhead = new Playhead(queue, this.clipCache, audioPlayer);
-    this.soundSchedule = new SoundSchedule(audioPlayer);
+    this.playhead = new Playhead(program, this.clipCache, audioPlayer);
+    this.soundSchedule = new SoundSchedule(audioPlayer, this.clipCache);
+    this.spokenCues = new SpokenCues(audioPlayer);
     this.unsubscribeFromNetwork = networkMonitor.subscribe(() =>
       this.clipCache.retryOfflineClips(),
     );
   }
 
-  /** Starts again from the first item when the queue has ended. */
   async resumePlayback(): Promise<void> {
     if (this.activation) {
       return;
     }
-    if (!this.playhead.getItem()) {
-      this.clipCache.clearFailures();
-      this.playhead.moveToCursor(createCursor(0));
-    }
     const activation = { isComplete: false };
     this.activation = activation;
+    this.hasStarted = true;
     this.isOutputBusy = false;
-    const isGranted = this.audioPlayer.activateSession().then(
+    const sharing =
+      this.playhead.program.mode === 'coach' ? 'mixed' : 'exclusive';
+    const isGranted = this.audioPlayer.activateSession(sharing).then(
       () => true,
       () => false,
     );
@@ -90,132 +96,154 @@ export class PlaybackEngine {
   pausePlayback(): void {
     if (this.activation) {
       this.activation = null;
-      this.playhead.updatePosition();
-      this.playhead.stopRunning();
       this.updatePlayback();
       this.audioPlayer.suspendSession();
     }
   }
 
-  seekToPosition(positionS: number): void {
-    const { index } = this.playhead.getCursor();
-    this.playhead.moveToCursor(createCursor(index, Math.max(positionS, 0)));
-    this.updatePlayback();
-  }
-
-  /** Tries the item again if it failed earlier. */
-  skipToIndex(index: number): void {
-    this.clipCache.clearFailures();
-    this.playhead.moveToCursor(createCursor(index));
-    this.updatePlayback();
-  }
-
-  skipToNext(): void {
-    this.playhead.moveToNextItem();
-    this.updatePlayback();
-  }
-
-  skipToPrevious(): void {
-    const index = this.playhead.findAdjacentIndex(-1);
-    const { positionS } = this.playhead.getCursor();
-    if (index < 0 || positionS > RESTART_THRESHOLD_S) {
-      this.seekToPosition(0);
-    } else {
-      this.skipToIndex(index);
-    }
-  }
-
-  /** Returns null at the end of the queue. */
-  getPlaylistTimeS(): number | null {
-    const item = this.playhead.getItem();
-    return item ? item.startS + this.playhead.getCursor().positionS : null;
-  }
-
-  replaceQueue(queue: QueueItem[], toneSettings: ToneSettings): void {
-    this.toneSettings = toneSettings;
+  runCommand(command: (playhead: Playhead) => void): void {
     this.playhead.updatePosition();
-    this.playhead.replaceQueue(queue);
+    command(this.playhead);
     this.updatePlayback();
+  }
+
+  replaceProgram(program: Program, settings: SoundSettings): void {
+    this.settings = settings;
+    this.runCommand(playhead => playhead.replaceProgram(program));
   }
 
   dispose(): void {
     this.activation = null;
     this.unsubscribeFromNetwork();
-    this.cancelTick?.();
-    this.soundSchedule.cancelSounds();
+    this.stopSounds();
     this.clipCache.retainRecordings([]);
     this.audioPlayer.releaseSession();
   }
 
   private updatePlayback(): void {
-    const { playhead } = this;
-    playhead.updatePosition();
-    this.clipCache.retainRecordings(playhead.listUpcomingRecordings());
-    if (this.activation?.isComplete) {
-      playhead.startRunning();
-    }
-
-    const timedItems = playhead.listTimedItems();
-    this.cancelTick?.();
-    this.cancelTick = null;
-    if (timedItems.length > 0) {
-      this.soundSchedule.setItems(timedItems, this.toneSettings);
-      this.scheduleTick(timedItems[0]);
-      this.publishState('playing');
-      return;
-    }
-
-    this.soundSchedule.cancelSounds();
-    if (this.activation && !playhead.getItem()) {
+    const { songPlayer } = this.playhead;
+    this.playhead.updatePosition();
+    if (this.activation && !songPlayer.getCursor()) {
       this.activation = null;
       this.audioPlayer.releaseSession();
     }
-    this.publishState(this.activation ? 'loading' : 'paused');
+    // Once the section clock runs, it waits for no download.
+    const isOnSectionClock =
+      songPlayer.mixer.current && this.playhead.getSection();
+    const isWaiting =
+      songPlayer.getClipStatus() === 'loading' && !isOnSectionClock;
+    let status: PlaybackStatus = this.activation ? 'loading' : 'paused';
+    if (this.activation?.isComplete && !isWaiting) {
+      status = 'playing';
+      this.updateVoices();
+      this.scheduleSounds();
+      this.scheduleTick();
+    } else {
+      this.stopSounds();
+    }
+    if (this.hasStarted) {
+      this.loadRecordings();
+    }
+    this.publishState(status);
   }
 
-  /** The next tick is at the next whole second of the item, or at its end. */
-  private scheduleTick({ startTimeS, plan }: TimedItem): void {
-    const nextSecondS = Math.round(this.playhead.getCursor().positionS) + 1;
-    const timeS = startTimeS + Math.min(nextSecondS, plan.durationS);
-    this.cancelTick = this.audioPlayer.scheduleCallback(timeS, () => {
-      if (timeS >= this.nextRetryTimeS) {
-        this.nextRetryTimeS = timeS + RETRY_INTERVAL_S;
-        this.clipCache.retryOfflineClips();
-      }
-      this.updatePlayback();
-    });
+  private updateVoices(): void {
+    const { sectionClock, songPlayer } = this.playhead;
+    const section = this.playhead.getSection();
+    if (section) {
+      sectionClock.startRunning(
+        this.audioPlayer.getCurrentTimeS() + START_DELAY_S,
+      );
+    }
+    songPlayer.updateVoice();
+    const { cursor, timeS } = this.playhead.findTransition();
+    const canJoin =
+      cursor &&
+      (section || songPlayer.getClipStatus(cursor.item) !== 'loading');
+    songPlayer.mixer.planJoin(
+      canJoin ? songPlayer.createRequest(cursor) : null,
+      timeS,
+    );
+  }
+
+  private scheduleSounds(): void {
+    const { sectionClock, songPlayer } = this.playhead;
+    const section = this.playhead.getSection();
+    const startTimeS = sectionClock.getStartTimeS();
+    const sectionTones =
+      section && startTimeS !== null && this.settings.isCountdownOn
+        ? listSectionTones(section, startTimeS, sectionClock.getEndTimeS())
+        : [];
+    this.soundSchedule.setSounds(
+      songPlayer.mixer.listVoices(),
+      this.settings,
+      sectionTones,
+    );
+    if (section && this.settings.isSpeechOn) {
+      this.spokenCues.announceSection(section, sectionClock.index);
+    } else {
+      this.spokenCues.stopSpeech();
+    }
+  }
+
+  /** The next tick is at the next whole second of the section or song, or at the next transition. */
+  private scheduleTick(): void {
+    const { sectionClock, songPlayer } = this.playhead;
+    const nowS = this.audioPlayer.getCurrentTimeS();
+    const originS =
+      sectionClock.getStartTimeS() ??
+      songPlayer.mixer.current?.getTimeS(0) ??
+      nowS;
+    const timeS = Math.min(
+      originS + Math.round(nowS - originS) + 1,
+      sectionClock.getEndTimeS(),
+      this.playhead.findTransition().timeS,
+    );
+    this.cancelTick?.();
+    this.cancelTick = this.audioPlayer.scheduleCallback(
+      Math.max(timeS, nowS),
+      () => {
+        this.tickCount += 1;
+        if (this.tickCount % RETRY_TICK_COUNT === 0) {
+          this.clipCache.retryOfflineClips();
+        }
+        this.updatePlayback();
+      },
+    );
+  }
+
+  private stopSounds(): void {
+    this.playhead.sectionClock.stopRunning();
+    this.playhead.songPlayer.stopVoices();
+    this.cancelTick?.();
+    this.cancelTick = null;
+    this.soundSchedule.cancelSounds();
+    this.spokenCues.stopSpeech();
+  }
+
+  /** Keeps the audio of the current item and of the one that follows it. */
+  private loadRecordings(): void {
+    const cursor = this.playhead.songPlayer.getCursor();
+    const items = cursor
+      ? [cursor.item, this.playhead.findTransition().cursor?.item]
+      : [];
+    this.clipCache.retainRecordings(
+      items.flatMap(item =>
+        item?.track && item.source
+          ? { songId: item.track.songId, source: item.source }
+          : [],
+      ),
+    );
   }
 
   private publishState(status: PlaybackStatus): void {
-    const { queue, skippedItems } = this.playhead;
-    const { index, positionS } = this.playhead.getCursor();
-    const item = this.playhead.getItem();
-    if (!item) {
-      this.listener(
-        { ...IDLE_PLAYBACK, status: 'ended', queue, index, skippedItems },
-        ZERO_PROGRESS,
-      );
-      return;
-    }
-    const plan = this.playhead.getPlan(item);
-    const grid = findGrid(plan, positionS);
-    const clipStatus = this.playhead.getClipStatus();
-    const beatCount = countBeats(grid, positionS);
-    const beatsPerS = countBeats(grid, positionS + 1) - beatCount;
-    this.listener(
-      {
-        status,
-        queue,
-        index,
-        skippedItems,
-        durationS: plan.durationS,
-        bpm: clipStatus === 'loading' ? getItemBpm(item) : grid.bpm,
-        hasMusic: grid.hasMusic,
-        isPhaseUnknown: grid.isPhaseUnknown,
-        clipStatus,
-        isOutputBusy: this.isOutputBusy,
-      },
-      { positionS, beatCount, beatsPerS },
+    // Reading the clock would open the audio device.
+    const nowS = status === 'playing' ? this.audioPlayer.getCurrentTimeS() : 0;
+    const { state, progress } = describePlayhead(
+      this.playhead,
+      { status, isOutputBusy: this.isOutputBusy },
+      nowS,
     );
+    this.listener(state, progress);
   }
 }

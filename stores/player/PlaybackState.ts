@@ -1,4 +1,5 @@
 import type { QueueItem } from '../../domain/playback/createQueue';
+import type { Section } from '../../domain/playback/listSections';
 import type { ClipStatus } from './ClipCache';
 
 export type PlaybackStatus =
@@ -8,9 +9,17 @@ export type PlaybackStatus =
 export interface PlaybackState {
   status: PlaybackStatus;
   queue: QueueItem[];
-  /** The index into `queue`. It equals the queue's length at the end. */
+  /** The index of `item` in `queue`, or -1. */
   index: number;
-  /** The elapsed time that the current item takes. */
+  /** Null before the start and after the end. */
+  item: QueueItem | null;
+  /** The song that Next plays. */
+  nextItem: QueueItem | null;
+  sections: Section[];
+  /** Null in a sequence. */
+  section: Section | null;
+  isSectionHeld: boolean;
+  /** The elapsed time that the current song takes, or the section where no song plays. */
   durationS: number;
   /** The tempo that is heard. */
   bpm: number;
@@ -29,6 +38,7 @@ export interface PlaybackState {
 /** Changes once a second during playback. */
 export interface PlaybackProgress {
   positionS: number;
+  sectionElapsedS: number;
   /** The fractional number of beats since the first beat. */
   beatCount: number;
   /** How much `beatCount` grows in the next second. */
@@ -38,7 +48,12 @@ export interface PlaybackProgress {
 export const IDLE_PLAYBACK: PlaybackState = {
   status: 'idle',
   queue: [],
-  index: 0,
+  index: -1,
+  item: null,
+  nextItem: null,
+  sections: [],
+  section: null,
+  isSectionHeld: false,
   durationS: 0,
   bpm: 0,
   hasMusic: false,
@@ -50,15 +65,13 @@ export const IDLE_PLAYBACK: PlaybackState = {
 
 export const ZERO_PROGRESS: PlaybackProgress = {
   positionS: 0,
+  sectionElapsedS: 0,
   beatCount: 0,
   beatsPerS: 0,
 };
 
-export function selectCurrentItem({
-  queue,
-  index,
-}: PlaybackState): QueueItem | undefined {
-  return queue[index];
+export function selectCurrentItem({ item }: PlaybackState): QueueItem | null {
+  return item;
 }
 
 /** True from Play until Pause or the end, loading included. */

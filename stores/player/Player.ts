@@ -10,6 +10,7 @@ import {
   type ListenStore,
   type ProgressStore,
 } from './listenStore';
+import { persistWorkout } from './persistWorkout';
 import type { PlaybackServices } from './PlaybackEngine';
 import { ZERO_PROGRESS } from './PlaybackState';
 import { createPreviewStore, type PreviewStore } from './previewStore';
@@ -37,6 +38,7 @@ export function createPlayer(services: PlayerServices): Player {
   const listen = createListenStore(services, settings, progress, stopPreview);
   const preview = createPreviewStore(services, pauseListen);
   connectSystemControls(audioPlayer, api.serverUrl, listen, progress);
+  persistWorkout(services, listen, progress);
 
   function stopPreview(): void {
     preview.getState().stopSound();

@@ -1,198 +1,212 @@
-import type { QueueItem } from '../../domain/playback/createQueue';
 import {
-  createCursor,
-  relocateCursor,
-  type Cursor,
-} from '../../domain/playback/Cursor';
-import { planItem, type ItemPlan } from '../../domain/playback/planItem';
+  findSongIndex,
+  type QueueItem,
+} from '../../domain/playback/createQueue';
+import type { Section } from '../../domain/playback/listSections';
+import type { PlaybackMode } from '../../domain/playback/playbackMode';
 import type { AudioScheduler } from '../../services/AudioPlayer';
-import type { Recording, RecordingRequest } from './AudioResolver';
-import type { ClipCache, ClipStatus } from './ClipCache';
-import type { TimedItem } from './SoundSchedule';
+import type { ClipCache } from './ClipCache';
+import { SectionClock } from './SectionClock';
+import { SongPlayer } from './SongPlayer';
+import { SongSelector, type Cursor } from './SongSelector';
 
-/** Covers the latency of the time stretcher, so that playback starts with its first sample. */
-const START_DELAY_S = 0.16;
+/** No song starts or continues for less than this. */
+const MIN_SONG_TIME_S = 10;
 const NO_ITEMS: QueueItem[] = [];
 
-/** The position in a queue, and how it moves with the audio clock. It makes no sound. */
+/** What to play. */
+export interface Program {
+  mode: PlaybackMode;
+  queue: QueueItem[];
+  sections: Section[];
+}
+
+/** The next change of item. A null `cursor` is the end of playback. */
+export interface Transition {
+  timeS: number;
+  cursor: Cursor | null;
+}
+
+/** Keeps the music in step with the section clock: a section chooses the songs, and no song moves the clock. */
 export class Playhead {
+  readonly sectionClock: SectionClock;
+  readonly songPlayer: SongPlayer;
+  readonly selector: SongSelector;
   /** The items that failed to load and were passed over on the way to the current one. */
   skippedItems = NO_ITEMS;
-  /** The position from which the playhead last started to run. */
-  private cursor = createCursor(0);
-  /** The audio clock's time at position 0 of the current item. Null while the playhead stands still. */
-  private itemStartTimeS: number | null = null;
-  private isWaitingForConnection = false;
+  /** The section for which the current item was chosen. */
+  private itemSection: Section | null = null;
 
   constructor(
-    public queue: QueueItem[],
-    private readonly clipCache: ClipCache,
-    private readonly clock: Pick<AudioScheduler, 'getCurrentTimeS'>,
-  ) {}
-
-  /** Returns undefined at the end of the queue. */
-  getItem(): QueueItem | undefined {
-    return this.queue[this.cursor.index];
-  }
-
-  getCursor(): Cursor {
-    if (this.itemStartTimeS === null) {
-      return this.cursor;
-    }
-    const elapsedS = this.clock.getCurrentTimeS() - this.itemStartTimeS;
-    return {
-      ...this.cursor,
-      positionS: Math.max(this.cursor.positionS, elapsedS),
-    };
-  }
-
-  getClipStatus(item = this.getItem()): ClipStatus | null {
-    return item?.source ? this.clipCache.getStatus(item.source.url) : null;
-  }
-
-  getPlan(item: QueueItem): ItemPlan {
-    const audioStartS = item === this.getItem() ? this.cursor.audioStartS : 0;
-    const recording = this.getRecording(item);
-    const audio = recording && {
-      durationS: recording.clip.durationS,
-      beats: recording.beats,
-    };
-    return planItem(item, audio, audioStartS);
-  }
-
-  /** Returns the audio of the current item and the next. */
-  listUpcomingRecordings(): RecordingRequest[] {
-    return [this.getItem(), this.getNextItem()].flatMap(item =>
-      item?.track && item.source
-        ? { songId: item.track.songId, source: item.source }
-        : [],
+    public program: Program,
+    clipCache: ClipCache,
+    private readonly audioClock: Pick<AudioScheduler, 'getCurrentTimeS'>,
+  ) {
+    this.sectionClock = new SectionClock(program.sections, audioClock);
+    this.songPlayer = new SongPlayer(clipCache, audioClock);
+    this.selector = new SongSelector(program.queue, item =>
+      this.hasFailed(item),
     );
+    this.moveToCursor(this.selector.findFirstCursor(this.getSection()));
   }
 
-  /** Returns the running item, and the next one if it can follow without a gap. */
-  listTimedItems(): TimedItem[] {
-    const item = this.getItem();
-    if (!item || this.itemStartTimeS === null) {
-      return [];
+  /** Returns null in a sequence, during which the section clock stands still. */
+  getSection(): Section | null {
+    return this.program.mode === 'sequence'
+      ? null
+      : this.sectionClock.getSection();
+  }
+
+  getSongId(): string | undefined {
+    return this.songPlayer.getCursor()?.item.track?.songId;
+  }
+
+  /** Returns what Next plays. */
+  findNextCursor(): Cursor | null {
+    return this.selector.findNextCursor(this.getSongId(), this.getSection());
+  }
+
+  findTransition(): Transition {
+    const cursor = this.findNextCursor();
+    const songEndTimeS = this.songPlayer.getEndTimeS(cursor !== null);
+    const sectionEndTimeS = this.sectionClock.getEndTimeS();
+    const nextSection = this.sectionClock.getNextSection();
+    const changesMusic = nextSection?.musicRef !== this.getSection()?.musicRef;
+    if (changesMusic && sectionEndTimeS < songEndTimeS + MIN_SONG_TIME_S) {
+      return {
+        timeS: sectionEndTimeS,
+        cursor: nextSection && this.selector.findFirstCursor(nextSection),
+      };
     }
-    const { positionS } = this.cursor;
-    const current = this.createTimedItem(item, this.itemStartTimeS, positionS);
-    const nextItem = this.getNextItem();
-    const endTimeS = current.startTimeS + current.plan.durationS;
-    // A seek can pass the end while the clip's length is unknown. The excess is not carried over.
-    const isPastEnd = positionS >= current.plan.durationS;
-    return nextItem && !isPastEnd && this.canStartOnTime(nextItem)
-      ? [current, this.createTimedItem(nextItem, endTimeS, 0)]
-      : [current];
+    return { timeS: songEndTimeS, cursor };
   }
 
-  /** Returns the nearest index in the direction of `step` that is not skipped. It can be out of range. */
-  findAdjacentIndex(step: 1 | -1): number {
-    let index = this.cursor.index + step;
-    while (this.isSkipped(this.queue[index])) {
-      index += step;
-    }
-    return index;
-  }
-
-  /** Starts to run, unless the current clip is still loading. */
-  startRunning(): void {
-    if (this.itemStartTimeS === null && this.getClipStatus() !== 'loading') {
-      this.itemStartTimeS =
-        this.clock.getCurrentTimeS() + START_DELAY_S - this.cursor.positionS;
-    }
-  }
-
-  stopRunning(): void {
-    this.cursor = this.getCursor();
-    this.itemStartTimeS = null;
-  }
-
-  moveToCursor(cursor: Cursor): void {
-    this.cursor = cursor;
-    this.itemStartTimeS = null;
-    this.isWaitingForConnection = false;
+  moveToCursor(cursor: Cursor | null): void {
+    this.songPlayer.moveToCursor(cursor);
+    this.itemSection = this.getSection();
     this.skippedItems = NO_ITEMS;
   }
 
   moveToNextItem(): void {
-    const index = this.findAdjacentIndex(1);
-    const passedItems = this.queue.slice(this.cursor.index, index);
-    const skippedItems = this.isSkipped(this.getItem())
-      ? [...this.skippedItems, ...passedItems]
-      : passedItems.slice(1);
-    this.moveToCursor(createCursor(Math.min(index, this.queue.length)));
-    this.skippedItems = skippedItems;
-  }
-
-  replaceQueue(queue: QueueItem[]): void {
-    const cursor = this.getCursor();
-    const url = this.getItem()?.source?.url;
-    this.cursor = this.getItem()
-      ? relocateCursor(cursor, this.queue, queue)
-      : createCursor(queue.length);
-    this.queue = queue;
-
-    const item = this.getItem();
-    if (!item || (!item.hasFixedDuration && item.source?.url !== url)) {
-      this.moveToCursor(this.cursor);
-    } else if (this.itemStartTimeS !== null) {
-      this.itemStartTimeS += cursor.positionS - this.cursor.positionS;
+    const item = this.songPlayer.getCursor()?.item;
+    if (!item) {
+      return;
     }
+    const laterItems = this.selector
+      .listItemsAfter(this.getSongId(), this.getSection())
+      .filter(other => other !== item);
+    const playableIndex = laterItems.findIndex(other => !this.hasFailed(other));
+    const skippedItems = [
+      ...(this.hasFailed(item) ? [...this.skippedItems, item] : []),
+      ...(playableIndex === -1
+        ? laterItems
+        : laterItems.slice(0, playableIndex)),
+    ];
+    this.moveToCursor(this.findNextCursor());
+    this.skippedItems = [...new Set(skippedItems)];
   }
 
-  /** Applies what happened since the last call: items that ended, and clips that loaded or failed. */
+  /** Applies what happened since the last call: sections and items that ended, and clips that failed. */
   updatePosition(): void {
-    if (this.isWaitingForConnection && this.getClipStatus() === 'ready') {
-      // The click replaced this song until now, so none of the song has been heard.
-      this.moveToCursor(createCursor(this.cursor.index));
+    const item = this.songPlayer.getCursor()?.item;
+    if (!item) {
+      return;
     }
-    this.passFinishedItems();
-    this.isWaitingForConnection =
-      this.getClipStatus() === 'offline' && !this.getItem()?.hasFixedDuration;
-  }
-
-  private passFinishedItems(): void {
-    if (this.isSkipped(this.getItem())) {
+    this.sectionClock.passEndedSections();
+    const section = this.getSection();
+    if (!section && this.program.mode !== 'sequence') {
+      this.moveToCursor(null);
+    } else if (section?.musicRef !== this.itemSection?.musicRef) {
+      this.saveResumePoint();
+      this.moveToCursor(this.selector.findFirstCursor(section));
+    } else if (
+      this.hasFailed(item) ||
+      this.audioClock.getCurrentTimeS() >= this.findTransition().timeS
+    ) {
       this.moveToNextItem();
     }
-    let [current, next] = this.listTimedItems();
-    while (current && this.hasEnded(current)) {
-      this.moveToNextItem();
-      this.itemStartTimeS = next?.startTimeS ?? null;
-      [current, next] = this.listTimedItems();
+  }
+
+  /** The section and its elapsed time stay. So does the song, if `program` still has it in the same mode. */
+  replaceProgram(program: Program): void {
+    const cursor = this.songPlayer.getCursor();
+    const previousItems = this.selector.listItems(this.itemSection);
+    const isModeChange = program.mode !== this.program.mode;
+    if (isModeChange && cursor) {
+      this.leaveMode(cursor);
+    }
+    this.program = program;
+    this.selector.queue = program.queue;
+    this.sectionClock.sections = program.sections;
+    if (program.mode === 'sequence') {
+      this.sectionClock.stopRunning();
+    }
+    if (cursor?.item.track && !isModeChange) {
+      this.relocateSong(previousItems);
+    } else if (cursor) {
+      this.restartMusic(cursor.item);
     }
   }
 
-  private hasEnded({ startTimeS, plan }: TimedItem): boolean {
-    return this.clock.getCurrentTimeS() >= startTimeS + plan.durationS;
+  private leaveMode({ item, positionS }: Cursor): void {
+    this.saveResumePoint();
+    const { mode, sections } = this.program;
+    // Without segments, a sequence is the workout itself and not a quick pass, so its time carries over.
+    if (mode === 'sequence' && sections.at(0)?.type === 'step') {
+      const timeS = item.startS + positionS;
+      const index = sections.filter(({ startS }) => startS <= timeS).length - 1;
+      this.sectionClock.moveToSection(index, timeS - sections[index].startS);
+    }
   }
 
-  private getNextItem(): QueueItem | undefined {
-    return this.queue[this.findAdjacentIndex(1)];
+  private restartMusic(item: QueueItem): void {
+    const cursor = this.selector.findFirstCursor(this.getSection());
+    if (cursor && !cursor.item.track && !item.track) {
+      this.songPlayer.replaceItem(cursor.item);
+    } else {
+      this.moveToCursor(cursor);
+    }
   }
 
-  private getRecording({ source }: QueueItem): Recording | null {
-    return source && this.clipCache.getRecording(source.url);
-  }
-
-  private isSkipped(item: QueueItem | undefined): boolean {
-    return (
-      item?.hasFixedDuration === false && this.getClipStatus(item) === 'failed'
+  /** A sequence replaces a removed song with the next one that remains. Otherwise the song at its index plays. */
+  private relocateSong(previousItems: QueueItem[]): void {
+    const section = this.getSection();
+    const items = this.selector.listItems(section);
+    const previousIndex = findSongIndex(previousItems, this.getSongId());
+    const findSameSong = ({ track }: QueueItem): QueueItem | undefined =>
+      items[findSongIndex(items, track?.songId)];
+    const [sameItem, ...laterItems] = previousItems
+      .slice(previousIndex)
+      .map(findSameSong);
+    if (sameItem) {
+      this.songPlayer.replaceItem(sameItem);
+      this.itemSection = section;
+      return;
+    }
+    const item =
+      (section ? undefined : laterItems.find(Boolean)) ??
+      items.at(previousIndex);
+    this.moveToCursor(
+      item
+        ? { item, positionS: 0 }
+        : section && this.selector.findFirstCursor(section),
     );
   }
 
-  private canStartOnTime(item: QueueItem): boolean {
-    return item.hasFixedDuration || this.getClipStatus(item) !== 'loading';
+  private saveResumePoint(): void {
+    const cursor = this.songPlayer.getCursor();
+    if (cursor?.item.track) {
+      const { plan } = this.songPlayer.createRequest(cursor);
+      const remainingS =
+        Math.min(plan.musicEndS ?? Infinity, plan.endS) - cursor.positionS;
+      this.selector.setResumePoint(this.itemSection, {
+        songId: cursor.item.track.songId,
+        positionS: remainingS < MIN_SONG_TIME_S ? null : cursor.positionS,
+      });
+    }
   }
 
-  private createTimedItem(
-    item: QueueItem,
-    startTimeS: number,
-    fromS: number,
-  ): TimedItem {
-    const plan = this.getPlan(item);
-    const clip = this.getRecording(item)?.clip ?? null;
-    return { item, plan, clip, startTimeS, fromS };
+  private hasFailed(item: QueueItem): boolean {
+    return this.songPlayer.getClipStatus(item) === 'failed';
   }
 }

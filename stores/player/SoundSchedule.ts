@@ -1,119 +1,115 @@
-import type { QueueItem } from '../../domain/playback/createQueue';
+import { shallow } from 'zustand/shallow';
 import { listTones, type ToneSettings } from '../../domain/playback/listTones';
-import type { ItemPlan } from '../../domain/playback/planItem';
+import type { Tone } from '../../domain/playback/Tone';
+import type { FadeOut, Voice } from '../../domain/playback/Voice';
 import type {
-  AudioClip,
   AudioScheduler,
   Cancel,
+  ClipPlayback,
 } from '../../services/AudioPlayer';
+import type { ClipCache } from './ClipCache';
+import { LOOKAHEAD_S } from './Mixer';
 
-/** Sounds are scheduled this far ahead, so that a busy JavaScript thread delays none. */
-const LOOKAHEAD_S = 4;
 /** Longer than any tone, so that a tone stays scheduled until it ends. */
 const TONE_RETENTION_S = 0.5;
 
-/** A queue item on the audio clock. */
-export interface TimedItem {
-  item: QueueItem;
-  plan: ItemPlan;
-  clip: AudioClip | null;
-  /** The audio clock's time at item time 0. */
-  startTimeS: number;
-  /** The item time from which it sounds. */
-  fromS: number;
+/** A playback, and the values that it was last given. */
+interface ScheduledClip {
+  playback: ClipPlayback;
+  rate: number;
+  fadeOut: FadeOut | null;
 }
 
-interface Sound {
-  /** Equal for two sounds that are heard as the same. */
-  key: string;
-  scheduleSound(): Cancel | null;
-}
-
-/** Keeps the scheduled sounds equal to what the items need, and leaves unchanged sounds playing. */
+/** Keeps the scheduled sounds equal to what the voices need, and leaves unchanged sounds playing. */
 export class SoundSchedule {
-  private readonly cancelByKey = new Map<string, Cancel | null>();
+  private readonly clipsByVoice = new Map<Voice, ScheduledClip>();
+  private readonly cancelByToneKey = new Map<string, Cancel>();
 
-  constructor(private readonly audioScheduler: AudioScheduler) {}
+  constructor(
+    private readonly audioScheduler: AudioScheduler,
+    private readonly clipCache: ClipCache,
+  ) {}
 
-  setItems(timedItems: TimedItem[], settings: ToneSettings): void {
+  setSounds(
+    voices: Voice[],
+    settings: ToneSettings,
+    sectionTones: Tone[],
+  ): void {
     const nowS = this.audioScheduler.getCurrentTimeS();
-    this.setSounds(
-      timedItems
-        .filter(({ startTimeS }) => startTimeS < nowS + LOOKAHEAD_S)
-        .flatMap(timedItem => [
-          ...listMusicSounds(timedItem, nowS),
-          ...this.listToneSounds(timedItem, settings, nowS),
-        ]),
-    );
+    const range = { startS: nowS - TONE_RETENTION_S, endS: nowS + LOOKAHEAD_S };
+    const tones = [
+      ...voices.flatMap(voice => listTones(voice, settings, range)),
+      ...sectionTones.filter(({ timeS }) => timeS < range.endS),
+    ];
+    this.cancelOtherSounds(voices, tones);
+    voices.forEach(voice => this.updateClip(voice));
+    for (const tone of tones) {
+      const key = createToneKey(tone);
+      if (tone.timeS >= nowS && !this.cancelByToneKey.has(key)) {
+        this.cancelByToneKey.set(key, this.audioScheduler.scheduleTone(tone));
+      }
+    }
   }
 
   cancelSounds(): void {
-    this.setSounds([]);
+    this.cancelOtherSounds([], []);
   }
 
-  private setSounds(sounds: Sound[]): void {
-    const keys = new Set(sounds.map(({ key }) => key));
-    for (const [key, cancel] of this.cancelByKey) {
+  private cancelOtherSounds(voices: Voice[], tones: Tone[]): void {
+    for (const [voice, { playback }] of this.clipsByVoice) {
+      if (!voices.includes(voice)) {
+        playback.cancel();
+        this.clipsByVoice.delete(voice);
+      }
+    }
+    const keys = new Set(tones.map(createToneKey));
+    for (const [key, cancel] of this.cancelByToneKey) {
       if (!keys.has(key)) {
-        cancel?.();
-        this.cancelByKey.delete(key);
-      }
-    }
-    for (const { key, scheduleSound } of sounds) {
-      if (!this.cancelByKey.has(key)) {
-        this.cancelByKey.set(key, scheduleSound());
+        cancel();
+        this.cancelByToneKey.delete(key);
       }
     }
   }
 
-  private listToneSounds(
-    { plan, startTimeS, fromS }: TimedItem,
-    settings: ToneSettings,
-    nowS: number,
-  ): Sound[] {
-    const positionS = nowS - startTimeS;
-    return listTones(plan, settings, {
-      startS: Math.max(fromS, positionS - TONE_RETENTION_S),
-      endS: positionS + LOOKAHEAD_S,
-    }).map(tone => {
-      const timeS = startTimeS + tone.timeS;
-      return {
-        key: createKey('tone', tone.frequencyHz, timeS),
-        scheduleSound: () =>
-          timeS < nowS
-            ? null
-            : this.audioScheduler.scheduleTone({ ...tone, timeS }),
-      };
+  private updateClip(voice: Voice): void {
+    const scheduled = this.clipsByVoice.get(voice) ?? this.startClip(voice);
+    if (!scheduled) {
+      return;
+    }
+    const { playback } = scheduled;
+    const { fadeOut } = voice;
+    const { rate, timeS } = voice.getRateSpan();
+    if (rate !== scheduled.rate) {
+      playback.changeRate(rate, timeS);
+    }
+    if (!shallow(fadeOut, scheduled.fadeOut)) {
+      playback.setFadeOut(fadeOut);
+    }
+    this.clipsByVoice.set(voice, { playback, rate, fadeOut });
+  }
+
+  /** Returns null for a voice without audio. */
+  private startClip({
+    request,
+    entryTimeS,
+    fadeInS,
+  }: Voice): ScheduledClip | null {
+    const { url, offsetS, rate } = request;
+    const recording = url && this.clipCache.getRecording(url);
+    if (!recording) {
+      return null;
+    }
+    const playback = recording.clip.schedulePlayback({
+      startTimeS: entryTimeS - fadeInS,
+      offsetS,
+      rate,
+      fadeInS,
     });
+    return { playback, rate, fadeOut: null };
   }
 }
 
-function listMusicSounds(
-  { item, plan: { music }, clip, startTimeS, fromS }: TimedItem,
-  nowS: number,
-): Sound[] {
-  const { source, rate } = item;
-  const audibleFromS = Math.max(fromS, nowS - startTimeS);
-  if (!source || !clip || !music || audibleFromS >= music.endS) {
-    return [];
-  }
-  const endTimeS = startTimeS + music.endS;
-  return [
-    {
-      key: createKey(source.url, rate, startTimeS + music.startS, endTimeS),
-      scheduleSound: () =>
-        clip.schedulePlayback({
-          startTimeS: startTimeS + audibleFromS,
-          endTimeS,
-          offsetS: Math.max(audibleFromS - music.startS, 0) * rate,
-          rate,
-          fadeOutS: music.fadeOutS,
-        }),
-    },
-  ];
-}
-
-/** Rounds `values`, so that floating-point error does not restart a sound. */
-function createKey(name: string, ...values: number[]): string {
-  return [name, ...values.map(value => value.toFixed(4))].join(' ');
+/** Rounds the time, so that floating-point error does not restart a tone. */
+function createToneKey({ frequencyHz, timeS }: Tone): string {
+  return `${frequencyHz} ${timeS.toFixed(4)}`;
 }

@@ -30,7 +30,10 @@ export function connectSystemControls(
       case 'stop':
         return listen.stopPlayback();
       case 'next':
-        return listen.skipToNext();
+        // An open section must end without a look at the screen.
+        return listen.section?.segment?.isOpenEnded
+          ? listen.skipToNextSection()
+          : listen.skipToNext();
       case 'previous':
         return listen.skipToPrevious();
       case 'seek':
@@ -51,11 +54,17 @@ export function connectSystemControls(
     const item = selectCurrentItem(listen);
     if (item && listen.playlist) {
       unsubscribeFromEvents ??= audioSession.subscribe(handleEvent);
-      const { title, artist } = describeItem(item, listen.playlist);
+      const { title, artist } = describeItem(
+        item,
+        listen.playlist,
+        listen.mode,
+      );
       const artUrl = item.track?.artUrl;
       audioSession.setNowPlaying({
         title,
-        artist,
+        artist: listen.section?.segment
+          ? `${listen.section.title} · ${artist}`
+          : artist,
         album: listen.playlist.title,
         artUrl: artUrl ? resolveUrl(serverUrl, artUrl) : null,
         durationS: listen.durationS,

@@ -10,6 +10,8 @@ export const MAX_CUE_PAUSE_S = 20;
 const listenSettingsSchema = z.object({
   isLocked: z.boolean().default(true),
   isClickOn: z.boolean().default(false),
+  isCountdownOn: z.boolean().default(true),
+  isSpeechOn: z.boolean().default(true),
   /** Applies to golf playlists. */
   areCuesOn: z.boolean().default(true),
   cuePauseS: z.int().min(MIN_CUE_PAUSE_S).max(MAX_CUE_PAUSE_S).default(5),

@@ -1,11 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
-import {
-  applySongChanges,
-  type SongChange,
-} from '../../domain/playback/applySongChanges';
-import { createQueue } from '../../domain/playback/createQueue';
-import type { ToneSettings } from '../../domain/playback/listTones';
+import type { TrackChoices } from '../../domain/playback/applyTrackChoices';
 import {
   getAudioAvailability,
   getDefaultMode,
@@ -13,10 +8,10 @@ import {
   type PlaybackMode,
 } from '../../domain/playback/playbackMode';
 import type { PublicPlaylist } from '../../model/playlist';
-import type {
-  ListenSettings,
-  ListenSettingsStore,
-} from './listenSettingsStore';
+import type { SwingTempo } from '../../model/swing';
+import type { Track } from '../../model/track';
+import { createProgram, getSoundSettings } from './createProgram';
+import type { ListenSettingsStore } from './listenSettingsStore';
 import { PlaybackEngine, type PlaybackServices } from './PlaybackEngine';
 import {
   IDLE_PLAYBACK,
@@ -24,6 +19,7 @@ import {
   type PlaybackProgress,
   type PlaybackState,
 } from './PlaybackState';
+import * as commands from './playheadCommands';
 
 /** A draft or a saved playlist has an `id`, and a shared one has none. */
 export type ListenPlaylist = PublicPlaylist & { id?: string };
@@ -33,10 +29,20 @@ export interface ListenState extends PlaybackState {
   /** Null until the user chooses, for a playlist that has no default mode. */
   mode: PlaybackMode | null;
   availability: AudioAvailability;
+  tempoOverrideBpm: number | null;
+  swingOverride: SwingTempo | null;
   startPlaylist(playlist: ListenPlaylist, mode?: PlaybackMode): void;
+  /** Opens a playlist at `position`, paused. */
+  restorePlaylist(
+    playlist: ListenPlaylist,
+    mode: PlaybackMode,
+    position: commands.PlayheadPosition,
+  ): void;
+  getPosition(): commands.PlayheadPosition | null;
   /** Applies an edit of the playlist without interrupting it. */
   updatePlaylist(playlist: ListenPlaylist): void;
   selectMode(mode: PlaybackMode): void;
+  /** Starts again from the beginning when the playlist has ended. */
   resumePlayback(): void;
   pausePlayback(): void;
   /** Also forgets the playlist, which closes the mini player. */
@@ -45,10 +51,28 @@ export interface ListenState extends PlaybackState {
   skipToIndex(index: number): void;
   skipToNext(): void;
   skipToPrevious(): void;
+  skipToSection(index: number): void;
+  skipToNextSection(): void;
+  /** A held section's clock stands still while its music continues. */
+  setSectionHeld(isHeld: boolean): void;
+  /** The music glides to `bpm`, within the limits of Lock to target. Null returns to the playlist's target. */
+  setTempoOverride(bpm: number | null): void;
+  /** Plays `track`, which need not be in the playlist, after the current song. Null withdraws the choice. */
+  setNextTrack(track: Track | null): void;
+  /** Replaces the swing of the cues, and the tempo where no song plays. */
+  setSwingOverride(swing: SwingTempo | null): void;
 }
 
 export type ListenStore = StoreApi<ListenState>;
 export type ProgressStore = StoreApi<PlaybackProgress>;
+
+const STOPPED_STATE = {
+  ...IDLE_PLAYBACK,
+  playlist: null,
+  mode: null,
+  tempoOverrideBpm: null,
+  swingOverride: null,
+};
 
 export function createListenStore(
   services: PlaybackServices,
@@ -58,25 +82,27 @@ export function createListenStore(
 ): ListenStore {
   const { audioResolver } = services;
   const { findListenSource } = audioResolver;
+  const trackChoices: TrackChoices = new Map();
   let engine: PlaybackEngine | null = null;
-  let songChanges: SongChange[] = [];
   let sourceUrls: (string | undefined)[] = [];
 
   const store = createStore<ListenState>((set, get) => ({
-    ...IDLE_PLAYBACK,
-    playlist: null,
-    mode: null,
+    ...STOPPED_STATE,
     availability: 'none',
 
     startPlaylist(playlist, mode) {
-      get().stopPlayback();
-      const availability = getAudioAvailability(playlist, findListenSource);
-      set({ playlist, mode: mode ?? getDefaultMode(playlist, availability) });
-      configureEngine();
-      get().resumePlayback();
+      openPlaylist(playlist, mode);
+      engine?.resumePlayback();
       if (!audioResolver.isLibraryLoaded()) {
         restartWithLibrary(playlist, mode);
       }
+    },
+
+    restorePlaylist(playlist, mode, position) {
+      openPlaylist(playlist, mode);
+      engine?.runCommand(playhead =>
+        commands.restorePosition(playhead, position),
+      );
     },
 
     updatePlaylist(playlist) {
@@ -85,13 +111,20 @@ export function createListenStore(
     },
 
     selectMode(mode) {
-      songChanges = [];
+      if (mode === 'coach' || get().mode === 'coach') {
+        // The session's sharing is set when it is activated.
+        get().pausePlayback();
+      }
       set({ mode });
       configureEngine();
       get().resumePlayback();
     },
 
     resumePlayback() {
+      const { status, playlist, mode } = get();
+      if (status === 'ended' && playlist && mode) {
+        openPlaylist(playlist, mode);
+      }
       stopOtherSounds();
       engine?.resumePlayback();
     },
@@ -100,28 +133,64 @@ export function createListenStore(
       stopOtherSounds();
       engine?.dispose();
       engine = null;
-      songChanges = [];
+      trackChoices.clear();
       progressStore.setState(ZERO_PROGRESS);
-      set({ ...IDLE_PLAYBACK, playlist: null, mode: null });
+      set(STOPPED_STATE);
     },
 
+    skipToIndex(index) {
+      engine?.clipCache.clearFailures();
+      engine?.runCommand(playhead => commands.skipToIndex(playhead, index));
+    },
+
+    setTempoOverride(tempoOverrideBpm) {
+      set({ tempoOverrideBpm });
+      engine?.runCommand(({ songPlayer }) => {
+        songPlayer.tempoOverrideBpm = tempoOverrideBpm;
+      });
+    },
+
+    setNextTrack(track) {
+      const songId = get().item?.track?.songId;
+      if (songId) {
+        trackChoices.delete(songId);
+        if (track) {
+          trackChoices.set(songId, track);
+        }
+        configureEngine();
+      }
+    },
+
+    setSwingOverride(swingOverride) {
+      set({ swingOverride });
+      configureEngine();
+    },
+
+    getPosition: () => engine && commands.getPosition(engine.playhead),
     pausePlayback: () => engine?.pausePlayback(),
-    seekToPosition: positionS => engine?.seekToPosition(positionS),
-    skipToIndex: index => engine?.skipToIndex(index),
-    skipToNext: () =>
-      get().mode === 'segmentClock' ? changeSong('skip') : engine?.skipToNext(),
-    skipToPrevious: () =>
-      get().mode === 'segmentClock'
-        ? changeSong('restart')
-        : engine?.skipToPrevious(),
+    seekToPosition: positionS =>
+      engine?.runCommand(playhead =>
+        commands.seekToPosition(playhead, positionS),
+      ),
+    skipToNext: () => engine?.runCommand(commands.skipToNext),
+    skipToPrevious: () => engine?.runCommand(commands.skipToPrevious),
+    skipToSection: index =>
+      engine?.runCommand(({ sectionClock }) =>
+        sectionClock.moveToSection(index),
+      ),
+    skipToNextSection: () => engine?.runCommand(commands.skipToNextSection),
+    setSectionHeld: isHeld =>
+      engine?.runCommand(({ sectionClock }) => sectionClock.setHeld(isHeld)),
   }));
 
-  function changeSong(type: SongChange['type']): void {
-    const timeS = engine?.getPlaylistTimeS() ?? null;
-    if (timeS !== null) {
-      songChanges.push({ type, timeS });
-      configureEngine();
-    }
+  function openPlaylist(playlist: ListenPlaylist, mode?: PlaybackMode): void {
+    store.getState().stopPlayback();
+    const availability = getAudioAvailability(playlist, findListenSource);
+    store.setState({
+      playlist,
+      mode: mode ?? getDefaultMode(playlist, availability),
+    });
+    configureEngine();
   }
 
   /** Playback does not wait for the library, because a browser starts audio only during a press. */
@@ -143,7 +212,7 @@ export function createListenStore(
   }
 
   function configureEngine(): void {
-    const { playlist, mode } = store.getState();
+    const { playlist, mode, swingOverride } = store.getState();
     if (!playlist) {
       return;
     }
@@ -154,16 +223,24 @@ export function createListenStore(
     if (!mode) {
       return;
     }
-    const settings = settingsStore.getState();
-    const queue = applySongChanges(
-      createQueue(playlist, mode, settings.isLocked, findListenSource),
-      songChanges,
-    );
-    const toneSettings = getToneSettings(playlist, settings);
+    const choices = {
+      playlist,
+      mode,
+      swingOverride,
+      trackChoices,
+      settings: settingsStore.getState(),
+    };
+    const program = createProgram(choices, findListenSource);
+    const soundSettings = getSoundSettings(choices);
     if (engine) {
-      engine.replaceQueue(queue, toneSettings);
+      engine.replaceProgram(program, soundSettings);
     } else {
-      engine = new PlaybackEngine(services, queue, toneSettings, publishState);
+      engine = new PlaybackEngine(
+        services,
+        program,
+        soundSettings,
+        publishState,
+      );
     }
   }
 
@@ -185,14 +262,4 @@ export function createListenStore(
     }
   });
   return store;
-}
-
-function getToneSettings(
-  { swing }: PublicPlaylist,
-  { isClickOn, areCuesOn, cuePauseS }: ListenSettings,
-): ToneSettings {
-  return {
-    isClickOn,
-    cues: swing && areCuesOn ? { swing, pauseS: cuePauseS } : null,
-  };
 }

@@ -109,15 +109,17 @@ export function createPreviewStore(
     offsetS: number,
     durationS: number,
   ): void {
-    cancellations.push(
-      clip.schedulePlayback({
-        startTimeS,
-        endTimeS: startTimeS + durationS,
-        offsetS,
-        rate: 1,
-        fadeOutS: PREVIEW_FADE_S,
-      }),
-    );
+    const playback = clip.schedulePlayback({
+      startTimeS,
+      offsetS,
+      rate: 1,
+      fadeInS: 0,
+    });
+    playback.setFadeOut({
+      endTimeS: startTimeS + durationS,
+      durationS: PREVIEW_FADE_S,
+    });
+    cancellations.push(() => playback.cancel());
   }
 
   /** Returns a signal that aborts when the new sound is stopped or replaced. */

@@ -1,10 +1,19 @@
-import { removeTracks } from '../../domain/playlist/playlistEdits';
+import { TONE_SOUNDS } from '../../domain/playback/listTones';
 import {
+  removeTracks,
+  replaceTracks,
+} from '../../domain/playlist/playlistEdits';
+import { createSegments } from '../../test/factories/generation';
+import {
+  createPlayableTrack,
   createRidePlaylist,
   generateDevPlaylist,
   INTERVAL_SEGMENTS,
 } from '../../test/factories/playback';
 import { createTestPlayer } from '../../test/player/createTestPlayer';
+import { START_DELAY_S } from './Mixer';
+
+const PREVIEW_ONLY = { audioUrl: null, previewUrl: '/preview' };
 
 let player;
 let audio;
@@ -14,37 +23,73 @@ beforeEach(() => {
   audio = player.audio;
 });
 
-/** Converts a time on the audio clock to the time since the first song started. */
+/** Converts a time on the audio clock to the time since the workout started. */
 function getElapsedS(timeS) {
-  return Number((timeS - audio.clips[0].startTimeS).toFixed(6));
+  return Number((timeS - START_DELAY_S).toFixed(6));
 }
 
-function findClip(url) {
-  return audio.clips.find(clip => clip.url === url);
+/** Returns the elapsed time at which the song is first at full volume. */
+function getEntryS(url) {
+  const { startTimeS, fadeInS } = audio.clips.find(clip => clip.url === url);
+  return getElapsedS(startTimeS + fadeInS);
+}
+
+function listToneTimesS(soundName) {
+  return audio.tones
+    .filter(tone => tone.frequencyHz === TONE_SOUNDS[soundName].frequencyHz)
+    .map(tone => getElapsedS(tone.timeS));
+}
+
+/** The ride, with `fields` in its first segment. */
+function createRideWith(fields) {
+  const ride = createRidePlaylist();
+  return {
+    ...ride,
+    segments: [{ ...ride.segments[0], ...fields }, ride.segments[1]],
+  };
 }
 
 describe('a ride', () => {
-  it('fades a song out at its playDurationS', async () => {
-    await player.playPlaylist(100, createRidePlaylist());
+  it('changes song at the section boundary', async () => {
+    await player.playPlaylist(60, createRidePlaylist());
 
-    const { endTimeS, fadeOutS } = findClip('/B');
-    expect([getElapsedS(endTimeS), fadeOutS]).toEqual([50, 2]);
+    expect(getEntryS('/C')).toBe(50);
   });
 
-  it('clicks from where a song ends early', async () => {
+  it('starts the next song when one ends early', async () => {
     audio.durationsByUrl.set('/A', 10);
 
     await player.playPlaylist(20, createRidePlaylist());
 
-    expect(getElapsedS(audio.tones[0].timeS)).toBe(10);
+    expect(getEntryS('/B')).toBe(10);
   });
 
-  it("clicks at the segment's tempo for the length of a failed song", async () => {
-    audio.failingUrls.add('/B');
+  it('clicks through the last seconds of a section instead of starting a song', async () => {
+    audio.durationsByUrl.set('/A', 48);
 
-    await player.playPlaylist(100, createRidePlaylist());
+    await player.playPlaylist(60, createRidePlaylist());
 
-    expect(audio.tones).toHaveLength((20 * 90) / 60);
+    expect(listToneTimesS('click')).toEqual([48, 48.666667, 49.333333]);
+  });
+
+  it('clicks from the end of a preview', async () => {
+    audio.durationsByUrl.set('/preview', 10);
+
+    await player.playPlaylist(
+      20,
+      createRidePlaylist(PREVIEW_ONLY),
+      'segmentClock',
+    );
+
+    expect(listToneTimesS('click')[0]).toBe(10);
+  });
+
+  it("clicks at the section's tempo when its only song fails", async () => {
+    audio.failingUrls.add('/C');
+
+    await player.playPlaylist(60, createRidePlaylist());
+
+    expect(listToneTimesS('click').slice(0, 2)).toEqual([50, 50.8]);
   });
 
   it('keeps its clock while a download is late', async () => {
@@ -54,7 +99,7 @@ describe('a ride', () => {
     finishDownload();
     await audio.advanceClock(20);
 
-    expect(getElapsedS(findClip('/C').startTimeS)).toBe(50);
+    expect(getEntryS('/C')).toBe(50);
   });
 
   it('keeps its clock when the current song is removed', async () => {
@@ -65,7 +110,7 @@ describe('a ride', () => {
       .updatePlaylist(removeTracks(ride, [ride.tracks[0].songId]));
     await audio.advanceClock(50);
 
-    expect(getElapsedS(findClip('/C').startTimeS)).toBe(50);
+    expect(getEntryS('/C')).toBe(50);
   });
 
   it('keeps its clock while the music is off', async () => {
@@ -76,21 +121,30 @@ describe('a ride', () => {
     player.getState().selectMode('segmentClock');
     await audio.advanceClock(25);
 
-    expect(getElapsedS(findClip('/C').startTimeS)).toBe(50);
+    expect(getEntryS('/C')).toBe(50);
   });
 
-  it('plays whole recordings back to back in a quick pass', async () => {
-    await player.playPlaylist(100, createRidePlaylist(), 'sequence');
+  it('returns from a quick pass to the time at which it left', async () => {
+    await player.playPlaylist(5 + START_DELAY_S, createRidePlaylist());
+    player.getState().selectMode('sequence');
+    await audio.advanceClock(65);
 
-    expect(getElapsedS(findClip('/C').startTimeS)).toBe(60);
+    player.getState().selectMode('segmentClock');
+
+    expect(player.getState().getPosition()).toMatchObject({
+      sectionIndex: 0,
+      sectionElapsedS: 5,
+    });
   });
 
-  it('clicks through every segment offline when there is no music', async () => {
+  it('clicks through every section offline when there is no music', async () => {
     player.networkMonitor.setOnline(false);
 
     await player.playPlaylist(100, createRidePlaylist(), 'clickOnly');
 
-    expect(audio.tones).toHaveLength(Math.ceil((50 * 90 + 30 * 75) / 60));
+    expect(listToneTimesS('click').filter(timeS => timeS < 80)).toHaveLength(
+      Math.ceil((50 * 90 + 30 * 75) / 60),
+    );
   });
 });
 
@@ -103,33 +157,219 @@ describe('Next and Previous on a ride', () => {
   ])('%s plays %s from its start', (command, url) => {
     player.getState()[command]();
 
-    expect(audio.clips[1]).toMatchObject({ url, offsetS: expect.closeTo(0) });
+    expect(audio.clips[1]).toMatchObject({ url, offsetS: 0 });
   });
 
   it.each(['skipToNext', 'skipToPrevious'])(
-    '%s keeps the time of the next segment',
+    '%s keeps the time of the next section',
     async command => {
       player.getState()[command]();
       await audio.advanceClock(50);
 
-      expect(getElapsedS(findClip('/C').startTimeS)).toBe(50);
+      expect(getEntryS('/C')).toBe(50);
     },
   );
 
-  it('keeps the new song when a setting changes', async () => {
-    player.getState().skipToNext();
-    await audio.advanceClock(5);
+  it('still have music after every song was skipped', async () => {
+    for (let count = 0; count < 3; count += 1) {
+      player.getState().skipToNext();
+    }
+    await audio.advanceClock(3);
 
-    player.changeSettings({ isClickOn: true });
-
-    expect(audio.clips.map(({ url }) => url)).toEqual(['/A', '/B']);
+    expect(audio.getAudibleUrls()).toEqual(['/B']);
   });
 
-  it('clicks when every song of the tempo was skipped', () => {
+  it('undo each other', async () => {
     player.getState().skipToNext();
+    await audio.advanceClock(2);
+
+    player.getState().skipToPrevious();
+    await audio.advanceClock(3);
+
+    expect(audio.getAudibleUrls()).toEqual(['/A']);
+  });
+
+  it('play the song that is named as next, also from the last of a section', async () => {
+    await audio.advanceClock(30);
+    const { nextItem } = player.getState();
+
     player.getState().skipToNext();
 
-    expect(player.getState()).toMatchObject({ hasMusic: false, bpm: 90 });
+    expect(player.getState().item).toBe(nextItem);
+  });
+
+  it('have no effect on Play again', async () => {
+    player.getState().skipToNext();
+    await audio.advanceClock(100);
+
+    player.getState().resumePlayback();
+    await audio.advanceClock(20);
+
+    expect(audio.getAudibleUrls()).toEqual(['/A']);
+  });
+});
+
+describe('Next section', () => {
+  beforeEach(async () => {
+    await player.playPlaylist(10, createRidePlaylist());
+    player.getState().skipToNextSection();
+  });
+
+  it("plays that section's song", async () => {
+    await audio.advanceClock(3);
+
+    expect(audio.getAudibleUrls()).toEqual(['/C']);
+  });
+
+  it('gives that section its full time', async () => {
+    await audio.advanceClock(32);
+
+    expect(listToneTimesS('sectionStart')).toEqual([10, 40]);
+  });
+});
+
+describe('Stay here, two seconds before the end of a section', () => {
+  beforeEach(async () => {
+    await player.playPlaylist(48 + START_DELAY_S, createRidePlaylist());
+    player.getState().setSectionHeld(true);
+    await audio.advanceClock(120);
+  });
+
+  it("repeats the section's songs", () => {
+    expect(audio.clips.map(({ url }) => url)).toEqual([
+      '/A',
+      '/B',
+      '/A',
+      '/B',
+      '/A',
+      '/B',
+    ]);
+  });
+
+  it('continues the countdown when it is released', async () => {
+    player.getState().setSectionHeld(false);
+    await audio.advanceClock(3);
+
+    expect(getEntryS('/C')).toBe(170 + START_DELAY_S);
+  });
+});
+
+describe('an open section', () => {
+  beforeEach(() =>
+    player.playPlaylist(200, createRideWith({ isOpenEnded: true })),
+  );
+
+  it('outlasts its estimate', () => {
+    expect(player.getState()).toMatchObject({
+      section: { title: 'Cruise' },
+      hasMusic: true,
+    });
+  });
+
+  it("ends with the headset's Next", () => {
+    audio.emitEvent({ type: 'next' });
+
+    expect(player.getState().section.title).toBe('Climb');
+  });
+});
+
+describe('section cues', () => {
+  it('count down the last three seconds', async () => {
+    await player.playPlaylist(60, createRidePlaylist());
+
+    expect(listToneTimesS('countdown')).toEqual([47, 48, 49]);
+  });
+
+  it('speak each section, its length and its note', async () => {
+    await player.playPlaylist(
+      100,
+      createRideWith({ distanceM: 1609.344, cueNote: 'Sit tall' }),
+    );
+
+    expect(audio.spokenTexts).toEqual([
+      'Cruise. 1 mile. Sit tall',
+      'Climb. 30 seconds',
+      'Ride done',
+    ]);
+  });
+
+  it('are not repeated after a pause', async () => {
+    await player.playPlaylist(10, createRidePlaylist());
+
+    player.getState().pausePlayback();
+    player.getState().resumePlayback();
+    await audio.advanceClock(5);
+
+    expect(audio.spokenTexts).toHaveLength(1);
+  });
+
+  it('can be switched off', async () => {
+    player.changeSettings({ isCountdownOn: false, isSpeechOn: false });
+
+    await player.playPlaylist(60, createRidePlaylist());
+
+    expect([...audio.spokenTexts, ...audio.tones]).toEqual([]);
+  });
+});
+
+describe('the coach', () => {
+  beforeEach(() => player.playPlaylist(60, createRidePlaylist(), 'coach'));
+
+  it('plays neither songs nor the click', () => {
+    expect([...audio.requestedUrls, ...listToneTimesS('click')]).toEqual([]);
+  });
+
+  it("clicks at the section's tempo on request", () => {
+    player.changeSettings({ isClickOn: true });
+
+    expect(listToneTimesS('click').slice(0, 2)).toEqual([60.4, 61.2]);
+  });
+
+  it('takes the output back when the songs are chosen', () => {
+    player.getState().selectMode('segmentClock');
+
+    expect(audio.sharing).toBe('exclusive');
+  });
+});
+
+describe('30 s repeats that share their songs', () => {
+  beforeEach(async () => {
+    const segments = createSegments(
+      [0, 1, 2, 3].map(index => ({
+        type: 'fast',
+        durationS: 30,
+        bpm: index % 2 === 0 ? 180 : 160,
+        ...(index >= 2 && { musicSegmentRef: index % 2 }),
+      })),
+    );
+    const tracks = [
+      createPlayableTrack('Fast 1', { segmentRef: 0, bpm: 180, durationS: 50 }),
+      createPlayableTrack('Fast 2', { segmentRef: 0, bpm: 180, durationS: 50 }),
+      createPlayableTrack('Easy', { segmentRef: 1, durationS: 60 }),
+    ];
+    tracks.forEach(track =>
+      audio.durationsByUrl.set(track.audioUrl, track.durationS),
+    );
+    await player.playPlaylist(
+      10,
+      replaceTracks({ ...createRidePlaylist(), segments }, tracks),
+    );
+  });
+
+  it('resume a song where it was left', async () => {
+    await audio.advanceClock(55);
+
+    expect(audio.clips.at(-1)).toMatchObject({
+      url: '/Fast 1',
+      offsetS: expect.closeTo(30),
+    });
+  });
+
+  it('do not return to a skipped song', async () => {
+    player.getState().skipToNext();
+    await audio.advanceClock(55);
+
+    expect(audio.getAudibleUrls()).toEqual(['/Fast 2']);
   });
 });
 

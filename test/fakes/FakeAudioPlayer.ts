@@ -5,27 +5,43 @@ import type {
   AudioEvent,
   AudioPlayer,
   Cancel,
+  ClipPlayback,
   ClipSchedule,
   NowPlaying,
+  SessionSharing,
 } from '../../services/AudioPlayer';
 import { ListenerSet } from '../../services/ListenerSet';
 import type { NetworkMonitor } from '../../services/NetworkMonitor';
 
 export const DECODED_CLIP_URL = 'decoded';
 const DEFAULT_CLIP_DURATION_S = 30;
+const SPEECH_DURATION_S = 2;
 /** More than the longest promise chain between a download and its playback. */
 const MICROTASK_FLUSH_COUNT = 20;
 
+interface PlayedClip extends ClipSchedule {
+  url: string;
+  /** Infinite until a fade-out or a cancellation sets it. */
+  endTimeS: number;
+  fadeOutS: number;
+  rateChanges: { rate: number; timeS: number }[];
+}
+
 /** Records what is scheduled, on an audio clock that only `advanceClock` moves. */
 export class FakeAudioPlayer implements AudioPlayer {
-  /** Every clip that sounded or will sound. A cancellation moves its `endTimeS`. */
-  clips: (ClipSchedule & { url: string })[] = [];
+  /** Every clip that sounded or will sound. */
+  clips: PlayedClip[] = [];
   /** Every tone that sounded or will sound. */
   tones: Tone[] = [];
   readonly requestedUrls: string[] = [];
   readonly failingUrls = new Set<string>();
   readonly durationsByUrl = new Map<string, number>();
+  readonly spokenTexts: string[] = [];
+  /** The silence at each end of every clip. */
+  silenceS = 0;
+  duckingCount = 0;
   nowPlaying: NowPlaying | null = null;
+  sharing: SessionSharing = 'exclusive';
   sessionState: 'active' | 'suspended' | 'released' = 'released';
 
   private readonly listeners = new ListenerSet<AudioEvent>();
@@ -75,7 +91,8 @@ export class FakeAudioPlayer implements AudioPlayer {
       .map(({ url }) => url);
   }
 
-  async activateSession(): Promise<void> {
+  async activateSession(sharing: SessionSharing = 'exclusive'): Promise<void> {
+    this.sharing = sharing;
     this.sessionState = 'active';
   }
 
@@ -118,6 +135,18 @@ export class FakeAudioPlayer implements AudioPlayer {
     };
   }
 
+  duckMusic(): Cancel {
+    this.duckingCount += 1;
+    return () => {
+      this.duckingCount -= 1;
+    };
+  }
+
+  speakText(text: string, onEnd: () => void): Cancel {
+    this.spokenTexts.push(text);
+    return this.scheduleCallback(this.timeS + SPEECH_DURATION_S, onEnd);
+  }
+
   scheduleCallback(timeS: number, callback: () => void): Cancel {
     const entry = { timeS, callback };
     this.callbacks.add(entry);
@@ -128,19 +157,39 @@ export class FakeAudioPlayer implements AudioPlayer {
     if (this.failingUrls.has(url)) {
       throw new Error(`Cannot decode ${url}`);
     }
+    const durationS = this.durationsByUrl.get(url) ?? DEFAULT_CLIP_DURATION_S;
     return {
-      durationS: this.durationsByUrl.get(url) ?? DEFAULT_CLIP_DURATION_S,
-      schedulePlayback: schedule => this.scheduleClip({ ...schedule, url }),
+      durationS,
+      levels: {
+        startS: this.silenceS,
+        endS: durationS - this.silenceS,
+        gain: 1,
+      },
+      schedulePlayback: schedule => this.scheduleClip(url, schedule),
     };
   }
 
-  private scheduleClip(clip: ClipSchedule & { url: string }): Cancel {
+  private scheduleClip(url: string, schedule: ClipSchedule): ClipPlayback {
+    const clip: PlayedClip = {
+      ...schedule,
+      url,
+      endTimeS: Infinity,
+      fadeOutS: 0,
+      rateChanges: [],
+    };
     this.clips.push(clip);
-    return () => {
-      clip.endTimeS = Math.min(clip.endTimeS, this.timeS);
-      this.clips = this.clips.filter(
-        ({ startTimeS, endTimeS }) => startTimeS < endTimeS,
-      );
+    return {
+      changeRate: (rate, timeS) => clip.rateChanges.push({ rate, timeS }),
+      setFadeOut(fadeOut) {
+        clip.endTimeS = fadeOut?.endTimeS ?? Infinity;
+        clip.fadeOutS = fadeOut?.durationS ?? 0;
+      },
+      cancel: () => {
+        clip.endTimeS = Math.min(clip.endTimeS, this.timeS);
+        this.clips = this.clips.filter(
+          ({ startTimeS, endTimeS }) => startTimeS < endTimeS,
+        );
+      },
     };
   }
 }

@@ -57,6 +57,8 @@ export class StretcherPool {
         const input = offsetS - latencyS * rate;
         node.schedule({ active: true, output: timeS, input, rate });
       },
+      changeRate: (nextRate, timeS) =>
+        node.schedule({ active: true, output: timeS, rate: nextRate }),
       releaseSource: () => {
         node.disconnect();
         node.schedule({ active: false });

@@ -13,10 +13,14 @@ export function createBufferSource(
   return {
     output: source,
     latencyS: 0,
-    startSource(timeS, offsetS, endTimeS) {
+    startSource(timeS, offsetS) {
       source.start(timeS, offsetS);
-      source.stop(endTimeS);
     },
+    changeRate:
+      rate === 1
+        ? null
+        : (nextRate, timeS) =>
+            source.playbackRate.setValueAtTime(nextRate, timeS),
     releaseSource: () => source.stop(0),
   };
 }

@@ -1,9 +1,14 @@
 import type { HttpTransport } from '../../services/api/HttpTransport';
 import { createAudioScheduler } from '../../services/audio/createAudioScheduler';
-import type { AudioEvent, AudioPlayer } from '../../services/AudioPlayer';
+import type {
+  AudioEvent,
+  AudioPlayer,
+  SessionSharing,
+} from '../../services/AudioPlayer';
 import { ListenerSet } from '../../services/ListenerSet';
 import { createWebGraph, type WebGraph } from './createWebGraph';
 import { setMediaActionListener, setNowPlaying } from './mediaSession';
+import { listLocalVoices, speakText } from './speakText';
 
 export function createWebAudioPlayer(transport: HttpTransport): AudioPlayer {
   const listeners = new ListenerSet<AudioEvent>();
@@ -16,20 +21,29 @@ export function createWebAudioPlayer(transport: HttpTransport): AudioPlayer {
 
   return {
     ...createAudioScheduler(getGraph, transport),
-    activateSession: () => getGraph().context.resume(),
+    activateSession(sharing = 'exclusive') {
+      setSessionType(sharing);
+      return getGraph().context.resume();
+    },
     suspendSession: () => graph?.context.suspend(),
     releaseSession: async () => graph?.context.suspend(),
     setNowPlaying,
+    speakText,
     subscribe: listeners.subscribe,
   };
 }
 
-function openContext(emitEvent: (event: AudioEvent) => void): AudioContext {
-  // Without this, the ring switch of an iPhone mutes Web Audio. Only Safari has the property.
+/** Without `playback`, the ring switch of an iPhone mutes Web Audio. Only Safari has the property. */
+function setSessionType(sharing: SessionSharing): void {
   const { audioSession } = navigator as { audioSession?: { type: string } };
   if (audioSession) {
-    audioSession.type = 'playback';
+    audioSession.type = sharing === 'mixed' ? 'ambient' : 'playback';
   }
+}
+
+function openContext(emitEvent: (event: AudioEvent) => void): AudioContext {
+  // Loads the voices before the first cue.
+  listLocalVoices();
   const context = new AudioContext({ latencyHint: 'playback' });
   context.addEventListener('statechange', () => {
     if (context.state === 'interrupted') {

@@ -1,0 +1,39 @@
+import type { Track } from '../../model/track';
+import type { FindSource } from './audioSource';
+import {
+  calculateLockRate,
+  findSongIndex,
+  type QueueItem,
+} from './createQueue';
+
+/** The track that was chosen to follow each song, by that song's id and in the order of choice. */
+export type TrackChoices = Map<string, Track>;
+
+/** Moves or inserts each chosen track directly after its song, whose target it takes. */
+export function applyTrackChoices(
+  queue: QueueItem[],
+  choices: TrackChoices,
+  findSource: FindSource,
+): QueueItem[] {
+  let items = queue;
+  for (const [songId, track] of choices) {
+    const source = findSource(track);
+    const otherItems = items.filter(
+      item => item.track?.songId !== track.songId,
+    );
+    const index = findSongIndex(otherItems, songId);
+    if (source && index !== -1) {
+      const previousItem = otherItems[index];
+      otherItems.splice(index + 1, 0, {
+        ...previousItem,
+        track,
+        source,
+        durationS: track.durationS,
+        hasFixedDuration: false,
+        rate: calculateLockRate(track.matchedBpm, previousItem.targetBpm),
+      });
+      items = otherItems;
+    }
+  }
+  return items;
+}

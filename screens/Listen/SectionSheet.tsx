@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { ListRow } from '../../components/ListRow';
+import { getSegmentStyle } from '../../components/segmentStyles';
+import { Sheet } from '../../components/Sheet';
+import { formatSectionLength } from '../../domain/playback/sectionText';
+import { useStores } from '../../stores/StoresContext';
+import { PagedRows } from './PagedRows';
+
+export function SectionSheet({ onClose }: { onClose(): void }): ReactElement {
+  const { sections, section, skipToSection } = useStore(
+    useStores().player.listen,
+  );
+  const currentIndex = sections.findIndex(other => other === section);
+  return (
+    <Sheet title="Sections" onClose={onClose}>
+      <PagedRows
+        items={sections}
+        currentIndex={currentIndex}
+        renderRow={({ segment, title }, index) =>
+          segment && (
+            <ListRow
+              key={index}
+              icon={getSegmentStyle(segment).icon}
+              label={title}
+              detail={`${formatSectionLength(segment)} · ${segment.bpm} BPM`}
+              isSelected={index === currentIndex}
+              onPress={() => {
+                skipToSection(index);
+                onClose();
+              }}
+            />
+          )
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,95 @@
+import { z } from 'zod';
+import { PLAYBACK_MODES } from '../../domain/playback/playbackMode';
+import { isWorkout } from '../../domain/playlist/TempoTarget';
+import { publicPlaylistSchema } from '../../model/playlist';
+import type { KeyValueStore } from '../../services/KeyValueStore';
+import { StoredValue } from '../StoredValue';
+import type { AudioResolver } from './AudioResolver';
+import type { ListenPlaylist, ListenStore, ProgressStore } from './listenStore';
+
+/** A workout that was left for longer has been abandoned. */
+const MAX_AGE_MS = 6 * 60 * 60 * 1000;
+/** About five seconds. */
+const SAVE_TICK_COUNT = 5;
+
+const storedPlaylistSchema = publicPlaylistSchema.extend({ id: z.uuid() });
+
+const storedPositionSchema = z.object({
+  savedAtMs: z.number(),
+  mode: z.enum(PLAYBACK_MODES),
+  sectionIndex: z.int().nonnegative(),
+  sectionElapsedS: z.number(),
+  isSectionHeld: z.boolean(),
+  songId: z.string().optional(),
+  songPositionS: z.number(),
+});
+
+/** Stores a run or ride while it plays. The one that the app's last process left is opened again, paused. */
+export async function persistWorkout(
+  {
+    audioResolver,
+    keyValueStore,
+  }: { audioResolver: AudioResolver; keyValueStore: KeyValueStore },
+  listen: ListenStore,
+  progress: ProgressStore,
+): Promise<void> {
+  const storedPlaylist = new StoredValue<ListenPlaylist>(
+    keyValueStore,
+    'listenPlaylist',
+    storedPlaylistSchema,
+  );
+  const storedPosition = new StoredValue(
+    keyValueStore,
+    'listenPosition',
+    storedPositionSchema,
+  );
+  let tickCount = 0;
+
+  function savePosition(): void {
+    const { playlist, mode, item, getPosition } = listen.getState();
+    const position = getPosition();
+    if (playlist && isOwnWorkout(playlist) && mode && item && position) {
+      storedPosition.writeValueIfPossible({
+        ...position,
+        mode,
+        savedAtMs: Date.now(),
+      });
+    } else {
+      storedPosition.removeValue();
+    }
+  }
+
+  const lastPosition = storedPosition.readValue();
+  const isRecent =
+    lastPosition && Date.now() - lastPosition.savedAtMs < MAX_AGE_MS;
+  const lastPlaylist = isRecent && storedPlaylist.readValue();
+
+  listen.subscribe(({ playlist }, previous) => {
+    if (!playlist) {
+      storedPlaylist.removeValue();
+    } else if (playlist !== previous.playlist && isOwnWorkout(playlist)) {
+      storedPlaylist.writeValueIfPossible(playlist);
+    }
+    savePosition();
+  });
+  progress.subscribe(() => {
+    tickCount += 1;
+    if (tickCount % SAVE_TICK_COUNT === 0) {
+      savePosition();
+    }
+  });
+
+  if (lastPlaylist) {
+    // The library decides which songs have audio.
+    await audioResolver.loadLibrary();
+    if (!listen.getState().playlist) {
+      listen
+        .getState()
+        .restorePlaylist(lastPlaylist, lastPosition.mode, lastPosition);
+    }
+  }
+}
+
+function isOwnWorkout(playlist: ListenPlaylist): boolean {
+  return isWorkout(playlist) && playlist.id !== undefined;
+}
