@@ -1,5 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { TextInputProps } from 'react-native';
+import {
+  Platform,
+  type KeyboardTypeOptions,
+  type TextInputProps,
+} from 'react-native';
 import styled from 'styled-components/native';
 import { Column } from '../theme/layout';
 import { Caption } from '../theme/text';
@@ -7,6 +11,13 @@ import { SIZES, SPACING } from '../theme/themes';
 import { useScaledWidth } from '../theme/useScaledWidth';
 import { FieldError } from './FieldError';
 import { InputFrame } from './InputFrame';
+
+/** The keyboard of each platform that has both digits and a colon. */
+export const TIME_KEYBOARD = Platform.select<KeyboardTypeOptions>({
+  ios: 'numbers-and-punctuation',
+  android: 'visible-password',
+  default: 'default',
+});
 
 interface NumberFieldProps extends TextInputProps {
   label: string;

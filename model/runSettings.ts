@@ -1,15 +1,14 @@
 import { z } from 'zod';
 import { heightCmSchema } from './user';
 
-export const MAX_REPEAT_COUNT = 20;
-export const MAX_PHASE_DURATION_S = 30 * 60;
+const MAX_REPEAT_COUNT = 20;
+const MAX_PHASE_DURATION_S = 30 * 60;
 
 const phaseSettingsSchema = z.object({
   /** A phase of 0 s is omitted. */
   durationS: z.int().min(0).max(MAX_PHASE_DURATION_S),
   paceSPerKm: z.number().positive(),
 });
-export type PhaseSettings = z.infer<typeof phaseSettingsSchema>;
 
 /** A warm-up, `repeatCount` pairs of fast and easy, and a cool-down. */
 const intervalWorkoutSchema = z.object({
@@ -39,6 +38,7 @@ export const runSettingsSchema = z.object({
   /** The pace at which the runner has `importedCadenceSpm`. Null means the goal pace. */
   cadencePaceSPerKm: z.number().positive().nullable().default(null),
   source: z.enum(['manual', 'fit', 'gpx', 'tcx']),
+  /** Only release 0.1.0 edits this. It opens as the Intervals template. */
   intervals: intervalWorkoutSchema.default(DEFAULT_INTERVAL_WORKOUT),
 });
 export type RunSettings = z.infer<typeof runSettingsSchema>;

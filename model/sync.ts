@@ -7,7 +7,7 @@ export const MAX_PLAYLIST_BODY_BYTES = 2_000_000;
 export const MAX_RECORD_BODY_BYTES = 8_000_000;
 /** Bounds the records that have a field for each rated song or artist. */
 export const MAX_RECORD_FIELD_COUNT = 10_000;
-/** The limit on a user's rides, and separately on their swing measures. */
+/** The limit on a user's rides, and separately on their workouts and swing measures. */
 export const MAX_RECORD_COUNT = 1000;
 export const SYNC_PAGE_SIZE = 50;
 export const MAX_PAGE_BYTES = 1_000_000;
@@ -97,6 +97,7 @@ export const recordKindSchema = z.enum([
   'ride',
   'swingMeasure',
   'libraryImport',
+  'workout',
 ]);
 export type RecordKind = z.infer<typeof recordKindSchema>;
 

@@ -27,6 +27,7 @@ import { SwingHistoryScreen } from '../screens/SwingHistory/SwingHistoryScreen';
 import { SwingResultScreen } from '../screens/SwingResult/SwingResultScreen';
 import { TasteScreen } from '../screens/Taste/TasteScreen';
 import { TuningScreen } from '../screens/Tuning/TuningScreen';
+import { WorkoutScreen } from '../screens/Workout/WorkoutScreen';
 import { useServices } from '../services/ServicesContext';
 import type { Theme } from '../theme/themes';
 import { createLinkingOptions } from './linking';
@@ -139,6 +140,11 @@ export function RootNavigator({
             name="Tuning"
             getComponent={() => TuningScreen}
             options={{ title: 'Tuning' }}
+          />
+          <Stack.Screen
+            name="Workout"
+            getComponent={() => WorkoutScreen}
+            options={{ title: 'Workout' }}
           />
           <Stack.Screen
             name="Listen"

@@ -24,6 +24,7 @@ export function createLinkingOptions(
         Listen: 'listen',
         PlaylistDetail: 'playlist/:playlistId',
         Tuning: 'tuning',
+        Workout: 'workout',
         ExportSettings: 'export-settings',
         SharedPlaylist: 's/:shareId',
         SyncConflict: 'versions/:playlistId',

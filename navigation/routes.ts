@@ -25,6 +25,7 @@ export type StackParams = {
   Listen: undefined;
   PlaylistDetail: { playlistId: string };
   Tuning: { playlistId?: string } | undefined;
+  Workout: undefined;
   SharedPlaylist: { shareId: string };
   SyncConflict: { playlistId: string };
   SwingCapture: { method: CaptureMethod; kind: SwingKind };

@@ -29,6 +29,10 @@ import {
 } from './sessionStore';
 import { createSyncedStores, type SyncedStores } from './sync/SyncedStores';
 import { createTasteStore, type TasteStore } from './taste/tasteStore';
+import {
+  createWorkoutEditorStore,
+  type WorkoutEditorStore,
+} from './workout/workoutEditorStore';
 
 /** These stores last as long as the process, and hold no account's content. */
 interface DeviceStores extends MusicStores {
@@ -50,6 +54,7 @@ interface ScopedStores extends BpmStores, SyncedStores {
   queryClient: QueryClient;
   streamingExport: ExportStore;
   taste: TasteStore;
+  workoutEditor: WorkoutEditorStore;
 }
 
 export type AppStores = DeviceStores & ScopedStores;
@@ -125,5 +130,9 @@ export function createScopedStores(
       session,
     }),
     taste,
+    workoutEditor: createWorkoutEditorStore(services.filePicker, {
+      ...syncedStores,
+      build,
+    }),
   };
 }

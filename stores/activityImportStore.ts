@@ -20,7 +20,7 @@ export type ImportStep =
   | { name: 'chooseActivity'; mode: ImportMode; activities: Activity[] }
   | { name: 'chooseMode'; mode: ImportMode; activity: Activity }
   | { name: 'chooseSpeed'; activity: Activity }
-  | { name: 'done'; notices: string[] }
+  | { name: 'done'; notices: string[]; undoImport?(): void }
   | { name: 'failed'; error: unknown };
 
 export interface ActivityImportState {
@@ -94,10 +94,11 @@ export function createActivityImportStore(
         set({ step: { name: 'chooseSpeed', activity } });
         return;
       }
-      const notices =
-        mode === 'run'
-          ? saveRun(targets, activity)
-          : saveRide(targets, activity, averageSpeedKmh);
+      if (mode === 'run') {
+        set({ step: saveRun(targets, activity) });
+        return;
+      }
+      const notices = saveRide(targets, activity, averageSpeedKmh);
       set({ step: { name: 'done', notices } });
     },
 
@@ -135,15 +136,18 @@ export function getOtherMode(mode: ImportMode): ImportMode {
   return mode === 'run' ? 'ride' : 'run';
 }
 
-/** Returns the notices for the user. */
 function saveRun(
   { build, runSettings }: ImportTargets,
   activity: Activity,
-): string[] {
+): ImportStep {
   const { value, updateFields } = runSettings.getState();
   updateFields(applyImportedRun(value, activity));
   build.getState().updateSettings({ mode: 'run', runKind: 'steady' });
-  return listRunNotices(activity);
+  return {
+    name: 'done',
+    notices: listRunNotices(activity),
+    undoImport: () => updateFields(value),
+  };
 }
 
 /** Returns the notices for the user. A ride that is already stored is selected, with its edited tempos. */
@@ -160,9 +164,11 @@ function saveRide(
   });
   const storedRide = items.find(item => isSameRide(item, ride));
   if (storedRide || saveItem(ride)) {
-    build
-      .getState()
-      .updateSettings({ mode: 'ride', rideId: (storedRide ?? ride).id });
+    build.getState().updateSettings({
+      mode: 'ride',
+      rideKind: 'route',
+      rideId: (storedRide ?? ride).id,
+    });
   }
   // The panel shows the notices of the ride itself.
   return listRideNotices(ride, activity).filter(

@@ -8,6 +8,7 @@ import {
 import { modeSchema, type PlaylistTarget } from '../model/playlist';
 import { shapeSchema, targetBpmSchema } from '../model/tempo';
 import { DEFAULT_TUNING, MAX_SEED_COUNT, tuningSchema } from '../model/tuning';
+import type { WorkoutSport } from '../model/workout';
 import type { KeyValueStore } from '../services/KeyValueStore';
 import { StoredValue } from './StoredValue';
 
@@ -20,6 +21,10 @@ const buildSettingsSchema = z.object({
   /** The length of a tempo or golf playlist. */
   durationS: z.int().min(MIN_DURATION_S).max(MAX_DURATION_S),
   runKind: z.enum(['steady', 'intervals']),
+  rideKind: z.enum(['route', 'workout']).default('route'),
+  /** The id of a saved workout or a template. Any other value selects the newest workout, or else the first template. */
+  runWorkoutId: z.string().nullable().default(null),
+  rideWorkoutId: z.string().nullable().default(null),
   /** Null, or the id of a deleted ride, selects the newest one. */
   rideId: z.string().nullable(),
   tuning: tuningSchema,
@@ -34,6 +39,9 @@ const DEFAULT_SETTINGS: BuildSettings = {
   shape: { curve: 'bell', startBpm: 120, endBpm: 160 },
   durationS: DEFAULT_DURATION_S,
   runKind: 'steady',
+  rideKind: 'route',
+  runWorkoutId: null,
+  rideWorkoutId: null,
   rideId: null,
   tuning: DEFAULT_TUNING,
   isTasteInvitationDismissed: false,
@@ -44,6 +52,7 @@ export interface BuildState {
   /** What the Build screen would generate now, for Tuning and the artist picker. It is not stored. */
   target: (PlaylistTarget & { title: string }) | null;
   updateSettings(changes: Partial<BuildSettings>): void;
+  selectWorkout(sport: WorkoutSport, workoutId: string): void;
   /** Adds a seed to the tuning. Returns false when it already has MAX_SEED_COUNT others. */
   addSeed(songId: string): boolean;
 }
@@ -63,6 +72,14 @@ export function createBuildStore(keyValueStore: KeyValueStore): BuildStore {
     updateSettings(changes) {
       set({ settings: { ...get().settings, ...changes } });
       storedSettings.writeValueIfPossible(get().settings);
+    },
+
+    selectWorkout(sport, workoutId) {
+      get().updateSettings(
+        sport === 'run'
+          ? { mode: 'run', runKind: 'intervals', runWorkoutId: workoutId }
+          : { mode: 'ride', rideKind: 'workout', rideWorkoutId: workoutId },
+      );
     },
 
     addSeed(songId) {

@@ -4,6 +4,7 @@ import { inspectActivity } from './inspectActivity';
 import { inspectLibrary } from './inspectLibrary';
 import { inspectSong } from './inspectSong';
 import { inspectFrames, inspectMotion } from './inspectSwings';
+import { inspectWorkout } from './inspectWorkout';
 
 /** Returns a command action that prints one JSON line per file. A file's error does not stop the others. */
 function createAction<Options>(
@@ -38,6 +39,12 @@ program
   .description('the runs and rides in a file')
   .argument('<file...>', '.fit, .gpx, .tcx, .gz or .zip files')
   .action(createAction(inspectActivity));
+
+program
+  .command('workout')
+  .description('the steps of the first planned workout in a file')
+  .argument('<file...>', '.fit, .tcx, .zwo, .mrc or .erg files')
+  .action(createAction(inspectWorkout));
 
 program
   .command('library')

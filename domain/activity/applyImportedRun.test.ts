@@ -20,16 +20,19 @@ describe('applyImportedRun', () => {
       distanceM: 12_000,
       goalTimeS: 3900,
       importedCadenceSpm: 166,
+      cadencePaceSPerKm: 325,
       source: 'fit',
     });
   });
 
-  it('clears the previous cadence when the file has none', async () => {
+  it("keeps the runner's own cadence and its pace when the file has none", async () => {
     const [run] = await parseActivityFile(createGpxRunWithoutCadence());
     expect(applyImportedRun(SETTINGS, run)).toMatchObject({
       distanceM: 5000,
       goalTimeS: 1650,
-      importedCadenceSpm: null,
+      importedCadenceSpm: 150,
+      cadencePaceSPerKm: 300,
+      source: 'manual',
     });
   });
 

@@ -33,3 +33,8 @@ export function getKilometresPerUnit(units: Units): number {
 export function formatPace(paceSPerKm: number, units: Units): string {
   return formatClock(paceSPerKm * getKilometresPerUnit(units));
 }
+
+/** Returns "5:00 /km". */
+export function formatPaceWithUnit(paceSPerKm: number, units: Units): string {
+  return `${formatPace(paceSPerKm, units)}\u00a0/${DISTANCE_UNITS[units].symbol}`;
+}

@@ -24,9 +24,11 @@ import {
   isBallad,
   isNovelty,
   scoreBeatClarity,
+  scoreEffortFit,
   scoreSongSimilarity,
   scoreWorkoutEnergy,
 } from './songScores';
+import { findSegment } from './TempoTarget';
 
 /** The parts of a song's score that are the same in every slot. */
 interface SongTerms {
@@ -79,6 +81,7 @@ export class CandidateRanker {
   private createSlotScorer(slot: Slot): (candidate: Candidate) => number {
     const { tuning } = this.request;
     const energyWeight = Number(needsEnergy(this.request, slot));
+    const effort = findSegment(this.request, slot.segmentRef)?.effort;
     const targetPopularity = getTargetPopularity(tuning, slot.position);
     const popularityWeight =
       WEIGHTS.popularity +
@@ -93,6 +96,7 @@ export class CandidateRanker {
       return (
         baseScore +
         energyWeight * energyScore +
+        (effort ? WEIGHTS.effortFit * scoreEffortFit(song, effort) : 0) +
         WEIGHTS.tempoFit * scoreTempoFit(candidate) +
         WEIGHTS.directTempo * Number(matchedBpm === song.bpm) +
         popularityWeight * scorePopularity(song, targetPopularity) +

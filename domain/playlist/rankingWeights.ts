@@ -33,6 +33,8 @@ export const WEIGHTS = {
 
   // The slot
   tempoFit: 2.5,
+  /** Outweighs `energy`, so that an easy section gets calmer songs. */
+  effortFit: 30,
   directTempo: 0.8,
   boundaryFit: 2,
   /** An exported ride plays whole songs, so each must end near its segment's boundary. */

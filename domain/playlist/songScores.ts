@@ -1,4 +1,5 @@
 /** Scores from 0 to 1 that depend on songs alone, not on a slot. */
+import type { Effort } from '../../model/segment';
 import type { Song } from '../../model/song';
 import { isSeasonalTitle } from '../song/playlistEligibility';
 import { interpolateScore } from './interpolateScore';
@@ -11,6 +12,13 @@ const SIMILARITY_SHARES = { genre: 0.4, era: 0.2, features: 0.4 };
 
 /** Just below the score of a song without features. */
 const MAX_BALLAD_SCORE = 0.45;
+
+const EFFORT_ENERGIES: Record<Effort, number> = {
+  easy: 0.55,
+  steady: 0.74,
+  hard: 0.9,
+  allOut: 0.97,
+};
 
 const IMITATION_TITLE =
   /\b(?:karaoke|backing track|originally performed|in the style of|parody|ringtone)\b/i;
@@ -47,6 +55,10 @@ export function scoreWorkoutEnergy(song: Song): number {
     0.15 * scoreFeature(song.acousticness, 0.6, 0.2) +
     0.2 * scoreFeature(song.valence, 0.15, 0.5)
   );
+}
+
+export function scoreEffortFit(song: Song, effort: Effort): number {
+  return scoreCloseness(song.energy, EFFORT_ENERGIES[effort]);
 }
 
 /** Returns how easy the beat is to follow. */

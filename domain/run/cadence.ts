@@ -1,7 +1,7 @@
 import { MAX_BPM, MIN_BPM } from '../../model/tempo';
 import { clampNumber } from '../math/clampNumber';
 
-const METRES_PER_KILOMETRE = 1000;
+export const METRES_PER_KILOMETRE = 1000;
 
 const REFERENCE_CADENCE_SPM = 170;
 const REFERENCE_PACE_S_PER_KM = 300;
@@ -39,6 +39,19 @@ export function estimateCadence(
   );
   const extraHeightCm = heightCm === null ? 0 : heightCm - REFERENCE_HEIGHT_CM;
   return Math.round(clampedSpm - extraHeightCm * SPM_PER_HEIGHT_CM);
+}
+
+/** Returns the pace at which the estimate is clamped if `paceSPerKm` is beyond it, and otherwise null. */
+export function findEstimateLimit(paceSPerKm: number): number | null {
+  const calculateLimit = (cadenceSpm: number): number =>
+    REFERENCE_PACE_S_PER_KM +
+    (REFERENCE_CADENCE_SPM - cadenceSpm) / SPM_PER_PACE_SECOND;
+  const limitSPerKm = clampNumber(
+    paceSPerKm,
+    calculateLimit(MAX_ESTIMATE_SPM),
+    calculateLimit(MIN_ESTIMATE_SPM),
+  );
+  return limitSPerKm === paceSPerKm ? null : limitSPerKm;
 }
 
 /** One beat per step, or one per two steps above MAX_BPM. */

@@ -5,8 +5,8 @@ import { parseDecimal } from '../format/numbers';
 import { calculatePace } from './cadence';
 
 /** Faster than a 100 m world record. */
-const MIN_PACE_S_PER_KM = 90;
-const MAX_PACE_S_PER_KM = 3600;
+export const MIN_PACE_S_PER_KM = 90;
+export const MAX_PACE_S_PER_KM = 3600;
 
 export const RACES = [
   { name: '5K', distanceM: 5000 },

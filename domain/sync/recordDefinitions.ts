@@ -25,6 +25,7 @@ import {
   type SyncedRecord,
 } from '../../model/sync';
 import { DEFAULT_PROFILE, profileSchema } from '../../model/user';
+import { workoutSchema } from '../../model/workout';
 import { formatCount } from '../format/numbers';
 import { preserveUnknownValues } from './preserveUnknownValues';
 import { rideFieldsSchema } from './rideFields';
@@ -38,6 +39,7 @@ const DEFINITION_BY_KIND = {
   songRatings: { schema: songRatingsSchema, defaults: {} },
   artistRatings: { schema: artistRatingsSchema, defaults: {} },
   playlistHistory: { schema: playlistHistorySchema, defaults: {} },
+  workout: { schema: workoutSchema, defaults: {} },
   libraryImport: { schema: libraryImportSchema, defaults: {} },
 };
 
@@ -46,6 +48,7 @@ const QUOTA_BY_KIND: Partial<
 > = {
   ride: { maxCount: MAX_RECORD_COUNT, noun: 'ride' },
   swingMeasure: { maxCount: MAX_RECORD_COUNT, noun: 'swing measure' },
+  workout: { maxCount: MAX_RECORD_COUNT, noun: 'workout' },
   libraryImport: { maxCount: MAX_LIBRARY_IMPORT_COUNT, noun: 'library import' },
 };
 

@@ -154,6 +154,34 @@ describe('Run mode', () => {
     expect(screen.getByLabelText('Goal time')).toHaveDisplayValue('0:25:00');
   });
 
+  it('keeps a typed time when a race is selected', async () => {
+    await enterText('Goal time', '1:50:00');
+    await pressByRole('radio', 'Half');
+
+    expect(screen.getByLabelText('Goal time')).toHaveDisplayValue('1:50:00');
+  });
+
+  it('ignores an erased distance when a race is selected', async () => {
+    await enterText('Distance', '1');
+    await enterText('Distance', '');
+    await pressByRole('radio', '10K');
+
+    expect(screen.getByLabelText('Goal time')).toHaveDisplayValue('0:50:00');
+  });
+
+  it('keeps a typed distance on a switch to miles', async () => {
+    await enterText('Distance', '13.1');
+    await pressButton('Switch to miles');
+
+    expect(screen.getByLabelText('Distance')).toHaveDisplayValue('13.1');
+  });
+
+  it('says that a slow pace no longer changes the estimate', async () => {
+    await enterText('Goal time', '1:30:00');
+
+    expect(await screen.findByText(/slower than 6:40/)).toBeOnTheScreen();
+  });
+
   it('explains an invalid time beside the field', async () => {
     await enterText('Goal time', '50:99');
 
@@ -186,24 +214,6 @@ describe('Run mode', () => {
       await pressButton('Use estimate');
 
       expect(screen.getByLabelText('170 BPM')).toBeOnTheScreen();
-    });
-  });
-
-  describe('intervals', () => {
-    beforeEach(() => pressByRole('checkbox', 'Intervals'));
-
-    it('outlasts a 43-minute workout by five minutes', async () => {
-      await pressButton('Generate');
-
-      expect(await screen.findByText(/songs · 48 min/)).toBeOnTheScreen();
-    });
-
-    it('raises the tempo of a phase with its pace', async () => {
-      await pressButton('Fast');
-      await pressButton('Decrease Pace');
-      await pressButton('Done');
-
-      expect(screen.getByLabelText('177 BPM fast')).toBeOnTheScreen();
     });
   });
 });

@@ -11,9 +11,11 @@ import { useLayoutSize } from '../../theme/useLayoutSize';
 import { GolfPanel } from './golf/GolfPanel';
 import { ImportQuestionSheet } from './import/ImportQuestionSheet';
 import { RidePanel } from './ride/RidePanel';
-import { IntervalsChip } from './run/IntervalsChip';
 import { RunPanel } from './run/RunPanel';
+import { useRunImportToast } from './run/useRunImportToast';
 import { TempoPanel } from './tempo/TempoPanel';
+import { WorkoutChip } from './workout/WorkoutChip';
+import { WorkoutPanel } from './workout/WorkoutPanel';
 
 const PANELS: Record<Mode, ComponentType> = {
   tempo: TempoPanel,
@@ -34,8 +36,14 @@ export function BuildScreen(): ReactElement {
   const mode = useStore(build, state => state.settings.mode);
   const { hasLargeText, isNarrow } = useLayoutSize();
   const Panel = PANELS[mode];
-  const hasIntervalsChip = mode === 'run';
-  const isHeaderFull = isNarrow && (hasIntervalsChip || hasLargeText);
+  const sport = mode === 'run' || mode === 'ride' ? mode : null;
+  const isWorkout = useStore(build, ({ settings }) =>
+    mode === 'run'
+      ? settings.runKind === 'intervals'
+      : settings.rideKind === 'workout',
+  );
+  const isHeaderFull = isNarrow && (sport !== null || hasLargeText);
+  useRunImportToast();
 
   function selectMode(nextMode: Mode): void {
     activityImport.getState().resetImport();
@@ -51,7 +59,7 @@ export function BuildScreen(): ReactElement {
           title="Build"
           subtitle={isHeaderFull ? undefined : SUBTITLES[mode]}
         >
-          {hasIntervalsChip && <IntervalsChip />}
+          {sport && <WorkoutChip sport={sport} isSelected={isWorkout} />}
         </TabHeader>
       }
     >
@@ -63,7 +71,11 @@ export function BuildScreen(): ReactElement {
           onChange={selectMode}
         />
       </Gutter>
-      <Panel />
+      {sport && isWorkout ? (
+        <WorkoutPanel key={sport} sport={sport} />
+      ) : (
+        <Panel />
+      )}
       <ImportQuestionSheet />
     </Screen>
   );

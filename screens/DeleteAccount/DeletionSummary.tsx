@@ -41,7 +41,10 @@ export function DeletionSummary(): ReactElement {
         icon="heart-outline"
         text="Your likes, blocks and imports will be deleted"
       />
-      <Consequence icon="golf" text="Your swings and rides will be deleted" />
+      <Consequence
+        icon="golf"
+        text="Your swings, rides and workouts will be deleted"
+      />
     </ListCard>
   );
 }

@@ -1,10 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import Sortable from 'react-native-sortables';
 import styled from 'styled-components/native';
 import { shallow } from 'zustand/shallow';
-import { Icon } from '../../components/Icon';
 import type { SongNote } from '../../components/SongRow';
+import { SortHandle } from '../../components/SortHandle';
 import { TrackRow } from '../../components/TrackRow';
 import type { Track } from '../../model/track';
 import { Body } from '../../theme/text';
@@ -51,11 +50,7 @@ export const EditableTrackRow = memo(function EditableTrackRowView({
             isExpanded={isExpanded}
             onPress={() => onExpand(isExpanded ? null : track.songId)}
           >
-            <Sortable.Handle>
-              <Handle aria-hidden testID="drag-handle">
-                <Icon name="drag-horizontal-variant" color="textSecondary" />
-              </Handle>
-            </Sortable.Handle>
+            <SortHandle />
           </TrackRow>
           {isExpanded && (
             <Details>
@@ -127,13 +122,6 @@ const Panel = styled.View<{ $isExpanded: boolean }>`
   padding-left: ${SPACING.sm}px;
   border-radius: ${RADII.card}px;
   background-color: ${({ theme, $isExpanded }) => theme.colors[$isExpanded ? 'surface' : 'background']};
-`;
-
-const Handle = styled.View`
-  align-items: center;
-  justify-content: center;
-  width: ${SIZES.touchTarget}px;
-  height: ${SIZES.coverMedium}px;
 `;
 
 const Details = styled.View`

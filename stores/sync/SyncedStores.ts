@@ -7,6 +7,7 @@ import {
 } from '../../model/runSettings';
 import { swingMeasureSchema, type SwingMeasure } from '../../model/swing';
 import { DEFAULT_PROFILE, profileSchema, type Profile } from '../../model/user';
+import { workoutSchema, type Workout } from '../../model/workout';
 import type { AppServices } from '../../services/AppServices';
 import type { SessionStore } from '../sessionStore';
 import { SYSTEM_CLOCK, type Clock } from './Clock';
@@ -26,6 +27,7 @@ export interface SyncedStores extends TasteRecordStores {
   profile: SettingsStore<Profile>;
   runSettings: SettingsStore<RunSettings>;
   rides: CollectionStore<Ride>;
+  workouts: CollectionStore<Workout>;
   swingMeasures: CollectionStore<SwingMeasure>;
   sync: SyncStore;
 }
@@ -72,6 +74,7 @@ export function createSyncedStores(
         'distanceM',
         'goalTimeS',
         'importedCadenceSpm',
+        'cadencePaceSPerKm',
         'source',
       ],
       getDefaults: () => DEFAULT_RUN_SETTINGS,
@@ -83,6 +86,12 @@ export function createSyncedStores(
       schema: rideSchema,
       decodeFields: decodeRideFields,
       encodeEdit: encodeRideEdit,
+    }),
+    workouts: createCollectionStore({
+      table,
+      clock,
+      kind: 'workout',
+      schema: workoutSchema,
     }),
     swingMeasures: createCollectionStore({
       table,

@@ -25,12 +25,4 @@ test('run', async ({ page, captureScreen }) => {
   await page.getByLabel('Centimetres').fill('1.80');
   await clickButton(page, 'Save');
   await captureScreen('build-run-errors');
-
-  await clickButton(page, 'Close');
-  await clickButton(page, 'Discard');
-  await page.getByRole('checkbox', { name: 'Intervals' }).click();
-  await captureScreen('build-intervals');
-
-  await clickButton(page, /Fast/);
-  await captureScreen('build-interval-phase');
 });

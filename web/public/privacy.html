@@ -41,6 +41,7 @@
         <li>Your email address, and your name, height and settings.</li>
         <li>Your playlists, run settings and swing times.</li>
         <li>The rides you import, including their route.</li>
+        <li>The workouts you save.</li>
         <li>The songs you choose to keep. Only you can find or play them.</li>
         <li>
           Your taste: the songs and artists you like or block, what Instep found

@@ -52,6 +52,15 @@ describe('Run mode', () => {
     expect(screen.getByText('No cadence in file')).toBeOnTheScreen();
   });
 
+  it('restores the form on Undo', async () => {
+    await importFile(createFitRun());
+
+    await pressButton('Undo');
+
+    expect(screen.getByLabelText('Goal time')).toHaveDisplayValue('0:50:00');
+    expect(screen.getByText('170 · estimated')).toBeOnTheScreen();
+  });
+
   it('shows a measured cadence with its source', async () => {
     await importFile(createFitRun());
 
@@ -142,7 +151,7 @@ describe('Ride mode', () => {
     await pressButton('Edit one section');
     await pressButton('Next section');
 
-    await pressButton(/^Climb.*75 BPM/);
+    await pressButton('75 BPM');
     await increaseStepper('Section BPM', 1);
     await pressButton('Use 76 BPM');
 
@@ -205,7 +214,7 @@ describe('Ride mode', () => {
   it("undoes a terrain tempo that replaced a section's own", async () => {
     await importFile(createTcxRideWithOneClimb());
     await pressButton('Edit one section');
-    await pressButton(/^Cruise.*90 BPM/);
+    await pressButton('90 BPM');
     await increaseStepper('Section BPM', 5);
     await pressButton('Use 95 BPM');
     await increaseStepper('Cruise BPM', 2);

@@ -23,12 +23,20 @@ const EXPORT_STEPS = [
 ];
 
 export function RideEmptyState(): ReactElement {
-  const { startImport } = useStores().activityImport.getState();
+  const { activityImport, build } = useStores();
+  const { startImport } = activityImport.getState();
   return (
     <ScrollPanel
       footer={
         <>
           <ImportStatus />
+          <Button
+            icon="square-wave"
+            label="Plan a workout"
+            onPress={() =>
+              build.getState().updateSettings({ rideKind: 'workout' })
+            }
+          />
           <Button
             variant="primary"
             icon="tray-arrow-down"

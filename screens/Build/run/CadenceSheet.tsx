@@ -7,6 +7,8 @@ import { Body } from '../../../theme/text';
 
 interface CadenceSheetProps {
   cadenceSpm: number;
+  /** The pace at which a saved cadence applies. */
+  paceText: string;
   isClearable: boolean;
   /** Null returns to the estimate. */
   onSave(cadenceSpm: number | null): void;
@@ -15,6 +17,7 @@ interface CadenceSheetProps {
 
 export function CadenceSheet({
   cadenceSpm,
+  paceText,
   isClearable,
   onSave,
   onClose,
@@ -46,8 +49,8 @@ export function CadenceSheet({
       }
     >
       <Body $color="textSecondary">
-        Steps per minute, both feet. Your own number replaces the estimate from
-        pace and height.
+        Steps per minute at {paceText}, both feet. Your own number replaces the
+        estimate, and shifts every section of a workout.
       </Body>
       <Stepper
         label="Cadence"

@@ -2,25 +2,34 @@ import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { HeightSheet } from '../../../components/HeightSheet';
 import { ListCard, ListRow } from '../../../components/ListRow';
+import { formatPaceWithUnit } from '../../../domain/format/distance';
 import { formatHeight } from '../../../domain/format/height';
+import { getGoalCadence } from '../../../domain/run/Runner';
 import type { RunSettings } from '../../../model/runSettings';
 import { useStores } from '../../../stores/StoresContext';
+import { useRunner } from '../../../stores/workout/useRunner';
 import { CadenceSheet } from './CadenceSheet';
 import { useRunSettings } from './useRunSettings';
 
+interface StrideSettingsProps {
+  /** Names the pace that the cadence belongs to, for a screen that has several. */
+  showsPace?: boolean;
+}
+
 /** The two ways to refine the estimated cadence: a height, or the cadence itself. */
 export function StrideSettings({
-  cadenceSpm,
-}: {
-  cadenceSpm: number;
-}): ReactElement {
-  const { settings, updateSettings, units, heightCm } = useRunSettings();
+  showsPace = false,
+}: StrideSettingsProps): ReactElement {
+  const { settings, updateSettings, units } = useRunSettings();
+  const runner = useRunner();
+  const { goalPaceSPerKm, heightCm, ownCadence } = runner;
+  const cadenceSpm = getGoalCadence(runner);
   const hasProfileHeight = useStore(
     useStores().profile,
     state => state.value.heightCm !== null,
   );
   const [openSheet, setOpenSheet] = useState<'height' | 'cadence' | null>(null);
-  const hasOwnCadence = settings.importedCadenceSpm !== null;
+  const hasOwnCadence = ownCadence !== null;
   const clearHeightLabel = hasProfileHeight ? 'Use profile' : 'Clear';
 
   return (
@@ -39,6 +48,11 @@ export function StrideSettings({
         <ListRow
           icon="shoe-print"
           label="Cadence"
+          detail={
+            showsPace
+              ? `At ${formatPaceWithUnit(ownCadence?.paceSPerKm ?? goalPaceSPerKm, units)}`
+              : undefined
+          }
           value={`${cadenceSpm} · ${describeCadenceSource(settings)}`}
           onPress={() => setOpenSheet('cadence')}
         />
@@ -55,9 +69,14 @@ export function StrideSettings({
       {openSheet === 'cadence' && (
         <CadenceSheet
           cadenceSpm={cadenceSpm}
+          paceText={formatPaceWithUnit(goalPaceSPerKm, units)}
           isClearable={hasOwnCadence}
           onSave={importedCadenceSpm =>
-            updateSettings({ importedCadenceSpm, source: 'manual' })
+            updateSettings({
+              importedCadenceSpm,
+              cadencePaceSPerKm: goalPaceSPerKm,
+              source: 'manual',
+            })
           }
           onClose={() => setOpenSheet(null)}
         />

@@ -1,23 +1,19 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { TouchTarget } from '../../../components/IconButton';
-import { useStores } from '../../../stores/StoresContext';
+import type { Units } from '../../../model/user';
 import { Caption, LARGE_TEXT_MAX_SCALE } from '../../../theme/text';
 
-/** Switches the profile's units. */
-export function UnitToggle({ onToggle }: { onToggle(): void }): ReactElement {
-  const { value: profile, updateFields } = useStore(useStores().profile);
-  const isMetric = profile.units === 'metric';
+interface UnitToggleProps {
+  units: Units;
+  onChange(units: Units): void;
+}
 
-  function toggleUnits(): void {
-    updateFields({ units: isMetric ? 'imperial' : 'metric' });
-    onToggle();
-  }
-
+export function UnitToggle({ units, onChange }: UnitToggleProps): ReactElement {
+  const isMetric = units === 'metric';
   return (
     <TouchTarget
       aria-label={isMetric ? 'Switch to miles' : 'Switch to kilometres'}
-      onPress={toggleUnits}
+      onPress={() => onChange(isMetric ? 'imperial' : 'metric')}
     >
       <Caption maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>
         <UnitSymbol symbol="km" isSelected={isMetric} /> /{' '}

@@ -7,8 +7,6 @@ interface RunSettingsView {
   settings: RunSettings;
   updateSettings(changes: Partial<RunSettings>): void;
   units: Units;
-  /** The run's own height, or else the profile's. */
-  heightCm: number | null;
 }
 
 export function useRunSettings(): RunSettingsView {
@@ -19,6 +17,5 @@ export function useRunSettings(): RunSettingsView {
     settings: value,
     updateSettings: updateFields,
     units: profile.units,
-    heightCm: value.heightCm ?? profile.heightCm,
   };
 }

@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Button, ButtonRow } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { DividedList, ListRow } from '../../../components/ListRow';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { runAfterSheetCloses, Sheet } from '../../../components/Sheet';
+import { showToast } from '../../../components/ToastHost';
+import { formatWorkoutSummary } from '../../../domain/format/workoutText';
+import type { WorkoutOption } from '../../../domain/workout/workoutTemplates';
+import type { WorkoutSport } from '../../../model/workout';
+import type { Navigation } from '../../../navigation/routes';
+import { useStores } from '../../../stores/StoresContext';
+import { useWorkoutOptions } from '../../../stores/workout/useWorkoutOptions';
+import { Column, Row } from '../../../theme/layout';
+
+interface WorkoutListSheetProps {
+  sport: WorkoutSport;
+  onClose(): void;
+}
+
+export function WorkoutListSheet({
+  sport,
+  onClose,
+}: WorkoutListSheetProps): ReactElement {
+  const navigation = useNavigation<Navigation>();
+  const { build, workoutEditor, workouts } = useStores();
+  const { savedWorkouts, templates, selectedWorkout } =
+    useWorkoutOptions(sport);
+
+  function openEmptyWorkout(): void {
+    onClose();
+    workoutEditor.getState().openEmptyWorkout(sport);
+    navigation.navigate('Workout');
+  }
+
+  function importWorkout(): void {
+    openEmptyWorkout();
+    runAfterSheetCloses(() => workoutEditor.getState().importFile());
+  }
+
+  function deleteWorkout({ id, name }: WorkoutOption): void {
+    onClose();
+    const undoDeletion = workouts.getState().deleteItem(id);
+    if (undoDeletion) {
+      showToast(`Deleted “${name}”`, {
+        label: 'Undo',
+        onPress() {
+          const restoredId = undoDeletion();
+          if (restoredId && id === selectedWorkout.id) {
+            build.getState().selectWorkout(sport, restoredId);
+          }
+        },
+      });
+    }
+  }
+
+  function renderOption(workout: WorkoutOption): ReactElement {
+    return (
+      <ListRow
+        key={workout.id}
+        label={workout.name}
+        detail={formatWorkoutSummary(workout)}
+        isSelected={workout.id === selectedWorkout.id}
+        onPress={() => {
+          onClose();
+          build.getState().selectWorkout(sport, workout.id);
+        }}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      title="Workouts"
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          <Button
+            icon="tray-arrow-down"
+            label="Import"
+            onPress={importWorkout}
+          />
+          <Button
+            grow
+            variant="primary"
+            icon="plus"
+            label="New workout"
+            onPress={openEmptyWorkout}
+          />
+        </ButtonRow>
+      }
+    >
+      {savedWorkouts.length > 0 && (
+        <Column>
+          <SectionHeader title="Yours" />
+          <DividedList>
+            {savedWorkouts.map(workout => (
+              <Row key={workout.id} $gap="xs">
+                <Column $grow>{renderOption(workout)}</Column>
+                <IconButton
+                  icon="trash-can-outline"
+                  color="textSecondary"
+                  label={`Delete ${workout.name}`}
+                  onPress={() => deleteWorkout(workout)}
+                />
+              </Row>
+            ))}
+          </DividedList>
+        </Column>
+      )}
+      <Column>
+        <SectionHeader title="Templates" />
+        <DividedList>{templates.map(renderOption)}</DividedList>
+      </Column>
+    </Sheet>
+  );
+}

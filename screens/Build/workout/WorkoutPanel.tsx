@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { ListCard, ListRow } from '../../../components/ListRow';
+import { WorkoutCard } from '../../../components/section/WorkoutCard';
+import { TextButton } from '../../../components/TextButton';
+import { formatWorkoutOutline } from '../../../domain/format/workoutText';
+import { createWorkoutSegments } from '../../../domain/workout/createWorkoutSegments';
+import type { WorkoutSport } from '../../../model/workout';
+import type { Navigation } from '../../../navigation/routes';
+import { useStores } from '../../../stores/StoresContext';
+import { useRunner } from '../../../stores/workout/useRunner';
+import { useWorkoutOptions } from '../../../stores/workout/useWorkoutOptions';
+import { BuildLayout } from '../BuildLayout';
+import { StrideSettings } from '../run/StrideSettings';
+import { WorkoutListSheet } from './WorkoutListSheet';
+
+export function WorkoutPanel({ sport }: { sport: WorkoutSport }): ReactElement {
+  const navigation = useNavigation<Navigation>();
+  const { profile, workoutEditor } = useStores();
+  const units = useStore(profile, state => state.value.units);
+  const runner = useRunner();
+  const { selectedWorkout: workout } = useWorkoutOptions(sport);
+  const segments = useMemo(
+    () => createWorkoutSegments(workout.blocks, runner),
+    [workout.blocks, runner],
+  );
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  function editWorkout(): void {
+    workoutEditor.getState().openWorkout(workout);
+    navigation.navigate('Workout');
+  }
+
+  return (
+    <BuildLayout target={{ mode: sport, segments }} title={workout.name}>
+      <WorkoutCard plan={workout} segments={segments} units={units}>
+        <TextButton
+          label="Change"
+          accessibilityLabel="Change workout"
+          onPress={() => setIsChoosing(true)}
+        />
+      </WorkoutCard>
+      <ListCard>
+        <ListRow
+          icon="pencil-outline"
+          label="Sections"
+          detail={formatWorkoutOutline(workout)}
+          value="Edit"
+          onPress={editWorkout}
+        />
+      </ListCard>
+      {sport === 'run' && <StrideSettings showsPace />}
+      {isChoosing && (
+        <WorkoutListSheet sport={sport} onClose={() => setIsChoosing(false)} />
+      )}
+    </BuildLayout>
+  );
+}
