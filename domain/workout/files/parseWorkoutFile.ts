@@ -23,7 +23,8 @@ export async function parseWorkoutFile(
   if (file.sizeBytes > MAX_FILE_SIZE_MB * BYTES_PER_MEGABYTE) {
     throw new WorkoutFileError('fileTooLarge');
   }
-  const workouts = readWorkouts(await readFileRange(file, 0, file.sizeBytes))
+  const bytes = await readFileRange(file, 0, file.sizeBytes);
+  const workouts = (await readWorkouts(bytes))
     .map(removeEmptySteps)
     .filter(({ blocks }) => blocks.length > 0);
   if (workouts.length === 0) {
@@ -38,16 +39,16 @@ export async function parseWorkoutFile(
 }
 
 /** Recognizes the format by content, because pickers and mail apps change file names. */
-function readWorkouts(bytes: Uint8Array): FileWorkout[] {
+async function readWorkouts(bytes: Uint8Array): Promise<FileWorkout[]> {
   if (String.fromCharCode(...bytes.subarray(8, 12)) === '.FIT') {
     return [readFitWorkout(bytes)];
   }
   const text = legacyHookDecode(bytes, 'utf-8').trim();
   if (/<(?:\w+:)?workout_file\b/i.test(text)) {
-    return [readZwoWorkout(parseWorkoutXml(text))];
+    return [readZwoWorkout(await parseWorkoutXml(text))];
   }
   if (/<(?:\w+:)?TrainingCenterDatabase\b/i.test(text)) {
-    return readTcxWorkouts(parseWorkoutXml(text));
+    return readTcxWorkouts(await parseWorkoutXml(text));
   }
   if (/\[COURSE (?:HEADER|DATA)\]/i.test(text)) {
     return [readErgWorkout(text)];

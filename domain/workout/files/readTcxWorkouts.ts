@@ -1,3 +1,4 @@
+import type { XmlNode } from '../../activity/xml/readXmlTree';
 import {
   createStepBlock,
   parseFileNumber,
@@ -8,7 +9,7 @@ import {
 } from './FileWorkout';
 import { classifyEffort } from './targetEfforts';
 import { WorkoutFileError } from './WorkoutFileError';
-import { findChild, findChildren, type XmlNode } from './workoutXml';
+import { findChild, findChildren } from './workoutXml';
 
 const SPORTS = new Map<string | undefined, FileWorkout['sport']>([
   ['running', 'run'],

@@ -1,3 +1,4 @@
+import type { XmlNode } from '../../activity/xml/readXmlTree';
 import { calculateMean } from '../../math/statistics';
 import {
   createStepBlock,
@@ -9,7 +10,7 @@ import {
 } from './FileWorkout';
 import { classifyEffort } from './targetEfforts';
 import { WorkoutFileError } from './WorkoutFileError';
-import { findChild, type XmlNode } from './workoutXml';
+import { findChild } from './workoutXml';
 
 const SPORTS = new Map<string, FileWorkout['sport']>([
   ['', 'ride'],
