@@ -40,6 +40,11 @@ export function createPublicPlaylist(
 ): PublicPlaylist {
   return publicPlaylistSchema.parse({
     ...playlist,
+    // A cue note can be a coach's private remark.
+    segments: playlist.segments?.map(segment => ({
+      ...segment,
+      cueNote: undefined,
+    })),
     tracks: playlist.tracks.map((track, index) =>
       track.isPrivate ||
       uploadIds.has(track.songId) ||
