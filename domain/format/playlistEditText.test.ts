@@ -4,6 +4,7 @@ import {
   describeFill,
   describeRefill,
   describeRegeneration,
+  describeRemoval,
   describeReplacement,
   describeSegmentBpm,
   describeSimilarTracks,
@@ -44,6 +45,18 @@ describe('describeAddition', () => {
     ['Added “B” in place of “A”', createEdit([A], [B])],
   ])('returns "%s"', (expected, edit) => {
     expect(describeAddition(edit)).toBe(expected);
+  });
+});
+
+describe('describeRemoval', () => {
+  it.each([
+    ['Removed “A”', createEdit([A, B, C], [B, C])],
+    [
+      'Removed “A”. Reordered to keep artists apart.',
+      createEdit([A, B, C], [C, B]),
+    ],
+  ])('returns "%s"', (expected, edit) => {
+    expect(describeRemoval(edit)).toBe(expected);
   });
 });
 

@@ -4,6 +4,7 @@ import type { Track } from '../../model/track';
 import {
   getAddedTracks,
   getRemovedTracks,
+  hasReorderedTracks,
   subtractTracks,
   type PlaylistEdit,
 } from '../playlist/PlaylistEdit';
@@ -43,7 +44,10 @@ export function describeAddition(edit: PlaylistEdit): string {
 }
 
 export function describeRemoval(edit: PlaylistEdit): string {
-  return `Removed ${formatTracks(getRemovedTracks(edit))}`;
+  const message = `Removed ${formatTracks(getRemovedTracks(edit))}`;
+  return hasReorderedTracks(edit)
+    ? `${message}. Reordered to keep artists apart.`
+    : message;
 }
 
 export function describeFill(edit: PlaylistEdit): string {

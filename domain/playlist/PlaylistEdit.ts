@@ -1,6 +1,8 @@
 import { MAX_REMOVED_SONG_COUNT, type Playlist } from '../../model/playlist';
 import type { Track } from '../../model/track';
-import { removeTracks } from './playlistEdits';
+import { removeTracks, replaceTracks } from './playlistEdits';
+import { separateArtists } from './separateArtists';
+import { getTempoPlan } from './TempoTarget';
 
 /** A playlist immediately before and after one edit. */
 export interface PlaylistEdit {
@@ -14,6 +16,17 @@ export function getAddedTracks({ before, after }: PlaylistEdit): Track[] {
 
 export function getRemovedTracks({ before, after }: PlaylistEdit): Track[] {
   return subtractTracks(before.tracks, after.tracks);
+}
+
+/** Returns whether the tracks that stayed are in another order. */
+export function hasReorderedTracks(edit: PlaylistEdit): boolean {
+  const tracksBefore = subtractTracks(
+    edit.before.tracks,
+    getRemovedTracks(edit),
+  );
+  return subtractTracks(edit.after.tracks, getAddedTracks(edit)).some(
+    ({ songId }, index) => songId !== tracksBefore[index].songId,
+  );
 }
 
 /** Returns the `tracks` whose songs are not in `excludedTracks`. */
@@ -37,6 +50,10 @@ export function recordRemovedSongs(
   };
 }
 
+/** Restores the artist spacing, except on a shape, whose order is fixed and whose gap a `fill` closes. */
 export function removeSongs(playlist: Playlist, songIds: string[]): Playlist {
-  return recordRemovedSongs(removeTracks(playlist, songIds), songIds);
+  const edited = recordRemovedSongs(removeTracks(playlist, songIds), songIds);
+  return edited.tuning.keepArtistsApart && getTempoPlan(edited).type !== 'shape'
+    ? replaceTracks(edited, separateArtists(edited.tracks))
+    : edited;
 }
