@@ -19,5 +19,6 @@ export function useFittingLikedSongs(playlist: Playlist): Song[] {
         .map(({ id }) => id),
     [playlist, taste],
   );
-  return useSongs(songIds).data ?? [];
+  // Only the loaded songs have their `beatDivision`.
+  return filterFittingSongs(playlist, useSongs(songIds).data ?? []);
 }

@@ -154,6 +154,12 @@ describe('filterFittingSongs', () => {
     ]);
   });
 
+  it('omits a half-time song whose beat divides in three', () => {
+    const song = createSong({ bpm: 45, beatDivision: 3 });
+
+    expect(filterFittingSongs(ride, [song])).toEqual([]);
+  });
+
   it('omits a song that is in the playlist', () => {
     const song = createSong();
 

@@ -8,7 +8,12 @@ import { createGenerationTarget } from './generationRequests';
 import { replaceTracks } from './playlistEdits';
 import { getTempoDemands } from './samplePlan';
 import { getMusicDurationsS } from './segmentWindows';
-import { createTempoRule, findMatchedBpm, hasPulseAt } from './tempoMatching';
+import {
+  createTempoRule,
+  findSongMatchedBpm,
+  hasPulseAt,
+  type SongTempo,
+} from './tempoMatching';
 import { findTargetBpm, getTempoPlan } from './TempoTarget';
 import { getTotalS, groupTracksBySegment } from './trackLayout';
 
@@ -41,7 +46,7 @@ export function findAdditionError(
 }
 
 /** Returns the `songs` that are within the tolerance of some part of `playlist`, and not yet in it. */
-export function filterFittingSongs<Item extends Pick<Song, 'id' | 'bpm'>>(
+export function filterFittingSongs<Item extends SongTempo & Pick<Song, 'id'>>(
   playlist: Playlist,
   songs: Item[],
 ): Item[] {
@@ -52,9 +57,9 @@ export function filterFittingSongs<Item extends Pick<Song, 'id' | 'bpm'>>(
   const ranges = getTempoDemands(playlist);
   const usedIds = new Set(playlist.tracks.map(({ songId }) => songId));
   return songs.filter(
-    ({ id, bpm }) =>
-      !usedIds.has(id) &&
-      ranges.some(range => findMatchedBpm(bpm, range, rule) !== null),
+    song =>
+      !usedIds.has(song.id) &&
+      ranges.some(range => findSongMatchedBpm(song, range, rule) !== null),
   );
 }
 

@@ -15,6 +15,9 @@ export interface BpmRange {
   maxBpm: number;
 }
 
+/** A song from the user's stored likes has no `beatDivision`. */
+export type SongTempo = Pick<Song, 'bpm'> & Partial<Pick<Song, 'beatDivision'>>;
+
 export interface TempoRule {
   toleranceBpm: number;
   /** The numbers that a song's BPM may be multiplied by, the preferred one first. */
@@ -52,7 +55,7 @@ export function findMatchedBpm(
 
 /** A beat that divides in three cannot be doubled, because it has no pulse halfway. */
 export function hasPulseAt(
-  { bpm, beatDivision }: Pick<Song, 'bpm' | 'beatDivision'>,
+  { bpm, beatDivision }: SongTempo,
   matchedBpm: number,
 ): boolean {
   return beatDivision !== 3 || matchedBpm !== bpm * HALF_TIME_FACTOR;
@@ -60,7 +63,7 @@ export function hasPulseAt(
 
 /** As `findMatchedBpm`, but only for a tempo at which `song` has a pulse. */
 export function findSongMatchedBpm(
-  song: Pick<Song, 'bpm' | 'beatDivision'>,
+  song: SongTempo,
   range: BpmRange,
   rule: TempoRule,
 ): number | null {

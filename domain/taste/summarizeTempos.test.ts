@@ -15,6 +15,12 @@ it('omits half-time songs when the tuning does', () => {
   expect(summarizeTempos(SONGS, 170, tuning).fittingSongCount).toBe(1);
 });
 
+it('omits a half-time song whose beat divides in three', () => {
+  const song = { bpm: 85, durationS: 200, beatDivision: 3 };
+
+  expect(summarizeTempos([song], 170, DEFAULT_TUNING).fittingSongCount).toBe(0);
+});
+
 it('counts the songs beyond the range in the outer bins', () => {
   const { bins } = summarizeTempos(SONGS, 170, DEFAULT_TUNING);
 

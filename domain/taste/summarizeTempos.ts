@@ -1,14 +1,16 @@
 import { MAX_BPM, MIN_BPM } from '../../model/tempo';
 import type { Tuning } from '../../model/tuning';
 import { clampNumber } from '../math/clampNumber';
-import { createTempoRule, findMatchedBpm } from '../playlist/tempoMatching';
+import {
+  createTempoRule,
+  findSongMatchedBpm,
+  type SongTempo,
+} from '../playlist/tempoMatching';
 
 const BIN_WIDTH_BPM = 5;
 const BIN_COUNT = (MAX_BPM - MIN_BPM) / BIN_WIDTH_BPM + 1;
 
-export interface SummarizedSong {
-  /** Null while it is unknown. */
-  bpm: number | null;
+export interface SummarizedSong extends SongTempo {
   durationS: number | null;
 }
 
@@ -40,17 +42,14 @@ export function summarizeTempos(
     fittingSongCount: 0,
     fittingDurationS: 0,
   };
-  for (const { bpm, durationS } of songs) {
-    if (bpm === null) {
-      continue;
-    }
-    const binIndex = Math.round((bpm - MIN_BPM) / BIN_WIDTH_BPM);
+  for (const song of songs) {
+    const binIndex = Math.round((song.bpm - MIN_BPM) / BIN_WIDTH_BPM);
     const bin = summary.bins[clampNumber(binIndex, 0, BIN_COUNT - 1)];
     bin.songCount += 1;
-    if (findMatchedBpm(bpm, range, rule) !== null) {
+    if (findSongMatchedBpm(song, range, rule) !== null) {
       bin.fittingSongCount += 1;
       summary.fittingSongCount += 1;
-      summary.fittingDurationS += durationS ?? 0;
+      summary.fittingDurationS += song.durationS ?? 0;
     }
   }
   return summary;

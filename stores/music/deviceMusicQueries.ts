@@ -49,9 +49,10 @@ export function useFittingDeviceSongs(playlist: Playlist): Song[] {
   const songs = useStore(useStores().deviceMusic, state => state.songs);
   return useMemo(
     () =>
-      filterFittingSongs(playlist, songs.filter(isEligibleSong))
-        .slice(0, MAX_SUGGESTION_COUNT)
-        .map(convertToSong),
+      filterFittingSongs(
+        playlist,
+        songs.filter(isEligibleSong).map(convertToSong),
+      ).slice(0, MAX_SUGGESTION_COUNT),
     [playlist, songs],
   );
 }

@@ -5,6 +5,10 @@ import { ScrollPanel } from '../../../components/ScrollPanel';
 import { SkeletonRows } from '../../../components/Skeleton';
 import { SearchableList } from '../../../components/taste/SearchableList';
 import { TempoFitCard } from '../../../components/taste/TempoFitCard';
+import {
+  convertToSong,
+  isReadySong,
+} from '../../../domain/music/convertToSong';
 import { getSongSearchText } from '../../../domain/music/searchDeviceSongs';
 import type { DeviceSong } from '../../../model/deviceSong';
 import { useServices } from '../../../services/ServicesContext';
@@ -65,6 +69,10 @@ function SongBrowser({ songs }: { songs: DeviceSong[] }): ReactElement {
     () => songs.filter(song => !song.problem),
     [songs],
   );
+  const readySongs = useMemo(
+    () => songs.filter(isReadySong).map(convertToSong),
+    [songs],
+  );
   const problemSongs = useMemo(
     () => songs.filter(song => song.problem),
     [songs],
@@ -75,7 +83,7 @@ function SongBrowser({ songs }: { songs: DeviceSong[] }): ReactElement {
 
   const header = (
     <>
-      {!isReviewing && <TempoFitCard songs={playableSongs} />}
+      {!isReviewing && <TempoFitCard songs={readySongs} />}
       <LibraryStatus />
       <ProblemNotice
         songs={problemSongs}
