@@ -3,9 +3,9 @@ import { createSong } from '../../test/factories/song';
 import { generateFromSongs } from '../../test/playlist/generateFromSongs';
 
 /** The target is 160 ± 2. */
-async function findMissingArtists(favouredBpms: number[]) {
+async function findMissingArtists(favouredBpms: number[], overrides = {}) {
   const favoured = favouredBpms.map(bpm =>
-    createSong({ bpm, artistIds: ['favoured'] }),
+    createSong({ bpm, artistIds: ['favoured'], ...overrides }),
   );
   const { missingArtists } = await generateFromSongs(
     [...favoured, ...createSongs(20)],
@@ -17,7 +17,7 @@ async function findMissingArtists(favouredBpms: number[]) {
 }
 
 describe('missingArtists', () => {
-  it('omits an artist that has a fitting song', async () => {
+  it('omits an artist that has a track', async () => {
     expect(await findMissingArtists([161, 165])).toEqual([]);
   });
 
@@ -25,6 +25,12 @@ describe('missingArtists', () => {
     expect(await findMissingArtists([120])).toEqual([
       { id: 'favoured', name: 'Favoured', nearMisses: [] },
     ]);
+  });
+
+  it('names an artist whose only fitting song is a ballad', async () => {
+    expect(
+      await findMissingArtists([160], { energy: 0.1, acousticness: 0.9 }),
+    ).toMatchObject([{ id: 'favoured', nearMisses: [{ distanceBpm: 0 }] }]);
   });
 
   it('lists the three nearest misses, half time included', async () => {

@@ -19,7 +19,7 @@ import {
   type TempoRule,
 } from './tempoMatching';
 
-/** Returns the favoured artists that have neither one of `tracks` nor a song within the tolerance. */
+/** Returns the favoured artists that none of `tracks` credits. A near miss can be a fitting song that the ranking left out. */
 export async function findMissingArtists(
   source: SongSource,
   request: GenerateRequest,
@@ -27,32 +27,21 @@ export async function findMissingArtists(
 ): Promise<MissingArtist[]> {
   const { tuning, taste = NO_TASTE } = request;
   const artists = tuning.artists.filter(
-    ({ id }) => !taste.blockedArtistIds.includes(id),
+    ({ id }) =>
+      !taste.blockedArtistIds.includes(id) &&
+      !tracks.some(track => track.artistIds.includes(id)),
   );
   if (artists.length === 0) {
     return [];
   }
   const matches = await findFavouredMatches(source, request);
-  const trackSongIds = new Set(tracks.map(track => track.songId));
-  return artists.flatMap(({ id, name }) => {
-    const artistMatches = matches.filter(({ song }) =>
-      song.artistIds.includes(id),
-    );
-    const hasFittingSong = artistMatches.some(
-      ({ song, distanceBpm }) =>
-        distanceBpm <= tuning.toleranceBpm || trackSongIds.has(song.id),
-    );
-    return hasFittingSong
-      ? []
-      : {
-          id,
-          name,
-          nearMisses: removeRepeatedWorks(artistMatches).slice(
-            0,
-            MAX_NEAR_MISS_COUNT,
-          ),
-        };
-  });
+  return artists.map(({ id, name }) => ({
+    id,
+    name,
+    nearMisses: removeRepeatedWorks(
+      matches.filter(({ song }) => song.artistIds.includes(id)),
+    ).slice(0, MAX_NEAR_MISS_COUNT),
+  }));
 }
 
 /** Returns the favoured artists' songs within the widest tolerance, the nearest first. */

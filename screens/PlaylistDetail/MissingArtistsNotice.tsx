@@ -17,7 +17,7 @@ interface MissingArtistsNoticeProps {
   onAdd(songs: Song[]): void;
 }
 
-/** Names the favoured artists that have no fitting song, and offers their near misses. */
+/** Names the favoured artists that have no track, and offers their near misses. */
 export function MissingArtistsNotice({
   playlist,
   onAdd,
@@ -28,25 +28,33 @@ export function MissingArtistsNotice({
       getArtistVerdict(taste, id) !== 'blocked' &&
       !playlist.tracks.some(({ artistIds }) => artistIds.includes(id)),
   );
-  const songIds = artists
-    .flatMap(({ nearMissSongIds }) => nearMissSongIds)
-    .filter(songId => !playlist.removedSongIds.includes(songId));
-  const { data = [] } = useSongs([...new Set(songIds)]);
+  const nearMissIds = new Set(
+    artists.flatMap(({ nearMissSongIds }) => nearMissSongIds),
+  );
+  const songIds = [...nearMissIds].filter(
+    songId => !playlist.removedSongIds.includes(songId),
+  );
+  const { data = [] } = useSongs(songIds);
   // `data` holds the result of the previous ids while the next one loads.
   const songs = data.filter(({ id }) => songIds.includes(id));
   if (artists.length === 0) {
     return null;
   }
 
-  const message = `No song by ${formatArtists(artists)} fits ${formatTempoTarget(playlist)}`;
+  const distancesBpm = songs.map(song =>
+    Math.abs(findPlacement(playlist, song).offsetBpm),
+  );
+  // A ballad or a recent song can be left out although it fits.
+  const hasNoFittingSong =
+    songs.length === nearMissIds.size &&
+    distancesBpm.every(distance => distance > playlist.tuning.toleranceBpm);
+  const message = hasNoFittingSong
+    ? `No song by ${formatArtists(artists)} fits ${formatTempoTarget(playlist)}`
+    : `No song by ${formatArtists(artists)} was picked`;
   if (songs.length === 0) {
     return <Notice message={`${message}.`} />;
   }
-  const distanceBpm = Math.ceil(
-    Math.max(
-      ...songs.map(song => Math.abs(findPlacement(playlist, song).offsetBpm)),
-    ),
-  );
+  const distanceBpm = Math.ceil(Math.max(1, ...distancesBpm));
   const isSingle = songs.length === 1;
   return (
     <Notice
