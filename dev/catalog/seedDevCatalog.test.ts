@@ -1,4 +1,8 @@
 import { findSongsByIds } from '../../server/catalog/songRepository';
+import {
+  deleteArtistGraph,
+  findArtistNeighbours,
+} from '../../server/neighbours/neighbourRepository';
 import { createSong } from '../../test/factories/song';
 import { insertSongs } from '../../test/server/insertSongs';
 import { setUpTestServer } from '../../test/server/setUpTestServer';
@@ -23,7 +27,30 @@ describe('seedDevCatalog', () => {
     );
   });
 
-  it('adds nothing to a database that has a song', async () => {
+  it('adds the neighbours to dev songs that were stored without them', async () => {
+    const { database } = testServer;
+    await seedDevCatalog(database);
+    await deleteArtistGraph(database);
+
+    await seedDevCatalog(database);
+
+    expect(
+      await findArtistNeighbours(database, DEV_SONGS[0].artistIds),
+    ).not.toEqual([]);
+  });
+
+  it('leaves the dev songs unchanged when it runs again', async () => {
+    const { database } = testServer;
+    await seedDevCatalog(database);
+
+    await seedDevCatalog(database);
+
+    expect(await findSongsByIds(database, DEV_SONG_IDS, null)).toEqual(
+      DEV_SONGS,
+    );
+  });
+
+  it('adds nothing to a database that has a real song', async () => {
     const { database } = testServer;
     await insertSongs(database, [createSong()]);
 

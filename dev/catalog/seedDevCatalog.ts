@@ -10,15 +10,17 @@ import { createArtistGraph } from './createArtistGraph';
 import { DEV_BANDS } from './devBands';
 import { DEV_SONGS } from './devSongs';
 
-/** Stores the dev songs if the database has no song. Returns whether it did. */
-export async function seedDevCatalog(database: Database): Promise<boolean> {
-  const storedSong = await database
+/** Stores or updates the dev songs and their neighbours, unless the catalogue has a real song. */
+export async function seedDevCatalog(database: Database): Promise<void> {
+  const realSong = await database
     .selectFrom('songs')
     .select('id')
+    .where('source', '<>', 'seed')
+    .where('ownerId', 'is', null)
     .limit(1)
     .executeTakeFirst();
-  if (storedSong) {
-    return false;
+  if (realSong) {
+    return;
   }
   await saveSongs(
     database,
@@ -33,7 +35,6 @@ export async function seedDevCatalog(database: Database): Promise<boolean> {
   await deleteArtistGraph(database);
   await insertArtistNeighbours(database, neighbours);
   await insertArtistCharts(database, charts);
-  return true;
 }
 
 function listBandLabels(name: string): string[] {
