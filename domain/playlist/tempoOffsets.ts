@@ -1,6 +1,8 @@
 /** An offset is a track's matched tempo minus its target, in BPM. */
 import type { Playlist } from '../../model/playlist';
 import type { Track } from '../../model/track';
+import { MAX_TOLERANCE_BPM } from '../../model/tuning';
+import { interpolateScore } from './interpolateScore';
 import {
   findSegment,
   findTargetBpm,
@@ -30,6 +32,11 @@ export function listOffsetsBpm(target: TempoTarget, tracks: Track[]): number[] {
     startS += getPlayDurationS(track);
     return offsetBpm;
   });
+}
+
+/** Returns 1 on the target, and 0 at the widest tolerance. */
+export function scoreTempoFit(offsetBpm: number): number {
+  return interpolateScore(Math.abs(offsetBpm), MAX_TOLERANCE_BPM, 0);
 }
 
 /** Returns the tolerance that the screen states for `playlist`. */

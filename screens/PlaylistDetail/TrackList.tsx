@@ -101,7 +101,7 @@ export function TrackList({
           playlistId={playlist.id}
           track={item.track}
           note={item.note}
-          isLast={item.track === playlist.tracks.at(-1)}
+          isLast={item.track.songId === playlist.tracks.at(-1)?.songId}
           isExpanded={isExpanded}
           edits={edits}
           pendingEdit={isExpanded ? pendingEdit : null}

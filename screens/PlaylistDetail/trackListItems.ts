@@ -3,6 +3,7 @@ import { groupWindowsBySegment } from '../../domain/playlist/segmentWindows';
 import {
   getAppliedToleranceBpm,
   listOffsetsBpm,
+  scoreTempoFit,
 } from '../../domain/playlist/tempoOffsets';
 import { getSegments } from '../../domain/playlist/TempoTarget';
 import { groupTracksBySegment } from '../../domain/playlist/trackLayout';
@@ -21,7 +22,7 @@ export function createTrackListItems(playlist: Playlist): TrackListItem[] {
   const createTrackItem = (track: Track): TrackListItem => ({
     kind: 'track',
     key: track.songId,
-    track,
+    track: updateTempoFit(track, offsetsBpm[track.position]),
     note: createTrackNote(playlist, track, offsetsBpm[track.position]),
   });
 
@@ -57,6 +58,15 @@ export function getTrackMove(
       ? countTracksBefore(toIndex + 1) - 1
       : countTracksBefore(toIndex);
   return fromPosition === toPosition ? null : { fromPosition, toPosition };
+}
+
+/** The stored score holds only for the time at which the track was first placed. */
+function updateTempoFit(track: Track, offsetBpm: number): Track {
+  const { scores } = track;
+  return {
+    ...track,
+    scores: scores && { ...scores, tempoFit: scoreTempoFit(offsetBpm) },
+  };
 }
 
 /** A track shows its offset if the user added it, or if it is outside the tolerance. */
