@@ -37,6 +37,7 @@ function describeArtist(songs: Song[]): ArtistFeatures {
     id: artistIds[0],
     name: artist,
     genres,
+    genreConfidences: Object.fromEntries(genres.map(genre => [genre, 1])),
     labelWeights: Object.fromEntries([
       ...genres.map(genre => [genre, 1]),
       ...families.map(family => [family.join(), FAMILY_LABEL_WEIGHT]),
@@ -47,5 +48,6 @@ function describeArtist(songs: Song[]): ArtistFeatures {
     popularity: Math.max(...songs.map(song => song.popularity ?? 0)),
     songCount: songs.length,
     listCount: 0,
+    listeningNeighbourIds: [],
   };
 }

@@ -7,6 +7,8 @@ export interface ArtistFeatures {
   name: string;
   /** The strongest first. */
   genres: string[];
+  /** How clearly the labels support each of `genres`, from 0 to 1. */
+  genreConfidences: Record<string, number>;
   /** The weight of each detailed label, such as "pop punk". */
   labelWeights: Record<string, number>;
   collaboratorIds: string[];
@@ -18,6 +20,8 @@ export interface ArtistFeatures {
   songCount: number;
   /** The number of co-listening lists that have the artist. */
   listCount: number;
+  /** The artist's nearest neighbours in those lists. */
+  listeningNeighbourIds: string[];
 }
 
 export interface Neighbour {
@@ -40,7 +44,7 @@ export interface ChartKey {
   genre: string;
 }
 
-/** The artists of one language and genre, the best known first. */
+/** The typical artists of one language and genre, the best known first. */
 export interface ArtistChart extends ChartKey {
   artistIds: string[];
 }

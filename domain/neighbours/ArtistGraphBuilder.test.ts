@@ -71,6 +71,18 @@ describe('neighbours', () => {
   );
 });
 
+function createIndieArtist(id, confidence, listeningNeighbourIds = []) {
+  return createArtistFeatures(id, {
+    genres: ['indie'],
+    genreConfidences: { indie: confidence },
+    listeningNeighbourIds,
+  });
+}
+
+function listChartArtistIds(artists: ArtistFeatures[]) {
+  return new ArtistGraphBuilder(artists).createCharts()[0].artistIds;
+}
+
 describe('charts', () => {
   it('list the artists of each language and genre, the best known first', () => {
     const builder = new ArtistGraphBuilder([
@@ -83,5 +95,26 @@ describe('charts', () => {
       { language: 'en', genre: 'pop', artistIds: ['famous', 'unknown'] },
       { language: 'de', genre: 'pop', artistIds: ['german'] },
     ]);
+  });
+
+  it('omit an artist whose labels barely support the genre', () => {
+    expect(
+      listChartArtistIds([
+        createIndieArtist('clear', 0.6),
+        createIndieArtist('doubtful', 0.4),
+      ]),
+    ).toEqual(['clear']);
+  });
+
+  it('follow the genres of co-listening neighbours where labels are in doubt', () => {
+    const indieIds = ['first', 'second', 'third'];
+
+    expect(
+      listChartArtistIds([
+        ...indieIds.map(id => createIndieArtist(id, 0.9)),
+        createIndieArtist('confirmed', 0.45, indieIds),
+        createIndieArtist('contradicted', 0.55, ['house', 'techno', 'trance']),
+      ]),
+    ).toEqual([...indieIds, 'confirmed']);
   });
 });

@@ -5,6 +5,7 @@ import type {
   ArtistNeighbours,
   Neighbour,
 } from './ArtistGraph';
+import { groupTypicalArtists } from './groupTypicalArtists';
 import { LabelIndex } from './LabelIndex';
 import { rankArtists, type RankedArtist } from './rankArtists';
 import { selectNeighbours } from './selectNeighbours';
@@ -61,17 +62,15 @@ export class ArtistGraphBuilder {
   }
 
   createCharts(): ArtistChart[] {
-    const artistsByLanguage = groupByKeys(this.artists, artist => [
-      artist.language,
-    ]);
-    return [...artistsByLanguage].flatMap(([language, languageArtists]) =>
-      [...groupByKeys(languageArtists, artist => artist.genres)].map(
-        ([genre, artists]) => ({
-          language,
-          genre,
-          artistIds: artists.slice(0, MAX_CHART_LENGTH).map(({ id }) => id),
-        }),
-      ),
+    return [...groupTypicalArtists(this.artists)].flatMap(
+      ([genre, genreArtists]) =>
+        [...groupByKeys(genreArtists, artist => [artist.language])].map(
+          ([language, artists]) => ({
+            language,
+            genre,
+            artistIds: artists.slice(0, MAX_CHART_LENGTH).map(({ id }) => id),
+          }),
+        ),
     );
   }
 }

@@ -153,6 +153,8 @@ export class CandidateRanker {
   private calculateListenerScore(song: Song): number {
     const { listenerFit } = this;
     const { genres, tastePct, popularity } = this.request.tuning;
+    const chartArtistWeight =
+      genres.length > 0 ? WEIGHTS.genreChartArtist : WEIGHTS.chartArtist;
     const chartRankWeight =
       WEIGHTS.chartRank + (WEIGHTS.chartRankSlider * popularity) / 100;
     const chartScore = listenerFit.getChartScore(song);
@@ -162,7 +164,7 @@ export class CandidateRanker {
         (tastePct / 100) *
         (listenerFit.scoreSeedSimilarity(song) ?? 0) +
       WEIGHTS.likedSong * listenerFit.scoreLikedSong(song) +
-      WEIGHTS.chartArtist * Number(chartScore !== undefined || song.isPrivate) +
+      chartArtistWeight * Number(chartScore !== undefined || song.isPrivate) +
       chartRankWeight * ((chartScore ?? 0.5) - 0.5) +
       WEIGHTS.mainGenre * Number(genres.includes(song.genres[0]))
     );

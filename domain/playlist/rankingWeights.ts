@@ -7,6 +7,8 @@ export const WEIGHTS = {
   likedSong: 16,
   /** For an artist of the playlist's styles, and for the user's own songs. */
   chartArtist: 3,
+  /** Replaces `chartArtist` when genres are selected, because other artists often have one by mistake. */
+  genreChartArtist: 16,
   chartRank: 1.5,
   /** Added to `chartRank` at the popular end of the slider, and subtracted at the obscure end. */
   chartRankSlider: 7,

@@ -2,7 +2,7 @@ import { GENRE_IDS, type GenreId } from '../../model/genre';
 
 /** The normalized terms of each genre, separated by commas. A term can belong to two genres. */
 const TERMS_BY_GENRE: Record<GenreId, string> = {
-  pop: 'pop, electropop, synthpop, europop, scandipop, poptimism, boy band, girl group, neo mellow, new romantic, schlager, top 40, pop rock, soft rock, mellow gold',
+  pop: 'pop, electropop, synthpop, europop, scandipop, poptimism, boy band, girl group, neo mellow, new romantic, schlager, top 40, pop rock, soft rock, mellow gold, easy listening, adult standards',
   rock: 'rock, rockabilly, rock n roll, rock and roll, prog, merseybeat, british invasion, british blues, psychedelic, grunge, permanent wave, new wave, pop rock, soft rock, country rock, power pop, alt rock, alternative rock, indie rock, garage rock, britpop, alternative metal, glam metal, funk metal',
   'hip-hop':
     'hip hop, hiphop, rap, trap, drill, grime, crunk, g funk, boom bap, phonk',

@@ -1,4 +1,4 @@
-import { selectSongGenres } from './selectGenres';
+import { calculateGenreConfidences, selectSongGenres } from './selectGenres';
 import { weighLabels } from './weighLabels';
 
 /** Returns the genres of the first song, given the labels of each song of one artist. */
@@ -90,5 +90,24 @@ describe('selectSongGenres', () => {
         { category: ['filmi'] },
       ),
     ).toEqual(['world']);
+  });
+});
+
+describe('calculateGenreConfidences', () => {
+  function getJazzConfidence(...labels) {
+    const songs = [{ artistIds: ['tides'], labels: { artist: labels } }];
+    return calculateGenreConfidences(weighLabels('tides', songs)).jazz;
+  }
+
+  it('rises with each label that agrees', () => {
+    expect(getJazzConfidence('bebop', 'swing')).toBeGreaterThan(
+      getJazzConfidence('bebop'),
+    );
+  });
+
+  it('falls with a label of another genre', () => {
+    expect(getJazzConfidence('bebop', 'swing', 'rap')).toBeLessThan(
+      getJazzConfidence('bebop', 'swing'),
+    );
   });
 });

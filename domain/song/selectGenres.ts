@@ -1,4 +1,5 @@
 import type { GenreId } from '../../model/genre';
+import { calculateSum } from '../math/statistics';
 import { getGenreWeights, type GenreWeights } from './getGenreWeights';
 import { mapGenreLabel } from './mapGenreLabel';
 import { matchesGenreSound, type SongSound } from './matchesGenreSound';
@@ -23,6 +24,8 @@ const MIN_FRACTIONS_BY_STRONGEST_GENRE: Partial<Record<GenreId, GenreWeights>> =
   };
 /** Outweighs the labels of the artist's other songs, but not several labels of the artist. */
 const OWN_LABEL_WEIGHT = 1.7;
+/** Counts as this much contrary evidence, so that several labels give more confidence than one. */
+const PRIOR_CONTRARY_WEIGHT = 0.5;
 
 /** Returns the genres that `evidence` supports, the strongest first. Playlists are the last resort. */
 export function selectGenres(evidence: WeightedLabel[]): GenreId[] {
@@ -47,6 +50,26 @@ export function selectSongGenres(
   return selectGenres([...ownEvidence, ...artistEvidence]).filter(
     genreId =>
       ownGenreIds.includes(genreId) || matchesGenreSound(sound, genreId),
+  );
+}
+
+/** Returns a confidence from 0 to 1 for each genre of `selectGenres`. The evidence for all other genres lowers it. */
+export function calculateGenreConfidences(
+  evidence: WeightedLabel[],
+): Record<string, number> {
+  const genreIds = selectGenres(evidence);
+  const weights = [...sumGenreWeights(evidence)];
+  const contraryWeight =
+    PRIOR_CONTRARY_WEIGHT +
+    calculateSum(
+      weights
+        .filter(([id, weight]) => !genreIds.includes(id) && weight > 0)
+        .map(([, weight]) => weight),
+    );
+  return Object.fromEntries(
+    weights
+      .filter(([id]) => genreIds.includes(id))
+      .map(([id, weight]) => [id, weight / (weight + contraryWeight)]),
   );
 }
 

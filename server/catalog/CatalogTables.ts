@@ -24,6 +24,8 @@ export interface SongsTable extends Omit<Song, 'isPrivate'> {
 export interface ArtistProfile {
   /** The strongest genre first. */
   genres: string[];
+  /** How clearly the labels support each of `genres`, from 0 to 1. */
+  genreConfidences: Record<string, number>;
   /** The weight of each detailed label, above 0 and at most 1. */
   labelWeights: Record<string, number>;
   /** The median year of the artist's songs. */

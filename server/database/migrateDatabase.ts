@@ -13,6 +13,7 @@ import * as deletedAccounts from './migrations/010_deleted_accounts';
 import * as songCorrections from './migrations/011_song_corrections';
 import * as tempoMeasurements from './migrations/012_tempo_measurements';
 import * as songTrigrams from './migrations/013_song_trigrams';
+import * as genreConfidences from './migrations/014_genre_confidences';
 
 /** Applied in key order. A released migration never changes; add a new one. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -29,6 +30,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '011_song_corrections': songCorrections,
   '012_tempo_measurements': tempoMeasurements,
   '013_song_trigrams': songTrigrams,
+  '014_genre_confidences': genreConfidences,
 };
 
 /** Applies the pending migrations in one transaction, under a lock that other instances wait for. */

@@ -6,6 +6,7 @@ import { detectArtistLanguage } from './detectArtistLanguage';
 /** These limits bound the memory of a refresh, whatever the size of the catalogue. */
 const MAX_ARTIST_COUNT = 100_000;
 const MAX_COLLABORATOR_COUNT = 100;
+const MAX_LISTENING_NEIGHBOUR_COUNT = 20;
 const MAX_TITLES_LENGTH = 200;
 
 const GRAPH_ARTISTS = sql`(
@@ -40,8 +41,12 @@ export async function readArtistFeatures(
       SELECT id, array_agg(DISTINCT other_id) AS other_ids
       FROM credit, unnest(artist_ids) AS other_id WHERE other_id <> id GROUP BY id
     )
-    SELECT id, name, genres, label_weights, year, popularity, song_count,
+    SELECT id, name, genres, genre_confidences, label_weights, year, popularity, song_count,
       coalesce(list_count, 0) AS list_count,
+      ARRAY(
+        SELECT neighbour ->> 0 FROM json_array_elements(neighbours) AS neighbour
+        LIMIT ${MAX_LISTENING_NEIGHBOUR_COUNT}
+      ) AS listening_neighbour_ids,
       coalesce(other_ids[1:${MAX_COLLABORATOR_COUNT}], '{}') AS collaborator_ids,
       left(titles, ${MAX_TITLES_LENGTH}) AS titles
     FROM ${GRAPH_ARTISTS} AS artist

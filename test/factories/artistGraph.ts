@@ -13,6 +13,9 @@ export function createArtistFeatures(
     id,
     name: id,
     genres: [],
+    genreConfidences: Object.fromEntries(
+      (overrides.genres ?? []).map(genre => [genre, 1]),
+    ),
     labelWeights: {},
     collaboratorIds: [],
     language: 'en',
@@ -20,6 +23,7 @@ export function createArtistFeatures(
     popularity: 50,
     songCount: 1,
     listCount: 0,
+    listeningNeighbourIds: [],
     ...overrides,
   };
 }

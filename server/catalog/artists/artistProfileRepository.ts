@@ -80,10 +80,10 @@ export async function updateArtistProfiles(
   );
   await sql`
     UPDATE artists
-    SET (genres, label_weights, year, song_count)
-      = (profile.genres, "labelWeights", profile.year, "songCount")
+    SET (genres, genre_confidences, label_weights, year, song_count)
+      = (profile.genres, "genreConfidences", "labelWeights", profile.year, "songCount")
     FROM json_to_recordset(${JSON.stringify(profiles)})
-      AS profile (id text, genres text[], "labelWeights" jsonb, year smallint, "songCount" integer)
+      AS profile (id text, genres text[], "genreConfidences" jsonb, "labelWeights" jsonb, year smallint, "songCount" integer)
     WHERE artists.id = profile.id
   `.execute(database);
 }

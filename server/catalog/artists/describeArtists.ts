@@ -1,6 +1,7 @@
 import { groupByKeys } from '../../../domain/math/groupByKeys';
 import { calculateQuantile } from '../../../domain/math/statistics';
 import {
+  calculateGenreConfidences,
   selectGenres,
   selectSongGenres,
 } from '../../../domain/song/selectGenres';
@@ -34,6 +35,7 @@ export function describeArtists(
     profiles.push({
       id,
       genres: selectGenres(evidence),
+      genreConfidences: calculateGenreConfidences(evidence),
       labelWeights: getLabelWeights(evidence),
       year: calculateMedianYear(artistSongs),
       songCount: artistSongs.length,

@@ -1,0 +1,48 @@
+import { groupByKeys } from '../math/groupByKeys';
+import type { ArtistFeatures } from './ArtistGraph';
+
+const MIN_CONFIDENCE = 0.5;
+/** How far co-listening moves the confidence that the labels give. */
+const LISTENING_WEIGHT = 0.5;
+/** Counts as this many more neighbours at the genre's usual share, so that a few prove little. */
+const PRIOR_NEIGHBOUR_COUNT = 3;
+
+/**
+ * Returns the artists that are typical of each genre, in the order of `artists`. An artist counts as
+ * more typical when more of its co-listening neighbours have the genre than is usual in that genre.
+ */
+export function groupTypicalArtists(
+  artists: ArtistFeatures[],
+): Map<string, ArtistFeatures[]> {
+  const artistsByGenre = groupByKeys(artists, artist => artist.genres);
+  return new Map(
+    [...artistsByGenre].map(([genre, genreArtists]) => [
+      genre,
+      filterTypicalArtists(genre, genreArtists),
+    ]),
+  );
+}
+
+function filterTypicalArtists(
+  genre: string,
+  genreArtists: ArtistFeatures[],
+): ArtistFeatures[] {
+  const memberIds = new Set(genreArtists.map(({ id }) => id));
+  const countMembers = (ids: string[]): number =>
+    ids.filter(id => memberIds.has(id)).length;
+  const allNeighbourIds = genreArtists.flatMap(
+    artist => artist.listeningNeighbourIds,
+  );
+  const usualShare =
+    countMembers(allNeighbourIds) / Math.max(allNeighbourIds.length, 1);
+
+  return genreArtists.filter(({ genreConfidences, listeningNeighbourIds }) => {
+    const neighbourCount = listeningNeighbourIds.length;
+    const excessShare =
+      (countMembers(listeningNeighbourIds) - usualShare * neighbourCount) /
+      (neighbourCount + PRIOR_NEIGHBOUR_COUNT);
+    return (
+      genreConfidences[genre] + LISTENING_WEIGHT * excessShare >= MIN_CONFIDENCE
+    );
+  });
+}
