@@ -1,9 +1,7 @@
 import type { GenerateRequest } from '../../model/generation';
 import type { Song } from '../../model/song';
 import type { TrackScores } from '../../model/track';
-import { MAX_TOLERANCE_BPM } from '../../model/tuning';
 import type { Random } from '../math/createRandom';
-import { interpolateScore } from './interpolateScore';
 import type { ListenerFit } from './ListenerFit';
 import type { PlaylistDraft } from './PlaylistDraft';
 import { getTargetPopularity, scorePopularity } from './popularity';
@@ -28,6 +26,7 @@ import {
   scoreSongSimilarity,
   scoreWorkoutEnergy,
 } from './songScores';
+import { scoreTempoFit } from './tempoOffsets';
 import { findSegment } from './TempoTarget';
 
 /** The parts of a song's score that are the same in every slot. */
@@ -70,7 +69,7 @@ export class CandidateRanker {
   getTrackScores(candidate: Candidate): TrackScores {
     const { song } = candidate;
     return {
-      tempoFit: scoreTempoFit(candidate),
+      tempoFit: scoreTempoFit(candidate.distanceBpm),
       seedSimilarity: this.listenerFit.scoreSeedSimilarity(song),
       energy: song.energy,
       popularity: song.popularity === null ? null : song.popularity / 100,
@@ -97,7 +96,7 @@ export class CandidateRanker {
         baseScore +
         energyWeight * energyScore +
         (effort ? WEIGHTS.effortFit * scoreEffortFit(song, effort) : 0) +
-        WEIGHTS.tempoFit * scoreTempoFit(candidate) +
+        WEIGHTS.tempoFit * scoreTempoFit(candidate.distanceBpm) +
         WEIGHTS.directTempo * Number(matchedBpm === song.bpm) +
         popularityWeight * scorePopularity(song, targetPopularity) +
         boundaryWeight * scoreBoundaryFit(durationS, slot.remainingS)
@@ -188,10 +187,6 @@ function calculateEnergyScore(song: Song): number {
     WEIGHTS.ballad * Number(isBallad(song)) +
     WEIGHTS.tripleMetre * Number(hasTripleMetre(song))
   );
-}
-
-function scoreTempoFit({ distanceBpm }: Candidate): number {
-  return interpolateScore(distanceBpm, MAX_TOLERANCE_BPM, 0);
 }
 
 function hasOverlap(first: string[], second: string[]): boolean {
