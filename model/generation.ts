@@ -100,7 +100,7 @@ export const generateRequestSchema = generationTargetSchema.safeExtend({
 });
 export type GenerateRequest = z.infer<typeof generateRequestSchema>;
 
-/** A song that passes every filter but lies outside the tolerance. */
+/** A song that passes every filter, but lies outside the tolerance or ranked too low. */
 const nearMissSchema = z.object({
   song: songSchema,
   matchedBpm: z.number().positive(),
@@ -109,7 +109,7 @@ const nearMissSchema = z.object({
 });
 export type NearMiss = z.infer<typeof nearMissSchema>;
 
-/** A favoured artist that has no song within the tolerance. */
+/** A favoured artist that has no track. */
 const missingArtistSchema = artistSchema.extend({
   /** Up to three songs within the widest tolerance, the nearest first. */
   nearMisses: z.array(nearMissSchema),

@@ -3,7 +3,7 @@ import type { ArtistFeatures } from './ArtistGraph';
 
 const MIN_CONFIDENCE = 0.5;
 /** How far co-listening moves the confidence that the labels give. */
-const LISTENING_WEIGHT = 0.5;
+const LISTENING_WEIGHT = 0.4;
 /** Counts as this many more neighbours at the genre's usual share, so that a few prove little. */
 const PRIOR_NEIGHBOUR_COUNT = 3;
 

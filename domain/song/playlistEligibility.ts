@@ -10,7 +10,7 @@ const EXCLUDED_NAME =
   /\b(?:(?:white|pink|brown) noise(?=:| \w)|\w (?:white|pink|brown) noise|(?:rain|nature|ocean|sleep|fan|womb) (?:sounds?|noise)|asmr|binaural|sound effects?|nursery rhymes?|kidz bop|\d+ ?hz)\b/i;
 /** "Santa" and "Noel" alone are also the names of places and people. */
 const SEASONAL_TITLE =
-  /\b(?:christmas\w*|x-?mas|santa(?:['’]s|[ ,]+(?:claus|baby|tell|bring|can))|(?:dear|mr\.?|hey|kissing) santa|saint nick|jingle bells?|sleigh|mistletoe|reindeer|rudolph|snowman|yuletide|first no[eë]l|winter wonderland|let it snow|(?:silent|holy) night|silver bells|carol of|deck the halls?|drummer boy|herald angels|god rest ye|all ye faithful|in a manger|wenceslas|bethlehem|cold outside|most wonderful time|halloween|happy holidays?|for the holidays|auld lang syne|c?hanukk?ah|navidad|weihnacht\w*|(?:de|joyeux|papai?) no[eë]l)\b/i;
+  /\b(?:christmas\w*|x-?mas|santa(?:['’]s|[ ,]+(?:claus|baby|tell|bring|can))|(?:dear|mr\.?|hey|kissing) santa|saint nick|jingle bells?|sleigh|mistletoe|reindeer|rudolph|snowman|yuletide|first no[eë]l|winter wonderland|let it snow|(?:silent|holy) night|silver bells|carol of|deck the halls?|drummer boy|herald angels|god rest ye|all ye faithful|in a manger|wenceslas|bethlehem|cold outside|most wonderful time|halloween|happy holidays?|for the holidays|auld lang syne|c?hanukk?ah|navidad|weihnacht\w*|tannenbaum|(?:de|joyeux|papai?) no[eë]l)\b/i;
 
 export interface SongContent {
   title: string;

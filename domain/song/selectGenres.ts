@@ -27,12 +27,9 @@ const OWN_LABEL_WEIGHT = 1.7;
 /** Counts as this much contrary evidence, so that several labels give more confidence than one. */
 const PRIOR_CONTRARY_WEIGHT = 0.5;
 
-/** Returns the genres that `evidence` supports, the strongest first. Playlists are the last resort. */
+/** Returns the genres that `evidence` supports, the strongest first. */
 export function selectGenres(evidence: WeightedLabel[]): GenreId[] {
-  const genreIds = selectStrongestGenres(
-    evidence.filter(({ kind }) => kind !== 'playlist'),
-  );
-  return genreIds.length > 0 ? genreIds : selectStrongestGenres(evidence);
+  return selectStrongestGenres(selectEvidence(evidence));
 }
 
 /** A song inherits the evidence about its main artist where its `sound` allows, and adds its own labels. */
@@ -53,23 +50,40 @@ export function selectSongGenres(
   );
 }
 
-/** Returns a confidence from 0 to 1 for each genre of `selectGenres`. The evidence for all other genres lowers it. */
+/** Returns a confidence from 0 to 1 for each genre of `selectGenres`, by its weight against the strongest rejected genre. */
 export function calculateGenreConfidences(
   evidence: WeightedLabel[],
 ): Record<string, number> {
   const genreIds = selectGenres(evidence);
-  const weights = [...sumGenreWeights(evidence)];
-  const contraryWeight =
-    PRIOR_CONTRARY_WEIGHT +
-    calculateSum(
-      weights
-        .filter(([id, weight]) => !genreIds.includes(id) && weight > 0)
-        .map(([, weight]) => weight),
-    );
+  const weights = sumGenreWeights(evidence);
+  const rejectedGenres = [...sumGenreWeights(selectEvidence(evidence))].filter(
+    ([id]) => !genreIds.includes(id),
+  );
   return Object.fromEntries(
-    weights
-      .filter(([id]) => genreIds.includes(id))
-      .map(([id, weight]) => [id, weight / (weight + contraryWeight)]),
+    genreIds.map(genreId => {
+      const weight = weights.get(genreId) ?? 0;
+      const contraryWeights = rejectedGenres.map(([id, rejectedWeight]) =>
+        areGenresRelated(id, genreId) ? rejectedWeight / 2 : rejectedWeight,
+      );
+      const contraryWeight =
+        PRIOR_CONTRARY_WEIGHT + Math.max(0, ...contraryWeights);
+      return [genreId, weight / (weight + contraryWeight)];
+    }),
+  );
+}
+
+/** Playlists are the last resort. */
+function selectEvidence(evidence: WeightedLabel[]): WeightedLabel[] {
+  const directEvidence = evidence.filter(({ kind }) => kind !== 'playlist');
+  return selectStrongestGenres(directEvidence).length > 0
+    ? directEvidence
+    : evidence;
+}
+
+function areGenresRelated(first: GenreId, second: GenreId): boolean {
+  return (
+    Math.min(getMinFraction(first, second), getMinFraction(second, first)) <
+    MIN_FRACTION
   );
 }
 
