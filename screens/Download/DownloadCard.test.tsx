@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createMusicStores } from '../../stores/music/MusicStores';
 import { createSongFile } from '../../test/audio/songFile';
 import { createPutRequest } from '../../test/factories/mutations';
-import { createPlaylist } from '../../test/factories/playlist';
+import { createPlaylist, createTrack } from '../../test/factories/playlist';
 import { DECODED_CLIP_URL } from '../../test/fakes/FakeAudioPlayer';
 import {
   advanceTime,

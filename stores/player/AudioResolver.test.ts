@@ -69,3 +69,12 @@ it.each([
 
   expect(audio.getAudibleUrls()).toEqual(['/preview']);
 });
+
+it('does not match a file without an artist by its title', async () => {
+  const song = { title: 'Track 01', artist: '' };
+  await device.scanFiles({ 'track.wav': createSongFile(song) });
+
+  const { audio } = await playTracks(song);
+
+  expect(audio.getAudibleUrls()).toEqual(['/preview']);
+});

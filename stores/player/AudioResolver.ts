@@ -89,7 +89,13 @@ export class AudioResolver {
   /** Returns the song on this device whose file plays in place of `song`. */
   findDeviceSong = (song: SongReference): DeviceSong | null => {
     const deviceSong = this.deviceMusic.getState().findSong(song);
-    return deviceSong?.problem === null ? deviceSong : null;
+    if (deviceSong?.problem !== null) {
+      return null;
+    }
+    // Without an artist, a title such as "Track 01" does not identify a recording.
+    const isIdentified =
+      deviceSong.id === song.songId || deviceSong.artistIds.length > 0;
+    return isIdentified ? deviceSong : null;
   };
 
   hasDeviceFile = (song: SongReference): boolean =>
@@ -107,7 +113,7 @@ export class AudioResolver {
     if (!isDeviceSongId(track.songId)) {
       return 'deletedUpload';
     }
-    return this.deviceMusic.getState().findSong(track)
+    return this.deviceMusic.getState().findSong(track)?.problem
       ? 'fileProblem'
       : 'otherDevice';
   };
