@@ -21,8 +21,9 @@ export function SyncConflictScreen({
   route,
 }: ScreenProps<'SyncConflict'>): ReactElement {
   const { playlistId } = route.params;
-  const shelf = useStore(useStores().shelf);
-  const conflict = listConflicts(shelf.playlists).find(
+  const { shelf } = useStores();
+  const { playlists, deletePlaylist } = useStore(shelf);
+  const conflict = listConflicts(playlists).find(
     ({ latest, copy }) => latest.id === playlistId || copy.id === playlistId,
   );
   const header = <StackHeader title="Two versions" dismissal="close" />;
@@ -88,7 +89,7 @@ export function SyncConflictScreen({
           onKeep={() =>
             finishWithOneVersion(
               'Kept the latest version',
-              shelf.deletePlaylist(copy.id),
+              deletePlaylist(copy.id),
             )
           }
         />

@@ -8,8 +8,9 @@ async function createConflict() {
   await tablet.syncNow();
   phone.renamePlaylist(id, 'Latest');
   await phone.syncNow();
-  const shelf = phone.shelf.getState();
-  return { phone, shelf, conflict: listConflicts(shelf.playlists)[0] };
+  const { shelf } = phone;
+  const [conflict] = listConflicts(shelf.getState().playlists);
+  return { phone, tablet, shelf, conflict };
 }
 
 describe('keepOnlyCopy', () => {
@@ -22,13 +23,28 @@ describe('keepOnlyCopy', () => {
     expect(phone.listTitles()).toEqual(['Copy', 'Latest']);
   });
 
+  it("keeps another device's later edit on Undo", async () => {
+    const { phone, tablet, shelf, conflict } = await createConflict();
+    const undoChoice = keepOnlyCopy(shelf, conflict);
+    await phone.syncNow();
+    await tablet.syncNow();
+    tablet.renamePlaylist(conflict.latest.id, 'Edited');
+    await tablet.syncNow();
+    await phone.syncNow();
+
+    undoChoice();
+
+    expect(phone.listTitles()).toEqual(['Edited', 'Latest']);
+  });
+
   it.each([
     ['deletePlaylist', null],
     ['updatePlaylist', false],
   ])('keeps both versions when %s fails', async (actionName, result) => {
     const { phone, shelf, conflict } = await createConflict();
+    shelf.setState({ [actionName]: () => result });
 
-    keepOnlyCopy({ ...shelf, [actionName]: () => result }, conflict);
+    keepOnlyCopy(shelf, conflict);
 
     expect(phone.listTitles()).toEqual(['Copy', 'Latest']);
   });

@@ -1,12 +1,13 @@
 import { getCopyTitle, type Conflict } from '../../domain/shelf/conflicts';
-import type { ShelfState } from './shelfStore';
+import { hasSameContent } from '../../domain/sync/resolvePlaylistWrite';
+import type { ShelfStore } from './shelfStore';
 
 /** Returns false when the storage is full. */
 export function keepBothVersions(
-  { updatePlaylist }: ShelfState,
+  shelf: ShelfStore,
   conflict: Conflict,
 ): boolean {
-  return updatePlaylist(conflict.copy.id, copy => ({
+  return shelf.getState().updatePlaylist(conflict.copy.id, copy => ({
     ...copy,
     title: getCopyTitle(conflict),
     conflictOfId: null,
@@ -15,9 +16,10 @@ export function keepBothVersions(
 
 /** Moves the copy's content to the original id, which keeps the share link. Returns a function that undoes it. */
 export function keepOnlyCopy(
-  { updatePlaylist, deletePlaylist }: ShelfState,
+  shelf: ShelfStore,
   { latest, copy }: Conflict,
 ): (() => void) | null {
+  const { updatePlaylist, deletePlaylist } = shelf.getState();
   // The deletion goes first, because it can be cancelled if the storage fills up.
   const undoDeletion = deletePlaylist(copy.id);
   if (!undoDeletion) {
@@ -32,8 +34,16 @@ export function keepOnlyCopy(
     return null;
   }
   return () => {
-    if (undoDeletion()) {
+    const copyId = undoDeletion();
+    if (!copyId) {
+      return;
+    }
+    const current = shelf.getState().playlists[latest.id];
+    if (current && hasSameContent(current, copy)) {
       updatePlaylist(latest.id, () => latest);
+    } else {
+      // A later edit or deletion of the kept version stays, so `latest` returns as the copy.
+      updatePlaylist(copyId, () => ({ ...latest, conflictOfId: latest.id }));
     }
   };
 }
