@@ -5,12 +5,12 @@ import { userSchema, type User } from '../model/user';
 import type { AppServices } from '../services/AppServices';
 import { removeKeysWithPrefix } from '../services/KeyValueStore';
 import { removePendingCode } from './pendingCode';
-import { removeScopedKeys } from './scope/removeScopedKeys';
 import {
-  getAccountKeyPrefix,
-  moveAccountKeys,
-  StoredValue,
-} from './StoredValue';
+  recordAccountEmail,
+  recoverLostAccount,
+} from './scope/recoverLostAccount';
+import { removeScopedKeys } from './scope/removeScopedKeys';
+import { getAccountKeyPrefix, StoredValue } from './StoredValue';
 
 const storedSessionSchema = z.object({
   /** The user as of sign-in. */
@@ -144,8 +144,11 @@ export function createSessionStore({
   }
 
   function saveSession(session: StoredSession): void {
-    if (isAccountExit(store.getState(), session)) {
+    const { user } = store.getState();
+    if (user && isAccountExit(store.getState(), session)) {
       removeScopedKeys(keyValueStore);
+      publishSession(SIGNED_OUT);
+      recordAccountEmail(keyValueStore, user);
     }
     publishSession(session);
     storedSession.writeValue(session);
@@ -160,15 +163,11 @@ export function createSessionStore({
   }
 
   async function saveUser(user: User): Promise<void> {
-    const previousUser = store.getState().user;
-    // An account that has a new id and was not deleted is newer than a restored backup.
-    if (
-      previousUser?.email === user.email &&
-      previousUser.id !== user.id &&
-      !(await api.auth.isAccountDeleted(previousUser.id))
-    ) {
-      moveAccountKeys(keyValueStore, previousUser.id, user.id);
+    const expiredUser = store.getState().user;
+    if (expiredUser?.email === user.email) {
+      recordAccountEmail(keyValueStore, expiredUser);
     }
+    await recoverLostAccount({ api, keyValueStore }, user);
     removePendingCode(keyValueStore);
     saveSession({ user, isExpired: false });
   }

@@ -30,6 +30,8 @@ type TextName = 'cursor' | 'epoch';
 export class LocalReplica {
   readonly playlists: EntryTable<PlaylistJson>;
   readonly records: EntryTable<RecordFields>;
+  /** True after a complete sync. Otherwise a restore may have left this device with the only copy. */
+  isConfirmedByServer = false;
   private keyPrefix = GUEST_KEY_PREFIX;
 
   constructor(
@@ -45,13 +47,15 @@ export class LocalReplica {
     this.loadAccount(userId);
   }
 
-  /** Removes the current account's synced data. Its pending edits stay for its next sign-in. */
+  /** Removes the data that the server is known to have. The rest stays for the account's next sign-in. */
   switchAccount(userId: string | null): void {
     // The cursor goes first: without it, the next sync restores whatever an interruption leaves out.
     this.getStoredText('cursor').removeValue();
     this.getStoredText('epoch').removeValue();
-    this.playlists.removeSyncedEntries();
-    this.records.removeSyncedEntries();
+    if (this.isConfirmedByServer) {
+      this.playlists.removeSyncedEntries();
+      this.records.removeSyncedEntries();
+    }
     this.loadAccount(userId);
   }
 

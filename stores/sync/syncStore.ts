@@ -161,6 +161,9 @@ export function createSyncStore({
       }
     });
   }
+  store.subscribe(({ status }) => {
+    replica.isConfirmedByServer = status === 'idle';
+  });
   session.subscribe(() => {
     sessionController.abort();
     sessionController = new AbortController();

@@ -87,6 +87,19 @@ describe('a playlist', () => {
     expect(listTitles(laptop)).toEqual(['Lost', 'Original']);
   });
 
+  it('returns after a sign-out while the server is unreachable', async () => {
+    const { user, signOut } = phone.app.session.getState();
+    await renamePlaylist(phone, 'Lost');
+    await phone.setOnline(false);
+    await signOut();
+    await restoreBackup();
+
+    await phone.signIn(user!.email);
+    await syncBoth();
+
+    expect(listTitles(laptop)).toEqual(['Lost']);
+  });
+
   it('takes a pending edit of a lost version, without a copy', async () => {
     await renamePlaylist(phone, 'Lost');
     await restoreBackup();
@@ -266,18 +279,33 @@ it('writes nothing when the epoch changes without a loss', async () => {
   expect(await sync.getChanges(null)).toEqual(expectedChanges);
 });
 
-it('gives an account that the backup lacks its data at the next sign-in', async () => {
-  const { email } = phone.app.session.getState().user!;
-  await restoreBackup();
-  await testServer.database.deleteFrom('refreshTokens').execute();
-  await testServer.database.deleteFrom('users').execute();
-  await phone.syncReliably();
-  const tablet = new SimulatedDevice(testServer);
+describe('an account that the backup lacks', () => {
+  let email: string;
 
-  for (const device of [phone, tablet]) {
-    await device.signIn(email);
-    await device.syncReliably();
+  beforeEach(async () => {
+    ({ email } = phone.app.session.getState().user!);
+    await restoreBackup();
+    await testServer.database.deleteFrom('refreshTokens').execute();
+    await testServer.database.deleteFrom('users').execute();
+    await phone.syncReliably();
+  });
+
+  async function listRecoveredTitles() {
+    const tablet = new SimulatedDevice(testServer);
+    for (const device of [phone, tablet]) {
+      await device.signIn(email);
+      await device.syncReliably();
+    }
+    return listTitles(tablet);
   }
 
-  expect(listTitles(tablet)).toEqual(['Original']);
+  it('gets its data at the next sign-in', async () => {
+    expect(await listRecoveredTitles()).toEqual(['Original']);
+  });
+
+  it('gets its data after a sign-out of the expired session', async () => {
+    await phone.app.session.getState().signOut();
+
+    expect(await listRecoveredTitles()).toEqual(['Original']);
+  });
 });
