@@ -1,6 +1,17 @@
 import type { DeviceSong } from '../../model/deviceSong';
-import { getBpmBucket, type SongSource } from '../playlist/SongSource';
-import { convertToSong, findReadySongs, isEligibleSong } from './convertToSong';
+import {
+  compareIds,
+  getBpmBucket,
+  MAX_SHORT_SONG_DURATION_S,
+  type SampleQuery,
+  type SongSource,
+} from '../playlist/SongSource';
+import {
+  convertToSong,
+  findReadySongs,
+  isEligibleSong,
+  type ReadySong,
+} from './convertToSong';
 
 export interface DeviceLibrary {
   songs: DeviceSong[];
@@ -10,31 +21,88 @@ export interface DeviceLibrary {
 }
 
 /**
- * Every song is the user's own, so nothing is sampled. The library changes with each analysed song,
- * so a query scans it, which costs less than an index would.
+ * The device's songs take the part of the shared catalogue, so a request ranks a sample of them.
+ * They change with each analysed song, so a source serves one request.
  */
 export function createDeviceSongSource({
   songs,
   getSong,
   getWorkKey,
 }: DeviceLibrary): SongSource {
+  const listBucket = createBucketIndex(songs);
   return {
     findSongs: async songIds => findReadySongs(songIds, getSong),
 
     findWorkKeys: async songIds =>
       songIds.flatMap(songId => getWorkKey(songId) ?? []),
 
-    async findPersonalSongs({ bpmBuckets }) {
-      const buckets = new Set(bpmBuckets);
+    findNeighbours: async () => [],
+
+    findCharts: async () => [],
+
+    // A library has too few songs per artist to need `limit`, and the pool applies the other filters.
+    async findArtistSongs({ artistIds, bpmRanges }) {
+      const artistIdSet = new Set(artistIds);
       return songs
-        .filter(({ bpm }) => bpm !== null && buckets.has(getBpmBucket(bpm)))
+        .filter(song => artistIdSet.has(song.artistIds[0]))
         .filter(isEligibleSong)
+        .filter(({ bpm }) =>
+          bpmRanges.some(
+            ({ minBpm, maxBpm }) => bpm >= minBpm && bpm <= maxBpm,
+          ),
+        )
         .map(convertToSong);
     },
 
-    findNeighbours: async () => [],
-    findCharts: async () => [],
-    findArtistSongs: async () => [],
-    sampleSongs: async () => [],
+    sampleSongs: async query =>
+      query.buckets.flatMap(({ bpmBucket, limit }) =>
+        orderSample(listBucket(bpmBucket), query)
+          .slice(0, limit)
+          .map(convertToSong),
+      ),
+
+    async findPersonalSongs({ bpmBuckets, artistIds, songIds }) {
+      const songIdSet = new Set(songIds);
+      return bpmBuckets
+        .flatMap(listBucket)
+        .filter(
+          song =>
+            songIdSet.has(song.id) ||
+            artistIds.some(id => song.artistIds.includes(id)),
+        )
+        .map(convertToSong);
+    },
   };
+}
+
+/** The returned function lists the eligible songs of a bucket by id. It sorts a bucket on first use. */
+function createBucketIndex(
+  songs: DeviceSong[],
+): (bpmBucket: number) => ReadySong[] {
+  const buckets: DeviceSong[][] = [];
+  for (const song of songs) {
+    (buckets[getBpmBucket(song.bpm ?? 0)] ??= []).push(song);
+  }
+  const sortedBuckets: ReadySong[][] = [];
+  return bpmBucket =>
+    (sortedBuckets[bpmBucket] ??= (buckets[bpmBucket] ?? [])
+      .filter(isEligibleSong)
+      .sort(compareIds));
+}
+
+/** Returns the `songs` that `query` admits, from `startId` upwards and then from the lowest id. */
+function orderSample(
+  songs: ReadySong[],
+  { genre, shortSongsOnly, startId }: SampleQuery,
+): ReadySong[] {
+  const matches = songs.filter(
+    ({ genres, durationS }) =>
+      (genre === null || genres.includes(genre)) &&
+      (!shortSongsOnly || (durationS ?? 0) <= MAX_SHORT_SONG_DURATION_S),
+  );
+  const startIndex = Math.max(
+    0,
+    matches.findIndex(({ id }) => id >= startId),
+  );
+  return matches.slice(startIndex).concat(matches.slice(0, startIndex));
 }

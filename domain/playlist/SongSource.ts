@@ -14,7 +14,10 @@ export function getBpmBucket(bpm: number): number {
 }
 
 /** Orders songs as PostgreSQL orders their ids. */
-export function compareIds(first: SongSummary, second: SongSummary): number {
+export function compareIds(
+  first: Pick<Song, 'id'>,
+  second: Pick<Song, 'id'>,
+): number {
   return first.id < second.id ? -1 : 1;
 }
 

@@ -2,12 +2,7 @@ import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import { formatCount } from '../../domain/format/numbers';
 import { describeShortfall } from '../../domain/format/shortageText';
-import { formatMinutes } from '../../domain/format/time';
-import {
-  findOffCurveTracks,
-  getAppliedToleranceBpm,
-} from '../../domain/playlist/tempoOffsets';
-import { getRequiredDurationS } from '../../domain/playlist/TempoTarget';
+import { findOffCurveTracks } from '../../domain/playlist/tempoOffsets';
 import { getShortfallS } from '../../domain/playlist/trackLayout';
 import type { Playlist } from '../../model/playlist';
 import { BlockedTracksNotice } from './BlockedTracksNotice';
@@ -15,6 +10,7 @@ import type { PlaylistEdits } from './createPlaylistEdits';
 import { MissingArtistsNotice } from './MissingArtistsNotice';
 import { ShortageNotice } from './ShortageNotice';
 import { UnavailableSongsNotice } from './UnavailableSongsNotice';
+import { WideningNotice } from './WideningNotice';
 
 interface PlaylistNoticesProps {
   playlist: Playlist;
@@ -29,7 +25,6 @@ export function PlaylistNotices({
   edits,
   isFilling,
 }: PlaylistNoticesProps): ReactElement {
-  const toleranceBpm = getAppliedToleranceBpm(playlist);
   const hasShortage = playlist.shortfallS > 0 && isShort(playlist);
   const gapText = hasShortage || isFilling ? null : describeGap(playlist);
   return (
@@ -41,12 +36,7 @@ export function PlaylistNotices({
           onFill={edits.fillPlaylist}
         />
       )}
-      {!hasShortage && toleranceBpm > playlist.tuning.toleranceBpm && (
-        <Notice
-          tone="warning"
-          message={`Widened to ±${toleranceBpm} BPM to fill ${formatMinutes(getRequiredDurationS(playlist))}.`}
-        />
-      )}
+      {!hasShortage && <WideningNotice playlist={playlist} />}
       {gapText && (
         <Notice
           tone="warning"

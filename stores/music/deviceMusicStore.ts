@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
+import { needsAnalysis } from '../../domain/music/convertToSong';
 import {
   applyCorrection,
   hasDuration,
@@ -106,9 +107,13 @@ export function createDeviceMusicStore(
     },
   }));
 
-  table.changes.subscribe(() =>
-    store.setState({ isLoaded: true, songs: table.listSongs() }),
-  );
+  table.changes.subscribe(changedSongs => {
+    store.setState({ isLoaded: true, songs: table.listSongs() });
+    // The first songs of a long scan become usable before it ends.
+    if (changedSongs.some(needsAnalysis)) {
+      queue.runQueue();
+    }
+  });
   if (initialStatus === 'running') {
     setTimeout(async () => {
       await store.getState().loadLibrary();
