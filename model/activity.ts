@@ -25,7 +25,7 @@ export interface Activity {
   fileType: ActivityFileType;
   isFromZip: boolean;
   sport: Sport;
-  /** ISO 8601. */
+  /** ISO 8601. Null for a planned route. */
   startedAt: string | null;
   /** Null for an indoor recording that measured no distance. */
   distanceM: number | null;

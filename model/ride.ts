@@ -24,6 +24,13 @@ export const ridePointSchema = z.object({
 });
 export type RidePoint = z.infer<typeof ridePointSchema>;
 
+/** A name that the rider types. */
+export const rideNameSchema = z
+  .string()
+  .trim()
+  .min(1, 'Give the ride a name.')
+  .max(MAX_RIDE_NAME_LENGTH, `Use at most ${MAX_RIDE_NAME_LENGTH} characters.`);
+
 export const rideSchema = z.object({
   id: z.uuid(),
   name: z.string().max(MAX_RIDE_NAME_LENGTH),
@@ -35,6 +42,10 @@ export const rideSchema = z.object({
   ascentM: z.number().nonnegative().nullable().default(null),
   points: z.array(ridePointSchema).max(MAX_RIDE_POINT_COUNT),
   segments: z.array(rideSegmentSchema).min(1).max(MAX_SEGMENT_COUNT),
+  /** The rider's own time for the whole ride. `points` and `segments` keep the times of the import. */
+  finishTimeS: z.int().positive().nullable().default(null),
+  /** When the ride was recorded; null for a planned route. */
+  startedAt: z.iso.datetime().nullable().default(null),
   createdAt: z.iso.datetime(),
 });
 export type Ride = z.infer<typeof rideSchema>;

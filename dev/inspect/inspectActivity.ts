@@ -29,7 +29,7 @@ function createReport(activity: Activity): ActivityReport {
   };
 }
 
-/** Returns what the app reads from `filePath`. A route without time is segmented at the default speed. */
+/** Returns what the app reads from `filePath`. A planned route is segmented at the default speed. */
 export async function inspectActivity(
   filePath: string,
 ): Promise<{ activities: ActivityReport[] }> {

@@ -132,18 +132,21 @@ export function createActivity(
       : recording.declaredSport;
   const hasSteps =
     cadenceSpm !== null && (sport === 'run' || isOnFoot(cadenceSpm, intervals));
+  const isPlanned =
+    distanceM !== null && (recording.isPlanned || movingTimeS === null);
   const startS = samples.find(sample => sample.timeS !== null)?.timeS;
   return {
     name: recordedName || fileName.replace(DIRECTORY_AND_EXTENSIONS, ''),
     fileType: recording.fileType,
     isFromZip: false,
     sport,
-    startedAt: startS ? new Date(startS * 1000).toISOString() : null,
+    startedAt:
+      startS && !isPlanned ? new Date(startS * 1000).toISOString() : null,
     distanceM,
     movingTimeS,
     cadenceSpm: hasSteps ? cadenceSpm : null,
     deviceAscentM: keepPositive(recording.totalAscentM),
-    isPlanned: recording.isPlanned || movingTimeS === null,
+    isPlanned,
     isTruncated: recording.isTruncated,
     points,
   };

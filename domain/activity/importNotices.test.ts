@@ -2,12 +2,17 @@ import {
   createFitRun,
   createGpxRunWithoutCadence,
   createHillyRide,
-  createRideWithoutElevation,
 } from '../../dev/activities/sampleActivities';
-import { parseContent } from '../../test/factories/activity';
+import {
+  createActivityPoints,
+  createRideActivity,
+  parseContent,
+} from '../../test/factories/activity';
 import { createRide } from '../ride/createRide';
 import { listRideNotices, listRunNotices } from './importNotices';
 import { parseActivityFile } from './parseActivityFile';
+
+const RIDING_LEG = { durationS: 1800, speedMps: 6 };
 
 describe('listRunNotices', () => {
   it('is empty for a complete run', async () => {
@@ -20,9 +25,11 @@ describe('listRunNotices', () => {
     expect(listRunNotices(run)).toEqual(['No cadence in file']);
   });
 
-  it('reports a truncated file', async () => {
+  it('reports how much of a truncated file was read', async () => {
     const [run] = await parseContent(createFitRun().bytes.slice(0, 3000));
-    expect(listRunNotices(run)).toEqual([expect.stringContaining('cut off')]);
+    expect(listRunNotices(run)).toEqual([
+      expect.stringMatching(/cut off .* first \d+:\d\d/),
+    ]);
   });
 });
 
@@ -32,10 +39,21 @@ describe('listRideNotices', () => {
     expect(listRideNotices(createRide(activity, {}), activity)).toEqual([]);
   });
 
-  it('reports missing elevation', async () => {
-    const [activity] = await parseActivityFile(createRideWithoutElevation());
-    expect(listRideNotices(createRide(activity, {}))).toEqual([
-      expect.stringContaining('No elevation in file'),
+  it('reports a track that stops early', () => {
+    const activity = createRideActivity(createActivityPoints([RIDING_LEG]), {
+      movingTimeS: 7200,
+    });
+    expect(listRideNotices(createRide(activity, {}), activity)).toEqual([
+      expect.stringContaining('stops 1 h 30 min early'),
+    ]);
+  });
+
+  it('reports the standing time that is removed', () => {
+    const activity = createRideActivity(
+      createActivityPoints([RIDING_LEG, { durationS: 900, speedMps: 0 }]),
+    );
+    expect(listRideNotices(createRide(activity, {}), activity)).toEqual([
+      expect.stringContaining('15 min of stops'),
     ]);
   });
 });

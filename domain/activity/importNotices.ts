@@ -1,7 +1,16 @@
 import type { Activity } from '../../model/activity';
 import type { Ride } from '../../model/ride';
+import { formatClock, formatMinutes } from '../format/time';
+import { getRideDurationS, measureUntrackedTimeS } from '../ride/createRide';
 
-const TRUNCATED_NOTICE = 'This file is cut off, so the end may be missing.';
+/** Shorter stops, as at a few junctions, need no explanation. */
+const MIN_REPORTED_STANDING_TIME_S = 120;
+
+function describeTruncation({ movingTimeS }: Activity): string {
+  const readPart =
+    movingTimeS === null ? 'start' : `first ${formatClock(movingTimeS)}`;
+  return `This file is cut off or damaged, so only its ${readPart} was read.`;
+}
 
 /** Returns what to tell the runner about values that `activity` lacks. */
 export function listRunNotices(activity: Activity): string[] {
@@ -9,15 +18,22 @@ export function listRunNotices(activity: Activity): string[] {
     activity.cadenceSpm === null && 'No cadence in file',
     activity.movingTimeS === null && 'No time in file, so your pace is kept.',
     activity.distanceM === null && 'No distance in file, so your pace is kept.',
-    activity.isTruncated && TRUNCATED_NOTICE,
+    activity.isTruncated && describeTruncation(activity),
   ].filter(notice => notice !== false);
 }
 
-/** Returns what to tell the rider. A stored ride has no `activity`. */
-export function listRideNotices(ride: Ride, activity?: Activity): string[] {
+/** Returns what to tell the rider about the differences between `activity` and the `ride` made from it. */
+export function listRideNotices(ride: Ride, activity: Activity): string[] {
+  const untrackedS =
+    ride.ascentM === null ? 0 : measureUntrackedTimeS(activity);
+  const standingS = activity.isPlanned
+    ? 0
+    : (activity.movingTimeS ?? 0) - getRideDurationS(ride);
   return [
-    ride.ascentM === null &&
-      'No elevation in file, so the whole ride is one cruise section.',
-    activity?.isTruncated === true && TRUNCATED_NOTICE,
+    activity.isTruncated && describeTruncation(activity),
+    untrackedS > 0 &&
+      `The track stops ${formatMinutes(untrackedS)} early, so the rest is one cruise section.`,
+    standingS >= MIN_REPORTED_STANDING_TIME_S &&
+      `${formatMinutes(standingS)} of stops left out, so the music follows your riding time.`,
   ].filter(notice => notice !== false);
 }

@@ -2,7 +2,11 @@ import type { Activity } from '../../model/activity';
 import type { Ride } from '../../model/ride';
 import type { Units } from '../../model/user';
 import { getRideDurationS } from '../ride/createRide';
-import { formatDistance } from './distance';
+import {
+  DISTANCE_UNITS,
+  formatDistance,
+  getKilometresPerUnit,
+} from './distance';
 import { formatClock } from './time';
 
 const METRES_PER_FOOT = 0.3048;
@@ -13,11 +17,32 @@ export function formatElevation(elevationM: number, units: Units): string {
     : `${Math.round(elevationM / METRES_PER_FOOT)} ft`;
 }
 
+/** Returns "23.6 km/h" or "14.7 mph". */
+export function formatSpeed(speedKmh: number, units: Units): string {
+  const speed = Number((speedKmh / getKilometresPerUnit(units)).toFixed(1));
+  return `${speed} ${DISTANCE_UNITS[units].speedSymbol}`;
+}
+
+function formatDate(timestamp: string): string {
+  return new Date(timestamp).toLocaleDateString(undefined, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+  });
+}
+
+/** Returns the date of the recording, or else that of the import. */
+export function formatRideDate({ startedAt, createdAt }: Ride): string {
+  return startedAt === null
+    ? `Added ${formatDate(createdAt)}`
+    : formatDate(startedAt);
+}
+
 /** Returns "42.6 km · 1:48:20 · 812 m up", without the values that `ride` lacks. */
 export function formatRideSummary(ride: Ride, units: Units): string {
   return [
     ride.distanceM !== null && formatDistance(ride.distanceM, units),
-    formatClock(getRideDurationS(ride)),
+    formatClock(ride.finishTimeS ?? getRideDurationS(ride)),
     ride.ascentM !== null && `${formatElevation(ride.ascentM, units)} up`,
   ]
     .filter(Boolean)
@@ -30,12 +55,7 @@ export function formatActivitySummary(
   units: Units,
 ): string {
   return [
-    startedAt !== null &&
-      new Date(startedAt).toLocaleDateString(undefined, {
-        day: 'numeric',
-        month: 'short',
-        year: 'numeric',
-      }),
+    startedAt !== null && formatDate(startedAt),
     distanceM !== null && formatDistance(distanceM, units),
     movingTimeS !== null && formatClock(movingTimeS),
   ]

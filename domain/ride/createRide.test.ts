@@ -8,6 +8,7 @@ import { createIndexedUuid } from '../../test/factories/song';
 import { createRide, getElevationPoints, getRideDurationS } from './createRide';
 
 const OPTIONS = { id: createIndexedUuid(1), createdAt: '2026-05-17T08:00:00Z' };
+const POINT_INTERVAL_S = 5;
 
 function createLeg(gradePct, durationS = 600) {
   return { durationS, speedMps: 5, gradePct };
@@ -75,6 +76,24 @@ describe('segmentation', () => {
     ]);
   });
 
+  it('does not turn a rest on a short ramp into a climb', () => {
+    const rest = { durationS: 900, speedMps: 0 };
+    const ramp = createLeg(7, 20);
+    expect(
+      createRideFromLegs([createLeg(0), ramp, rest, ramp, createLeg(0)])
+        .segments,
+    ).toMatchObject([{ type: 'cruise', endS: 1240 }]);
+  });
+
+  it('cruises from the end of the points to the total time', () => {
+    expect(
+      createRideFromLegs([createLeg(6)], { movingTimeS: 7200 }).segments,
+    ).toMatchObject([
+      { type: 'climb', endS: 600 },
+      { type: 'cruise', endS: 7200 },
+    ]);
+  });
+
   it('merges further to stay within 500 segments', () => {
     const legs = Array.from({ length: 600 }, (_, index) =>
       createLeg(index % 2 ? 6 : -6, 100),
@@ -95,7 +114,9 @@ describe('any ride', () => {
 
   function checkProperty(assertRide) {
     const property = fc.property(
-      legsArbitrary.map(createActivityPoints),
+      legsArbitrary.map(legs =>
+        createActivityPoints([createLeg(0, 30), ...legs]),
+      ),
       points => {
         assertRide(createRideFromPoints(points), points);
       },
@@ -111,7 +132,8 @@ describe('any ride', () => {
     checkProperty(({ segments }, points) => {
       expect([0, ...segments.map(segment => segment.endS)]).toEqual([
         ...segments.map(segment => segment.startS),
-        points.at(-1).tS,
+        points.at(-1).tS -
+          points.filter(point => point.isStanding).length * POINT_INTERVAL_S,
       ]);
     });
   });
@@ -124,6 +146,19 @@ describe('any ride', () => {
       expect(shortestS).toBeGreaterThanOrEqual(
         Math.min(60, getRideDurationS(ride)),
       );
+    });
+  });
+
+  it('has no segment whose type contradicts its grade', () => {
+    const matchesGrade = {
+      climb: gradePct => gradePct >= 3,
+      cruise: gradePct => Math.abs(gradePct) <= 3,
+      descent: gradePct => gradePct <= -3,
+    };
+    checkProperty(({ segments }) => {
+      expect(
+        segments.filter(({ type, gradePct }) => !matchesGrade[type](gradePct)),
+      ).toEqual([]);
     });
   });
 
@@ -200,7 +235,7 @@ describe('elevation cleaning', () => {
   );
 });
 
-describe('a route without time', () => {
+describe('a planned route', () => {
   const points = createActivityPoints([createLeg(6), createLeg(-6)]).map(
     point => ({ ...point, tS: 0 }),
   );
@@ -218,6 +253,15 @@ describe('a route without time', () => {
       averageSpeedKmh: 20,
     }).segments;
     expect(climb.endS).toBeGreaterThan(2 * (descent.endS - descent.startS));
+  });
+
+  it('ignores the times that a planner estimated', () => {
+    const course = createRideActivity(
+      createActivityPoints([createLeg(6), createLeg(-6)]),
+      { isPlanned: true },
+    );
+    const options = { ...OPTIONS, averageSpeedKmh: 20 };
+    expect(createRide(course, options)).toEqual(createRide(route, options));
   });
 
   it('requires averageSpeedKmh', () => {

@@ -6,10 +6,15 @@ import {
   MIN_AVERAGE_SPEED_KMH,
   type Ride,
 } from '../../model/ride';
-import { calculateAscent, createProfile } from './createProfile';
+import {
+  calculateAscent,
+  createProfile,
+  type ProfileSample,
+} from './createProfile';
 import { downsampleProfile } from './downsampleProfile';
 import { estimateRouteTimes } from './estimateRouteTimes';
-import { segmentProfile } from './segmentProfile';
+import { removeStandingTime } from './removeStandingTime';
+import { MIN_SEGMENT_DURATION_S, segmentProfile } from './segmentProfile';
 import { DEFAULT_BPM_BY_TERRAIN } from './terrainBpm';
 
 const KMH_PER_MPS = 3.6;
@@ -17,11 +22,18 @@ const KMH_PER_MPS = 3.6;
 const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
 
 export interface RideOptions extends Pick<Ride, 'id' | 'createdAt'> {
-  /** Required when the activity's `movingTimeS` is null, and otherwise ignored. */
+  /** Required for a planned route, and otherwise ignored. */
   averageSpeedKmh?: number;
 }
 
 type RideTerrain = Pick<Ride, 'ascentM' | 'points' | 'segments'>;
+
+export function calculateSpeedKmh(
+  distanceM: number,
+  durationS: number,
+): number {
+  return (distanceM / durationS) * KMH_PER_MPS;
+}
 
 /** Returns the whole seconds that `distanceM` takes at `averageSpeedKmh`. */
 export function estimateDurationS(
@@ -56,14 +68,45 @@ function createFlatTerrain(durationS: number): RideTerrain {
   };
 }
 
+/** Returns the part of the device's total time that the points of `activity` do not cover. */
+export function measureUntrackedTimeS({
+  isPlanned,
+  movingTimeS,
+  points,
+}: Activity): number {
+  const trackedS = points.at(-1)?.tS ?? 0;
+  const untrackedS = (movingTimeS ?? 0) - trackedS;
+  return !isPlanned && trackedS > 0 && untrackedS >= MIN_SEGMENT_DURATION_S
+    ? untrackedS
+    : 0;
+}
+
+/** Continues a track that stops early on the level, to the device's totals. */
+function extendProfile(
+  profile: ProfileSample[],
+  activity: Activity,
+): ProfileSample[] {
+  const untrackedS = measureUntrackedTimeS(activity);
+  if (untrackedS === 0) {
+    return profile;
+  }
+  const last = profile[profile.length - 1];
+  const tS = last.tS + untrackedS;
+  return [
+    ...profile,
+    { ...last, tS, distanceM: (last.distanceM * tS) / last.tS },
+  ];
+}
+
 function analyzeTerrain(activity: Activity, durationS: number): RideTerrain {
-  const recordedProfile = createProfile(activity.points);
+  const recordedProfile = createProfile(removeStandingTime(activity.points));
   if (recordedProfile.length === 0) {
     return createFlatTerrain(durationS);
   }
-  const hasPointTimes = recordedProfile.some(sample => sample.tS >= 1);
+  const hasPointTimes =
+    !activity.isPlanned && recordedProfile.some(sample => sample.tS >= 1);
   const profile = hasPointTimes
-    ? recordedProfile
+    ? extendProfile(recordedProfile, activity)
     : estimateRouteTimes(recordedProfile, durationS);
   return {
     ascentM: Math.round(activity.deviceAscentM ?? calculateAscent(profile)),
@@ -78,8 +121,9 @@ export function createRide(
   { id, createdAt, averageSpeedKmh }: RideOptions,
 ): Ride {
   const durationS =
-    activity.movingTimeS ??
-    estimateDurationS(activity.distanceM ?? 0, averageSpeedKmh);
+    activity.isPlanned || activity.movingTimeS === null
+      ? estimateDurationS(activity.distanceM ?? 0, averageSpeedKmh)
+      : activity.movingTimeS;
   return {
     id,
     name: activity.name
@@ -89,6 +133,8 @@ export function createRide(
     distanceM:
       activity.distanceM === null ? null : Math.round(activity.distanceM),
     ...analyzeTerrain(activity, durationS),
+    finishTimeS: null,
+    startedAt: activity.startedAt,
     createdAt,
   };
 }

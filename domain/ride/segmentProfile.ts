@@ -7,7 +7,7 @@ import { calculateGradePct, type ProfileSample } from './createProfile';
 import { DEFAULT_BPM_BY_TERRAIN } from './terrainBpm';
 
 const GRADE_THRESHOLD_PCT = 3;
-const MIN_SEGMENT_DURATION_S = 60;
+export const MIN_SEGMENT_DURATION_S = 60;
 /** Keeps floating-point error from turning a grade of exactly 3 % into a climb. */
 const GRADE_EPSILON_PCT = 1e-6;
 
@@ -43,7 +43,7 @@ function appendSpan(spans: Span[], span: Span): void {
   }
 }
 
-/** Merges `spans[index]` into the neighbour with the nearest grade, and joins equal neighbours. */
+/** Merges `spans[index]` into the neighbour with the nearest grade, classifies the result, and joins equal neighbours. */
 function mergeSpan(spans: Span[], index: number): void {
   const gradePct = getGradePct(spans[index]);
   const [previousDifference, nextDifference] = [
@@ -52,15 +52,10 @@ function mergeSpan(spans: Span[], index: number): void {
   ].map(span => (span ? Math.abs(getGradePct(span) - gradePct) : Infinity));
   const neighbourIndex =
     previousDifference <= nextDifference ? index - 1 : index + 1;
-  const neighbour = spans[neighbourIndex];
   let firstIndex = Math.min(index, neighbourIndex);
   let lastIndex = firstIndex + 1;
 
-  // Two short spans are classified again, so that noise does not accumulate into a hill.
-  const type =
-    getDurationS(neighbour) < MIN_SEGMENT_DURATION_S
-      ? classifyTerrain(spans[firstIndex].start, spans[lastIndex].end)
-      : neighbour.type;
+  const type = classifyTerrain(spans[firstIndex].start, spans[lastIndex].end);
   if (spans[firstIndex - 1]?.type === type) {
     firstIndex -= 1;
   }

@@ -116,6 +116,19 @@ describe('a ride on two devices', () => {
     ]);
   });
 
+  it('keeps a segment edit that is concurrent with a new finish time', async () => {
+    const { phone, tablet } = await createPairWithRide();
+    phone.rides.getState().saveItem({ ...ride, finishTimeS: 720 });
+    editSegment(tablet, 1, 70);
+
+    await phone.syncNow();
+    await tablet.syncNow();
+
+    expect(tablet.rides.getState().items).toMatchObject([
+      { finishTimeS: 720, segments: [{ bpm: 90 }, { bpm: 70 }] },
+    ]);
+  });
+
   it('replaces edited segments with new ones', async () => {
     const { phone, tablet } = await createPairWithRide();
     editSegment(phone, 0, 95);

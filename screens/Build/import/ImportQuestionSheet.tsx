@@ -8,7 +8,7 @@ import { formatActivitySummary } from '../../../domain/format/activityText';
 import { getOtherMode } from '../../../stores/activityImportStore';
 import { useStores } from '../../../stores/StoresContext';
 import { Body } from '../../../theme/text';
-import { AverageSpeedForm } from './AverageSpeedForm';
+import { AverageSpeedForm } from '../ride/AverageSpeedForm';
 
 /** Asks what a file does not say. Each step renders the same Sheet, which thus stays open between them. */
 export function ImportQuestionSheet(): ReactElement | null {

@@ -5,7 +5,10 @@ import { IconButton } from '../../../components/IconButton';
 import { DividedList, ListRow } from '../../../components/ListRow';
 import { runAfterSheetCloses, Sheet } from '../../../components/Sheet';
 import { showToast } from '../../../components/ToastHost';
-import { formatRideSummary } from '../../../domain/format/activityText';
+import {
+  formatRideDate,
+  formatRideSummary,
+} from '../../../domain/format/activityText';
 import type { Ride } from '../../../model/ride';
 import type { Units } from '../../../model/user';
 import { useStores } from '../../../stores/StoresContext';
@@ -72,7 +75,7 @@ export function RecentRidesSheet({
             <Column $grow>
               <ListRow
                 label={ride.name}
-                detail={formatRideSummary(ride, units)}
+                detail={`${formatRideDate(ride)}\n${formatRideSummary(ride, units)}`}
                 isSelected={ride.id === selectedId}
                 onPress={() => selectRide(ride.id)}
               />

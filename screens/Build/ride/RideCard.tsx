@@ -1,31 +1,40 @@
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { IconButton } from '../../../components/IconButton';
+import { NameSheet } from '../../../components/NameSheet';
 import { TextButton } from '../../../components/TextButton';
 import { formatRideSummary } from '../../../domain/format/activityText';
 import { setSegmentBpm } from '../../../domain/ride/terrainBpm';
-import type { ElevationPoint, Ride } from '../../../model/ride';
-import type { RideSegment } from '../../../model/segment';
+import {
+  type ElevationPoint,
+  type Ride,
+  rideNameSchema,
+} from '../../../model/ride';
 import { useStores } from '../../../stores/StoresContext';
 import { Card, Column, Row } from '../../../theme/layout';
 import { Body, Caption } from '../../../theme/text';
 import { RecentRidesSheet } from './RecentRidesSheet';
 import { ScrubbableChart } from './ScrubbableChart';
 import { SelectedSegment } from './SelectedSegment';
+import type { SegmentsEdit } from './TerrainTempoList';
 
 interface RideCardProps {
   ride: Ride;
   elevation: ElevationPoint[];
-  onChangeSegments(segments: RideSegment[]): void;
+  onRename(name: string): void;
+  onEditSegments(edit: SegmentsEdit): void;
 }
 
 export function RideCard({
   ride,
   elevation,
-  onChangeSegments,
+  onRename,
+  onEditSegments,
 }: RideCardProps): ReactElement {
   const { segments } = ride;
   const units = useStore(useStores().profile, state => state.value.units);
   const [isChoosingRide, setIsChoosingRide] = useState(false);
+  const [isRenaming, setIsRenaming] = useState(false);
   const [markerS, setMarkerS] = useState<number | null>(null);
   const selectedIndex =
     markerS === null
@@ -38,13 +47,19 @@ export function RideCard({
 
   return (
     <Card $padding="md" $gap="xs">
-      <Row $gap="md">
+      <Row $gap="xs">
         <Column $grow>
           <Body role="heading" $weight="medium" numberOfLines={2}>
             {ride.name}
           </Body>
           <Caption>{formatRideSummary(ride, units)}</Caption>
         </Column>
+        <IconButton
+          icon="pencil-outline"
+          color="textSecondary"
+          label="Rename ride"
+          onPress={() => setIsRenaming(true)}
+        />
         <TextButton
           label="Replace"
           accessibilityLabel="Replace ride"
@@ -71,9 +86,18 @@ export function RideCard({
           index={selectedIndex}
           onSelect={selectSegment}
           onChangeBpm={(indexes, bpm) =>
-            onChangeSegments(setSegmentBpm(segments, indexes, bpm))
+            onEditSegments(latest => setSegmentBpm(latest, indexes, bpm))
           }
           onClose={() => setMarkerS(null)}
+        />
+      )}
+      {isRenaming && (
+        <NameSheet
+          title="Rename ride"
+          initialName={ride.name}
+          schema={rideNameSchema}
+          onSave={onRename}
+          onClose={() => setIsRenaming(false)}
         />
       )}
       {isChoosingRide && (

@@ -1,40 +1,47 @@
 import { useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Notice } from '../../../components/Notice';
-import { listRideNotices } from '../../../domain/activity/importNotices';
 import { formatRideTitle } from '../../../domain/format/formatRideTitle';
+import { applyFinishTime } from '../../../domain/ride/applyFinishTime';
 import { getElevationPoints } from '../../../domain/ride/createRide';
+import type { Ride } from '../../../model/ride';
 import { useStores } from '../../../stores/StoresContext';
 import { BuildLayout } from '../BuildLayout';
 import { RideCard } from './RideCard';
 import { RideEmptyState } from './RideEmptyState';
+import { RideSpeedRow } from './RideSpeedRow';
 import { TerrainTempoList, type SegmentsEdit } from './TerrainTempoList';
 
 export function RidePanel(): ReactElement {
   const { build, profile, rides } = useStores();
   const units = useStore(profile, state => state.value.units);
   const rideId = useStore(build, state => state.settings.rideId);
-  const ride = useStore(
+  const storedRide = useStore(
     rides,
     ({ items }) => items.find(({ id }) => id === rideId) ?? items.at(0),
+  );
+  const ride = useMemo(
+    () => storedRide && applyFinishTime(storedRide),
+    [storedRide],
   );
   const elevation = useMemo(
     () => (ride ? getElevationPoints(ride) : []),
     [ride],
   );
 
-  if (!ride) {
+  if (!storedRide || !ride) {
     return <RideEmptyState />;
   }
   /** Edits the latest version, because an Undo can run after another device's edit has arrived. */
-  const editSegments = (edit: SegmentsEdit): boolean => {
+  const editRide = (getChanges: (latest: Ride) => Partial<Ride>): boolean => {
     const { items, saveItem } = rides.getState();
     const latest = items.find(({ id }) => id === ride.id);
     return (
-      latest !== undefined &&
-      saveItem({ ...latest, segments: edit(latest.segments) })
+      latest !== undefined && saveItem({ ...latest, ...getChanges(latest) })
     );
   };
+  const editSegments = (edit: SegmentsEdit): boolean =>
+    editRide(latest => ({ segments: edit(latest.segments) }));
 
   return (
     <BuildLayout
@@ -45,11 +52,17 @@ export function RidePanel(): ReactElement {
         key={ride.id}
         ride={ride}
         elevation={elevation}
-        onChangeSegments={segments => editSegments(() => segments)}
+        onRename={name => editRide(() => ({ name }))}
+        onEditSegments={editSegments}
       />
-      {listRideNotices(ride).map(message => (
-        <Notice key={message} message={message} />
-      ))}
+      {ride.ascentM === null && (
+        <Notice message="No elevation in file, so the whole ride is one cruise section." />
+      )}
+      <RideSpeedRow
+        ride={storedRide}
+        units={units}
+        onChange={finishTimeS => editRide(() => ({ finishTimeS }))}
+      />
       <TerrainTempoList segments={ride.segments} onEdit={editSegments} />
     </BuildLayout>
   );

@@ -7,6 +7,7 @@ import {
   getKilometresPerUnit,
 } from '../../../domain/format/distance';
 import { formatMinutes } from '../../../domain/format/time';
+import { clampNumber } from '../../../domain/math/clampNumber';
 import { estimateDurationS } from '../../../domain/ride/createRide';
 import {
   DEFAULT_AVERAGE_SPEED_KMH,
@@ -18,32 +19,39 @@ import { Body, Caption } from '../../../theme/text';
 
 interface AverageSpeedFormProps {
   distanceM: number;
+  initialSpeedKmh?: number;
   units: Units;
   onSubmit(speedKmh: number): void;
 }
 
 export function AverageSpeedForm({
   distanceM,
+  initialSpeedKmh = DEFAULT_AVERAGE_SPEED_KMH,
   units,
   onSubmit,
 }: AverageSpeedFormProps): ReactElement {
   const kilometresPerUnit = getKilometresPerUnit(units);
+  const minSpeed = Math.ceil(MIN_AVERAGE_SPEED_KMH / kilometresPerUnit);
+  const maxSpeed = Math.floor(MAX_AVERAGE_SPEED_KMH / kilometresPerUnit);
   const [speed, setSpeed] = useState(
-    Math.round(DEFAULT_AVERAGE_SPEED_KMH / kilometresPerUnit),
+    clampNumber(
+      Math.round(initialSpeedKmh / kilometresPerUnit),
+      minSpeed,
+      maxSpeed,
+    ),
   );
   const speedKmh = speed * kilometresPerUnit;
   return (
     <>
       <Body $color="textSecondary">
-        This route has no times. Your average speed puts the hills in the right
-        place.
+        Your average speed, without stops, puts the hills in the right place.
       </Body>
       <Stepper
         label="Average speed"
         size="result"
         value={speed}
-        min={Math.ceil(MIN_AVERAGE_SPEED_KMH / kilometresPerUnit)}
-        max={Math.floor(MAX_AVERAGE_SPEED_KMH / kilometresPerUnit)}
+        min={minSpeed}
+        max={maxSpeed}
         onChange={setSpeed}
       />
       <Caption $align="center">
