@@ -1,3 +1,4 @@
+import { Buffer } from 'buffer';
 import FitParser, { FitEncoder, type ParsedFit } from 'fit-file-parser';
 import { ActivityFileError } from '../ActivityFileError';
 import { countContinuousRecords } from './countContinuousRecords';
@@ -7,6 +8,8 @@ const DATA_SIZE_OFFSET = 4;
 const SIGNATURE_OFFSET = 8;
 const SIGNATURE = '.FIT';
 const CRC_SIZE_BYTES = 2;
+/** What a storage fault leaves of a sector. It can decode as valid messages. */
+const ZEROED_SECTOR = Buffer.alloc(512);
 
 export interface DecodedFit {
   messages: ParsedFit;
@@ -54,39 +57,57 @@ function keepContinuousPrefix(file: DecodedFit): DecodedFit {
   if (!file.isTruncated && continuousRecords.length === records.length) {
     return file;
   }
+  // The cut or the damage can start inside the records of the last timestamp.
+  const lastTimeMs = Number(continuousRecords.at(-1)?.timestamp);
+  const completeRecords = continuousRecords.filter(
+    record => Number(record.timestamp) !== lastTimeMs,
+  );
   return {
-    // The cut or the damage can start inside the last continuous record.
-    messages: { ...file.messages, records: continuousRecords.slice(0, -1) },
+    messages: { ...file.messages, records: completeRecords },
     isTruncated: true,
   };
+}
+
+/** `dataEnd` is the offset of the CRC according to the header, and can exceed `bytes`. */
+async function decodeFile(bytes: Buffer, dataEnd: number): Promise<DecodedFit> {
+  const content = bytes.subarray(0, dataEnd);
+  const hasCrc = dataEnd + CRC_SIZE_BYTES <= bytes.length;
+  if (
+    hasCrc &&
+    FitEncoder.calculateCRC(content) === bytes.readUInt16LE(dataEnd)
+  ) {
+    const messages = await parseMessages(content);
+    return { messages, isTruncated: isUnsavedRecording(messages) };
+  }
+  const zeroedOffset = bytes.indexOf(ZEROED_SECTOR);
+  const prefix =
+    zeroedOffset === -1 ? content : content.subarray(0, zeroedOffset);
+  const messages = await parseMessages(prefix);
+  const isTruncated = prefix.length < dataEnd || isUnsavedRecording(messages);
+  if (hasCrc && !isTruncated) {
+    throw new ActivityFileError('damagedFile');
+  }
+  return keepContinuousPrefix({ messages, isTruncated });
 }
 
 /**
  * Decodes each of the FIT files chained in `bytes`. A device that loses power leaves a data
  * size of 0 in the header, and an interrupted copy leaves one that exceeds the file; both
- * are read to the last byte. Throws for a finished file whose CRC does not match.
+ * are read to the last byte. Throws for damage whose offset is unknown.
  */
 export async function decodeFitFiles(bytes: Uint8Array): Promise<DecodedFit[]> {
   const files: DecodedFit[] = [];
-  let remaining = bytes;
-  while (hasFitHeader(remaining)) {
-    const view = new DataView(remaining.buffer, remaining.byteOffset);
-    const dataSize = view.getUint32(DATA_SIZE_OFFSET, true);
+  let offset = 0;
+  while (hasFitHeader(bytes.subarray(offset))) {
+    const remaining = Buffer.from(
+      bytes.buffer,
+      bytes.byteOffset + offset,
+      bytes.length - offset,
+    );
+    const dataSize = remaining.readUInt32LE(DATA_SIZE_OFFSET);
     const dataEnd = dataSize === 0 ? remaining.length : remaining[0] + dataSize;
-    const content = remaining.subarray(0, dataEnd);
-    const messages = await parseMessages(content);
-    const isTruncated =
-      dataEnd > remaining.length || isUnsavedRecording(messages);
-    const hasCrc = dataEnd + CRC_SIZE_BYTES <= remaining.length;
-    const isVerified =
-      hasCrc &&
-      FitEncoder.calculateCRC(content) === view.getUint16(dataEnd, true);
-    if (hasCrc && !isVerified && !isTruncated) {
-      throw new ActivityFileError('damagedFile');
-    }
-    const file = { messages, isTruncated };
-    files.push(isVerified ? file : keepContinuousPrefix(file));
-    remaining = remaining.subarray(dataEnd + CRC_SIZE_BYTES);
+    files.push(await decodeFile(remaining, dataEnd));
+    offset += dataEnd + CRC_SIZE_BYTES;
   }
   return files;
 }
