@@ -1,5 +1,5 @@
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { read, unlink } from 'react-native-fs';
 import { filePicker } from './filePicker';
 
@@ -108,4 +108,46 @@ it('deletes the local copy on disposal', async () => {
   await file.dispose();
 
   expect(unlink).toHaveBeenCalledWith('/My Caches/document');
+});
+
+describe('a file from another app', () => {
+  function createFileUrl(encodedName) {
+    return Platform.select({
+      ios: `file:///Inbox/${encodedName}`,
+      android: `content://downloads/1#share-id/${encodedName}`,
+    });
+  }
+
+  /** Returns the files that a new subscriber receives after a launch with `url`. */
+  async function receiveLaunchFiles(url) {
+    jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url);
+    const pendingFiles = [];
+    filePicker.subscribeToReceivedFiles(file => pendingFiles.push(file));
+    await Linking.getInitialURL();
+    return Promise.all(pendingFiles);
+  }
+
+  it('has its name and size', async () => {
+    expect(
+      await receiveLaunchFiles(createFileUrl('My%20ride.fit')),
+    ).toMatchObject([{ name: 'My ride.fit', sizeBytes: 42 }]);
+  });
+
+  it('is not received again by a later subscriber', async () => {
+    await receiveLaunchFiles(createFileUrl('run.gpx'));
+
+    expect(await receiveLaunchFiles(createFileUrl('run.gpx'))).toEqual([]);
+  });
+
+  it('is not a deep link', async () => {
+    expect(await receiveLaunchFiles('app.instep://shelf')).toEqual([]);
+  });
+
+  it('rejects with a message for the user when the copy fails', async () => {
+    keepLocalCopy.mockResolvedValueOnce([{ status: 'error' }]);
+
+    await expect(receiveLaunchFiles(createFileUrl('gone.gpx'))).rejects.toThrow(
+      'couldn’t be opened',
+    );
+  });
 });

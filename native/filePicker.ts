@@ -8,9 +8,11 @@ import {
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import { stat, unlink } from 'react-native-fs';
+import { ActivityFileError } from '../domain/activity/ActivityFileError';
 import type { FileKind, FilePicker, PickedFile } from '../services/FilePicker';
 import { appendFilePart } from './appendFilePart';
 import { readFileRange, toFilePath } from './localFiles';
+import { subscribeToFileUrls } from './receivedFiles';
 
 const PICKER_TYPES: Record<FileKind, string> = {
   // Neither platform has a registered type for FIT, GPX or TCX.
@@ -25,7 +27,23 @@ export const filePicker: FilePicker = {
     const documents = await pickDocuments(kind, allowMultiple);
     return Promise.all(documents.map(createPickedFile));
   },
+  subscribeToReceivedFiles: listener =>
+    subscribeToFileUrls(url => listener(openReceivedFile(url))),
 };
+
+/** Copies the file at once, because the permission to read it is temporary. */
+async function openReceivedFile(url: string): Promise<PickedFile> {
+  try {
+    return await createPickedFile({
+      uri: url.split('#')[0],
+      name: decodeURIComponent(url.slice(url.lastIndexOf('/') + 1)) || null,
+      size: null,
+      type: null,
+    });
+  } catch {
+    throw new ActivityFileError('readFailed');
+  }
+}
 
 /** Resolves to an empty array when the user cancels. */
 export async function pickDocuments(
@@ -50,7 +68,7 @@ export async function pickDocuments(
 
 /** On Android, copies the document on first use, so that a file over a size limit is refused without a copy. */
 async function createPickedFile(
-  document: DocumentPickerResponse,
+  document: Pick<DocumentPickerResponse, 'uri' | 'name' | 'size' | 'type'>,
 ): Promise<PickedFile> {
   const name = document.name ?? 'Untitled';
   let localUri: Promise<string> | null = null;

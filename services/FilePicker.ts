@@ -15,4 +15,11 @@ export interface FilePicker {
     kind: FileKind;
     allowMultiple?: boolean;
   }): Promise<PickedFile[]>;
+  /**
+   * Calls `listener` for each file that another app shares with this one, and returns the
+   * function that unsubscribes. `pendingFile` rejects when the file cannot be copied.
+   */
+  subscribeToReceivedFiles(
+    listener: (pendingFile: Promise<PickedFile>) => void,
+  ): () => void;
 }

@@ -16,6 +16,8 @@ export const filePicker: FilePicker = {
     const files = await openFileDialog(kind, allowMultiple);
     return files.map(createPickedFile);
   },
+  // A web page is not a share target.
+  subscribeToReceivedFiles: () => () => undefined,
 };
 
 export function openFileDialog(

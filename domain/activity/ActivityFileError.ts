@@ -20,6 +20,11 @@ const FAILURES = {
     message:
       'This is a web page, not an activity. Sign in to the site, then download the file again.',
   },
+  workoutFile: {
+    code: 'unsupported_media',
+    message:
+      'This is a planned workout. Unpack it if it is in an archive, and import it in the workout editor.',
+  },
   waypointsOnly: {
     code: 'unsupported_media',
     message:

@@ -14,6 +14,7 @@ const GZIP_SIGNATURE = '1f8b';
 const UTF16_BYTE_ORDER_MARKS = ['fffe', 'feff'];
 const XML_COMMENT = /<!--[\s\S]*?-->/g;
 const XML_START_TAG = /<(?:[\w.-]+:)?(\w+)/;
+const ERG_HEADING = /\[COURSE (?:HEADER|DATA)\]/i;
 
 /** Recognizes the format by content, because pickers and mail apps change file names. */
 export async function detectFileFormat(
@@ -43,6 +44,9 @@ export async function detectFileFormat(
   }
   if (rootName === 'TrainingCenterDatabase') {
     return 'tcx';
+  }
+  if (rootName === 'workout_file' || ERG_HEADING.test(head.toString())) {
+    throw new ActivityFileError('workoutFile');
   }
   throw new ActivityFileError(
     rootName?.toLowerCase() === 'html' ? 'webPage' : 'unknownType',

@@ -87,6 +87,12 @@ function readTotals(session: FitSession): Partial<Recording> {
 function readRecordings({ messages, isTruncated }: DecodedFit): Recording[] {
   removeDeveloperFields(messages);
   const { records = [], events = [], sessions = [], course } = messages;
+  if (
+    messages.messages?.workout_step &&
+    records.length + sessions.length === 0
+  ) {
+    throw new ActivityFileError(isTruncated ? 'damagedFile' : 'workoutFile');
+  }
   const timerEvents = events.filter(({ event }) => event === 'timer');
   const recording: Recording = {
     ...createRecording('fit'),

@@ -1,4 +1,5 @@
 import type { ReadableFile } from '../../../model/readableFile';
+import { ActivityFileError } from '../ActivityFileError';
 import type { ProgressReporter } from '../progressReporter';
 import {
   createRecording,
@@ -85,6 +86,7 @@ export async function readTcx(
   let lap = createLap();
   let sample: Sample | null = null;
   let isAfterPause = false;
+  let hasWorkout = false;
   const activities = [activity];
 
   function openElement({ name, attributes }: XmlElement): void {
@@ -100,6 +102,9 @@ export async function readTcx(
         activity.recording.isPlanned = name === 'Course';
         activities.push(activity);
         lap = createLap();
+        break;
+      case 'Workout':
+        hasWorkout = true;
         break;
       case 'Lap':
         lap = createLap();
@@ -132,6 +137,9 @@ export async function readTcx(
     { openElement, closeElement },
     reportProgress,
   );
+  if (hasWorkout && activities.length === 1) {
+    throw new ActivityFileError('workoutFile');
+  }
   const recordings = activities.map(({ recording, laps }) =>
     addLapTotals(recording, laps),
   );

@@ -63,6 +63,23 @@
             <category android:name="android.intent.category.BROWSABLE" />
             <data android:scheme="https" android:host="${serverHost}" android:pathPrefix="/s/" />
         </intent-filter>
+        <!-- Activity and workout files. Most senders give them a generic type. -->
+        <intent-filter>
+            <action android:name="android.intent.action.VIEW" />
+            <action android:name="android.intent.action.SEND" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <data android:mimeType="application/gpx+xml" />
+            <data android:mimeType="application/gpx" />
+            <data android:mimeType="application/vnd.garmin.tcx+xml" />
+            <data android:mimeType="application/tcx+xml" />
+            <data android:mimeType="application/vnd.ant.fit" />
+            <data android:mimeType="application/fit" />
+            <data android:mimeType="application/xml" />
+            <data android:mimeType="text/xml" />
+            <data android:mimeType="application/zip" />
+            <data android:mimeType="application/gzip" />
+            <data android:mimeType="application/octet-stream" />
+        </intent-filter>
       </activity>
       <service
         android:name="com.swmansion.audioapi.system.CentralizedForegroundService"
