@@ -22,8 +22,12 @@ const FAILURES = {
   },
   workoutFile: {
     code: 'unsupported_media',
+    message: 'This is a planned workout, not a recording or a route.',
+  },
+  workoutInArchive: {
+    code: 'unsupported_media',
     message:
-      'This is a planned workout. Unpack it if it is in an archive, and import it in the workout editor.',
+      'This archive holds a planned workout. Unpack it and choose the workout file.',
   },
   waypointsOnly: {
     code: 'unsupported_media',
@@ -122,4 +126,9 @@ export function convertToActivityFileError(
   return error instanceof ActivityFileError
     ? error
     : new ActivityFileError(fallbackReason);
+}
+
+/** True when the workout import can read the file that caused `error`. */
+export function indicatesWorkoutFile(error: unknown): boolean {
+  return error instanceof ActivityFileError && error.reason === 'workoutFile';
 }

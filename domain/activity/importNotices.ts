@@ -1,6 +1,6 @@
 import type { Activity } from '../../model/activity';
 import type { Ride } from '../../model/ride';
-import { formatClock, formatMinutes } from '../format/time';
+import { formatMinutes } from '../format/time';
 import { getRideDurationS, measureUntrackedTimeS } from '../ride/createRide';
 
 /** Shorter stops, as at a few junctions, need no explanation. */
@@ -8,8 +8,10 @@ const MIN_REPORTED_STANDING_TIME_S = 120;
 
 function describeTruncation({ movingTimeS }: Activity): string {
   const readPart =
-    movingTimeS === null ? 'start' : `first ${formatClock(movingTimeS)}`;
-  return `This file is cut off or damaged, so only its ${readPart} was read.`;
+    movingTimeS !== null && movingTimeS >= 60
+      ? `first ${formatMinutes(movingTimeS)}`
+      : 'start';
+  return `This file is cut off or damaged. Only the ${readPart} could be read.`;
 }
 
 /** Returns what to tell the runner about values that `activity` lacks. */

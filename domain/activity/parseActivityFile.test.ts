@@ -66,6 +66,14 @@ describe('parseActivityFile', () => {
       'isn’t supported',
     ],
     ['a sign-in page', '<!DOCTYPE html><html>Sign in</html>', 'a web page'],
+    ['a ZWO workout', '<workout_file/>', 'is a planned workout'],
+    ['an ERG workout', '[COURSE HEADER]', 'is a planned workout'],
+    [
+      'a TCX workout',
+      '<TrainingCenterDatabase><Workout/></TrainingCenterDatabase>',
+      'is a planned workout',
+    ],
+    ['a compressed workout', gzipSync('<workout_file/>'), 'Unpack it'],
     ['an empty file', '', 'is empty'],
     ['UTF-16 text', Buffer.from('\uFEFF<gpx/>', 'utf16le'), 'UTF-16'],
   ])('names the cause when it refuses %s', async (_, content, expected) => {

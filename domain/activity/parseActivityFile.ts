@@ -4,6 +4,7 @@ import {
   ActivityFileError,
   type FailureReason,
   convertToActivityFileError,
+  indicatesWorkoutFile,
 } from './ActivityFileError';
 import { ArchiveBudget } from './archive/ArchiveBudget';
 import { expandGzip } from './archive/expandGzip';
@@ -74,6 +75,10 @@ async function readCompressedFile(
     budget,
     depth: depth + 1,
     reportProgress: scaleProgress(reportProgress, EXPANSION_PROGRESS, 1),
+  }).catch(error => {
+    throw indicatesWorkoutFile(error)
+      ? new ActivityFileError('workoutInArchive')
+      : error;
   });
 }
 
