@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { MiniPlayer } from '../components/player/MiniPlayer';
 import { BpmScreen } from '../screens/Bpm/BpmScreen';
 import { BuildScreen } from '../screens/Build/BuildScreen';
+import { useReceivedFiles } from '../screens/Build/import/useReceivedFiles';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
 import { ShelfScreen } from '../screens/Shelf/ShelfScreen';
 import { renderScreenLayout } from './renderScreenLayout';
@@ -15,6 +16,7 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactElement {
+  useReceivedFiles();
   return (
     <Tab.Navigator
       tabBar={renderTabBar}

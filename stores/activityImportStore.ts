@@ -1,12 +1,15 @@
 import { createStore, type StoreApi } from 'zustand';
+import { indicatesWorkoutFile } from '../domain/activity/ActivityFileError';
 import { applyImportedRun } from '../domain/activity/applyImportedRun';
 import {
   listRideNotices,
   listRunNotices,
 } from '../domain/activity/importNotices';
+import { readFileRange } from '../domain/activity/readFileChunks';
 import { createUuid } from '../domain/createUuid';
 import { createRide, getRideDurationS } from '../domain/ride/createRide';
 import type { Activity } from '../model/activity';
+import { createMemoryFile, type ReadableFile } from '../model/readableFile';
 import type { Ride } from '../model/ride';
 import type { FilePicker, PickedFile } from '../services/FilePicker';
 import type { BuildStore } from './buildStore';
@@ -14,12 +17,14 @@ import type { SyncedStores } from './sync/SyncedStores';
 
 export type ImportMode = 'run' | 'ride';
 
+/** A `mode` of null means that the file came from another app, so its sport decides. */
 export type ImportStep =
   | { name: 'idle' }
   | { name: 'reading'; fileName: string; percent: number }
-  | { name: 'chooseActivity'; mode: ImportMode; activities: Activity[] }
-  | { name: 'chooseMode'; mode: ImportMode; activity: Activity }
+  | { name: 'chooseActivity'; mode: ImportMode | null; activities: Activity[] }
+  | { name: 'chooseMode'; activity: Activity }
   | { name: 'chooseSpeed'; activity: Activity }
+  | { name: 'confirmWorkout'; file: ReadableFile }
   | { name: 'done'; notices: string[]; undoImport?(): void }
   | { name: 'failed'; error: unknown };
 
@@ -27,8 +32,13 @@ export interface ActivityImportState {
   step: ImportStep;
   /** Opens the file picker. The form changes only when the last step succeeds. */
   startImport(mode: ImportMode): Promise<void>;
-  /** Asks first when the activity's sport is not `mode`. */
-  selectActivity(activity: Activity, mode: ImportMode): void;
+  /** Imports a picked or received file, and disposes of it. An undefined file is a cancelled pick. */
+  importFile(
+    pendingFile: Promise<PickedFile | undefined>,
+    mode: ImportMode | null,
+  ): Promise<void>;
+  /** Asks first when the activity's sport contradicts `mode`, or neither names a mode. */
+  selectActivity(activity: Activity, mode: ImportMode | null): void;
   /** Asks for `averageSpeedKmh` when a ride needs it. */
   applyActivity(
     activity: Activity,
@@ -54,21 +64,30 @@ export function createActivityImportStore(
   const store = createStore<ActivityImportState>((set, get) => ({
     step: { name: 'idle' },
 
-    async startImport(mode) {
+    startImport(mode) {
+      const pendingFiles = filePicker.pickFiles({ kind: 'activity' });
+      return get().importFile(
+        pendingFiles.then(files => files.at(0)),
+        mode,
+      );
+    },
+
+    async importFile(pendingFile, mode) {
       get().resetImport();
       const { signal } = controller;
       try {
-        const [file] = await filePicker.pickFiles({ kind: 'activity' });
+        const file = await pendingFile;
         if (!file) {
           return;
         }
-        const activities = await readActivities(file, signal).finally(
-          file.dispose,
-        );
-        if (activities.length > 1) {
-          set({ step: { name: 'chooseActivity', mode, activities } });
+        const step = await readFile(file, mode, signal).finally(file.dispose);
+        if (signal.aborted) {
+          return;
+        }
+        if (step.name === 'chooseActivity' && step.activities.length === 1) {
+          get().selectActivity(step.activities[0], mode);
         } else {
-          get().selectActivity(activities[0], mode);
+          set({ step });
         }
       } catch (error) {
         if (!signal.aborted) {
@@ -78,17 +97,18 @@ export function createActivityImportStore(
     },
 
     selectActivity(activity, mode) {
-      if (activity.sport === getOtherMode(mode)) {
-        set({ step: { name: 'chooseMode', mode, activity } });
+      const impliedMode = findImpliedMode(activity, mode);
+      if (impliedMode) {
+        get().applyActivity(activity, impliedMode);
       } else {
-        get().applyActivity(activity, mode);
+        set({ step: { name: 'chooseMode', activity } });
       }
     },
 
     applyActivity(activity, mode, averageSpeedKmh) {
       if (
         mode === 'ride' &&
-        activity.movingTimeS === null &&
+        activity.isPlanned &&
         averageSpeedKmh === undefined
       ) {
         set({ step: { name: 'chooseSpeed', activity } });
@@ -108,6 +128,26 @@ export function createActivityImportStore(
       set({ step: { name: 'idle' } });
     },
   }));
+
+  async function readFile(
+    file: PickedFile,
+    mode: ImportMode | null,
+    signal: AbortSignal,
+  ): Promise<ImportStep> {
+    try {
+      const activities = await readActivities(file, signal);
+      return { name: 'chooseActivity', mode, activities };
+    } catch (error) {
+      if (indicatesWorkoutFile(error)) {
+        const bytes = await readFileRange(file, 0, file.sizeBytes);
+        return {
+          name: 'confirmWorkout',
+          file: createMemoryFile(file.name, bytes),
+        };
+      }
+      throw error;
+    }
+  }
 
   async function readActivities(
     file: PickedFile,
@@ -132,8 +172,14 @@ export function createActivityImportStore(
   return store;
 }
 
-export function getOtherMode(mode: ImportMode): ImportMode {
-  return mode === 'run' ? 'ride' : 'run';
+function findImpliedMode(
+  { sport }: Activity,
+  requestedMode: ImportMode | null,
+): ImportMode | null {
+  if (sport === 'unknown') {
+    return requestedMode;
+  }
+  return sport !== 'other' && sport === (requestedMode ?? sport) ? sport : null;
 }
 
 function saveRun(
@@ -170,15 +216,15 @@ function saveRide(
       rideId: (storedRide ?? ride).id,
     });
   }
-  // The panel shows the notices of the ride itself.
-  return listRideNotices(ride, activity).filter(
-    notice => !listRideNotices(ride).includes(notice),
-  );
+  return listRideNotices(ride, activity);
 }
 
 function isSameRide(first: Ride, second: Ride): boolean {
+  // A stored ride can have been renamed.
+  const hasSameStart =
+    first.startedAt !== null && first.startedAt === second.startedAt;
   return (
-    first.name === second.name &&
+    (hasSameStart || first.name === second.name) &&
     first.distanceM === second.distanceM &&
     first.ascentM === second.ascentM &&
     getRideDurationS(first) === getRideDurationS(second)

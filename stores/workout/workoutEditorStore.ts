@@ -7,8 +7,9 @@ import {
   convertRowsToBlocks,
   type WorkoutRow,
 } from '../../domain/workout/workoutRows';
+import type { ReadableFile } from '../../model/readableFile';
 import type { WorkoutPlan, WorkoutSport } from '../../model/workout';
-import type { FilePicker, PickedFile } from '../../services/FilePicker';
+import type { FilePicker } from '../../services/FilePicker';
 import type { BuildStore } from '../buildStore';
 import type { SyncedStores } from '../sync/SyncedStores';
 import { saveWorkout } from './saveWorkout';
@@ -37,8 +38,8 @@ interface WorkoutEditorState {
   openEmptyWorkout(sport: WorkoutSport): void;
   editDraft(changes: Partial<WorkoutDraft>): void;
   undoEdit(): void;
-  /** Reads and disposes of `file`, or without one opens the file picker. The draft changes only on success. */
-  importFile(file?: PickedFile): Promise<void>;
+  /** Reads `file`, or without one opens the file picker. The draft changes only on success. */
+  importFile(file?: ReadableFile): Promise<void>;
   applyImport(workout: ImportedWorkout): void;
   /** Cancels the import, or dismisses its outcome. */
   resetImport(): void;
@@ -59,7 +60,7 @@ export function createWorkoutEditorStore(
   filePicker: FilePicker,
   { build, profile, runSettings, workouts }: EditorStores,
 ): WorkoutEditorStore {
-  async function readWorkouts(file: PickedFile): Promise<ImportedWorkout[]> {
+  async function readWorkouts(file: ReadableFile): Promise<ImportedWorkout[]> {
     // The parsers are large, so they load on first use.
     const { importWorkouts } =
       await import('../../domain/workout/files/importWorkouts');
@@ -71,14 +72,18 @@ export function createWorkoutEditorStore(
   }
 
   /** Returns the step that follows the read. */
-  async function runImport(givenFile?: PickedFile): Promise<WorkoutImportStep> {
+  async function runImport(
+    givenFile?: ReadableFile,
+  ): Promise<WorkoutImportStep> {
     try {
-      const file =
-        givenFile ?? (await filePicker.pickFiles({ kind: 'activity' })).at(0);
+      const [pickedFile] = givenFile
+        ? []
+        : await filePicker.pickFiles({ kind: 'activity' });
+      const file = givenFile ?? pickedFile;
       return file
         ? {
             name: 'chooseWorkout',
-            workouts: await readWorkouts(file).finally(file.dispose),
+            workouts: await readWorkouts(file).finally(pickedFile?.dispose),
           }
         : IDLE_STEP;
     } catch (error) {

@@ -39,7 +39,10 @@ export function createTestServices({
     authBrowser: { runFlow: jest.fn() },
     downloadFiles: new FakeDownloadFiles(networkMonitor),
     exportService: new FakeExportService(networkMonitor),
-    filePicker: { pickFiles: jest.fn().mockResolvedValue([]) },
+    filePicker: {
+      pickFiles: jest.fn().mockResolvedValue([]),
+      subscribeToReceivedFiles: jest.fn(() => () => undefined),
+    },
     foregroundMonitor: new ListenerSet<boolean>(),
     keyValueStore: new MemoryStore(),
     networkMonitor,

@@ -20,6 +20,14 @@ test('ride', async ({ page, captureScreen }) => {
   await clickButton(page, /Sunday hills/);
   await captureScreen('build-ride');
 
+  await clickButton(page, /^Your speed/);
+  await captureScreen('ride-own-speed');
+  await clickButton(page, 'Use this speed');
+
+  await clickButton(page, 'Replace ride');
+  await captureScreen('ride-recent');
+  await page.getByRole('radio', { name: /Sunday hills/ }).click();
+
   await clickButton(page, 'Edit one section');
   await clickButton(page, 'Next section');
   await captureScreen('ride-section');

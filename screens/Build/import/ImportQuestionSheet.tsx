@@ -1,14 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/Button';
 import { DividedList, ListRow } from '../../../components/ListRow';
-import { MODE_ICONS, MODE_LABELS } from '../../../components/modeOptions';
+import { MODE_ICONS } from '../../../components/modeOptions';
 import { Sheet } from '../../../components/Sheet';
 import { formatActivitySummary } from '../../../domain/format/activityText';
-import { getOtherMode } from '../../../stores/activityImportStore';
+import type { Sport } from '../../../model/activity';
+import type { ReadableFile } from '../../../model/readableFile';
+import type { Navigation } from '../../../navigation/routes';
 import { useStores } from '../../../stores/StoresContext';
 import { Body } from '../../../theme/text';
 import { AverageSpeedForm } from '../ride/AverageSpeedForm';
+import { ModeButtons } from './ModeButtons';
+
+const MODE_QUESTION_TITLES: Record<Sport, string> = {
+  run: 'This looks like a run',
+  ride: 'This looks like a ride',
+  other: 'This isn’t a run or a ride',
+  unknown: 'Is this a run or a ride?',
+};
 
 /** Asks what a file does not say. Each step renders the same Sheet, which thus stays open between them. */
 export function ImportQuestionSheet(): ReactElement | null {
@@ -17,6 +28,17 @@ export function ImportQuestionSheet(): ReactElement | null {
     stores.activityImport,
   );
   const units = useStore(stores.profile, state => state.value.units);
+  const navigation = useNavigation<Navigation>();
+
+  function openWorkout(file: ReadableFile): void {
+    const { openEmptyWorkout, importFile } = stores.workoutEditor.getState();
+    resetImport();
+    openEmptyWorkout(
+      stores.build.getState().settings.mode === 'ride' ? 'ride' : 'run',
+    );
+    importFile(file);
+    navigation.navigate('Workout');
+  }
 
   switch (step.name) {
     case 'chooseActivity':
@@ -39,27 +61,33 @@ export function ImportQuestionSheet(): ReactElement | null {
           </DividedList>
         </Sheet>
       );
-    case 'chooseMode': {
-      const { activity, mode } = step;
-      const fileMode = getOtherMode(mode);
+    case 'chooseMode':
       return (
-        <Sheet title={`This looks like a ${fileMode}`} onClose={resetImport}>
+        <Sheet
+          title={MODE_QUESTION_TITLES[step.activity.sport]}
+          onClose={resetImport}
+        >
           <Body $color="textSecondary">
-            {activity.name} · {formatActivitySummary(activity, units)}
+            {step.activity.name} · {formatActivitySummary(step.activity, units)}
           </Body>
-          <Button
-            variant="primary"
-            icon={MODE_ICONS[fileMode]}
-            label={`Open in ${MODE_LABELS[fileMode]}`}
-            onPress={() => applyActivity(activity, fileMode)}
-          />
-          <Button
-            label={`Use it as a ${mode}`}
-            onPress={() => applyActivity(activity, mode)}
+          <ModeButtons
+            sport={step.activity.sport}
+            onSelect={mode => applyActivity(step.activity, mode)}
           />
         </Sheet>
       );
-    }
+    case 'confirmWorkout':
+      return (
+        <Sheet title="This is a planned workout" onClose={resetImport}>
+          <Body $color="textSecondary">{step.file.name}</Body>
+          <Button
+            variant="primary"
+            icon="square-wave"
+            label="Open workout"
+            onPress={() => openWorkout(step.file)}
+          />
+        </Sheet>
+      );
     case 'chooseSpeed':
       return (
         <Sheet title="How fast will you ride?" onClose={resetImport}>

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { encodeFit } from '../../../dev/activities/encodeFit';
 import {
   createFitRun,
   createGpxRunWithoutCadence,
@@ -9,6 +10,8 @@ import {
   createTcxRideWithOneClimb,
   createZipWithSeveralActivities,
 } from '../../../dev/activities/sampleActivities';
+import { simulateTrack } from '../../../dev/activities/simulateTrack';
+import { encodeGpx } from '../../../dev/activities/xmlEncoders';
 import {
   getTotalDurationS,
   getTrackRows,
@@ -20,6 +23,8 @@ import {
   pressByRole,
   renderApp,
 } from '../../../test/phone/renderApp';
+
+const RIDE_POINTS = simulateTrack([{ durationS: 600, speedMps: 5 }]);
 
 let services;
 
@@ -182,6 +187,53 @@ describe('Ride mode', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/No elevation in file/);
   });
 
+  it('changes the speed of a recorded ride', async () => {
+    await importFile(createSampleFile('flat.gpx', encodeGpx([RIDE_POINTS])));
+
+    await pressButton(/^Your speed.*18 km\/h/);
+    await increaseStepper('Average speed', 2);
+    await pressButton('Use this speed');
+
+    expect(screen.getByText(/^3 km · 9:00/)).toBeOnTheScreen();
+  });
+
+  it('changes the finish time of a ride without distance', async () => {
+    const fit = encodeFit([{ sport: 'cycling', points: [], totalTimeS: 1800 }]);
+    await importFile(createSampleFile('trainer.fit', fit));
+
+    await pressButton(/^Finish time/);
+    await increaseStepper('Finish time', 2);
+    await pressButton('Use this time');
+
+    expect(
+      screen.getByRole('button', { name: /^Finish time.*32:00/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it('lists a renamed ride with its date', async () => {
+    await importFile(createHillyRide());
+
+    await pressButton('Rename ride');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Club loop');
+    await pressButton('Save name');
+    await pressButton('Replace ride');
+
+    expect(screen.getByRole('radio', { name: /Club loop/ })).toHaveTextContent(
+      /May.*2026/,
+    );
+  });
+
+  it('asks before it uses another sport', async () => {
+    await importFile(
+      createSampleFile(
+        'lake.gpx',
+        encodeGpx([RIDE_POINTS], { type: 'swimming' }),
+      ),
+    );
+
+    expect(screen.getByText('This isn’t a run or a ride')).toBeOnTheScreen();
+  });
+
   it('reuses a recent ride', async () => {
     await importFile(createHillyRide());
     await pressButton('Replace ride');
@@ -235,5 +287,46 @@ describe('Ride mode', () => {
     expect(screen.getAllByRole('radio', { name: 'Sunday hills' })).toHaveLength(
       1,
     );
+  });
+});
+
+describe('a file from another app', () => {
+  async function receiveFile(file) {
+    const [listener] =
+      services.filePicker.subscribeToReceivedFiles.mock.lastCall;
+    await act(async () =>
+      listener(Promise.resolve({ ...file, dispose: async () => {} })),
+    );
+    await advanceTime(1000);
+  }
+
+  it('opens Build in the mode of its sport', async () => {
+    await pressByRole('tab', 'Profile');
+
+    await receiveFile(createTcxRideWithOneClimb());
+
+    expect(screen.getByRole('img', { name: /1 climb/ })).toBeOnTheScreen();
+  });
+
+  it('asks for the mode when it has no sport', async () => {
+    await receiveFile(createSampleFile('track.gpx', encodeGpx([RIDE_POINTS])));
+
+    await pressButton('Use it as a run');
+
+    expect(screen.getByLabelText('Distance')).toHaveDisplayValue('3');
+  });
+
+  it('opens a workout in the workout editor', async () => {
+    await receiveFile(
+      createSampleFile(
+        'plan.zwo',
+        '<workout_file><name>Sweet spot</name><workout><SteadyState Duration="600" Power="0.9"/></workout></workout_file>',
+      ),
+    );
+
+    await pressButton('Open workout');
+    await advanceTime(1000);
+
+    expect(screen.getByText('Sweet spot')).toBeOnTheScreen();
   });
 });
