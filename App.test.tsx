@@ -22,7 +22,7 @@ function mockLibrary() {
 jest.mock('fflate', () => mockLibrary());
 jest.mock('fit-file-parser', () => mockLibrary());
 jest.mock('jszip', () => mockLibrary());
-jest.mock('saxes', () => mockLibrary());
+jest.mock('saxen', () => mockLibrary());
 jest.mock('react-native-vision-camera', () => mockLibrary());
 jest.mock('react-native-sensors', () => ({}));
 jest.mock('react-native-watch-connectivity', () => ({}));
@@ -33,7 +33,7 @@ it.each([
   'fflate',
   'fit-file-parser',
   'jszip',
-  'saxes',
+  'saxen',
   'react-native-vision-camera',
 ])('starts without loading %s', async libraryName => {
   await renderApp({ ...createTestServices(), ...swingServices });

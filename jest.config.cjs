@@ -9,6 +9,7 @@ const transformedPackages = [
   '@shopify/flash-list',
   'media-typer',
   'music-metadata',
+  'saxen',
   'strtok3',
   'token-types',
   'uuid',

@@ -5,6 +5,7 @@ import {
   MAX_EXPANDED_SIZE_MB,
   MAX_FILE_SIZE_MB,
   MAX_FIT_SIZE_MB,
+  MAX_XML_TOKEN_SIZE_MB,
 } from './importLimits';
 
 const MAX_QUOTED_LENGTH = 40;
@@ -77,6 +78,10 @@ const FAILURES = {
   fitTooLarge: {
     code: 'payload_too_large',
     message: `This .fit file is over ${MAX_FIT_SIZE_MB} MB. Choose a shorter recording.`,
+  },
+  tokenTooLarge: {
+    code: 'payload_too_large',
+    message: `This file has a block of text over ${MAX_XML_TOKEN_SIZE_MB} MB. Export it without notes or pictures.`,
   },
   entryTooLarge: {
     code: 'payload_too_large',

@@ -12,3 +12,6 @@ export const MAX_ARCHIVE_ENTRY_COUNT = 200;
 
 /** Admits a gzip file inside a zip inside a zip. */
 export const MAX_ARCHIVE_DEPTH = 3;
+
+/** The parser buffers an unfinished tag, text or comment, and scans it again with each chunk. */
+export const MAX_XML_TOKEN_SIZE_MB = 1;

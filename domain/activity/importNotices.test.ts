@@ -28,7 +28,7 @@ describe('listRunNotices', () => {
   it('reports how much of a truncated file was read', async () => {
     const [run] = await parseContent(createFitRun().bytes.slice(0, 3000));
     expect(listRunNotices(run)).toEqual([
-      expect.stringMatching(/cut off .* first \d+:\d\d/),
+      expect.stringMatching(/cut off .* first 32 min/),
     ]);
   });
 });

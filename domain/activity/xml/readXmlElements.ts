@@ -1,14 +1,15 @@
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
-import { SaxesParser } from 'saxes';
+import { decode } from 'html-entities';
+import { Parser } from 'saxen';
 import type { ReadableFile } from '../../../model/readableFile';
+import { ActivityFileError } from '../ActivityFileError';
+import { BYTES_PER_MB, MAX_XML_TOKEN_SIZE_MB } from '../importLimits';
 import type { ProgressReporter } from '../progressReporter';
 import { readFileChunks } from '../readFileChunks';
 
 const CHUNK_SIZE_BYTES = 16 * 1024;
 /** Bounds the memory of the open elements. No supported format nests a quarter as deep. */
 const MAX_DEPTH = 64;
-/** Some exporters leave "&" unescaped in names and links. A reference can continue in the next chunk. */
-const UNESCAPED_AMPERSAND = /&(?!(?:amp|lt|gt|quot|apos|#\w+);|[#\w]*$)/g;
 
 export interface XmlElement {
   /** Without its namespace prefix. */
@@ -28,6 +29,10 @@ interface XmlVisitor {
 
 class MalformedXmlError extends Error {}
 
+function decodeReferences(text: string): string {
+  return text.includes('&') ? decode(text, { scope: 'strict' }) : text;
+}
+
 /**
  * Streams the elements of a UTF-8 document to `visitor`. `isTruncated` is true when the
  * end of the file or a syntax error stops the reading before the root element closes.
@@ -38,12 +43,17 @@ export async function readXmlElements(
   reportProgress: ProgressReporter,
 ): Promise<{ isTruncated: boolean }> {
   const decoder = new TextDecoder();
-  const parser = new SaxesParser({ xmlns: false, position: false });
+  const parser = new Parser();
   let current: XmlElement | null = null;
   let text = '';
   let isRootClosed = false;
+  let bytesSinceOpenTag = 0;
 
-  parser.on('opentag', ({ name, attributes }) => {
+  parser.on('openTag', (name, getAttributes) => {
+    const attributes = getAttributes() || {};
+    for (const key in attributes) {
+      attributes[key] = decodeReferences(attributes[key]);
+    }
     current = {
       name: name.slice(name.indexOf(':') + 1),
       attributes,
@@ -55,16 +65,16 @@ export async function readXmlElements(
       throw new MalformedXmlError(`depth exceeds ${MAX_DEPTH}`);
     }
     text = '';
+    bytesSinceOpenTag = 0;
     visitor.openElement(current);
   });
   parser.on('text', part => {
-    text += part;
+    text += decodeReferences(part);
   });
   parser.on('cdata', part => {
-    // The parser resolves no reference in CDATA, so this reverts the escaping of writeChunk.
-    text += part.replace(/&amp;/g, '&');
+    text += part;
   });
-  parser.on('closetag', () => {
+  parser.on('closeTag', () => {
     if (current) {
       current.text = text.trim();
       visitor.closeElement(current);
@@ -74,16 +84,21 @@ export async function readXmlElements(
     isRootClosed = current === null;
   });
   parser.on('error', error => {
-    // Whitespace before the declaration and padding after the root element are harmless.
-    if (current) {
-      throw new MalformedXmlError(error.message);
-    }
+    throw new MalformedXmlError(error.message);
   });
 
   function writeChunk(chunk: Uint8Array): void {
-    if (!isRootClosed) {
-      const markup = decoder.decode(chunk, { stream: true });
-      parser.write(markup.replace(UNESCAPED_AMPERSAND, '&amp;'));
+    // The parser would read the zero bytes of a storage fault as text.
+    const [markup, afterZeroByte] = decoder
+      .decode(chunk, { stream: true })
+      .split('\0', 2);
+    parser.write(markup);
+    if (afterZeroByte !== undefined) {
+      throw new MalformedXmlError('chunk contains a zero byte');
+    }
+    bytesSinceOpenTag += chunk.length;
+    if (bytesSinceOpenTag > MAX_XML_TOKEN_SIZE_MB * BYTES_PER_MB) {
+      throw new ActivityFileError('tokenTooLarge');
     }
   }
 

@@ -25,6 +25,16 @@ describe('readXmlTree', () => {
     },
   );
 
+  it('resolves a reference to an emoji', async () => {
+    expect((await readMarkup('<a id="&#127939;"/>')).attributes.id).toBe('🏃');
+  });
+
+  it('rejects a text of over 1 MB', async () => {
+    await expect(readMarkup(`<a>${'x'.repeat(1_100_000)}</a>`)).rejects.toThrow(
+      'over 1 MB',
+    );
+  });
+
   it.each([
     ['a missing end tag', '<a><b/>'],
     ['a mismatched end tag', '<a><b></c></a>'],
