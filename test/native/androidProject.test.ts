@@ -70,6 +70,19 @@ describe('the manifest', () => {
     expect(intentFilters.map(({ data }) => data?.scheme)).toContain(APP_SCHEME);
   });
 
+  it('receives shared files that have a generic type', () => {
+    expect(intentFilters).toContainEqual(
+      expect.objectContaining({
+        action: expect.arrayContaining([
+          { name: 'android.intent.action.SEND' },
+        ]),
+        data: expect.arrayContaining([
+          { mimeType: 'application/octet-stream' },
+        ]),
+      }),
+    );
+  });
+
   it('verifies the links of shared playlists', () => {
     const { data } = intentFilters.find(({ autoVerify }) => autoVerify);
     const { screens } = createLinkingOptions('https://instep.test').config;

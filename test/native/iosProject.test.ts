@@ -130,3 +130,20 @@ describe('the privacy manifest', () => {
     ).toEqual([]);
   });
 });
+
+describe('the document types', () => {
+  it.each(['fit', 'gpx', 'tcx', 'zwo', 'mrc', 'erg'])(
+    'include .%s',
+    extension => {
+      const declaration = infoPlist.UTImportedTypeDeclarations.find(type =>
+        type.UTTypeTagSpecification['public.filename-extension'].includes(
+          extension,
+        ),
+      );
+
+      expect(infoPlist.CFBundleDocumentTypes[0].LSItemContentTypes).toContain(
+        declaration.UTTypeIdentifier,
+      );
+    },
+  );
+});
