@@ -11,12 +11,7 @@ export const terrainSchema = z
   .register(FALLBACKS, { fallback: 'cruise' });
 export type Terrain = z.infer<typeof terrainSchema>;
 
-export const intervalPhaseSchema = z.enum([
-  'warmUp',
-  'fast',
-  'easy',
-  'coolDown',
-]);
+const intervalPhaseSchema = z.enum(['warmUp', 'fast', 'easy', 'coolDown']);
 export type IntervalPhase = z.infer<typeof intervalPhaseSchema>;
 
 export const effortSchema = z
