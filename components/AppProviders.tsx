@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 import type { AppServices } from '../services/AppServices';
 import { ServicesContext } from '../services/ServicesContext';
 import type { ScopeStore } from '../stores/scope/scopeStore';
-import { StoresContext } from '../stores/StoresContext';
+import { ScopeSignalContext, StoresContext } from '../stores/StoresContext';
 import { AppThemeProvider } from './AppThemeProvider';
 import { ErrorBoundary } from './ErrorBoundary';
 import { ToastHost } from './ToastHost';
@@ -24,15 +24,17 @@ export function AppProviders({
   scope,
   children,
 }: AppProvidersProps): ReactElement {
-  const { index, stores } = useStore(scope);
+  const { index, signal, stores } = useStore(scope);
   return (
     <ServicesContext value={services}>
       <StoresContext key={index} value={stores}>
         <QueryClientProvider client={stores.queryClient}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <AppThemeProvider>
-              <ErrorBoundary>{children}</ErrorBoundary>
-              <ToastHost />
+              <ScopeSignalContext value={signal}>
+                <ErrorBoundary>{children}</ErrorBoundary>
+                <ToastHost />
+              </ScopeSignalContext>
             </AppThemeProvider>
           </SafeAreaProvider>
         </QueryClientProvider>

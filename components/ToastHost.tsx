@@ -1,5 +1,4 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import styled from 'styled-components/native';
@@ -10,42 +9,22 @@ import { Body } from '../theme/text';
 import { RADII, SIZES, SPACING } from '../theme/themes';
 import { useTotalBottomBarHeight } from './BottomBar';
 import { TextButton } from './TextButton';
-
-const MESSAGE_DURATION_MS = 3000;
-const ACTION_DURATION_MS = 7000;
-
-interface ToastAction {
-  label: string;
-  onPress(): void;
-}
+import { useToasts, type ToastAction } from './useToasts';
 
 type ToastParams = ToastConfigParams<{ action?: ToastAction }>;
-
-/** Shows a short confirmation. Pass `{label: 'Undo', onPress}` after a removal. */
-export function showToast(message: string, action?: ToastAction): void {
-  AccessibilityInfo.announceForAccessibility(message);
-  Toast.show({
-    text1: message,
-    props: { action },
-    visibilityTime: action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
-  });
-}
-
-export function hideToast(): void {
-  Toast.hide();
-}
 
 /** Renders toasts above the tab bar, the mini player and the screen's footer. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   const { session, sync } = useStores();
+  const { showToast } = useToasts();
   const hasDeletionNotice = useStore(session, state => state.hasDeletionNotice);
   useEffect(() => {
     if (hasDeletionNotice) {
       showToast('Your account was deleted');
       session.getState().dismissDeletionNotice();
     }
-  }, [hasDeletionNotice, session]);
+  }, [hasDeletionNotice, session, showToast]);
   const storageFailureCount = useStore(
     sync,
     state => state.storageFailureCount,
@@ -54,7 +33,7 @@ export function ToastHost(): ReactElement {
     if (storageFailureCount > 0) {
       showToast(`Not saved. ${STORAGE_FULL_MESSAGE}`);
     }
-  }, [storageFailureCount]);
+  }, [showToast, storageFailureCount]);
   return (
     <Toast
       type="message"

@@ -15,7 +15,7 @@ import { Centered } from '../../theme/layout';
 import { RADII, SIZES, SPACING } from '../../theme/themes';
 import { Icon } from '../Icon';
 import { TouchTarget } from '../IconButton';
-import { showToast } from '../ToastHost';
+import { useToasts } from '../useToasts';
 
 interface PreviewButtonProps extends PropsWithChildren, RecordingRequest {
   title: string;
@@ -29,6 +29,7 @@ export function PreviewButton({
   children,
 }: PreviewButtonProps): ReactElement {
   const { colors } = useTheme();
+  const { showToast } = useToasts();
   const { listen, preview } = useStores().player;
   const isPlaying = useIsSongPlaying(songId);
   const isLoading = useStore(
@@ -47,6 +48,14 @@ export function PreviewButton({
     },
     [preview],
   );
+
+  function showPreviewError(error: unknown): void {
+    showToast(
+      hasErrorCode(error, 'network_unavailable')
+        ? NEEDS_CONNECTION_MESSAGE
+        : "Couldn't play this preview.",
+    );
+  }
 
   function togglePreview(): void {
     if (isPlaying) {
@@ -82,14 +91,6 @@ export function PreviewButton({
         </Badge>
       </Centered>
     </TouchTarget>
-  );
-}
-
-function showPreviewError(error: unknown): void {
-  showToast(
-    hasErrorCode(error, 'network_unavailable')
-      ? NEEDS_CONNECTION_MESSAGE
-      : "Couldn't play this preview.",
   );
 }
 

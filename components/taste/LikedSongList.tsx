@@ -8,8 +8,8 @@ import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
 import { ScrollPanel } from '../ScrollPanel';
 import { SongRow } from '../SongRow';
+import { useToasts } from '../useToasts';
 import { SearchableList } from './SearchableList';
-import { showRatingToast } from './showRatingToast';
 import { TasteRow } from './TasteRow';
 import { TempoFitCard } from './TempoFitCard';
 
@@ -62,6 +62,7 @@ interface LikedSongRowProps {
 
 /** Shows the stored name until the catalogue's song arrives, and without a connection. */
 function LikedSongRow({ song, pageSongIds }: LikedSongRowProps): ReactElement {
+  const { showUndoToast } = useToasts();
   const { rateSong } = useStores().taste.getState();
   const catalogSong = useSongs(pageSongIds).data?.find(
     ({ id }) => id === song.id,
@@ -72,7 +73,7 @@ function LikedSongRow({ song, pageSongIds }: LikedSongRowProps): ReactElement {
       color="accent"
       label={`Unlike ${song.title}`}
       onPress={() =>
-        showRatingToast(`Removed “${song.title}”`, rateSong(song, 'neutral'))
+        showUndoToast(`Removed “${song.title}”`, rateSong(song, 'neutral'))
       }
     />
   );

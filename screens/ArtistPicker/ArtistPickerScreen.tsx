@@ -5,7 +5,7 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { TextButton } from '../../components/TextButton';
-import { showToast } from '../../components/ToastHost';
+import { useToasts } from '../../components/useToasts';
 import { formatCount } from '../../domain/format/numbers';
 import { listRatedItems } from '../../domain/taste/UserTaste';
 import type { ScreenProps } from '../../navigation/routes';
@@ -21,6 +21,7 @@ export function ArtistPickerScreen({
   navigation,
   route,
 }: ScreenProps<'ArtistPicker'>): ReactElement {
+  const { showToast } = useToasts();
   const { build, taste } = useStores();
   const { isShort } = useLayoutSize();
   const isFromBuild = route.params?.from === 'build';

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Chip } from '../../components/Chip';
-import { showToast } from '../../components/ToastHost';
+import { useToasts } from '../../components/useToasts';
 import { MAX_SEED_COUNT } from '../../model/tuning';
 import { useStores } from '../../stores/StoresContext';
 
 /** Adds a song to the seeds of the next playlist, or removes it. */
 export function SeedChip({ songId }: { songId: string }): ReactElement {
+  const { showToast } = useToasts();
   const { build } = useStores();
   const tuning = useStore(build, state => state.settings.tuning);
 

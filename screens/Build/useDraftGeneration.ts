@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { Keyboard } from 'react-native';
-import { showToast } from '../../components/ToastHost';
+import { useToasts } from '../../components/useToasts';
 import type { Playlist } from '../../model/playlist';
 import type { Navigation } from '../../navigation/routes';
 import type { DraftRequest, DraftResult } from '../../stores/PlaylistEditor';
@@ -12,6 +12,7 @@ import { useAbortController } from '../../stores/useAbortController';
 export function useDraftGeneration({
   replacesScreen = false,
 } = {}): UseMutationResult<DraftResult, Error, Omit<DraftRequest, 'tuning'>> {
+  const { showUndoToast } = useToasts();
   const navigation = useNavigation<Navigation>();
   const { build, draft, playlistEditor } = useStores();
   const { createSignal } = useAbortController();
@@ -35,10 +36,9 @@ export function useDraftGeneration({
         navigation.navigate('PlaylistDetail', { playlistId });
       }
       if (discardedDraft) {
-        showToast(`Replaced “${discardedDraft.title}”`, {
-          label: 'Undo',
-          onPress: () => restoreDraft(discardedDraft),
-        });
+        showUndoToast(`Replaced “${discardedDraft.title}”`, () =>
+          restoreDraft(discardedDraft),
+        );
       }
     },
   });

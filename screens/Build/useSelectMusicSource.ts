@@ -1,4 +1,4 @@
-import { showToast } from '../../components/ToastHost';
+import { useToasts } from '../../components/useToasts';
 import { suggestTargetBpm } from '../../domain/music/suggestTargetBpm';
 import {
   createSourceFields,
@@ -14,6 +14,7 @@ export function useSelectMusicSource(): (
   source: MusicSource,
   songs: SourceSongs,
 ) => void {
+  const { showToast } = useToasts();
   const { build } = useStores();
   return (source, songs) => {
     const { settings, updateSettings } = build.getState();

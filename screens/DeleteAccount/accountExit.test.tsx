@@ -1,16 +1,19 @@
 import { act, screen } from '@testing-library/react-native';
-import { showToast } from '../../components/ToastHost';
+import { ApiError } from '../../model/errors';
 import {
   completeSignIn,
   expireStoredSession,
 } from '../../test/phone/sessionSteps';
 import {
+  advanceTime,
   enterText,
   pressButton,
   pressByRole,
   renderAppAtPath,
   signInDevice,
 } from '../../test/phone/renderApp';
+import { chooseMenuAction, openShelf } from '../../test/phone/shelfSteps';
+import { storePlaylist } from '../../test/sync/serverPlaylists';
 
 async function confirmDeletion() {
   await enterText('Type DELETE to confirm', 'DELETE');
@@ -64,11 +67,31 @@ describe('Sign out', () => {
   });
 
   it('hides a toast', async () => {
-    await renderAppAtPath('profile', await signInDevice());
-    act(() => showToast('Deleted “Private demo”'));
+    await openShelf(['Private run']);
+    await chooseMenuAction('Delete');
+    await pressByRole('tab', 'Profile');
 
     await pressButton('Sign out');
 
-    expect(screen.queryByText('Deleted “Private demo”')).toBeNull();
+    expect(screen.queryByText('Deleted “Private run”')).toBeNull();
+  });
+
+  it('shows no toast for a request that ends afterwards', async () => {
+    const services = await signInDevice();
+    const { id } = await storePlaylist(services.api, 'Private run');
+    let rejectRequest;
+    services.api.generation.generatePlaylist = () =>
+      new Promise((_resolve, reject) => (rejectRequest = reject));
+    await renderAppAtPath(`playlist/${id}`, services);
+    await pressButton('More actions');
+    await pressButton(/^Regenerate/);
+    await advanceTime(1000);
+    await pressButton('Back');
+    await pressByRole('tab', 'Profile');
+    await pressButton('Sign out');
+
+    await act(async () => rejectRequest(new ApiError('not_found', 'Too late')));
+
+    expect(screen.queryByText('Too late')).toBeNull();
   });
 });

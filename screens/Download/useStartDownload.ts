@@ -1,9 +1,10 @@
-import { showToast } from '../../components/ToastHost';
+import { useToasts } from '../../components/useToasts';
 import { useStores } from '../../stores/StoresContext';
 import { useRequireSignIn } from '../SignIn/useRequireSignIn';
 
 /** Returns a function that downloads a playlist. It saves a draft first, because the next Generate replaces a draft. */
 export function useStartDownload(): (playlistId: string) => Promise<void> {
+  const { showToast } = useToasts();
   const { downloads, playlistEditor, session } = useStores();
   const requireSignIn = useRequireSignIn();
   return async playlistId => {

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { showToast } from '../../components/ToastHost';
+import { useToasts } from '../../components/useToasts';
 import type { ExportJob } from '../../model/export';
 import type { ExportRecord } from '../../stores/export/exportRecord';
 import { useStores } from '../../stores/StoresContext';
@@ -10,6 +10,7 @@ import { JobWatchers } from './JobWatchers';
 
 /** Announces on any screen how an export ended, with a toast that opens its sheet. */
 export function ExportHost(): ReactElement {
+  const { showToast } = useToasts();
   const { draft, shelf } = useStores();
   const [selection, setSelection] = useState<{
     playlistId: string;

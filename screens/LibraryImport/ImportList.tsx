@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { ActionSheet } from '../../components/ActionSheet';
 import { ListCard, ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
-import { showToast } from '../../components/ToastHost';
+import { useToasts } from '../../components/useToasts';
 import { createUuid } from '../../domain/createUuid';
 import { formatCount } from '../../domain/format/numbers';
 import type { LibraryImport } from '../../model/library';
@@ -15,6 +15,7 @@ export function ImportList({
 }: {
   onRepeat(importId: string): void;
 }): ReactElement | null {
+  const { showUndoToast } = useToasts();
   const { items, saveItem, deleteItem } = useStore(useStores().libraryImports);
   const [selectedImport, setSelectedImport] = useState<LibraryImport | null>(
     null,
@@ -22,10 +23,9 @@ export function ImportList({
 
   function removeImport(libraryImport: LibraryImport): void {
     if (deleteItem(libraryImport.id)) {
-      showToast(`Removed “${libraryImport.name}”`, {
-        label: 'Undo',
-        onPress: () => saveItem({ ...libraryImport, id: createUuid() }),
-      });
+      showUndoToast(`Removed “${libraryImport.name}”`, () =>
+        saveItem({ ...libraryImport, id: createUuid() }),
+      );
     }
   }
 

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { Button, ButtonRow } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { TextButton } from '../../components/TextButton';
-import { showToast } from '../../components/ToastHost';
+import { useToasts } from '../../components/useToasts';
 import type { Playlist } from '../../model/playlist';
 import { useAudioResolver } from '../../stores/player/useAudioResolver';
 import { useStores } from '../../stores/StoresContext';
@@ -25,6 +25,7 @@ export function PlaylistButtons({
   playlist,
   onOpenSheet,
 }: PlaylistButtonsProps): ReactElement {
+  const { showToast } = useToasts();
   const { playlistEditor, session, shelf, taste } = useStores();
   const isSaved = useStore(shelf, state => playlist.id in state.playlists);
   const requireSignIn = useRequireSignIn();

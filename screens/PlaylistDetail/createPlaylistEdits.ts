@@ -1,4 +1,4 @@
-import { showToast } from '../../components/ToastHost';
+import type { Toasts } from '../../components/useToasts';
 import {
   describeAddition,
   describeFill,
@@ -33,7 +33,6 @@ import type { SegmentMusic } from '../../model/segment';
 import type { Song } from '../../model/song';
 import type { Track } from '../../model/track';
 import type { AppStores } from '../../stores/AppStores';
-import { showUndoToast } from './showUndoToast';
 
 /** An edit that waits for a response. */
 export type PendingEdit =
@@ -57,6 +56,7 @@ export interface PlaylistEdits {
 /** Each edit ends in a toast that says what changed and offers Undo, or that gives the reason it failed. */
 export function createPlaylistEdits(
   { playlistEditor: editor }: AppStores,
+  { showToast, showUndoToast }: Toasts,
   playlistId: string,
   setPendingEdit: (edit: PendingEdit | null) => void,
 ): PlaylistEdits {

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { useToasts } from '../../components/useToasts';
 import { useStores } from '../../stores/StoresContext';
 import {
   createPlaylistEdits,
@@ -12,10 +13,11 @@ export function usePlaylistEdits(playlistId: string): {
   pendingEdit: PendingEdit | null;
 } {
   const stores = useStores();
+  const toasts = useToasts();
   const [pendingEdit, setPendingEdit] = useState<PendingEdit | null>(null);
   const edits = useMemo(
-    () => createPlaylistEdits(stores, playlistId, setPendingEdit),
-    [stores, playlistId],
+    () => createPlaylistEdits(stores, toasts, playlistId, setPendingEdit),
+    [stores, toasts, playlistId],
   );
   return { edits, pendingEdit };
 }

@@ -1,5 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { showToast } from '../../components/ToastHost';
+import { useToasts } from '../../components/useToasts';
 import { getErrorMessage } from '../../model/errors';
 import {
   blockTrack,
@@ -7,13 +7,13 @@ import {
   type BlockResult,
 } from '../../stores/blockTrack';
 import { useStores } from '../../stores/StoresContext';
-import { showUndoToast } from './showUndoToast';
 
 export function useTrackBlock(): UseMutationResult<
   BlockResult,
   Error,
   BlockRequest
 > {
+  const { showToast, showUndoToast } = useToasts();
   const stores = useStores();
   return useMutation({
     mutationFn: request => blockTrack(stores, request),

@@ -1,14 +1,15 @@
 import { useStore } from 'zustand';
+import { useToasts } from '../../components/useToasts';
 import { formatTracks } from '../../domain/format/playlistEditText';
 import { getSongVerdict } from '../../domain/taste/UserTaste';
 import type { Track } from '../../model/track';
 import { useStores } from '../../stores/StoresContext';
-import { showUndoToast } from './showUndoToast';
 
 export function useTrackLike(track: Track): {
   isLiked: boolean;
   toggleLike(): void;
 } {
+  const { showUndoToast } = useToasts();
   const { taste } = useStores();
   const isLiked = useStore(
     taste,

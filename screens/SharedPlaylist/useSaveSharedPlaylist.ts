@@ -1,4 +1,4 @@
-import { showToast } from '../../components/ToastHost';
+import { useToasts } from '../../components/useToasts';
 import { createUuid } from '../../domain/createUuid';
 import { formatCount } from '../../domain/format/numbers';
 import {
@@ -23,6 +23,7 @@ export function findSavedPlaylistId(
 export function useSaveSharedPlaylist(
   signIn: () => Promise<unknown>,
 ): (sharedPlaylist: PublicPlaylist) => Promise<void> {
+  const { showToast } = useToasts();
   const { session, shelf, sync } = useStores();
 
   function saveCopy(sharedPlaylist: PublicPlaylist): void {

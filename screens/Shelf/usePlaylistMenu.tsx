@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ActionSheet } from '../../components/ActionSheet';
 import { RenameSheet } from '../../components/RenameSheet';
-import { showToast } from '../../components/ToastHost';
+import { useToasts } from '../../components/useToasts';
 import type { SavedPlaylist } from '../../model/playlist';
 import { useStores } from '../../stores/StoresContext';
 import { ShareSheet } from '../Share/ShareSheet';
@@ -15,6 +15,7 @@ interface PlaylistMenu {
 }
 
 export function usePlaylistMenu(): PlaylistMenu {
+  const { showToast, showUndoToast } = useToasts();
   const { shelf, sync } = useStores();
   const requireSignIn = useRequireSignIn();
   const [menuPlaylist, setMenuPlaylist] = useState<SavedPlaylist | null>(null);
@@ -37,14 +38,11 @@ export function usePlaylistMenu(): PlaylistMenu {
     const linkText = ['idle', 'syncing'].includes(sync.getState().status)
       ? 'Turning off its link.'
       : 'Its link works until you sync.';
-    showToast(`Deleted “${title}”${shareId ? `. ${linkText}` : ''}`, {
-      label: 'Undo',
-      onPress() {
-        const restoredId = undoDeletion();
-        if (shareId && restoredId && restoredId !== id) {
-          showToast(`“${title}” is back. Share it again for a new link.`);
-        }
-      },
+    showUndoToast(`Deleted “${title}”${shareId ? `. ${linkText}` : ''}`, () => {
+      const restoredId = undoDeletion();
+      if (shareId && restoredId && restoredId !== id) {
+        showToast(`“${title}” is back. Share it again for a new link.`);
+      }
     });
   }
 

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { TextButton } from '../../components/TextButton';
-import { showToast } from '../../components/ToastHost';
+import { useToasts } from '../../components/useToasts';
 import {
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MIN,
@@ -29,6 +29,7 @@ export function CodeStep({
   onCodeSent,
   onChangeEmail,
 }: CodeStepProps): ReactElement {
+  const { showToast } = useToasts();
   const { requestCode, signInWithCode } = useStores().session.getState();
   const [code, setCode] = useState('');
   const verification = useMutation({

@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import { showToast } from '../../components/ToastHost';
+import { useToasts } from '../../components/useToasts';
 import { KIND_NOUNS } from '../../domain/golf/swingText';
 import type { SwingMeasure } from '../../model/swing';
 import type { ScreenProps } from '../../navigation/routes';
@@ -17,6 +17,7 @@ export function SwingResultScreen({
   navigation,
   route,
 }: ScreenProps<'SwingResult'>): ReactElement {
+  const { showUndoToast } = useToasts();
   const { golf, swingMeasures } = useStores();
   // Keeps the content on the screen during the closing transition.
   const [deletedMeasure, setDeletedMeasure] = useState<SwingMeasure>();
@@ -32,14 +33,11 @@ export function SwingResultScreen({
     }
     setDeletedMeasure(item);
     navigation.goBack();
-    showToast('Measure deleted', {
-      label: 'Undo',
-      onPress() {
-        const newId = undoDeletion();
-        if (newId) {
-          golf.getState().replaceMeasureId(item, newId);
-        }
-      },
+    showUndoToast('Measure deleted', () => {
+      const newId = undoDeletion();
+      if (newId) {
+        golf.getState().replaceMeasureId(item, newId);
+      }
     });
   }
 

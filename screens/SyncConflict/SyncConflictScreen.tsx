@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import { showToast } from '../../components/ToastHost';
+import { useToasts } from '../../components/useToasts';
 import { listConflicts } from '../../domain/shelf/conflicts';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
@@ -20,6 +20,7 @@ export function SyncConflictScreen({
   navigation,
   route,
 }: ScreenProps<'SyncConflict'>): ReactElement {
+  const { showToast, showUndoToast } = useToasts();
   const { playlistId } = route.params;
   const { shelf } = useStores();
   const { playlists, deletePlaylist } = useStore(shelf);
@@ -50,7 +51,7 @@ export function SyncConflictScreen({
     if (!undoChoice) {
       return;
     }
-    showToast(message, { label: 'Undo', onPress: undoChoice });
+    showUndoToast(message, undoChoice);
     if (playlistId === copy.id) {
       // The previous screen shows the copy, which no longer exists.
       navigation.popTo('PlaylistDetail', { playlistId: latest.id });

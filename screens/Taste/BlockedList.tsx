@@ -3,9 +3,9 @@ import { useStore } from 'zustand';
 import { EmptyState } from '../../components/EmptyState';
 import { ScrollPanel } from '../../components/ScrollPanel';
 import { SearchableList } from '../../components/taste/SearchableList';
-import { showRatingToast } from '../../components/taste/showRatingToast';
 import { TasteRow } from '../../components/taste/TasteRow';
 import { TextButton } from '../../components/TextButton';
+import { useToasts } from '../../components/useToasts';
 import { listRatedItems } from '../../domain/taste/UserTaste';
 import { useStores } from '../../stores/StoresContext';
 import type { TasteState } from '../../stores/taste/tasteStore';
@@ -37,7 +37,7 @@ export function BlockedList(): ReactElement {
       items={items}
       searchLabel="Search blocked"
       getSearchText={getSearchText}
-      renderItem={renderItem}
+      renderItem={item => <BlockedRow {...item} />}
     />
   );
 }
@@ -68,15 +68,14 @@ function getSearchText({ kind, name, detail }: BlockedItem): string {
   return kind === 'song' ? `${name} ${detail}` : name;
 }
 
-function renderItem({ removeBlock, ...row }: BlockedItem): ReactElement {
+function BlockedRow({ removeBlock, ...row }: BlockedItem): ReactElement {
+  const { showUndoToast } = useToasts();
   return (
     <TasteRow {...row}>
       <TextButton
         label="Unblock"
         accessibilityLabel={`Unblock ${row.name}`}
-        onPress={() =>
-          showRatingToast(`Unblocked “${row.name}”`, removeBlock())
-        }
+        onPress={() => showUndoToast(`Unblocked “${row.name}”`, removeBlock())}
       />
     </TasteRow>
   );

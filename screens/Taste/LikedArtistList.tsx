@@ -4,14 +4,15 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ScrollPanel } from '../../components/ScrollPanel';
 import { SearchableList } from '../../components/taste/SearchableList';
-import { showRatingToast } from '../../components/taste/showRatingToast';
 import { TasteRow } from '../../components/taste/TasteRow';
+import { useToasts } from '../../components/useToasts';
 import { formatCount } from '../../domain/format/numbers';
 import { listLikedArtists } from '../../domain/taste/UserTaste';
 import type { Artist } from '../../model/song';
 import { useStores } from '../../stores/StoresContext';
 
 export function LikedArtistList(): ReactElement {
+  const { showUndoToast } = useToasts();
   const taste = useStore(useStores().taste);
   const artists = useMemo(() => listLikedArtists(taste), [taste]);
 
@@ -32,7 +33,7 @@ export function LikedArtistList(): ReactElement {
           color="accent"
           label={`Unlike ${artist.name}`}
           onPress={() =>
-            showRatingToast(
+            showUndoToast(
               `Removed ${artist.name}`,
               taste.rateArtist(artist, 'neutral'),
             )

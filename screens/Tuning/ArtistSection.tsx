@@ -6,7 +6,7 @@ import { ListPanel, ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Slider } from '../../components/Slider';
 import { TextButton } from '../../components/TextButton';
-import { showToast } from '../../components/ToastHost';
+import { useToasts } from '../../components/useToasts';
 import { formatCount } from '../../domain/format/numbers';
 import { getArtistVerdict } from '../../domain/taste/UserTaste';
 import type { SongCountResponse } from '../../model/generation';
@@ -40,6 +40,7 @@ export const ArtistSection = memo(function ArtistSectionView({
   deviceSongsOnly,
   onChange,
 }: ArtistSectionProps): ReactElement {
+  const { showToast } = useToasts();
   const [isSearching, setIsSearching] = useState(false);
 
   function openSearch(): void {

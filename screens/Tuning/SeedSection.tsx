@@ -5,7 +5,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Slider } from '../../components/Slider';
 import { SongRow } from '../../components/SongRow';
 import { TextButton } from '../../components/TextButton';
-import { showToast } from '../../components/ToastHost';
+import { useToasts } from '../../components/useToasts';
 import type { Song } from '../../model/song';
 import { MAX_SEED_COUNT } from '../../model/tuning';
 import { useSongs, useSongSearch } from '../../stores/catalogQueries';
@@ -27,6 +27,7 @@ export const SeedSection = memo(function SeedSectionView({
   'seedSongIds' | 'tastePct' | 'deviceSongsOnly'
 >): ReactElement {
   const { data: songs } = useSongs(seedSongIds);
+  const { showToast } = useToasts();
   const [isSearching, setIsSearching] = useState(false);
 
   function openSearch(): void {

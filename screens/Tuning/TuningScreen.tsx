@@ -10,6 +10,7 @@ import { MusicSourceRow } from '../../components/MusicSourceRow';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { TextButton } from '../../components/TextButton';
+import { useToasts } from '../../components/useToasts';
 import { describeRegeneration } from '../../domain/format/playlistEditText';
 import {
   createSourceFields,
@@ -23,7 +24,6 @@ import { useStores } from '../../stores/StoresContext';
 import { useAbortController } from '../../stores/useAbortController';
 import { usePlaylist } from '../../stores/usePlaylist';
 import { Column, Row } from '../../theme/layout';
-import { showUndoToast } from '../PlaylistDetail/showUndoToast';
 import { ArtistSection } from './ArtistSection';
 import { FilterSwitches } from './FilterSwitches';
 import { GenreSection } from './GenreSection';
@@ -37,6 +37,7 @@ export function TuningScreen({
   navigation,
   route,
 }: ScreenProps<'Tuning'>): ReactElement {
+  const { showUndoToast } = useToasts();
   const { build, playlistEditor } = useStores();
   const { settings, target, updateSettings } = useStore(build);
   const playlist = usePlaylist(route.params?.playlistId);

@@ -18,6 +18,8 @@ import { watchAccountDeletions } from './watchAccountDeletions';
 export interface AccountScope {
   /** The number of scopes that have ended since launch. It is the React key of the whole UI. */
   index: number;
+  /** Aborts when the scope ends. */
+  signal: AbortSignal;
   stores: AppStores;
 }
 
@@ -30,6 +32,7 @@ export function createScopeStore(services: AppServices): ScopeStore {
   const store = createStore(() => createScope(0));
 
   function createScope(index: number): AccountScope {
+    const { signal } = controller;
     // Each scope has its own copy of the session, which stays signed out once the scope has ended.
     const session = createStore(deviceStores.session.getState);
     const baseStores = { ...deviceStores, session };
@@ -40,7 +43,7 @@ export function createScopeStore(services: AppServices): ScopeStore {
       () => stores.taste.getState(),
     );
     const scopedServices = {
-      ...bindServices(services, controller.signal),
+      ...bindServices(services, signal),
       api: { ...services.api, generation },
     };
     const stores: AppStores = {
@@ -48,7 +51,7 @@ export function createScopeStore(services: AppServices): ScopeStore {
       ...createScopedStores(scopedServices, baseStores),
     };
     followDeviceSongs(stores.deviceMusic, stores);
-    return { index, stores };
+    return { index, signal, stores };
   }
 
   deviceStores.session.subscribe((state, previousState) => {

@@ -87,6 +87,17 @@
         Open Profile and choose <a href="/profile">Delete account</a>. Your data
         and files are removed, and your share links stop working.
       </p>
+      <p>
+        So that your other devices erase their copies too, Instep keeps one-way
+        hashes of your sign-in tokens for up to 180 days, and of your account's
+        random number for two years. They can't be turned back into your name or
+        email address. Hashes that limit sign-in attempts expire within a day.
+      </p>
+      <p>
+        Signing out removes your data from that device. If the device can't sync
+        at that moment, it keeps the data, hidden, until you sign in there again
+        or delete your account.
+      </p>
     </main>
   </body>
 </html>

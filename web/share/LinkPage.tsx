@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { MiniPlayer } from '../../components/player/MiniPlayer';
 import { Screen } from '../../components/Screen';
-import { showToast } from '../../components/ToastHost';
+import { useToasts } from '../../components/useToasts';
 import { NEEDS_CONNECTION_MESSAGE } from '../../model/errors';
 import type { PublicPlaylist } from '../../model/playlist';
 import type { RootNavigation } from '../../navigation/routes';
@@ -19,8 +19,17 @@ interface LinkPageProps {
 
 /** The browser's equivalent of SharedPlaylistScreen for a visitor who opens a share link. */
 export function LinkPage({ shareId, openApp }: LinkPageProps): ReactElement {
+  const { showToast } = useToasts();
   const [sheet, setSheet] = useState<ReactElement | null>(null);
   const savePlaylist = useSaveSharedPlaylist(signIn);
+
+  /** A browser repeats a failed `import()` only after a reload. */
+  function showLoadError(): void {
+    showToast(NEEDS_CONNECTION_MESSAGE, {
+      label: 'Reload',
+      onPress: () => window.location.reload(),
+    });
+  }
 
   function openScreen(navigate: (navigation: RootNavigation) => void): void {
     openApp().then(navigate, showLoadError);
@@ -83,12 +92,4 @@ export function LinkPage({ shareId, openApp }: LinkPageProps): ReactElement {
       {sheet}
     </Screen>
   );
-}
-
-/** A browser repeats a failed `import()` only after a reload. */
-function showLoadError(): void {
-  showToast(NEEDS_CONNECTION_MESSAGE, {
-    label: 'Reload',
-    onPress: () => window.location.reload(),
-  });
 }

@@ -4,7 +4,7 @@ import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { DividedList, ListRow } from '../../../components/ListRow';
 import { runAfterSheetCloses, Sheet } from '../../../components/Sheet';
-import { showToast } from '../../../components/ToastHost';
+import { useToasts } from '../../../components/useToasts';
 import {
   formatRideDate,
   formatRideSummary,
@@ -25,6 +25,7 @@ export function RecentRidesSheet({
   units,
   onClose,
 }: RecentRidesSheetProps): ReactElement {
+  const { showUndoToast } = useToasts();
   const { activityImport, build, rides } = useStores();
   const { items, deleteItem } = useStore(rides);
 
@@ -44,15 +45,12 @@ export function RecentRidesSheet({
     if (!undoDeletion) {
       return;
     }
-    showToast(`Deleted “${ride.name}”`, {
-      label: 'Undo',
-      onPress() {
-        const rideId = undoDeletion();
-        const { settings, updateSettings } = build.getState();
-        if (rideId && settings.rideId === ride.id) {
-          updateSettings({ rideId });
-        }
-      },
+    showUndoToast(`Deleted “${ride.name}”`, () => {
+      const rideId = undoDeletion();
+      const { settings, updateSettings } = build.getState();
+      if (rideId && settings.rideId === ride.id) {
+        updateSettings({ rideId });
+      }
     });
   }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ListCard } from '../../../components/ListRow';
 import { SEGMENT_STYLES } from '../../../components/segmentStyles';
-import { showToast } from '../../../components/ToastHost';
+import { useToasts } from '../../../components/useToasts';
 import { formatCount } from '../../../domain/format/numbers';
 import { formatMinutes } from '../../../domain/format/time';
 import {
@@ -25,13 +25,12 @@ export function TerrainTempoList({
   segments,
   onEdit,
 }: TerrainTempoListProps): ReactElement {
+  const { showUndoToast } = useToasts();
   function changeBpm({ type, hasMixedBpm }: TerrainSummary, bpm: number): void {
     if (onEdit(latest => setTerrainBpm(latest, type, bpm)) && hasMixedBpm) {
-      showToast(`All ${type} sections now have one tempo`, {
-        label: 'Undo',
-        onPress: () =>
-          onEdit(latest => restoreTerrainBpm(latest, type, segments)),
-      });
+      showUndoToast(`All ${type} sections now have one tempo`, () =>
+        onEdit(latest => restoreTerrainBpm(latest, type, segments)),
+      );
     }
   }
 

@@ -5,7 +5,7 @@ import { IconButton } from '../../../components/IconButton';
 import { DividedList, ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { runAfterSheetCloses, Sheet } from '../../../components/Sheet';
-import { showToast } from '../../../components/ToastHost';
+import { useToasts } from '../../../components/useToasts';
 import { formatWorkoutSummary } from '../../../domain/format/workoutText';
 import type { WorkoutOption } from '../../../domain/workout/workoutTemplates';
 import type { WorkoutSport } from '../../../model/workout';
@@ -23,6 +23,7 @@ export function WorkoutListSheet({
   sport,
   onClose,
 }: WorkoutListSheetProps): ReactElement {
+  const { showUndoToast } = useToasts();
   const navigation = useNavigation<Navigation>();
   const { build, workoutEditor, workouts } = useStores();
   const { savedWorkouts, templates, selectedWorkout } =
@@ -43,14 +44,11 @@ export function WorkoutListSheet({
     onClose();
     const undoDeletion = workouts.getState().deleteItem(id);
     if (undoDeletion) {
-      showToast(`Deleted “${name}”`, {
-        label: 'Undo',
-        onPress() {
-          const restoredId = undoDeletion();
-          if (restoredId && id === selectedWorkout.id) {
-            build.getState().selectWorkout(sport, restoredId);
-          }
-        },
+      showUndoToast(`Deleted “${name}”`, () => {
+        const restoredId = undoDeletion();
+        if (restoredId && id === selectedWorkout.id) {
+          build.getState().selectWorkout(sport, restoredId);
+        }
       });
     }
   }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { showToast } from '../../../components/ToastHost';
+import { useToasts } from '../../../components/useToasts';
 import { formatCount } from '../../../domain/format/numbers';
 import type { DeviceSong } from '../../../model/deviceSong';
 import { getErrorMessage } from '../../../model/errors';
@@ -15,6 +15,7 @@ export function RemoveSongsSheet({
   songs,
   onClose,
 }: RemoveSongsSheetProps): ReactElement {
+  const { showToast } = useToasts();
   const { deviceMusic, player } = useStores();
   const isSingle = songs.length === 1;
   const name = isSingle

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { showToast } from '../../../components/ToastHost';
+import { useToasts } from '../../../components/useToasts';
 import { describeScanResult } from '../../../domain/format/deviceMusicText';
 import type { ScanResult } from '../../../domain/music/ScanResult';
 import { useStores } from '../../../stores/StoresContext';
@@ -14,7 +14,15 @@ interface ScanActions {
 /** The actions of MusicScanStore, each followed by a toast of its result. */
 export function useScanActions(): ScanActions {
   const { musicScan } = useStores();
+  const { showToast } = useToasts();
   return useMemo(() => {
+    function showResult(result: ScanResult | null, unchangedText = ''): void {
+      const text = result && (describeScanResult(result) || unchangedText);
+      if (text) {
+        showToast(text);
+      }
+    }
+
     const { addPickedFiles, scanDevice, rescanFiles } = musicScan.getState();
     return {
       pickFiles: async () => showResult(await addPickedFiles()),
@@ -22,12 +30,5 @@ export function useScanActions(): ScanActions {
         showResult(await scanDevice(), 'No new songs found.'),
       rescanFiles: async () => showResult(await rescanFiles()),
     };
-  }, [musicScan]);
-}
-
-function showResult(result: ScanResult | null, unchangedText = ''): void {
-  const text = result && (describeScanResult(result) || unchangedText);
-  if (text) {
-    showToast(text);
-  }
+  }, [musicScan, showToast]);
 }

@@ -4,7 +4,7 @@ import { Button, ButtonRow } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
-import { showToast } from '../../../components/ToastHost';
+import { useToasts } from '../../../components/useToasts';
 import { getErrorMessage } from '../../../model/errors';
 import type { Upload } from '../../../model/upload';
 import { useDeleteUpload } from '../../../stores/bpm/uploadQueries';
@@ -14,6 +14,7 @@ import { EditUploadSheet } from './EditUploadSheet';
 
 /** The content of an expanded upload. */
 export function UploadActions({ upload }: { upload: Upload }): ReactElement {
+  const { showToast } = useToasts();
   const { song } = upload;
   const deletion = useDeleteUpload();
   const [openSheet, setOpenSheet] = useState<'edit' | 'delete' | null>(null);

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button, ButtonRow } from '../../../components/Button';
-import { showToast } from '../../../components/ToastHost';
+import { useToasts } from '../../../components/useToasts';
 import { getErrorMessage } from '../../../model/errors';
 import type { Navigation } from '../../../navigation/routes';
 import { useUploads } from '../../../stores/bpm/uploadQueries';
@@ -14,6 +14,7 @@ import { QueueCard } from './QueueCard';
 
 /** The footer of the uploads, below the file that is being sent. */
 export function UploadButtons(): ReactElement {
+  const { showToast } = useToasts();
   const navigation = useNavigation<Navigation>();
   const { session, uploadQueue } = useStores();
   const { hasLargeText } = useLayoutSize();
