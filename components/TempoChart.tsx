@@ -13,9 +13,12 @@ import { EFFORT_STYLES } from './segmentStyles';
 import { describeTempoBars, layOutTempoBars, type TempoBar } from './tempoBars';
 import { useMeasuredWidth } from './useMeasuredWidth';
 
+/** The hexadecimal alpha of a bar that is not the active one. */
+const DIMMED_ALPHA = '4D';
+
 interface TempoChartProps {
   bars: TempoBar[];
-  /** Colours only this bar. */
+  /** Dims every other bar. */
   activeIndex?: number;
   height?: number;
 }
@@ -45,7 +48,7 @@ export const TempoChart = memo(function TempoChartView({
     const ownColor = effort
       ? colors[EFFORT_STYLES[effort].color]
       : TEMPO_COLORS[Math.round(level * (TEMPO_COLORS.length - 1))];
-    const color = isDimmed ? colors.surfaceRaised : ownColor;
+    const color = isDimmed ? `${ownColor}${DIMMED_ALPHA}` : ownColor;
     pathsByColor.set(color, (pathsByColor.get(color) ?? '') + path);
   });
 

@@ -55,7 +55,7 @@ function getHint(
   { isLocked, isClickOn, areCuesOn }: ListenSettings,
 ): string | null {
   if (listen.mode === 'coach' && listen.section?.startS === 0) {
-    return 'Start your music in its own app. Instep plays over it.';
+    return 'Now play your music in its own app.';
   }
   const omittedCount = playlist.tracks.length - listen.queue.length;
   if (hasSongs(listen.mode) && listen.index === 0 && omittedCount > 0) {

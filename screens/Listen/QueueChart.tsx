@@ -6,7 +6,7 @@ import { createClickItem } from '../../domain/playback/listSections';
 import { useStores } from '../../stores/StoresContext';
 import { SIZES, SPACING } from '../../theme/themes';
 
-/** The tempo curve, with the current item in colour. A steady tempo has no curve, and gets a thin progress strip. */
+/** The tempo curve, with the current item highlighted. A steady tempo has no curve, and gets a thin progress strip. */
 export function QueueChart({
   isSteady,
 }: {

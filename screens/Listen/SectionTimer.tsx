@@ -21,8 +21,10 @@ const MIN_RING_SIZE = 240;
 const MAX_RING_SIZE = 400;
 const RING_WIDTH = SPACING.md;
 /** The share of the ring's diameter that a line of text can take. */
-const TEXT_WIDTH_RATIO = 0.68;
-const SECONDS_PER_HOUR = 3600;
+const TEXT_WIDTH_RATIO = 0.62;
+/** The font size of "0:00" as a share of the ring's diameter. A longer time is smaller. */
+const TIME_SIZE_RATIO = 0.38;
+const SHORTEST_TIME_LENGTH = '0:00'.length;
 
 /** The section's countdown, in a ring where there is room. An open section counts up. */
 export function SectionTimer({ section }: { section: Section }): ReactElement {
@@ -38,6 +40,10 @@ export function SectionTimer({ section }: { section: Section }): ReactElement {
   const color = segment ? getSegmentStyle(segment).color : 'success';
   const hasRing = size >= MIN_RING_SIZE && !hasLargeText;
   const textStyle = hasRing && { maxWidth: size * TEXT_WIDTH_RATIO };
+  const timeText = formatClock(timeS);
+  const fontSize = hasRing
+    ? (size * TIME_SIZE_RATIO * SHORTEST_TIME_LENGTH) / timeText.length
+    : NUMERAL_SIZES.result;
   const details = [
     isSectionHeld ? 'Staying here' : describeEnd(section),
     `${Math.round(bpm)}\u00a0BPM`,
@@ -71,10 +77,10 @@ export function SectionTimer({ section }: { section: Section }): ReactElement {
       <Column
         accessible
         role="timer"
-        aria-label={`${formatClock(timeS)} ${isOpenEnded ? 'so far' : 'left'}`}
+        aria-label={`${timeText} ${isOpenEnded ? 'so far' : 'left'}`}
       >
-        <Time $size={timeS < SECONDS_PER_HOUR ? 'result' : 'display'}>
-          {formatClock(timeS)}
+        <Time style={{ fontSize, lineHeight: fontSize + SPACING.sm }}>
+          {timeText}
         </Time>
       </Column>
       <Label
@@ -83,7 +89,7 @@ export function SectionTimer({ section }: { section: Section }): ReactElement {
         $align="center"
         style={textStyle}
       >
-        {details.filter(Boolean).join(' · ')}
+        {details.filter(Boolean).join(hasRing ? '\n' : ' · ')}
       </Label>
     </Centered>
   );
@@ -135,5 +141,4 @@ function Ring({
 
 const Time = styled(Numeral).attrs({ allowFontScaling: false })`
   font-variant: tabular-nums;
-  line-height: ${NUMERAL_SIZES.result + SPACING.sm}px;
 `;

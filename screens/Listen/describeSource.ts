@@ -4,13 +4,13 @@ import type { PlaybackState } from '../../stores/player/PlaybackState';
 /** Returns an empty string for a full recording and for the click alone. */
 export function describeSource(
   { source }: QueueItem,
-  { clipStatus, hasMusic }: PlaybackState,
+  { clipStatus, hasMusic, status }: PlaybackState,
 ): string {
   if (!source) {
     return '';
   }
   if (clipStatus === 'loading') {
-    return 'Loading…';
+    return status === 'paused' ? '' : 'Loading…';
   }
   if (!hasMusic) {
     return 'Keeping time';

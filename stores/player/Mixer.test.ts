@@ -56,7 +56,7 @@ describe('joins of songs with silent ends and different first beats', () => {
     const { startTimeS, fadeInS } = audio.clips[1];
     expect(audio.clips[0]).toMatchObject({
       endTimeS: expect.closeTo(startTimeS + fadeInS),
-      fadeOutS: fadeInS,
+      fadeOutS: 0.1,
     });
   });
 

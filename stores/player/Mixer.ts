@@ -10,6 +10,8 @@ import type { AudioScheduler } from '../../services/AudioPlayer';
 export const START_DELAY_S = 0.16;
 /** Sounds are scheduled this far ahead, so that a busy JavaScript thread delays none. */
 export const LOOKAHEAD_S = 4;
+/** Shorter than the next voice's fade-in, so that the level does not dip in a join. */
+const JOIN_FADE_S = 0.1;
 /** The fade of a voice that no other follows. */
 const FINAL_FADE_S = 0.5;
 /** A glide is a series of steps that are too small to hear singly. */
@@ -56,7 +58,7 @@ export class Mixer {
       const endTimeS = audibleVoice.findNextBeatTimeS(
         nowS + START_DELAY_S + durationS,
       );
-      audibleVoice.fadeOut = { endTimeS, durationS };
+      audibleVoice.fadeOut = { endTimeS, durationS: JOIN_FADE_S };
       this.outgoing = audibleVoice;
       this.current = new Voice(request, endTimeS, durationS);
     } else {
@@ -74,14 +76,22 @@ export class Mixer {
     if (!current || isPlanned) {
       return;
     }
+    current.fadeOut = null;
+    this.incoming = null;
     const remainingS = endTimeS - this.audioClock.getCurrentTimeS();
-    const durationS = request ? calculateCrossfadeS(request) : FINAL_FADE_S;
-    const isDue = remainingS < LOOKAHEAD_S && !this.getOutgoing();
-    const isTooLate = request !== null && remainingS < durationS;
-    const hasJoin = isDue && !isTooLate;
-    current.fadeOut = hasJoin ? { endTimeS, durationS } : null;
-    this.incoming =
-      hasJoin && request ? new Voice(request, endTimeS, durationS) : null;
+    if (remainingS >= LOOKAHEAD_S || this.getOutgoing()) {
+      return;
+    }
+    if (!request) {
+      current.fadeOut = { endTimeS, durationS: FINAL_FADE_S };
+    } else if (remainingS >= calculateCrossfadeS(request)) {
+      current.fadeOut = { endTimeS, durationS: JOIN_FADE_S };
+      this.incoming = new Voice(
+        request,
+        endTimeS,
+        calculateCrossfadeS(request),
+      );
+    }
   }
 
   /** Takes one step towards `targetRate`. It waits during a join, whose beats a change would separate. */

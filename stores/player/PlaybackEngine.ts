@@ -47,8 +47,6 @@ export class PlaybackEngine {
   private readonly unsubscribeFromNetwork: Unsubscribe;
   /** Null while paused. Each activation has its own object, so a late one changes nothing. */
   private activation: { isComplete: boolean } | null = null;
-  /** Nothing loads before the first Play. */
-  private hasStarted = false;
   private isOutputBusy = false;
   private cancelTick: Cancel | null = null;
   private tickCount = 0;
@@ -76,7 +74,6 @@ export class PlaybackEngine {
     }
     const activation = { isComplete: false };
     this.activation = activation;
-    this.hasStarted = true;
     this.isOutputBusy = false;
     const sharing =
       this.playhead.program.mode === 'coach' ? 'mixed' : 'exclusive';
@@ -141,9 +138,7 @@ export class PlaybackEngine {
     } else {
       this.stopSounds();
     }
-    if (this.hasStarted) {
-      this.loadRecordings();
-    }
+    this.loadRecordings();
     this.publishState(status);
   }
 
@@ -221,11 +216,14 @@ export class PlaybackEngine {
     this.spokenCues.stopSpeech();
   }
 
-  /** Keeps the audio of the current item and of the one that follows it. */
+  /** Keeps the audio of the current item and of the one that follows it. Nothing loads during a pause. */
   private loadRecordings(): void {
     const cursor = this.playhead.songPlayer.getCursor();
+    if (cursor && !this.activation) {
+      return;
+    }
     const items = cursor
-      ? [cursor.item, this.playhead.findTransition().cursor?.item]
+      ? [cursor.item, this.playhead.findItemToPreload()]
       : [];
     this.clipCache.retainRecordings(
       items.flatMap(item =>

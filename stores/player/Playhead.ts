@@ -12,6 +12,8 @@ import { SongSelector, type Cursor } from './SongSelector';
 
 /** No song starts or continues for less than this. */
 const MIN_SONG_TIME_S = 10;
+/** The time that a song gets to load before it is due. */
+const PRELOAD_TIME_S = 30;
 const NO_ITEMS: QueueItem[] = [];
 
 /** What to play. */
@@ -81,6 +83,19 @@ export class Playhead {
     return { timeS: songEndTimeS, cursor };
   }
 
+  /** In a section that only the athlete ends, the next section can start at any moment. */
+  findItemToPreload(): QueueItem | undefined {
+    const nextSection = this.sectionClock.getNextSection();
+    const section = this.getSection();
+    const endsManually =
+      section && (this.sectionClock.isHeld || section.segment?.isOpenEnded);
+    return nextSection &&
+      endsManually &&
+      !this.isTransitionWithin(PRELOAD_TIME_S)
+      ? this.selector.findFirstCursor(nextSection)?.item
+      : this.findTransition().cursor?.item;
+  }
+
   moveToCursor(cursor: Cursor | null): void {
     this.songPlayer.moveToCursor(cursor);
     this.itemSection = this.getSection();
@@ -119,10 +134,7 @@ export class Playhead {
     } else if (section?.musicRef !== this.itemSection?.musicRef) {
       this.saveResumePoint();
       this.moveToCursor(this.selector.findFirstCursor(section));
-    } else if (
-      this.hasFailed(item) ||
-      this.audioClock.getCurrentTimeS() >= this.findTransition().timeS
-    ) {
+    } else if (this.hasFailed(item) || this.isTransitionWithin(0)) {
       this.moveToNextItem();
     }
   }
@@ -204,6 +216,15 @@ export class Playhead {
         positionS: remainingS < MIN_SONG_TIME_S ? null : cursor.positionS,
       });
     }
+  }
+
+  private isTransitionWithin(durationS: number): boolean {
+    const { timeS } = this.findTransition();
+    // Before the first Play, reading the clock would open the audio device.
+    return (
+      Number.isFinite(timeS) &&
+      timeS <= this.audioClock.getCurrentTimeS() + durationS
+    );
   }
 
   private hasFailed(item: QueueItem): boolean {

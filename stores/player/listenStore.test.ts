@@ -51,7 +51,7 @@ describe('a sequence', () => {
 
     expect(audio.clips[1]).toMatchObject({
       url: '/C',
-      startTimeS: audio.clips[0].endTimeS - audio.clips[0].fadeOutS,
+      startTimeS: audio.clips[0].endTimeS - audio.clips[1].fadeInS,
     });
   });
 
@@ -243,6 +243,19 @@ describe('edits', () => {
     await audio.advanceClock(1);
 
     expect(audio.clips[1]).toMatchObject({ url: '/B', offsetS: 0 });
+  });
+
+  it('stops a song that loses its audio, as a deleted upload does', async () => {
+    const playlist = await player.playPlaylist(10);
+    const [first, ...others] = playlist.tracks;
+
+    player.getState().updatePlaylist({
+      ...playlist,
+      tracks: [{ ...first, audioUrl: null }, ...others],
+    });
+    await audio.advanceClock(2);
+
+    expect(audio.getAudibleUrls()).toEqual(['/B']);
   });
 
   it('ends when the last song is removed while it plays', async () => {

@@ -47,7 +47,7 @@ export function skipToNextSection({ sectionClock }: Playhead): void {
 export function skipToNext(playhead: Playhead): void {
   if (playhead.getSongId()) {
     playhead.moveToNextItem();
-  } else {
+  } else if (playhead.program.sections.length > 1) {
     skipToNextSection(playhead);
   }
 }

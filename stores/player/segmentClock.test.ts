@@ -273,6 +273,17 @@ describe('an open section', () => {
   });
 });
 
+it("has the next section's song ready during Stay here", async () => {
+  audio.durationsByUrl.set('/A', 200);
+  await player.playPlaylist(10, createRidePlaylist());
+  player.getState().setSectionHeld(true);
+  await audio.advanceClock(60);
+
+  player.getState().skipToNextSection();
+
+  expect(player.getState().clipStatus).toBe('ready');
+});
+
 describe('section cues', () => {
   it('count down the last three seconds', async () => {
     await player.playPlaylist(60, createRidePlaylist());

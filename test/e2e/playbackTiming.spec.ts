@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { measureDrift } from '../../bench/playback/measureDrift';
+import { measureGlide, measureJoins } from '../../bench/playback/measureJoins';
 import {
   measureCues,
   measureGaps,
@@ -61,9 +62,24 @@ test('impact tones stay within 20 ms of the beat for three minutes', async () =>
   expect(result.maxImpactOffsetMs).toBeLessThan(20);
 });
 
-test('the gap between tracks is under 50 ms', async () => {
+test('the gap between tracks is under 20 ms', async () => {
   const result = await measureGaps(renderer);
 
-  expect(result.lastBeatS).toBeGreaterThan(29);
-  expect(result.longestGapMs).toBeLessThan(50);
+  // Five songs of 6 s, of which each join overlaps up to a second.
+  expect(result.lastBeatS).toBeGreaterThan(26);
+  expect(result.longestGapMs).toBeLessThan(20);
+});
+
+test('songs with silent ends join on the beat', async () => {
+  const result = await measureJoins(renderer);
+
+  expect(result.joinCount).toBe(5);
+  expect(result.maxBeatErrorMs).toBeLessThan(20);
+});
+
+test('a change of rate has no gap and keeps the click on the beat', async () => {
+  const result = await measureGlide(renderer);
+
+  expect(result.longestGapMs).toBeLessThan(20);
+  expect(result.maxClickOffsetMs).toBeLessThan(20);
 });

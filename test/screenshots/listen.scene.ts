@@ -41,11 +41,6 @@ async function startListening(page: Page, playlist: Playlist, skipCount = 0) {
   }
 }
 
-async function playQueueRow(page: Page, name: RegExp) {
-  await clickButton(page, 'Queue');
-  await page.getByRole('button', { name }).nth(1).click();
-}
-
 async function seekForward(page: Page) {
   await page.getByText('Loading…').waitFor({ state: 'detached' });
   for (let count = 0; count < 5; count += 1) {
@@ -74,9 +69,22 @@ test('songs', async ({ page, captureScreen }) => {
 
 test('segments', async ({ page, captureScreen }) => {
   await startListening(page, await generateIntervals());
-  await playQueueRow(page, /Fast$/);
-  await seekForward(page);
+  await clickButton(page, 'Next section');
   await captureScreen('listen-intervals');
+
+  await clickButton(page, 'Stay here');
+  await captureScreen('listen-held');
+
+  await clickButton(page, 'All sections');
+  await captureScreen('listen-sections');
+
+  await clickButton(page, 'Close');
+  await clickButton(page, 'Sound');
+  await captureScreen('listen-sound');
+
+  await page.getByRole('radio', { name: /^Coach/ }).click();
+  await clickButton(page, 'Close');
+  await captureScreen('listen-coach');
 
   const segments = createSegments([
     { type: 'cruise', durationS: 300, bpm: 90 },
@@ -93,8 +101,7 @@ test('segments', async ({ page, captureScreen }) => {
     { title: 'Sunday hills', elevation },
   );
   await startListening(page, ride);
-  await playQueueRow(page, /Climb$/);
-  await seekForward(page);
+  await clickButton(page, 'Next section');
   await captureScreen('listen-ride');
 });
 
@@ -109,6 +116,9 @@ test('golf', async ({ page, captureScreen }) => {
 
   await page.getByRole('switch', { name: 'Music' }).click();
   await captureScreen('listen-cues-only');
+
+  await page.getByRole('button', { name: /^Swing/ }).click();
+  await captureScreen('listen-swing');
 });
 
 test('missing audio', async ({ page, captureScreen }) => {
