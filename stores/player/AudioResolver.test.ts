@@ -78,3 +78,17 @@ it('does not match a file without an artist by its title', async () => {
 
   expect(audio.getAudibleUrls()).toEqual(['/preview']);
 });
+
+it('previews a file without measuring its beats', async () => {
+  const { audio, audioResolver, preview } = createTestPlayer(
+    new MemoryStore(),
+    device.deviceMusic,
+  );
+  device.deviceMusic.setState({ loadBeats: () => new Promise(() => {}) });
+  const track = createTrack(SONG);
+  const source = audioResolver.findPreviewSource(track);
+
+  await preview.getState().playPreview({ songId: track.songId, source });
+
+  expect(audio.getAudibleUrls()).toEqual([DECODED_CLIP_URL]);
+});

@@ -149,6 +149,17 @@ export class AudioResolver {
     });
   }
 
+  /** A preview has no click, so it does not wait for the measurement of a file's beats. */
+  async loadPreviewClip(
+    request: RecordingRequest,
+    signal: AbortSignal,
+  ): Promise<AudioClip> {
+    const { deviceSongId } = request.source;
+    return deviceSongId
+      ? this.decodeDeviceFile(deviceSongId, signal)
+      : (await this.loadRecording(request, signal)).clip;
+  }
+
   /** `deviceMusic` outlives the resolver, which belongs to one account scope. */
   dispose(): void {
     this.unsubscribeFromLibrary();
@@ -170,12 +181,18 @@ export class AudioResolver {
     songId: string,
     signal: AbortSignal,
   ): Promise<Recording> {
-    const { loadBeats, readAudio } = this.deviceMusic.getState();
+    const { loadBeats } = this.deviceMusic.getState();
     // A measurement also decodes the file, so running both at once would raise the peak memory.
     const beats = await loadBeats(songId).catch(() => null);
-    const audio = await readAudio(songId);
-    const clip = await this.services.audioPlayer.decodeClip(audio, signal);
-    return { clip, beats };
+    return { clip: await this.decodeDeviceFile(songId, signal), beats };
+  }
+
+  private async decodeDeviceFile(
+    songId: string,
+    signal: AbortSignal,
+  ): Promise<AudioClip> {
+    const audio = await this.deviceMusic.getState().readAudio(songId);
+    return this.services.audioPlayer.decodeClip(audio, signal);
   }
 
   private async loadDownload(

@@ -47,8 +47,8 @@ export function createPreviewStore(
       const signal = beginSound();
       set({ songId: request.songId, isLoading: true });
       try {
-        const [{ clip }] = await Promise.all([
-          audioResolver.loadRecording(request, signal),
+        const [clip] = await Promise.all([
+          audioResolver.loadPreviewClip(request, signal),
           audioPlayer.activateSession(),
         ]);
         if (!signal.aborted) {
