@@ -38,6 +38,8 @@ export const runSettingsSchema = z.object({
   /** The pace at which the runner has `importedCadenceSpm`. Null means the goal pace. */
   cadencePaceSPerKm: z.number().positive().nullable().default(null),
   source: z.enum(['manual', 'fit', 'gpx', 'tcx']),
+  /** The cadence last measured on a phone. Its `source` is `manual`, because release 0.1.0 rejects other values. */
+  measuredCadenceSpm: z.number().positive().nullable().default(null),
   /** Only release 0.1.0 edits this. It opens as the Intervals template. */
   intervals: intervalWorkoutSchema.default(DEFAULT_INTERVAL_WORKOUT),
 });
@@ -50,5 +52,6 @@ export const DEFAULT_RUN_SETTINGS: RunSettings = {
   importedCadenceSpm: null,
   cadencePaceSPerKm: null,
   source: 'manual',
+  measuredCadenceSpm: null,
   intervals: DEFAULT_INTERVAL_WORKOUT,
 };

@@ -17,6 +17,7 @@ import { ExportHost } from '../screens/Export/ExportHost';
 import { ExportSettingsScreen } from '../screens/Export/ExportSettingsScreen';
 import { LibraryImportScreen } from '../screens/LibraryImport/LibraryImportScreen';
 import { ListenScreen } from '../screens/Listen/ListenScreen';
+import { RunSummaryHost } from '../screens/Listen/steps/RunSummaryHost';
 import { MyMusicScreen } from '../screens/MyMusic/MyMusicScreen';
 import { PlaylistDetailScreen } from '../screens/PlaylistDetail/PlaylistDetailScreen';
 import { SharedPlaylistScreen } from '../screens/SharedPlaylist/SharedPlaylistScreen';
@@ -169,6 +170,7 @@ export function RootNavigator({
         </Stack.Group>
       </Stack.Navigator>
       <ExportHost />
+      <RunSummaryHost />
     </NavigationContainer>
   );
 }

@@ -27,6 +27,9 @@ import {
   subscribeToAccountExit,
   type SessionStore,
 } from './sessionStore';
+import { followTempoWithSongs } from './steps/followTempoWithSongs';
+import { getUserMusic } from './steps/getUserMusic';
+import { createStepStore, type StepStore } from './steps/stepStore';
 import { createSyncedStores, type SyncedStores } from './sync/SyncedStores';
 import { createTasteStore, type TasteStore } from './taste/tasteStore';
 import {
@@ -52,6 +55,7 @@ interface ScopedStores extends BpmStores, SyncedStores {
   playlistGenerator: PlaylistGenerator;
   player: Player;
   queryClient: QueryClient;
+  steps: StepStore;
   streamingExport: ExportStore;
   taste: TasteStore;
   workoutEditor: WorkoutEditorStore;
@@ -89,6 +93,15 @@ export function createScopedStores(
   });
   const queryClient = createQueryClient(services.networkMonitor, session);
   const taste = createTasteStore(syncedStores);
+  followTempoWithSongs(player.listen, {
+    audioResolver,
+    networkMonitor: services.networkMonitor,
+    getUserMusic: playlistId =>
+      getUserMusic(
+        { ...syncedStores, build, deviceMusic, draft, taste },
+        playlistId,
+      ),
+  });
   const playlistGenerator = new PlaylistGenerator(
     services.api.generation,
     taste,
@@ -124,6 +137,7 @@ export function createScopedStores(
       syncedStores.shelf,
     ),
     queryClient,
+    steps: createStepStore(services, player.listen),
     streamingExport: createExportStore(services, {
       profile: syncedStores.profile,
       queryClient,

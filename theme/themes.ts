@@ -57,6 +57,7 @@ export const NUMERAL_SIZES = {
   large: 40,
   display: 56,
   result: 96,
+  live: 144,
 };
 
 export const OPACITIES = { pressed: 0.6, disabled: 0.4, chartFill: 0.28 };

@@ -7,3 +7,5 @@ export type StepEstimate =
 export type StepReading = StepEstimate & { timeS: number };
 
 export const READING_INTERVAL_S = 1;
+export const MIN_RUN_SPM = 135;
+export const NO_STEPS: StepEstimate = { gait: 'none', cadenceSpm: null };

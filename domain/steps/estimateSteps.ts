@@ -10,7 +10,7 @@ import {
   calculateMovingAverage,
   sumRange,
 } from '../signal/samples';
-import type { StepEstimate } from './StepReading';
+import { MIN_RUN_SPM, NO_STEPS, type StepEstimate } from './StepReading';
 
 export const SIGNAL_RATE_HZ = 25;
 const SAMPLES_PER_MINUTE = 60 * SIGNAL_RATE_HZ;
@@ -24,7 +24,6 @@ const MAX_STEP_SPM = 215;
 const HIGH_RMS_M_PER_S2 = 7;
 const MIN_HIGH_RMS_STEP_SPM = 115;
 
-const MIN_RUN_SPM = 135;
 const MIN_RUN_RMS_M_PER_S2 = 3.5;
 const MAX_WALK_SPM = 150;
 
@@ -34,8 +33,6 @@ const MIN_STRIDE_CORRELATION = 0.5;
 /** A stop shows in the end of the window long before the steps have left it. */
 const RECENT_SAMPLE_COUNT = Math.round(1.5 * SIGNAL_RATE_HZ);
 const MIN_RECENT_RMS_RATIO = 0.6;
-
-const NO_STEPS: StepEstimate = { gait: 'none', cadenceSpm: null };
 
 /** `magnitudes` has a few seconds of acceleration in m/s² at SIGNAL_RATE_HZ, and at most FFT_SIZE values. */
 export function estimateSteps(

@@ -9,6 +9,7 @@ import { formatTempoTarget } from '../../domain/format/playlistText';
 import { hasSongs } from '../../domain/playback/playbackMode';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectCurrentItem } from '../../stores/player/PlaybackState';
+import { selectCanFollow } from '../../stores/steps/stepStore';
 import { useStores } from '../../stores/StoresContext';
 import { NoAudioOptions } from './NoAudioOptions';
 import { NowPlayingPanel } from './NowPlayingPanel';
@@ -16,12 +17,17 @@ import { PlaybackNotice } from './PlaybackNotice';
 import { PreviewOptions } from './PreviewOptions';
 import { QueueSheet } from './QueueSheet';
 import { SoundSheet } from './SoundSheet';
+import { FollowPanel } from './steps/FollowPanel';
+import { TempoModeControl } from './steps/TempoModeControl';
 import { WorkoutPanel } from './WorkoutPanel';
 
 export function ListenScreen({
   navigation,
 }: ScreenProps<'Listen'>): ReactElement {
-  const listen = useStore(useStores().player.listen);
+  const { player, steps } = useStores();
+  const listen = useStore(player.listen);
+  const isFollowOn = useStore(steps, state => state.isFollowOn);
+  const canFollow = selectCanFollow(listen);
   const [sheetName, setSheetName] = useState<'queue' | 'sound' | null>(null);
   const { playlist, mode, section, selectMode } = listen;
   const item = selectCurrentItem(listen);
@@ -44,6 +50,9 @@ export function ListenScreen({
     }
     if (item && section && section.type !== 'step') {
       return <WorkoutPanel playlist={playlist} section={section} item={item} />;
+    }
+    if (item && canFollow && isFollowOn) {
+      return <FollowPanel playlist={playlist} item={item} />;
     }
     if (item) {
       return <NowPlayingPanel playlist={playlist} item={item} />;
@@ -94,6 +103,7 @@ export function ListenScreen({
         </StackHeader>
       }
     >
+      {item && canFollow && <TempoModeControl />}
       {renderContent()}
       {playlist && sheetName === 'queue' && (
         <QueueSheet playlist={playlist} onClose={() => setSheetName(null)} />

@@ -14,6 +14,7 @@ import { PlaybackNotice } from './PlaybackNotice';
 import { QueueChart } from './QueueChart';
 import { SeekBar } from './SeekBar';
 import { SoundChips } from './SoundChips';
+import { LiveCadenceRow } from './steps/LiveCadenceRow';
 import { TransportControls } from './TransportControls';
 
 interface NowPlayingPanelProps {
@@ -28,6 +29,7 @@ export function NowPlayingPanel({
   const isSteady = getTempoPlan(playlist).type === 'steady';
   return (
     <PanelLayout picture={<Artwork item={item} />}>
+      <LiveCadenceRow playlist={playlist} />
       <PlaybackNotice playlist={playlist} />
       <Column>
         <ItemHeading playlist={playlist} item={item} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Notice } from '../../components/Notice';
 import { formatCount } from '../../domain/format/numbers';
+import { calculateLockRate } from '../../domain/playback/createQueue';
 import { hasSongs } from '../../domain/playback/playbackMode';
 import { NEEDS_CONNECTION_MESSAGE } from '../../model/errors';
 import type { PublicPlaylist } from '../../model/playlist';
@@ -63,11 +64,14 @@ function getHint(
     return `Skipping ${formatCount(omittedCount, 'song')} ${hasOwnSongs ? "that can't play here" : 'with no preview'}.`;
   }
   const item = selectCurrentItem(listen);
-  if (!item || !listen.hasMusic) {
+  if (!item?.track || !listen.hasMusic) {
     return null;
   }
-  if (isLocked && Math.round(listen.bpm) !== item.targetBpm) {
-    return `This is as close to ${item.targetBpm} BPM as this song goes.`;
+  const { matchedBpm } = item.track;
+  const targetBpm = Math.round(listen.tempoOverrideBpm ?? item.targetBpm);
+  const nearestBpm = matchedBpm * calculateLockRate(matchedBpm, targetBpm);
+  if (isLocked && Math.round(nearestBpm) !== targetBpm) {
+    return `This is as close to ${targetBpm} BPM as this song goes.`;
   }
   const hasCues = playlist.swing !== null && areCuesOn;
   return listen.isPhaseUnknown && (hasCues || isClickOn)

@@ -9,6 +9,7 @@ import {
   type PlaybackMode,
 } from '../../domain/playback/playbackMode';
 import { getSegments } from '../../domain/playlist/TempoTarget';
+import { isRunningPlaylist } from '../../domain/steps/stepTempo';
 import type { PublicPlaylist } from '../../model/playlist';
 import { useStores } from '../../stores/StoresContext';
 import { Column, Divider } from '../../theme/layout';
@@ -37,7 +38,8 @@ export function SoundSheet({
   playlist,
   onClose,
 }: SoundSheetProps): ReactElement {
-  const { player } = useStores();
+  const { player, steps } = useStores();
+  const isCadenceOn = useStore(steps, state => state.isCadenceOn);
   const { availability, mode, selectMode } = useStore(player.listen);
   const { changeSettings, ...settings } = useStore(player.settings);
   const hasSegments = getSegments(playlist) !== null;
@@ -88,6 +90,16 @@ export function SoundSheet({
             detail="Plays each song at the exact tempo"
             value={settings.isLocked}
             onChange={isLocked => changeSettings({ isLocked })}
+          />
+        )}
+        {isRunningPlaylist(playlist) && (
+          <SwitchRow
+            label="Steps"
+            detail="Your live cadence beside the target"
+            value={isCadenceOn}
+            onChange={value =>
+              steps.getState().changeSettings({ isCadenceOn: value })
+            }
           />
         )}
       </Column>

@@ -9,6 +9,7 @@ import { PanelLayout } from './PanelLayout';
 import { PlaybackNotice } from './PlaybackNotice';
 import { SectionTimer } from './SectionTimer';
 import { SongCard } from './SongCard';
+import { LiveCadenceRow } from './steps/LiveCadenceRow';
 import { TransportControls } from './TransportControls';
 import { WorkoutOverview } from './WorkoutOverview';
 
@@ -26,6 +27,7 @@ export function WorkoutPanel({
 }: WorkoutPanelProps): ReactElement {
   return (
     <PanelLayout picture={<SectionTimer section={section} />}>
+      <LiveCadenceRow playlist={playlist} />
       <WorkoutOverview playlist={playlist} section={section} />
       <SectionButtons section={section} />
       <PlaybackNotice playlist={playlist} />

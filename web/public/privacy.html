@@ -59,11 +59,12 @@
         sent, to look them up, and those that Instep doesn't have are discarded.
         You can remove an import, a like or a block in Profile.
       </p>
-      <h2>Camera, microphone and files</h2>
+      <h2>Camera, motion, microphone and files</h2>
       <p>
-        Swing video and motion are read on your device and never sent. A
-        recording or a track that you send to find its tempo is analysed and
-        discarded.
+        Swing video and the motion of your swings and steps are read on your
+        device and never sent. A cadence that you choose to keep is saved with
+        your run settings. A recording or a track that you send to find its
+        tempo is analysed and discarded.
       </p>
       <h2>What others get</h2>
       <p>

@@ -9,6 +9,7 @@ import type { RunSettings } from '../../../model/runSettings';
 import { useStores } from '../../../stores/StoresContext';
 import { useRunner } from '../../../stores/workout/useRunner';
 import { CadenceSheet } from './CadenceSheet';
+import { MeasureCadenceSheet } from './MeasureCadenceSheet';
 import { useRunSettings } from './useRunSettings';
 
 interface StrideSettingsProps {
@@ -28,7 +29,9 @@ export function StrideSettings({
     useStores().profile,
     state => state.value.heightCm !== null,
   );
-  const [openSheet, setOpenSheet] = useState<'height' | 'cadence' | null>(null);
+  const [openSheet, setOpenSheet] = useState<
+    'height' | 'cadence' | 'measurement' | null
+  >(null);
   const hasOwnCadence = ownCadence !== null;
   const clearHeightLabel = hasProfileHeight ? 'Use profile' : 'Clear';
 
@@ -56,6 +59,11 @@ export function StrideSettings({
           value={`${cadenceSpm} · ${describeCadenceSource(settings)}`}
           onPress={() => setOpenSheet('cadence')}
         />
+        <ListRow
+          icon="run"
+          label="Measure my cadence"
+          onPress={() => setOpenSheet('measurement')}
+        />
       </ListCard>
       {openSheet === 'height' && (
         <HeightSheet
@@ -81,16 +89,23 @@ export function StrideSettings({
           onClose={() => setOpenSheet(null)}
         />
       )}
+      {openSheet === 'measurement' && (
+        <MeasureCadenceSheet onClose={() => setOpenSheet(null)} />
+      )}
     </>
   );
 }
 
 function describeCadenceSource({
   importedCadenceSpm,
+  measuredCadenceSpm,
   source,
 }: RunSettings): string {
   if (importedCadenceSpm === null) {
     return 'estimated';
   }
-  return source === 'manual' ? 'set by you' : `from your .${source} file`;
+  if (source !== 'manual') {
+    return `from your .${source} file`;
+  }
+  return importedCadenceSpm === measuredCadenceSpm ? 'measured' : 'set by you';
 }

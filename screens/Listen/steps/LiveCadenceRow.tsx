@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { useStore } from 'zustand';
+import { Icon } from '../../../components/Icon';
+import { SensorNotice } from '../../../components/steps/SensorNotice';
+import { isRunningPlaylist } from '../../../domain/steps/stepTempo';
+import type { PublicPlaylist } from '../../../model/playlist';
+import { useStores } from '../../../stores/StoresContext';
+import { Row } from '../../../theme/layout';
+import { Caption, Numeral } from '../../../theme/text';
+import { RADII, SIZES, SPACING } from '../../../theme/themes';
+import { describeHolding } from './describeSteps';
+import { FinishRunButton } from './FinishRunButton';
+
+/** The runner's cadence beside music that holds its target. Renders nothing until it is switched on. */
+export function LiveCadenceRow({
+  playlist,
+}: {
+  playlist: PublicPlaylist;
+}): ReactElement | null {
+  const { player, steps } = useStores();
+  const playback = useStore(player.listen);
+  const { isCadenceOn, estimate, problem, retrySensor } = useStore(steps);
+  if (!isCadenceOn || !isRunningPlaylist(playlist)) {
+    return null;
+  }
+  if (problem) {
+    return <SensorNotice problem={problem} onRetry={retrySensor} />;
+  }
+  return (
+    <>
+      <Frame accessible $gap="sm" $justify="center">
+        <Icon name="run" color="accent" />
+        {estimate && estimate.gait !== 'none' && (
+          <Numeral $color="accent">{Math.round(estimate.cadenceSpm)}</Numeral>
+        )}
+        <Caption>{describeHolding(estimate, playback)}</Caption>
+      </Frame>
+      <FinishRunButton />
+    </>
+  );
+}
+
+const Frame = styled(Row)`
+  min-height: ${SIZES.touchTarget}px;
+  padding: 0 ${SPACING.md}px;
+  border-radius: ${RADII.control}px;
+  background-color: ${({ theme }) => theme.colors.accentSurface};
+`;
