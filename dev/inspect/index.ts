@@ -3,6 +3,7 @@ import { swingKindSchema } from '../../model/swing';
 import { inspectActivity } from './inspectActivity';
 import { inspectLibrary } from './inspectLibrary';
 import { inspectSong } from './inspectSong';
+import { inspectSteps } from './inspectSteps';
 import { inspectFrames, inspectMotion } from './inspectSwings';
 import { inspectWorkout } from './inspectWorkout';
 
@@ -57,6 +58,12 @@ program
   .description('the tags of a song, as a device reads them')
   .argument('<file...>', 'audio files')
   .action(createAction(inspectSong));
+
+program
+  .command('steps')
+  .description('the gait and cadence in each second of a recording')
+  .argument('<file...>', '.csv or .csv.gz files with the columns t,ax,ay,az')
+  .action(createAction(inspectSteps));
 
 program
   .command('motion')
