@@ -92,7 +92,13 @@ export function MeasureCadenceSheet({
   }
 
   return (
-    <Sheet title="Measure my cadence" footer={renderFooter()} onClose={onClose}>
+    <Sheet
+      title="Measure my cadence"
+      footer={renderFooter()}
+      // A touch in a pocket must not discard the measurement.
+      hasUnsavedInput={fraction > 0}
+      onClose={onClose}
+    >
       {renderContent()}
     </Sheet>
   );
