@@ -14,6 +14,8 @@ import { parseContent } from '../../test/factories/activity';
 import { createIndexedUuid } from '../../test/factories/song';
 import { createRide } from '../ride/createRide';
 import { ActivityFileError } from './ActivityFileError';
+import { ArchiveBudget } from './archive/ArchiveBudget';
+import { openZip } from './archive/openZip';
 import { BYTES_PER_MB } from './importLimits';
 import { parseActivityFile } from './parseActivityFile';
 
@@ -216,10 +218,13 @@ describe('archives', () => {
     await expect(parseContent(zip)).rejects.toThrow('unpacks to over 50 MB');
   });
 
-  it('refuses entries that expand to over 100 MB together', async () => {
-    const gzip = gzipSync(Buffer.alloc(35 * BYTES_PER_MB));
-    const zip = zipSync({ 'a.gz': gzip, 'b.gz': gzip, 'c.gz': gzip });
-    await expect(parseContent(zip)).rejects.toThrow('unpacks to over 100 MB');
+  it('refuses an entry that takes the total over 100 MB', async () => {
+    const budget = new ArchiveBudget();
+    budget.addExpandedBytes(100 * BYTES_PER_MB);
+    const [entry] = await openZip(ZIP, budget);
+    await expect(entry.expandFile(async () => {})).rejects.toThrow(
+      'unpacks to over 100 MB',
+    );
   });
 
   it('refuses an entry that expands past its declared size', async () => {

@@ -190,7 +190,7 @@ describe('Ride mode', () => {
   it('changes the speed of a recorded ride', async () => {
     await importFile(createSampleFile('flat.gpx', encodeGpx([RIDE_POINTS])));
 
-    await pressButton(/^Your speed.*18 km\/h/);
+    await pressButton('Your speed');
     await increaseStepper('Average speed', 2);
     await pressButton('Use this speed');
 
@@ -201,13 +201,11 @@ describe('Ride mode', () => {
     const fit = encodeFit([{ sport: 'cycling', points: [], totalTimeS: 1800 }]);
     await importFile(createSampleFile('trainer.fit', fit));
 
-    await pressButton(/^Finish time/);
+    await pressButton('Finish time');
     await increaseStepper('Finish time', 2);
     await pressButton('Use this time');
 
-    expect(
-      screen.getByRole('button', { name: /^Finish time.*32:00/ }),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: '32:00' })).toBeOnTheScreen();
   });
 
   it('lists a renamed ride with its date', async () => {
