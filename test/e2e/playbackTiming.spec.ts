@@ -74,6 +74,7 @@ test('songs with silent ends join on the beat', async () => {
   const result = await measureJoins(renderer);
 
   expect(result.joinCount).toBe(5);
+  expect(result.longestGapMs).toBeLessThan(20);
   expect(result.maxBeatErrorMs).toBeLessThan(20);
 });
 
