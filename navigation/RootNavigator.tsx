@@ -30,6 +30,7 @@ import { TasteScreen } from '../screens/Taste/TasteScreen';
 import { TuningScreen } from '../screens/Tuning/TuningScreen';
 import { WorkoutScreen } from '../screens/Workout/WorkoutScreen';
 import { useServices } from '../services/ServicesContext';
+import { useStores } from '../stores/StoresContext';
 import type { Theme } from '../theme/themes';
 import { createLinkingOptions } from './linking';
 import { renderScreenLayout } from './renderScreenLayout';
@@ -62,6 +63,7 @@ export function RootNavigator({
   onReady,
 }: RootNavigatorProps): ReactElement {
   const { api, keyValueStore } = useServices();
+  const { player } = useStores();
   const theme = useTheme();
   const navigation = useNavigationContainerRef<StackParams>();
   const linking = useMemo(() => createLinkingOptions(api.serverUrl), [api]);
@@ -72,6 +74,8 @@ export function RootNavigator({
       linking={linking}
       theme={createNavigationTheme(theme)}
       documentTitle={DOCUMENT_TITLE_OPTIONS}
+      // A preview's only control is on the screen that started it.
+      onStateChange={player.stopSongPreview}
       onReady={() => {
         restoreSignIn(navigation, keyValueStore);
         onReady?.(navigation);

@@ -27,6 +27,8 @@ export interface Player {
   progress: ProgressStore;
   settings: ListenSettingsStore;
   preview: PreviewStore;
+  /** Stops a song's preview or an audition, and lets a countdown finish. */
+  stopSongPreview(): void;
   /** Pauses Listen, stops any preview, and resolves when the audio session is free for a recording. */
   releaseAudio(): Promise<void>;
 }
@@ -44,6 +46,13 @@ export function createPlayer(services: PlayerServices): Player {
     preview.getState().stopSound();
   }
 
+  function stopSongPreview(): void {
+    const { songId, auditionBpm } = preview.getState();
+    if (songId !== null || auditionBpm !== null) {
+      stopPreview();
+    }
+  }
+
   function pauseListen(): void {
     listen.getState().pausePlayback();
   }
@@ -54,5 +63,5 @@ export function createPlayer(services: PlayerServices): Player {
     return audioPlayer.releaseSession();
   }
 
-  return { listen, progress, settings, preview, releaseAudio };
+  return { listen, progress, settings, preview, stopSongPreview, releaseAudio };
 }
