@@ -12,7 +12,8 @@ import {
   setSegmentMusic,
 } from '../domain/playlist/playlistEdits';
 import { revertEdit } from '../domain/playlist/revertEdit';
-import { listTrackSpans } from '../domain/playlist/trackLayout';
+import { listSharedSegmentRefs } from '../domain/playlist/segmentWindows';
+import { getSegments } from '../domain/playlist/TempoTarget';
 import { ApiError } from '../model/errors';
 import {
   playlistSchema,
@@ -214,12 +215,11 @@ export class PlaylistEditor {
         setSegmentMusic(playlist, segmentRefs, music),
         { type: 'fill' },
       );
-      const usedRefs = new Set(
-        listTrackSpans(result, result.tracks).flatMap(span =>
-          span.item ? [span.segmentRef] : [],
-        ),
+      const usedRefs = listSharedSegmentRefs(
+        getSegments(result) ?? [],
+        result.tracks.flatMap(track => track.segmentRef ?? []),
       );
-      if (!segmentRefs.every(segmentRef => usedRefs.has(segmentRef))) {
+      if (!segmentRefs.every(segmentRef => usedRefs.includes(segmentRef))) {
         throw new ApiError(
           'not_found',
           `Too few songs fit ${music.bpm} BPM. The playlist is unchanged.`,

@@ -1,7 +1,11 @@
 import type { PublicPlaylist } from '../../model/playlist';
 import type { Track } from '../../model/track';
+import {
+  findWindowTimeS,
+  groupWindowsBySegment,
+} from '../playlist/segmentWindows';
 import { getSegments } from '../playlist/TempoTarget';
-import { listTrackSpans } from '../playlist/trackLayout';
+import { getTotalS, groupTracksBySegment } from '../playlist/trackLayout';
 import { isDeviceSongId } from '../song/songOrigin';
 import { selectExportTracks, type ExportSelection } from './selectExportTracks';
 
@@ -33,13 +37,21 @@ export function planExport(
 
 /** A track that several segments share can start later than its position implies. */
 function sortByFirstStart(playlist: PublicPlaylist): Track[] {
-  const startSBySongId = new Map(
-    listTrackSpans(playlist, playlist.tracks)
-      .filter(({ resumeS }) => resumeS === 0)
-      .map(({ item, startS }) => [item?.track.songId, startS]),
+  const windowGroups = groupWindowsBySegment(playlist);
+  const startSByTrack = new Map(
+    groupTracksBySegment(playlist.tracks, windowGroups.length).flatMap(
+      (tracks, segmentRef) =>
+        tracks.map((track, index) => [
+          track,
+          findWindowTimeS(
+            windowGroups[segmentRef],
+            getTotalS(tracks.slice(0, index)),
+          ),
+        ]),
+    ),
   );
-  const getStartS = ({ songId }: Track): number =>
-    startSBySongId.get(songId) ?? playlist.totalS;
+  const getStartS = (track: Track): number =>
+    startSByTrack.get(track) ?? playlist.totalS;
   return [...playlist.tracks].sort(
     (first, second) => getStartS(first) - getStartS(second),
   );

@@ -11,17 +11,10 @@ import {
 } from './TempoTarget';
 
 /** A time span inside the segment at `segmentRef`. */
-export interface SegmentWindow {
+interface SegmentWindow {
   segmentRef: number;
   startS: number;
   durationS: number;
-}
-
-export interface Span<Item> extends SegmentWindow {
-  /** Null where the items have run out. */
-  item: Item | null;
-  /** The time for which `item` has played in earlier windows. */
-  resumeS: number;
 }
 
 /** Returns the index of the segment whose tracks play at `segmentRef`. An invalid `musicSegmentRef` is ignored. */
@@ -72,30 +65,19 @@ export function getMusicDurationsS(target: TempoTarget): number[] {
   );
 }
 
-/** Fills `windows` with `items` in order, and splits an item at the end of a window. */
-export function fillWindows<Item extends { durationS: number }>(
+/** Returns the playlist time at which `windows` have played for `playedS`, or their end. */
+export function findWindowTimeS(
   windows: SegmentWindow[],
-  items: Item[],
-): Span<Item>[] {
-  const spans: Span<Item>[] = [];
-  let itemIndex = 0;
-  let resumeS = 0;
-  for (const { segmentRef, ...range } of windows) {
-    let { startS, durationS: remainingS } = range;
-    while (remainingS > 0) {
-      const item = items.at(itemIndex) ?? null;
-      const itemRemainingS = item ? item.durationS - resumeS : Infinity;
-      const durationS = Math.min(itemRemainingS, remainingS);
-      spans.push({ segmentRef, startS, durationS, item, resumeS });
-      startS += durationS;
-      remainingS -= durationS;
-      if (durationS === itemRemainingS) {
-        itemIndex += 1;
-        resumeS = 0;
-      } else if (item) {
-        resumeS += durationS;
-      }
+  playedS: number,
+): number {
+  let remainingS = playedS;
+  let endS = 0;
+  for (const { startS, durationS } of windows) {
+    if (remainingS < durationS) {
+      return startS + remainingS;
     }
+    remainingS -= durationS;
+    endS = startS + durationS;
   }
-  return spans;
+  return endS;
 }

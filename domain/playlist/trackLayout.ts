@@ -1,11 +1,6 @@
 import type { Track } from '../../model/track';
 import { calculateSum } from '../math/statistics';
-import {
-  fillWindows,
-  getMusicDurationsS,
-  groupWindowsBySegment,
-  type Span,
-} from './segmentWindows';
+import { getMusicDurationsS } from './segmentWindows';
 import {
   getRequiredDurationS,
   getSegments,
@@ -80,25 +75,6 @@ export function layOutTracks(target: TempoTarget, tracks: Track[]): Track[] {
   return timedTracks.map((track, position) =>
     track.position === position ? track : { ...track, position },
   );
-}
-
-/** Returns what plays in each segment, in order of time. A span without an item has no track. */
-export function listTrackSpans(
-  target: TempoTarget,
-  tracks: Track[],
-): Span<{ track: Track }>[] {
-  const windowGroups = groupWindowsBySegment(target);
-  return groupTracksBySegment(layOutTracks(target, tracks), windowGroups.length)
-    .flatMap((segmentTracks, segmentRef) =>
-      fillWindows(
-        windowGroups[segmentRef],
-        segmentTracks.map(track => ({
-          track,
-          durationS: getPlayDurationS(track),
-        })),
-      ),
-    )
-    .sort((first, second) => first.startS - second.startS);
 }
 
 /**
