@@ -68,7 +68,7 @@ it("clears missingArtists when a segment's tempo changes", async () => {
   const tuning = { artists: [{ id: 'mona vale', weight: 1 }] };
   const rideId = await device.generateDraft({ ...RIDE, tuning });
 
-  const edit = await editor.changeSegmentBpm(rideId, [0], 161);
+  const edit = await editor.changeSegmentMusic(rideId, [0], { bpm: 161 });
 
   expect(edit).toMatchObject({
     before: { missingArtists: [{ id: 'mona vale' }] },
