@@ -84,12 +84,33 @@ function createFontPreloadPlugin(): Plugin {
   };
 }
 
+/** Lists the files that web/music/keepClientOffline.ts stores. */
+function createAssetListPlugin(): Plugin {
+  return {
+    name: 'assetList',
+    generateBundle: {
+      order: 'post',
+      handler(_options, bundle) {
+        const paths = Object.keys(bundle)
+          .filter(name => name.startsWith('assets/') && !name.endsWith('.map'))
+          .map(name => `/${name}`);
+        this.emitFile({
+          type: 'asset',
+          fileName: 'assetList.json',
+          source: JSON.stringify(paths),
+        });
+      },
+    },
+  };
+}
+
 export default defineConfig(({ mode }) => ({
   root: 'web',
   publicDir: `${import.meta.dirname}/web/public`,
   cacheDir: `${import.meta.dirname}/build/vite`,
   plugins: [
     { name: 'fonts', buildStart: writeWebFonts },
+    createAssetListPlugin(),
     createFontPreloadPlugin(),
     createWorkletsPlugin(),
     react(),

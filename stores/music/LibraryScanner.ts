@@ -22,7 +22,7 @@ export class LibraryScanner {
     failedCount: 0,
   };
   private readonly unsavedSongs = new Map<string, DeviceSong>();
-  /** The known songs whose file was not listed or has changed, by path. */
+  /** The known songs whose file was not listed or is read again, by path. */
   private readonly absentSongs = new Map<string, DeviceSong>();
   private isCancelled = false;
 
@@ -43,12 +43,18 @@ export class LibraryScanner {
   }
 
   /** `files` is every music file that the app can read. */
-  async reconcileFiles(files: DeviceFile[]): Promise<ScanResult> {
+  async reconcileFiles(
+    files: DeviceFile[],
+    { retriesProblems }: { retriesProblems: boolean },
+  ): Promise<ScanResult> {
     const newFiles = new Map(files.map(file => [file.path, file]));
     for (const song of this.table.listSongs()) {
       const { path, sizeBytes } = song.file;
       const isUnchanged = newFiles.get(path)?.sizeBytes === sizeBytes;
-      if (isUnchanged && song.problem !== 'missing') {
+      const needsRetry = retriesProblems
+        ? song.problem !== null
+        : song.problem === 'missing';
+      if (isUnchanged && !needsRetry) {
         newFiles.delete(path);
       } else {
         this.absentSongs.set(path, song);
@@ -96,7 +102,9 @@ export class LibraryScanner {
     if (knownSong && this.isAbsent(knownSong)) {
       this.absentSongs.delete(knownSong.file.path);
       this.unsavedSongs.set(id, { ...knownSong, file, problem });
-      this.result.foundCount += 1;
+      const wasLost =
+        knownSong.problem === 'missing' || knownSong.file.path !== file.path;
+      this.result.foundCount += Number(wasLost);
     } else if (knownSong) {
       await this.discardDuplicate(file);
     } else if (earlierSong && earlierSong.durationS === durationS) {

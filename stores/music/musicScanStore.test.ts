@@ -127,6 +127,20 @@ describe('a second scan', () => {
   });
 });
 
+describe('scanDevice', () => {
+  it('retries a file that failed to decode', async () => {
+    vi.spyOn(
+      device.services.audioAnalyzer,
+      'decodeAudio',
+    ).mockRejectedValueOnce(new Error('Out of memory'));
+    await device.scanFiles({ 'Music/01.wav': OVERPASS });
+
+    await device.scanFiles({ 'Music/01.wav': OVERPASS });
+
+    expect(device.listSongs()).toMatchObject([{ problem: null, bpm: 170 }]);
+  });
+});
+
 describe('the music permission', () => {
   it('is reported when it is denied', async () => {
     device.services.permissionService.requestPermission.mockResolvedValue(

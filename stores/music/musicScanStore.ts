@@ -22,7 +22,7 @@ interface MusicScanState {
   /** True when the last scan could not read or write the library. */
   hasFailed: boolean;
   addPickedFiles(): Promise<ScanResult | null>;
-  /** Asks for the permission that `scanLocation` needs. Later rescans include that location. */
+  /** Asks for the permission that `scanLocation` needs, and retries unplayable files. Later rescans include that location. */
   scanDevice(): Promise<ScanResult | null>;
   /** Finds new, moved and missing files. */
   rescanFiles(): Promise<ScanResult | null>;
@@ -64,9 +64,14 @@ export function createMusicScanStore(
     },
 
     scanDevice: async () =>
-      (await requestPermission()) ? queueScan(reconcileFiles) : null,
+      (await requestPermission())
+        ? queueScan(scanner =>
+            reconcileFiles(scanner, { retriesProblems: true }),
+          )
+        : null,
 
-    rescanFiles: () => queueScan(reconcileFiles),
+    rescanFiles: () =>
+      queueScan(scanner => reconcileFiles(scanner, { retriesProblems: false })),
 
     cancelScan: () => currentScanner?.cancelScan(),
   }));
@@ -80,13 +85,16 @@ export function createMusicScanStore(
   }
 
   /** Once the permission is revoked, the scanned songs cannot play, so they count as missing. */
-  async function reconcileFiles(scanner: LibraryScanner): Promise<ScanResult> {
+  async function reconcileFiles(
+    scanner: LibraryScanner,
+    options: { retriesProblems: boolean },
+  ): Promise<ScanResult> {
     const canScan =
       musicFiles.scanLocation === 'documents' ||
       (wasScanPermitted.readValue() && (await requestPermission()));
     const copies = await musicFiles.listCopies();
     const scannedFiles = canScan ? await musicFiles.scanFiles() : [];
-    return scanner.reconcileFiles(copies.concat(scannedFiles));
+    return scanner.reconcileFiles(copies.concat(scannedFiles), options);
   }
 
   /** Scans run one after another, so that none lists a copy that another is still adding. */

@@ -2,17 +2,18 @@ import { clickButton, expect, pickFiles, test } from './fixtures';
 import { getSeekBar } from './listenSteps';
 import { ALBUM_TITLES, createAlbumFiles } from './musicSteps';
 import { getTrackRows, getTrackTitles } from './playlistSteps';
+import { startBackend } from './startBackend';
 
 const ANALYSIS_TIMEOUT_MS = 60_000;
 
-test('an album plays locked to its target after a restart, without the API or an account', async ({
+test('an album plays locked to its target after a restart, with the server stopped', async ({
   page,
 }) => {
-  // A browser still has to download the client itself.
-  await page.route('**/*', route =>
-    route.request().resourceType() === 'xhr' ? route.abort() : route.continue(),
-  );
-  await page.goto('/my-music');
+  const backend = await startBackend();
+  await page.goto(`${backend.url}/my-music`);
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await backend.stop();
+
   await pickFiles(page, 'Choose files', await createAlbumFiles());
   await expect(getTrackRows(page)).toHaveCount(ALBUM_TITLES.length, {
     timeout: ANALYSIS_TIMEOUT_MS,

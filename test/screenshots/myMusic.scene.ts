@@ -1,23 +1,28 @@
+import type { Route } from '@playwright/test';
 import { getSongRow, SILENT_FILE, TEXT_FILE } from '../e2e/bpmSteps';
 import { clickButton, pickFiles } from '../e2e/fixtures';
 import { createAlbumFiles } from '../e2e/musicSteps';
 import { test } from './fixtures';
+
+// `page.route` does not see a request that a service worker answers.
+test.use({ serviceWorkers: 'block' });
 
 test('my music', async ({ page, captureScreen }) => {
   await page.goto('/my-music');
   await captureScreen('my-music-empty');
 
   // The analysis waits for its worker, so the pause comes after one song.
-  const workerRequest = page.waitForRequest(/analysisWorker/);
-  await page.route(/analysisWorker/, () => {});
+  const workerRoute = new Promise<Route>(resolve =>
+    page.route(/analysisWorker/, resolve),
+  );
   await pickFiles(page, 'Choose files', [
     ...(await createAlbumFiles()),
     SILENT_FILE,
     TEXT_FILE,
   ]);
-  await workerRequest;
+  const route = await workerRoute;
   await clickButton(page, 'Pause');
-  await page.unrouteAll();
+  await route.continue();
   await getSongRow(page, 'First Light').waitFor();
   await captureScreen('my-music-paused');
 

@@ -3,6 +3,7 @@ import { createUuid } from '../../domain/createUuid';
 import type { DeviceFile } from '../../model/deviceSong';
 import type { MusicFiles } from '../../services/MusicServices';
 import { createPickedFile, openFileDialog } from '../filePicker';
+import { keepClientOffline } from './keepClientOffline';
 
 /** A file's path is its key. */
 const fileStore = createStore('instep-music-files', 'files');
@@ -20,6 +21,8 @@ export const musicFiles: MusicFiles = {
   },
 
   async listCopies() {
+    // Only My music calls this, so other visitors download nothing extra. Offline, the stored client stays.
+    keepClientOffline().catch(() => undefined);
     const files = await entries<string, File>(fileStore);
     return files.map(([path, file]) => createDeviceFile(path, file));
   },

@@ -28,7 +28,11 @@ export function DeviceSongList(): ReactElement {
   const { deviceMusic, musicScan } = useStores();
   const { rescanFiles } = useScanActions();
   const songs = useStore(deviceMusic, state => state.songs);
-  const isScanning = useStore(musicScan, state => state.progress !== null);
+  const isLoaded = useStore(deviceMusic, state => state.isLoaded);
+  const isLoading = useStore(
+    musicScan,
+    ({ progress, hasFailed }) => progress !== null || !(isLoaded || hasFailed),
+  );
 
   useEffect(() => {
     rescanFiles();
@@ -41,7 +45,7 @@ export function DeviceSongList(): ReactElement {
   return (
     <ScrollPanel>
       <LibraryStatus />
-      {isScanning ? (
+      {isLoading ? (
         <SkeletonRows label="Loading songs" />
       ) : (
         <EmptyState
