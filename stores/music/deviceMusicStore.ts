@@ -20,6 +20,9 @@ import type { SongTable } from './SongTable';
 /** An interrupted analysis resumes after the first screen has rendered. */
 const RESUME_DELAY_MS = 3000;
 
+/** Each visible track is looked up again whenever the library changes. */
+const identityKeys = new WeakMap<SongReference, string>();
+
 interface DeviceMusicState extends DeviceSongLookup {
   /** Ordered by artist, then title. */
   songs: DeviceSong[];
@@ -132,7 +135,14 @@ function findSong(
     return song;
   }
   const copy = table
-    .findByIdentityKey(deriveSongIdentity(reference).identityKey)
+    .findByIdentityKey(getIdentityKey(reference))
     .find(match => !match.problem && hasDuration(match, reference.durationS));
   return copy ?? song;
+}
+
+function getIdentityKey(reference: SongReference): string {
+  const identityKey =
+    identityKeys.get(reference) ?? deriveSongIdentity(reference).identityKey;
+  identityKeys.set(reference, identityKey);
+  return identityKey;
 }

@@ -59,6 +59,11 @@
         sent, to look them up, and those that Instep doesn't have are discarded.
         You can remove an import, a like or a block in Profile.
       </p>
+      <p>
+        Songs in My music stay on your device unless you upload them. The title
+        and artist of a song that has no tempo yet are sent to look it up, and
+        are not stored.
+      </p>
       <h2>Camera, motion, microphone and files</h2>
       <p>
         Swing video and the motion of your swings and steps are read on your
