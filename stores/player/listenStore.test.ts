@@ -1,9 +1,5 @@
 import { moveTrack, removeTracks } from '../../domain/playlist/playlistEdits';
-import {
-  createPlayablePlaylist,
-  createPlayableTrack,
-} from '../../test/factories/playback';
-import { createPlaylist } from '../../test/factories/playlist';
+import { createPlayablePlaylist } from '../../test/factories/playback';
 import { MemoryStore } from '../../test/fakes/MemoryStore';
 import { createTestPlayer } from '../../test/player/createTestPlayer';
 
