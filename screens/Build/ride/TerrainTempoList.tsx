@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { ListCard } from '../../../components/ListRow';
-import { SEGMENT_STYLES } from '../../../components/segmentStyles';
 import { useToasts } from '../../../components/useToasts';
 import { formatCount } from '../../../domain/format/numbers';
 import { formatMinutes } from '../../../domain/format/time';
