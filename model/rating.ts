@@ -13,6 +13,7 @@ const ratingSchema = z.object({
   verdict: verdictSchema,
   ratedAt: z.iso.datetime(),
 });
+export type Rating = z.infer<typeof ratingSchema>;
 
 /** The fields that a list of songs shows without a connection. */
 export const listedSongSchema = z.object({

@@ -3,6 +3,7 @@ import type {
   ArtistRatings,
   ListedSong,
   PlaylistHistory,
+  Rating,
   SongRatings,
   Verdict,
 } from '../../model/rating';
@@ -13,11 +14,6 @@ export interface UserTaste extends PlaylistHistory {
   songRatings: SongRatings;
   artistRatings: ArtistRatings;
   library: ImportedLibrary;
-}
-
-interface Rating {
-  verdict: Verdict;
-  ratedAt: string;
 }
 
 export function getSongVerdict(taste: UserTaste, songId: string): Verdict {

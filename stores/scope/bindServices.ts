@@ -27,6 +27,8 @@ function bindStorage(
   keyValueStore: KeyValueStore,
   signal: AbortSignal,
 ): KeyValueStore {
+  const subscribe =
+    keyValueStore.subscribeToExternalChanges?.bind(keyValueStore);
   return {
     getString: key => keyValueStore.getString(key),
     getAllKeys: () => keyValueStore.getAllKeys(),
@@ -40,10 +42,9 @@ function bindStorage(
         keyValueStore.removeKey(key);
       }
     },
-    subscribeToExternalChanges(listener) {
-      const unsubscribe = keyValueStore.subscribeToExternalChanges?.(listener);
-      return unsubscribeOnAbort(signal, () => unsubscribe?.());
-    },
+    subscribeToExternalChanges:
+      subscribe &&
+      (listener => unsubscribeOnAbort(signal, subscribe(listener))),
   };
 }
 

@@ -19,10 +19,7 @@ export type EntryUpdate<Value> = (entry: SyncEntry<Value>) => SyncEntry<Value>;
 /** Returns the id that the item has afterwards, or null when it was not restored. */
 export type UndoDeletion = () => string | null;
 
-/**
- * The sync entries of one account, each under its own storage key. An update starts from the stored
- * entry and not from `cache`, because another browser tab may have changed it.
- */
+/** The sync entries of one account, each under its own storage key. */
 export class EntryTable<Value> {
   readonly cache = createStore<Entries<Value>>(() => new Map());
   /** Emits after each edit by the user. */
@@ -39,7 +36,7 @@ export class EntryTable<Value> {
     keyValueStore.subscribeToExternalChanges?.(key => {
       if (key.startsWith(this.keyPrefix)) {
         const id = key.slice(this.keyPrefix.length);
-        this.updateCache(new Map([[id, this.readEntry(id)]]));
+        this.updateCache(new Map([[id, this.readStoredEntry(id)]]));
       }
     });
   }
@@ -49,14 +46,17 @@ export class EntryTable<Value> {
     this.keyPrefix = `${ownerKeyPrefix}${this.name}/`;
     const ids = this.listStoredIds();
     const entries = ids
-      .map(id => [id, this.readEntry(id)] as const)
+      .map(id => [id, this.readStoredEntry(id)] as const)
       .filter(([, entry]) => !isEmpty(entry));
     this.cache.setState(new Map(entries), true);
     return entries.length === ids.length;
   }
 
+  /** In a browser, `cache` can lack a write that another tab has just made. */
   readEntry(id: string): SyncEntry<Value> {
-    return this.getStoredEntry(id).readValue() ?? EMPTY_ENTRY;
+    return this.keyValueStore.subscribeToExternalChanges
+      ? this.readStoredEntry(id)
+      : (this.cache.getState().get(id) ?? EMPTY_ENTRY);
   }
 
   /** Queues an edit by the user; a null `value` is a deletion. Returns false when the storage is full. */
@@ -112,6 +112,10 @@ export class EntryTable<Value> {
         storedEntry.removeValue();
       }
     }
+  }
+
+  private readStoredEntry(id: string): SyncEntry<Value> {
+    return this.getStoredEntry(id).readValue() ?? EMPTY_ENTRY;
   }
 
   private listStoredIds(): string[] {

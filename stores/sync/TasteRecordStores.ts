@@ -11,12 +11,13 @@ import type { RecordFields } from '../../model/sync';
 import type { Clock } from './Clock';
 import { createCollectionStore, type CollectionStore } from './collectionStore';
 import type { EntryTable } from './EntryTable';
+import { createRatingStore, type RatingStore } from './ratingStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 
 /** The records that make up a user's taste. */
 export interface TasteRecordStores {
-  songRatings: SettingsStore<SongRatings>;
-  artistRatings: SettingsStore<ArtistRatings>;
+  songRatings: RatingStore<NonNullable<SongRatings[string]>>;
+  artistRatings: RatingStore<NonNullable<ArtistRatings[string]>>;
   playlistHistory: SettingsStore<PlaylistHistory>;
   libraryImports: CollectionStore<LibraryImport>;
 }
@@ -26,19 +27,17 @@ export function createTasteRecordStores(
   clock: Clock,
 ): TasteRecordStores {
   return {
-    songRatings: createSettingsStore({
+    songRatings: createRatingStore({
       table,
       clock,
       kind: 'songRatings',
       schema: songRatingsSchema,
-      getDefaults: () => ({}),
     }),
-    artistRatings: createSettingsStore({
+    artistRatings: createRatingStore({
       table,
       clock,
       kind: 'artistRatings',
       schema: artistRatingsSchema,
-      getDefaults: () => ({}),
     }),
     playlistHistory: createSettingsStore({
       table,

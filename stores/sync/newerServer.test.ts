@@ -147,7 +147,7 @@ describe('reading', () => {
       ],
     });
 
-    expect(artistRatings.getState().value).toEqual({
+    expect(artistRatings.getState().ratings).toEqual({
       first: rating,
       second: null,
     });

@@ -10,11 +10,8 @@ import {
 } from '../../model/rating';
 import type { Artist } from '../../model/song';
 import { SYSTEM_CLOCK, type Clock } from '../sync/Clock';
-import type { SettingsStore } from '../sync/settingsStore';
+import type { UndoRating } from '../sync/ratingStore';
 import type { TasteRecordStores } from '../sync/TasteRecordStores';
-
-/** Restores the previous rating. */
-type UndoRating = () => void;
 
 /** Read it with the functions of domain/taste/UserTaste. A rating returns null when the storage is full. */
 export interface TasteState extends UserTaste {
@@ -37,8 +34,8 @@ export function createTasteStore(
   clock: Clock = SYSTEM_CLOCK,
 ): TasteStore {
   const store = createStore<TasteState>((_set, get) => ({
-    songRatings: songRatings.getState().value,
-    artistRatings: artistRatings.getState().value,
+    songRatings: songRatings.getState().ratings,
+    artistRatings: artistRatings.getState().ratings,
     recentPlaylists: playlistHistory.getState().value.recentPlaylists,
     library: new ImportedLibrary(libraryImports.getState().items),
 
@@ -47,22 +44,18 @@ export function createTasteStore(
       const needsRating =
         verdict !== 'neutral' || get().library.getIndex().songsById.has(id);
       const song = { title, artist, bpm, durationS, verified };
-      return setRating(
-        songRatings,
-        id,
-        needsRating ? { ...song, verdict, ratedAt } : null,
-      );
+      return songRatings
+        .getState()
+        .setRating(id, needsRating ? { ...song, verdict, ratedAt } : null);
     },
 
     rateArtist({ id, name }, verdict) {
       const ratedAt = clock.getTimestamp();
       const needsRating =
         verdict !== 'neutral' || get().library.getIndex().artistsById.has(id);
-      return setRating(
-        artistRatings,
-        id,
-        needsRating ? { name, verdict, ratedAt } : null,
-      );
+      return artistRatings
+        .getState()
+        .setRating(id, needsRating ? { name, verdict, ratedAt } : null);
     },
 
     rememberPlaylist({ id, tracks }) {
@@ -78,9 +71,11 @@ export function createTasteStore(
     },
   }));
 
-  songRatings.subscribe(({ value }) => store.setState({ songRatings: value }));
-  artistRatings.subscribe(({ value }) =>
-    store.setState({ artistRatings: value }),
+  songRatings.subscribe(({ ratings }) =>
+    store.setState({ songRatings: ratings }),
+  );
+  artistRatings.subscribe(({ ratings }) =>
+    store.setState({ artistRatings: ratings }),
   );
   playlistHistory.subscribe(({ value }) =>
     store.setState({ recentPlaylists: value.recentPlaylists }),
@@ -89,17 +84,4 @@ export function createTasteStore(
     store.setState({ library: new ImportedLibrary(items) }),
   );
   return store;
-}
-
-function setRating<Rating>(
-  ratings: SettingsStore<Record<string, Rating | null>>,
-  id: string,
-  rating: Rating | null,
-): UndoRating | null {
-  const { value, updateFields } = ratings.getState();
-  // An artist's id can be the name of an inherited property, such as "constructor".
-  const previousRating = Object.keys(value).includes(id) ? value[id] : null;
-  return updateFields({ [id]: rating })
-    ? () => updateFields({ [id]: previousRating })
-    : null;
 }
