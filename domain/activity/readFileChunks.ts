@@ -1,9 +1,11 @@
+import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
 import type { ReadableFile } from '../../model/readableFile';
 import { ActivityFileError } from './ActivityFileError';
 import type { ProgressReporter } from './progressReporter';
 
 /** Each read is a call into native code, so one read serves several chunks. */
 const READ_SIZE_BYTES = 256 * 1024;
+const MAX_BOM_SIZE_BYTES = 3;
 
 /** Reads up to `length` bytes, stopping at the end of `file`. */
 export async function readFileRange(
@@ -19,6 +21,12 @@ export async function readFileRange(
   } catch {
     throw new ActivityFileError('readFailed');
   }
+}
+
+/** Returns the encoding that the byte order mark of `file` names, or UTF-8. */
+export async function readTextEncoding(file: ReadableFile): Promise<string> {
+  const head = await readFileRange(file, 0, MAX_BOM_SIZE_BYTES);
+  return getBOMEncoding(head) ?? 'utf-8';
 }
 
 /** Passes all of `file` to `onChunk` in order, and reports progress after each chunk. */

@@ -73,6 +73,12 @@ describe.each(Object.entries(TEXT_BY_FORMAT))('%s', (_format, text) => {
 
     expect(await readContent(windowsText)).toMatchObject([SONG]);
   });
+
+  it('gives its song in UTF-16', async () => {
+    const bytes = Buffer.from(`\ufeff${text}`, 'utf16le');
+
+    expect(await readContent(bytes)).toMatchObject([SONG]);
+  });
 });
 
 it('reads every row of a table that spans many chunks', async () => {
@@ -114,7 +120,6 @@ it('skips the files of a zip that are not song lists', async () => {
 it.each([
   ['an empty file', '', 'emptyFile'],
   ['a JPEG', Uint8Array.of(0xff, 0xd8, 0xff, 0xe0), 'notUtf8Text'],
-  ['UTF-16 text', Buffer.from('\ufeffA - B', 'utf16le'), 'notUtf8Text'],
   ['a streaming history', '[{"msPlayed": 1}]', 'unknownJson'],
   ['a GPX file', '<?xml version="1.0"?><gpx></gpx>', 'unknownXml'],
   ['a table of other data', 'Date,Distance\n2026-01-01,10', 'unknownText'],

@@ -1,4 +1,4 @@
-import { Buffer } from 'buffer';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { hasErrorCode } from '../../model/errors';
 import type { ReadableFile } from '../../model/readableFile';
 import { ArchiveBudget } from '../activity/archive/ArchiveBudget';
@@ -61,7 +61,7 @@ async function readHead(file: ReadableFile): Promise<string> {
     throw new LibraryFileError('emptyFile');
   }
   const bytes = await readFileRange(file, 0, HEAD_SIZE_BYTES);
-  return Buffer.from(bytes).toString().trimStart();
+  return legacyHookDecode(bytes).trimStart();
 }
 
 async function readDocument(

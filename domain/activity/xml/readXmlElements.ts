@@ -5,7 +5,7 @@ import type { ReadableFile } from '../../../model/readableFile';
 import { ActivityFileError } from '../ActivityFileError';
 import { BYTES_PER_MB, MAX_XML_TOKEN_SIZE_MB } from '../importLimits';
 import type { ProgressReporter } from '../progressReporter';
-import { readFileChunks } from '../readFileChunks';
+import { readFileChunks, readTextEncoding } from '../readFileChunks';
 
 const CHUNK_SIZE_BYTES = 16 * 1024;
 /** Bounds the memory of the open elements. No supported format nests a quarter as deep. */
@@ -34,7 +34,7 @@ function decodeReferences(text: string): string {
 }
 
 /**
- * Streams the elements of a UTF-8 document to `visitor`. `isTruncated` is true when the
+ * Streams the elements of an XML document to `visitor`. `isTruncated` is true when the
  * end of the file or a syntax error stops the reading before the root element closes.
  */
 export async function readXmlElements(
@@ -42,7 +42,7 @@ export async function readXmlElements(
   visitor: XmlVisitor,
   reportProgress: ProgressReporter,
 ): Promise<{ isTruncated: boolean }> {
-  const decoder = new TextDecoder();
+  const decoder = new TextDecoder(await readTextEncoding(file));
   const parser = new Parser();
   let current: XmlElement | null = null;
   let text = '';
