@@ -32,7 +32,7 @@ export type StackParams = {
   SwingResult: { measureId: string };
   SwingHistory: undefined;
   MyMusic: { list?: MusicListName } | undefined;
-  Taste: undefined;
+  Taste: { list: 'blocked' } | undefined;
   ArtistPicker: { from?: 'build' } | undefined;
   LibraryImport: undefined;
   DeleteAccount: undefined;

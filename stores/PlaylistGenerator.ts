@@ -1,10 +1,14 @@
 import {
+  diagnoseShortage,
+  type ShortageDiagnosis,
+} from '../domain/playlist/diagnoseShortage';
+import {
   createGenerateRequest,
   createReviseRequest,
   type RequestOptions,
 } from '../domain/playlist/generationRequests';
 import { getShortfallS } from '../domain/playlist/trackLayout';
-import type { PlaylistChange } from '../model/generation';
+import { NO_TASTE, type PlaylistChange } from '../model/generation';
 import type { Playlist } from '../model/playlist';
 import type { GenerationApi } from '../services/api/GenerationApi';
 import type { TasteStore } from './taste/tasteStore';
@@ -63,6 +67,24 @@ export class PlaylistGenerator {
         playlist.appliedToleranceBpm ?? 0,
       ),
     };
+  }
+
+  /** Sends trial fills, and stores none of their songs. */
+  diagnoseShortage(
+    playlist: Playlist,
+    signal?: AbortSignal,
+  ): Promise<ShortageDiagnosis | null> {
+    return diagnoseShortage(playlist, (trialPlaylist, { ignoresBlocks }) => {
+      const request = createReviseRequest(
+        trialPlaylist,
+        { type: 'fill' },
+        this.createRequestOptions(),
+      );
+      return this.api.revisePlaylist(
+        ignoresBlocks ? { ...request, taste: NO_TASTE } : request,
+        signal,
+      );
+    });
   }
 
   private createRequestOptions(): RequestOptions {

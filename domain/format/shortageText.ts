@@ -51,9 +51,9 @@ export function describeShortageCause(
   if (!diagnosis) {
     return 'No tuning finds more songs at this tempo.';
   }
-  const causes = diagnosis.restrictions.map(
-    name => RESTRICTION_TEXTS[name].cause,
-  );
+  const causes = diagnosis.isCausedByBlocks
+    ? ['the songs and artists you blocked']
+    : diagnosis.restrictions.map(name => RESTRICTION_TEXTS[name].cause);
   if (causes.length === 0) {
     return 'More songs fit now.';
   }

@@ -31,9 +31,16 @@ const UNRESTRICTED_TUNING = {
 export interface ShortageDiagnosis {
   /** A minimal set to lift. It is empty when a plain fill now finds songs. */
   restrictions: Restriction[];
+  /** Set when the only songs left are blocked ones, which no restriction of the playlist admits. */
+  isCausedByBlocks?: true;
   /** The time that is still missing once they are lifted. */
   shortfallS: number;
 }
+
+type FillPlaylist = (
+  playlist: Playlist,
+  options: { ignoresBlocks: boolean },
+) => Promise<Pick<Playlist, 'shortfallS'>>;
 
 export function liftRestrictions(
   playlist: Playlist,
@@ -44,17 +51,19 @@ export function liftRestrictions(
 
 /**
  * Finds the cause of a shortage by trial: it lifts every restriction, and then restores each one
- * that makes no difference. Returns null when lifting all of them adds no song.
+ * that makes no difference. Returns null when no song is left, blocked ones included.
  */
 export async function diagnoseShortage(
   playlist: Playlist,
-  fillPlaylist: (playlist: Playlist) => Promise<Pick<Playlist, 'shortfallS'>>,
+  fillPlaylist: FillPlaylist,
 ): Promise<ShortageDiagnosis | null> {
   async function runTrial(
     restrictions: Restriction[],
+    options = { ignoresBlocks: false },
   ): Promise<ShortageDiagnosis> {
     const { shortfallS } = await fillPlaylist(
       liftRestrictions(playlist, restrictions),
+      options,
     );
     return { restrictions, shortfallS };
   }
@@ -64,7 +73,12 @@ export async function diagnoseShortage(
   );
   let best = await runTrial(activeRestrictions);
   if (best.shortfallS >= getShortfallS(playlist, playlist.tracks)) {
-    return null;
+    const { shortfallS } = await runTrial(activeRestrictions, {
+      ignoresBlocks: true,
+    });
+    return shortfallS < best.shortfallS
+      ? { restrictions: [], isCausedByBlocks: true, shortfallS }
+      : null;
   }
   for (const restriction of activeRestrictions) {
     const trial = await runTrial(

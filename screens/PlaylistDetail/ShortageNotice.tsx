@@ -53,6 +53,12 @@ export function ShortageNotice({
         onPress: () => navigation.popTo('Tabs', { screen: 'Build' }),
       };
     }
+    if (diagnosis.isCausedByBlocks) {
+      return {
+        label: 'Review blocks',
+        onPress: () => navigation.navigate('Taste', { list: 'blocked' }),
+      };
+    }
     return {
       label: describeShortageAction(diagnosis),
       disabled: isFilling,

@@ -22,8 +22,11 @@ const LIST_OPTIONS: SegmentOption<ListName>[] = [
 
 export function TasteScreen({
   navigation,
+  route,
 }: ScreenProps<'Taste'>): ReactElement {
-  const [listName, setListName] = useState<ListName>('artists');
+  const [listName, setListName] = useState<ListName>(
+    route.params?.list === 'blocked' ? 'blocked' : 'artists',
+  );
   const footers = {
     artists: (
       <Button
