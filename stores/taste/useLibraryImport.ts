@@ -1,6 +1,7 @@
 import { Buffer } from 'buffer';
 import { useState } from 'react';
 import type { LibraryImportResult } from '../../domain/library/importLibrary';
+import { createNetworkError } from '../../model/errors';
 import { createMemoryFile, type ReadableFile } from '../../model/readableFile';
 import { useServices } from '../../services/ServicesContext';
 import { useStores } from '../StoresContext';
@@ -41,9 +42,11 @@ export function useLibraryImport(): LibraryImportControls {
     setProgressPct(0);
     setStep({ name: 'importing', fileName: file.name });
     try {
-      // The parsers are large, so they load on first use.
+      // The parsers are large, so they load on first use. In a browser, that is a request.
       const { importLibrary } =
-        await import('../../domain/library/importLibrary');
+        await import('../../domain/library/importLibrary').catch(() => {
+          throw createNetworkError();
+        });
       const result = await importLibrary(
         file,
         songs => api.taste.matchSongs(songs, signal),
