@@ -14,6 +14,7 @@ import {
   Numeral,
 } from '../theme/text';
 import { SIZES, SPACING } from '../theme/themes';
+import { useLayoutSize } from '../theme/useLayoutSize';
 import { AppleMusicLink } from './export/AppleMusicLink';
 import { SongCover, type CoverSong } from './SongCover';
 import { Touchable } from './Touchable';
@@ -48,6 +49,7 @@ export function SongRow({
   isExpanded,
   children,
 }: SongRowProps): ReactElement {
+  const { hasLargeText } = useLayoutSize();
   const isPlaying = useIsSongPlaying(song.id);
   const applePreview = useApplePreview(song);
   const coverSong = { ...song, ...applePreview };
@@ -69,17 +71,18 @@ export function SongRow({
     .filter(Boolean)
     .join(', ');
 
+  const isTextWrapped = isExpanded || hasLargeText;
   const content = (
     <>
       <Column $grow>
         <Body
           $weight="medium"
           $color={isPlaying ? 'accent' : 'textPrimary'}
-          numberOfLines={isExpanded ? undefined : 1}
+          numberOfLines={isTextWrapped ? undefined : 1}
         >
           {song.title}
         </Body>
-        {isExpanded ? (
+        {isTextWrapped ? (
           <Caption>
             {[artist, duration].filter(Boolean).join('\u00A0· ')}
           </Caption>

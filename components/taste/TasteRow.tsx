@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 import { Column, Row } from '../../theme/layout';
 import { Body, Caption } from '../../theme/text';
 import { RADII, SIZES, SPACING } from '../../theme/themes';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 import { CoverArt } from '../CoverArt';
 
 interface TasteRowProps extends PropsWithChildren {
@@ -20,6 +21,7 @@ export function TasteRow({
   detail,
   children,
 }: TasteRowProps): ReactElement {
+  const maxLineCount = useLayoutSize().hasLargeText ? 2 : 1;
   return (
     <Container $gap="md">
       <CoverArt
@@ -29,10 +31,12 @@ export function TasteRow({
         radius={kind === 'artist' ? RADII.round : RADII.control}
       />
       <Column $grow>
-        <Body $weight="medium" numberOfLines={1}>
+        <Body $weight="medium" numberOfLines={maxLineCount}>
           {name}
         </Body>
-        {detail !== undefined && <Caption numberOfLines={1}>{detail}</Caption>}
+        {detail !== undefined && (
+          <Caption numberOfLines={maxLineCount}>{detail}</Caption>
+        )}
       </Column>
       {children}
     </Container>

@@ -13,6 +13,7 @@ import { useCadenceBpm } from '../../stores/taste/useCadenceBpm';
 import { Card, Column, Row } from '../../theme/layout';
 import { Caption, Footnote, Numeral } from '../../theme/text';
 import { RADII, SIZES, SPACING } from '../../theme/themes';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 
 const CHART_HEIGHT = 72;
 const AXIS_BPMS = [MIN_BPM, (MIN_BPM + MAX_BPM) / 2, MAX_BPM];
@@ -23,6 +24,7 @@ export function TempoFitCard({
 }: {
   songs: SummarizedSong[];
 }): ReactElement {
+  const { hasLargeText } = useLayoutSize();
   const targetBpm = useCadenceBpm();
   const tuning = useStore(useStores().build, state => state.settings.tuning);
   const { bins, fittingSongCount, fittingDurationS } = useMemo(
@@ -46,7 +48,7 @@ export function TempoFitCard({
           </Numeral>
           <Caption>{songs.length === 1 ? 'song' : 'songs'}</Caption>
         </Column>
-        <Column $align="flex-end">
+        <Column $align={hasLargeText ? 'flex-start' : 'flex-end'}>
           <Numeral $color="highlight">{fittingTime}</Numeral>
           <Caption>fits your run at {targetBpm}</Caption>
         </Column>

@@ -23,7 +23,7 @@ export function ArtistPickerScreen({
 }: ScreenProps<'ArtistPicker'>): ReactElement {
   const { showToast } = useToasts();
   const { build, taste } = useStores();
-  const { isShort } = useLayoutSize();
+  const { hasLargeText, isShort } = useLayoutSize();
   const isFromBuild = route.params?.from === 'build';
   const target = useStore(build, state => (isFromBuild ? state.target : null));
   const pickedCount = useStore(
@@ -41,7 +41,7 @@ export function ArtistPickerScreen({
   const importButton = (
     <TextButton
       icon="tray-arrow-down"
-      label="Or bring your own library"
+      label={hasLargeText ? 'Bring your library' : 'Or bring your own library'}
       onPress={() => navigation.replace('LibraryImport')}
     />
   );
@@ -49,7 +49,11 @@ export function ArtistPickerScreen({
     target && pickedCount > 0 ? (
       <Button
         variant="primary"
-        label={`Generate with ${formatCount(pickedCount, 'artist')}`}
+        label={
+          hasLargeText
+            ? 'Generate'
+            : `Generate with ${formatCount(pickedCount, 'artist')}`
+        }
         isLoading={generation.isPending}
         onPress={() => generation.mutate(target)}
       />

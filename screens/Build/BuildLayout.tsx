@@ -77,10 +77,10 @@ export function BuildLayout({
     <Row $grow $align="stretch">
       <Column $grow>
         <ScrollPanel footer={!isWide && footer}>
+          {!isWide && <TasteInvitation onPress={openArtistPicker} />}
           {children}
           {!isWide && (
             <>
-              <TasteInvitation onPress={openArtistPicker} />
               <MusicSourceCard />
               <TuningSummary onPress={openTuning} />
               <UnsavedPlaylistNotice />
