@@ -91,6 +91,7 @@ describe('importListening', () => {
       'title,artist\nOverpass,Gears\n',
       'columns listId and artist',
     ],
+    ['song.mp3', 'ID3\0"\0', 'Line 1 is not valid CSV'],
     ['activity.jsonl', '{"user_id":1,"data":[{"hour":3}]}\n', 'artist_name'],
     [
       'truncated.jsonl.gz',

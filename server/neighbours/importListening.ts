@@ -1,3 +1,4 @@
+import { CsvError } from 'csv-parse';
 import { createRandom } from '../../domain/math/createRandom';
 import { calculateSum } from '../../domain/math/statistics';
 import { ListeningIndex } from '../../domain/neighbours/ListeningIndex';
@@ -72,7 +73,12 @@ async function* readKnownArtists(
         }
       }
     } catch (error) {
-      throw new Error(`${filePath}: ${(error as Error).message}`);
+      // The parser's message would quote the bytes of a binary file.
+      const message =
+        error instanceof CsvError
+          ? `Line ${error.lines} is not valid CSV (${error.code}).`
+          : (error as Error).message;
+      throw new Error(`${filePath}: ${message}`);
     }
     if (listCount === 0) {
       throw new Error(
