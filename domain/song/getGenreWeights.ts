@@ -38,6 +38,7 @@ const WEIGHTS_BY_CATEGORY = new Map<string, GenreWeights>([
   ['garage rock', { indie: 0.8, rock: 0.5 }],
   ['dancehall', { world: 0.7, reggae: 0.4 }],
   ['acoustic', { chill: 0.75, folk: 0.4 }],
+  ['chill', { chill: 0.75, soul: 0.3, 'hip-hop': 0.3 }],
   ['sleep', { chill: 1 }],
   ['electro', { dance: 0.3, pop: 0.3 }],
   ['electronic', { electronic: 0.5, dance: 0.4 }],

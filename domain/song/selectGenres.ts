@@ -55,7 +55,8 @@ export function calculateGenreConfidences(
   evidence: WeightedLabel[],
 ): Record<string, number> {
   const genreIds = selectGenres(evidence);
-  const weights = sumGenreWeights(evidence);
+  // A category that outweighs the others is still only one source.
+  const weights = sumGenreWeights(evidence, 1);
   const rejectedGenres = [...sumGenreWeights(selectEvidence(evidence))].filter(
     ([id]) => !genreIds.includes(id),
   );
@@ -111,11 +112,18 @@ function getMinFraction(strongestId: GenreId, genreId: GenreId): number {
   );
 }
 
-function sumGenreWeights(evidence: WeightedLabel[]): Map<GenreId, number> {
+function sumGenreWeights(
+  evidence: WeightedLabel[],
+  maxGenreWeight = Infinity,
+): Map<GenreId, number> {
   const weights = new Map<GenreId, number>();
   for (const { kind, label, weight } of evidence) {
     for (const [genreId, genreWeight] of getGenreWeights(kind, label)) {
-      weights.set(genreId, (weights.get(genreId) ?? 0) + weight * genreWeight);
+      weights.set(
+        genreId,
+        (weights.get(genreId) ?? 0) +
+          weight * Math.min(genreWeight, maxGenreWeight),
+      );
     }
   }
   return weights;
