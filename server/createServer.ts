@@ -29,6 +29,8 @@ import { registerSyncRoutes } from './sync/syncRoutes';
 import { registerTasteRoutes } from './taste/tasteRoutes';
 
 const DEFAULT_BODY_LIMIT_BYTES = 1024 * 1024;
+/** A playlist of this size compresses in less time than a stream takes to set up. */
+const MAX_SYNC_COMPRESSION_BYTES = 32 * 1024;
 /** The time to receive a request: enough for a 50 MB upload at 1 Mbit/s. */
 const REQUEST_TIMEOUT_MS = 480_000;
 /** Closes a socket without traffic. Longer than an audio job, during which the socket is idle. */
@@ -62,7 +64,10 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   registerJsonParser(server);
   registerGracefulShutdown(server);
   scheduleRowExpiry(server, context);
-  await server.register(compress, { globalDecompression: false });
+  await server.register(compress, {
+    globalDecompression: false,
+    syncThreshold: MAX_SYNC_COMPRESSION_BYTES,
+  });
   await registerSecurityHeaders(server, config);
   await registerRateLimits(server, context);
   await registerOpenApi(server);

@@ -10,12 +10,14 @@ export function drawWeightedSample<Item>(
   if (count === 0) {
     return [];
   }
-  return items
-    .map((item, index) => ({
-      item,
-      key: Math.log(random()) / getWeight(item, index),
-    }))
-    .sort((first, second) => second.key - first.key)
+  const keys = items.map(
+    (item, index) => -Math.log(random()) / getWeight(item, index),
+  );
+  // A typed array sorts several times faster than an array with a comparator.
+  const maxKey = new Float64Array(keys).sort().at(count) ?? Infinity;
+  return [...items.keys()]
+    .filter(index => keys[index] <= maxKey)
+    .sort((first, second) => keys[first] - keys[second])
     .slice(0, count)
-    .map(({ item }) => item);
+    .map(index => items[index]);
 }

@@ -5,11 +5,10 @@ import {
   type SongFilter,
   type SongFilterOptions,
 } from './createSongFilter';
-import type { Stratum } from './samplePlan';
+import type { FirstSample, Stratum } from './samplePlan';
 import {
   compareIds,
   getBpmBucket,
-  type ArtistQuery,
   type SongSource,
   type SongSummary,
 } from './SongSource';
@@ -34,6 +33,7 @@ interface Bucket<Item> {
   /** 0 until the bucket is first read. */
   sampleSize: number;
   hasAllSongs: boolean;
+  hasAllPersonalSongs: boolean;
 }
 
 /**
@@ -71,40 +71,48 @@ export class CandidatePool<Item extends SongSummary = Song> {
     return this.loadBuckets(new Map(entries));
   }
 
-  /** With `artistQuery`, its songs stand in for the strata until a bucket expands. */
   async loadBuckets(
     sampleSizeByBucket: Map<number, number>,
-    artistQuery: ArtistQuery | null = null,
+    firstSample: FirstSample | null = null,
   ): Promise<void> {
-    const unreadBuckets: number[] = [];
     const incompleteBuckets: number[] = [];
     for (const [bpmBucket, sampleSize] of sampleSizeByBucket) {
       const bucket = this.getBucket(bpmBucket);
-      if (bucket.sampleSize === 0) {
-        unreadBuckets.push(bpmBucket);
-      }
       if (!bucket.hasAllSongs) {
         incompleteBuckets.push(bpmBucket);
         bucket.sampleSize = sampleSize;
       }
     }
     const songLists = await Promise.all([
-      this.findPersonalSongs(unreadBuckets),
-      artistQuery
-        ? this.options.source.findArtistSongs(artistQuery)
+      this.findPersonalSongs(incompleteBuckets, firstSample),
+      firstSample
+        ? this.options.source.findArtistSongs(firstSample.artistQuery)
         : this.sampleCatalog(incompleteBuckets),
     ]);
     this.addSongs(songLists.flat());
   }
 
-  private async findPersonalSongs(bpmBuckets: number[]): Promise<Item[]> {
+  /** Skips the buckets whose personal songs have all been read. */
+  private async findPersonalSongs(
+    bpmBuckets: number[],
+    firstSample: FirstSample | null,
+  ): Promise<Item[]> {
     const { source, tuning, taste } = this.options;
-    const artistIds = tuning.artists.map(artist => artist.id);
-    return bpmBuckets.length > 0
+    const songIds = firstSample?.likedSongIds ?? taste.likedSongIds;
+    const songLimit = firstSample?.likedSongLimit ?? songIds.length;
+    const unreadBuckets = bpmBuckets.filter(
+      bpmBucket => !this.getBucket(bpmBucket).hasAllPersonalSongs,
+    );
+    for (const bpmBucket of unreadBuckets) {
+      this.getBucket(bpmBucket).hasAllPersonalSongs =
+        songLimit >= songIds.length;
+    }
+    return unreadBuckets.length > 0
       ? source.findPersonalSongs({
-          bpmBuckets,
-          artistIds,
-          songIds: taste.likedSongIds,
+          bpmBuckets: unreadBuckets,
+          artistIds: tuning.artists.map(artist => artist.id),
+          songIds,
+          songLimit,
         })
       : [];
   }
@@ -150,6 +158,7 @@ export class CandidatePool<Item extends SongSummary = Song> {
         songs: [],
         sampleSize: 0,
         hasAllSongs: false,
+        hasAllPersonalSongs: false,
       };
       this.buckets.set(bpmBucket, bucket);
     }

@@ -8,7 +8,7 @@ import { ListenerFit } from './ListenerFit';
 import {
   addShortSongStrata,
   getTempoDemands,
-  planArtistQuery,
+  planFirstSample,
   planSampleSizes,
   planStrata,
 } from './samplePlan';
@@ -62,7 +62,7 @@ export async function createGenerationContext(
   });
   await pool.loadBuckets(
     planSampleSizes(getTempoDemands(request), tempoRule),
-    planArtistQuery(request, tempoRule, affinities.sampledArtistIds),
+    planFirstSample(request, tempoRule, affinities.sampledArtistIds, random),
   );
   const listenerFit = new ListenerFit(request, seedSongs, affinities);
   return {

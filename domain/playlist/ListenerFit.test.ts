@@ -131,3 +131,51 @@ describe('the reason of a track', () => {
     });
   });
 });
+
+describe('a selected genre', () => {
+  it('prefers the artists of its chart to others that have it', async () => {
+    const typical = createSongs(7, { genres: ['pop'], popularity: 10 });
+    const doubtful = createSongs(50, { genres: ['pop'], popularity: 90 });
+
+    const share = await measureShare(
+      typical,
+      doubtful,
+      { durationS: 900, tuning: { genres: ['pop'] } },
+      { neighbours: [], charts: [createChart(typical)] },
+    );
+
+    expect(share).toBe(1);
+  });
+});
+
+describe('a large library', () => {
+  const library = createSongs(1000);
+  const likedSongIds = library.map(song => song.id);
+
+  it('fills the playlist from a sample', async () => {
+    expect(
+      await measureShare(
+        library,
+        mainstream,
+        { taste: { likedSongIds } },
+        graph,
+      ),
+    ).toBe(1);
+  });
+
+  it('is read in full when the sample has too few usable songs', async () => {
+    const taste = { likedSongIds, blockedSongIds: likedSongIds.slice(20) };
+
+    const share = await measureShare(
+      library,
+      mainstream,
+      { taste },
+      {
+        neighbours: [],
+        charts: [createChart(nearGears)],
+      },
+    );
+
+    expect(share).toBe(1);
+  });
+});

@@ -47,6 +47,8 @@ export interface ArtistQuery {
   artistIds: string[];
   genres: string[];
   decades: number[];
+  /** A song of unknown energy passes. */
+  minEnergy: number;
 }
 
 /** Asks for every song in `bpmBuckets` that the user uploaded, that credits one of `artistIds` or that is in `songIds`. */
@@ -54,6 +56,8 @@ export interface PersonalQuery {
   bpmBuckets: number[];
   artistIds: string[];
   songIds: string[];
+  /** Only this many of the `songIds` in `bpmBuckets` count, from the first. */
+  songLimit: number;
 }
 
 /** The fields that filtering and counting read. */

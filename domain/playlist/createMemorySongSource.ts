@@ -69,14 +69,28 @@ export function createMemorySongSource(
           .slice(0, limit),
       ),
 
-    findPersonalSongs: async ({ bpmBuckets, artistIds, songIds }) => {
-      const songIdSet = new Set(songIds);
+    findPersonalSongs: async ({
+      bpmBuckets,
+      artistIds,
+      songIds,
+      songLimit,
+    }) => {
+      const listedSongs = new Set(
+        findSongs(songIds)
+          .filter(
+            song =>
+              song.isPlaylistEligible &&
+              !song.isPrivate &&
+              bpmBuckets.includes(getBpmBucket(song.bpm)),
+          )
+          .slice(0, songLimit),
+      );
       return bpmBuckets
         .flatMap(bpmBucket => songsByBucket.get(bpmBucket) ?? [])
         .filter(
           song =>
             song.isPrivate ||
-            songIdSet.has(song.id) ||
+            listedSongs.has(song) ||
             song.artistIds.some(id => artistIds.includes(id)),
         );
     },
@@ -88,7 +102,7 @@ function groupByBucket(songs: Song[]): Map<number, Song[]> {
 }
 
 function matchesArtistQuery(
-  { bpmRanges, genres, decades }: ArtistQuery,
+  { bpmRanges, genres, decades, minEnergy }: ArtistQuery,
   song: Song,
 ): boolean {
   return (
@@ -96,6 +110,7 @@ function matchesArtistQuery(
     bpmRanges.some(
       ({ minBpm, maxBpm }) => song.bpm >= minBpm && song.bpm <= maxBpm,
     ) &&
+    (song.energy ?? 1) >= minEnergy &&
     matchesGenres(song, genres) &&
     matchesDecades(song, decades)
   );

@@ -62,6 +62,7 @@ async function findFavouredMatches(
       ],
       artistIds: tuning.artists.map(artist => artist.id),
       songIds: [],
+      songLimit: 0,
     }),
     source.findWorkKeys([...tuning.seedSongIds, ...taste.blockedSongIds]),
   ]);

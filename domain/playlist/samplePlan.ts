@@ -1,13 +1,15 @@
 /** Decides which songs to read, and how many, before any track is chosen. */
-import type { GenerateRequest } from '../../model/generation';
+import { NO_TASTE, type GenerateRequest } from '../../model/generation';
 import { GENRE_IDS } from '../../model/genre';
 import type { Song } from '../../model/song';
 import type { Tuning } from '../../model/tuning';
 import { countValues } from '../math/countValues';
 import { drawInteger, type Random } from '../math/createRandom';
+import { drawWeightedSample } from '../math/drawWeightedSample';
 import { calculateSum } from '../math/statistics';
 import { getPopularityBandOrders } from './popularity';
 import { getMusicDurationsS } from './segmentWindows';
+import { MIN_WORKOUT_ENERGY } from './songScores';
 import type { ArtistQuery, SampleQuery } from './SongSource';
 import {
   getMatchingBuckets,
@@ -18,6 +20,7 @@ import {
 import {
   getRequiredDurationS,
   getSegments,
+  isWorkout,
   listTargetBpms,
   type TempoTarget,
 } from './TempoTarget';
@@ -30,9 +33,20 @@ const INDIRECT_SAMPLE_SHARE = 0.25;
 const MAX_SEED_GENRE_COUNT = 4;
 /** The artists' songs are read only once, so their limit is above a bucket's sample size. */
 const ARTIST_SAMPLE_FACTOR = 2;
+/** Hardly any song is faster, so the first sample skips most double-time ranges. */
+const MAX_COMMON_BPM = 220;
+const LIKED_SONGS_PER_TRACK = 6;
 
 /** A part of the catalogue that gets an equal share of every bucket's sample. */
 export type Stratum = Omit<SampleQuery, 'buckets'>;
+
+/** The songs that stand in for the strata until a bucket expands. */
+export interface FirstSample {
+  artistQuery: ArtistQuery;
+  /** In random order. */
+  likedSongIds: string[];
+  likedSongLimit: number;
+}
 
 export interface TempoDemand extends BpmRange {
   /** The estimated number of tracks in the range. */
@@ -103,24 +117,54 @@ export function getTempoDemands(target: TempoTarget): TempoDemand[] {
 }
 
 /** Returns null when the playlist cannot start from the songs of `artistIds`. */
-export function planArtistQuery(
+export function planFirstSample(
   request: GenerateRequest,
   rule: TempoRule,
   artistIds: string[],
-): ArtistQuery | null {
-  const { tuning } = request;
+  random: Random,
+): FirstSample | null {
+  const { tuning, taste = NO_TASTE } = request;
   if (artistIds.length === 0 || !usesWholeCatalog(tuning)) {
     return null;
   }
+  const likedCount = taste.likedSongIds.length;
+  const trackCount = calculateSum(
+    getTempoDemands(request).map(demand => demand.trackCount),
+  );
+  // Too few songs of a sample would pass these filters.
+  const isNarrow = tuning.genres.length + tuning.decades.length > 0;
+  return {
+    artistQuery: planArtistQuery(request, rule, artistIds),
+    likedSongIds: drawWeightedSample(
+      random,
+      taste.likedSongIds,
+      likedCount,
+      () => 1,
+    ),
+    likedSongLimit: isNarrow
+      ? likedCount
+      : BASE_CANDIDATE_COUNT + LIKED_SONGS_PER_TRACK * trackCount,
+  };
+}
+
+function planArtistQuery(
+  request: GenerateRequest,
+  rule: TempoRule,
+  artistIds: string[],
+): ArtistQuery {
+  const { tuning } = request;
   const demands = getTempoDemands(request);
   return {
-    bpmRanges: getMatchingRanges(demands, rule),
+    bpmRanges: getMatchingRanges(demands, rule).filter(
+      ({ minBpm }) => minBpm <= MAX_COMMON_BPM,
+    ),
     limit:
       ARTIST_SAMPLE_FACTOR *
       Math.max(...planSampleSizes(demands, rule).values()),
     artistIds,
     genres: tuning.genres,
     decades: tuning.decades,
+    minEnergy: isWorkout(request) ? MIN_WORKOUT_ENERGY : 0,
   };
 }
 

@@ -12,6 +12,8 @@ const SIMILARITY_SHARES = { genre: 0.4, era: 0.2, features: 0.4 };
 
 /** Just below the score of a song without features. */
 const MAX_BALLAD_SCORE = 0.45;
+/** A song with less energy is a ballad, whatever its other features. */
+export const MIN_WORKOUT_ENERGY = 0.46;
 
 const EFFORT_ENERGIES: Record<Effort, number> = {
   easy: 0.55,

@@ -79,9 +79,12 @@ function createSampleRows(query: SampleQuery): RawBuilder<unknown> {
 /** Reads one index range for each artist and tempo range. */
 export function findArtistSongs(
   database: Database,
-  { bpmRanges, limit, artistIds, genres, decades }: ArtistQuery,
+  { bpmRanges, limit, artistIds, genres, decades, minEnergy }: ArtistQuery,
 ): Promise<Song[]> {
-  const conditions = [IS_SHARED_CANDIDATE];
+  const conditions = [
+    IS_SHARED_CANDIDATE,
+    sql`coalesce(energy, 1) >= ${minEnergy}`,
+  ];
   if (genres.length > 0) {
     conditions.push(sql`genres && ${genres}`);
   }
@@ -89,7 +92,6 @@ export function findArtistSongs(
     conditions.push(sql`year / 10 * 10 = ANY(${decades})`);
   }
   // The inner ORDER BY makes the planner scan the artist index, and not whole tempo ranges.
-  // Double time is usually faster than every song, and its range is then skipped.
   return selectFields(
     database,
     SONG_FIELDS,
@@ -107,7 +109,6 @@ export function findArtistSongs(
             AND ${sql.join(conditions, sql` AND `)}
           ORDER BY bpm
         ) AS song
-        WHERE floor(min_bpm) <= (SELECT max(bpm_bucket) FROM songs WHERE ${IS_SHARED_CANDIDATE})
       ) AS numbered_song
       WHERE row_number <= ${limit}
     `,
@@ -131,27 +132,30 @@ export async function findWorkKeys(
 
 export async function findPersonalSongs(
   database: Database,
-  { bpmBuckets, artistIds, songIds }: PersonalQuery,
+  { bpmBuckets, artistIds, songIds, songLimit }: PersonalQuery,
   userId: string | null,
 ): Promise<Song[]> {
   if (artistIds.length === 0 && songIds.length === 0 && userId === null) {
     return [];
   }
   // With bpm_bucket in place of floor(bpm), the planner could read those buckets' whole index ranges.
+  const isInBuckets = sql`floor(bpm) = ANY(${bpmBuckets})`;
   // `songIds` is joined, because planning `id = ANY` takes long for thousands of ids.
   return selectFields(
     database,
     SONG_FIELDS,
     sql`
-      SELECT * FROM (
-        SELECT * FROM songs
-        WHERE (${IS_SHARED_CANDIDATE} AND artist_ids && ${artistIds})
-          OR (is_playlist_eligible AND owner_id = ${userId})
-        UNION ALL
-        SELECT songs.* FROM unnest(${songIds}::uuid[]) AS song_id
-        JOIN songs ON id = song_id AND ${IS_SHARED_CANDIDATE}
-      ) AS personal_song
-      WHERE floor(bpm) = ANY(${bpmBuckets})
+      SELECT * FROM songs
+      WHERE ${isInBuckets} AND (
+        (${IS_SHARED_CANDIDATE} AND artist_ids && ${artistIds})
+        OR (is_playlist_eligible AND owner_id = ${userId})
+      )
+      UNION ALL (
+        SELECT songs.* FROM unnest(${songIds}::uuid[]) WITH ORDINALITY AS listed (song_id)
+        JOIN songs ON id = song_id AND ${isInBuckets} AND ${IS_SHARED_CANDIDATE}
+        ORDER BY listed.ordinality
+        LIMIT ${songLimit}
+      )
     `,
   );
 }
@@ -189,12 +193,10 @@ async function selectFields<Item>(
   return result.rows[0].songs ?? [];
 }
 
-/** The aliases are raw, because CamelCasePlugin would convert identifiers to snake_case. */
+/** The list is raw, because CamelCasePlugin would convert its aliases too, and do so for every query. */
 function createFieldList(columns: (keyof Song)[]): RawBuilder<unknown> {
-  return sql.join([
-    ...columns.map(
-      column => sql`${sql.ref(column)} AS ${sql.raw(`"${column}"`)}`,
-    ),
-    sql`owner_id IS NOT NULL AS "isPrivate"`,
-  ]);
+  const fields = columns.map(
+    column => `${column.replace(/[A-Z]/g, '_$&').toLowerCase()} AS "${column}"`,
+  );
+  return sql.raw(`${fields.join(', ')}, owner_id IS NOT NULL AS "isPrivate"`);
 }

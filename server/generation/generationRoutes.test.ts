@@ -74,6 +74,7 @@ describe('POST /playlists/generate', () => {
         },
       },
     ],
+    ['a large library', { taste: { likedSongIds: songIds } }],
     ['a decade', { tuning: { decades: [1990] } }],
     ['a seed', { tuning: { seedSongIds: [songs[0].id] } }],
     [
