@@ -10,7 +10,7 @@ import { LabelIndex } from './LabelIndex';
 import { rankArtists, type RankedArtist } from './rankArtists';
 import { selectNeighbours } from './selectNeighbours';
 
-const MAX_CHART_LENGTH = 2000;
+export const MAX_CHART_LENGTH = 2000;
 /** For an artist in this many lists, listening has half of MAX_LISTENING_SHARE. */
 const HALF_SHARE_LIST_COUNT = 5;
 const MAX_LISTENING_SHARE = 0.9;

@@ -11,7 +11,9 @@ import {
   songCountResponseSchema,
 } from '../../model/generation';
 import { getOptionalUserId } from '../auth/authentication';
+import { findArtistCharts } from '../neighbours/neighbourRepository';
 import type { Server, ServerContext } from '../ServerContext';
+import { cacheCharts } from './cacheCharts';
 import {
   createDatabaseSongSource,
   createDatabaseSummarySource,
@@ -26,9 +28,16 @@ export function registerGenerationRoutes(
   server: Server,
   context: ServerContext,
 ): void {
+  const findCharts = cacheCharts((keys, length) =>
+    findArtistCharts(context.database, keys, length),
+  );
+
   async function getSongSource(request: FastifyRequest): Promise<SongSource> {
     const userId = await getOptionalUserId(context, request);
-    return createDatabaseSongSource(context.database, userId);
+    return {
+      ...createDatabaseSongSource(context.database, userId),
+      findCharts,
+    };
   }
 
   server.post(
