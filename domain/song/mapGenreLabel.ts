@@ -12,7 +12,7 @@ const TERMS_BY_GENRE: Record<GenreId, string> = {
     'electronic, electronica, electro, idm, dubstep, brostep, drum and bass, drum n bass, dnb, jungle, breakbeat, big beat, trip hop, synthwave, future bass',
   indie:
     'indie, alternative, alt rock, alternative rock, indie rock, indie pop, indietronica, alternative dance, dance punk, dream pop, britpop, post punk, shoegaze',
-  soul: 'soul, r and b, r n b, rnb, rhythm and blues, funk, disco, motown, urban contemporary, quiet storm, new jack swing, doo wop',
+  soul: 'soul, r and b, r n b, rnb, rhythm and blues, soul blues, jump blues, new orleans blues, funk, disco, motown, urban contemporary, quiet storm, new jack swing, doo wop',
   latin:
     'latin, latino, latina, reggaeton, salsa, samba, tango, bachata, cumbia, merengue, bossa nova, forro, pagode, sertanejo, mpb, funk carioca, baile funk',
   metal:
