@@ -49,11 +49,7 @@ export function ArtistPickerScreen({
     target && pickedCount > 0 ? (
       <Button
         variant="primary"
-        label={
-          hasLargeText
-            ? 'Generate'
-            : `Generate with ${formatCount(pickedCount, 'artist')}`
-        }
+        label={`Generate with ${formatCount(pickedCount, 'artist')}`}
         isLoading={generation.isPending}
         onPress={() => generation.mutate(target)}
       />
