@@ -40,6 +40,8 @@ export function createDatabase(
   const pool = createConnectionPool({
     connectionString: databaseUrl,
     fallback_application_name: 'instep',
+    // The planner overestimates thousands of index lookups, and compiling them takes longer than running them.
+    options: '-c jit=off',
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,

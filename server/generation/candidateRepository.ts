@@ -83,7 +83,7 @@ export function findArtistSongs(
 ): Promise<Song[]> {
   const conditions = [
     IS_SHARED_CANDIDATE,
-    sql`coalesce(energy, 1) >= ${minEnergy}`,
+    sql`(energy IS NULL OR energy >= ${minEnergy})`,
   ];
   if (genres.length > 0) {
     conditions.push(sql`genres && ${genres}`);
