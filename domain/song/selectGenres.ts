@@ -1,5 +1,4 @@
 import type { GenreId } from '../../model/genre';
-import { calculateSum } from '../math/statistics';
 import { getGenreWeights, type GenreWeights } from './getGenreWeights';
 import { mapGenreLabel } from './mapGenreLabel';
 import { matchesGenreSound, type SongSound } from './matchesGenreSound';
