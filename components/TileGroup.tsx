@@ -10,6 +10,7 @@ export interface TileOption<Value> {
   value: Value;
   label: string;
   detail?: string;
+  disabled?: boolean;
   /** Draws a picture above the label. */
   renderGlyph?(color: ColorName): ReactNode;
 }
@@ -40,6 +41,7 @@ export function TileGroup<Value extends string | number>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
+            disabled={option.disabled}
             $isSelected={isSelected}
             $hasEqualWidth={!isNarrow}
             onPress={() => onChange(option.value)}

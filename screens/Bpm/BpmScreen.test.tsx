@@ -221,6 +221,14 @@ describe('Upload', () => {
     expect(requests[1].bpm).toBe(172.4);
   });
 
+  it('disables a double time at which no song can be kept', async () => {
+    const [request] = await pickFile();
+
+    await act(async () => request.resolve({ ...ANALYSIS, bpm: 180 }));
+
+    expect(screen.getByRole('radio', { name: /Double time/ })).toBeDisabled();
+  });
+
   describe('with the octave in doubt', () => {
     let audioPlayer;
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { TileGroup, type TileOption } from '../../components/TileGroup';
 import { MAX_BPM, MIN_BPM, targetBpmSchema } from '../../model/tempo';
+import { uploadBpmSchema } from '../../model/upload';
 import { Column } from '../../theme/layout';
 import { Caption, Numeral } from '../../theme/text';
 
@@ -26,13 +27,15 @@ export function OctavePicker({
     !targetBpmSchema.safeParse(Math.round(measuredBpm * factor)).success;
 
   function createOption(value: number, label: string): TileOption<number> {
+    const bpm = measuredBpm && measuredBpm * value;
     return {
       value,
       label,
+      // No song can be kept at such a tempo.
+      disabled:
+        value !== 1 && bpm !== null && !uploadBpmSchema.safeParse(bpm).success,
       renderGlyph: color => (
-        <Numeral $color={color}>
-          {measuredBpm === null ? '–' : Math.round(measuredBpm * value)}
-        </Numeral>
+        <Numeral $color={color}>{bpm === null ? '–' : Math.round(bpm)}</Numeral>
       ),
     };
   }
