@@ -33,7 +33,7 @@ export function TrackLegend({
       {hasUnverifiedTempo && (
         <LegendEntry
           icon="approximately-equal"
-          text="Listed tempo, not yet verified."
+          text="Estimated tempo, not verified."
         />
       )}
     </Column>

@@ -45,6 +45,8 @@ export const trackSchema = songMediaSchema.extend({
   matchedBpm: z.number().positive(),
   verified: z.boolean().default(false),
   isPrivate: z.boolean().default(false),
+  /** False for a clean song, for which the user's file of an explicit edition never plays. */
+  allowsExplicitFile: z.boolean().default(false),
   durationS: z.int().positive(),
   /** The elapsed time that the track occupies in a segmented playlist; null otherwise. */
   playDurationS: z.int().positive().nullable().default(null),

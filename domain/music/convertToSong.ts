@@ -14,6 +14,10 @@ export function needsAnalysis(song: DeviceSong): boolean {
   return song.problem === null && song.measurement === null;
 }
 
+export function hasVerifiedTempo({ bpmSource, measurement }: DeviceSong): boolean {
+  return bpmSource === 'user' || (measurement?.verified ?? false);
+}
+
 /** The content filter does not apply to the user's own music. */
 export function isEligibleSong(song: DeviceSong): song is ReadySong {
   return (
@@ -29,7 +33,7 @@ export function isRemovableSong({ file, problem }: DeviceSong): boolean {
 
 /** The result has no URL or path: playback finds the file by the song's id. */
 export function convertToSong(song: ReadySong): Song {
-  const { measurement, bpm, bpmSource } = song;
+  const { measurement, bpm } = song;
   const measuredBpm = measurement?.bpm ?? null;
   const factor = measuredBpm && findOctaveFactor(measuredBpm, bpm);
   return {
@@ -43,7 +47,7 @@ export function convertToSong(song: ReadySong): Song {
     explicit: song.explicit,
     durationS: song.durationS,
     bpm,
-    verified: bpmSource === 'user' || (measurement?.verified ?? false),
+    verified: hasVerifiedTempo(song),
     beatDivision: measurement && factor === 1 ? measurement.beatDivision : null,
     energy: measurement?.energy ?? null,
     isPlaylistEligible: isEligibleSong(song),

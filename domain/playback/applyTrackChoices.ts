@@ -1,5 +1,5 @@
 import type { Track } from '../../model/track';
-import type { FindSource } from './audioSource';
+import { applySourceTempo, type FindSource } from './audioSource';
 import {
   calculateLockRate,
   findSongIndex,
@@ -16,8 +16,9 @@ export function applyTrackChoices(
   findSource: FindSource,
 ): QueueItem[] {
   let items = queue;
-  for (const [songId, track] of choices) {
-    const source = findSource(track);
+  for (const [songId, chosenTrack] of choices) {
+    const source = findSource(chosenTrack);
+    const track = applySourceTempo(chosenTrack, source);
     const otherItems = items.filter(
       item => item.track?.songId !== track.songId,
     );

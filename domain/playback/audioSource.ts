@@ -1,6 +1,9 @@
+import type { DeviceSong } from '../../model/deviceSong';
 import { hasErrorCode } from '../../model/errors';
 import type { SongMedia } from '../../model/song';
 import type { Track } from '../../model/track';
+import { hasVerifiedTempo } from '../music/convertToSong';
+import { findNearestOctave } from '../tempo/findOctaveFactor';
 
 /** A recording is decoded whole, and ten minutes take about 210 MB. */
 export const MAX_FULL_AUDIO_DURATION_S = 600;
@@ -17,6 +20,8 @@ export interface AudioSource {
   firstBeatS: number | null;
   /** The song on this device whose file has the audio. */
   deviceSongId?: string;
+  /** The verified tempo of a file that plays for another song, such as one from the catalogue. */
+  fileBpm?: number;
 }
 
 /** Why one of the user's own songs has no source on this device. */
@@ -30,13 +35,30 @@ export type UnavailableReason = (typeof UNAVAILABLE_REASONS)[number];
 export type FindSource = (track: Track) => AudioSource | null;
 
 /** The server's `firstBeatS` does not apply to the file, which can start at another offset. */
-export function createDeviceSource(deviceSongId: string): AudioSource {
+export function createDeviceSource(
+  deviceSong: DeviceSong,
+  songId: string,
+): AudioSource {
+  const { id, bpm } = deviceSong;
+  const hasOwnTempo = id !== songId && bpm !== null && hasVerifiedTempo(deviceSong);
   return {
-    url: `device:${deviceSongId}`,
+    url: `device:${id}`,
     isPreview: false,
     firstBeatS: null,
-    deviceSongId,
+    deviceSongId: id,
+    fileBpm: hasOwnTempo ? bpm : undefined,
   };
+}
+
+/** Returns `track` with the tempo of the audio that plays for it, at the octave of its match. */
+export function applySourceTempo(
+  track: Track,
+  source: AudioSource | null,
+): Track {
+  const bpm = source?.fileBpm;
+  return bpm === undefined
+    ? track
+    : { ...track, bpm, matchedBpm: findNearestOctave(bpm, track.matchedBpm) };
 }
 
 export function isServerUrl(url: string): boolean {

@@ -4,6 +4,7 @@ import { clampNumber } from '../math/clampNumber';
 import { findSegment, findTargetBpm } from '../playlist/TempoTarget';
 import { getPlayDurationS, layOutTracks } from '../playlist/trackLayout';
 import {
+  applySourceTempo,
   getListenSource,
   type AudioSource,
   type FindSource,
@@ -37,9 +38,10 @@ export function createQueue(
 ): QueueItem[] {
   const tracks = hasSongs(mode) ? layOutTracks(playlist, playlist.tracks) : [];
   let endS = 0;
-  const items = tracks.map((track, index): QueueItem => {
+  const items = tracks.map((storedTrack, index): QueueItem => {
+    const source = findSource(storedTrack);
+    const track = applySourceTempo(storedTrack, source);
     const { segmentRef, matchedBpm } = track;
-    const source = findSource(track);
     const durationS = getPlayDurationS(track);
     const startS = endS;
     endS += durationS;

@@ -1,4 +1,5 @@
 import type { Track, TrackScores } from '../../model/track';
+import { isCleanSong } from '../song/explicitContent';
 import type { Candidate } from './selectCandidates';
 import type { Slot } from './Slot';
 
@@ -18,6 +19,7 @@ export function createTrack(
     matchedBpm,
     verified: song.verified,
     isPrivate: song.isPrivate,
+    allowsExplicitFile: !isCleanSong(song),
     durationS,
     playDurationS: null,
     position,

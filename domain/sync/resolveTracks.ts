@@ -101,6 +101,7 @@ function redactTrack(
     artistIds: [],
     isrc: null,
     isPrivate: true,
+    allowsExplicitFile: false,
     isPinned: false,
     scores: null,
     reason: null,

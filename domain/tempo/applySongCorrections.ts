@@ -3,6 +3,7 @@ import type { Song } from '../../model/song';
 import type { Track } from '../../model/track';
 import { findSegment, findTargetBpm } from '../playlist/TempoTarget';
 import { getTotalS } from '../playlist/trackLayout';
+import { findNearestOctave } from './findOctaveFactor';
 
 /** Gives each private track the names and tempo that its song in `songs` has now. */
 export function applySongCorrections<Playlist extends PublicPlaylist>(
@@ -41,10 +42,4 @@ function getTrackTargetBpm(playlist: PublicPlaylist, index: number): number {
     findTargetBpm(playlist, midpointS) ??
     track.matchedBpm
   );
-}
-
-/** Returns `bpm`, its half or its double, whichever needs the smallest change of rate to reach `targetBpm`. */
-function findNearestOctave(bpm: number, targetBpm: number): number {
-  const octaveCount = Math.round(Math.log2(targetBpm / bpm));
-  return bpm * 2 ** Math.sign(octaveCount);
 }

@@ -11,3 +11,9 @@ export function findOctaveFactor(
     ? factor
     : null;
 }
+
+/** Returns `bpm`, its half or its double, whichever needs the smallest change of rate to reach `targetBpm`. */
+export function findNearestOctave(bpm: number, targetBpm: number): number {
+  const octaveCount = Math.round(Math.log2(targetBpm / bpm));
+  return bpm * 2 ** Math.sign(octaveCount);
+}

@@ -8,6 +8,8 @@ export interface SongReference {
   title: string;
   artist: string;
   durationS: number | null;
+  /** True by default, for a song outside a playlist. */
+  allowsExplicitFile?: boolean;
 }
 
 /** What playback needs from the music on this device. */

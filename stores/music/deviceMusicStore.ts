@@ -3,9 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { needsAnalysis } from '../../domain/music/convertToSong';
 import {
   applyCorrection,
-  hasDuration,
 } from '../../domain/music/deviceSongEdits';
-import { deriveSongIdentity } from '../../domain/song/deriveSongIdentity';
 import type { DeviceSong } from '../../model/deviceSong';
 import type { UploadCorrection } from '../../model/upload';
 import type { KeyValueStore } from '../../services/KeyValueStore';
@@ -13,15 +11,13 @@ import type { Unsubscribe } from '../../services/ListenerSet';
 import type { MusicServices } from '../../services/MusicServices';
 import { StoredValue } from '../StoredValue';
 import { AnalysisQueue, type AnalysisState } from './AnalysisQueue';
-import type { DeviceSongLookup, SongReference } from './DeviceSongLookup';
+import type { DeviceSongLookup } from './DeviceSongLookup';
+import { findDeviceSong } from './findDeviceSong';
 import { SongAnalyzer } from './SongAnalyzer';
 import type { SongTable } from './SongTable';
 
 /** An interrupted analysis resumes after the first screen has rendered. */
 const RESUME_DELAY_MS = 3000;
-
-/** Each visible track is looked up again whenever the library changes. */
-const identityKeys = new WeakMap<SongReference, string>();
 
 interface DeviceMusicState extends DeviceSongLookup {
   /** Ordered by artist, then title. */
@@ -73,7 +69,7 @@ export function createDeviceMusicStore(
 
     subscribeToSongs: table.changes.subscribe,
 
-    findSong: reference => findSong(table, reference),
+    findSong: reference => findDeviceSong(table, reference),
 
     async readAudio(songId) {
       await table.loadSongs();
@@ -124,25 +120,4 @@ export function createDeviceMusicStore(
     }, RESUME_DELAY_MS);
   }
   return store;
-}
-
-function findSong(
-  table: SongTable,
-  reference: SongReference,
-): DeviceSong | null {
-  const song = table.getSong(reference.songId) ?? null;
-  if (song?.problem === null || table.isEmpty()) {
-    return song;
-  }
-  const copy = table
-    .findByIdentityKey(getIdentityKey(reference))
-    .find(match => !match.problem && hasDuration(match, reference.durationS));
-  return copy ?? song;
-}
-
-function getIdentityKey(reference: SongReference): string {
-  const identityKey =
-    identityKeys.get(reference) ?? deriveSongIdentity(reference).identityKey;
-  identityKeys.set(reference, identityKey);
-  return identityKey;
 }

@@ -42,6 +42,25 @@ describe('a catalogue track that the user owns as a file', () => {
     });
   });
 
+  it.each([
+    ['is 2 BPM lower', { bpm: 168 }],
+    ['is unrelated', { bpm: 159 }],
+    ['is in half time', { bpm: 84, matchedBpm: 168 }],
+  ])("is locked by the file's tempo when the listed one %s", async (_description, overrides) => {
+    const player = await playTracks(overrides);
+
+    expect(player.getState().item.rate).toBeCloseTo(160 / 170, 4);
+  });
+
+  it('follows a correction of the file while it plays', async () => {
+    const player = await playTracks({});
+    const [{ id }] = device.listSongs();
+
+    await device.deviceMusic.getState().correctSong(id, { bpm: 164 });
+
+    expect(player.getState().item.rate).toBeCloseTo(160 / 164, 4);
+  });
+
   it('plays its preview when the file has gone', async () => {
     device.services.musicFiles.ownFiles.clear();
 
@@ -68,6 +87,19 @@ it.each([
   const { audio } = await playTracks(overrides);
 
   expect(audio.getAudibleUrls()).toEqual(['/preview']);
+});
+
+it.each([
+  [true, DECODED_CLIP_URL],
+  [false, '/preview'],
+])('with an explicit file, a track whose allowsExplicitFile is %s plays %s', async (allowsExplicitFile, expectedUrl) => {
+  await device.scanFiles({
+    'explicit.wav': createSongFile({ ...SONG, title: 'Overpass (Explicit)' }),
+  });
+
+  const { audio } = await playTracks({ allowsExplicitFile });
+
+  expect(audio.getAudibleUrls()).toEqual([expectedUrl]);
 });
 
 it('does not match a file without an artist by its title', async () => {

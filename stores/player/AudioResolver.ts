@@ -167,7 +167,7 @@ export class AudioResolver {
 
   private findDeviceSource(song: SongReference): AudioSource | null {
     const deviceSong = this.findDeviceSong(song);
-    return deviceSong && createDeviceSource(deviceSong.id);
+    return deviceSong && createDeviceSource(deviceSong, song.songId);
   }
 
   private findDownloadedSource(song: PlayableSong): AudioSource | null {

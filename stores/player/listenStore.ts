@@ -85,6 +85,7 @@ export function createListenStore(
   const trackChoices: TrackChoices = new Map();
   let engine: PlaybackEngine | null = null;
   let sourceUrls: (string | undefined)[] = [];
+  let fileBpms: (number | undefined)[] = [];
 
   const store = createStore<ListenState>((set, get) => ({
     ...STOPPED_STATE,
@@ -211,12 +212,18 @@ export function createListenStore(
     return tracks.map(track => findListenSource(track)?.url);
   }
 
+  function listFileBpms(): (number | undefined)[] {
+    const tracks = store.getState().playlist?.tracks ?? [];
+    return tracks.map(track => findListenSource(track)?.fileBpm);
+  }
+
   function configureEngine(): void {
     const { playlist, mode, swingOverride } = store.getState();
     if (!playlist) {
       return;
     }
     sourceUrls = listSourceUrls();
+    fileBpms = listFileBpms();
     store.setState({
       availability: getAudioAvailability(playlist, findListenSource),
     });
@@ -257,7 +264,7 @@ export function createListenStore(
 
   settingsStore.subscribe(configureEngine);
   audioResolver.changes.subscribe(() => {
-    if (!shallow(sourceUrls, listSourceUrls())) {
+    if (!shallow(sourceUrls, listSourceUrls()) || !shallow(fileBpms, listFileBpms())) {
       configureEngine();
     }
   });
