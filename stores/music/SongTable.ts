@@ -9,13 +9,19 @@ const PAGE_IDS = Array.from({ length: 256 }, (_, index) =>
   index.toString(16).padStart(2, '0'),
 );
 
+export interface SongChange {
+  song: DeviceSong;
+  /** Undefined for a new song. */
+  previousSong: DeviceSong | undefined;
+}
+
 /**
  * The device's songs, in memory and in MusicStorage. A change rewrites only its page. Pages are not
  * validated on read, which would take seconds for a large library; their keys carry the format version.
  */
 export class SongTable {
   /** Emits the saved songs, or none after a load or a removal. */
-  readonly changes = new ListenerSet<DeviceSong[]>();
+  readonly changes = new ListenerSet<SongChange[]>();
   /** In the order of `listSongs`. */
   private songsById = new Map<string, DeviceSong>();
   private readonly pages = new Map(PAGE_IDS.map(id => [id, new Set<string>()]));
@@ -65,8 +71,9 @@ export class SongTable {
   }
 
   async saveSongs(songs: DeviceSong[]): Promise<void> {
+    const changes = songs.map(song => ({ song, previousSong: this.getSong(song.id) }));
     songs.forEach(song => this.setSong(song));
-    await this.commitChanges(songs);
+    await this.commitChanges(songs, changes);
   }
 
   async removeSongs(songs: DeviceSong[]): Promise<void> {
@@ -74,7 +81,7 @@ export class SongTable {
       this.songsById.delete(id);
       this.pages.get(getPageId(id))?.delete(id);
     }
-    await this.commitChanges(songs);
+    await this.commitChanges(songs, []);
     await Promise.all(
       songs.map(({ id }) => this.storage.removeKey(getBeatsKey(id))),
     );
@@ -110,11 +117,11 @@ export class SongTable {
     this.songsById.set(song.id, song);
   }
 
-  private async commitChanges(songs: DeviceSong[]): Promise<void> {
+  private async commitChanges(songs: DeviceSong[], changes: SongChange[]): Promise<void> {
     if (songs.length === 0) {
       return;
     }
-    this.changes.emit(songs.filter(({ id }) => this.songsById.has(id)));
+    this.changes.emit(changes);
     const pageIds = new Set(songs.map(({ id }) => getPageId(id)));
     await Promise.all([...pageIds].map(pageId => this.writePage(pageId)));
   }

@@ -14,7 +14,7 @@ import { AnalysisQueue, type AnalysisState } from './AnalysisQueue';
 import type { DeviceSongLookup } from './DeviceSongLookup';
 import { findDeviceSong } from './findDeviceSong';
 import { SongAnalyzer } from './SongAnalyzer';
-import type { SongTable } from './SongTable';
+import type { SongChange, SongTable } from './SongTable';
 
 /** An interrupted analysis resumes after the first screen has rendered. */
 const RESUME_DELAY_MS = 3000;
@@ -25,7 +25,7 @@ interface DeviceMusicState extends DeviceSongLookup {
   analysis: AnalysisState;
   getSong(songId: string): DeviceSong | undefined;
   /** Reports the songs that were added or changed. */
-  subscribeToSongs(listener: (songs: DeviceSong[]) => void): Unsubscribe;
+  subscribeToSongs(listener: (changes: SongChange[]) => void): Unsubscribe;
   /** Starts the analysis of the songs that need it, unless it is paused. */
   analyzeNewSongs(): Promise<void>;
   setAnalysisPaused(isPaused: boolean): void;
@@ -106,10 +106,10 @@ export function createDeviceMusicStore(
     },
   }));
 
-  table.changes.subscribe(changedSongs => {
+  table.changes.subscribe(changes => {
     store.setState({ isLoaded: true, songs: table.listSongs() });
     // The first songs of a long scan become usable before it ends.
-    if (changedSongs.some(needsAnalysis)) {
+    if (changes.some(({ song }) => needsAnalysis(song))) {
       queue.runQueue();
     }
   });
