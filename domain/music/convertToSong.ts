@@ -14,7 +14,10 @@ export function needsAnalysis(song: DeviceSong): boolean {
   return song.problem === null && song.measurement === null;
 }
 
-export function hasVerifiedTempo({ bpmSource, measurement }: DeviceSong): boolean {
+export function hasVerifiedTempo({
+  bpmSource,
+  measurement,
+}: DeviceSong): boolean {
   return bpmSource === 'user' || (measurement?.verified ?? false);
 }
 

@@ -40,7 +40,8 @@ export function createDeviceSource(
   songId: string,
 ): AudioSource {
   const { id, bpm } = deviceSong;
-  const hasOwnTempo = id !== songId && bpm !== null && hasVerifiedTempo(deviceSong);
+  const hasOwnTempo =
+    id !== songId && bpm !== null && hasVerifiedTempo(deviceSong);
   return {
     url: `device:${id}`,
     isPreview: false,

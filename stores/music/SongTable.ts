@@ -71,7 +71,10 @@ export class SongTable {
   }
 
   async saveSongs(songs: DeviceSong[]): Promise<void> {
-    const changes = songs.map(song => ({ song, previousSong: this.getSong(song.id) }));
+    const changes = songs.map(song => ({
+      song,
+      previousSong: this.getSong(song.id),
+    }));
     songs.forEach(song => this.setSong(song));
     await this.commitChanges(songs, changes);
   }
@@ -117,7 +120,10 @@ export class SongTable {
     this.songsById.set(song.id, song);
   }
 
-  private async commitChanges(songs: DeviceSong[], changes: SongChange[]): Promise<void> {
+  private async commitChanges(
+    songs: DeviceSong[],
+    changes: SongChange[],
+  ): Promise<void> {
     if (songs.length === 0) {
       return;
     }

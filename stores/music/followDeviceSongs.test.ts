@@ -16,7 +16,11 @@ async function createTaggedDraft(trackOverrides = {}) {
   draft
     .getState()
     .setPlaylist(
-      createPlaylist({ tracks: [createTrack({ songId, title, artist, bpm: 160, ...trackOverrides })] }),
+      createPlaylist({
+        tracks: [
+          createTrack({ songId, title, artist, bpm: 160, ...trackOverrides }),
+        ],
+      }),
     );
   followDeviceSongs(deviceMusic, {
     draft,

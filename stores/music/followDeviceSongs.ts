@@ -32,11 +32,18 @@ export function followDeviceSongs(
       refetchType: 'none',
     });
 
-    const changesById = new Map(changes.map(change => [change.song.id, change]));
+    const changesById = new Map(
+      changes.map(change => [change.song.id, change]),
+    );
     const draftPlaylist = draft.getState().playlist;
-    const draftSongs = findUpdatedSongs(draftPlaylist?.tracks ?? [], changesById);
+    const draftSongs = findUpdatedSongs(
+      draftPlaylist?.tracks ?? [],
+      changesById,
+    );
     if (draftPlaylist && draftSongs.size > 0) {
-      draft.setState({ playlist: applySongCorrections(draftPlaylist, draftSongs) });
+      draft.setState({
+        playlist: applySongCorrections(draftPlaylist, draftSongs),
+      });
     }
     const { playlists, updatePlaylist } = shelf.getState();
     for (const { id, tracks } of Object.values(playlists)) {
@@ -57,11 +64,16 @@ function findUpdatedSongs(
     const change = changesById.get(track.songId);
     return change && isTrackOutdated(track, change) ? change.song : [];
   });
-  return new Map(songs.filter(isReadySong).map(song => [song.id, convertToSong(song)]));
+  return new Map(
+    songs.filter(isReadySong).map(song => [song.id, convertToSong(song)]),
+  );
 }
 
 /** A track that already differed from its song was corrected on another device, so a measurement leaves it. */
-function isTrackOutdated(track: Track, { song, previousSong }: SongChange): boolean {
+function isTrackOutdated(
+  track: Track,
+  { song, previousSong }: SongChange,
+): boolean {
   if (!previousSong || hasSongValues(track, song)) {
     return false;
   }
@@ -76,7 +88,10 @@ function isCorrection(previousSong: DeviceSong, song: DeviceSong): boolean {
   );
 }
 
-function hasSongValues(track: Track, { title, artist, bpm }: DeviceSong): boolean {
+function hasSongValues(
+  track: Track,
+  { title, artist, bpm }: DeviceSong,
+): boolean {
   return (
     title === track.title &&
     artist === track.artist &&

@@ -46,11 +46,14 @@ describe('a catalogue track that the user owns as a file', () => {
     ['is 2 BPM lower', { bpm: 168 }],
     ['is unrelated', { bpm: 159 }],
     ['is in half time', { bpm: 84, matchedBpm: 168 }],
-  ])("is locked by the file's tempo when the listed one %s", async (_description, overrides) => {
-    const player = await playTracks(overrides);
+  ])(
+    "is locked by the file's tempo when the listed one %s",
+    async (_description, overrides) => {
+      const player = await playTracks(overrides);
 
-    expect(player.getState().item.rate).toBeCloseTo(160 / 170, 4);
-  });
+      expect(player.getState().item.rate).toBeCloseTo(160 / 170, 4);
+    },
+  );
 
   it('follows a correction of the file while it plays', async () => {
     const player = await playTracks({});
@@ -92,15 +95,18 @@ it.each([
 it.each([
   [true, DECODED_CLIP_URL],
   [false, '/preview'],
-])('with an explicit file, a track whose allowsExplicitFile is %s plays %s', async (allowsExplicitFile, expectedUrl) => {
-  await device.scanFiles({
-    'explicit.wav': createSongFile({ ...SONG, title: 'Overpass (Explicit)' }),
-  });
+])(
+  'with an explicit file, a track whose allowsExplicitFile is %s plays %s',
+  async (allowsExplicitFile, expectedUrl) => {
+    await device.scanFiles({
+      'explicit.wav': createSongFile({ ...SONG, title: 'Overpass (Explicit)' }),
+    });
 
-  const { audio } = await playTracks({ allowsExplicitFile });
+    const { audio } = await playTracks({ allowsExplicitFile });
 
-  expect(audio.getAudibleUrls()).toEqual([expectedUrl]);
-});
+    expect(audio.getAudibleUrls()).toEqual([expectedUrl]);
+  },
+);
 
 it('does not match a file without an artist by its title', async () => {
   const song = { title: 'Track 01', artist: '' };

@@ -264,7 +264,10 @@ export function createListenStore(
 
   settingsStore.subscribe(configureEngine);
   audioResolver.changes.subscribe(() => {
-    if (!shallow(sourceUrls, listSourceUrls()) || !shallow(fileBpms, listFileBpms())) {
+    if (
+      !shallow(sourceUrls, listSourceUrls()) ||
+      !shallow(fileBpms, listFileBpms())
+    ) {
       configureEngine();
     }
   });
