@@ -9,7 +9,6 @@ import {
   DocumentDirectoryPath,
   downloadFile,
   exists,
-  getFSInfo,
   LibraryDirectoryPath,
   mkdir,
   moveFile,
@@ -22,16 +21,11 @@ import {
 import { createUuid } from '../domain/createUuid';
 import type { HttpTransport } from '../services/api/HttpTransport';
 import type { TransferOptions } from '../services/api/postAudioFile';
-import {
-  createNoSpaceError,
-  type DownloadFiles,
-} from '../services/DownloadFiles';
-import { toFileUri } from './localFiles';
+import type { DownloadFiles } from '../services/DownloadFiles';
+import { requireFreeSpace, toFileUri } from './localFiles';
 
 /** The system does not purge this directory, and Files does not show it. */
 const DIRECTORY = `${Platform.OS === 'ios' ? LibraryDirectoryPath : DocumentDirectoryPath}/downloads`;
-/** No file is started with less free space, so that playlists and settings can still be saved. */
-const MIN_FREE_BYTES = 200 * 1024 * 1024;
 const PROGRESS_INTERVAL_MS = 250;
 
 export function createDownloadFiles(
@@ -82,13 +76,6 @@ async function writeAtomically(
     if (await exists(temporaryPath)) {
       await unlink(temporaryPath);
     }
-  }
-}
-
-async function requireFreeSpace(): Promise<void> {
-  const { freeSpace } = await getFSInfo();
-  if (freeSpace < MIN_FREE_BYTES) {
-    throw createNoSpaceError();
   }
 }
 

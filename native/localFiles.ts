@@ -1,5 +1,9 @@
 import { Buffer } from 'buffer';
-import { read } from 'react-native-fs';
+import { getFSInfo, read } from 'react-native-fs';
+import { createNoSpaceError } from '../services/DownloadFiles';
+
+/** No file is started with less free space, so that playlists and settings can still be saved. */
+const MIN_FREE_BYTES = 200 * 1024 * 1024;
 
 export function toFilePath(uri: string): string {
   return decodeURIComponent(uri.replace('file://', ''));
@@ -19,4 +23,11 @@ export async function readFileRange(
     return new Uint8Array();
   }
   return Buffer.from(await read(path, length, offset, 'base64'), 'base64');
+}
+
+export async function requireFreeSpace(): Promise<void> {
+  const { freeSpace } = await getFSInfo();
+  if (freeSpace < MIN_FREE_BYTES) {
+    throw createNoSpaceError();
+  }
 }

@@ -1,6 +1,6 @@
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
-import { exists, moveFile, readDir, unlink } from 'react-native-fs';
+import { exists, getFSInfo, moveFile, readDir, unlink } from 'react-native-fs';
 import { musicFiles } from './musicFiles';
 
 jest.mock('@react-native-documents/picker', () => ({
@@ -16,6 +16,7 @@ jest.mock('react-native-fs', () => ({
   getAllExternalFilesDirs: async () => [
     '/storage/CARD/Android/data/app.instep/files',
   ],
+  getFSInfo: jest.fn(async () => ({ freeSpace: 1e9 })),
   mkdir: jest.fn(),
   moveFile: jest.fn(),
   readDir: jest.fn(),
@@ -89,6 +90,16 @@ it('keeps a picked file under its own name, outside the caches', async () => {
     '/caches/document',
     expect.stringMatching(`^${copyDirectory}/[\\w-]+/Song.m4a$`),
   );
+});
+
+it('copies no picked file onto a nearly full disk', async () => {
+  jest
+    .mocked(pick)
+    .mockResolvedValue([{ uri: 'content://1', name: 'Song.m4a' }]);
+  jest.mocked(getFSInfo).mockResolvedValueOnce({ freeSpace: 1e6 });
+  const [pickedFile] = await musicFiles.pickFiles();
+
+  await expect(pickedFile.saveCopy()).rejects.toThrow('Not enough space');
 });
 
 it('deletes only within the directory of copies', async () => {

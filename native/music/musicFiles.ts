@@ -17,7 +17,12 @@ import { isMusicFileName } from '../../domain/music/musicFileNames';
 import type { DeviceFile } from '../../model/deviceSong';
 import type { MusicFiles } from '../../services/MusicServices';
 import { copyDocument, pickDocuments } from '../filePicker';
-import { readFileRange, toFilePath, toFileUri } from '../localFiles';
+import {
+  readFileRange,
+  requireFreeSpace,
+  toFilePath,
+  toFileUri,
+} from '../localFiles';
 
 const IS_IOS = Platform.OS === 'ios';
 /** The system does not purge this directory, and Files does not show it. */
@@ -78,6 +83,7 @@ function getAbsolutePath({ path, isCopy }: DeviceFile): string {
 
 /** Each copy has its own directory and keeps its name, whose extension selects the decoder. */
 async function saveCopy(uri: string, name: string): Promise<DeviceFile> {
+  await requireFreeSpace();
   const temporaryPath = toFilePath(await copyDocument(uri));
   const directory = createUuid();
   const path = `${directory}/${name.replaceAll('/', '-')}`;

@@ -3,6 +3,7 @@ import { applyMeasurement } from '../../domain/music/deviceSongEdits';
 import type { AudioMeasurement } from '../../domain/music/measureAudio';
 import { measureExcerpts } from '../../domain/music/measureExcerpts';
 import { getDecodingProblem } from '../../domain/music/musicFileNames';
+import { MAX_FULL_AUDIO_DURATION_S } from '../../domain/playback/audioSource';
 import { ANALYSIS_SAMPLE_RATE_HZ } from '../../domain/signal/sampleRate';
 import type { Beats } from '../../model/beats';
 import type { DeviceSong, FileProblem } from '../../model/deviceSong';
@@ -77,6 +78,11 @@ export class SongAnalyzer {
       1,
       Math.round(channels[0].length / ANALYSIS_SAMPLE_RATE_HZ),
     );
+    // A file's header can omit or understate its duration.
+    if (durationS > MAX_FULL_AUDIO_DURATION_S) {
+      await this.saveProblem(songId, 'tooLong');
+      return null;
+    }
     const { tempo, energy } = await measureChannels(channels);
     await this.updateSong(songId, song =>
       applyMeasurement(

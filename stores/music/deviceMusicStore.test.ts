@@ -1,3 +1,4 @@
+import { ANALYSIS_SAMPLE_RATE_HZ } from '../../domain/signal/sampleRate';
 import { waitForTimeout } from '../../domain/waitForTimeout';
 import { createSongFile } from '../../test/audio/songFile';
 import { createIndexedUuid } from '../../test/factories/song';
@@ -80,6 +81,16 @@ describe('the analysis', () => {
       { bpm: 170 },
       { title: 'bad', problem: 'damaged' },
     ]);
+  });
+
+  it('marks a file that decodes to over ten minutes', async () => {
+    vi.spyOn(device.services.audioAnalyzer, 'decodeAudio').mockResolvedValue([
+      new Float32Array(601 * ANALYSIS_SAMPLE_RATE_HZ),
+    ]);
+
+    await device.pickFiles(FILES);
+
+    expect(device.listSongs()).toMatchObject([{ problem: 'tooLong' }]);
   });
 
   it('blames no song when its thread fails', async () => {
