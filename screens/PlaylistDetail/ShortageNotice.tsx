@@ -30,7 +30,10 @@ export function ShortageNotice({
   const navigation = useNavigation<Navigation>();
   const { data: diagnosis } = useShortageDiagnosis(playlist);
   const { tracks, tuning } = playlist;
-  const countText = `Only ${formatCount(tracks.length, 'song')} found`;
+  const countText =
+    tracks.length === 0
+      ? 'No songs found'
+      : `Only ${formatCount(tracks.length, 'song')} found`;
   const shortfallText = `Even at ±${MAX_TOLERANCE_BPM} BPM, this is ${describeShortfall(playlist)}`;
 
   function createAction(): TextButtonProps {

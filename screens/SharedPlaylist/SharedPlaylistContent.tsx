@@ -47,6 +47,7 @@ export function SharedPlaylistContent({
   const hasPreviews = useAudioResolver(({ findListenSource }) =>
     playlist.tracks.some(findListenSource),
   );
+  const hasPublicTrack = playlist.tracks.some(track => !track.isPrivate);
 
   const summary = (
     <Summary $gap="md">
@@ -68,7 +69,7 @@ export function SharedPlaylistContent({
           variant={hasPreviews ? 'outlined' : 'primary'}
           icon="export-variant"
           label="Export"
-          disabled={playlist.tracks.length === 0}
+          disabled={!hasPublicTrack}
           onPress={onExport}
         />
       </ButtonRow>
@@ -82,7 +83,7 @@ export function SharedPlaylistContent({
         <Button
           icon="bookmark-outline"
           label="Save to my Shelf"
-          disabled={playlist.tracks.every(track => track.isPrivate)}
+          disabled={!hasPublicTrack}
           isLoading={saving.isPending}
           onPress={() => saving.mutate()}
         />
