@@ -2,17 +2,21 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { getErrorMessage, hasErrorCode } from '../model/errors';
 import { useIsOnline } from '../stores/useIsOnline';
 import { Notice } from './Notice';
+import type { TextButtonProps } from './TextButton';
 
 interface ErrorNoticeProps {
   /** Nothing is shown for null or a cancelled request. */
   error: unknown;
   onRetry?(): void;
+  /** What the user can do instead without a connection. */
+  offlineAction?: TextButtonProps;
 }
 
 /** Shows the server's message, or "Needs connection" until the device reconnects. */
 export function ErrorNotice({
   error,
   onRetry,
+  offlineAction,
 }: ErrorNoticeProps): ReactElement | null {
   const isOnline = useIsOnline();
   const [offlineError, setOfflineError] = useState<unknown>(null);
@@ -40,7 +44,7 @@ export function ErrorNotice({
       tone="warning"
       icon="cloud-off-outline"
       message={message}
-      action={action}
+      action={offlineAction ?? action}
     />
   );
 }

@@ -20,6 +20,7 @@ export interface Toasts {
    * `undoAction` means that the change was not stored, which ToastHost reports itself.
    */
   showUndoToast(message: string, undoAction: (() => void) | null): void;
+  hideToast(): void;
 }
 
 /** The result shows nothing once its AccountScope has ended, so a late response never reaches the next user. */
@@ -43,6 +44,7 @@ function createToasts(signal: AbortSignal | null): Toasts {
 
   return {
     showToast,
+    hideToast: () => Toast.hide(),
     showUndoToast(message, undoAction) {
       if (!undoAction) {
         return;

@@ -15,6 +15,7 @@ import { TuningOverview } from './TuningOverview';
 import { TuningSummary } from './TuningSummary';
 import { UnsavedPlaylistNotice } from './UnsavedPlaylistNotice';
 import { useDraftGeneration } from './useDraftGeneration';
+import { useSelectDeviceMusic } from './useSelectDeviceMusic';
 
 const UNUSED_TARGET_FIELDS: Omit<PlaylistTarget, 'mode'> = {
   targetBpm: null,
@@ -42,6 +43,7 @@ export function BuildLayout({
   const navigation = useNavigation<Navigation>();
   const { build } = useStores();
   const generation = useDraftGeneration();
+  const selectDeviceMusic = useSelectDeviceMusic();
   const { isWide } = useLayoutSize();
   const fullTarget = target && { ...UNUSED_TARGET_FIELDS, ...target, title };
 
@@ -55,10 +57,18 @@ export function BuildLayout({
     navigation.navigate('ArtistPicker', { from: 'build' });
   }
 
+  function switchToDeviceMusic(): void {
+    generation.reset();
+    selectDeviceMusic();
+  }
+
   const footer = (
     <>
       <ImportStatus />
-      <ErrorNotice error={generation.error} />
+      <ErrorNotice
+        error={generation.error}
+        offlineAction={{ label: 'Use my music', onPress: switchToDeviceMusic }}
+      />
       <ButtonRow>
         <Button icon="tune-variant" label="Tune" onPress={openTuning} />
         <Button

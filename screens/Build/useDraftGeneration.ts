@@ -12,7 +12,7 @@ import { useAbortController } from '../../stores/useAbortController';
 export function useDraftGeneration({
   replacesScreen = false,
 } = {}): UseMutationResult<DraftResult, Error, Omit<DraftRequest, 'tuning'>> {
-  const { showUndoToast } = useToasts();
+  const { hideToast, showUndoToast } = useToasts();
   const navigation = useNavigation<Navigation>();
   const { build, draft, playlistEditor } = useStores();
   const { createSignal } = useAbortController();
@@ -28,7 +28,11 @@ export function useDraftGeneration({
         { ...request, tuning: build.getState().settings.tuning },
         createSignal(),
       ),
-    onMutate: () => Keyboard.dismiss(),
+    onMutate() {
+      Keyboard.dismiss();
+      // An offer to undo a setting would not apply to the generated playlist.
+      hideToast();
+    },
     onSuccess({ playlistId, discardedDraft }) {
       if (replacesScreen) {
         navigation.replace('PlaylistDetail', { playlistId });

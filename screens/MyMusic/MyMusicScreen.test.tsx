@@ -63,6 +63,29 @@ it('plays the next song when a file has gone', async () => {
   expect(screen.getByRole('heading', { name: secondTitle })).toBeOnTheScreen();
 });
 
+it('leads to My music, not to Replace, when every file of a playlist has gone', async () => {
+  await buildPlaylist();
+  services.musicFiles.ownFiles.clear();
+
+  act(() => services.foregroundMonitor.emit(true));
+  await pressButton('Add files');
+
+  expect(screen.getByRole('heading', { name: 'My music' })).toBeOnTheScreen();
+});
+
+it("offers the device's music when the catalogue needs a connection", async () => {
+  await pressButton('Scan this phone');
+  await screen.findByText('Overpass');
+  screen.unmount();
+  await renderApp(services);
+  await pressButton('Generate');
+
+  await pressButton('Use my music');
+  await pressButton('Generate');
+
+  expect((await getTrackTitles()).sort()).toEqual(TITLES);
+});
+
 it('lists a file that went while the app was in the background', async () => {
   await pressButton('Scan this phone');
   services.musicFiles.ownFiles.delete('Music/Overpass.wav');
