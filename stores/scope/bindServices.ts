@@ -1,6 +1,8 @@
 import type { AppServices } from '../../services/AppServices';
 import type { KeyValueStore } from '../../services/KeyValueStore';
-import type { Unsubscribe } from '../../services/ListenerSet';
+import { ListenerSet, type Unsubscribe } from '../../services/ListenerSet';
+
+type BindSubscription = (unsubscribe: Unsubscribe) => Unsubscribe;
 
 /** When `signal` aborts, the result ends its subscriptions and ignores writes to the storage. */
 export function bindServices(
@@ -8,17 +10,18 @@ export function bindServices(
   signal: AbortSignal,
 ): AppServices {
   const { foregroundMonitor, keyValueStore, networkMonitor } = services;
+  const bindSubscription = createSubscriptionBinder(signal);
   return {
     ...services,
     foregroundMonitor: {
       subscribe: listener =>
-        unsubscribeOnAbort(signal, foregroundMonitor.subscribe(listener)),
+        bindSubscription(foregroundMonitor.subscribe(listener)),
     },
     keyValueStore: bindStorage(keyValueStore, signal),
     networkMonitor: {
       isOnline: () => networkMonitor.isOnline(),
       subscribe: listener =>
-        unsubscribeOnAbort(signal, networkMonitor.subscribe(listener)),
+        bindSubscription(networkMonitor.subscribe(listener)),
     },
   };
 }
@@ -27,6 +30,7 @@ function bindStorage(
   keyValueStore: KeyValueStore,
   signal: AbortSignal,
 ): KeyValueStore {
+  const bindSubscription = createSubscriptionBinder(signal);
   const subscribe =
     keyValueStore.subscribeToExternalChanges?.bind(keyValueStore);
   return {
@@ -43,18 +47,19 @@ function bindStorage(
       }
     },
     subscribeToExternalChanges:
-      subscribe &&
-      (listener => unsubscribeOnAbort(signal, subscribe(listener))),
+      subscribe && (listener => bindSubscription(subscribe(listener))),
   };
 }
 
-function unsubscribeOnAbort(
-  signal: AbortSignal,
-  unsubscribe: Unsubscribe,
-): Unsubscribe {
-  signal.addEventListener('abort', unsubscribe);
-  return () => {
-    signal.removeEventListener('abort', unsubscribe);
-    unsubscribe();
+/** One abort listener serves every subscription, because Node.js warns of a leak above ten. */
+function createSubscriptionBinder(signal: AbortSignal): BindSubscription {
+  const abortListeners = new ListenerSet();
+  signal.addEventListener('abort', () => abortListeners.emit());
+  return unsubscribe => {
+    const removeAbortListener = abortListeners.subscribe(unsubscribe);
+    return () => {
+      removeAbortListener();
+      unsubscribe();
+    };
   };
 }
