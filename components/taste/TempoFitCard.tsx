@@ -5,6 +5,7 @@ import { formatCount } from '../../domain/format/numbers';
 import { formatMinutes } from '../../domain/format/time';
 import {
   summarizeTempos,
+  widenToLockRange,
   type SummarizedSong,
 } from '../../domain/taste/summarizeTempos';
 import { MAX_BPM, MIN_BPM } from '../../model/tempo';
@@ -21,15 +22,23 @@ const AXIS_BPMS = [MIN_BPM, (MIN_BPM + MAX_BPM) / 2, MAX_BPM];
 /** The number of `songs`, their tempos as a histogram, and how much of them fits the user's running cadence. */
 export function TempoFitCard({
   songs,
+  canLock = false,
 }: {
   songs: SummarizedSong[];
+  /** True when the songs play in full, so that Lock to target can change their tempo. */
+  canLock?: boolean;
 }): ReactElement {
   const { hasLargeText } = useLayoutSize();
   const targetBpm = useCadenceBpm();
   const tuning = useStore(useStores().build, state => state.settings.tuning);
   const { bins, fittingSongCount, fittingDurationS } = useMemo(
-    () => summarizeTempos(songs, targetBpm, tuning),
-    [songs, targetBpm, tuning],
+    () =>
+      summarizeTempos(
+        songs,
+        targetBpm,
+        canLock ? widenToLockRange(tuning, targetBpm) : tuning,
+      ),
+    [songs, targetBpm, tuning, canLock],
   );
   const maxBinCount = Math.max(1, ...bins.map(({ songCount }) => songCount));
   const fittingTime = formatMinutes(fittingDurationS);

@@ -1,5 +1,5 @@
 import { DEFAULT_TUNING } from '../../model/tuning';
-import { summarizeTempos } from './summarizeTempos';
+import { summarizeTempos, widenToLockRange } from './summarizeTempos';
 
 const SONGS = [40, 85, 120, 171, 230].map(bpm => ({ bpm, durationS: 200 }));
 
@@ -26,3 +26,15 @@ it('counts the songs beyond the range in the outer bins', () => {
 
   expect([bins[0].songCount, bins.at(-1)?.songCount]).toEqual([1, 1]);
 });
+
+it.each([
+  [108, 8],
+  [170, 10],
+])(
+  'widens the tolerance at %d BPM to %d for Lock to target',
+  (targetBpm, expectedBpm) => {
+    expect(
+      widenToLockRange(DEFAULT_TUNING, targetBpm).toleranceBpm,
+    ).toBeCloseTo(expectedBpm);
+  },
+);

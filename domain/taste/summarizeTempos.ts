@@ -1,6 +1,7 @@
 import { MAX_BPM, MIN_BPM } from '../../model/tempo';
-import type { Tuning } from '../../model/tuning';
+import { MAX_TOLERANCE_BPM, type Tuning } from '../../model/tuning';
 import { clampNumber } from '../math/clampNumber';
+import { MAX_RATE_CHANGE } from '../playback/createQueue';
 import {
   createTempoRule,
   findSongMatchedBpm,
@@ -53,4 +54,17 @@ export function summarizeTempos(
     }
   }
   return summary;
+}
+
+/** Returns `tuning` with the widest tolerance that generation uses and that Lock to target makes up. */
+export function widenToLockRange(tuning: Tuning, targetBpm: number): Tuning {
+  const slowestBpm = targetBpm / (1 + MAX_RATE_CHANGE);
+  return {
+    ...tuning,
+    toleranceBpm: clampNumber(
+      targetBpm - slowestBpm,
+      tuning.toleranceBpm,
+      MAX_TOLERANCE_BPM,
+    ),
+  };
 }

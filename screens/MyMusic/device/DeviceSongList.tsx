@@ -87,7 +87,7 @@ function SongBrowser({ songs }: { songs: DeviceSong[] }): ReactElement {
 
   const header = (
     <>
-      {!isReviewing && <TempoFitCard songs={readySongs} />}
+      {!isReviewing && <TempoFitCard songs={readySongs} canLock />}
       <LibraryStatus />
       <ProblemNotice
         songs={problemSongs}
