@@ -13,15 +13,13 @@ async function createTaggedDraft(trackOverrides = {}) {
   const [{ id: songId, title, artist }] = listSongs();
 
   const { draft, session, shelf } = createEditorDevice([]);
-  draft
-    .getState()
-    .setPlaylist(
-      createPlaylist({
-        tracks: [
-          createTrack({ songId, title, artist, bpm: 160, ...trackOverrides }),
-        ],
-      }),
-    );
+  draft.getState().setPlaylist(
+    createPlaylist({
+      tracks: [
+        createTrack({ songId, title, artist, bpm: 160, ...trackOverrides }),
+      ],
+    }),
+  );
   followDeviceSongs(deviceMusic, {
     draft,
     session,
