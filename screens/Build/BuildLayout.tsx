@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { Button, ButtonRow } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { ScrollPanel } from '../../components/ScrollPanel';
@@ -52,10 +58,15 @@ export function BuildLayout({
     navigation.navigate('Tuning');
   }
 
-  function openArtistPicker(): void {
-    build.setState({ target: fullTarget });
+  // The ref keeps the callback stable, so that a change of the target does not render the invitation.
+  const targetRef = useRef(fullTarget);
+  useEffect(() => {
+    targetRef.current = fullTarget;
+  });
+  const openArtistPicker = useCallback(() => {
+    build.setState({ target: targetRef.current });
     navigation.navigate('ArtistPicker', { from: 'build' });
-  }
+  }, [build, navigation]);
 
   function switchToDeviceMusic(): void {
     generation.reset();

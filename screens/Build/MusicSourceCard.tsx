@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { ListCard } from '../../components/ListRow';
 import { MusicSourceRow } from '../../components/MusicSourceRow';
@@ -10,7 +10,7 @@ import { useStores } from '../../stores/StoresContext';
 import { useSelectDeviceMusic } from './useSelectDeviceMusic';
 import { useSelectMusicSource } from './useSelectMusicSource';
 
-export function MusicSourceCard(): ReactElement {
+export const MusicSourceCard = memo(function MusicSourceCard(): ReactElement {
   const { build } = useStores();
   const selectDeviceMusic = useSelectDeviceMusic();
   const selectSource = useSelectMusicSource();
@@ -31,4 +31,4 @@ export function MusicSourceCard(): ReactElement {
       <MusicSourceRow source={source} onChange={changeSource} />
     </ListCard>
   );
-}
+});

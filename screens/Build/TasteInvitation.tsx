@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { ListCard, ListRow } from '../../components/ListRow';
 import { hasChosenArtists } from '../../domain/taste/UserTaste';
 import { useStores } from '../../stores/StoresContext';
 
 /** Leads to the artist picker until the user has picked an artist, imported a library or skipped it. */
-export function TasteInvitation({
+export const TasteInvitation = memo(function TasteInvitation({
   onPress,
 }: {
   onPress(): void;
@@ -31,4 +31,4 @@ export function TasteInvitation({
       />
     </ListCard>
   );
-}
+});
