@@ -1,11 +1,6 @@
 import { Platform } from 'react-native';
 import { LibraryDirectoryPath } from 'react-native-fs';
-import {
-  createMMKV,
-  deleteMMKV,
-  existsMMKV,
-  type MMKV,
-} from 'react-native-mmkv';
+import { createMMKV, existsMMKV, type MMKV } from 'react-native-mmkv';
 import type { KeyValueStore } from '../services/KeyValueStore';
 
 export function createMmkvStore(id: string): KeyValueStore {
@@ -28,9 +23,8 @@ function openInLibrary(id: string): MMKV {
       mmkv.clearAll();
       return documentsMmkv;
     }
-    // An instance that outlived a failed deletion would overwrite newer values.
+    // `deleteMMKV` would free the native instance, which the library calls on each return to the app.
     documentsMmkv.clearAll();
-    deleteMMKV(id);
   }
   return mmkv;
 }
