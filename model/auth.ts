@@ -39,7 +39,11 @@ export const refreshRequestSchema = z.object({
   refreshToken: opaqueTokenSchema,
 });
 
-export const accountStatusRequestSchema = z.object({ userId: z.uuid() });
+export const accountReferenceSchema = userSchema.pick({
+  id: true,
+  createdAt: true,
+});
+export type AccountReference = z.infer<typeof accountReferenceSchema>;
 
 export const accountStatusSchema = z.object({ isDeleted: z.boolean() });
 

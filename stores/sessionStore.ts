@@ -5,11 +5,9 @@ import { userSchema, type User } from '../model/user';
 import type { AppServices } from '../services/AppServices';
 import { removeKeysWithPrefix } from '../services/KeyValueStore';
 import { removePendingCode } from './pendingCode';
-import {
-  recordAccountEmail,
-  recoverLostAccount,
-} from './scope/recoverLostAccount';
+import { recoverLostAccount } from './scope/recoverLostAccount';
 import { removeScopedKeys } from './scope/removeScopedKeys';
+import { recordOwner } from './scope/storedOwners';
 import { getAccountKeyPrefix, StoredValue } from './StoredValue';
 
 const storedSessionSchema = z.object({
@@ -116,14 +114,15 @@ export function createSessionStore({
     },
 
     async deleteAccount(userId) {
-      if (userId !== store.getState().user?.id) {
+      const { user } = store.getState();
+      if (user?.id !== userId) {
         throw new Error(`userId ${userId} is not the current user`);
       }
       try {
         await api.auth.deleteAccount();
       } catch (error) {
         // The deletion may have succeeded, with only its response lost.
-        if (!(await api.auth.isAccountDeleted(userId))) {
+        if (!(await api.auth.isAccountDeleted(user))) {
           throw error;
         }
       }
@@ -148,7 +147,7 @@ export function createSessionStore({
     if (user && isAccountExit(store.getState(), session)) {
       removeScopedKeys(keyValueStore);
       publishSession(SIGNED_OUT);
-      recordAccountEmail(keyValueStore, user);
+      recordOwner(keyValueStore, user);
     }
     publishSession(session);
     storedSession.writeValue(session);
@@ -165,7 +164,7 @@ export function createSessionStore({
   async function saveUser(user: User): Promise<void> {
     const expiredUser = store.getState().user;
     if (expiredUser?.email === user.email) {
-      recordAccountEmail(keyValueStore, expiredUser);
+      recordOwner(keyValueStore, expiredUser);
     }
     await recoverLostAccount({ api, keyValueStore }, user);
     removePendingCode(keyValueStore);

@@ -56,9 +56,9 @@ export function createFakeAuthApi(backend: FakeBackend): AuthApi {
       backend.userId = null;
     },
 
-    async isAccountDeleted(userId) {
+    async isAccountDeleted({ id }) {
       backend.beginRequest();
-      return backend.readUserValue<boolean>(userId, 'isDeleted') ?? false;
+      return backend.readUserValue<boolean>(id, 'isDeleted') ?? false;
     },
   };
 }

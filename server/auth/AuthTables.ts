@@ -28,7 +28,11 @@ export interface AuthTables {
     generation: number;
     expiresAt: Date;
   };
-  deletedAccounts: { userIdHash: string; expiresAt: Date };
+  signUpPeriods: {
+    epoch: string;
+    firstSignUpAt: Generated<Date>;
+    lastSignUpAt: Generated<Date>;
+  };
   identities: {
     issuer: string;
     subject: string;

@@ -25,12 +25,12 @@ const UNUSED_TABLES = [
   'stale_artists',
   'vocabulary',
 ];
-/** Their rows hold hashes, refer to no user, and expire. */
+/** Their rows refer to no user. */
 const ANONYMOUS_TABLES = [
-  'deleted_accounts',
   'export_matches',
   'rate_limits',
   'refresh_tokens',
+  'sign_up_periods',
 ];
 
 const server = setUpExportServer();

@@ -1,7 +1,6 @@
 import type { Session, VerifyRequest } from '../../model/auth';
 import { revokeExportCredentials } from '../export/connections/credentialService';
 import type { ServerContext } from '../ServerContext';
-import { insertAccountTombstone } from './deletedAccountRepository';
 import { findIdentities } from './identityRepository';
 import { linkPendingIdentity } from './identityService';
 import { createSession } from './sessionService';
@@ -30,7 +29,6 @@ export async function deleteAccount(
   // If deleteUserFiles fails, the rollback keeps the account, so that the user can retry.
   await context.database.transaction().execute(async transaction => {
     await deleteUser(transaction, userId);
-    await insertAccountTombstone(transaction, userId);
     await context.mediaStore.deleteUserFiles(userId);
   });
 }

@@ -1,5 +1,5 @@
 import {
-  accountStatusRequestSchema,
+  accountReferenceSchema,
   accountStatusSchema,
   codeRequestSchema,
   refreshRequestSchema,
@@ -11,9 +11,9 @@ import { BEARER_SECURITY } from '../http/openApi';
 import type { Server, ServerContext } from '../ServerContext';
 import { deleteAccount, signInWithCode } from './accountService';
 import { requireUserId } from './authentication';
-import { hasAccountTombstone } from './deletedAccountRepository';
 import { endSession, refreshSession } from './sessionService';
 import { sendSignInCode } from './signInCodeService';
+import { isAccountDeleted } from './signUpPeriodRepository';
 
 export function registerAuthRoutes(
   server: Server,
@@ -77,13 +77,13 @@ export function registerAuthRoutes(
     {
       schema: {
         summary: 'Report whether an account was deleted',
-        body: accountStatusRequestSchema,
+        body: accountReferenceSchema,
         response: { 200: accountStatusSchema },
       },
       config: { rateLimit: { max: 120, timeWindow: '1 minute' } },
     },
     async ({ body }) => ({
-      isDeleted: await hasAccountTombstone(context.database, body.userId),
+      isDeleted: await isAccountDeleted(context.database, body),
     }),
   );
 

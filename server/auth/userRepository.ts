@@ -2,6 +2,7 @@ import type { Selectable } from 'kysely';
 import type { User } from '../../model/user';
 import type { Database } from '../database/Database';
 import type { AuthTables } from './AuthTables';
+import { extendSignUpPeriod } from './signUpPeriodRepository';
 
 /** Returns the user with `email`, and creates one named `displayName` if there is none. */
 export async function findOrCreateUser(
@@ -10,13 +11,28 @@ export async function findOrCreateUser(
   displayName = '',
 ): Promise<User> {
   const row = await database
-    .insertInto('users')
-    .values({ email, displayName })
-    // DO NOTHING would return no row for an existing user.
-    .onConflict(conflict => conflict.column('email').doUpdateSet({ email }))
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  return convertToUser(row);
+    .selectFrom('users')
+    .selectAll()
+    .where('email', '=', email)
+    .executeTakeFirst();
+  return convertToUser(row ?? (await insertUser(database, email, displayName)));
+}
+
+function insertUser(
+  database: Database,
+  email: string,
+  displayName: string,
+): Promise<Selectable<AuthTables['users']>> {
+  return database.transaction().execute(async transaction => {
+    const createdAt = await extendSignUpPeriod(transaction);
+    // DO NOTHING would return no row for a user that a concurrent request created.
+    return transaction
+      .insertInto('users')
+      .values({ email, displayName, createdAt })
+      .onConflict(conflict => conflict.column('email').doUpdateSet({ email }))
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  });
 }
 
 export async function findUserByIdentity(

@@ -9,7 +9,7 @@ import * as streamingExport from './migrations/006_export';
 import * as songDetails from './migrations/007_song_details';
 import * as artistGraph from './migrations/008_artist_graph';
 import * as versionVectors from './migrations/009_version_vectors';
-import * as deletedAccounts from './migrations/010_deleted_accounts';
+import * as signUpPeriods from './migrations/010_sign_up_periods';
 import * as songCorrections from './migrations/011_song_corrections';
 import * as tempoMeasurements from './migrations/012_tempo_measurements';
 import * as songTrigrams from './migrations/013_song_trigrams';
@@ -26,7 +26,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '007_song_details': songDetails,
   '008_artist_graph': artistGraph,
   '009_version_vectors': versionVectors,
-  '010_deleted_accounts': deletedAccounts,
+  '010_sign_up_periods': signUpPeriods,
   '011_song_corrections': songCorrections,
   '012_tempo_measurements': tempoMeasurements,
   '013_song_trigrams': songTrigrams,

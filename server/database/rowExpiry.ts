@@ -14,7 +14,6 @@ type ExpiringTableName = {
 /** A record, so that omitting a table with `expiresAt` is a type error. */
 const EXPIRING_TABLES: Record<ExpiringTableName, true> = {
   browserFlows: true,
-  deletedAccounts: true,
   exportJobs: true,
   exportMatches: true,
   exportOwners: true,

@@ -3,6 +3,7 @@ import {
   identityProvidersResponseSchema,
   identityResultSchema,
   sessionSchema,
+  type AccountReference,
   type IdentityProviderSummary,
   type PendingIdentity,
   type VerifyRequest,
@@ -41,7 +42,7 @@ export interface AuthApi {
   signOut(): Promise<void>;
   deleteAccount(): Promise<void>;
   /** Needs no session. */
-  isAccountDeleted(userId: string): Promise<boolean>;
+  isAccountDeleted(account: AccountReference): Promise<boolean>;
 }
 
 export function createHttpAuthApi(transport: HttpTransport): AuthApi {
@@ -114,11 +115,11 @@ export function createHttpAuthApi(transport: HttpTransport): AuthApi {
       await transport.tokens.clearSession();
     },
 
-    async isAccountDeleted(userId) {
+    async isAccountDeleted({ id, createdAt }) {
       const { isDeleted } = await transport.requestJson(accountStatusSchema, {
         method: 'POST',
         url: '/auth/account-status',
-        data: { userId },
+        data: { id, createdAt },
       });
       return isDeleted;
     },

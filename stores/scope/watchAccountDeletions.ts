@@ -1,6 +1,7 @@
+import type { AccountReference } from '../../model/auth';
 import type { AppServices } from '../../services/AppServices';
 import type { SessionStore } from '../sessionStore';
-import { listStoredUserIds } from '../StoredValue';
+import { listOwners } from './storedOwners';
 
 /**
  * Erases the data of each expired or signed-out account that was deleted on another device. A
@@ -10,19 +11,19 @@ export function watchAccountDeletions(
   { api, foregroundMonitor, keyValueStore, networkMonitor }: AppServices,
   session: SessionStore,
 ): void {
-  function listInactiveUserIds(): string[] {
+  function listInactiveAccounts(): AccountReference[] {
     const { user, isExpired } = session.getState();
-    const otherIds = listStoredUserIds(keyValueStore).filter(
-      id => id !== user?.id,
+    const owners = listOwners(keyValueStore).filter(
+      ({ id }) => id !== user?.id,
     );
-    return user && isExpired ? [user.id, ...otherIds] : otherIds;
+    return user && isExpired ? [user, ...owners] : owners;
   }
 
   async function eraseDeletedAccounts(): Promise<void> {
-    for (const userId of listInactiveUserIds()) {
+    for (const account of listInactiveAccounts()) {
       // The next event repeats a request that fails.
-      if (await api.auth.isAccountDeleted(userId).catch(() => false)) {
-        session.getState().eraseAccountData(userId);
+      if (await api.auth.isAccountDeleted(account).catch(() => false)) {
+        session.getState().eraseAccountData(account.id);
       }
     }
   }

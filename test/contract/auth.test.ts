@@ -58,19 +58,20 @@ describeApiContract(({ createClient, getCode, signIn }) => {
 
     await api.auth.deleteAccount();
 
-    expect(await createClient().auth.isAccountDeleted(user.id)).toBe(true);
+    expect(await createClient().auth.isAccountDeleted(user)).toBe(true);
   });
 
   it('does not report an existing account as deleted', async () => {
     const { user } = await signIn();
 
-    expect(await createClient().auth.isAccountDeleted(user.id)).toBe(false);
+    expect(await createClient().auth.isAccountDeleted(user)).toBe(false);
   });
 
   it('does not report an account that the database lacks as deleted', async () => {
-    expect(await createClient().auth.isAccountDeleted(randomUUID())).toBe(
-      false,
-    );
+    await signIn();
+    const account = { id: randomUUID(), createdAt: '2020-01-01T00:00:00.000Z' };
+
+    expect(await createClient().auth.isAccountDeleted(account)).toBe(false);
   });
 
   it('tells another device that the account was deleted', async () => {

@@ -287,6 +287,7 @@ describe('an account that the backup lacks', () => {
     await restoreBackup();
     await testServer.database.deleteFrom('refreshTokens').execute();
     await testServer.database.deleteFrom('users').execute();
+    await testServer.database.deleteFrom('signUpPeriods').execute();
     await phone.syncReliably();
   });
 

@@ -95,9 +95,9 @@
       </p>
       <p>
         So that your other devices erase their copies too, Instep keeps one-way
-        hashes of your sign-in tokens for up to 180 days, and of your account's
-        random number for two years. They can't be turned back into your name or
-        email address. Hashes that limit sign-in attempts expire within a day.
+        hashes of your sign-in tokens for up to 180 days. They can't be turned
+        back into your name or email address. Hashes that limit sign-in attempts
+        expire within a day.
       </p>
       <p>
         Signing out removes your data from that device. If the device can't sync
