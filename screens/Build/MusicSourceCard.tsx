@@ -10,25 +10,27 @@ import { useStores } from '../../stores/StoresContext';
 import { useSelectDeviceMusic } from './useSelectDeviceMusic';
 import { useSelectMusicSource } from './useSelectMusicSource';
 
-export const MusicSourceCard = memo(function MusicSourceCard(): ReactElement {
-  const { build } = useStores();
-  const selectDeviceMusic = useSelectDeviceMusic();
-  const selectSource = useSelectMusicSource();
-  const source = useStore(build, state =>
-    getMusicSource(state.settings.tuning),
-  );
+export const MusicSourceCard = memo(
+  function MusicSourceCardView(): ReactElement {
+    const { build } = useStores();
+    const selectDeviceMusic = useSelectDeviceMusic();
+    const selectSource = useSelectMusicSource();
+    const source = useStore(build, state =>
+      getMusicSource(state.settings.tuning),
+    );
 
-  function changeSource(nextSource: MusicSource): void {
-    if (nextSource === 'device') {
-      selectDeviceMusic();
-    } else {
-      selectSource(nextSource, []);
+    function changeSource(nextSource: MusicSource): void {
+      if (nextSource === 'device') {
+        selectDeviceMusic();
+      } else {
+        selectSource(nextSource, []);
+      }
     }
-  }
 
-  return (
-    <ListCard>
-      <MusicSourceRow source={source} onChange={changeSource} />
-    </ListCard>
-  );
-});
+    return (
+      <ListCard>
+        <MusicSourceRow source={source} onChange={changeSource} />
+      </ListCard>
+    );
+  },
+);

@@ -5,7 +5,7 @@ import { hasChosenArtists } from '../../domain/taste/UserTaste';
 import { useStores } from '../../stores/StoresContext';
 
 /** Leads to the artist picker until the user has picked an artist, imported a library or skipped it. */
-export const TasteInvitation = memo(function TasteInvitation({
+export const TasteInvitation = memo(function TasteInvitationView({
   onPress,
 }: {
   onPress(): void;
