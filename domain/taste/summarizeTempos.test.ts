@@ -9,6 +9,12 @@ it('adds up the songs that fit directly or at half time', () => {
   );
 });
 
+it('omits a song that is too short for a playlist', () => {
+  const songs = [{ bpm: 170, durationS: 30 }];
+
+  expect(summarizeTempos(songs, 170, DEFAULT_TUNING).fittingSongCount).toBe(0);
+});
+
 it('omits half-time songs when the tuning does', () => {
   const tuning = { ...DEFAULT_TUNING, allowHalfAndDouble: false };
 

@@ -7,6 +7,7 @@ import {
   findSongMatchedBpm,
   type SongTempo,
 } from '../playlist/tempoMatching';
+import { isPlaylistEligible } from '../song/playlistEligibility';
 
 const BIN_WIDTH_BPM = 5;
 const BIN_COUNT = (MAX_BPM - MIN_BPM) / BIN_WIDTH_BPM + 1;
@@ -27,7 +28,7 @@ interface TempoSummary {
   fittingDurationS: number;
 }
 
-/** A song fits when its tempo matches `targetBpm` under the tolerance and the half-time rule of `tuning`. */
+/** A song fits when a playlist can use its length, and its tempo matches `targetBpm` under `tuning`. */
 export function summarizeTempos(
   songs: SummarizedSong[],
   targetBpm: number,
@@ -47,7 +48,11 @@ export function summarizeTempos(
     const binIndex = Math.round((song.bpm - MIN_BPM) / BIN_WIDTH_BPM);
     const bin = summary.bins[clampNumber(binIndex, 0, BIN_COUNT - 1)];
     bin.songCount += 1;
-    if (findSongMatchedBpm(song, range, rule) !== null) {
+    const isEligible = isPlaylistEligible({
+      durationS: song.durationS,
+      hasExcludedContent: false,
+    });
+    if (isEligible && findSongMatchedBpm(song, range, rule) !== null) {
       bin.fittingSongCount += 1;
       summary.fittingSongCount += 1;
       summary.fittingDurationS += song.durationS ?? 0;
