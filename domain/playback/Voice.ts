@@ -34,13 +34,18 @@ export class Voice {
 
   /** The voice fades in until `entryTimeS`, and its tones start then. */
   constructor(
-    readonly request: VoiceRequest,
+    public request: VoiceRequest,
     readonly entryTimeS: number,
     readonly fadeInS = 0,
   ) {
     const { offsetS, rate } = request;
     this.span = { timeS: entryTimeS - fadeInS, positionS: offsetS, rate };
     this.previousSpan = this.span;
+  }
+
+  /** Changes the beats and the end, without interrupting the audio. */
+  replacePlan(plan: ItemPlan): void {
+    this.request = { ...this.request, plan };
   }
 
   /** Returns the latest rate, and the time from which it applies. */

@@ -1,9 +1,11 @@
+import { waitForTimeout } from '../../domain/waitForTimeout';
 import { createSongFile } from '../../test/audio/songFile';
 import { createPlaylist, createTrack } from '../../test/factories/playlist';
 import { DECODED_CLIP_URL } from '../../test/fakes/FakeAudioPlayer';
 import { MemoryStore } from '../../test/fakes/MemoryStore';
 import { createMusicDevice } from '../../test/music/createMusicDevice';
 import { createTestPlayer } from '../../test/player/createTestPlayer';
+import { BEATS_TIMEOUT_MS } from './AudioResolver';
 
 const SONG = { title: 'Overpass', artist: 'The Low Gears', durationS: 180 };
 
@@ -78,6 +80,33 @@ describe('a catalogue track that the user owns as a file', () => {
     const { audio } = await playTracks({ previewUrl: null }, { title: 'B' });
 
     expect(audio.getAudibleUrls()).toEqual([DECODED_CLIP_URL]);
+  });
+});
+
+describe('a file whose beats are being measured', () => {
+  let player;
+  let resolveBeats;
+
+  beforeEach(async () => {
+    device.deviceMusic.setState({
+      loadBeats: () => new Promise(resolve => (resolveBeats = resolve)),
+    });
+    player = await playTracks({});
+    await waitForTimeout(BEATS_TIMEOUT_MS);
+    await player.audio.advanceClock(2);
+  });
+
+  it('plays without them', () => {
+    expect(player.audio.getAudibleUrls()).toEqual([DECODED_CLIP_URL]);
+    expect(player.getState().isPhaseUnknown).toBe(true);
+  });
+
+  it('takes them without restarting the audio', async () => {
+    resolveBeats({ bpm: 170, beatTimesS: [0.1, 0.453] });
+    await waitForTimeout(0);
+
+    expect(player.getState().isPhaseUnknown).toBe(false);
+    expect(player.audio.clips).toHaveLength(1);
   });
 });
 

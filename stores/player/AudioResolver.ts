@@ -18,6 +18,7 @@ import {
   type UnavailableReason,
 } from '../../domain/playback/audioSource';
 import { isDeviceSongId } from '../../domain/song/songOrigin';
+import { waitForTimeout } from '../../domain/waitForTimeout';
 import type { Beats } from '../../model/beats';
 import type { DeviceSong } from '../../model/deviceSong';
 import type { Track } from '../../model/track';
@@ -29,6 +30,9 @@ import type {
   DeviceSongLookup,
   SongReference,
 } from '../music/DeviceSongLookup';
+
+/** Enough to read a file's stored beats. Measuring them takes seconds on a phone. */
+export const BEATS_TIMEOUT_MS = 200;
 
 interface ResolverServices {
   api: { bpm: Pick<BpmApi, 'getBeats'> };
@@ -49,6 +53,8 @@ export interface Recording {
   clip: AudioClip;
   /** Null when they were never measured or cannot be loaded. */
   beats: Beats | null;
+  /** Set while a file's beats are being measured. */
+  pendingBeats?: Promise<Beats | null>;
 }
 
 /** Finds a song's audio when it is played: a file on this device, then a download, then the server, then a preview. */
@@ -149,7 +155,7 @@ export class AudioResolver {
     });
   }
 
-  /** A preview has no click, so it does not wait for the measurement of a file's beats. */
+  /** A preview has no click, so it starts no measurement of a file's beats. */
   async loadPreviewClip(
     request: RecordingRequest,
     signal: AbortSignal,
@@ -183,8 +189,16 @@ export class AudioResolver {
   ): Promise<Recording> {
     const { loadBeats } = this.deviceMusic.getState();
     // A measurement also decodes the file, so running both at once would raise the peak memory.
-    const beats = await loadBeats(songId).catch(() => null);
-    return { clip: await this.decodeDeviceFile(songId, signal), beats };
+    const clip = await this.decodeDeviceFile(songId, signal);
+    const pendingBeats = loadBeats(songId).catch(() => null);
+    return Promise.race([
+      pendingBeats.then(beats => ({ clip, beats })),
+      waitForTimeout(BEATS_TIMEOUT_MS).then(() => ({
+        clip,
+        beats: null,
+        pendingBeats,
+      })),
+    ]);
   }
 
   private async decodeDeviceFile(

@@ -100,6 +100,18 @@ export class ClipCache {
     entry.abortController = null;
     if (!signal.aborted) {
       this.onChange();
+      await this.waitForBeats(entry);
+    }
+  }
+
+  private async waitForBeats(entry: Entry): Promise<void> {
+    if (!entry.recording?.pendingBeats) {
+      return;
+    }
+    const { clip, pendingBeats } = entry.recording;
+    entry.recording = { clip, beats: await pendingBeats };
+    if (this.entries.get(entry.request.source.url) === entry) {
+      this.onChange();
     }
   }
 }

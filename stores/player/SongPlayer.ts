@@ -69,12 +69,14 @@ export class SongPlayer {
       return;
     }
     const request = this.createRequest(this.cursor);
-    const playing = this.hasMoved ? undefined : this.mixer.current?.request;
+    const voice = this.hasMoved ? null : this.mixer.current;
     this.hasMoved = false;
-    if (
-      playing?.url === request.url &&
-      playing.plan.grid.bpm === request.plan.grid.bpm
-    ) {
+    const isSameAudio = voice?.request.url === request.url;
+    if (isSameAudio && request.url) {
+      // A song's beats and tempo can be measured or corrected while it plays.
+      voice.replacePlan(request.plan);
+    }
+    if (isSameAudio && voice.request.plan.grid.bpm === request.plan.grid.bpm) {
       this.mixer.glideToRate(request.rate);
     } else {
       this.mixer.startVoice(request);
