@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createMemoryFile } from '../../model/readableFile';
-import { ZWO_TEXT } from '../../test/factories/workout';
+import { ZWO_TEXT } from '../../test/factories/workoutFiles';
 import {
   advanceTime,
   enterText,

@@ -2,8 +2,8 @@ import { createMemoryFile } from '../../model/readableFile';
 import {
   createWorkoutPlan,
   createRunSection,
-  ZWO_TEXT,
 } from '../../test/factories/workout';
+import { ZWO_TEXT } from '../../test/factories/workoutFiles';
 import { MemoryStore } from '../../test/fakes/MemoryStore';
 import { createDevicePair } from '../../test/sync/createDevice';
 import { createBuildStore } from '../buildStore';

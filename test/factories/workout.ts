@@ -20,13 +20,3 @@ export function createWorkoutPlan(
     ...overrides,
   };
 }
-
-/** `steps` and `header` are inserted as markup. */
-export function createZwoText(steps: string, header = '') {
-  return `<workout_file><name>Sprints</name>${header}<workout>${steps}</workout></workout_file>`;
-}
-
-export const ZWO_TEXT = createZwoText(
-  '<Warmup Duration="300" PowerLow="0.4" PowerHigh="0.7"/>' +
-    '<IntervalsT Repeat="10" OnDuration="30" OffDuration="30" OnPower="1.5" OffPower="0.5" Cadence="100" CadenceResting="90"/>',
-);

@@ -1,78 +1,20 @@
 import fc from 'fast-check';
-import { FitBaseType, FitEncoder } from 'fit-file-parser';
 import { createFitRun } from '../../../dev/activities/sampleActivities';
 import { ApiError } from '../../../model/errors';
 import { createMemoryFile } from '../../../model/readableFile';
+import { RUNNER } from '../../../test/factories/workout';
 import {
+  createErgText,
+  createRepeat,
+  createTcxText,
+  createTimedStep,
   createZwoText,
-  RUNNER,
+  encodeFitWorkout,
+  TCX_WORKOUT,
   ZWO_TEXT,
-} from '../../../test/factories/workout';
+} from '../../../test/factories/workoutFiles';
 import { expandBlocks } from '../sections';
 import { importWorkouts } from './importWorkouts';
-
-const FIT_FIELDS = {
-  name: 0,
-  durationType: 1,
-  durationValue: 2,
-  targetType: 3,
-  targetValue: 4,
-  low: 5,
-  high: 6,
-  intensity: 7,
-  notes: 8,
-  omitsLastStep: 18,
-};
-
-function encodeFit(steps, sport = 1) {
-  const encoder = new FitEncoder();
-  const encodeField = (number, value) =>
-    typeof value === 'string'
-      ? {
-          number,
-          size: Buffer.byteLength(value),
-          baseType: FitBaseType.String,
-          value: new Uint8Array(Buffer.from(value)),
-        }
-      : { number, size: 4, baseType: FitBaseType.Uint32, value };
-  encoder.writeMessage(26, [encodeField(4, sport)]);
-  for (const step of steps) {
-    encoder.writeMessage(
-      27,
-      Object.entries(step).map(([name, value]) =>
-        encodeField(FIT_FIELDS[name], value),
-      ),
-    );
-  }
-  return encoder.close();
-}
-
-const createTimedStep = (name, fields = {}) => ({
-  name,
-  durationType: 0,
-  durationValue: 60_000,
-  ...fields,
-});
-const createRepeat = (startIndex, count, fields = {}) => ({
-  durationType: 6,
-  durationValue: startIndex,
-  targetValue: count,
-  ...fields,
-});
-
-const TCX_WORKOUT = `<Workout Sport="Running"><Name>Track</Name>
-  <Step><Name>Warm up</Name><Duration><Seconds>600</Seconds></Duration><Intensity>Active</Intensity></Step>
-  <Step><Repetitions>3</Repetitions>
-    <Child><Duration><Meters>800</Meters></Duration><Target><SpeedZone>
-      <LowInMetersPerSecond>3.9</LowInMetersPerSecond><HighInMetersPerSecond>4.1</HighInMetersPerSecond>
-    </SpeedZone></Target></Child>
-    <Child><Duration/><Intensity>Resting</Intensity></Child>
-  </Step></Workout>`;
-const createTcxText = workouts =>
-  `<TrainingCenterDatabase><Workouts>${workouts}</Workouts></TrainingCenterDatabase>`;
-
-const createErgText = (rows, header = 'MINUTES PERCENT') =>
-  `[COURSE HEADER]\n${header}\n[END COURSE HEADER]\n[COURSE DATA]\n${rows.join('\n')}\n[END COURSE DATA]`;
 
 function importContent(content) {
   return importWorkouts(
@@ -96,23 +38,25 @@ describe('a FIT workout', () => {
   it('expands nested repeats', async () => {
     const steps = [...pair, createRepeat(1, 2), createRepeat(0, 2)];
 
-    expect(await importNames(encodeFit(steps))).toBe('ABBABB');
+    expect(await importNames(encodeFitWorkout(steps))).toBe('ABBABB');
   });
 
   it('omits the last recovery when its repeat says so', async () => {
     const steps = [...pair, createRepeat(0, 3, { omitsLastStep: 1 })];
 
-    expect(await importNames(encodeFit(steps))).toBe('ABABA');
+    expect(await importNames(encodeFitWorkout(steps))).toBe('ABABA');
   });
 
   it('ends a text at its terminator', async () => {
-    expect(await importNames(encodeFit([createTimedStep('Hill\0old')]))).toBe(
-      'Hill',
-    );
+    expect(
+      await importNames(encodeFitWorkout([createTimedStep('Hill\0old')])),
+    ).toBe('Hill');
   });
 
   it('takes its name from the file when it has none', async () => {
-    expect((await importContent(encodeFit(pair)))[0].plan.name).toBe('Tuesday');
+    expect((await importContent(encodeFitWorkout(pair)))[0].plan.name).toBe(
+      'Tuesday',
+    );
   });
 
   it.each([
@@ -140,12 +84,12 @@ describe('a FIT workout', () => {
     ['an end by calories', { durationType: 4 }, { length: { type: 'open' } }],
   ])('reads %s', async (_name, fields, expected) => {
     expect(
-      await importSections(encodeFit([createTimedStep('A', fields)])),
+      await importSections(encodeFitWorkout([createTimedStep('A', fields)])),
     ).toMatchObject([expected]);
   });
 
   it("reads a ride's cadence from a note", async () => {
-    const bytes = encodeFit(
+    const bytes = encodeFitWorkout(
       [createTimedStep('A', { notes: 'Spin at 100-110 rpm' })],
       2,
     );
@@ -262,7 +206,7 @@ describe('a file that cannot be imported', () => {
     ['too big', 'x'.repeat(2_000_001)],
     ['isn’t a workout file', 'Dear coach'],
     ['a recording or a route', '<gpx></gpx>'],
-    ['neither a run nor a ride', encodeFit([createTimedStep('A')], 10)],
+    ['neither a run nor a ride', encodeFitWorkout([createTimedStep('A')], 10)],
     ['no workout steps', createZwoText('')],
     ['duration “five”', createZwoText('<Ramp Duration="five"/>')],
     ['doesn’t know: swim', createZwoText('<Swim Duration="5"/>')],
@@ -281,7 +225,7 @@ describe('a file that cannot be imported', () => {
   });
 
   it.each([
-    ['FIT', encodeFit([createTimedStep('A'), createTimedStep('B')])],
+    ['FIT', encodeFitWorkout([createTimedStep('A'), createTimedStep('B')])],
     ['TCX', createTcxText(TCX_WORKOUT)],
     ['ZWO', ZWO_TEXT],
     ['MRC', createErgText(['0 50', '5 50', '10 90'])],
