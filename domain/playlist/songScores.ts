@@ -17,10 +17,12 @@ export const MIN_WORKOUT_ENERGY = 0.46;
 
 const EFFORT_ENERGIES: Record<Effort, number> = {
   easy: 0.55,
-  steady: 0.74,
-  hard: 0.9,
-  allOut: 0.97,
+  steady: 0.7,
+  hard: 0.85,
+  allOut: 1,
 };
+/** Two efforts apart. With a wider limit, the other scores hide the difference between adjacent efforts. */
+const MAX_EFFORT_ENERGY_DISTANCE = 0.3;
 
 const IMITATION_TITLE =
   /\b(?:karaoke|backing track|originally performed|in the style of|parody|ringtone)\b/i;
@@ -60,7 +62,11 @@ export function scoreWorkoutEnergy(song: Song): number {
 }
 
 export function scoreEffortFit(song: Song, effort: Effort): number {
-  return scoreCloseness(song.energy, EFFORT_ENERGIES[effort]);
+  return scoreCloseness(
+    song.energy,
+    EFFORT_ENERGIES[effort],
+    MAX_EFFORT_ENERGY_DISTANCE,
+  );
 }
 
 /** Returns how easy the beat is to follow. */

@@ -72,14 +72,14 @@ describe('createWorkoutSegments', () => {
   it('gets songs whose energy follows the effort at one tempo', async () => {
     const segments = createBlockSegments(
       1,
-      ...['hard', 'easy', 'steady'].map(effort => ({
+      ...['hard', 'easy', 'allOut', 'steady'].map(effort => ({
         effort,
         bpm: 160,
         length: createTime(200),
       })),
     );
     const source = createMemorySongSource(
-      [0.55, 0.75, 0.9].flatMap(energy =>
+      [0.55, 0.7, 0.84, 0.93].flatMap(energy =>
         createSongs(5, {
           bpm: 160,
           durationS: 200,
@@ -96,7 +96,7 @@ describe('createWorkoutSegments', () => {
     );
 
     expect(tracks.map(({ scores }) => scores.energy)).toEqual([
-      0.9, 0.55, 0.75,
+      0.84, 0.55, 0.93, 0.7,
     ]);
   });
 });
