@@ -141,6 +141,26 @@ describe('GPX import', () => {
     await expect(parseContent(gpx)).rejects.toThrow('“05/06/2026 8:00”');
   });
 
+  it.each([
+    ['https://www.komoot.de', 1.37, true],
+    ['https://www.komoot.de', 1, false],
+    ['Garmin Connect', 1.37, false],
+  ])(
+    'gives a track by %s with intervals of %d s an isPlanned of %s',
+    async (creator, intervalS, isPlanned) => {
+      const points = POINTS.map((point, index) => ({
+        ...point,
+        timeS: POINTS[0].timeS + index * intervalS,
+      }));
+      const gpx = encodeGpx([points]).replace(
+        /creator="[^"]*"/,
+        `creator="${creator}"`,
+      );
+
+      expect(await parseContent(gpx)).toMatchObject([{ isPlanned }]);
+    },
+  );
+
   it('refuses a track without points', async () => {
     await expect(parseContent(encodeGpx([[]]))).rejects.toThrow(
       'no recorded distance or time',

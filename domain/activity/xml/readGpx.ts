@@ -13,6 +13,8 @@ import { parseNumber, parseTime } from './xmlValues';
 
 /** A track that starts within this time of the previous one continues it. */
 const MAX_TRACK_GAP_S = 30 * 60;
+/** How far a device's sampling interval can be from a whole number of seconds. */
+const MAX_SAMPLING_JITTER_S = 0.1;
 
 /** Stores the value of a point's descendant in `sample`. The first of duplicated elements applies. */
 function readPointValue(sample: Sample, { name, text }: XmlElement): void {
@@ -58,6 +60,19 @@ function joinContinuedTracks(tracks: Recording[]): Recording[] {
   return joinedTracks;
 }
 
+/** Komoot exports a planned tour as a track. Its intervals follow from distances, so few are whole seconds. */
+function hasCalculatedTimes({ samples }: Recording): boolean {
+  const timesS = samples.flatMap(({ timeS }) => timeS ?? []);
+  const fractionalIntervalsS = timesS
+    .slice(1)
+    .map((timeS, index) => timeS - timesS[index])
+    .filter(
+      intervalS =>
+        Math.abs(intervalS - Math.round(intervalS)) > MAX_SAMPLING_JITTER_S,
+    );
+  return fractionalIntervalsS.length > timesS.length / 2;
+}
+
 /** Returns the tracks of a GPX file, or its routes when no track has points. */
 export async function readGpx(
   file: ReadableFile,
@@ -71,6 +86,7 @@ export async function readGpx(
   let sample: Sample | null = null;
   let isSegmentStart = false;
   let hasWaypoints = false;
+  let isFromKomoot = false;
 
   function openElement({ name, attributes }: XmlElement): void {
     switch (name) {
@@ -80,6 +96,9 @@ export async function readGpx(
         sample.lat = parseNumber(attributes.lat);
         sample.lon = parseNumber(attributes.lon);
         isSegmentStart = false;
+        break;
+      case 'gpx':
+        isFromKomoot = /komoot/i.test(attributes.creator ?? '');
         break;
       case 'trk':
         current = createRecording('gpx');
@@ -142,6 +161,8 @@ export async function readGpx(
   return recordings.map(recording => ({
     ...recording,
     name: recording.name || header.name,
+    isPlanned:
+      recording.isPlanned || (isFromKomoot && hasCalculatedTimes(recording)),
     isTruncated,
   }));
 }
