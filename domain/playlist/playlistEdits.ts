@@ -56,7 +56,10 @@ export function moveTrack<T extends EditablePlaylist>(
   return replaceTracks(playlist, tracks);
 }
 
-/** Changes the segments at `segmentRefs` and those that share their tracks, and removes the tracks of each that differs. */
+/**
+ * Changes the segments at `segmentRefs` and those that share their tracks, and removes the tracks of
+ * each that differs. A pinned track stays unless its tempo changes.
+ */
 export function setSegmentMusic<T extends EditablePlaylist>(
   playlist: T,
   segmentRefs: number[],
@@ -72,8 +75,10 @@ export function setSegmentMusic<T extends EditablePlaylist>(
   };
   return replaceTracks(
     changedPlaylist,
-    playlist.tracks.filter(({ segmentRef }) =>
-      hasSameMusic(playlist, changedPlaylist, segmentRef),
+    playlist.tracks.filter(
+      ({ segmentRef, isPinned }) =>
+        hasSameMusic(playlist, changedPlaylist, segmentRef) ||
+        (isPinned && findSegment(playlist, segmentRef)?.bpm === music.bpm),
     ),
   );
 }

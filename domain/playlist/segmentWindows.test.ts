@@ -97,6 +97,18 @@ describe('edits of shared tracks', () => {
     expect(tracks.map(({ title }) => title)).toEqual(['Easy 1', 'Easy 2']);
   });
 
+  it('keep a pinned track when only the effort changes', () => {
+    const pinnedTrack = { ...playlist.tracks[0], isPinned: true };
+
+    const { tracks } = setSegmentMusic(
+      { ...playlist, tracks: [pinnedTrack] },
+      [0],
+      { bpm: 180, effort: 'allOut' },
+    );
+
+    expect(tracks).toEqual([pinnedTrack]);
+  });
+
   it('undo a change of effort', () => {
     const after = setSegmentMusic(playlist, [0], {
       bpm: 180,
