@@ -26,6 +26,12 @@ async function importText(text) {
   await advanceTime(1000);
 }
 
+async function increaseCadence() {
+  await pressButton('Cadence');
+  await pressButton('Increase Cadence');
+  await pressButton('Save');
+}
+
 it('generates a ride without a file', async () => {
   await pressByRole('radio', 'Ride');
   await pressButton('Plan a workout');
@@ -33,6 +39,17 @@ it('generates a ride without a file', async () => {
   await pressButton('Generate');
 
   expect(await screen.findByText(/songs · 45 min/)).toBeOnTheScreen();
+});
+
+it('edits the own cadence at its stored pace after the goal pace changes', async () => {
+  await pressByRole('radio', 'Run');
+  await increaseCadence();
+  await enterText('Goal time', '40:00');
+  await pressByRole('checkbox', 'Workout');
+
+  await increaseCadence();
+
+  expect(screen.getByText(/^At 5:00/)).toBeOnTheScreen();
 });
 
 describe('a run workout', () => {

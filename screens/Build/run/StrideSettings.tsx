@@ -25,6 +25,10 @@ export function StrideSettings({
   const runner = useRunner();
   const { goalPaceSPerKm, heightCm, ownCadence } = runner;
   const cadenceSpm = getGoalCadence(runner);
+  // A steady run uses the own cadence at the goal pace, and a workout at the pace that it was set for.
+  const paceSPerKm =
+    showsPace && ownCadence ? ownCadence.paceSPerKm : goalPaceSPerKm;
+  const paceText = formatPaceWithUnit(paceSPerKm, units);
   const hasProfileHeight = useStore(
     useStores().profile,
     state => state.value.heightCm !== null,
@@ -51,11 +55,7 @@ export function StrideSettings({
         <ListRow
           icon="shoe-print"
           label="Cadence"
-          detail={
-            showsPace
-              ? `At ${formatPaceWithUnit(ownCadence?.paceSPerKm ?? goalPaceSPerKm, units)}`
-              : undefined
-          }
+          detail={showsPace ? `At ${paceText}` : undefined}
           value={`${cadenceSpm} · ${describeCadenceSource(settings)}`}
           onPress={() => setOpenSheet('cadence')}
         />
@@ -77,12 +77,12 @@ export function StrideSettings({
       {openSheet === 'cadence' && (
         <CadenceSheet
           cadenceSpm={cadenceSpm}
-          paceText={formatPaceWithUnit(goalPaceSPerKm, units)}
+          paceText={paceText}
           isClearable={hasOwnCadence}
           onSave={importedCadenceSpm =>
             updateSettings({
               importedCadenceSpm,
-              cadencePaceSPerKm: goalPaceSPerKm,
+              cadencePaceSPerKm: paceSPerKm,
               source: 'manual',
             })
           }
