@@ -13,6 +13,7 @@ import {
 import { useStores } from '../../../stores/StoresContext';
 import { Card, Column, Row } from '../../../theme/layout';
 import { Body, Caption } from '../../../theme/text';
+import { useLayoutSize } from '../../../theme/useLayoutSize';
 import { RecentRidesSheet } from './RecentRidesSheet';
 import { ScrubbableChart } from './ScrubbableChart';
 import { SelectedSegment } from './SelectedSegment';
@@ -33,6 +34,8 @@ export function RideCard({
 }: RideCardProps): ReactElement {
   const { segments } = ride;
   const units = useStore(useStores().profile, state => state.value.units);
+  const { hasLargeText } = useLayoutSize();
+  const summary = <Caption>{formatRideSummary(ride, units)}</Caption>;
   const [isChoosingRide, setIsChoosingRide] = useState(false);
   const [isRenaming, setIsRenaming] = useState(false);
   const [markerS, setMarkerS] = useState<number | null>(null);
@@ -52,7 +55,7 @@ export function RideCard({
           <Body role="heading" $weight="medium" numberOfLines={2}>
             {ride.name}
           </Body>
-          <Caption>{formatRideSummary(ride, units)}</Caption>
+          {!hasLargeText && summary}
         </Column>
         <IconButton
           icon="pencil-outline"
@@ -66,6 +69,7 @@ export function RideCard({
           onPress={() => setIsChoosingRide(true)}
         />
       </Row>
+      {hasLargeText && summary}
       <ScrubbableChart
         segments={segments}
         elevation={elevation}
