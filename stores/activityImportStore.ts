@@ -14,6 +14,7 @@ import type { Ride } from '../model/ride';
 import type { FilePicker, PickedFile } from '../services/FilePicker';
 import type { BuildStore } from './buildStore';
 import type { SyncedStores } from './sync/SyncedStores';
+import { waitForModule } from './waitForModule';
 
 export type ImportMode = 'run' | 'ride';
 
@@ -164,8 +165,9 @@ export function createActivityImportStore(
       }
     }
     // The parsers are large, so they load on first use.
-    const { parseActivityFile } =
-      await import('../domain/activity/parseActivityFile');
+    const { parseActivityFile } = await waitForModule(
+      import('../domain/activity/parseActivityFile'),
+    );
     return parseActivityFile(file, { signal, onProgress: reportProgress });
   }
 

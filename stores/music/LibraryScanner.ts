@@ -2,6 +2,7 @@ import { applyNewTags } from '../../domain/music/deviceSongEdits';
 import type { ScanResult } from '../../domain/music/ScanResult';
 import type { DeviceFile, DeviceSong } from '../../model/deviceSong';
 import type { MusicFiles, PickedMusicFile } from '../../services/MusicServices';
+import { waitForModule } from '../waitForModule';
 import type { SongTable } from './SongTable';
 
 /** Each save sorts the library and renders its screen, so new songs are saved in batches. */
@@ -71,8 +72,9 @@ export class LibraryScanner {
     fileLoaders: (() => Promise<DeviceFile>)[],
   ): Promise<void> {
     // The tag parsers are large, and launch does not need them.
-    const { readDeviceSong } =
-      await import('../../domain/music/readDeviceSong');
+    const { readDeviceSong } = await waitForModule(
+      import('../../domain/music/readDeviceSong'),
+    );
     let savedAtMs = Date.now();
     for (const [doneCount, loadFile] of fileLoaders.entries()) {
       if (this.isCancelled) {

@@ -1,11 +1,11 @@
 import { Buffer } from 'buffer';
 import { useState } from 'react';
 import type { LibraryImportResult } from '../../domain/library/importLibrary';
-import { createNetworkError } from '../../model/errors';
 import { createMemoryFile, type ReadableFile } from '../../model/readableFile';
 import { useServices } from '../../services/ServicesContext';
 import { useStores } from '../StoresContext';
 import { useAbortController } from '../useAbortController';
+import { waitForModule } from '../waitForModule';
 import { saveLibraryImport } from './saveLibraryImport';
 
 const PASTED_LIST_NAME = 'Pasted list';
@@ -43,10 +43,9 @@ export function useLibraryImport(): LibraryImportControls {
     setStep({ name: 'importing', fileName: file.name });
     try {
       // The parsers are large, so they load on first use. In a browser, that is a request.
-      const { importLibrary } =
-        await import('../../domain/library/importLibrary').catch(() => {
-          throw createNetworkError();
-        });
+      const { importLibrary } = await waitForModule(
+        import('../../domain/library/importLibrary'),
+      );
       const result = await importLibrary(
         file,
         songs => api.taste.matchSongs(songs, signal),

@@ -12,6 +12,7 @@ import type { WorkoutPlan, WorkoutSport } from '../../model/workout';
 import type { FilePicker } from '../../services/FilePicker';
 import type { BuildStore } from '../buildStore';
 import type { SyncedStores } from '../sync/SyncedStores';
+import { waitForModule } from '../waitForModule';
 import { saveWorkout } from './saveWorkout';
 
 interface WorkoutDraft extends Pick<WorkoutPlan, 'name' | 'sport'> {
@@ -62,8 +63,9 @@ export function createWorkoutEditorStore(
 ): WorkoutEditorStore {
   async function readWorkouts(file: ReadableFile): Promise<ImportedWorkout[]> {
     // The parsers are large, so they load on first use.
-    const { importWorkouts } =
-      await import('../../domain/workout/files/importWorkouts');
+    const { importWorkouts } = await waitForModule(
+      import('../../domain/workout/files/importWorkouts'),
+    );
     const runner = createRunner(
       runSettings.getState().value,
       profile.getState().value.heightCm,

@@ -23,6 +23,16 @@ test('a .fit file sets the cadence', async ({ page }) => {
   await expect(page.getByLabel('166 steps /min')).toBeVisible();
 });
 
+test('an import whose parser cannot be loaded shows "Needs connection"', async ({
+  page,
+}) => {
+  await page.route('**/parseActivityFile*', route => route.abort());
+
+  await importSample(page, 'run', 'long-run.fit');
+
+  await expect(page.getByText('Needs connection')).toBeVisible();
+});
+
 test("acceptance 6: a climb is shown at 75, and 80 updates only that segment's tracks", async ({
   page,
 }) => {
