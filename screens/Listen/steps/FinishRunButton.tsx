@@ -6,18 +6,23 @@ import { hasSummary } from '../../../domain/steps/RunLog';
 import { useStores } from '../../../stores/StoresContext';
 
 /** A playlist outlasts its run, so a pause offers to end it. */
-export function FinishRunButton(): ReactElement | null {
-  const navigation = useNavigation();
+export function useCanFinishRun(): boolean {
   const { player, steps } = useStores();
   const isPaused = useStore(player.listen, state => state.status === 'paused');
-  const canFinish = useStore(steps, state => hasSummary(state.log));
+  const hasRun = useStore(steps, state => hasSummary(state.log));
+  return isPaused && hasRun;
+}
+
+export function FinishRunButton(): ReactElement {
+  const navigation = useNavigation();
+  const { player } = useStores();
 
   function finishRun(): void {
     navigation.goBack();
     player.listen.getState().stopPlayback();
   }
 
-  return isPaused && canFinish ? (
+  return (
     <Button icon="flag-checkered" label="Finish run" onPress={finishRun} />
-  ) : null;
+  );
 }

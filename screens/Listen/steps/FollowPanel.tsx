@@ -13,7 +13,7 @@ import { SongCard } from '../SongCard';
 import { TransportControls } from '../TransportControls';
 import { CadenceChart } from './CadenceChart';
 import { describeFollowing, describeRun } from './describeSteps';
-import { FinishRunButton } from './FinishRunButton';
+import { FinishRunButton, useCanFinishRun } from './FinishRunButton';
 
 interface FollowPanelProps {
   playlist: PublicPlaylist;
@@ -28,6 +28,7 @@ export function FollowPanel({
   const { player, steps } = useStores();
   const playback = useStore(player.listen);
   const { estimate, problem, log, retrySensor } = useStore(steps);
+  const canFinishRun = useCanFinishRun();
   const { running, average, inStep } = describeRun(log);
   const card = problem ? (
     <CadenceCard
@@ -43,7 +44,7 @@ export function FollowPanel({
       cadenceSpm={estimate?.cadenceSpm ?? null}
       caption={describeFollowing(estimate, playback)}
     >
-      <FinishRunButton />
+      {canFinishRun && <FinishRunButton />}
       <CadenceChart
         cadencesSpm={log.recentCadencesSpm}
         targetSpm={item.targetBpm * getStepsPerBeat(item.targetBpm)}

@@ -10,7 +10,7 @@ import { Row } from '../../../theme/layout';
 import { Caption, Numeral } from '../../../theme/text';
 import { RADII, SIZES, SPACING } from '../../../theme/themes';
 import { describeHolding } from './describeSteps';
-import { FinishRunButton } from './FinishRunButton';
+import { FinishRunButton, useCanFinishRun } from './FinishRunButton';
 
 /** The runner's cadence beside music that holds its target. Renders nothing until it is switched on. */
 export function LiveCadenceRow({
@@ -21,23 +21,24 @@ export function LiveCadenceRow({
   const { player, steps } = useStores();
   const playback = useStore(player.listen);
   const { isCadenceOn, estimate, problem, retrySensor } = useStore(steps);
+  const canFinishRun = useCanFinishRun();
   if (!isCadenceOn || !isRunningPlaylist(playlist)) {
     return null;
   }
   if (problem) {
     return <SensorNotice problem={problem} onRetry={retrySensor} />;
   }
+  if (canFinishRun) {
+    return <FinishRunButton />;
+  }
   return (
-    <>
-      <Frame accessible $gap="sm" $justify="center">
-        <Icon name="run" color="accent" />
-        {estimate && estimate.gait !== 'none' && (
-          <Numeral $color="accent">{Math.round(estimate.cadenceSpm)}</Numeral>
-        )}
-        <Caption>{describeHolding(estimate, playback)}</Caption>
-      </Frame>
-      <FinishRunButton />
-    </>
+    <Frame accessible $gap="sm" $justify="center">
+      <Icon name="run" color="accent" />
+      {estimate && estimate.gait !== 'none' && (
+        <Numeral $color="accent">{Math.round(estimate.cadenceSpm)}</Numeral>
+      )}
+      <Caption>{describeHolding(estimate, playback)}</Caption>
+    </Frame>
   );
 }
 
