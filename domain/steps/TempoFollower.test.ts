@@ -14,14 +14,14 @@ function followEstimates(estimates) {
   return estimates.map(estimate => follower.addEstimate(estimate)).at(-1);
 }
 
-/** Returns the largest distance from 170 spm in an hour, for a runner who keeps `offsetSpm` from the music. */
-function measureDriftSpm(offsetSpm) {
+/** Returns the largest distance from 170 spm in an hour, for a runner who keeps `offsetSpm` ± `variationSpm` from the music. */
+function measureDriftSpm(offsetSpm, variationSpm = 0.5) {
   const random = createRandom(1);
   const follower = new TempoFollower(170);
   let musicSpm = 170;
   let driftSpm = 0;
   for (let timeS = 0; timeS < 3600; timeS++) {
-    const noiseSpm = random() - 0.5;
+    const noiseSpm = variationSpm * (2 * random() - 1);
     musicSpm = follower.addEstimate({
       gait: 'run',
       cadenceSpm: musicSpm + offsetSpm + noiseSpm,
@@ -32,8 +32,22 @@ function measureDriftSpm(offsetSpm) {
 }
 
 describe('TempoFollower', () => {
-  it('follows a cadence outside the dead band', () => {
-    expect(followEstimates(createRunEstimates(174, 174, 174))).toBe(174);
+  it('takes 95 % of a change outside the dead band', () => {
+    expect(followEstimates(createRunEstimates(174, 174, 174))).toBe(173.8);
+  });
+
+  it('ignores a small change away from the target', () => {
+    expect(followEstimates(createRunEstimates(174, 174, 174, 175))).toBeCloseTo(
+      174,
+      0,
+    );
+  });
+
+  it('follows a small change towards the target', () => {
+    expect(followEstimates(createRunEstimates(174, 174, 174, 173))).toBeCloseTo(
+      173,
+      0,
+    );
   });
 
   it('ignores a run of two readings', () => {
@@ -45,7 +59,7 @@ describe('TempoFollower', () => {
     estimate => {
       const run = createRunEstimates(175, 175, 175, 175, 171, 166, 160);
 
-      expect(followEstimates([...run, estimate, estimate])).toBe(175);
+      expect(followEstimates([...run, estimate, estimate])).toBeCloseTo(175, 0);
     },
   );
 
@@ -71,6 +85,13 @@ describe('TempoFollower', () => {
     'stops after two changes with a runner who keeps %d spm from the music',
     offsetSpm => {
       expect(measureDriftSpm(offsetSpm)).toBeLessThan(5);
+    },
+  );
+
+  it.each([-0.5, 0, 0.5])(
+    'stays near the target with a runner who keeps %d ± 2.5 spm from the music',
+    offsetSpm => {
+      expect(measureDriftSpm(offsetSpm, 2.5)).toBeLessThan(15);
     },
   );
 });

@@ -1,8 +1,13 @@
 import type { StepEstimate } from './StepReading';
 
+/**
+ * The music takes this fraction of the runner's distance from the target. A runner's variation
+ * crosses any dead band at times, so only a gain below 1 bounds the feedback between the two.
+ */
+const FOLLOW_GAIN = 0.95;
 const DEAD_BAND_SPM = 1.5;
 /**
- * A runner who stays slightly ahead of the beat would push the music faster without end, so a
+ * A runner who stays slightly ahead of the beat would keep pushing the music faster, so a
  * change in the direction of the last two needs this larger difference.
  */
 const TREND_DEAD_BAND_SPM = 3;
@@ -18,8 +23,11 @@ export class TempoFollower {
   private previousCadencesSpm: number[] = [];
   /** The number of consecutive increases, or the negated number of consecutive decreases. */
   private trend = 0;
+  private cadenceSpm: number;
 
-  constructor(private cadenceSpm: number) {}
+  constructor(private readonly targetSpm: number) {
+    this.cadenceSpm = targetSpm;
+  }
 
   /** Returns the cadence to follow. A walk or a stop holds it. */
   addEstimate(estimate: StepEstimate): number {
@@ -34,18 +42,22 @@ export class TempoFollower {
       this.cadenceSpm,
     ].slice(-SLOWDOWN_READING_COUNT);
     if (this.previousCadencesSpm.length >= MIN_RUN_READING_COUNT) {
-      this.followCadence(estimate.cadenceSpm);
+      this.followCadence(
+        this.targetSpm + FOLLOW_GAIN * (estimate.cadenceSpm - this.targetSpm),
+      );
     }
     return this.cadenceSpm;
   }
 
+  /** The dead band applies only to a change away from the target. */
   private followCadence(cadenceSpm: number): void {
     const differenceSpm = cadenceSpm - this.cadenceSpm;
     const direction = Math.sign(differenceSpm);
     const changeCount = Math.max(0, direction * this.trend);
     const deadBandSpm =
       changeCount >= TREND_CHANGE_COUNT ? TREND_DEAD_BAND_SPM : DEAD_BAND_SPM;
-    if (Math.abs(differenceSpm) > deadBandSpm) {
+    const isTowardsTarget = direction * (this.targetSpm - this.cadenceSpm) > 0;
+    if (isTowardsTarget || Math.abs(differenceSpm) > deadBandSpm) {
       this.cadenceSpm = cadenceSpm;
       this.trend = direction * (changeCount + 1);
     }
