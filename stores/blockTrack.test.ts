@@ -126,3 +126,19 @@ describe('while the track plays', () => {
     expect(getPlayingSongId()).toBe(second.id);
   });
 });
+
+it.each([
+  ['later in the playlist', playlist.tracks[2]],
+  ['outside the playlist', createTrack({}, spareSongs[0])],
+])(
+  'continues with the postponed song after blocking one that was chosen from %s',
+  async (_origin, track) => {
+    await player.playPlaylist(1, playlist);
+    player.getState().setNextTrack(track);
+    player.getState().skipToNext();
+
+    await blockFirstTrack({ track });
+
+    expect(getPlayingSongId()).toBe(second.id);
+  },
+);

@@ -50,19 +50,21 @@ export async function blockTrack(
     throw new StorageFullError();
   }
   const blockText = artist ? `Blocked ${artist.name}` : 'Song blocked';
-  const playlist = playlistId && playlistEditor.findPlaylist(playlistId);
-  if (!playlist) {
-    if (isPlaying(player.listen, track)) {
-      player.listen.getState().skipToNext();
-    }
-    return { message: blockText, undoBlock: undoRating };
-  }
-
-  const tracks = playlist.tracks.filter(
+  const playlist = playlistId ? playlistEditor.findPlaylist(playlistId) : null;
+  const tracks = (playlist?.tracks ?? []).filter(
     other =>
       other.songId === track.songId ||
       (artist && creditsArtist(other, artist.id)),
   );
+  const staysInQueue =
+    tracks.length === 0 || isChosenTrack(player.listen, track);
+  if (staysInQueue && isPlaying(player.listen, track)) {
+    player.listen.getState().skipToNext();
+  }
+  if (!playlist || tracks.length === 0) {
+    return { message: blockText, undoBlock: undoRating };
+  }
+
   const wasPlaying =
     player.listen.getState().playlist?.id === playlist.id &&
     isPlaying(player.listen, track);
@@ -107,6 +109,13 @@ async function replaceOrRemoveTracks(
 
 function isPlaying(listen: ListenStore, { songId }: Track): boolean {
   return selectCurrentItem(listen.getState())?.track?.songId === songId;
+}
+
+/** A track that was chosen for the runner's tempo is in the queue whether or not the playlist has it. */
+function isChosenTrack(listen: ListenStore, { songId }: Track): boolean {
+  return [...listen.getState().trackChoices.values()].some(
+    track => track.songId === songId,
+  );
 }
 
 /** A sequence continues with the next remaining song, which would omit the replacement. */

@@ -7,7 +7,7 @@ import {
 } from './createQueue';
 
 /** The track that was chosen to follow each song, by that song's id and in the order of choice. */
-export type TrackChoices = Map<string, Track>;
+export type TrackChoices = ReadonlyMap<string, Track>;
 
 /** Moves or inserts each chosen track directly after its song, whose target it takes. */
 export function applyTrackChoices(

@@ -56,19 +56,6 @@ export function useDeleteUpload(): UseMutationResult<void, Error, string> {
     });
   }
 
-  function removeFromPlayer(songId: string): void {
-    player.preview.getState().stopSound();
-    const { playlist, updatePlaylist } = player.listen.getState();
-    if (playlist) {
-      const tracks = playlist.tracks.map(track =>
-        track.songId === songId
-          ? { ...track, audioUrl: null, previewUrl: null }
-          : track,
-      );
-      updatePlaylist({ ...playlist, tracks });
-    }
-  }
-
   /** Another device, or a request whose response was lost, may have deleted the song already. */
   async function deleteUpload(songId: string): Promise<void> {
     try {
@@ -83,7 +70,8 @@ export function useDeleteUpload(): UseMutationResult<void, Error, string> {
   return useMutation({
     mutationFn: deleteUpload,
     onSuccess(_result, songId) {
-      removeFromPlayer(songId);
+      player.preview.getState().stopSound();
+      player.listen.getState().removeSongAudio(songId);
       removeFromTuning(songId);
       // The saved playlists lose the song's audio, which releases its download.
       sync.getState().syncNow();

@@ -141,6 +141,26 @@ describe('setNextTrack', () => {
   });
 });
 
+describe('removeSongAudio', () => {
+  it('ends the song that is playing', async () => {
+    const { tracks } = await player.playPlaylist(5);
+
+    player.getState().removeSongAudio(tracks[0].songId);
+
+    expect(player.getState().item.track.title).toBe('B');
+  });
+
+  it('withdraws a song that was chosen to play next', async () => {
+    const { tracks } = await player.playPlaylist(5);
+    player.getState().setNextTrack(tracks[2]);
+
+    player.getState().removeSongAudio(tracks[2].songId);
+    await audio.advanceClock(200);
+
+    expect(listPlayedUrls()).toEqual(['/A', '/B']);
+  });
+});
+
 it("changes the click to a new swing's tempo where no song plays", async () => {
   const golf = {
     ...createPlayablePlaylist(),

@@ -31,16 +31,22 @@ export interface ListenState extends PlaybackState {
   availability: AudioAvailability;
   tempoOverrideBpm: number | null;
   swingOverride: SwingTempo | null;
+  trackChoices: TrackChoices;
+  /** True for playback that an earlier process of the app started. */
+  isRestored: boolean;
   startPlaylist(playlist: ListenPlaylist, mode?: PlaybackMode): void;
   /** Opens a playlist at `position`, paused. */
   restorePlaylist(
     playlist: ListenPlaylist,
     mode: PlaybackMode,
     position: commands.PlayheadPosition,
+    trackChoices: TrackChoices,
   ): void;
   getPosition(): commands.PlayheadPosition | null;
   /** Applies an edit of the playlist without interrupting it. */
   updatePlaylist(playlist: ListenPlaylist): void;
+  /** Drops the server's audio of a song that has been deleted there. */
+  removeSongAudio(songId: string): void;
   selectMode(mode: PlaybackMode): void;
   /** Starts again from the beginning when the playlist has ended. */
   resumePlayback(): void;
@@ -72,6 +78,8 @@ const STOPPED_STATE = {
   mode: null,
   tempoOverrideBpm: null,
   swingOverride: null,
+  trackChoices: new Map<string, Track>(),
+  isRestored: false,
 };
 
 export function createListenStore(
@@ -82,7 +90,6 @@ export function createListenStore(
 ): ListenStore {
   const { audioResolver } = services;
   const { findListenSource } = audioResolver;
-  const trackChoices: TrackChoices = new Map();
   let engine: PlaybackEngine | null = null;
   let sourceUrls: (string | undefined)[] = [];
   let fileBpms: (number | undefined)[] = [];
@@ -99,16 +106,36 @@ export function createListenStore(
       }
     },
 
-    restorePlaylist(playlist, mode, position) {
+    restorePlaylist(playlist, mode, position, trackChoices) {
       openPlaylist(playlist, mode);
+      set({ trackChoices });
+      configureEngine();
       engine?.runCommand(playhead =>
         commands.restorePosition(playhead, position),
       );
+      set({ isRestored: true });
     },
 
     updatePlaylist(playlist) {
       set({ playlist });
       configureEngine();
+    },
+
+    removeSongAudio(songId) {
+      const { playlist, trackChoices } = get();
+      if (!playlist) {
+        return;
+      }
+      const otherChoices = [...trackChoices].filter(
+        ([, track]) => track.songId !== songId,
+      );
+      const tracks = playlist.tracks.map(track =>
+        track.songId === songId
+          ? { ...track, audioUrl: null, previewUrl: null }
+          : track,
+      );
+      set({ trackChoices: new Map(otherChoices) });
+      get().updatePlaylist({ ...playlist, tracks });
     },
 
     selectMode(mode) {
@@ -134,7 +161,6 @@ export function createListenStore(
       stopOtherSounds();
       engine?.dispose();
       engine = null;
-      trackChoices.clear();
       progressStore.setState(ZERO_PROGRESS);
       set(STOPPED_STATE);
     },
@@ -154,10 +180,12 @@ export function createListenStore(
     setNextTrack(track) {
       const songId = get().item?.track?.songId;
       if (songId) {
+        const trackChoices = new Map(get().trackChoices);
         trackChoices.delete(songId);
         if (track) {
           trackChoices.set(songId, track);
         }
+        set({ trackChoices });
         configureEngine();
       }
     },
@@ -218,7 +246,7 @@ export function createListenStore(
   }
 
   function configureEngine(): void {
-    const { playlist, mode, swingOverride } = store.getState();
+    const { playlist, mode, swingOverride, trackChoices } = store.getState();
     if (!playlist) {
       return;
     }

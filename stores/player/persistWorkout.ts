@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { PLAYBACK_MODES } from '../../domain/playback/playbackMode';
 import { isWorkout } from '../../domain/playlist/TempoTarget';
 import { publicPlaylistSchema } from '../../model/playlist';
+import { trackSchema } from '../../model/track';
 import type { KeyValueStore } from '../../services/KeyValueStore';
 import { StoredValue } from '../StoredValue';
 import type { AudioResolver } from './AudioResolver';
@@ -22,6 +23,7 @@ const storedPositionSchema = z.object({
   isSectionHeld: z.boolean(),
   songId: z.string().optional(),
   songPositionS: z.number(),
+  trackChoices: z.array(z.tuple([z.string(), trackSchema])).default([]),
 });
 
 /** Stores a run or ride while it plays. The one that the app's last process left is opened again, paused. */
@@ -46,12 +48,14 @@ export async function persistWorkout(
   let tickCount = 0;
 
   function savePosition(): void {
-    const { playlist, mode, item, getPosition } = listen.getState();
+    const { playlist, mode, item, trackChoices, getPosition } =
+      listen.getState();
     const position = getPosition();
     if (playlist && isOwnWorkout(playlist) && mode && item && position) {
       storedPosition.writeValueIfPossible({
         ...position,
         mode,
+        trackChoices: [...trackChoices],
         savedAtMs: Date.now(),
       });
     } else {
@@ -85,7 +89,12 @@ export async function persistWorkout(
     if (!listen.getState().playlist) {
       listen
         .getState()
-        .restorePlaylist(lastPlaylist, lastPosition.mode, lastPosition);
+        .restorePlaylist(
+          lastPlaylist,
+          lastPosition.mode,
+          lastPosition,
+          new Map(lastPosition.trackChoices),
+        );
     }
   }
 }

@@ -12,6 +12,7 @@ import { createTestPlayer } from '../../test/player/createTestPlayer';
 import { followTempoWithSongs } from './followTempoWithSongs';
 import { createStepStore } from './stepStore';
 
+let keyValueStore;
 let player;
 let accelerometer;
 let permissionStatus;
@@ -19,24 +20,31 @@ let userMusic;
 let steps;
 
 beforeEach(() => {
-  player = createTestPlayer();
-  accelerometer = new FakeAccelerometer();
+  keyValueStore = new MemoryStore();
   permissionStatus = 'granted';
   userMusic = createUserMusic();
+  return launchApp();
+});
+
+async function launchApp() {
+  player = createTestPlayer(keyValueStore);
+  accelerometer = new FakeAccelerometer();
   const permissionService = { requestPermission: async () => permissionStatus };
   steps = createStepStore(
-    { accelerometer, permissionService, keyValueStore: new MemoryStore() },
+    { accelerometer, permissionService, keyValueStore },
     player.listen,
   );
   followTempoWithSongs(player.listen, {
     ...player,
     getUserMusic: () => userMusic,
   });
-});
+  await player.audio.advanceClock(0);
+}
 
 /** A playlist at 160 BPM with a five-minute song for each of `songBpms`. */
 function createRunPlaylist(songBpms = [160, 158, 162], overrides = {}) {
   return createPlaylist({
+    mode: 'run',
     tracks: songBpms.map(bpm =>
       createPlayableTrack(`Song ${bpm}`, { bpm, durationS: 300, ...overrides }),
     ),
@@ -240,5 +248,42 @@ describe('the summary', () => {
     player.getState().stopPlayback();
 
     expect(steps.getState().summary).toBeNull();
+  });
+});
+
+describe('after a restart', () => {
+  beforeEach(async () => {
+    await startRun();
+    await simulateMovement(createRun(166), 70);
+  });
+
+  it('the run keeps its totals, also after a second restart', async () => {
+    const { runningS, inStepS, stepCount } = steps.getState().log;
+
+    await launchApp();
+    await launchApp();
+
+    expect(steps.getState().log).toMatchObject({
+      runningS,
+      inStepS,
+      stepCount,
+    });
+  });
+
+  it('the next run does not inherit the totals', async () => {
+    await launchApp();
+    await startRun();
+
+    await launchApp();
+
+    expect(steps.getState().log.runningS).toBe(0);
+  });
+
+  it('a song that was postponed for the tempo is still to come', async () => {
+    player.getState().skipToNext();
+
+    await launchApp();
+
+    expect(getNextBpm()).toBe(158);
   });
 });

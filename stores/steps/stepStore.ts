@@ -18,6 +18,7 @@ import type { Unsubscribe } from '../../services/ListenerSet';
 import type { ListenState, ListenStore } from '../player/listenStore';
 import { selectIsActive } from '../player/PlaybackState';
 import { StoredValue } from '../StoredValue';
+import { persistRunLog } from './persistRunLog';
 import {
   subscribeToSteps,
   type SensorProblem,
@@ -174,5 +175,6 @@ export function createStepStore(
     }
     releaseTempo();
   });
+  persistRunLog(services.keyValueStore, listen, store);
   return store;
 }
