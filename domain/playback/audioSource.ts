@@ -57,9 +57,11 @@ export function applySourceTempo(
   source: AudioSource | null,
 ): Track {
   const bpm = source?.fileBpm;
-  return bpm === undefined
-    ? track
-    : { ...track, bpm, matchedBpm: findNearestOctave(bpm, track.matchedBpm) };
+  if (bpm === undefined) {
+    return track;
+  }
+  const matchedBpm = findNearestOctave(bpm, track.matchedBpm);
+  return { ...track, bpm, matchedBpm, verified: true };
 }
 
 export function isServerUrl(url: string): boolean {

@@ -57,6 +57,12 @@ describe('a catalogue track that the user owns as a file', () => {
     },
   );
 
+  it("has the file's verified tempo", async () => {
+    const player = await playTracks({ verified: false });
+
+    expect(player.getState().item.track.verified).toBe(true);
+  });
+
   it('follows a correction of the file while it plays', async () => {
     const player = await playTracks({});
     const [{ id }] = device.listSongs();
