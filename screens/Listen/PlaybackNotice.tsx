@@ -7,7 +7,7 @@ import { hasSongs } from '../../domain/playback/playbackMode';
 import { NEEDS_CONNECTION_MESSAGE } from '../../model/errors';
 import type { PublicPlaylist } from '../../model/playlist';
 import type { ListenSettings } from '../../stores/player/listenSettingsStore';
-import type { ListenState } from '../../stores/player/listenStore';
+import type { ListenState } from '../../stores/player/ListenState';
 import { selectCurrentItem } from '../../stores/player/PlaybackState';
 import { useStores } from '../../stores/StoresContext';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PlaybackMode } from '../../domain/playback/playbackMode';
 import type { Navigation } from '../../navigation/routes';
-import type { ListenPlaylist } from '../../stores/player/listenStore';
+import type { ListenPlaylist } from '../../stores/player/ListenState';
 import { selectCurrentItem } from '../../stores/player/PlaybackState';
 import { useStores } from '../../stores/StoresContext';
 

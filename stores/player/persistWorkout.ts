@@ -6,7 +6,8 @@ import { trackSchema } from '../../model/track';
 import type { KeyValueStore } from '../../services/KeyValueStore';
 import { StoredValue } from '../StoredValue';
 import type { AudioResolver } from './AudioResolver';
-import type { ListenPlaylist, ListenStore, ProgressStore } from './listenStore';
+import type { ListenPlaylist } from './ListenState';
+import type { ListenStore, ProgressStore } from './listenStore';
 
 /** A workout that was left for longer has been abandoned. */
 const MAX_AGE_MS = 6 * 60 * 60 * 1000;

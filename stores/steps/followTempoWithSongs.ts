@@ -6,7 +6,8 @@ import {
 import type { Track } from '../../model/track';
 import type { NetworkMonitor } from '../../services/NetworkMonitor';
 import type { AudioResolver } from '../player/AudioResolver';
-import type { ListenState, ListenStore } from '../player/listenStore';
+import type { ListenState } from '../player/ListenState';
+import type { ListenStore } from '../player/listenStore';
 
 interface SongSources {
   audioResolver: AudioResolver;

@@ -15,7 +15,8 @@ import {
 import { TempoFollower } from '../../domain/steps/TempoFollower';
 import type { KeyValueStore } from '../../services/KeyValueStore';
 import type { Unsubscribe } from '../../services/ListenerSet';
-import type { ListenState, ListenStore } from '../player/listenStore';
+import type { ListenState } from '../player/ListenState';
+import type { ListenStore } from '../player/listenStore';
 import { selectIsActive } from '../player/PlaybackState';
 import { StoredValue } from '../StoredValue';
 import { persistRunLog } from './persistRunLog';

@@ -6,7 +6,7 @@ import {
 } from '../../../domain/steps/RunLog';
 import type { StepEstimate } from '../../../domain/steps/StepReading';
 import { getStepsPerBeat, isInStep } from '../../../domain/steps/stepTempo';
-import type { ListenState } from '../../../stores/player/listenStore';
+import type { ListenState } from '../../../stores/player/ListenState';
 
 type Playback = Pick<ListenState, 'status' | 'bpm' | 'item'>;
 
