@@ -61,3 +61,13 @@ export const COVER_PALETTES = [
   { background: '#263D3C', foreground: '#E9E2D0' },
   { background: '#161C3F', foreground: '#6FB1FF' },
 ];
+
+/** Apple permits only black and white for its sign-in button. */
+export const APPLE_BUTTON_FILLS = { onDark: '#FFFFFF', onLight: '#000000' };
+
+/** The light button of Google's branding guidelines. The same in both themes. */
+export const GOOGLE_BUTTON_COLORS = {
+  fill: '#FFFFFF',
+  border: '#747775',
+  text: '#1F1F1F',
+};

@@ -52,7 +52,6 @@ export const ICON_GLYPHS = {
   'flag-checkered': 0xf023c,
   'gesture-tap': 0xf0741,
   golf: 0xf0823,
-  google: 0xf02ad,
   headphones: 0xf02cb,
   heart: 0xf02d1,
   'heart-outline': 0xf02d5,

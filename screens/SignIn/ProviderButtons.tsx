@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
+import { Platform } from 'react-native';
 import { ErrorNotice } from '../../components/ErrorNotice';
-import type { IconName } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import type {
   IdentityProviderSummary,
@@ -12,11 +11,7 @@ import { useStores } from '../../stores/StoresContext';
 import { useAbortController } from '../../stores/useAbortController';
 import { useIdentityProviders } from '../../stores/useIdentityProviders';
 import { Caption } from '../../theme/text';
-
-const PROVIDER_ICONS: Record<string, IconName | undefined> = {
-  apple: 'apple',
-  google: 'google',
-};
+import { ProviderButton } from './ProviderButton';
 
 interface ProviderButtonsProps {
   onCodeSent(identity: PendingIdentity): void;
@@ -26,7 +21,7 @@ export function ProviderButtons({
   onCodeSent,
 }: ProviderButtonsProps): ReactElement | null {
   const { session } = useStores();
-  const providers = useIdentityProviders();
+  const providers = selectPermittedProviders(useIdentityProviders());
   const { createSignal, abortTask } = useAbortController();
   const signIn = useMutation({
     mutationFn: ({ id }: IdentityProviderSummary) =>
@@ -42,10 +37,9 @@ export function ProviderButtons({
     <>
       <Caption $align="center">or</Caption>
       {providers.map(provider => (
-        <Button
+        <ProviderButton
           key={provider.id}
-          icon={PROVIDER_ICONS[provider.id] ?? 'login'}
-          label={`Continue with ${provider.name}`}
+          provider={provider}
           disabled={signIn.isPending}
           onPress={() => signIn.mutate(provider)}
         />
@@ -59,4 +53,12 @@ export function ProviderButtons({
       <ErrorNotice error={signIn.error} />
     </>
   );
+}
+
+/** App Store Review Guideline 4.8 permits a third-party sign-in only beside one such as Apple's. */
+function selectPermittedProviders(
+  providers: IdentityProviderSummary[],
+): IdentityProviderSummary[] {
+  const hasApple = providers.some(({ id }) => id === 'apple');
+  return Platform.OS === 'ios' && !hasApple ? [] : providers;
 }

@@ -133,11 +133,12 @@ describe('a restart during the code step', () => {
 });
 
 describe('third-party sign-in', () => {
-  function createServicesWithProvider() {
+  const APPLE = { id: 'apple', name: 'Apple' };
+  const GOOGLE = { id: 'google', name: 'Google' };
+
+  function createServicesWithProviders(providers = [APPLE, GOOGLE]) {
     const services = createTestServices();
-    services.api.auth.listProviders = async () => [
-      { id: 'google', name: 'Google' },
-    ];
+    services.api.auth.listProviders = async () => providers;
     return services;
   }
 
@@ -147,8 +148,26 @@ describe('third-party sign-in', () => {
     expect(screen.queryByRole('button', { name: /Continue with/ })).toBeNull();
   });
 
+  it('is not offered on iOS without Apple', async () => {
+    await renderAppAtPath('sign-in', createServicesWithProviders([GOOGLE]));
+    await advanceTime(1000);
+
+    expect(screen.queryByRole('button', { name: /Continue with/ })).toBeNull();
+  });
+
+  it.each(['Apple', 'Google'])(
+    "has %s's white button in the dark theme",
+    async name => {
+      await renderAppAtPath('sign-in', createServicesWithProviders());
+
+      expect(
+        await screen.findByRole('button', { name: `Continue with ${name}` }),
+      ).toHaveStyle({ backgroundColor: '#FFFFFF' });
+    },
+  );
+
   it('asks for the emailed code when the provider does not host the mailbox', async () => {
-    const services = createServicesWithProvider();
+    const services = createServicesWithProviders();
     services.authBrowser.runFlow.mockResolvedValue({
       code: 'code',
       verifier: 'verifier',
@@ -167,7 +186,7 @@ describe('third-party sign-in', () => {
   });
 
   it('can be started again after the user closes the browser', async () => {
-    const services = createServicesWithProvider();
+    const services = createServicesWithProviders();
     services.authBrowser.runFlow.mockResolvedValue(null);
     await renderAppAtPath('sign-in', services);
 

@@ -218,6 +218,14 @@ describe('account linking', () => {
 });
 
 describe('Apple', () => {
+  it('separates the scopes with %20', async () => {
+    const { authorizationUrl } = await postJson('/auth/providers/apple/start', {
+      client: 'app',
+    });
+
+    expect(authorizationUrl).toContain('scope=openid%20email%20name');
+  });
+
   it('reads the name from the posted form', async () => {
     const { user } = await signInWith(
       'apple',

@@ -16,6 +16,19 @@ test('sign-in', async ({ page, backend, captureScreen }) => {
   await captureScreen('sign-in-email');
 });
 
+test('sign-in with Apple and Google', async ({ page, captureScreen }) => {
+  const providers = [
+    { id: 'apple', name: 'Apple' },
+    { id: 'google', name: 'Google' },
+  ];
+  await page.route('**/auth/providers', route =>
+    route.fulfill({ json: { providers } }),
+  );
+  await page.goto('/sign-in');
+  await page.getByRole('button', { name: 'Continue with Apple' }).waitFor();
+  await captureScreen('sign-in-providers');
+});
+
 test('sign-in before a deletion', async ({ page, backend, captureScreen }) => {
   await page.goto('/delete-account');
   await page.getByText('Which account?').waitFor();
