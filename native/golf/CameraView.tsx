@@ -40,7 +40,9 @@ export function CameraView({
       'worklet';
       try {
         const lumaPlane = frame.getPlanes()[0];
-        const { width, height, bytesPerRow } = lumaPlane;
+        // On Android, the plane's own `width` is its row stride, which includes the padding.
+        const { width, height } = frame;
+        const { bytesPerRow } = lumaPlane;
         const bytes = new Uint8Array(lumaPlane.getPixelBuffer());
         const pixels = downsampleLuma(
           { width, height, bytesPerRow, bytes },

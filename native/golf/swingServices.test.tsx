@@ -104,12 +104,25 @@ describe('watchMotionSource', () => {
 });
 
 describe('CameraView', () => {
-  const lumaPlane = {
-    width: 480,
-    height: 640,
-    bytesPerRow: 512,
-    getPixelBuffer: () => new Uint8Array(512 * 640).fill(90).buffer,
-  };
+  /** A 480 by 640 frame of luma 90, whose rows are padded with zeros as on Android. */
+  function createFrame(bytesPerRow) {
+    const bytes = new Uint8Array(bytesPerRow * 640).map((_, index) =>
+      index % bytesPerRow < 480 ? 90 : 0,
+    );
+    const lumaPlane = {
+      width: bytesPerRow,
+      height: 640,
+      bytesPerRow,
+      getPixelBuffer: () => bytes.buffer,
+    };
+    return {
+      width: 480,
+      height: 640,
+      timestamp: isIos ? 2 : 2e9,
+      getPlanes: () => [lumaPlane],
+      dispose: jest.fn(),
+    };
+  }
   const processFrame = frame =>
     jest.mocked(useFrameOutput).mock.lastCall[0].onFrame(frame);
 
@@ -117,11 +130,7 @@ describe('CameraView', () => {
     const onEvent = jest.fn();
     render(<CameraView position="back" onEvent={onEvent} />);
 
-    processFrame({
-      timestamp: isIos ? 2 : 2e9,
-      getPlanes: () => [lumaPlane],
-      dispose: jest.fn(),
-    });
+    processFrame(createFrame(480));
     await jest.advanceTimersByTimeAsync(0);
 
     expect(onEvent).toHaveBeenCalledWith({
@@ -130,6 +139,17 @@ describe('CameraView', () => {
         { timeS: 2, size: 128, pixels: new Uint8Array(128 * 128).fill(90) },
       ],
     });
+  });
+
+  it('excludes the row padding from the crop', async () => {
+    const onEvent = jest.fn();
+    render(<CameraView position="back" onEvent={onEvent} />);
+
+    processFrame(createFrame(512));
+    await jest.advanceTimersByTimeAsync(0);
+
+    const [{ pixels }] = onEvent.mock.lastCall[0].samples;
+    expect(new Set(pixels)).toEqual(new Set([90]));
   });
 
   it('disposes of a frame that cannot be read', () => {

@@ -103,6 +103,21 @@ describe('the manifest', () => {
   });
 });
 
+describe('react-native-wear-connectivity', () => {
+  const source = readFileSync(
+    'node_modules/react-native-wear-connectivity/android/src/main/java/com/wearconnectivity/WearConnectivityMessageClient.java',
+    'utf8',
+  );
+
+  it('starts no foreground service for a message', () => {
+    expect(source).not.toContain('startForegroundService');
+  });
+
+  it('emits a message as the event that watchLink subscribes to', () => {
+    expect(source).toContain('emitDeviceEvent("message"');
+  });
+});
+
 describe('the app module', () => {
   it('starts the component that the entry points register', () => {
     const source = readFileSync(

@@ -19,4 +19,17 @@ describe('moveSwingEvent', () => {
   it('returns null when the downswing would be under 0.1 s', () => {
     expect(moveSwingEvent(SWING, 'topTimeS', 1)).toBeNull();
   });
+
+  it.each([
+    ['takeawayTimeS', 1],
+    ['topTimeS', -1],
+    ['impactTimeS', 1],
+  ])(
+    'returns null when moving %s by %i would make the backswing the shorter phase',
+    (event, frameOffset) => {
+      const swing = { ...SWING, topTimeS: 0.41, impactTimeS: 0.81 };
+
+      expect(moveSwingEvent(swing, event, frameOffset)).toBeNull();
+    },
+  );
 });

@@ -1,7 +1,7 @@
 import { convertToSwingSample, type SwingEvents } from '../DetectedSwing';
 import type { CapturedSwing } from './SwingRecorder';
 
-const MIN_PHASE_S = 0.1;
+const MIN_DOWNSWING_S = 0.1;
 
 export type SwingEvent = keyof SwingEvents;
 
@@ -16,7 +16,10 @@ export function findEventFrameIndex(
   return distancesS.indexOf(Math.min(...distancesS));
 }
 
-/** Returns null when the move leaves the clip, or makes a phase shorter than MIN_PHASE_S. */
+/**
+ * Returns null when the move leaves the clip, makes the downswing shorter than MIN_DOWNSWING_S,
+ * or makes the backswing no longer than the downswing.
+ */
 export function moveSwingEvent(
   swing: CapturedSwing,
   event: SwingEvent,
@@ -28,5 +31,6 @@ export function moveSwingEvent(
   }
   const movedSwing = { ...swing, [event]: swing.frames[frameIndex].timeS };
   const { backswingS, downswingS } = convertToSwingSample(movedSwing);
-  return Math.min(backswingS, downswingS) >= MIN_PHASE_S ? movedSwing : null;
+  const isValid = downswingS >= MIN_DOWNSWING_S && backswingS > downswingS;
+  return isValid ? movedSwing : null;
 }

@@ -13,15 +13,13 @@
     <!-- Playback in the background. A media notification does not need POST_NOTIFICATIONS. -->
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK" />
-    <!-- Messages from the watch. -->
-    <uses-permission android:name="android.permission.FOREGROUND_SERVICE_DATA_SYNC" />
-    <uses-permission android:name="android.permission.WAKE_LOCK" />
 
-    <!-- react-native-fs, NetInfo and react-native-keychain merge these in for features that the app does not use. -->
+    <!-- react-native-fs, NetInfo, react-native-keychain and react-native-wear-connectivity merge these in for features that the app does not use. -->
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
     <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
     <uses-permission android:name="android.permission.USE_BIOMETRIC" tools:node="remove" />
     <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
+    <uses-permission android:name="android.permission.WAKE_LOCK" tools:node="remove" />
 
     <!-- Google Play otherwise infers from the permissions that this hardware is required. -->
     <uses-feature android:name="android.hardware.camera" android:required="false" />
@@ -86,9 +84,5 @@
         android:exported="false"
         android:foregroundServiceType="mediaPlayback"
         android:stopWithTask="true" />
-      <service
-        android:name="com.wearconnectivity.WearConnectivityTask"
-        android:exported="false"
-        android:foregroundServiceType="dataSync" />
     </application>
 </manifest>
