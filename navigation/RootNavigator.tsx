@@ -16,6 +16,7 @@ import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScree
 import { ExportHost } from '../screens/Export/ExportHost';
 import { ExportSettingsScreen } from '../screens/Export/ExportSettingsScreen';
 import { LibraryImportScreen } from '../screens/LibraryImport/LibraryImportScreen';
+import { LicensesScreen } from '../screens/Licenses/LicensesScreen';
 import { ListenScreen } from '../screens/Listen/ListenScreen';
 import { RunSummaryHost } from '../screens/Listen/steps/RunSummaryHost';
 import { MyMusicScreen } from '../screens/MyMusic/MyMusicScreen';
@@ -129,6 +130,11 @@ export function RootNavigator({
           name="LibraryImport"
           getComponent={() => LibraryImportScreen}
           options={{ title: 'Bring your library' }}
+        />
+        <Stack.Screen
+          name="Licenses"
+          getComponent={() => LicensesScreen}
+          options={{ title: 'Licences' }}
         />
         <Stack.Group screenOptions={MODAL_OPTIONS}>
           <Stack.Screen

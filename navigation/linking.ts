@@ -26,6 +26,7 @@ export function createLinkingOptions(
         Tuning: 'tuning',
         Workout: 'workout',
         ExportSettings: 'export-settings',
+        Licenses: 'licences',
         SharedPlaylist: 's/:shareId',
         SyncConflict: 'versions/:playlistId',
         DeleteAccount: 'delete-account',

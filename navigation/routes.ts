@@ -37,6 +37,7 @@ export type StackParams = {
   LibraryImport: undefined;
   DeleteAccount: undefined;
   ExportSettings: undefined;
+  Licenses: undefined;
   SignIn: { purpose?: SignInPurpose } | undefined;
 };
 

@@ -8,6 +8,7 @@ import { TextButton } from '../../components/TextButton';
 import type { Navigation } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { useStores } from '../../stores/StoresContext';
+import { Row } from '../../theme/layout';
 import { useRequireSignIn } from '../SignIn/useRequireSignIn';
 import { AccountHeader } from './AccountHeader';
 import { LibraryList } from './LibraryList';
@@ -42,10 +43,16 @@ export function ProfileScreen(): ReactElement {
           />
         </>
       )}
-      <TextButton
-        label="Privacy"
-        onPress={() => shareService.openUrl(`${api.serverUrl}/privacy.html`)}
-      />
+      <Row $wrap $justify="center" $gap="xl">
+        <TextButton
+          label="Privacy"
+          onPress={() => shareService.openUrl(`${api.serverUrl}/privacy.html`)}
+        />
+        <TextButton
+          label="Licences"
+          onPress={() => navigation.navigate('Licenses')}
+        />
+      </Row>
     </Screen>
   );
 }

@@ -22,6 +22,16 @@ test('profile', async ({ page, backend, captureScreen }) => {
   await captureScreen('delete-account');
 });
 
+test('licences', async ({ page, captureScreen }) => {
+  await page.goto('/profile');
+  await clickButton(page, 'Licences');
+  await page.getByRole('button', { name: /^FFmpeg/ }).waitFor();
+  await captureScreen('licences');
+
+  await clickButton(page, /^FFmpeg/);
+  await captureScreen('licence');
+});
+
 test('expired sign-in', async ({ page, backend, captureScreen }) => {
   await signIn(page, backend);
   await clickButton(page, 'Generate');
