@@ -1,6 +1,5 @@
 import type { CandidateFeatures } from './candidateFeatures';
 
-/** The contents of fittedWeights.json, which `npm run bench -- tempo-fit` writes. */
 export interface TempoWeights {
   /** The weight of each band in the onset strength. */
   bands: number[];

@@ -10,7 +10,7 @@ import {
   detectBeatDivision,
   fitFirstBeat,
 } from './beatStatistics';
-import FITTED_WEIGHTS from './fittedWeights.json';
+import { FITTED_WEIGHTS } from './fittedWeights';
 import { calculateBandOnsets } from './onsetStrength';
 import { measurePitchStability } from './pitchStability';
 import { measurePulseClarity } from './pulseClarity';
