@@ -37,11 +37,9 @@ export const PlaylistRow = memo(function PlaylistRowView({
   const phoneCoverSize = isNarrow ? SIZES.coverMedium : SIZES.coverLarge;
   const hasSyncLabel =
     playlist.syncState !== 'synced' || playlist.conflictOfId !== null;
-  const download = usePlaylistDownload(playlist);
+  const download = usePlaylistDownload(playlist, { offersDownload: false });
   const downloadLabel =
-    download && download.status !== 'available'
-      ? describeDownload(download.status, download.counts)
-      : null;
+    download && describeDownload(download.status, download.counts);
   const detail = matchedTrack
     ? `${matchedTrack.title} · ${matchedTrack.artist}`
     : formatPlaylistLength(playlist);

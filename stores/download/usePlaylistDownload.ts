@@ -28,50 +28,70 @@ interface PlaylistDownload {
   isRequested: boolean;
 }
 
-/** Returns null while the device's files are being read, and when there is nothing to offer or report. */
-export function usePlaylistDownload({
-  id,
-  tracks,
-}: Playlist): PlaylistDownload | null {
+/**
+ * Returns null while the device's files are being read, and when there is nothing to offer or report.
+ * With `offersDownload` false, it also returns null in place of `available`.
+ */
+export function usePlaylistDownload(
+  { id, tracks }: Playlist,
+  { offersDownload = true } = {},
+): PlaylistDownload | null {
   const { downloads, session } = useStores();
   useFileCheck(tracks);
-  const counts = useAudioResolver(resolver =>
-    resolver.countOfflineTracks(tracks),
-  );
   const isRequested = useStore(downloads, state =>
     state.playlistIds.includes(id),
   );
+  // Selecting null for counts that are not shown avoids a render once the files are read.
+  const counts = useAudioResolver(resolver => {
+    const result = resolver.countOfflineTracks(tracks);
+    return result &&
+      (offersDownload ||
+        isRequested ||
+        getUnrequestedStatus(result) === 'ready')
+      ? result
+      : null;
+  });
   const isExpired = useStore(session, state => state.isExpired);
   const queueStatus = useStore(downloads, state =>
     getQueueStatus(state, tracks, counts?.pendingCount ?? 0),
   );
 
-  function getStatus({
-    downloadedBytes,
+  function getRequestedStatus({
     pendingCount,
     readyCount,
     trackCount,
   }: OfflineCounts): DownloadStatus | null {
-    // Songs that only another playlist has downloaded would leave with that playlist.
-    if (!isRequested && (pendingCount > 0 || downloadedBytes > 0)) {
-      return 'available';
+    if (pendingCount > 0) {
+      return queueStatus === 'failed' && isExpired
+        ? 'sessionExpired'
+        : queueStatus;
     }
-    if (readyCount === trackCount) {
-      return trackCount > 0 ? 'ready' : null;
-    }
-    if (!isRequested) {
+    if (readyCount === 0) {
       return null;
     }
-    if (pendingCount === 0) {
-      return readyCount > 0 ? 'partlyReady' : null;
-    }
-    return queueStatus === 'failed' && isExpired
-      ? 'sessionExpired'
-      : queueStatus;
+    return readyCount === trackCount ? 'ready' : 'partlyReady';
   }
 
-  const status = counts && getStatus(counts);
-  return counts && status && { status, counts, isRequested };
+  if (!counts) {
+    return null;
+  }
+  const status = isRequested
+    ? getRequestedStatus(counts)
+    : getUnrequestedStatus(counts);
+  return status && { status, counts, isRequested };
+}
+
+function getUnrequestedStatus({
+  downloadedBytes,
+  pendingCount,
+  readyCount,
+  trackCount,
+}: OfflineCounts): DownloadStatus | null {
+  // Songs that only another playlist has downloaded would leave with that playlist.
+  if (pendingCount > 0 || downloadedBytes > 0) {
+    return 'available';
+  }
+  return trackCount > 0 && readyCount === trackCount ? 'ready' : null;
 }
 
 function getQueueStatus(
