@@ -7,7 +7,7 @@ export const STREAMING_PORT = 5175;
 
 export const METRO_PORT = 8081;
 
-/** Answers with a DevStatus. */
+/** Responds with a DevStatus. */
 export const DEV_STATUS_PATH = '/dev/status';
 
 export interface DevStatus {

@@ -29,7 +29,7 @@ describe('generateRequestSchema', () => {
     [{ mode: 'ride', segments: [] }, 'without gaps'],
     [{ mode: 'ride', segments: [segment, segment] }, 'without gaps'],
     [{ mode: 'ride', segments: [{ ...segment, endS: 86_401 }] }, '24 hours'],
-  ])('refuses %j with "%s"', (target, message) => {
+  ])('rejects %j with "%s"', (target, message) => {
     const { error } = generateRequestSchema.safeParse({
       ...target,
       randomSeed: 1,
@@ -40,7 +40,7 @@ describe('generateRequestSchema', () => {
 });
 
 describe('reviseRequestSchema', () => {
-  it('refuses a position past the last track', () => {
+  it('rejects a position past the last track', () => {
     const request = {
       ...createRequest(),
       tracks: [],

@@ -91,6 +91,6 @@ export type SyncState = 'local' | 'synced' | 'pending' | 'conflict';
 /** A playlist on the Shelf. */
 export interface SavedPlaylist extends Playlist {
   syncState: SyncState;
-  /** The server's reason for refusing the pending edit. */
+  /** The server's reason for rejecting the pending edit. */
   rejectionMessage: string | null;
 }

@@ -47,7 +47,7 @@ export const tuningSchema = z.object({
   privateSongsOnly: z.boolean().default(false),
   /** Restricts generation to the `likedSongIds` of the request's taste. */
   likedSongsOnly: z.boolean().default(false),
-  /** False lifts the rule that three other tracks separate two by one artist. */
+  /** False disables the rule that three other tracks separate two by one artist. */
   keepArtistsApart: z.boolean().default(true),
 });
 export type Tuning = z.infer<typeof tuningSchema>;

@@ -6,7 +6,7 @@ import { CachesDirectoryPath, unlink, writeFile } from 'react-native-fs';
 import { createUuid } from '../domain/createUuid';
 import { encodeWav } from '../domain/encodeWav';
 import { CLIP_SAMPLE_RATE_HZ } from '../model/bpm';
-import type { AudioFile } from '../services/api/postAudioFile';
+import type { UploadableFile } from '../services/api/postAudioFile';
 import type { AudioRecorder } from '../services/AudioRecorder';
 import { appendFilePart } from './appendFilePart';
 
@@ -100,7 +100,7 @@ function decodeSamples(base64: string): Float32Array {
 }
 
 /** React Native's FormData sends binary data only from a file. */
-async function createClipFile(samples: Float32Array): Promise<AudioFile> {
+async function createClipFile(samples: Float32Array): Promise<UploadableFile> {
   const name = `${createUuid()}.wav`;
   const path = `${CachesDirectoryPath}/${name}`;
   const wav = encodeWav(samples, CLIP_SAMPLE_RATE_HZ);

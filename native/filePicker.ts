@@ -66,7 +66,7 @@ export async function pickDocuments(
   }
 }
 
-/** On Android, copies the document on first use, so that a file over a size limit is refused without a copy. */
+/** On Android, copies the document on first use, so that a file over a size limit is rejected without a copy. */
 async function createPickedFile(
   document: Pick<DocumentPickerResponse, 'uri' | 'name' | 'size' | 'type'>,
 ): Promise<PickedFile> {
@@ -97,7 +97,7 @@ async function createPickedFile(
     },
     async dispose() {
       if (localUri) {
-        // The system clears the caches directory, so a failure leaves nothing for good.
+        // The system clears the caches directory, so a failure leaves no permanent file.
         await getLocalPath()
           .then(unlink)
           .catch(() => undefined);

@@ -1,11 +1,11 @@
-import type { AudioFile } from './api/postAudioFile';
+import type { UploadableFile } from './api/postAudioFile';
 
 export interface Recording {
   sampleRateHz: number;
   /** Releases the microphone. It never rejects. */
   stopRecording(): Promise<void>;
   /** Encodes `samples`, which are at `sampleRateHz`, as a WAV file at CLIP_SAMPLE_RATE_HZ. */
-  createClipFile(samples: Float32Array): Promise<AudioFile>;
+  createClipFile(samples: Float32Array): Promise<UploadableFile>;
 }
 
 export interface AudioRecorder {

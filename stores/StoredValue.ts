@@ -37,7 +37,7 @@ export class StoredValue<Value> {
     );
   }
 
-  /** For a value that the app also holds in memory and can afford to forget: a full storage is ignored. */
+  /** For a value that the app also holds in memory and need not persist: a full storage is ignored. */
   writeValueIfPossible(value: Value): void {
     try {
       this.writeValue(value);

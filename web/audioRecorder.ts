@@ -1,6 +1,6 @@
 import { encodeWav } from '../domain/encodeWav';
 import { CLIP_SAMPLE_RATE_HZ } from '../model/bpm';
-import type { AudioFile } from '../services/api/postAudioFile';
+import type { UploadableFile } from '../services/api/postAudioFile';
 import type { AudioRecorder } from '../services/AudioRecorder';
 import { createPickedFile } from './filePicker';
 
@@ -51,7 +51,7 @@ export const audioRecorder: AudioRecorder = {
 async function createClipFile(
   samples: Float32Array,
   sampleRateHz: number,
-): Promise<AudioFile> {
+): Promise<UploadableFile> {
   // decodeAudioData resamples to the rate of its context.
   const resampler = new OfflineAudioContext({
     length: 1,

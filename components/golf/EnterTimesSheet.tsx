@@ -44,7 +44,7 @@ export function EnterTimesSheet({
     downswingS: String(measure?.swings[0].downswingS ?? ''),
   };
   const [texts, setTexts] = useState(initialTexts);
-  // A field shows no error while it is being typed in, because "0." is on the way to a valid time.
+  // A field shows no error while it is being typed in, because "0." is a prefix of a valid time.
   const [isValidated, setIsValidated] = useState({
     backswingS: false,
     downswingS: false,

@@ -30,7 +30,7 @@ describe('registerDevMediaRoutes', () => {
     expect(response).toMatchObject({ statusCode: 206, body: 'WAVE' });
   });
 
-  it('answers 404 for an unknown song', async () => {
+  it('responds with 404 for an unknown song', async () => {
     const response = await server.inject('/dev/media/unknown/preview.wav');
 
     expect(response.statusCode).toBe(404);

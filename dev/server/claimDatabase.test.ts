@@ -4,7 +4,7 @@ import { claimDatabase } from './claimDatabase';
 describe('an unmarked database with users', () => {
   const testServer = setUpTestServer();
 
-  it('is refused', async () => {
+  it('is rejected', async () => {
     await testServer.signIn();
 
     await expect(claimDatabase(testServer.database)).rejects.toThrow(

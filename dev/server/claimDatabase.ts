@@ -3,7 +3,7 @@ import type { Database } from '../../server/database/Database';
 
 /**
  * Marks the database as a development database. The dev server prints sign-in codes and has a public
- * TOKEN_SECRET, so it refuses, before migrating, an unmarked database that has users.
+ * TOKEN_SECRET, so it rejects, before migrating, an unmarked database that has users.
  */
 export async function claimDatabase(database: Database): Promise<void> {
   const tableNames = (await database.introspection.getTables()).map(

@@ -3,7 +3,7 @@ import { type Interval, isMoving } from './measureIntervals';
 import type { Recording } from './Recording';
 import { hasCyclingSpeed } from './sport';
 
-/** Nobody sustains twice this many steps a minute. */
+/** Twice this value exceeds any sustainable cadence. */
 const MAX_PER_LEG_CADENCE = 120;
 /** Step length grows with the square root of speed: 0.7 m at a walk and 1.07 m at 3 m/s. */
 const STEP_LENGTH_AT_1_MPS_M = 0.62;

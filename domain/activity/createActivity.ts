@@ -25,7 +25,7 @@ function keepPositive(value: number | null): number | null {
   return value !== null && value > 0 ? value : null;
 }
 
-/** Returns null for a time in which nobody covers the total distance, as when an app writes it in the wrong unit. */
+/** Returns null for a time that implies an implausible speed, as when an app writes it in the wrong unit. */
 function getPlausibleTotalTimeS({
   totalTimeS,
   totalDistanceM,

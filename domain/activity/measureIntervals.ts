@@ -18,7 +18,7 @@ const MIN_JUMP_SPEED_MPS = 70;
 const MOVEMENT_WINDOW_S = 10;
 const MIN_MOVING_SPEED_MPS = 0.5;
 
-/** Below this share of the GPS distance, the device's distance sensor has failed. */
+/** Below this fraction of the GPS distance, the device's distance sensor has failed. */
 const MIN_DEVICE_DISTANCE_RATIO = 0.5;
 
 /** The span from the previous sample to `sample`. A pause has no duration and no distance. */
@@ -66,7 +66,7 @@ function findPauses(samples: Sample[], gapsS: number[]): boolean[] {
   );
 }
 
-/** Returns `distanceM`, or 0 when nobody can cover it between the two samples. */
+/** Returns `distanceM`, or 0 when it implies an implausible speed between the two samples. */
 function rejectJump(distanceM: number, from: Sample, to: Sample): number {
   if (
     distanceM < MIN_JUMP_DISTANCE_M ||

@@ -43,8 +43,8 @@ function createZipWithDeclaredSize(files, sizeBytes) {
   return bytes;
 }
 
-/** Returns no activities for content that is refused with an ActivityFileError. */
-async function parseOrRefuse(content) {
+/** Returns no activities for content that is rejected with an ActivityFileError. */
+async function parseOrReturnEmpty(content) {
   try {
     return await parseContent(content);
   } catch (error) {
@@ -78,11 +78,11 @@ describe('parseActivityFile', () => {
     ['a compressed workout', gzipSync('<workout_file/>'), 'Unpack it'],
     ['an empty file', '', 'is empty'],
     ['UTF-16 text', Buffer.from('\uFEFF<gpx/>', 'utf16le'), 'UTF-16'],
-  ])('names the cause when it refuses %s', async (_, content, expected) => {
+  ])('names the cause when it rejects %s', async (_, content, expected) => {
     await expect(parseContent(content)).rejects.toThrow(expected);
   });
 
-  it('refuses a file over 50 MB without reading it', async () => {
+  it('rejects a file over 50 MB without reading it', async () => {
     const file = {
       name: 'large.gpx',
       sizeBytes: 50 * BYTES_PER_MB + 1,
@@ -92,7 +92,7 @@ describe('parseActivityFile', () => {
     expect(file.readBytes).not.toHaveBeenCalled();
   });
 
-  it('refuses a FIT file over 16 MB', async () => {
+  it('rejects a FIT file over 16 MB', async () => {
     await expect(
       parseActivityFile({ ...FIT, sizeBytes: 16 * BYTES_PER_MB + 1 }),
     ).rejects.toThrow('.fit file is over 16 MB');
@@ -184,7 +184,7 @@ describe('archives', () => {
     expect(await parseActivityFile(zip)).toHaveLength(1);
   });
 
-  it('refuses a zip without an activity', async () => {
+  it('rejects a zip without an activity', async () => {
     await expect(
       parseActivityFile(createZipFile('notes.zip', [NOTES])),
     ).rejects.toThrow('has no .fit, .gpx or .tcx file');
@@ -200,7 +200,7 @@ describe('archives', () => {
     );
   });
 
-  it('refuses more than 200 entries', async () => {
+  it('rejects more than 200 entries', async () => {
     const entries = Array.from({ length: 201 }, (_, index) => ({
       ...NOTES,
       name: `${index}.txt`,
@@ -210,7 +210,7 @@ describe('archives', () => {
     ).rejects.toThrow('over 200 files');
   });
 
-  it('refuses an entry that expands to over 50 MB', async () => {
+  it('rejects an entry that expands to over 50 MB', async () => {
     const zip = zipSync(
       { 'a.gpx': new Uint8Array(51 * BYTES_PER_MB) },
       { level: 1 },
@@ -218,7 +218,7 @@ describe('archives', () => {
     await expect(parseContent(zip)).rejects.toThrow('unpacks to over 50 MB');
   });
 
-  it('refuses an entry that takes the total over 100 MB', async () => {
+  it('rejects an entry that takes the total over 100 MB', async () => {
     const budget = new ArchiveBudget();
     budget.addExpandedBytes(100 * BYTES_PER_MB);
     const [entry] = await openZip(ZIP, budget);
@@ -227,13 +227,13 @@ describe('archives', () => {
     );
   });
 
-  it('refuses an entry that expands past its declared size', async () => {
+  it('rejects an entry that expands past its declared size', async () => {
     await expect(
       parseContent(createZipWithDeclaredSize([FIT], 100)),
     ).rejects.toThrow('archive is damaged');
   });
 
-  it('refuses an oversized gzip file after its first chunk', async () => {
+  it('rejects an oversized gzip file after its first chunk', async () => {
     const file = createSampleFile(
       'large.gz',
       gzipSync(Buffer.alloc(60 * BYTES_PER_MB)),
@@ -251,7 +251,7 @@ describe('archives', () => {
     );
   });
 
-  it('refuses four nested archives', async () => {
+  it('rejects four nested archives', async () => {
     const zip = [1, 2, 3].reduce(
       inner => createZipFile('nested.zip', [inner]),
       ZIP,
@@ -264,10 +264,12 @@ describe.each([FIT, GPX, TCX, GZIP, ZIP])('a damaged copy of $name', file => {
   const byteIndex = fc.integer({ min: 0, max: file.sizeBytes - 1 });
   const parameters = { seed: 4, numRuns: 40 };
 
-  it('is refused, or marked and no longer than the original, when it is truncated', async () => {
+  it('is rejected, or marked and no longer than the original, when it is truncated', async () => {
     const [original] = await parseActivityFile(file);
     const property = fc.asyncProperty(byteIndex, async length => {
-      for (const activity of await parseOrRefuse(file.bytes.slice(0, length))) {
+      for (const activity of await parseOrReturnEmpty(
+        file.bytes.slice(0, length),
+      )) {
         expect(activity.distanceM).toBeLessThanOrEqual(original.distanceM);
         expect(
           activity.isTruncated || activity.distanceM === original.distanceM,
@@ -277,7 +279,7 @@ describe.each([FIT, GPX, TCX, GZIP, ZIP])('a damaged copy of $name', file => {
     await fc.assert(property, parameters);
   });
 
-  it('is refused or gives a valid ride when one byte is overwritten', async () => {
+  it('is rejected or gives a valid ride when one byte is overwritten', async () => {
     const options = {
       id: createIndexedUuid(1),
       createdAt: '2026-05-17T08:00:00Z',
@@ -287,7 +289,7 @@ describe.each([FIT, GPX, TCX, GZIP, ZIP])('a damaged copy of $name', file => {
       byteIndex,
       fc.nat(255),
       async (index, value) => {
-        for (const activity of await parseOrRefuse(
+        for (const activity of await parseOrReturnEmpty(
           file.bytes.with(index, value),
         )) {
           expect(

@@ -27,7 +27,7 @@ import type { Recording } from './Recording';
 import { readGpx } from './xml/readGpx';
 import { readTcx } from './xml/readTcx';
 
-/** The share of a compressed file's progress that expanding it takes. */
+/** The fraction of a compressed file's progress that expanding it takes. */
 const EXPANSION_PROGRESS = 0.3;
 
 /** The failures of zip entries that are not activity files, such as photos and tables. */

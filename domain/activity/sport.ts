@@ -15,7 +15,7 @@ const SPORT_PATTERNS: { sport: Sport; pattern: RegExp }[] = [
 
 /** 25 km/h. A runner exceeds it only in short sprints, and a cyclist on every descent. */
 const SPRINT_SPEED_MPS = 7;
-const MAX_RUN_SPRINT_SHARE = 0.1;
+const MAX_RUN_SPRINT_FRACTION = 0.1;
 /** Pedal cadence that is read as steps implies longer steps than a runner's. */
 const MAX_STEP_LENGTH_M = 1.85;
 
@@ -38,7 +38,7 @@ export function hasCyclingSpeed(intervals: Interval[]): boolean {
       ({ speedMps }) => (speedMps ?? 0) > SPRINT_SPEED_MPS,
     ),
   );
-  return sprintTimeS > sumDurations(movingIntervals) * MAX_RUN_SPRINT_SHARE;
+  return sprintTimeS > sumDurations(movingIntervals) * MAX_RUN_SPRINT_FRACTION;
 }
 
 /** Infers the sport of a file that declares none: by speed, then by name, then by step length. */

@@ -65,7 +65,7 @@ export function describeShortageCause(
     : `That's partly because of ${causeText}.`;
 }
 
-/** Returns the label of the button that lifts `restrictions` and fills the playlist. */
+/** Returns the label of the button that removes `restrictions` and fills the playlist. */
 export function describeShortageAction({
   restrictions,
 }: ShortageDiagnosis): string {

@@ -90,13 +90,13 @@ it('counts the entries without an artist as skipped', async () => {
   expect(result.skippedCount).toBe(2);
 });
 
-it('refuses a list of which the catalogue has nothing', async () => {
+it('rejects a list of which the catalogue has nothing', async () => {
   await expect(importLines(['Tides & Ash - Slow Comet'])).rejects.toMatchObject(
     { reason: 'noMatches' },
   );
 });
 
-it('refuses more than MAX_LIBRARY_SONG_COUNT songs', async () => {
+it('rejects more than MAX_LIBRARY_SONG_COUNT songs', async () => {
   const lines = Array.from(
     { length: MAX_LIBRARY_SONG_COUNT + 1 },
     (_, index) => `Tides - Song ${index}`,

@@ -137,11 +137,11 @@ it.each([
     zipSync({ 'a.json': strToU8(SPOTIFY_LIBRARY) }).slice(0, 40),
     'unreadableArchive',
   ],
-])('refuses %s', async (_description, content, reason) => {
+])('rejects %s', async (_description, content, reason) => {
   await expect(readContent(content)).rejects.toMatchObject({ reason });
 });
 
-it('refuses a file over the size limit', async () => {
+it('rejects a file over the size limit', async () => {
   const file = {
     ...createMemoryFile('library', strToU8('A - B')),
     sizeBytes: 2 ** 30,

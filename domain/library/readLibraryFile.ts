@@ -29,8 +29,8 @@ const XML_START = /^<[?!a-z]/i;
 const JSON_START = /^(?:\{\s*["}]|\[\s*[{\]])/;
 /** An archive's other files include notes that could pass for a list of songs. */
 const ARCHIVED_EXPORT_NAME = /\.(?:json|xml|csv|m3u8?)$/i;
-/** The share of a file's progress that decoding or inflating takes. */
-const DECODING_SHARE = 0.5;
+/** The fraction of a file's progress that decoding or inflating takes. */
+const DECODING_FRACTION = 0.5;
 
 /** Returns the tracks of an export in file order. The format is recognized by content. Throws ApiError. */
 export async function readLibraryFile(
@@ -76,10 +76,10 @@ async function readDocument(
   await readTextChunks(
     file,
     chunk => chunks.push(chunk),
-    scaleProgress(reportProgress, 0, DECODING_SHARE),
+    scaleProgress(reportProgress, 0, DECODING_FRACTION),
   );
   const text = chunks.join('');
-  const reportParsing = scaleProgress(reportProgress, DECODING_SHARE, 1);
+  const reportParsing = scaleProgress(reportProgress, DECODING_FRACTION, 1);
   if (JSON_START.test(head)) {
     return readSpotifyJson(text, reportParsing);
   }
@@ -107,11 +107,13 @@ async function readArchive(
       index / zipEntries.length,
       (index + 1) / zipEntries.length,
     );
-    const file = await expandFile(scaleProgress(reportFile, 0, DECODING_SHARE));
+    const file = await expandFile(
+      scaleProgress(reportFile, 0, DECODING_FRACTION),
+    );
     entryLists.push(
       await readDocument(
         file,
-        scaleProgress(reportFile, DECODING_SHARE, 1),
+        scaleProgress(reportFile, DECODING_FRACTION, 1),
       ).catch(skipUnrelatedFile),
     );
   }

@@ -11,9 +11,9 @@ import { rankArtists, type RankedArtist } from './rankArtists';
 import { selectNeighbours } from './selectNeighbours';
 
 export const MAX_CHART_LENGTH = 2000;
-/** For an artist in this many lists, listening has half of MAX_LISTENING_SHARE. */
-const HALF_SHARE_LIST_COUNT = 5;
-const MAX_LISTENING_SHARE = 0.9;
+/** For an artist in this many lists, listening has half of MAX_LISTENING_WEIGHT. */
+const HALF_WEIGHT_LIST_COUNT = 5;
+const MAX_LISTENING_WEIGHT = 0.9;
 
 /** Derives the neighbours and the charts of a set of artists. */
 export class ArtistGraphBuilder {
@@ -36,12 +36,14 @@ export class ArtistGraphBuilder {
     listeningNeighbours: Neighbour[] = [],
   ): ArtistNeighbours {
     const { id, name, language, genres, listCount } = artist;
-    const listeningShare =
-      (MAX_LISTENING_SHARE * listCount) / (listCount + HALF_SHARE_LIST_COUNT);
+    const listeningWeight =
+      (MAX_LISTENING_WEIGHT * listCount) / (listCount + HALF_WEIGHT_LIST_COUNT);
     const similarities = new Map(
       listeningNeighbours.map(({ artistId, similarity }) => [
         artistId,
-        listeningShare * similarity * (this.familiarityById.get(artistId) ?? 0),
+        listeningWeight *
+          similarity *
+          (this.familiarityById.get(artistId) ?? 0),
       ]),
     );
     for (const { artistId, similarity } of this.labelIndex.findNeighbours(
@@ -49,7 +51,7 @@ export class ArtistGraphBuilder {
     )) {
       similarities.set(
         artistId,
-        (similarities.get(artistId) ?? 0) + (1 - listeningShare) * similarity,
+        (similarities.get(artistId) ?? 0) + (1 - listeningWeight) * similarity,
       );
     }
     const neighbours = selectNeighbours(

@@ -33,16 +33,17 @@ function filterTypicalArtists(
   const allNeighbourIds = genreArtists.flatMap(
     artist => artist.listeningNeighbourIds,
   );
-  const usualShare =
+  const usualFraction =
     countMembers(allNeighbourIds) / Math.max(allNeighbourIds.length, 1);
 
   return genreArtists.filter(({ genreConfidences, listeningNeighbourIds }) => {
     const neighbourCount = listeningNeighbourIds.length;
-    const excessShare =
-      (countMembers(listeningNeighbourIds) - usualShare * neighbourCount) /
+    const excessFraction =
+      (countMembers(listeningNeighbourIds) - usualFraction * neighbourCount) /
       (neighbourCount + PRIOR_NEIGHBOUR_COUNT);
     return (
-      genreConfidences[genre] + LISTENING_WEIGHT * excessShare >= MIN_CONFIDENCE
+      genreConfidences[genre] + LISTENING_WEIGHT * excessFraction >=
+      MIN_CONFIDENCE
     );
   });
 }

@@ -1,7 +1,7 @@
 import type { Neighbour } from './ArtistGraph';
 
 const MAX_NEIGHBOUR_COUNT = 150;
-/** An artist below this share of the best similarity is no neighbour. */
+/** An artist below this fraction of the best similarity is no neighbour. */
 const MIN_RELATIVE_SIMILARITY = 0.15;
 const SIMILARITY_PRECISION = 1000;
 

@@ -1,4 +1,4 @@
-/** Reads a small share of a recording's samples, because it runs on the phone's JavaScript thread. */
+/** Reads a small fraction of a recording's samples, because it runs on the phone's JavaScript thread. */
 import { clampNumber } from '../math/clampNumber';
 
 /** −16 dB of full scale, near the level to which streaming services normalise. */

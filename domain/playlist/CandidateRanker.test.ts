@@ -3,7 +3,7 @@ import { createSegments, createSongs } from '../../test/factories/generation';
 import { createSong } from '../../test/factories/song';
 import {
   generateFromSongs,
-  measureShare,
+  measureFraction,
 } from '../../test/playlist/generateFromSongs';
 
 const RUN = { mode: 'run', goalTimeS: 1500 } as const;
@@ -16,15 +16,15 @@ describe('ranking', () => {
       popularity: 100,
     });
 
-    expect(await measureShare(ballads, createSongs(20), RUN)).toBe(0);
+    expect(await measureFraction(ballads, createSongs(20), RUN)).toBe(0);
   });
 
   it.each([
     [160, 0],
     [100, 1],
   ])(
-    'at %d BPM in Tempo mode gives popular ballads a share of %d',
-    async (bpm, share) => {
+    'at %d BPM in Tempo mode gives popular ballads a fraction of %d',
+    async (bpm, fraction) => {
       const ballads = createSongs(9, {
         bpm,
         energy: 0.3,
@@ -33,9 +33,9 @@ describe('ranking', () => {
       });
       const input = { targetBpm: bpm, tuning: { popularity: 100 } };
 
-      expect(await measureShare(ballads, createSongs(20, { bpm }), input)).toBe(
-        share,
-      );
+      expect(
+        await measureFraction(ballads, createSongs(20, { bpm }), input),
+      ).toBe(fraction);
     },
   );
 
@@ -62,7 +62,7 @@ describe('ranking', () => {
   ])('keeps the novelty title %j out of a run', async title => {
     const novelty = createSong({ title, energy: 1, popularity: 100 });
 
-    expect(await measureShare([novelty], createSongs(20), RUN)).toBe(0);
+    expect(await measureFraction([novelty], createSongs(20), RUN)).toBe(0);
   });
 
   it('keeps a skit out of a segment that it fits exactly', async () => {
@@ -70,7 +70,7 @@ describe('ranking', () => {
     const segments = createSegments([{ durationS: 60, bpm: 160 }]);
 
     expect(
-      await measureShare([skit], createSongs(3, { durationS: 240 }), {
+      await measureFraction([skit], createSongs(3, { durationS: 240 }), {
         mode: 'ride',
         segments,
       }),
@@ -79,7 +79,7 @@ describe('ranking', () => {
 
   it('prefers a direct match to half time', async () => {
     expect(
-      await measureShare(createSongs(20), createSongs(20, { bpm: 80 })),
+      await measureFraction(createSongs(20), createSongs(20, { bpm: 80 })),
     ).toBeGreaterThan(0.7);
   });
 
@@ -87,7 +87,11 @@ describe('ranking', () => {
     const input = { tuning: { toleranceBpm: 10 } };
 
     expect(
-      await measureShare(createSongs(20), createSongs(20, { bpm: 169 }), input),
+      await measureFraction(
+        createSongs(20),
+        createSongs(20, { bpm: 169 }),
+        input,
+      ),
     ).toBeGreaterThan(0.7);
   });
 
@@ -105,7 +109,7 @@ describe('tuning', () => {
     const jazz = createSongs(9, { genres: ['jazz'] });
 
     expect(
-      await measureShare(jazz, createSongs(300), {
+      await measureFraction(jazz, createSongs(300), {
         tuning: { genres: ['jazz'] },
       }),
     ).toBe(1);
@@ -115,7 +119,7 @@ describe('tuning', () => {
     const jazz = createSongs(9, { genres: ['jazz'] });
     const input = { durationS: 2400, tuning: { genres: ['pop', 'jazz'] } };
 
-    expect(await measureShare(jazz, createSongs(300), input)).toBe(0.5);
+    expect(await measureFraction(jazz, createSongs(300), input)).toBe(0.5);
   });
 
   it.each([
@@ -131,7 +135,7 @@ describe('tuning', () => {
       const tuning = { genres: ['pop'], artists: [{ id: 'favoured', weight }] };
 
       expect(
-        await measureShare(favoured, createSongs(300), {
+        await measureFraction(favoured, createSongs(300), {
           durationS: 3200,
           tuning,
         }),
@@ -142,10 +146,10 @@ describe('tuning', () => {
   it('admits a better song further from the target as the tolerance loosens', async () => {
     const distant = createSongs(20, { bpm: 165, energy: 0.9 });
     const near = createSongs(20, { energy: 0.4 });
-    const getShare = (toleranceBpm: number) =>
-      measureShare(distant, near, { ...RUN, tuning: { toleranceBpm } });
+    const getFraction = (toleranceBpm: number) =>
+      measureFraction(distant, near, { ...RUN, tuning: { toleranceBpm } });
 
-    expect(await getShare(6)).toBeGreaterThan(await getShare(2));
+    expect(await getFraction(6)).toBeGreaterThan(await getFraction(2));
   });
 
   it.each<Partial<Song>>([
@@ -154,13 +158,13 @@ describe('tuning', () => {
   ])('follows a seed with %j more as the taste rises', async sound => {
     const others = createSongs(18);
     const [seed, ...similar] = createSongs(7, sound);
-    const getShare = (tastePct: number) =>
-      measureShare(similar, [seed, ...others], {
+    const getFraction = (tastePct: number) =>
+      measureFraction(similar, [seed, ...others], {
         durationS: 1200,
         tuning: { seedSongIds: [seed.id], tastePct },
       });
 
-    expect(await getShare(100)).toBeGreaterThan(await getShare(0));
+    expect(await getFraction(100)).toBeGreaterThan(await getFraction(0));
   });
 
   it.each([
@@ -210,7 +214,7 @@ describe('tuning', () => {
     const uploads = createSongs(3, { isPrivate: true });
 
     expect(
-      await measureShare(uploads, createSongs(20), {
+      await measureFraction(uploads, createSongs(20), {
         tuning: { privateSongsOnly: true },
       }),
     ).toBe(1);

@@ -9,7 +9,7 @@ import {
 import { createSong } from '../../test/factories/song';
 import {
   generateFromSongs,
-  measureShare,
+  measureFraction,
 } from '../../test/playlist/generateFromSongs';
 
 const seed = createSong({ title: 'Overpass', artistIds: ['gears'] });
@@ -28,8 +28,8 @@ const SEED = { tuning: { seedSongIds: [seed.id] } };
 const FAVOURED_ARTIST = { tuning: { artists: [{ id: 'gears', weight: 0.5 }] } };
 const LIKED_ARTIST = { taste: { likedArtistIds: ['gears'] } };
 
-function measureShareNearGears(input: GenerateInput) {
-  return measureShare(
+function measureFractionNearGears(input: GenerateInput) {
+  return measureFraction(
     nearGears,
     [seed, ...nearKites, ...mainstream],
     input,
@@ -44,13 +44,13 @@ describe('similar artists', () => {
     ['a liked artist', LIKED_ARTIST],
     ['a liked song', { taste: { likedSongIds: [seed.id] } }],
   ])('fill the playlist for %s', async (_name, input) => {
-    expect(await measureShareNearGears(input)).toBeGreaterThan(0.8);
+    expect(await measureFractionNearGears(input)).toBeGreaterThan(0.8);
   });
 
   it('of a seed outweigh those of the taste', async () => {
     const taste = { likedArtistIds: ['kites'] };
 
-    expect(await measureShareNearGears({ ...SEED, taste })).toBeGreaterThan(
+    expect(await measureFractionNearGears({ ...SEED, taste })).toBeGreaterThan(
       2 / 3,
     );
   });
@@ -58,14 +58,14 @@ describe('similar artists', () => {
   it('of a seed have no effect at a taste of 0 %', async () => {
     const tuning = { ...SEED.tuning, tastePct: 0 };
 
-    expect(await measureShareNearGears({ tuning })).toBe(0);
+    expect(await measureFractionNearGears({ tuning })).toBe(0);
   });
 
   it('of two liked artists share the playlist', async () => {
     const taste = { likedArtistIds: ['gears', 'kites'] };
 
     expect(
-      Math.abs((await measureShareNearGears({ taste })) - 0.5),
+      Math.abs((await measureFractionNearGears({ taste })) - 0.5),
     ).toBeLessThan(0.2);
   });
 });
@@ -80,14 +80,14 @@ describe('without taste or genre', () => {
       const german = createSongs(200);
       const charts = [createChart(mainstream), createChart(german, 'de')];
 
-      const share = await measureShare(
+      const fraction = await measureFraction(
         german,
         mainstream,
         { locale },
         { neighbours: [], charts },
       );
 
-      expect(share > 0).toBe(expected);
+      expect(fraction > 0).toBe(expected);
     },
   );
 });
@@ -98,7 +98,7 @@ describe('a liked song', () => {
     const taste = { likedSongIds: [liked.id] };
 
     expect(
-      await measureShare([liked], mainstream, { taste }, graph),
+      await measureFraction([liked], mainstream, { taste }, graph),
     ).toBeGreaterThan(0);
   });
 });
@@ -137,14 +137,14 @@ describe('a selected genre', () => {
     const typical = createSongs(7, { genres: ['pop'], popularity: 10 });
     const doubtful = createSongs(50, { genres: ['pop'], popularity: 90 });
 
-    const share = await measureShare(
+    const fraction = await measureFraction(
       typical,
       doubtful,
       { durationS: 900, tuning: { genres: ['pop'] } },
       { neighbours: [], charts: [createChart(typical)] },
     );
 
-    expect(share).toBe(1);
+    expect(fraction).toBe(1);
   });
 });
 
@@ -154,7 +154,7 @@ describe('a large library', () => {
 
   it('fills the playlist from a sample', async () => {
     expect(
-      await measureShare(
+      await measureFraction(
         library,
         mainstream,
         { taste: { likedSongIds } },
@@ -166,7 +166,7 @@ describe('a large library', () => {
   it('is read in full when the sample has too few usable songs', async () => {
     const taste = { likedSongIds, blockedSongIds: likedSongIds.slice(20) };
 
-    const share = await measureShare(
+    const fraction = await measureFraction(
       library,
       mainstream,
       { taste },
@@ -176,6 +176,6 @@ describe('a large library', () => {
       },
     );
 
-    expect(share).toBe(1);
+    expect(fraction).toBe(1);
   });
 });

@@ -69,7 +69,7 @@ export function getTargetBpm(target: TempoTarget, timeS: number): number {
   return bpm;
 }
 
-/** `progress` is the elapsed share of the playlist, and is clamped to 0–1. */
+/** `progress` is the elapsed fraction of the playlist, and is clamped to 0–1. */
 export function getShapeBpm(shape: Shape, progress: number): number {
   const clampedProgress = clampNumber(progress, 0, 1);
   const level =

@@ -2,7 +2,7 @@ import { createSongs } from '../../test/factories/generation';
 import { createSong } from '../../test/factories/song';
 import {
   generateFromSongs,
-  measureShare,
+  measureFraction,
 } from '../../test/playlist/generateFromSongs';
 
 describe('filters', () => {
@@ -10,21 +10,21 @@ describe('filters', () => {
     const versions = createSongs(2, { workKey: 'blocked' });
     const taste = { blockedSongIds: [versions[0].id] };
 
-    expect(await measureShare(versions, createSongs(2), { taste })).toBe(0);
+    expect(await measureFraction(versions, createSongs(2), { taste })).toBe(0);
   });
 
   it('adds no song that features a blocked artist', async () => {
     const song = createSong({ artistIds: ['main', 'blocked'] });
     const taste = { blockedArtistIds: ['blocked'] };
 
-    expect(await measureShare([song], createSongs(2), { taste })).toBe(0);
+    expect(await measureFraction([song], createSongs(2), { taste })).toBe(0);
   });
 
   it('adds no song that has an excluded genre beside a selected one', async () => {
     const song = createSong({ genres: ['pop', 'country'] });
     const tuning = { genres: ['pop'], excludedGenres: ['country'] };
 
-    expect(await measureShare([song], createSongs(2), { tuning })).toBe(0);
+    expect(await measureFraction([song], createSongs(2), { tuning })).toBe(0);
   });
 
   it.each([
@@ -47,14 +47,16 @@ describe('filters', () => {
     const unrated = createSong({ isRated: false });
     const tuning = { hideExplicit: true };
 
-    expect(await measureShare([unrated], createSongs(2), { tuning })).toBe(0);
+    expect(await measureFraction([unrated], createSongs(2), { tuning })).toBe(
+      0,
+    );
   });
 
   it('takes only liked songs with likedSongsOnly', async () => {
     const liked = createSongs(3);
 
     expect(
-      await measureShare(liked, createSongs(20), {
+      await measureFraction(liked, createSongs(20), {
         tuning: { likedSongsOnly: true },
         taste: { likedSongIds: liked.map(song => song.id) },
       }),

@@ -3,7 +3,7 @@ import type { Tuning } from '../../model/tuning';
 import { isSameJson } from '../sync/isSameJson';
 import { getShortfallS } from './trackLayout';
 
-/** What can keep songs out of a playlist, from the one that users are least willing to lift. */
+/** What can keep songs out of a playlist, from the one that users are least willing to remove. */
 const RESTRICTIONS = [
   'hideExplicit',
   'removedSongIds',
@@ -29,7 +29,7 @@ const UNRESTRICTED_TUNING = {
 } satisfies Partial<Tuning>;
 
 export interface ShortageDiagnosis {
-  /** A minimal set to lift. It is empty when a plain fill now finds songs. */
+  /** A minimal set to remove. It is empty when a plain fill now finds songs. */
   restrictions: Restriction[];
   /** Set when the only songs left are blocked ones, which no restriction of the playlist admits. */
   isCausedByBlocks?: true;
@@ -50,7 +50,7 @@ export function liftRestrictions(
 }
 
 /**
- * Finds the cause of a shortage by trial: it lifts every restriction, and then restores each one
+ * Finds the cause of a shortage by trial: it removes every restriction, and then restores each one
  * that makes no difference. Returns null when no song is left, blocked ones included.
  */
 export async function diagnoseShortage(

@@ -13,7 +13,7 @@ import type { SongSource } from './SongSource';
 const LIKED_ARTIST_COUNT = 12;
 const LIKED_SONG_COUNT = 4;
 /** The weight of the taste beside that of a seed or a favoured artist. */
-const TASTE_SHARE = 0.25;
+const TASTE_WEIGHT = 0.25;
 
 /** An artist whose neighbours a playlist draws from. */
 export interface Reference extends ArtistNeighbours {
@@ -27,7 +27,7 @@ export function getTasteWeight(
   request: GenerateRequest,
   seedSongs: Song[],
 ): number {
-  return listTunedArtists(request, seedSongs).length > 0 ? TASTE_SHARE : 1;
+  return listTunedArtists(request, seedSongs).length > 0 ? TASTE_WEIGHT : 1;
 }
 
 /** Returns the artists of the seeds, the favoured artists and a sample of the taste, without unknown ones. */
@@ -41,7 +41,7 @@ export async function findReferences(
   const likedIds = await sampleTaste(source, request.taste ?? NO_TASTE, random);
   const tunedWeight = Math.max(0, ...tunedArtists.map(({ weight }) => weight));
   const likedWeight =
-    tunedWeight > 0 ? (TASTE_SHARE * tunedWeight) / likedIds.length : 1;
+    tunedWeight > 0 ? (TASTE_WEIGHT * tunedWeight) / likedIds.length : 1;
   const artists = [
     ...tunedArtists,
     ...likedIds.map(artistId => ({

@@ -10,7 +10,7 @@ import {
   type GenerateInput,
 } from '../../test/factories/generation';
 import {
-  findOverlookedSongs,
+  findUnusedEligibleSongs,
   GENERATION_RULES,
   type GenerationCase,
 } from '../../test/playlist/findRuleViolations';
@@ -140,7 +140,7 @@ describe('generatePlaylist, for any request', () => {
     expect(
       findFailingRequest(
         cases,
-        generationCase => findOverlookedSongs(generationCase).length === 0,
+        generationCase => findUnusedEligibleSongs(generationCase).length === 0,
       ),
     ).toBeUndefined();
   });

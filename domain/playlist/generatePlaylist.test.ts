@@ -7,7 +7,7 @@ import {
 import { createSong } from '../../test/factories/song';
 import {
   generateFromSongs,
-  measureShare,
+  measureFraction,
 } from '../../test/playlist/generateFromSongs';
 import { MAX_SAMPLE_LIMIT } from './CandidatePool';
 import { createMemorySongSource } from './createMemorySongSource';
@@ -55,7 +55,7 @@ describe('matching', () => {
   it('prefers a verified song to an equal unverified one', async () => {
     const unverified = createSongs(20, { verified: false });
 
-    expect(await measureShare(createSongs(20), unverified)).toBeGreaterThan(
+    expect(await measureFraction(createSongs(20), unverified)).toBeGreaterThan(
       0.7,
     );
   });
@@ -64,15 +64,15 @@ describe('matching', () => {
     const unverified = createSongs(20, { verified: false, popularity: 100 });
     const input = { tuning: { popularity: 100 } };
 
-    expect(await measureShare(unverified, createSongs(300), input)).toBe(1);
+    expect(await measureFraction(unverified, createSongs(300), input)).toBe(1);
   });
 
   it('takes unverified songs before it widens', async () => {
     const unverified = createSongs(9, { verified: false });
 
-    expect(await measureShare(unverified, createSongs(9, { bpm: 163 }))).toBe(
-      1,
-    );
+    expect(
+      await measureFraction(unverified, createSongs(9, { bpm: 163 })),
+    ).toBe(1);
   });
 
   it('finds the few songs that pass a filter among many that do not', async () => {
@@ -161,7 +161,7 @@ describe('length', () => {
     const others = [...createSongs(3), ...createSongs(3, { durationS: 400 })];
 
     expect(
-      await measureShare([createSong({ durationS: 245 })], others, {
+      await measureFraction([createSong({ durationS: 245 })], others, {
         mode: 'ride',
         segments,
       }),

@@ -110,7 +110,7 @@ describe('moveTrack', () => {
     });
   });
 
-  it('refuses a segment of another tempo', () => {
+  it('rejects a segment of another tempo', () => {
     expect(moveTrack(ride, 0, 2)).toBe(ride);
   });
 });

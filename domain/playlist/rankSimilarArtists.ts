@@ -2,7 +2,7 @@ import { groupByKeys } from '../math/groupByKeys';
 import type { Reference } from './findReferences';
 
 /** Keeps a reference with very few neighbours from making them outweigh all others. */
-const MAX_LINK_SHARE = 0.2;
+const MAX_LINK_FRACTION = 0.2;
 
 export interface SimilarArtist {
   artistId: string;
@@ -18,7 +18,7 @@ export function rankSimilarArtists(
 ): Map<string, SimilarArtist> {
   const links = references.flatMap(listLinks).sort(compareSimilarities);
   // The Euclidean norm rewards an artist near several references, but less than a sum, with which
-  // two alike references would crowd out a third.
+  // two alike references would exclude a third.
   const neighbours = [...groupByKeys(links, link => [link.artistId]).values()]
     .map(artistLinks => ({
       ...artistLinks[0],
@@ -52,7 +52,7 @@ function listLinks(reference: Reference): SimilarArtist[] {
   const similarities = neighbours.map(({ similarity }) => similarity);
   const norm = Math.max(
     Math.hypot(...similarities),
-    similarities[0] / MAX_LINK_SHARE,
+    similarities[0] / MAX_LINK_FRACTION,
   );
   return neighbours.map(({ artistId, similarity }) => ({
     artistId,

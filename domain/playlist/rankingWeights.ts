@@ -47,6 +47,6 @@ export const WEIGHTS = {
   styleTurn: 14,
   genreBalance: 8,
   artistVariety: 14,
-  /** Replaces `artistVariety` for a favoured artist below its share. */
+  /** Replaces `artistVariety` for a favoured artist below its target fraction. */
   favouredArtist: 26,
 };

@@ -29,7 +29,7 @@ const TYPICAL_SONG_DURATION_S = 210;
 const BASE_CANDIDATE_COUNT = 24;
 const CANDIDATES_PER_TRACK = 4;
 /** Half-time and double-time songs rank lower, so fewer of them are read. */
-const INDIRECT_SAMPLE_SHARE = 0.25;
+const INDIRECT_SAMPLE_FRACTION = 0.25;
 const MAX_SEED_GENRE_COUNT = 4;
 /** The artists' songs are read only once, so their limit is above a bucket's sample size. */
 const ARTIST_SAMPLE_FACTOR = 2;
@@ -37,7 +37,7 @@ const ARTIST_SAMPLE_FACTOR = 2;
 const MAX_COMMON_BPM = 220;
 const LIKED_SONGS_PER_TRACK = 6;
 
-/** A part of the catalogue that gets an equal share of every bucket's sample. */
+/** A part of the catalogue that gets an equal fraction of every bucket's sample. */
 export type Stratum = Omit<SampleQuery, 'buckets'>;
 
 /** The songs that stand in for the strata until a bucket expands. */
@@ -57,7 +57,7 @@ function usesWholeCatalog(tuning: Tuning): boolean {
   return !tuning.privateSongsOnly && !tuning.likedSongsOnly;
 }
 
-/** Each genre and each part of the popularity range is sampled apart, so that none crowds out another. */
+/** Each genre and each part of the popularity range is sampled separately, so that each is represented. */
 export function planStrata(
   tuning: Tuning,
   seedSongs: Song[],
@@ -182,8 +182,10 @@ export function planSampleSizes(
       (CANDIDATES_PER_TRACK * demand.trackCount) /
         (demand.maxBpm - demand.minBpm + windowBpm);
     for (const bucket of getMatchingBuckets(demand, rule)) {
-      const share = directBuckets.includes(bucket) ? 1 : INDIRECT_SAMPLE_SHARE;
-      const size = Math.ceil(directSize * share);
+      const fraction = directBuckets.includes(bucket)
+        ? 1
+        : INDIRECT_SAMPLE_FRACTION;
+      const size = Math.ceil(directSize * fraction);
       sizeByBucket.set(bucket, (sizeByBucket.get(bucket) ?? 0) + size);
     }
   }

@@ -1,7 +1,7 @@
 import { createSongs } from '../../test/factories/generation';
 import {
   generateFromSongs,
-  measureShare,
+  measureFraction,
 } from '../../test/playlist/generateFromSongs';
 
 describe('recent songs', () => {
@@ -9,12 +9,12 @@ describe('recent songs', () => {
   const taste = { recentSongIds: recent.map(song => song.id) };
 
   it('stay out while fresh songs fit', async () => {
-    expect(await measureShare(recent, createSongs(9), { taste })).toBe(0);
+    expect(await measureFraction(recent, createSongs(9), { taste })).toBe(0);
   });
 
   it('are taken before the tolerance widens', async () => {
     expect(
-      await measureShare(recent, createSongs(9, { bpm: 163 }), { taste }),
+      await measureFraction(recent, createSongs(9, { bpm: 163 }), { taste }),
     ).toBe(1);
   });
 });
@@ -24,7 +24,7 @@ describe('triple metre', () => {
     const waltzes = createSongs(300, { beatsPerBar: 3 });
 
     expect(
-      await measureShare(waltzes, createSongs(6), {
+      await measureFraction(waltzes, createSongs(6), {
         mode: 'run',
         goalTimeS: 1500,
       }),
@@ -63,7 +63,7 @@ describe('with keepArtistsApart off', () => {
   });
 
   it('an artist stays spaced while other songs fit', async () => {
-    expect(await measureShare(byOneArtist, createSongs(9), { tuning })).toBe(
+    expect(await measureFraction(byOneArtist, createSongs(9), { tuning })).toBe(
       3 / 9,
     );
   });

@@ -8,7 +8,7 @@ const NEUTRAL_SCORE = 0.5;
 /** Features this far apart have nothing in common. Two random songs are about half as far. */
 const MAX_FEATURE_DISTANCE = 0.5;
 const MAX_YEAR_DISTANCE = 25;
-const SIMILARITY_SHARES = { genre: 0.4, era: 0.2, features: 0.4 };
+const SIMILARITY_WEIGHTS = { genre: 0.4, era: 0.2, features: 0.4 };
 
 /** Just below the score of a song without features. */
 const MAX_BALLAD_SCORE = 0.45;
@@ -93,10 +93,10 @@ export function scoreSongSimilarity(song: Song, other: Song): number {
       scoreCloseness(song.acousticness, other.acousticness)) /
     4;
   return (
-    SIMILARITY_SHARES.genre * scoreGenreOverlap(song.genres, other.genres) +
-    SIMILARITY_SHARES.era *
+    SIMILARITY_WEIGHTS.genre * scoreGenreOverlap(song.genres, other.genres) +
+    SIMILARITY_WEIGHTS.era *
       scoreCloseness(song.year, other.year, MAX_YEAR_DISTANCE) +
-    SIMILARITY_SHARES.features * featureScore
+    SIMILARITY_WEIGHTS.features * featureScore
   );
 }
 

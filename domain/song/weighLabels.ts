@@ -16,8 +16,8 @@ const PRIOR_SONG_COUNT_BY_KIND: Record<LabelKind, number> = {
   playlist: 1,
 };
 /** The labels of a collaboration may describe another of its artists. */
-const MAIN_ARTIST_SHARE = 0.5;
-const GUEST_ARTIST_SHARE = 0.1;
+const MAIN_ARTIST_FRACTION = 0.5;
+const GUEST_ARTIST_FRACTION = 0.1;
 
 export interface LabelledSong {
   artistIds: string[];
@@ -38,25 +38,36 @@ export function weighLabels(
 ): WeightedLabel[] {
   return LABEL_KINDS.flatMap(kind => {
     const labelledSongs = songs.filter(song => song.labels[kind]);
-    const shares = labelledSongs.map(song => getArtistShare(artistId, song));
-    const totalShare = calculateSum(shares) + PRIOR_SONG_COUNT_BY_KIND[kind];
-    const shareByLabel = new Map<string, number>();
+    const fractions = labelledSongs.map(song =>
+      getArtistFraction(artistId, song),
+    );
+    const totalSongCount =
+      calculateSum(fractions) + PRIOR_SONG_COUNT_BY_KIND[kind];
+    const songCountByLabel = new Map<string, number>();
     for (const [index, song] of labelledSongs.entries()) {
       for (const label of song.labels[kind] ?? []) {
-        shareByLabel.set(label, (shareByLabel.get(label) ?? 0) + shares[index]);
+        songCountByLabel.set(
+          label,
+          (songCountByLabel.get(label) ?? 0) + fractions[index],
+        );
       }
     }
-    return [...shareByLabel].map(([label, share]) => ({
+    return [...songCountByLabel].map(([label, songCount]) => ({
       kind,
       label,
-      weight: (WEIGHT_BY_KIND[kind] * share) / totalShare,
+      weight: (WEIGHT_BY_KIND[kind] * songCount) / totalSongCount,
     }));
   });
 }
 
-function getArtistShare(artistId: string, { artistIds }: LabelledSong): number {
+function getArtistFraction(
+  artistId: string,
+  { artistIds }: LabelledSong,
+): number {
   if (artistIds.length <= 1) {
     return 1;
   }
-  return artistIds[0] === artistId ? MAIN_ARTIST_SHARE : GUEST_ARTIST_SHARE;
+  return artistIds[0] === artistId
+    ? MAIN_ARTIST_FRACTION
+    : GUEST_ARTIST_FRACTION;
 }

@@ -26,7 +26,7 @@ export interface StoredRecord extends SyncedRecord {
   fieldVersions: Record<string, FieldVersion>;
 }
 
-/** What the server remembers of a mutation, to answer a repeat of it. */
+/** What the server remembers of a mutation, to respond to a repeat of it. */
 export interface MutationOutcome {
   acceptedRevision: number | null;
   conflictCopyId: string | null;

@@ -26,11 +26,11 @@ export interface Mutation<Value> {
 export interface SyncEntry<Value> {
   /** The latest server version that the device has seen. */
   snapshot: Snapshot<Value>;
-  /** The mutation that may have reached the server. It is immutable until the server answers. */
+  /** The mutation that may have reached the server. It is immutable until the server responds. */
   sent: Mutation<Value> | null;
   /** The edits since `sent`, combined. */
   queued: Mutation<Value> | null;
-  /** The server's reason for refusing the last mutation. */
+  /** The server's reason for rejecting the last mutation. */
   rejectionMessage: string | null;
 }
 
@@ -147,7 +147,7 @@ export function cancelDeletion<Value>(
   previousEntry: SyncEntry<Value>,
 ): SyncEntry<Value> {
   const { sent, queued: deletion } = entry;
-  // An accepted mutation advances `baseRevision`. The value of any other answered one is nowhere else.
+  // An accepted mutation advances `baseRevision`. The value of one that the server did not accept exists only here.
   const wasSentValueDiscarded =
     !sent && deletion?.baseRevision === previousEntry.sent?.baseRevision;
   const edit =
@@ -193,7 +193,7 @@ export function applyAcknowledgement<Value>(
   };
 }
 
-/** Returns the refused mutation to the queue, so that the edit stays on the device. */
+/** Returns the rejected mutation to the queue, so that the edit stays on the device. */
 export function applyRejection<Value>(
   entry: SyncEntry<Value>,
   rejectionMessage: string,

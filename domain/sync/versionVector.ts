@@ -1,6 +1,6 @@
 /**
  * After a database restore, one revision number can name two different versions. A version vector
- * tells them apart: it counts an item's writes in each epoch of the database.
+ * distinguishes them: it counts an item's writes in each epoch of the database.
  */
 import type { Version, VersionVector } from '../../model/sync';
 

@@ -37,7 +37,7 @@ export function listIntervals(timesMs: readonly number[]): number[] {
   return timesMs.slice(1).map((timeMs, index) => timeMs - timesMs[index]);
 }
 
-/** A stray tap is in no run. */
+/** A spurious tap is in no run. */
 function findRuns(timesMs: readonly number[], periodMs: number): Run[] {
   const runs: Run[] = [];
   let remainingTimesMs = timesMs;

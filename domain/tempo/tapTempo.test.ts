@@ -47,7 +47,7 @@ describe('addTap', () => {
     },
   );
 
-  it('keeps the measurement after a stray tap', () => {
+  it('keeps the measurement after a spurious tap', () => {
     const timesMs = [...createTaps(6, 500), 2750, ...createTaps(4, 500, 3000)];
 
     expect(replayTaps(timesMs)).toEqual(timesMs);
@@ -104,7 +104,7 @@ describe('calculateTapTempo', () => {
     expect(calculateTapTempo(taps)).toBeCloseTo(120);
   });
 
-  it('stays within 1 BPM wherever a stray tap falls among eight', () => {
+  it('stays within 1 BPM wherever a spurious tap falls among eight', () => {
     const property = fc.property(fc.integer({ min: 0, max: 3500 }), strayMs => {
       const timesMs = [...createTaps(8, 500), strayMs].sort(
         (first, second) => first - second,

@@ -28,7 +28,7 @@ export function addTap(
 }
 
 /**
- * Returns the unrounded BPM of the increasing `tapTimesMs`, allowing for missed and stray taps, or
+ * Returns the unrounded BPM of the increasing `tapTimesMs`, allowing for missed and spurious taps, or
  * null for fewer than MIN_TAP_COUNT taps.
  */
 export function calculateTapTempo(

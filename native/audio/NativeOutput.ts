@@ -29,7 +29,7 @@ export class NativeOutput {
       iosMode: 'default',
       iosOptions: sharing === 'mixed' ? ['mixWithOthers'] : [],
     });
-    // On Android this requests the audio focus, which pauses other apps. The activation rejects if it was refused.
+    // On Android this requests the audio focus, which pauses other apps. The activation rejects if it was rejected.
     AudioManager.observeAudioInterruptions(
       sharing === 'exclusive' || Platform.OS === 'ios',
     );
@@ -69,7 +69,7 @@ export class NativeOutput {
     await graph?.context.close();
   }
 
-  /** The library sends no event when its stream dies, so only a timer can notice. */
+  /** The library sends no event when its stream fails, so only a timer can notice. */
   private watchClock(hasRun: boolean): void {
     const { context } = this.getGraph();
     const timeS = context.currentTime;

@@ -141,7 +141,7 @@ describe('a stream that fails to start', () => {
   });
 });
 
-describe('a stream that dies without an event', () => {
+describe('a stream that fails without an event', () => {
   it('is replaced', async () => {
     await playPlaylist();
 

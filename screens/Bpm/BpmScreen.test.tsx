@@ -202,7 +202,7 @@ describe('Upload', () => {
     expect(request.signal.aborted).toBe(true);
   });
 
-  it('refuses a file over 50 MB without sending it', async () => {
+  it('rejects a file over 50 MB without sending it', async () => {
     const requests = await pickFile(
       new FakePickedFile('mix.wav', MAX_AUDIO_FILE_BYTES + 1),
     );

@@ -6,16 +6,16 @@ import {
 } from '../../components/SegmentedControl';
 import { TabHeader } from '../../components/TabHeader';
 import { Gutter } from '../../theme/layout';
-import { ListenPanel } from './listen/ListenPanel';
+import { IdentificationPanel } from './identification/IdentificationPanel';
 import { SearchPanel } from './SearchPanel';
 import { TapPanel } from './tap/TapPanel';
 import { UploadPanel } from './upload/UploadPanel';
 
-type Tool = 'tap' | 'listen' | 'search' | 'upload';
+type Tool = 'tap' | 'identify' | 'search' | 'upload';
 
 const TOOL_OPTIONS: SegmentOption<Tool>[] = [
   { value: 'tap', label: 'Tap', icon: 'gesture-tap' },
-  { value: 'listen', label: 'Listen', icon: 'microphone-outline' },
+  { value: 'identify', label: 'Listen', icon: 'microphone-outline' },
   { value: 'search', label: 'Search', icon: 'magnify' },
   { value: 'upload', label: 'Upload', icon: 'tray-arrow-up' },
 ];
@@ -35,8 +35,8 @@ export function BpmScreen(): ReactElement {
         />
       </Gutter>
       {tool === 'tap' && <TapPanel />}
-      {tool === 'listen' && (
-        <ListenPanel
+      {tool === 'identify' && (
+        <IdentificationPanel
           onOpenTap={openTap}
           onOpenSearch={() => setTool('search')}
         />

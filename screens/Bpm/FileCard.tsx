@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Icon } from '../../components/Icon';
 import { formatByteCount } from '../../domain/format/formatByteCount';
-import type { AudioFile } from '../../services/api/postAudioFile';
+import type { UploadableFile } from '../../services/api/postAudioFile';
 import { Card, Column, Row } from '../../theme/layout';
 import { Body, Caption } from '../../theme/text';
 import { SIZES } from '../../theme/themes';
@@ -9,7 +9,7 @@ import { useScaledWidth } from '../../theme/useScaledWidth';
 
 interface FileCardProps extends PropsWithChildren {
   /** Nothing is shown for null. */
-  file: AudioFile | null;
+  file: UploadableFile | null;
   /** Replaces the file's size. */
   detail?: string;
   action?: ReactNode;

@@ -17,7 +17,7 @@ export function DeletionSummary(): ReactElement {
   const shareLinkCount = playlists.filter(
     ({ shareId }) => shareId !== null,
   ).length;
-  // Undefined until the server answers.
+  // Undefined until the server responds.
   const uploadCount = useUploads().data?.uploads.length;
   return (
     <ListCard>

@@ -20,9 +20,9 @@ import { useSectionElapsedS } from './usePositionS';
 const MIN_RING_SIZE = 240;
 const MAX_RING_SIZE = 400;
 const RING_WIDTH = SPACING.md;
-/** The share of the ring's diameter that a line of text can take. */
+/** The fraction of the ring's diameter that a line of text can take. */
 const TEXT_WIDTH_RATIO = 0.62;
-/** The font size of "0:00" as a share of the ring's diameter. A longer time is smaller. */
+/** The font size of "0:00" as a fraction of the ring's diameter. A longer time is smaller. */
 const TIME_SIZE_RATIO = 0.38;
 const SHORTEST_TIME_LENGTH = '0:00'.length;
 

@@ -104,7 +104,7 @@ describe('editing', () => {
     expect(screen.getByText(/^Not saved.*out of storage/)).toBeOnTheScreen();
   });
 
-  it("shows the server's reason for refusing an edit", async () => {
+  it("shows the server's reason for rejecting an edit", async () => {
     const { api } = await openShelf(['Tuesday tempo']);
     jest
       .spyOn(api.sync, 'putPlaylist')

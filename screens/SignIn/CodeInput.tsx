@@ -25,7 +25,7 @@ export function CodeInput({
   const { isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
 
-  /** Digits that do not fit after `code` start a new code, so that a paste replaces a refused one. */
+  /** Digits that do not fit after `code` start a new code, so that a paste replaces a rejected one. */
   function changeText(text: string): void {
     const digits = text.replace(/\D/g, '');
     const isAppended =

@@ -34,7 +34,7 @@ describe('email sign-in', () => {
     expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
   });
 
-  it('shows an inline error for a refused code', async () => {
+  it('shows an inline error for a rejected code', async () => {
     await renderAppAtPath('sign-in');
     await requestCode();
 
@@ -59,7 +59,7 @@ describe('email sign-in', () => {
     ).toBeOnTheScreen();
   });
 
-  it('replaces a refused code with a pasted one', async () => {
+  it('replaces a rejected code with a pasted one', async () => {
     await renderAppAtPath('sign-in');
     await requestCode();
     await enterText('Six-digit code', '111111');

@@ -21,7 +21,7 @@ export function PlaylistSyncStatus({
   return playlist ? <SyncLabel playlist={playlist} /> : null;
 }
 
-/** Explains a refused edit, or leads to the two versions of a conflict. */
+/** Explains a rejected edit, or leads to the two versions of a conflict. */
 export function PlaylistSyncNotice({
   playlistId,
 }: PlaylistSyncProps): ReactElement | null {

@@ -25,7 +25,7 @@ import { SearchSheet } from './SearchSheet';
 import type { TuningSectionProps } from './TuningSectionProps';
 
 const DEFAULT_WEIGHT = 0.7;
-const LEAN_RANGE_PCT = { min: 10, max: 100, step: 10 };
+const WEIGHT_RANGE_PCT = { min: 10, max: 100, step: 10 };
 
 interface ArtistSectionProps extends TuningSectionProps<
   'artists' | 'deviceSongsOnly'
@@ -130,7 +130,7 @@ function ArtistCard({
     useStores().taste,
     taste => getArtistVerdict(taste, artist.id) === 'blocked',
   );
-  const leanPct = Math.round(artist.weight * 100);
+  const weightPct = Math.round(artist.weight * 100);
   return (
     <ListPanel>
       <Row $gap="xs">
@@ -146,7 +146,7 @@ function ArtistCard({
             </Caption>
           )}
         </ArtistName>
-        <Caption>Lean {leanPct}%</Caption>
+        <Caption>Lean {weightPct}%</Caption>
         <IconButton
           icon="close"
           color="textSecondary"
@@ -156,9 +156,9 @@ function ArtistCard({
       </Row>
       <Slider
         label={`Lean towards ${artist.name}`}
-        valueText={`${leanPct}%`}
-        value={leanPct}
-        {...LEAN_RANGE_PCT}
+        valueText={`${weightPct}%`}
+        value={weightPct}
+        {...WEIGHT_RANGE_PCT}
         onChange={value => onChangeWeight(value / 100)}
       />
     </ListPanel>

@@ -80,7 +80,7 @@ describe('a run workout', () => {
     ).toBeOnTheScreen();
   });
 
-  it('refuses an invalid pace', async () => {
+  it('rejects an invalid pace', async () => {
     await pressButton(/^Fast/);
     await enterText('Pace', '4:99');
 

@@ -42,7 +42,7 @@ describe('POST /bpm/analyse', () => {
     });
   });
 
-  it('answers "No steady beat found" for noise', async () => {
+  it('responds with "No steady beat found" for noise', async () => {
     const response = await postAudio(`${testServer.url}/bpm/analyse`, noiseWav);
 
     expect(response.status).toBe(422);
@@ -60,7 +60,7 @@ describe('POST /bpm/analyse', () => {
       'multipart/form-data; boundary=x',
       '--x\r\nbad',
     ],
-  ])('answers 400 for %s', async (_, contentType, body) => {
+  ])('responds with 400 for %s', async (_, contentType, body) => {
     const response = await fetch(`${testServer.url}/bpm/analyse`, {
       method: 'POST',
       headers: { 'content-type': contentType },
@@ -140,7 +140,7 @@ describe('POST /bpm/identify', () => {
 describe('GET /media/songs', () => {
   const contentHash = 'a'.repeat(64);
 
-  it('answers 404 for an unknown file', async () => {
+  it('responds with 404 for an unknown file', async () => {
     const response = await testServer.server.inject(
       `/media/songs/${contentHash}/preview.mp3`,
     );

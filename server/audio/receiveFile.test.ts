@@ -111,7 +111,7 @@ describe.each([
 });
 
 describe('receiveFile', () => {
-  it('answers /health while a worker decodes', async () => {
+  it('responds to /health while a worker decodes', async () => {
     const analysis = postAudio(analyzeUrl, longFlac);
     await expect.poll(listTemporaryFiles, POLL_OPTIONS).toHaveLength(1);
 
@@ -124,7 +124,7 @@ describe('receiveFile', () => {
     expect(firstResponse.url).toMatch(/health$/);
   });
 
-  it('refuses 51 MB that arrive without a Content-Length', async () => {
+  it('rejects 51 MB that arrive without a Content-Length', async () => {
     const body = new Blob([
       PART_HEADER,
       Buffer.alloc(51 * MEGABYTE),
@@ -153,7 +153,7 @@ describe('receiveFile', () => {
     await expect.poll(listTemporaryFiles, POLL_OPTIONS).toEqual([]);
   });
 
-  it('refuses a client that has too many unfinished uploads', async () => {
+  it('rejects a client that has too many unfinished uploads', async () => {
     const uploads = Array.from(
       { length: MAX_TRANSFERS_PER_CLIENT },
       startUnfinishedUpload,
@@ -169,7 +169,7 @@ describe('receiveFile', () => {
     await expect.poll(listTemporaryFiles, POLL_OPTIONS).toEqual([]);
   });
 
-  it('answers 503 with Retry-After, ahead of every job, when the queue is full', async () => {
+  it('responds with 503 and Retry-After, ahead of every job, when the queue is full', async () => {
     const cancellation = new AbortController();
     const requests = Array.from({ length: 40 }, () =>
       postAudio(analyzeUrl, longFlac, { signal: cancellation.signal }),

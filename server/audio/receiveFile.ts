@@ -29,7 +29,7 @@ export interface ReceivedFile {
   cancelSignal: AbortSignal;
 }
 
-/** Streams the request's file to disk. A full queue or a declared excess size is refused before that. */
+/** Streams the request's file to disk. A full queue or a declared excess size is rejected before that. */
 export async function receiveFile(
   request: FastifyRequest,
   reply: FastifyReply,

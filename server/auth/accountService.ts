@@ -33,7 +33,7 @@ export async function deleteAccount(
   });
 }
 
-/** A provider that does not answer must not prevent the deletion. */
+/** A provider that does not respond must not prevent the deletion. */
 async function revokeIdentities(
   { database, identityProviders, logger, secrets }: ServerContext,
   userId: string,

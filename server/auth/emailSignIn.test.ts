@@ -25,7 +25,7 @@ function getWrongCode(code) {
 }
 
 describe('POST /auth/code', () => {
-  it('answers the same for an existing and an unknown address', async () => {
+  it('responds identically for an existing and an unknown address', async () => {
     await testServer.signIn('existing@example.com');
 
     const responses = await Promise.all(
@@ -108,7 +108,7 @@ describe('POST /auth/verify', () => {
     { wrongAttemptCount: 4, expectedStatus: 200 },
     { wrongAttemptCount: 5, expectedStatus: 400 },
   ])(
-    'answers $expectedStatus to the right code after $wrongAttemptCount wrong ones',
+    'responds with $expectedStatus to the right code after $wrongAttemptCount wrong ones',
     async ({ wrongAttemptCount, expectedStatus }) => {
       const code = await requestCode('attempts@example.com');
       await Promise.all(
@@ -127,7 +127,7 @@ describe('POST /auth/verify', () => {
     { ageMin: 9, expectedStatus: 200 },
     { ageMin: 10, expectedStatus: 400 },
   ])(
-    'answers $expectedStatus to a code that is $ageMin minutes old',
+    'responds with $expectedStatus to a code that is $ageMin minutes old',
     async ({ ageMin, expectedStatus }) => {
       const code = await requestCode('age@example.com');
       await sql`UPDATE sign_in_codes SET expires_at = expires_at - make_interval(mins => ${ageMin})`.execute(

@@ -126,7 +126,7 @@ describe('POST /auth/sign-out', () => {
 
 describe('DELETE /me', () => {
   it.each([{}, { authorization: 'Bearer invalid' }])(
-    'answers 401 to the headers %j',
+    'responds with 401 to the headers %j',
     async headers => {
       expect((await deleteAccount(headers)).statusCode).toBe(401);
     },
@@ -140,7 +140,7 @@ describe('DELETE /me', () => {
     expect((await deleteAccount(headers)).statusCode).toBe(401);
   });
 
-  it("answers account_deleted to the user's other devices", async () => {
+  it("responds with account_deleted to the user's other devices", async () => {
     const phone = await testServer.signIn();
     const tablet = await testServer.signIn(phone.user.email);
 
@@ -198,7 +198,7 @@ describe('a request during account deletion', () => {
     return result;
   }
 
-  it('answers account_deleted to a refresh', async () => {
+  it('responds with account_deleted to a refresh', async () => {
     const { user, refreshToken } = await testServer.signIn();
 
     const body = await sendDuringDeletion(user.id, () =>
@@ -208,7 +208,7 @@ describe('a request during account deletion', () => {
     expect(body.code).toBe('account_deleted');
   });
 
-  it('answers unauthorized to a write', async () => {
+  it('responds with unauthorized to a write', async () => {
     const { user, headers } = await testServer.signIn();
 
     const response = await sendDuringDeletion(user.id, async () =>

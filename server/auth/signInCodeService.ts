@@ -7,7 +7,7 @@ import {
 import { ApiError } from '../../model/errors';
 import {
   enforceRateLimit,
-  refundRateLimit,
+  decrementRateLimitCount,
   type RateLimit,
 } from '../http/rateLimits';
 import type { ServerContext } from '../ServerContext';
@@ -48,7 +48,7 @@ export async function sendSignInCode(
     };
     logger.error({ errorCode, responseCode }, 'sendMail failed');
     for (const limit of LIMITS_PER_ADDRESS) {
-      await refundRateLimit(context, rateLimitKey, limit);
+      await decrementRateLimitCount(context, rateLimitKey, limit);
     }
     throw new ApiError(
       'service_unavailable',

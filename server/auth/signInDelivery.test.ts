@@ -78,7 +78,7 @@ describe('SMTP', () => {
 });
 
 describe('rate limits', () => {
-  it('refuses the sixth code for one address, across clients and instances', async () => {
+  it('rejects the sixth code for one address, across clients and instances', async () => {
     const secondInstance = await startInstance({
       config: { rateLimitMultiplier: 1 },
     });
@@ -98,7 +98,7 @@ describe('rate limits', () => {
     });
   });
 
-  it('refuses the 31st code for one client, with Retry-After', async () => {
+  it('rejects the 31st code for one client, with Retry-After', async () => {
     for (let index = 0; index < 30; index += 1) {
       await requestCode(firstInstance, `user${index}@example.com`, '127.0.2.1');
     }

@@ -21,7 +21,7 @@ export function mergeSongRows(
     id: stored.id,
     workKey: stored.workKey,
     corrections: stored.corrections,
-    title: selectPlainerTitle(preferred.title, other.title),
+    title: selectShorterTitle(preferred.title, other.title),
     artistIds: mergeLists(stored.artistIds, incoming.artistIds),
     genres: stored.genres.length > 0 ? stored.genres : incoming.genres,
     labels: mergeSongLabels(stored.labels, incoming.labels),
@@ -84,7 +84,7 @@ function isLessReliable(row: SongsTable, other: SongsTable): boolean {
 }
 
 /** Selects "Help!" over "Help! - Remastered 2009". */
-function selectPlainerTitle(preferred: string, other: string): string {
+function selectShorterTitle(preferred: string, other: string): string {
   return normalizeText(other).length < normalizeText(preferred).length
     ? other
     : preferred;

@@ -33,7 +33,7 @@ describe('a query', () => {
     ).rejects.toBeInstanceOf(DatabaseUnavailableError);
   });
 
-  it('does not reuse a connection that stopped answering', async () => {
+  it('does not reuse a connection that stopped responding', async () => {
     const { proxy, database } = await connectThroughProxy(QUERY_TIMEOUT_MS);
     proxy.setMode('discard');
     await Promise.allSettled([sql`SELECT 1`.execute(database)]);
@@ -62,7 +62,7 @@ describe('a server whose database is unreachable', () => {
     return { proxy, server };
   }
 
-  it.each(['/health', '/genres'])('answers %s with 503', async url => {
+  it.each(['/health', '/genres'])('responds to %s with 503', async url => {
     const { server } = await startDisconnectedInstance();
 
     expect(await server.inject(url)).toMatchObject({

@@ -16,7 +16,7 @@ export async function registerExportRoutes(
   }
 
   await server.register(async (scope: Server) => {
-    // A cache cannot tell guests apart, and Apple's URLs must not be stored.
+    // A cache cannot distinguish guests, and Apple's URLs must not be stored.
     scope.addHook('onRequest', async (_request, reply) => {
       reply.header('cache-control', 'no-store');
     });

@@ -103,7 +103,7 @@ describe('POST /playlists/generate', () => {
     ).toEqual([]);
   });
 
-  it('refuses a run past the limit and names the limit', async () => {
+  it('rejects a run past the limit and names the limit', async () => {
     const response = await sendPost('/playlists/generate', {
       mode: 'run',
       targetBpm: 170,

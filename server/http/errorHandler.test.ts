@@ -45,13 +45,16 @@ describe('handleError', () => {
     ['malformed JSON', '{"email":', 'application/json'],
     ['an empty body', '', 'application/json'],
     ['an unsupported content type', '<email/>', 'application/xml'],
-  ])('answers invalid_request to %s', async (_name, body, contentType) => {
-    const response = await postCodeRequest(body, contentType);
+  ])(
+    'responds with invalid_request to %s',
+    async (_name, body, contentType) => {
+      const response = await postCodeRequest(body, contentType);
 
-    expect(response.json().code).toBe('invalid_request');
-  });
+      expect(response.json().code).toBe('invalid_request');
+    },
+  );
 
-  it('answers payload_too_large to a body over 1 MiB', async () => {
+  it('responds with payload_too_large to a body over 1 MiB', async () => {
     const response = await postCodeRequest(' '.repeat(2 ** 20 + 1));
 
     expect(response.json().code).toBe('payload_too_large');
@@ -60,13 +63,16 @@ describe('handleError', () => {
   it.each([
     ['malformed', '/share/%E0%A4%A'],
     ['overlong', `/share/${'a'.repeat(101)}`],
-  ])('answers invalid_request to a %s path parameter', async (_name, url) => {
-    const response = await testServer.server.inject(url);
+  ])(
+    'responds with invalid_request to a %s path parameter',
+    async (_name, url) => {
+      const response = await testServer.server.inject(url);
 
-    expect(response.json().code).toBe('invalid_request');
-  });
+      expect(response.json().code).toBe('invalid_request');
+    },
+  );
 
-  it('answers not_found to an unknown route', async () => {
+  it('responds with not_found to an unknown route', async () => {
     const response = await testServer.server.inject('/unknown');
 
     expect(response.json().code).toBe('not_found');

@@ -46,7 +46,7 @@ export async function enforceRateLimit(
 }
 
 /** Reverts the count of one `enforceRateLimit` call. */
-export function refundRateLimit(
+export function decrementRateLimitCount(
   { database, secrets }: ServerContext,
   key: string,
   { windowS }: RateLimit,

@@ -20,7 +20,7 @@ function getResource(url: string, headers = {}) {
 }
 
 describe('the web client', () => {
-  it.each(['/', '/shelf'])('answers a page request for %s', async url => {
+  it.each(['/', '/shelf'])('responds to a page request for %s', async url => {
     const response = await getResource(url, PAGE_HEADERS);
 
     expect(response).toMatchObject({ statusCode: 200, body: INDEX_HTML });
@@ -32,7 +32,7 @@ describe('the web client', () => {
     expect(headers['cache-control']).toBe('public, max-age=0');
   });
 
-  it('does not answer an API request for an unknown route', async () => {
+  it('does not respond to an API request for an unknown route', async () => {
     const response = await getResource('/shelf', {
       accept: 'application/json',
     });

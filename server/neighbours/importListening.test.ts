@@ -103,11 +103,11 @@ describe('importListening', () => {
       gzipSync(TABLE).subarray(0, -4),
       'unexpected end of file',
     ],
-  ])('refuses %s and names the cause', async (fileName, content, cause) => {
+  ])('rejects %s and names the cause', async (fileName, content, cause) => {
     await expect(importFile(fileName, content)).rejects.toThrow(cause);
   });
 
-  it('keeps the previous import when a file is refused', async () => {
+  it('keeps the previous import when a file is rejected', async () => {
     await importFile('lists.csv', TABLE);
 
     await importFile('empty.jsonl', '').catch(() => {});

@@ -165,7 +165,7 @@ describe('limits', () => {
     },
   );
 
-  it('refuses a playlist beyond the account limit', async () => {
+  it('rejects a playlist beyond the account limit', async () => {
     const { sendRequest } =
       await createAccountWithPlaylists(MAX_PLAYLIST_COUNT);
 
@@ -212,7 +212,7 @@ describe('limits', () => {
     });
   });
 
-  it('refuses a ride beyond the account limit', async () => {
+  it('rejects a ride beyond the account limit', async () => {
     const { sendRequest, user } = await createAccount(testServer);
     const row = {
       userId: user.id,

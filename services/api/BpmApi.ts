@@ -8,17 +8,17 @@ import {
 import type { HttpTransport } from './HttpTransport';
 import {
   postAudioFile,
-  type AudioFile,
+  type UploadableFile,
   type TransferOptions,
 } from './postAudioFile';
 
 export interface BpmApi {
   analyzeTrack(
-    file: AudioFile,
+    file: UploadableFile,
     options: TransferOptions,
   ): Promise<TempoAnalysis>;
   identifyClip(
-    file: AudioFile,
+    file: UploadableFile,
     options: TransferOptions,
   ): Promise<Identification>;
   getBeats(songId: string, signal: AbortSignal): Promise<SongBeats>;

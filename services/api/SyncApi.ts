@@ -37,7 +37,7 @@ export interface SyncApi {
 }
 
 /** Returns true when the server declined the content of a write. */
-export function isRefusal(error: unknown): boolean {
+export function isRejection(error: unknown): boolean {
   return hasErrorCode(
     error,
     'invalid_request',

@@ -37,7 +37,7 @@ export class TokenManager {
     this.userId = userId;
   }
 
-  /** Forgets the current session and returns its tokens. */
+  /** Clears the current session and returns its tokens. */
   async clearSession(): Promise<StoredTokens | null> {
     const { userId } = this;
     this.userId = null;

@@ -8,7 +8,7 @@ import {
 import type { HttpTransport } from './HttpTransport';
 import {
   postAudioFile,
-  type AudioFile,
+  type UploadableFile,
   type TransferOptions,
 } from './postAudioFile';
 
@@ -16,7 +16,7 @@ export interface UploadApi {
   listUploads(): Promise<UploadList>;
   /** `bpm` replaces the measured tempo. A file that the user already has returns that upload. */
   createUpload(
-    file: AudioFile,
+    file: UploadableFile,
     options: TransferOptions & { bpm?: number },
   ): Promise<Upload>;
   correctUpload(songId: string, correction: UploadCorrection): Promise<Upload>;

@@ -7,7 +7,7 @@ const ANALYSIS_TIMEOUT_MS = 120_000;
 /** 400 kbit/s, the uplink of a weak mobile connection. */
 const MIN_UPLOAD_BYTES_PER_MS = 50;
 
-export type AudioFile = Omit<PickedFile, 'readBytes'>;
+export type UploadableFile = Omit<PickedFile, 'readBytes'>;
 
 export interface TransferOptions {
   signal: AbortSignal;
@@ -17,7 +17,7 @@ export interface TransferOptions {
 
 interface AudioRequest extends TransferOptions {
   url: string;
-  file: AudioFile;
+  file: UploadableFile;
   params?: object;
 }
 

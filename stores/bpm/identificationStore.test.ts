@@ -26,13 +26,13 @@ afterEach(() => vi.useRealTimers());
 
 const flushPromises = () => vi.advanceTimersByTimeAsync(0);
 
-async function startListening() {
-  store.getState().startListening();
+async function startIdentification() {
+  store.getState().startIdentification();
   await flushPromises();
 }
 
 async function recordFullClip() {
-  await startListening();
+  await startIdentification();
   recorder.emitSamples(10);
   await flushPromises();
 }
@@ -40,13 +40,13 @@ async function recordFullClip() {
 it('does not record until the player has released the audio session', async () => {
   player.releaseAudio.mockReturnValue(new Promise(() => {}));
 
-  await startListening();
+  await startIdentification();
 
   expect(recorder.isRecording).toBe(false);
 });
 
 it('reports the level while it records', async () => {
-  await startListening();
+  await startIdentification();
 
   recorder.emitSamples(0.25, 1);
 
@@ -82,7 +82,7 @@ it.each([
 ])(
   'releases the microphone and sends nothing %s',
   async (_name, interruptRecording) => {
-    await startListening();
+    await startIdentification();
 
     interruptRecording();
     await flushPromises();
@@ -100,7 +100,7 @@ it('releases a microphone that opens after the cancellation', async () => {
     return startRecording(onSamples);
   };
 
-  await startListening();
+  await startIdentification();
 
   expect(recorder.isRecording).toBe(false);
 });
@@ -112,13 +112,13 @@ it('records after a permission prompt that sent the app to the background', asyn
     return 'granted';
   };
 
-  await startListening();
+  await startIdentification();
 
   expect(recorder.isRecording).toBe(true);
 });
 
 it('reports an interruption when the samples stop', async () => {
-  await startListening();
+  await startIdentification();
   recorder.emitSamples(3);
 
   await vi.advanceTimersByTimeAsync(SAMPLE_TIMEOUT_MS);
@@ -130,7 +130,7 @@ it('reports an interruption when the samples stop', async () => {
 it('fails without recording while offline', async () => {
   services.networkMonitor.setOnline(false);
 
-  await startListening();
+  await startIdentification();
 
   expect(store.getState().step.error.code).toBe('network_unavailable');
   expect(recorder.isRecording).toBe(false);

@@ -16,7 +16,7 @@ export type IdentificationStep =
 
 export interface IdentificationState {
   step: IdentificationStep;
-  startListening(): Promise<void>;
+  startIdentification(): Promise<void>;
   /** Releases the microphone. A clip that is already recorded is still identified. */
   cancelRecording(): void;
   /** Cancels any step, or dismisses the outcome. */
@@ -40,7 +40,7 @@ export function createIdentificationStore(
   const store = createStore<IdentificationState>((set, get) => ({
     step: IDLE_TRANSFER,
 
-    async startListening() {
+    async startIdentification() {
       get().resetIdentification();
       const { signal } = controller;
       if (!networkMonitor.isOnline()) {

@@ -1,5 +1,5 @@
 import { ClipBuffer } from '../../domain/tempo/ClipBuffer';
-import type { AudioFile } from '../../services/api/postAudioFile';
+import type { UploadableFile } from '../../services/api/postAudioFile';
 import type { AudioRecorder } from '../../services/AudioRecorder';
 import { ListenerSet } from '../../services/ListenerSet';
 
@@ -15,7 +15,7 @@ interface RecordClipOptions {
 export async function recordClip(
   recorder: AudioRecorder,
   options: RecordClipOptions,
-): Promise<AudioFile> {
+): Promise<UploadableFile> {
   throwIfAborted(options.signal);
   const sampleEvents = new ListenerSet<Float32Array>();
   const recording = await recorder.startRecording(sampleEvents.emit);

@@ -1,7 +1,7 @@
 import { AUDIO_TOO_LARGE_MESSAGE, MAX_AUDIO_FILE_BYTES } from '../../model/bpm';
 import { ApiError, hasErrorCode } from '../../model/errors';
 import type {
-  AudioFile,
+  UploadableFile,
   TransferOptions,
 } from '../../services/api/postAudioFile';
 
@@ -15,9 +15,9 @@ export type Transfer<Result> =
 export const IDLE_TRANSFER = { status: 'idle' } as const;
 
 interface TransferRequest<Result> {
-  file: AudioFile;
+  file: UploadableFile;
   signal: AbortSignal;
-  sendFile(file: AudioFile, options: TransferOptions): Promise<Result>;
+  sendFile(file: UploadableFile, options: TransferOptions): Promise<Result>;
   /** Not called after `signal` aborts. */
   onChange(transfer: Transfer<Result>): void;
 }

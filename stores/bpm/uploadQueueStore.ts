@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import { createUuid } from '../../domain/createUuid';
 import type { Upload } from '../../model/upload';
-import type { AudioFile } from '../../services/api/postAudioFile';
+import type { UploadableFile } from '../../services/api/postAudioFile';
 import type { AppServices } from '../../services/AppServices';
 import {
   IDLE_TRANSFER,
@@ -12,7 +12,7 @@ import {
 
 interface QueuedTrack {
   id: string;
-  file: AudioFile;
+  file: UploadableFile;
   /** Replaces the measured tempo. */
   bpm?: number;
 }

@@ -198,7 +198,7 @@ describe('a full storage', () => {
     expect(device.listStoredUrls()).toEqual(['/A']);
   });
 
-  it('that refuses a request keeps the earlier downloads', async () => {
+  it('that rejects a request keeps the earlier downloads', async () => {
     await device.downloadTracks(A);
     const id = device.addPlaylist({ tracks: [B] });
     vi.spyOn(device.keyValueStore, 'setString').mockImplementationOnce(() => {

@@ -27,7 +27,7 @@ describe('addPickedFiles', () => {
     expect(device.services.musicFiles.copies.size).toBe(1);
   });
 
-  it('counts the files that a full disk refuses', async () => {
+  it('counts the files that a full disk rejects', async () => {
     device.services.musicFiles.isStorageFull = true;
 
     const result = await device.pickFiles({ '01.wav': OVERPASS });

@@ -39,7 +39,7 @@ export interface ListenState extends PlaybackState {
   /** Starts again from the beginning when the playlist has ended. */
   resumePlayback(): void;
   pausePlayback(): void;
-  /** Also forgets the playlist, which closes the mini player. */
+  /** Also clears the playlist, which closes the mini player. */
   stopPlayback(): void;
   seekToPosition(positionS: number): void;
   skipToIndex(index: number): void;

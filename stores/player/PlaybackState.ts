@@ -31,7 +31,7 @@ export interface PlaybackState {
   clipStatus: ClipStatus | null;
   /** The items that failed to load just before the current one. */
   skippedItems: QueueItem[];
-  /** True when the system refused the audio output, as it does during a call. */
+  /** True when the system rejected the audio output, as it does during a call. */
   isOutputBusy: boolean;
 }
 

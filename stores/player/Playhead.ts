@@ -34,7 +34,7 @@ export class Playhead {
   readonly sectionClock: SectionClock;
   readonly songPlayer: SongPlayer;
   readonly selector: SongSelector;
-  /** The items that failed to load and were passed over on the way to the current one. */
+  /** The items that failed to load and were skipped before the current one. */
   skippedItems = NO_ITEMS;
   /** The section for which the current item was chosen. */
   private itemSection: Section | null = null;

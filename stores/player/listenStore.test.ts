@@ -137,7 +137,7 @@ describe('commands', () => {
     expect(audio.getAudibleUrls()).toEqual(['/X']);
   });
 
-  it('pauses when the system refuses the output', async () => {
+  it('pauses when the system rejects the output', async () => {
     vi.spyOn(audio, 'activateSession').mockRejectedValue(new Error('Busy'));
 
     await player.playPlaylist(1);

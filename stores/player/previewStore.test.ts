@@ -95,7 +95,7 @@ describe('tones', () => {
     expect(audio.sessionState).toBe('released');
   });
 
-  it('are omitted when the system refuses the output', async () => {
+  it('are omitted when the system rejects the output', async () => {
     vi.spyOn(audio, 'activateSession').mockRejectedValue(new Error('Busy'));
 
     await preview.playTones(COUNTDOWN);

@@ -67,7 +67,7 @@ export function createPreviewStore(
 
     async playTones(tones) {
       const signal = beginSound();
-      // The system refuses the output during a call. The tones are then omitted.
+      // The system rejects the output during a call. The tones are then omitted.
       await audioPlayer.activateSession().catch(stopSound);
       if (!signal.aborted) {
         const endsS = tones.map(({ timeS, durationS }) => timeS + durationS);

@@ -12,7 +12,7 @@ import {
 import { ApiError, getErrorMessage, hasErrorCode } from '../../model/errors';
 import type { RecordFields, VersionVector } from '../../model/sync';
 import type { PlaylistJson } from '../../model/syncJson';
-import { isRefusal, type SyncApi } from '../../services/api/SyncApi';
+import { isRejection, type SyncApi } from '../../services/api/SyncApi';
 import type { EntryTable } from './EntryTable';
 import { getPlaylistSnapshot, type LocalReplica } from './LocalReplica';
 import { sendLostVersions } from './sendLostVersions';
@@ -38,7 +38,7 @@ export class SyncRun {
 
   constructor(private readonly options: SyncRunOptions) {}
 
-  /** Rejects when the run must be repeated. A refused edit is marked on its entry instead. */
+  /** Rejects when the run must be repeated. A rejected edit is marked on its entry instead. */
   async exchangeChanges(): Promise<void> {
     try {
       await this.pushAndPull(
@@ -117,16 +117,16 @@ export class SyncRun {
     }
     try {
       const acknowledgement = await sendMutation(id, mutation);
-      if (this.isUnanswered(table, id, mutation)) {
+      if (this.isAwaitingResponse(table, id, mutation)) {
         table.updateEntry(id, entry =>
           applyAcknowledgement(entry, acknowledgement),
         );
       }
     } catch (error) {
-      if (!isRefusal(error)) {
+      if (!isRejection(error)) {
         throw error;
       }
-      if (this.isUnanswered(table, id, mutation)) {
+      if (this.isAwaitingResponse(table, id, mutation)) {
         table.updateEntry(id, entry =>
           applyRejection(entry, getErrorMessage(error)),
         );
@@ -159,7 +159,10 @@ export class SyncRun {
         baseRevision,
         playlist: value,
       });
-    if (conflictCopy && this.isUnanswered(replica.playlists, id, mutation)) {
+    if (
+      conflictCopy &&
+      this.isAwaitingResponse(replica.playlists, id, mutation)
+    ) {
       const isSuperseded =
         acceptedRevision === null &&
         replica.playlists.readEntry(id).queued !== null;
@@ -222,8 +225,8 @@ export class SyncRun {
     }
   }
 
-  /** Returns false when another tab has already stored the server's answer to `mutation`. */
-  private isUnanswered<Value>(
+  /** Returns false when another tab has already stored the server's response to `mutation`. */
+  private isAwaitingResponse<Value>(
     table: EntryTable<Value>,
     id: string,
     mutation: Mutation<Value>,

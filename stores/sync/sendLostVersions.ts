@@ -13,7 +13,7 @@ import {
 } from '../../domain/sync/versionVector';
 import type { Version } from '../../model/sync';
 import type { PlaylistJson } from '../../model/syncJson';
-import { isRefusal, type SyncApi } from '../../services/api/SyncApi';
+import { isRejection, type SyncApi } from '../../services/api/SyncApi';
 import type { EntryTable } from './EntryTable';
 import type { LocalReplica } from './LocalReplica';
 
@@ -38,7 +38,7 @@ export async function sendLostVersions(
       try {
         await sendSnapshot(id, snapshot).finally(assertActive);
       } catch (error) {
-        if (!isRefusal(error)) {
+        if (!isRejection(error)) {
           throw error;
         }
         convertToPendingEdit(table, id);
@@ -92,7 +92,7 @@ function getLostPlaylist({
     : snapshot.value;
 }
 
-/** As a pending edit, a refused version stays on the device and shows the server's reason. */
+/** As a pending edit, a rejected version stays on the device and shows the server's reason. */
 function convertToPendingEdit<Value>(
   table: EntryTable<Value>,
   id: string,

@@ -32,7 +32,7 @@ export interface ShelfState extends ShelfContent {
     edit: (playlist: Playlist) => Playlist,
   ): boolean;
   deletePlaylist(playlistId: string): UndoDeletion | null;
-  /** Records the server's answer to creating or revoking a link. It is not an edit. */
+  /** Records the server's response to creating or revoking a link. It is not an edit. */
   setShareId(playlistId: string, shareId: string | null): void;
 }
 

@@ -109,7 +109,7 @@ describe('failures', () => {
     );
   });
 
-  it('keeps a refused edit, with the reason', async () => {
+  it('keeps a rejected edit, with the reason', async () => {
     const { phone, id } = await createDevicePair();
     vi.spyOn(phone.api.sync, 'putPlaylist').mockRejectedValue(
       new ApiError('payload_too_large', 'Too large.'),
@@ -143,7 +143,7 @@ describe('failures', () => {
     },
   );
 
-  it('reports why a record was refused', async () => {
+  it('reports why a record was rejected', async () => {
     const phone = await createSignedInDevice();
     vi.spyOn(phone.api.sync, 'putRecord').mockRejectedValue(
       new ApiError('quota_exceeded', 'Full.'),
@@ -158,7 +158,7 @@ describe('failures', () => {
     });
   });
 
-  it('sends a refused edit again in the next sync', async () => {
+  it('sends a rejected edit again in the next sync', async () => {
     const phone = await createSignedInDevice();
     vi.spyOn(phone.api.sync, 'putPlaylist').mockRejectedValueOnce(
       new ApiError('quota_exceeded', 'Full.'),
@@ -176,7 +176,7 @@ describe('failures', () => {
 });
 
 describe('a full storage', () => {
-  it('refuses an edit', async () => {
+  it('rejects an edit', async () => {
     const { phone, id } = await createDevicePair();
     phone.keyValueStore.isFull = true;
 
@@ -184,7 +184,7 @@ describe('a full storage', () => {
     expect(phone.listTitles()).toEqual(['Original']);
   });
 
-  it('counts a refused edit as a storage failure', async () => {
+  it('counts a rejected edit as a storage failure', async () => {
     const { phone, id } = await createDevicePair();
     phone.keyValueStore.isFull = true;
 

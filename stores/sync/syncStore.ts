@@ -24,9 +24,9 @@ export interface SyncStoreState {
   hasPendingLinkDeletion: boolean;
   /** The time of the last complete sync since launch or sign-in, in ISO 8601 format. */
   lastSuccessAt: string | null;
-  /** Why the last sync failed or a record was refused. A refused playlist has its own message. */
+  /** Why the last sync failed or a record was rejected. A rejected playlist has its own message. */
   errorMessage: string | null;
-  /** Increases each time that an edit is refused because the storage is full. */
+  /** Increases each time that an edit is rejected because the storage is full. */
   storageFailureCount: number;
   /** Sends every pending edit and fetches the changes. It never rejects: read `status` afterwards. */
   syncNow(): Promise<void>;

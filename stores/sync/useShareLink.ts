@@ -9,7 +9,7 @@ import type { SyncedStores } from './SyncedStores';
 import { waitForSync } from './waitForSync';
 
 interface ShareLinkControls {
-  /** False until the server has answered, because another device may have revoked the stored link. */
+  /** False until the server has responded, because another device may have revoked the stored link. */
   isConfirmed: boolean;
   /** Null while the playlist is not shared or `isConfirmed` is false. */
   url: string | null;

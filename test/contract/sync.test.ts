@@ -116,7 +116,7 @@ describeApiContract(({ signIn }) => {
       });
     });
 
-    it('answers a repeated mutation as it did the first time', async () => {
+    it('responds to a repeated mutation as it did the first time', async () => {
       const { sync, playlist } = await storePlaylist();
       await sync.putPlaylist(createPutRequest(playlist, LATER));
       const request = createPutRequest(playlist, EARLIER);

@@ -48,7 +48,7 @@ describeApiContract(({ createClient }) => {
     ]);
   });
 
-  it('refuses to match more than MAX_MATCH_BATCH_SIZE songs', async () => {
+  it('rejects to match more than MAX_MATCH_BATCH_SIZE songs', async () => {
     const songs = Array(MAX_MATCH_BATCH_SIZE + 1).fill({
       title: 'A',
       artist: 'B',

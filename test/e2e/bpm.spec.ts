@@ -126,7 +126,7 @@ test.describe('My uploads', () => {
     expect(await getTrackTitles(page)).toEqual(['Corrected']);
   });
 
-  test('names the reason for each refused file and keeps the rest', async ({
+  test('names the reason for each rejected file and keeps the rest', async ({
     page,
   }) => {
     await pickFiles(page, 'Add songs', [

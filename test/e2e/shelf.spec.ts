@@ -16,7 +16,7 @@ import {
 } from './shelfSteps';
 import type { Backend } from './startBackend';
 
-/** Generates and saves, signing in on the way, and ends on the Shelf. Returns the tempos that were shown. */
+/** Generates and saves, signs in when prompted, and ends on the Shelf. Returns the tempos that were shown. */
 async function generateAndSave(page: Page, backend: Backend) {
   await clickButton(page, 'Generate');
   await clickButton(page, 'Save');

@@ -18,7 +18,7 @@ test('a third-party sign-in returns from its pop-up window', async ({
   await expect(page.getByRole('heading', { name: 'Build' })).toBeVisible();
 });
 
-test('a server that does not answer shows "Needs connection"', async ({
+test('a server that does not respond shows "Needs connection"', async ({
   page,
 }) => {
   await page.route('**/auth/code', () => {});

@@ -20,7 +20,7 @@ export function createMovementDispatcher(page: Page) {
     );
 }
 
-/** Answers as Safari does after the user has refused. */
+/** Responds as Safari does after the user has denied permission. */
 export function denyMotionPermission(page: Page) {
   return page.evaluate(() => {
     Object.assign(DeviceMotionEvent, {

@@ -1,11 +1,11 @@
 import { ApiError } from '../../model/errors';
 import type {
-  AudioFile,
+  UploadableFile,
   TransferOptions,
 } from '../../services/api/postAudioFile';
 
 interface PendingRequest extends TransferOptions {
-  file: AudioFile;
+  file: UploadableFile;
   bpm?: number;
   resolve(result: unknown): void;
   reject(error: unknown): void;
@@ -14,7 +14,7 @@ interface PendingRequest extends TransferOptions {
 /** A multipart API call whose `requests` stay pending until the test settles or aborts them. */
 export function createPendingTransfers() {
   const requests: PendingRequest[] = [];
-  const sendFile = (file: AudioFile, options: TransferOptions) =>
+  const sendFile = (file: UploadableFile, options: TransferOptions) =>
     new Promise((resolve, reject) => {
       requests.push({ ...options, file, resolve, reject });
       options.signal.addEventListener('abort', () =>

@@ -60,7 +60,7 @@ class GraphNode {
 export class SimulatedContext {
   readonly destination = new GraphNode();
   currentTime = 0;
-  /** A dead stream stays dead, and the library sends no event for it. */
+  /** A failed stream never recovers, and the library sends no event for it. */
   isStreamDead = false;
   private isRunning = false;
   private readonly oscillators = new Set<GraphNode>();

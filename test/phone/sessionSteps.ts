@@ -10,7 +10,7 @@ export async function completeSignIn(email: string) {
   await advanceTime(1000);
 }
 
-/** Marks the stored session as expired, as if the server had refused its tokens during an earlier launch. */
+/** Marks the stored session as expired, as if the server had rejected its tokens during an earlier launch. */
 export function expireStoredSession(
   services: ReturnType<typeof createTestServices>,
 ) {

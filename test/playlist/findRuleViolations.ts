@@ -94,7 +94,9 @@ export function findRuleViolations(generationCase: GenerationCase): string[] {
  * Returns the songs that qualified for a slot that was widened or left empty.
  * `songsById` must hold every song that could qualify.
  */
-export function findOverlookedSongs(generationCase: GenerationCase): Song[] {
+export function findUnusedEligibleSongs(
+  generationCase: GenerationCase,
+): Song[] {
   const { request, response, songsById } = generationCase;
   const { tracks } = response;
   const { toleranceBpm } = request.tuning;

@@ -15,8 +15,8 @@ export function generateFromSongs(
   );
 }
 
-/** Returns the share of tracks that come from `group` when it competes with `others`. */
-export async function measureShare(
+/** Returns the fraction of tracks that come from `group` when it competes with `others`. */
+export async function measureFraction(
   group: Song[],
   others: Song[],
   input: GenerateInput = {},

@@ -4,7 +4,7 @@ import { clickButton, pickFiles } from '../e2e/fixtures';
 import { createAlbumFiles } from '../e2e/musicSteps';
 import { test } from './fixtures';
 
-// `page.route` does not see a request that a service worker answers.
+// `page.route` does not see a request that a service worker handles.
 test.use({ serviceWorkers: 'block' });
 
 test('my music', async ({ page, captureScreen }) => {

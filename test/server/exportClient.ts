@@ -28,10 +28,10 @@ export async function createExportClient(
   }
 
   /** Returns the URL that the browser is sent back to. */
-  async function answerConsentPage(
+  async function submitConsentPage(
     service: StreamingService,
     authorizationUrl: string,
-    answer: 'Allow' | 'Deny' = 'Allow',
+    decision: 'Allow' | 'Deny' = 'Allow',
   ): Promise<string> {
     if (service === 'appleMusic') {
       const response = await fetch(authorizationUrl, {
@@ -40,7 +40,7 @@ export async function createExportClient(
         body: JSON.stringify({
           state: new URL(authorizationUrl).hash.slice(1),
           musicUserToken:
-            answer === 'Allow'
+            decision === 'Allow'
               ? issueToken(streaming.services.appleMusic.accessTokens)
               : 'invalid',
         }),
@@ -48,7 +48,7 @@ export async function createExportClient(
       return ((await response.json()) as { redirectUrl: string }).redirectUrl;
     }
     const page = await (await fetch(authorizationUrl)).text();
-    const [, href] = new RegExp(`href="([^"]+)">${answer}`).exec(page)!;
+    const [, href] = new RegExp(`href="([^"]+)">${decision}`).exec(page)!;
     const response = await fetch(href.replaceAll('&amp;', '&'), {
       redirect: 'manual',
     });
@@ -61,7 +61,7 @@ export async function createExportClient(
       'web',
     );
     return parseRedirectUrl(
-      await answerConsentPage(service, authorizationUrl),
+      await submitConsentPage(service, authorizationUrl),
       verifier,
     );
   }
@@ -79,7 +79,7 @@ export async function createExportClient(
     ...exportService,
     keyValueStore,
     transport,
-    answerConsentPage,
+    submitConsentPage,
     authorizeService,
     waitForJob,
     async connectService(service: StreamingService) {

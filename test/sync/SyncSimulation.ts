@@ -193,7 +193,7 @@ export class SyncSimulation {
       );
       undoDeletion?.();
       this.ledger.deletions.delete(deletion);
-      // A late undo creates a playlist. An edit tells it apart from the versions on other devices.
+      // A late undo creates a playlist. An edit distinguishes it from the versions on other devices.
       this.editPlaylist(
         device,
         device.listPlaylists().filter(({ id }) => !knownIds.includes(id)),

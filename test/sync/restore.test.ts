@@ -174,7 +174,7 @@ describe('a playlist', () => {
     ]);
   });
 
-  it('keeps a lost edit whose recovery the server refuses', async () => {
+  it('keeps a lost edit whose recovery the server rejects', async () => {
     await renamePlaylist(phone, 'Lost');
     await restoreBackup();
     vi.spyOn(phone.app.syncApi, 'recoverPlaylist').mockRejectedValue(
@@ -186,7 +186,7 @@ describe('a playlist', () => {
     expect(listTitles(phone)).toContain('Lost');
   });
 
-  it('refuses a request that was sent before the restore', async () => {
+  it('rejects a request that was sent before the restore', async () => {
     const { sync } = phone.app.client;
     const { epoch } = await sync.getVersions();
     await restoreBackup();

@@ -37,7 +37,7 @@ async function inflateFile(
     inputBytes += chunk.length;
     gunzip.push(chunk, inputBytes === file.sizeBytes);
     assertEntrySize(outputBytes);
-    // A truncated file declares an arbitrary size, so an early refusal needs the compression ratio to agree.
+    // A truncated file declares an arbitrary size, so an early rejection needs the compression ratio to agree.
     const projectedBytes = (outputBytes / inputBytes) * file.sizeBytes;
     assertEntrySize(Math.min(declaredBytes, projectedBytes));
   }

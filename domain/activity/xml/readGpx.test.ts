@@ -161,7 +161,7 @@ describe('GPX import', () => {
     },
   );
 
-  it('refuses a track without points', async () => {
+  it('rejects a track without points', async () => {
     await expect(parseContent(encodeGpx([[]]))).rejects.toThrow(
       'no recorded distance or time',
     );

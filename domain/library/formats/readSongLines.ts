@@ -8,8 +8,8 @@ const LIST_MARKER = /^(?:\d+[.)]|[-*•])\s+/;
 const LINK = /^(?:https?:\/\/|spotify:)/;
 /** In order of preference. */
 const SEPARATORS = [/\s[-–—]\s|\t/, /\sby\s/, /[–—]/];
-/** Below this share of lines with a separator, the text is something other than a list of songs. */
-const MIN_SONG_LINE_SHARE = 0.5;
+/** Below this fraction of lines with a separator, the text is something other than a list of songs. */
+const MIN_SONG_LINE_FRACTION = 0.5;
 
 export async function readSongLines(
   text: string,
@@ -22,7 +22,7 @@ export async function readSongLines(
     reportProgress,
   );
   const songLineCount = entries.filter(({ artist }) => artist !== '').length;
-  if (songLineCount < MIN_SONG_LINE_SHARE * lines.length) {
+  if (songLineCount < MIN_SONG_LINE_FRACTION * lines.length) {
     throw new LibraryFileError(
       LINK.test(lines[0]) ? 'linksOnly' : 'unknownText',
     );

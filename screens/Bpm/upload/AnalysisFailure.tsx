@@ -5,13 +5,13 @@ import type { IconName } from '../../../components/Icon';
 import { ScrollPanel } from '../../../components/ScrollPanel';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { getErrorMessage, hasErrorCode } from '../../../model/errors';
-import type { AudioFile } from '../../../services/api/postAudioFile';
+import type { UploadableFile } from '../../../services/api/postAudioFile';
 import { isRetryableError } from '../../../stores/bpm/runTransfer';
 import { useStores } from '../../../stores/StoresContext';
 import { FileCard } from '../FileCard';
 
 interface AnalysisFailureProps {
-  file: AudioFile | null;
+  file: UploadableFile | null;
   error: unknown;
   onOpenTap(): void;
 }

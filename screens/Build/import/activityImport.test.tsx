@@ -80,7 +80,7 @@ describe('Run mode', () => {
     expect(screen.getByRole('img', { name: /1 climb/ })).toBeOnTheScreen();
   });
 
-  it('refuses a file over 50 MB', async () => {
+  it('rejects a file over 50 MB', async () => {
     await importFile({ ...createFitRun(), sizeBytes: 60e6 });
 
     expect(screen.getByRole('alert')).toHaveTextContent(/50 MB/);

@@ -65,7 +65,7 @@ it('shows the used quota', () => {
   expect(screen.getByLabelText('12 MB of 1 GB')).toBeOnTheScreen();
 });
 
-it('refuses a tempo above 300 BPM', async () => {
+it('rejects a tempo above 300 BPM', async () => {
   await saveBpm('301');
 
   expect(

@@ -32,7 +32,7 @@ export function createTempoMeasurement(
   };
 }
 
-/** Returns the tempo fields of a song whose tempo nobody has stated. */
+/** Returns the tempo fields of a song without a stated tempo. */
 export function getSongTempo({
   bpm,
   verified,

@@ -121,7 +121,7 @@ describe('my uploads', () => {
     expect((await fileTypeFromBuffer(response.rawPayload))?.ext).toBe('mp3');
   });
 
-  it('refuses a track with no steady beat', async () => {
+  it('rejects a track with no steady beat', async () => {
     expect((await keepFile(silentWav)).code).toBe('no_steady_beat');
   });
 
@@ -260,7 +260,7 @@ describe('access to an upload', () => {
   });
 
   it.each(['PATCH', 'DELETE'] as const)(
-    "answers 404 to another user's %s",
+    "responds with 404 to another user's %s",
     async method => {
       const response = await sendRequest(
         method,

@@ -14,7 +14,7 @@ const FEATURES = [
 /** Both are spelled with "(s)". */
 const ARTIST_LIST_HEADERS = ['artistnames', 'artistsname'];
 /** Under 5 % of the names in a table contain a comma, and about a quarter of songs have several artists. */
-const MIN_COMMA_CREDIT_SHARE = 0.1;
+const MIN_COMMA_CREDIT_FRACTION = 0.1;
 const MIN_COMMA_CREDIT_COUNT = 5;
 
 export type Feature = (typeof FEATURES)[number];
@@ -68,7 +68,10 @@ function detectCommaSeparator(
   return (
     ARTIST_LIST_HEADERS.includes(column?.header ?? '') ||
     commaCount >=
-      Math.max(MIN_COMMA_CREDIT_COUNT, credits.length * MIN_COMMA_CREDIT_SHARE)
+      Math.max(
+        MIN_COMMA_CREDIT_COUNT,
+        credits.length * MIN_COMMA_CREDIT_FRACTION,
+      )
   );
 }
 

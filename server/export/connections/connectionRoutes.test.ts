@@ -47,7 +47,7 @@ describe.each(streamingServiceSchema.options)('connecting %s', service => {
     const { authorizationUrl } = await user.startConnection(service, 'app');
 
     expect(
-      await user.answerConsentPage(service, authorizationUrl, 'Deny'),
+      await user.submitConsentPage(service, authorizationUrl, 'Deny'),
     ).toBe('app.instep://authorized?error=refused');
   });
 });

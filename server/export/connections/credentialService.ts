@@ -51,7 +51,7 @@ export function replaceCredentials(
   });
 }
 
-/** A service that does not answer must not prevent a disconnection or an account deletion. */
+/** A service that does not respond must not prevent a disconnection or an account deletion. */
 export async function revokeCredentials(
   context: ServerContext,
   connection: ConnectionRow,

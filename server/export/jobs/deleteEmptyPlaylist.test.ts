@@ -3,14 +3,14 @@ import { arrangeExportJob } from '../../../test/server/arrangeExportJob';
 import { setUpExportServer } from '../../../test/server/setUpExportServer';
 
 const server = setUpExportServer();
-const REFUSAL = new FakeError(403);
+const FORBIDDEN_ERROR = new FakeError(403);
 
 describe.each(['spotify', 'youtubeMusic'] as const)(
   'an empty playlist on %s',
   service => {
     it('is deleted when its job fails', async () => {
       const { fake, runToEnd } = await arrangeExportJob(server, service);
-      fake.rejectRequest('add', 1, REFUSAL);
+      fake.rejectRequest('add', 1, FORBIDDEN_ERROR);
 
       await runToEnd();
 
@@ -50,7 +50,7 @@ describe.each(['spotify', 'youtubeMusic'] as const)(
         server,
         service,
       );
-      fake.rejectRequest('add', 1, REFUSAL);
+      fake.rejectRequest('add', 1, FORBIDDEN_ERROR);
       await runToEnd();
 
       await resumeJob();
@@ -60,8 +60,8 @@ describe.each(['spotify', 'youtubeMusic'] as const)(
 
     it('is reported when the deletion fails', async () => {
       const { fake, runToEnd } = await arrangeExportJob(server, service);
-      fake.rejectRequest('add', 1, REFUSAL);
-      fake.rejectRequest('delete', 1, REFUSAL);
+      fake.rejectRequest('add', 1, FORBIDDEN_ERROR);
+      fake.rejectRequest('delete', 1, FORBIDDEN_ERROR);
 
       expect((await runToEnd()).url).toContain(fake.playlists[0].id);
     });
@@ -70,7 +70,7 @@ describe.each(['spotify', 'youtubeMusic'] as const)(
       const { fake, runToEnd } = await arrangeExportJob(server, service);
       fake.interceptRequest('add', 1, () => {
         fake.playlists[0].songIds.push('addedByUser');
-        throw REFUSAL;
+        throw FORBIDDEN_ERROR;
       });
 
       await runToEnd();

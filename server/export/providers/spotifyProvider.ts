@@ -69,7 +69,7 @@ export function createSpotifyProvider(
         'playlist-modify-public',
       ],
       usesPkce: false,
-      // Lets a user whose account was refused choose another one.
+      // Lets a user whose account was rejected choose another one.
       authorizationParameters: { show_dialog: 'true' },
     }),
     openCatalog: credentials =>

@@ -26,7 +26,7 @@ export function IdentificationResult({
   measuredBpm,
   alternateBpm,
 }: IdentificationResultProps): ReactElement {
-  const { startListening } = useStores().identification.getState();
+  const { startIdentification } = useStores().identification.getState();
   const [factor, setFactor] = useState(1);
   const bpm = measuredBpm * factor;
   useAnnouncement(
@@ -41,7 +41,7 @@ export function IdentificationResult({
             icon="microphone-outline"
             label="Again"
             accessibilityLabel="Listen again"
-            onPress={startListening}
+            onPress={startIdentification}
           />
           <BuildButton bpm={bpm} />
         </ButtonRow>

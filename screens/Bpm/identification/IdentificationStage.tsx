@@ -9,15 +9,15 @@ import { useStores } from '../../../stores/StoresContext';
 import { Column } from '../../../theme/layout';
 import { Caption, Heading } from '../../../theme/text';
 import { Dial } from '../Dial';
-import { ListenDial } from './ListenDial';
+import { IdentificationDial } from './IdentificationDial';
 
 /** The steps before a result: ready, recording and sending. */
-export function ListenStage({
+export function IdentificationStage({
   step,
 }: {
   step: IdentificationStep;
 }): ReactElement {
-  const { startListening, resetIdentification } =
+  const { startIdentification, resetIdentification } =
     useStores().identification.getState();
   const { title, hint } = describeStep(step);
   const isActive = step.status === 'recording' || step.status === 'sending';
@@ -30,7 +30,7 @@ export function ListenStage({
       variant="primary"
       label="Start listening"
       isLoading={step.status === 'requestingPermission'}
-      onPress={startListening}
+      onPress={startIdentification}
     />
   );
   return (
@@ -44,10 +44,10 @@ export function ListenStage({
     >
       <Dial>
         {diameter => (
-          <ListenDial
+          <IdentificationDial
             step={step}
             diameter={diameter}
-            onStart={startListening}
+            onStart={startIdentification}
           />
         )}
       </Dial>

@@ -12,17 +12,17 @@ import {
 import { ActivityRings } from '../DialRings';
 import { LevelRing } from './LevelRing';
 
-interface ListenDialProps {
+interface IdentificationDialProps {
   step: IdentificationStep;
   diameter: number;
   onStart(): void;
 }
 
-export function ListenDial({
+export function IdentificationDial({
   step,
   diameter,
   onStart,
-}: ListenDialProps): ReactElement {
+}: IdentificationDialProps): ReactElement {
   if (step.status === 'recording') {
     return <RecordingDial levels={step.levels} diameter={diameter} />;
   }

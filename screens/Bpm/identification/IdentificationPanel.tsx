@@ -3,10 +3,10 @@ import { useCallback, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useStores } from '../../../stores/StoresContext';
 import { IdentificationResult } from './IdentificationResult';
-import { ListenProblem, type ToolLinks } from './ListenProblem';
-import { ListenStage } from './ListenStage';
+import { IdentificationProblem, type ToolLinks } from './IdentificationProblem';
+import { IdentificationStage } from './IdentificationStage';
 
-export function ListenPanel(toolLinks: ToolLinks): ReactElement {
+export function IdentificationPanel(toolLinks: ToolLinks): ReactElement {
   const { identification } = useStores();
   const step = useStore(identification, state => state.step);
 
@@ -19,14 +19,14 @@ export function ListenPanel(toolLinks: ToolLinks): ReactElement {
   );
 
   if (step.status === 'microphoneFailed') {
-    return <ListenProblem problem={step.problem} {...toolLinks} />;
+    return <IdentificationProblem problem={step.problem} {...toolLinks} />;
   }
   if (step.status !== 'done') {
-    return <ListenStage step={step} />;
+    return <IdentificationStage step={step} />;
   }
   const { song, bpm, alternateBpm } = step.result;
   return bpm === null ? (
-    <ListenProblem problem="noBeat" {...toolLinks} />
+    <IdentificationProblem problem="noBeat" {...toolLinks} />
   ) : (
     <IdentificationResult
       song={song}

@@ -45,13 +45,13 @@ export interface ToolLinks {
 }
 
 /** Explains why there is no result, and offers the tools that need no microphone. */
-export function ListenProblem({
+export function IdentificationProblem({
   problem,
   onOpenTap,
   onOpenSearch,
 }: ToolLinks & { problem: Problem }): ReactElement {
   const { openSettings } = useServices().permissionService;
-  const { startListening } = useStores().identification.getState();
+  const { startIdentification } = useStores().identification.getState();
   const explanation = EXPLANATIONS[problem];
   useAnnouncement(explanation.title);
   return (
@@ -65,7 +65,7 @@ export function ListenProblem({
             grow
             variant="primary"
             label="Try again"
-            onPress={startListening}
+            onPress={startIdentification}
           />
         </ButtonRow>
       }
