@@ -9,6 +9,9 @@ import {
 /** The track that was chosen to follow each song, by that song's id and in the order of choice. */
 export type TrackChoices = ReadonlyMap<string, Track>;
 
+/** The key of a chosen track that no song precedes. */
+export const QUEUE_START_KEY = 'queueStart';
+
 /** Moves or inserts each chosen track directly after its song, whose target it takes. */
 export function applyTrackChoices(
   queue: QueueItem[],
@@ -23,15 +26,16 @@ export function applyTrackChoices(
       item => item.track?.songId !== track.songId,
     );
     const index = findSongIndex(otherItems, songId);
-    if (source && index !== -1) {
-      const previousItem = otherItems[index];
+    const anchorItem: QueueItem | undefined =
+      songId === QUEUE_START_KEY ? items[0] : otherItems[index];
+    if (source && anchorItem) {
       otherItems.splice(index + 1, 0, {
-        ...previousItem,
+        ...anchorItem,
         track,
         source,
         durationS: track.durationS,
         hasFixedDuration: false,
-        rate: calculateLockRate(track.matchedBpm, previousItem.targetBpm),
+        rate: calculateLockRate(track.matchedBpm, anchorItem.targetBpm),
       });
       items = otherItems;
     }

@@ -141,6 +141,83 @@ describe('setNextTrack', () => {
   });
 });
 
+describe('an edit after track choices', () => {
+  /** Plays A, D and then E, which leaves B and C. */
+  async function playChosenTracks() {
+    const playlist = {
+      ...createPlayablePlaylist(),
+      tracks: [...'ABCDE'].map(title => createPlayableTrack(title)),
+    };
+    player.getState().startPlaylist(playlist);
+    await audio.advanceClock(5);
+    for (const track of playlist.tracks.slice(3)) {
+      player.getState().setNextTrack(track);
+      player.getState().skipToNext();
+      await audio.advanceClock(1);
+    }
+    return playlist;
+  }
+
+  const getQueueOrder = () =>
+    player
+      .getState()
+      .queue.map(({ track }) => track.title)
+      .join('');
+
+  it.each([
+    ['A', 'DEBC'],
+    ['D', 'AEBC'],
+    ['AD', 'EBC'],
+    ['B', 'ADEC'],
+  ])(
+    'keeps the order when it removes %s',
+    async (removedTitles, expectedOrder) => {
+      const playlist = await playChosenTracks();
+      const tracks = playlist.tracks.filter(
+        ({ title }) => !removedTitles.includes(title),
+      );
+
+      player.getState().updatePlaylist({ ...playlist, tracks });
+
+      expect(getQueueOrder()).toBe(expectedOrder);
+    },
+  );
+
+  it.each([
+    ['A', 'XDEBC'],
+    ['D', 'AXEBC'],
+  ])(
+    'keeps the order when it replaces %s',
+    async (replacedTitle, expectedOrder) => {
+      const playlist = await playChosenTracks();
+      const tracks = playlist.tracks.map(track =>
+        track.title === replacedTitle ? createPlayableTrack('X') : track,
+      );
+
+      player.getState().updatePlaylist({ ...playlist, tracks });
+
+      expect(getQueueOrder()).toBe(expectedOrder);
+    },
+  );
+
+  it('continues with the next song when it removes the playing one', async () => {
+    const playlist = await playChosenTracks();
+    const tracks = playlist.tracks.filter(({ title }) => title !== 'E');
+
+    player.getState().updatePlaylist({ ...playlist, tracks });
+
+    expect(player.getState().item.track.title).toBe('B');
+  });
+
+  it('keeps the order when a played song loses its audio', async () => {
+    const { tracks } = await playChosenTracks();
+
+    player.getState().removeSongAudio(tracks[0].songId);
+
+    expect(getQueueOrder()).toBe('DEBC');
+  });
+});
+
 describe('removeSongAudio', () => {
   it('ends the song that is playing', async () => {
     const { tracks } = await player.playPlaylist(5);

@@ -5,6 +5,10 @@ import {
   getDefaultMode,
   type PlaybackMode,
 } from '../../domain/playback/playbackMode';
+import {
+  findReplacements,
+  rebaseTrackChoices,
+} from '../../domain/playback/rebaseTrackChoices';
 import type { Track } from '../../model/track';
 import { createProgram, getSoundSettings } from './createProgram';
 import type { ListenSettingsStore } from './listenSettingsStore';
@@ -66,24 +70,33 @@ export function createListenStore(
     },
 
     updatePlaylist(playlist) {
-      set({ playlist });
+      const { playlist: previousPlaylist, queue, trackChoices } = get();
+      const replacements = findReplacements(
+        previousPlaylist?.tracks ?? [],
+        playlist.tracks,
+        findListenSource,
+      );
+      set({
+        playlist,
+        trackChoices: rebaseTrackChoices(trackChoices, queue, replacements),
+      });
       configureEngine();
     },
 
     removeSongAudio(songId) {
-      const { playlist, trackChoices } = get();
+      const { playlist, queue, trackChoices } = get();
       if (!playlist) {
         return;
       }
-      const otherChoices = [...trackChoices].filter(
-        ([, track]) => track.songId !== songId,
-      );
       const tracks = playlist.tracks.map(track =>
         track.songId === songId
           ? { ...track, audioUrl: null, previewUrl: null }
           : track,
       );
-      set({ trackChoices: new Map(otherChoices) });
+      const replacements = new Map([[songId, null]]);
+      set({
+        trackChoices: rebaseTrackChoices(trackChoices, queue, replacements),
+      });
       get().updatePlaylist({ ...playlist, tracks });
     },
 
