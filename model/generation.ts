@@ -83,6 +83,8 @@ const generationTasteSchema = z.object({
   blockedArtistIds: artistIdsSchema.max(MAX_BLOCKED_ARTIST_COUNT).default([]),
   /** No version of these is added. */
   blockedSongIds: songIdsSchema.max(MAX_BLOCKED_SONG_COUNT).default([]),
+  /** The same songs by name, because the catalogue does not know the id of a file on a device. */
+  blockedWorkKeys: z.array(z.string()).max(MAX_BLOCKED_SONG_COUNT).default([]),
   /** A version of these is added only when no other song fits. */
   recentSongIds: songIdsSchema.max(MAX_RECENT_SONG_COUNT).default([]),
 });

@@ -1,6 +1,7 @@
 import type { GenerationTaste } from '../../model/generation';
 import type { Tuning } from '../../model/tuning';
 import { isCleanSong } from '../song/explicitContent';
+import { matchesWorkKeys } from '../song/matchesWorkKeys';
 import type { SongSummary } from './SongSource';
 
 export interface SongFilterOptions {
@@ -18,6 +19,7 @@ export function createSongFilter({
   excludedWorkKeys,
 }: SongFilterOptions): SongFilter {
   const blockedArtistIds = new Set(taste.blockedArtistIds);
+  const blockedWorkKeys = new Set(taste.blockedWorkKeys);
   const likedSongIds = new Set(taste.likedSongIds);
   return song =>
     (passesGenres(tuning, song) || hasFavouredArtist(tuning, song)) &&
@@ -26,6 +28,7 @@ export function createSongFilter({
     (!tuning.privateSongsOnly || song.isPrivate) &&
     (!tuning.likedSongsOnly || likedSongIds.has(song.id)) &&
     !excludedWorkKeys.has(song.workKey) &&
+    !matchesWorkKeys(song, blockedWorkKeys) &&
     !song.artistIds.some(id => blockedArtistIds.has(id));
 }
 

@@ -25,7 +25,22 @@ describe('listOtherTracks', () => {
     const userMusic = createUserMusic({
       savedPlaylists: [createPlaylist({ tracks: [track] })],
     });
-    userMusic.taste.songRatings = { [track.songId]: { verdict: 'blocked' } };
+    userMusic.taste.songRatings = {
+      [track.songId]: { ...track, verdict: 'blocked' },
+    };
+
+    expect(listOtherTracks(userMusic, 180)).toEqual([]);
+  });
+
+  it('omits the file of a blocked catalogue song', () => {
+    const names = { title: 'Overpass', artist: 'The Low Gears' };
+    const song = createSong(names);
+    const userMusic = createUserMusic({
+      deviceSongs: [createDeviceSong({ ...names, bpm: 180 })],
+    });
+    userMusic.taste.songRatings = {
+      [song.id]: { ...song, verdict: 'blocked' },
+    };
 
     expect(listOtherTracks(userMusic, 180)).toEqual([]);
   });

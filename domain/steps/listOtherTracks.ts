@@ -4,11 +4,8 @@ import { trackSchema, type Track } from '../../model/track';
 import type { Tuning } from '../../model/tuning';
 import { convertToSong, isEligibleSong } from '../music/convertToSong';
 import { isCleanSong } from '../song/explicitContent';
-import {
-  getArtistVerdict,
-  getSongVerdict,
-  type UserTaste,
-} from '../taste/UserTaste';
+import { createBlockPredicate } from '../taste/createBlockPredicate';
+import type { UserTaste } from '../taste/UserTaste';
 import { findOctaveFactor } from '../tempo/findOctaveFactor';
 
 export interface UserMusic {
@@ -34,16 +31,8 @@ export function listOtherTracks(
   const deviceTracks = deviceSongs.flatMap(
     song => createDeviceTrack(song, tempoBpm, tuning) ?? [],
   );
-  return [...savedTracks, ...deviceTracks].filter(
-    track => !isBlocked(track, taste),
-  );
-}
-
-function isBlocked({ songId, artistIds }: Track, taste: UserTaste): boolean {
-  return (
-    getSongVerdict(taste, songId) === 'blocked' ||
-    artistIds.some(artistId => getArtistVerdict(taste, artistId) === 'blocked')
-  );
+  const isBlocked = createBlockPredicate(taste);
+  return [...savedTracks, ...deviceTracks].filter(track => !isBlocked(track));
 }
 
 /** Returns null when the song does not match `tempoBpm` under `tuning`. */

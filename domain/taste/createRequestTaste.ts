@@ -8,6 +8,7 @@ import {
 import { MAX_TOLERANCE_BPM, type Tuning } from '../../model/tuning';
 import { getTempoDemands } from '../playlist/samplePlan';
 import { createTempoRule, findMatchedBpm } from '../playlist/tempoMatching';
+import { deriveSongIdentity } from '../song/deriveSongIdentity';
 import {
   listLikedArtists,
   listLikedSongs,
@@ -31,6 +32,10 @@ export function createRequestTaste(
   const likedSongs = listLikedSongs(taste).filter(
     ({ bpm }, index) => index < NEWEST_SONG_COUNT || canUseTempo(bpm),
   );
+  const blockedSongs = listRatedItems(taste.songRatings, 'blocked').slice(
+    0,
+    MAX_BLOCKED_SONG_COUNT,
+  );
   const recentSongIds = taste.recentPlaylists.flatMap(({ songIds }) => songIds);
   return {
     likedArtistIds: listIds(listLikedArtists(taste), MAX_SENT_ARTIST_COUNT),
@@ -39,10 +44,8 @@ export function createRequestTaste(
       listRatedItems(taste.artistRatings, 'blocked'),
       MAX_BLOCKED_ARTIST_COUNT,
     ),
-    blockedSongIds: listIds(
-      listRatedItems(taste.songRatings, 'blocked'),
-      MAX_BLOCKED_SONG_COUNT,
-    ),
+    blockedSongIds: blockedSongs.map(({ id }) => id),
+    blockedWorkKeys: blockedSongs.map(song => deriveSongIdentity(song).workKey),
     recentSongIds: [...new Set(recentSongIds)].slice(0, MAX_RECENT_SONG_COUNT),
   };
 }

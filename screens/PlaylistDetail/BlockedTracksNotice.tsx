@@ -1,12 +1,8 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Notice } from '../../components/Notice';
 import { formatTracks } from '../../domain/format/playlistEditText';
-import {
-  getArtistVerdict,
-  getSongVerdict,
-  type UserTaste,
-} from '../../domain/taste/UserTaste';
+import { createBlockPredicate } from '../../domain/taste/createBlockPredicate';
 import type { Track } from '../../model/track';
 import { useStores } from '../../stores/StoresContext';
 
@@ -21,9 +17,12 @@ export function BlockedTracksNotice({
   onReplace,
 }: BlockedTracksNoticeProps): ReactElement | null {
   const taste = useStore(useStores().taste);
-  const blockedTracks = tracks.filter(
-    track => track.reason?.type !== 'addedByUser' && isBlocked(taste, track),
-  );
+  const blockedTracks = useMemo(() => {
+    const isBlocked = createBlockPredicate(taste);
+    return tracks.filter(
+      track => track.reason?.type !== 'addedByUser' && isBlocked(track),
+    );
+  }, [taste, tracks]);
   if (blockedTracks.length === 0) {
     return null;
   }
@@ -36,12 +35,5 @@ export function BlockedTracksNotice({
         onPress: () => onReplace(blockedTracks.map(({ songId }) => songId)),
       }}
     />
-  );
-}
-
-function isBlocked(taste: UserTaste, { songId, artistIds }: Track): boolean {
-  return (
-    getSongVerdict(taste, songId) === 'blocked' ||
-    artistIds.some(artistId => getArtistVerdict(taste, artistId) === 'blocked')
   );
 }
