@@ -1,5 +1,6 @@
 /** What a user has said about songs and artists. docs/taste.md describes how it is stored and used. */
 import { z } from 'zod';
+import { beatDivisionSchema } from './beats';
 import { artistSchema, MAX_SONG_TEXT_LENGTH } from './song';
 
 export const RECENT_PLAYLIST_COUNT = 5;
@@ -15,12 +16,13 @@ const ratingSchema = z.object({
 });
 export type Rating = z.infer<typeof ratingSchema>;
 
-/** The fields that a list of songs shows without a connection. */
+/** The fields that a list of songs needs without a connection. */
 export const listedSongSchema = z.object({
   id: z.uuid(),
   title: z.string().max(MAX_SONG_TEXT_LENGTH),
   artist: z.string().max(MAX_SONG_TEXT_LENGTH),
   bpm: z.number().positive(),
+  beatDivision: beatDivisionSchema.nullable().default(null),
   durationS: z.int().nullable(),
   verified: z.boolean(),
 });

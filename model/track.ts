@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { beatDivisionSchema } from './beats';
 import { artistSchema, MAX_SONG_TEXT_LENGTH, songMediaSchema } from './song';
 
 const scoreSchema = z.number().min(0).max(1);
@@ -43,6 +44,8 @@ export const trackSchema = songMediaSchema.extend({
   bpm: z.number().positive(),
   /** `bpm`, or its half or double: the value that matched the target. */
   matchedBpm: z.number().positive(),
+  /** As in the song, so that a like of the track can store it. */
+  beatDivision: beatDivisionSchema.nullable().default(null),
   verified: z.boolean().default(false),
   isPrivate: z.boolean().default(false),
   /** False for a clean song, for which the user's file of an explicit edition never plays. */

@@ -19,6 +19,6 @@ export function useFittingLikedSongs(playlist: Playlist): Song[] {
         .map(({ id }) => id),
     [playlist, taste],
   );
-  // Only the loaded songs have their `beatDivision`.
+  // A song can have been measured again since it was liked.
   return filterFittingSongs(playlist, useSongs(songIds).data ?? []);
 }

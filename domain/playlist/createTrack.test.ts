@@ -10,3 +10,9 @@ it.each([
 
   expect(tracks[0].allowsExplicitFile).toBe(expected);
 });
+
+it("copies the song's beatDivision", async () => {
+  const { tracks } = await generateFromSongs([createSong({ beatDivision: 3 })]);
+
+  expect(tracks[0].beatDivision).toBe(3);
+});

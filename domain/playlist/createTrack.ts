@@ -17,6 +17,7 @@ export function createTrack(
     isrc: song.isrc,
     bpm: song.bpm,
     matchedBpm,
+    beatDivision: song.beatDivision,
     verified: song.verified,
     isPrivate: song.isPrivate,
     allowsExplicitFile: !isCleanSong(song),

@@ -15,8 +15,7 @@ export interface BpmRange {
   maxBpm: number;
 }
 
-/** A song from the user's stored likes has no `beatDivision`. */
-export type SongTempo = Pick<Song, 'bpm'> & Partial<Pick<Song, 'beatDivision'>>;
+export type SongTempo = Pick<Song, 'bpm' | 'beatDivision'>;
 
 export interface TempoRule {
   toleranceBpm: number;

@@ -100,6 +100,7 @@ function redactTrack(
     artist: 'Not shared',
     artistIds: [],
     isrc: null,
+    beatDivision: null,
     isPrivate: true,
     allowsExplicitFile: false,
     isPinned: false,

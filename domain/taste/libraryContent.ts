@@ -1,5 +1,6 @@
 /** The stored form of a LibraryContent: JSON with a tuple per item, which is half the size of an object. */
 import { z } from 'zod';
+import { beatDivisionSchema } from '../../model/beats';
 import type { LibraryContent } from '../../model/library';
 
 const contentSchema = z.object({
@@ -11,6 +12,7 @@ const contentSchema = z.object({
       z.number(),
       z.number().nullable(),
       z.boolean(),
+      beatDivisionSchema.nullish(),
     ]),
   ),
   artists: z.array(z.tuple([z.string(), z.string(), z.number()])),
@@ -25,6 +27,7 @@ export function encodeLibraryContent(content: LibraryContent): string {
       song.bpm,
       song.durationS,
       song.verified,
+      song.beatDivision,
     ]),
     artists: content.artists.map(({ id, name, songCount }) => [
       id,
@@ -40,14 +43,25 @@ export function decodeLibraryContent(text: string): LibraryContent {
   try {
     const { songs, artists } = z.compile(contentSchema).parse(JSON.parse(text));
     return {
-      songs: songs.map(([id, title, artist, bpm, durationS, verified]) => ({
-        id,
-        title,
-        artist,
-        bpm,
-        durationS,
-        verified,
-      })),
+      songs: songs.map(
+        ([
+          id,
+          title,
+          artist,
+          bpm,
+          durationS,
+          verified,
+          beatDivision = null,
+        ]) => ({
+          id,
+          title,
+          artist,
+          bpm,
+          durationS,
+          verified,
+          beatDivision,
+        }),
+      ),
       artists: artists.map(([id, name, songCount]) => ({
         id,
         name,

@@ -25,6 +25,7 @@ export function applySongCorrections<Playlist extends PublicPlaylist>(
         song.bpm === track.bpm
           ? track.matchedBpm
           : findNearestOctave(song.bpm, getTrackTargetBpm(playlist, index)),
+      beatDivision: song.beatDivision,
       verified: song.verified,
       firstBeatS: song.firstBeatS,
       previewFirstBeatS: song.previewFirstBeatS,

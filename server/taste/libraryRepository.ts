@@ -19,7 +19,7 @@ export function createDatabaseLibraryCatalog(
       const workKeys = keys.map(({ workKey }) => workKey);
       const { rows } = await sql<CandidateSong & { keyIndex: number }>`
         SELECT keys.ordinal::integer - 1 AS key_index,
-          id, title, artist, bpm, duration_s, verified, popularity, is_playlist_eligible
+          id, title, artist, bpm, beat_division, duration_s, verified, popularity, is_playlist_eligible
         FROM unnest(${searchNames}::text[], ${artistIds}::text[], ${workKeys}::text[])
           WITH ORDINALITY AS keys (search_name, artist_id, work_key, ordinal)
         JOIN songs ON songs.search_name = keys.search_name

@@ -33,6 +33,15 @@ describe('ratings', () => {
     expect(listLikedSongs(getTaste())).toMatchObject([{ title: 'Overpass' }]);
   });
 
+  it('keeps the beatDivision of a liked song over a restart', () => {
+    const device = addTasteStore();
+    device.getTaste().rateSong(createSong({ beatDivision: 3 }), 'liked');
+
+    const { getTaste } = addTasteStore(createDevice(device));
+
+    expect(listLikedSongs(getTaste())).toMatchObject([{ beatDivision: 3 }]);
+  });
+
   it('restores the previous verdict on undo', () => {
     const { getTaste } = addTasteStore();
     const song = createSong();

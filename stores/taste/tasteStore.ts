@@ -39,11 +39,14 @@ export function createTasteStore(
     recentPlaylists: playlistHistory.getState().value.recentPlaylists,
     library: new ImportedLibrary(libraryImports.getState().items),
 
-    rateSong({ id, title, artist, bpm, durationS, verified }, verdict) {
+    rateSong(
+      { id, title, artist, bpm, beatDivision, durationS, verified },
+      verdict,
+    ) {
       const ratedAt = clock.getTimestamp();
       const needsRating =
         verdict !== 'neutral' || get().library.getIndex().songsById.has(id);
-      const song = { title, artist, bpm, durationS, verified };
+      const song = { title, artist, bpm, beatDivision, durationS, verified };
       return songRatings
         .getState()
         .setRating(id, needsRating ? { ...song, verdict, ratedAt } : null);

@@ -42,7 +42,7 @@ describeApiContract(({ createClient }) => {
     ]);
 
     expect(matches).toMatchObject([
-      { song: { id: song.id }, artist },
+      { song: { id: song.id, beatDivision: song.beatDivision }, artist },
       { song: null, artist },
       { song: null, artist: null },
     ]);
