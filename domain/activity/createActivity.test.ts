@@ -19,145 +19,151 @@ function measureSamples(samples, overrides = {}) {
   return createActivity(
     { ...createRecording('gpx'), declaredSport: 'run', samples, ...overrides },
     'export/Tuesday.GPX.gz',
+    async () => {},
   );
 }
 
 describe('moving time', () => {
-  it('excludes standing still', () => {
+  it('excludes standing still', async () => {
     expect(
-      measureSamples(createSamples([RUN_LEG, STANDING_LEG, RUN_LEG]))
+      (await measureSamples(createSamples([RUN_LEG, STANDING_LEG, RUN_LEG])))
         .movingTimeS,
     ).toBe(1000);
   });
 
-  it('excludes an automatic pause that leaves only a gap', () => {
+  it('excludes an automatic pause that leaves only a gap', async () => {
     const samples = createSamples();
     samples.slice(102).forEach(sample => (sample.timeS += 45));
-    expect(measureSamples(samples).movingTimeS).toBe(995);
+    expect((await measureSamples(samples)).movingTimeS).toBe(995);
   });
 
-  it('includes samples whose position repeats while moving', () => {
+  it('includes samples whose position repeats while moving', async () => {
     const samples = createSamples().map((sample, index, all) => ({
       ...sample,
       lat: all[index - (index % 2)].lat,
     }));
-    expect(measureSamples(samples).movingTimeS).toBe(1000);
+    expect((await measureSamples(samples)).movingTimeS).toBe(1000);
   });
 
-  it('is null when every sample has the same time', () => {
+  it('is null when every sample has the same time', async () => {
     const samples = createSamples().map(sample => ({ ...sample, timeS: 1e9 }));
-    expect(measureSamples(samples).movingTimeS).toBeNull();
+    expect((await measureSamples(samples)).movingTimeS).toBeNull();
   });
 
-  it('is null when the timestamps imply an impossible speed', () => {
+  it('is null when the timestamps imply an impossible speed', async () => {
     const samples = createSamples().map((sample, index) => ({
       ...sample,
       timeS: 1e9 + index / 10,
     }));
-    expect(measureSamples(samples).movingTimeS).toBeNull();
+    expect((await measureSamples(samples)).movingTimeS).toBeNull();
   });
 
-  it('ignores a sample dated 1970', () => {
+  it('ignores a sample dated 1970', async () => {
     const samples = createSamples();
     samples[100].timeS = 0;
-    expect(measureSamples(samples).movingTimeS).toBe(990);
+    expect((await measureSamples(samples)).movingTimeS).toBe(990);
   });
 
-  it('is the recorded time on a treadmill without distance', () => {
+  it('is the recorded time on a treadmill without distance', async () => {
     const samples = createSamples([{ ...RUN_LEG, speedMps: 0 }]);
-    expect(measureSamples(samples)).toMatchObject({
+    expect(await measureSamples(samples)).toMatchObject({
       movingTimeS: 500,
       distanceM: null,
     });
   });
 
-  it('takes a stop out of the points when the device total excludes it', () => {
-    const { points } = measureSamples(
+  it('takes a stop out of the points when the device total excludes it', async () => {
+    const { points } = await measureSamples(
       createSamples([RUN_LEG, STANDING_LEG, RUN_LEG]),
       { totalTimeS: 1000 },
     );
     expect([points[100].tS, points[220].tS]).toEqual([500, 500]);
   });
 
-  it('does not stretch the points to a much longer device total', () => {
+  it('does not stretch the points to a much longer device total', async () => {
     expect(
-      measureSamples(createSamples(), { totalTimeS: 5000 }).points.at(-1).tS,
+      (await measureSamples(createSamples(), { totalTimeS: 5000 })).points.at(
+        -1,
+      ).tS,
     ).toBe(1000);
   });
 });
 
 describe('distance', () => {
-  it.each([0, 100, 200])('ignores a GPS spike of 300 m at index %i', index => {
-    const samples = createSamples();
-    samples[index].lon += 0.004;
-    expect(measureSamples(samples).distanceM).toBeCloseTo(3000, -2);
-  });
+  it.each([0, 100, 200])(
+    'ignores a GPS spike of 300 m at index %i',
+    async index => {
+      const samples = createSamples();
+      samples[index].lon += 0.004;
+      expect((await measureSamples(samples)).distanceM).toBeCloseTo(3000, -2);
+    },
+  );
 
-  it('excludes travel during a marked pause', () => {
+  it('excludes travel during a marked pause', async () => {
     const samples = createSamples();
     samples[120].isAfterPause = true;
     samples.splice(101, 19);
-    expect(measureSamples(samples).distanceM).toBeCloseTo(2700, 0);
+    expect((await measureSamples(samples)).distanceM).toBeCloseTo(2700, 0);
   });
 
-  it('excludes travel during a long gap', () => {
+  it('excludes travel during a long gap', async () => {
     const samples = createSamples([
       RUN_LEG,
       { durationS: 1000, speedMps: 8 },
       RUN_LEG,
     ]);
     samples.splice(101, 199);
-    expect(measureSamples(samples).distanceM).toBeCloseTo(3000, 0);
+    expect((await measureSamples(samples)).distanceM).toBeCloseTo(3000, 0);
   });
 
-  it('skips a position at 0°, 0°', () => {
+  it('skips a position at 0°, 0°', async () => {
     const samples = createSamples();
     Object.assign(samples[50], { lat: 0, lon: 0 });
-    expect(measureSamples(samples).distanceM).toBeCloseTo(3000, 0);
+    expect((await measureSamples(samples)).distanceM).toBeCloseTo(3000, 0);
   });
 
-  it('excludes a GPS jump', () => {
+  it('excludes a GPS jump', async () => {
     const samples = createSamples();
     samples.slice(50).forEach(sample => (sample.lat += 0.1));
-    expect(measureSamples(samples).distanceM).toBeCloseTo(2985, 0);
+    expect((await measureSamples(samples)).distanceM).toBeCloseTo(2985, 0);
   });
 
-  it('excludes a distant position dated 1970', () => {
+  it('excludes a distant position dated 1970', async () => {
     const samples = createSamples();
     Object.assign(samples[50], { lat: 90, timeS: 0 });
-    expect(measureSamples(samples).distanceM).toBeCloseTo(3000, 0);
+    expect((await measureSamples(samples)).distanceM).toBeCloseTo(3000, 0);
   });
 
-  it('includes a tunnel in which the position repeats', () => {
+  it('includes a tunnel in which the position repeats', async () => {
     const samples = createSamples();
     samples.slice(51, 100).forEach(sample => (sample.lat = samples[50].lat));
-    expect(measureSamples(samples).distanceM).toBeCloseTo(3000, 0);
+    expect((await measureSamples(samples)).distanceM).toBeCloseTo(3000, 0);
   });
 
-  it('prefers the device distance to GPS', () => {
+  it('prefers the device distance to GPS', async () => {
     const samples = createSamples().map((sample, index) => ({
       ...sample,
       distanceM: index * 16,
     }));
-    expect(measureSamples(samples).distanceM).toBe(3200);
+    expect((await measureSamples(samples)).distanceM).toBe(3200);
   });
 
-  it('excludes device distance across a pause that ends with a time-only sample', () => {
+  it('excludes device distance across a pause that ends with a time-only sample', async () => {
     const samples = createSamples().map((sample, index) => ({
       ...sample,
       distanceM: index * 15,
     }));
     Object.assign(samples[119], { isAfterPause: true, distanceM: null });
     samples.splice(101, 18);
-    expect(measureSamples(samples).distanceM).toBe(2700);
+    expect((await measureSamples(samples)).distanceM).toBe(2700);
   });
 
-  it('uses GPS when the device distance stays 0', () => {
+  it('uses GPS when the device distance stays 0', async () => {
     const samples = createSamples().map(sample => ({
       ...sample,
       distanceM: 0,
     }));
-    expect(measureSamples(samples).distanceM).toBeCloseTo(3000, 0);
+    expect((await measureSamples(samples)).distanceM).toBeCloseTo(3000, 0);
   });
 });
 
@@ -166,26 +172,26 @@ describe('sample order', () => {
   const firstHalf = samples.slice(0, 100);
   const secondHalf = samples.slice(100);
 
-  it('counts repeated samples once', () => {
-    expect(measureSamples([...firstHalf, ...samples])).toMatchObject({
+  it('counts repeated samples once', async () => {
+    expect(await measureSamples([...firstHalf, ...samples])).toMatchObject({
       distanceM: expect.closeTo(3000, 0),
       movingTimeS: 1000,
     });
   });
 
-  it('sorts samples that are out of order', () => {
-    expect(measureSamples([...secondHalf, ...firstHalf])).toEqual(
-      measureSamples(samples),
+  it('sorts samples that are out of order', async () => {
+    expect(await measureSamples([...secondHalf, ...firstHalf])).toEqual(
+      await measureSamples(samples),
     );
   });
 
-  it('keeps the file order when the clock is set back', () => {
+  it('keeps the file order when the clock is set back', async () => {
     const shiftedHalf = secondHalf.map(sample => ({
       ...sample,
       timeS: sample.timeS - 120,
     }));
     expect(
-      measureSamples([...firstHalf, ...shiftedHalf]).distanceM,
+      (await measureSamples([...firstHalf, ...shiftedHalf])).distanceM,
     ).toBeCloseTo(3000, 0);
   });
 });
@@ -198,23 +204,24 @@ describe('cadence', () => {
     [0, null],
     [255, null],
     [undefined, null],
-  ])('reads a stored value of %s as %s spm', (cadence, expected) => {
+  ])('reads a stored value of %s as %s spm', async (cadence, expected) => {
     expect(
-      measureSamples(createSamples([{ ...RUN_LEG, cadence }])).cadenceSpm,
+      (await measureSamples(createSamples([{ ...RUN_LEG, cadence }])))
+        .cadenceSpm,
     ).toBe(expected);
   });
 
-  it('is not lowered by a walking break', () => {
+  it('is not lowered by a walking break', async () => {
     const samples = createSamples([
       RUN_LEG,
       { durationS: 300, speedMps: 1.3, cadence: 55 },
     ]);
-    expect(measureSamples(samples).cadenceSpm).toBe(170);
+    expect((await measureSamples(samples)).cadenceSpm).toBe(170);
   });
 
-  it('ignores samples taken while standing', () => {
+  it('ignores samples taken while standing', async () => {
     expect(
-      measureSamples(createSamples([RUN_LEG, STANDING_LEG])).cadenceSpm,
+      (await measureSamples(createSamples([RUN_LEG, STANDING_LEG]))).cadenceSpm,
     ).toBe(170);
   });
 
@@ -224,16 +231,16 @@ describe('cadence', () => {
     ['one foot at a walk', 1.3, 54, 108],
     ['one foot at a slow jog', 1.7, 80, 160],
     ['one foot at a sprint', 6.5, 105, 210],
-  ])('recognizes the steps of %s', (_, speedMps, cadence, expected) => {
+  ])('recognizes the steps of %s', async (_, speedMps, cadence, expected) => {
     const samples = createSamples([{ durationS: 500, speedMps, cadence }]);
-    expect(measureSamples(samples).cadenceSpm).toBe(expected);
+    expect((await measureSamples(samples)).cadenceSpm).toBe(expected);
   });
 
   it.each(['ride', 'other'])(
     'is kept for a run whose declared sport is %s',
-    declaredSport => {
+    async declaredSport => {
       expect(
-        measureSamples(createSamples(), { declaredSport }).cadenceSpm,
+        (await measureSamples(createSamples(), { declaredSport })).cadenceSpm,
       ).toBe(170);
     },
   );
@@ -241,9 +248,11 @@ describe('cadence', () => {
   it.each([
     ['pedal strokes', 'ride', { speedMps: 5.5, cadence: 85 }],
     ['swimming strokes', 'other', { speedMps: 1, cadence: 32 }],
-  ])('is null for %s', (_, declaredSport, leg) => {
+  ])('is null for %s', async (_, declaredSport, leg) => {
     const samples = createSamples([{ durationS: 500, ...leg }]);
-    expect(measureSamples(samples, { declaredSport }).cadenceSpm).toBeNull();
+    expect(
+      (await measureSamples(samples, { declaredSport })).cadenceSpm,
+    ).toBeNull();
   });
 });
 
@@ -264,16 +273,16 @@ describe('a recording that declares no sport', () => {
       { speedMps: 3, cadence: 85 },
     ],
     ['unknown', 'a low speed and no cadence', null, { speedMps: 3 }],
-  ])('is %s with %s', (expected, _, name, leg) => {
+  ])('is %s with %s', async (expected, _, name, leg) => {
     const samples = createSamples([{ durationS: 500, ...leg }]);
     expect(
-      measureSamples(samples, { declaredSport: 'unknown', name }).sport,
+      (await measureSamples(samples, { declaredSport: 'unknown', name })).sport,
     ).toBe(expected);
   });
 });
 
 describe('a recording without a name', () => {
-  it('takes the file name without its directory and extensions', () => {
-    expect(measureSamples(createSamples()).name).toBe('Tuesday');
+  it('takes the file name without its directory and extensions', async () => {
+    expect((await measureSamples(createSamples())).name).toBe('Tuesday');
   });
 });

@@ -94,13 +94,20 @@ function createPoints(
   });
 }
 
-/** Measures `recording`, preferring the device's totals. Returns null when it has neither distance nor time. */
-export function createActivity(
+/**
+ * Measures `recording`, preferring the device's totals. Returns null when it has neither distance
+ * nor time. Awaits `yieldIfExpired` between its passes over the samples.
+ */
+export async function createActivity(
   recording: Recording,
   fileName: string,
-): Activity | null {
+  yieldIfExpired: () => Promise<void>,
+): Promise<Activity | null> {
+  await yieldIfExpired();
   const samples = removePositionSpikes(sortSamples(recording.samples));
+  await yieldIfExpired();
   const intervals = measurePlausibleIntervals(samples);
+  await yieldIfExpired();
   const deviceTimeS = getPlausibleTotalTimeS(recording);
   const durationsS = selectDurations(
     intervals,
@@ -121,6 +128,7 @@ export function createActivity(
     return null;
   }
 
+  await yieldIfExpired();
   const recordedName = recording.name?.replace(/\s+/g, ' ').trim() ?? '';
   const cadenceSpm = calculateCadence(intervals, recording);
   const sport =

@@ -135,6 +135,15 @@ describe('parseActivityFile', () => {
     expect(onProgress).not.toHaveBeenCalledWith(1);
   });
 
+  it('handles a cancellation between decoding and measuring', async () => {
+    const controller = new AbortController();
+    const onProgress = vi.fn(fraction => fraction > 0 && controller.abort());
+    await expect(
+      parseActivityFile(FIT, { signal: controller.signal, onProgress }),
+    ).rejects.toMatchObject({ code: 'cancelled' });
+    expect(onProgress).not.toHaveBeenCalledWith(1);
+  });
+
   it.each([TCX, GZIP, ZIP])(
     'stops reading $name when cancelled',
     async file => {

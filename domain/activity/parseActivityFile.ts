@@ -29,6 +29,8 @@ import { readTcx } from './xml/readTcx';
 
 /** The fraction of a compressed file's progress that expanding it takes. */
 const EXPANSION_PROGRESS = 0.3;
+/** The share of an uncompressed file's progress that precedes measuring. */
+const DECODING_PROGRESS = 0.9;
 
 /** The failures of zip entries that are not activity files, such as photos and tables. */
 const UNRELATED_ENTRY_REASONS: FailureReason[] = [
@@ -44,13 +46,29 @@ interface ImportContext {
   reportProgress: ProgressReporter;
 }
 
-function createActivities(
-  recordings: Recording[],
-  fileName: string,
-): Activity[] {
-  const activities = recordings.flatMap(
-    recording => createActivity(recording, fileName) ?? [],
+type RecordingReader = (
+  file: ReadableFile,
+  reportProgress: ProgressReporter,
+) => Promise<Recording[]>;
+
+async function readUncompressedFile(
+  file: ReadableFile,
+  readRecordings: RecordingReader,
+  { reportProgress }: ImportContext,
+): Promise<Activity[]> {
+  const recordings = await readRecordings(
+    file,
+    scaleProgress(reportProgress, 0, DECODING_PROGRESS),
   );
+  const activities: Activity[] = [];
+  for (const recording of recordings) {
+    const activity = await createActivity(recording, file.name, () =>
+      reportProgress(DECODING_PROGRESS),
+    );
+    if (activity) {
+      activities.push(activity);
+    }
+  }
   if (activities.length === 0) {
     throw new ActivityFileError(
       recordings.some(recording => recording.isTruncated)
@@ -125,20 +143,11 @@ async function readActivities(
 ): Promise<Activity[]> {
   switch (await detectFileFormat(file)) {
     case 'fit':
-      return createActivities(
-        await readFit(file, context.reportProgress),
-        file.name,
-      );
+      return readUncompressedFile(file, readFit, context);
     case 'gpx':
-      return createActivities(
-        await readGpx(file, context.reportProgress),
-        file.name,
-      );
+      return readUncompressedFile(file, readGpx, context);
     case 'tcx':
-      return createActivities(
-        await readTcx(file, context.reportProgress),
-        file.name,
-      );
+      return readUncompressedFile(file, readTcx, context);
     case 'gzip':
       return readCompressedFile(
         reportProgress => expandGzip(file, context.budget, reportProgress),
