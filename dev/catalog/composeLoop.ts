@@ -1,9 +1,6 @@
-import {
-  createRandom,
-  drawItem,
-  type Random,
-} from '../../domain/math/createRandom';
+import { createRandom, type Random } from '../../domain/math/createRandom';
 import type { Song } from '../../model/song';
+import { drawItem } from '../drawItem';
 import {
   createHiHat,
   createKick,

@@ -3,7 +3,6 @@ import {
   calculateSwingDuration,
   calculateSwingRhythm,
 } from '../../domain/golf/swingTempo';
-import { createMemorySongSource } from '../../domain/playlist/createMemorySongSource';
 import { generatePlaylist } from '../../domain/playlist/generatePlaylist';
 import { songSchema } from '../../model/song';
 import { swingKindSchema } from '../../model/swing';
@@ -12,6 +11,7 @@ import {
   createSegments,
   type GenerateInput,
 } from '../../test/factories/generation';
+import { createMemorySongSource } from '../fakeApi/createMemorySongSource';
 import { DEV_SONGS } from './devSongs';
 
 const RANDOM_SEED_COUNT = 20;

@@ -1,5 +1,4 @@
 import { countFittingSongs } from '../../domain/playlist/countFittingSongs';
-import { createMemorySongSource } from '../../domain/playlist/createMemorySongSource';
 import { generatePlaylist } from '../../domain/playlist/generatePlaylist';
 import { revisePlaylist } from '../../domain/playlist/revisePlaylist';
 import {
@@ -11,6 +10,7 @@ import { parseRequest } from '../../model/parseRequest';
 import type { Song } from '../../model/song';
 import type { GenerationApi } from '../../services/api/GenerationApi';
 import { createArtistGraph } from '../catalog/createArtistGraph';
+import { createMemorySongSource } from './createMemorySongSource';
 import type { FakeBackend } from './FakeBackend';
 
 export function createFakeGenerationApi(

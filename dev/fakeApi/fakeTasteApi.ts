@@ -1,5 +1,4 @@
 import { matchSongNames } from '../../domain/library/matchSongNames';
-import { createMemorySongSource } from '../../domain/playlist/createMemorySongSource';
 import {
   listPopularArtists,
   listSimilarArtists,
@@ -13,6 +12,7 @@ import type { Song } from '../../model/song';
 import type { TasteApi } from '../../services/api/TasteApi';
 import { createArtistGraph } from '../catalog/createArtistGraph';
 import { createMemoryLibraryCatalog } from './createMemoryLibraryCatalog';
+import { createMemorySongSource } from './createMemorySongSource';
 import type { FakeBackend } from './FakeBackend';
 
 export function createFakeTasteApi(

@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 import type { SwingEvents } from '../../domain/golf/DetectedSwing';
 import { detectMotionSwings } from '../../domain/golf/motion/detectMotionSwings';
 import { detectVideoSwings } from '../../domain/golf/video/detectVideoSwings';
-import { measureClipMotion } from '../../domain/golf/video/FrameMotionMeter';
 import type { SwingKind } from '../../model/swing';
+import { measureClipMotion } from '../golf/measureClipMotion';
 import { readMotionCsv } from '../golf/readMotionCsv';
 import { splitLumaFrames } from '../golf/splitLumaFrames';
 

@@ -1,5 +1,8 @@
-import { calculateDotProduct } from '../math/logLinearModel';
-import { calculateMean, calculateSum } from '../math/statistics';
+import {
+  calculateDotProduct,
+  calculateMean,
+  calculateSum,
+} from '../math/statistics';
 import { sampleAutocorrelation } from './autocorrelation';
 import type { RhythmSignals } from './RhythmSignals';
 import { MIN_AUDIBLE_STRENGTH, sampleBeatPhase } from './trackBeats';

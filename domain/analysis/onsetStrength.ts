@@ -1,7 +1,7 @@
 import {
   addSamples,
-  calculateMeanPower,
   calculateMovingAverage,
+  calculateRms,
   sumRange,
 } from '../signal/samples';
 import { FRAME_RATE_HZ, type Spectrogram } from './spectrogram';
@@ -65,6 +65,6 @@ function removeDynamics(flux: Float32Array): Float32Array {
 }
 
 function normalizeRms(values: Float32Array): Float32Array {
-  const rms = Math.sqrt(calculateMeanPower(values));
+  const rms = calculateRms(values);
   return rms > 0 ? values.map(value => value / rms) : values;
 }

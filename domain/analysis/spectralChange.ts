@@ -1,4 +1,4 @@
-import { calculateMeanPower } from '../signal/samples';
+import { calculateRms } from '../signal/samples';
 import type { Spectrogram } from './spectrogram';
 
 /** 186 ms, which averages out mains hum and most of the fluctuation of noise. */
@@ -19,7 +19,7 @@ export function measureSpectralChange(spectrogram: Spectrogram): number {
       end += BLOCK_FRAME_COUNT
     ) {
       const block = magnitudes.subarray(end - BLOCK_FRAME_COUNT, end);
-      const level = Math.sqrt(calculateMeanPower(block));
+      const level = calculateRms(block);
       totalRise += Math.max(0, level - previousLevel);
       totalLevel += level;
       previousLevel = level;

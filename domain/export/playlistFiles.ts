@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import type { Track } from '../../model/track';
+import { collapseWhitespace } from '../format/collapseWhitespace';
 import { truncateText } from '../format/truncateText';
 
 /** Makes Excel read the file as UTF-8. */
@@ -58,8 +59,4 @@ export function createFileName(title: string, extension: string): string {
 
 function formatSongName({ artist, title }: Track): string {
   return collapseWhitespace(artist ? `${artist} - ${title}` : title);
-}
-
-function collapseWhitespace(text: string): string {
-  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }

@@ -30,7 +30,7 @@ export function resampleSignal(
 }
 
 /** Applies a Gaussian filter that repeats the edge values. `sigma` is in samples. */
-export function smoothSignal(signal: Signal, sigma: number): number[] {
+export function applyGaussianFilter(signal: Signal, sigma: number): number[] {
   const radius = Math.ceil(2.5 * sigma);
   const kernel = Array.from({ length: 2 * radius + 1 }, (_, index) =>
     Math.exp(-0.5 * ((index - radius) / sigma) ** 2),

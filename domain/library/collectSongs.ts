@@ -1,6 +1,7 @@
 import { MAX_LIBRARY_SONG_COUNT, type SongName } from '../../model/library';
 import { MAX_SONG_TEXT_LENGTH } from '../../model/song';
 import type { ProgressReporter } from '../activity/progressReporter';
+import { collapseWhitespace } from '../format/collapseWhitespace';
 import { truncateText } from '../format/truncateText';
 import { deriveSongIdentity } from '../song/deriveSongIdentity';
 import { LibraryFileError } from './LibraryFileError';
@@ -8,7 +9,6 @@ import { mapInBatches } from './mapInBatches';
 
 /** In code points, each of which can take two characters of a request. */
 const MAX_NAME_LENGTH = MAX_SONG_TEXT_LENGTH / 2;
-const SPACES_AND_CONTROL_CHARACTERS = /[\s\p{Cc}]+/gu;
 
 export interface LibrarySongs {
   /** The first entry of each song. Versions of a song count as one. */
@@ -62,8 +62,5 @@ export function cleanSongName({ title, artist }: SongName): SongName {
 }
 
 function cleanText(text: string): string {
-  return truncateText(
-    text.replace(SPACES_AND_CONTROL_CHARACTERS, ' ').trim(),
-    MAX_NAME_LENGTH,
-  );
+  return truncateText(collapseWhitespace(text), MAX_NAME_LENGTH);
 }

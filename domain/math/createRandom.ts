@@ -15,7 +15,3 @@ export function createRandom(seed: number): Random {
 export function drawInteger(random: Random, min: number, max: number): number {
   return min + Math.floor(random() * (max - min + 1));
 }
-
-export function drawItem<T>(random: Random, items: readonly T[]): T {
-  return items[drawInteger(random, 0, items.length - 1)];
-}

@@ -1,12 +1,4 @@
-import { calculateSum } from './statistics';
-
-/** `second` is at least as long as `first`. */
-export function calculateDotProduct(
-  first: readonly number[],
-  second: readonly number[],
-): number {
-  return first.reduce((sum, value, index) => sum + value * second[index], 0);
-}
+import { calculateDotProduct, calculateSum } from './statistics';
 
 /** Returns the probability of each alternative: the softmax of its weighted features. */
 export function calculateChoiceProbabilities(

@@ -30,3 +30,11 @@ export function calculateQuantile(
   const sortedValues = new Float64Array(values).sort();
   return sortedValues[Math.round(fraction * (sortedValues.length - 1))] ?? 0;
 }
+
+/** `second` is at least as long as `first`. */
+export function calculateDotProduct(
+  first: readonly number[],
+  second: readonly number[],
+): number {
+  return first.reduce((sum, value, index) => sum + value * second[index], 0);
+}

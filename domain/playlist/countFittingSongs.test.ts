@@ -1,10 +1,10 @@
 import type { z } from 'zod';
+import { createMemorySongSource } from '../../dev/fakeApi/createMemorySongSource';
 import { songCountRequestSchema } from '../../model/generation';
 import type { Song } from '../../model/song';
 import { createRequest, createSongs } from '../../test/factories/generation';
 import { createSong } from '../../test/factories/song';
 import { countFittingSongs } from './countFittingSongs';
-import { createMemorySongSource } from './createMemorySongSource';
 
 const songs = [80, 100, 130, 162, 162.5].map(bpm => createSong({ bpm }));
 

@@ -1,6 +1,6 @@
+import { createMemorySongSource } from '../../dev/fakeApi/createMemorySongSource';
 import { createRequest, createSongs } from '../../test/factories/generation';
 import { createPlaylist } from '../../test/factories/playlist';
-import { createMemorySongSource } from './createMemorySongSource';
 import { diagnoseShortage } from './diagnoseShortage';
 import { revisePlaylist } from './revisePlaylist';
 

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { createMemorySongSource } from '../../dev/fakeApi/createMemorySongSource';
 import { generateResponseSchema } from '../../model/generation';
 import { manualSwingSchema } from '../../model/swing';
 import type { Shape } from '../../model/tempo';
@@ -18,7 +19,6 @@ import {
   calculateSwingDuration,
   calculateSwingRhythm,
 } from '../golf/swingTempo';
-import { createMemorySongSource } from './createMemorySongSource';
 import { generatePlaylist } from './generatePlaylist';
 import { revisePlaylist } from './revisePlaylist';
 import { createTempoRule } from './tempoMatching';

@@ -1,3 +1,4 @@
+import { createMemorySongSource } from '../../dev/fakeApi/createMemorySongSource';
 import type { Song } from '../../model/song';
 import {
   createRequest,
@@ -10,7 +11,6 @@ import {
   measureFraction,
 } from '../../test/playlist/generateFromSongs';
 import { MAX_SAMPLE_LIMIT } from './CandidatePool';
-import { createMemorySongSource } from './createMemorySongSource';
 import { generatePlaylist } from './generatePlaylist';
 
 const RUN = { mode: 'run', goalTimeS: 1500 } as const;

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { createMemorySongSource } from '../../dev/fakeApi/createMemorySongSource';
 import { hasErrorCode } from '../../model/errors';
 import type { PlaylistChange } from '../../model/generation';
 import type { Playlist } from '../../model/playlist';
@@ -9,7 +10,6 @@ import {
 import { createPlaylist } from '../../test/factories/playlist';
 import { GENERATION_RULES } from '../../test/playlist/findRuleViolations';
 import { addSong, findAdditionError } from './addSongs';
-import { createMemorySongSource } from './createMemorySongSource';
 import { generatePlaylist } from './generatePlaylist';
 import { createGenerationTarget } from './generationRequests';
 import { getRemovedTracks, removeSongs } from './PlaylistEdit';

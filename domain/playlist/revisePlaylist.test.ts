@@ -1,3 +1,4 @@
+import { createMemorySongSource } from '../../dev/fakeApi/createMemorySongSource';
 import type { PlaylistChange } from '../../model/generation';
 import type { Song } from '../../model/song';
 import type { Track } from '../../model/track';
@@ -8,7 +9,6 @@ import {
   type GenerateInput,
 } from '../../test/factories/generation';
 import { createSong } from '../../test/factories/song';
-import { createMemorySongSource } from './createMemorySongSource';
 import { generatePlaylist } from './generatePlaylist';
 import { removeTracks, setSegmentMusic } from './playlistEdits';
 import { revisePlaylist } from './revisePlaylist';

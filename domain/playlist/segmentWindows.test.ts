@@ -1,3 +1,4 @@
+import { createMemorySongSource } from '../../dev/fakeApi/createMemorySongSource';
 import {
   createSegments,
   createRequest,
@@ -8,7 +9,6 @@ import { createPlaylist } from '../../test/factories/playlist';
 import { createSong } from '../../test/factories/song';
 import { planExport } from '../export/planExport';
 import { findPlacement } from './addSongs';
-import { createMemorySongSource } from './createMemorySongSource';
 import { generatePlaylist } from './generatePlaylist';
 import { removeTracks, replaceTracks, setSegmentMusic } from './playlistEdits';
 import { revertEdit } from './revertEdit';

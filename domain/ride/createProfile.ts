@@ -35,8 +35,8 @@ function resampleByDistance<Item extends { distanceM: number }>(
   });
 }
 
-/** A centred moving average. The window narrows symmetrically at the ends, which preserves the slope there. */
-function smoothValues(values: number[], maxRadius: number): number[] {
+/** Unlike in `calculateMovingAverage`, the window narrows symmetrically at the ends, which preserves the slope there. */
+function smoothElevations(values: number[], maxRadius: number): number[] {
   return values.map((_, index) => {
     const radius = Math.min(maxRadius, index, values.length - 1 - index);
     let sum = 0;
@@ -65,11 +65,11 @@ export function createProfile(points: ActivityPoint[]): ProfileSample[] {
   const radius = Math.floor(SMOOTHING_WINDOW_M / 2 / (totalM / stepCount));
 
   const timesS = resampleByDistance(points, point => point.tS, distancesM);
-  const elevationsM = smoothValues(
+  const elevationsM = smoothElevations(
     resampleByDistance(samples, sample => sample.eleM, distancesM),
     radius,
   );
-  const riddenElevationsM = smoothValues(
+  const riddenElevationsM = smoothElevations(
     resampleByDistance(samples, sample => sample.riddenEleM, distancesM),
     radius,
   );

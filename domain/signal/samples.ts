@@ -39,6 +39,10 @@ export function calculateMeanPower(samples: Float32Array): number {
   return sum / Math.max(1, samples.length);
 }
 
+export function calculateRms(samples: Float32Array): number {
+  return Math.sqrt(calculateMeanPower(samples));
+}
+
 /** Returns the linearly interpolated value at a fractional `position`, or 0 past the end. */
 export function interpolateSample(
   samples: Float32Array,
@@ -53,7 +57,7 @@ export function interpolateSample(
   );
 }
 
-/** Returns the mean of the samples within `radius` of each index. */
+/** Returns the mean of the samples within `radius` of each index. The window is truncated at the ends. */
 export function calculateMovingAverage(
   samples: Float32Array,
   radius: number,

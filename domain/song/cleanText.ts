@@ -1,4 +1,5 @@
 import { Buffer } from 'buffer';
+import { collapseWhitespace } from '../format/collapseWhitespace';
 
 /** The characters of Windows-1252 at the bytes 0x80 to 0x9F. Its other bytes equal their code points. */
 const WINDOWS_1252_HIGH_CHARACTERS =
@@ -9,11 +10,11 @@ const REPLACEMENT_CHARACTER = '\ufffd';
 
 /** Returns a title or name in composed Unicode, on one line and without control characters. */
 export function cleanText(text: string): string {
-  return repairDoubleEncoding(text)
-    .normalize('NFC')
-    .replace(/[\u200b\ufeff]/g, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
+  return collapseWhitespace(
+    repairDoubleEncoding(text)
+      .normalize('NFC')
+      .replace(/[\u200b\ufeff]/g, ''),
+  );
 }
 
 /** Published song tables contain "BeyoncÃ©", which would otherwise be a second artist. */

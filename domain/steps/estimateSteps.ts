@@ -6,8 +6,8 @@
 import { clampNumber } from '../math/clampNumber';
 import type { Fft } from '../signal/Fft';
 import {
-  calculateMeanPower,
   calculateMovingAverage,
+  calculateRms,
   sumRange,
 } from '../signal/samples';
 import { MIN_RUN_SPM, NO_STEPS, type StepEstimate } from './StepReading';
@@ -69,10 +69,6 @@ function classifyGait(cadenceSpm: number, rms: number): StepEstimate {
     return { gait: 'run', cadenceSpm };
   }
   return cadenceSpm <= MAX_WALK_SPM ? { gait: 'walk', cadenceSpm } : NO_STEPS;
-}
-
-function calculateRms(signal: Float32Array): number {
-  return Math.sqrt(calculateMeanPower(signal));
 }
 
 function findSpectralPeak(

@@ -1,5 +1,6 @@
 import { CLIP_DURATION_S } from '../../model/bpm';
 import { clampNumber } from '../math/clampNumber';
+import { calculateMeanPower } from '../signal/samples';
 
 /** The number of levels in a full clip. */
 export const CLIP_LEVEL_COUNT = 80;
@@ -46,8 +47,7 @@ export class ClipBuffer {
 }
 
 function calculateLevel(samples: Float32Array): number {
-  const power =
-    samples.reduce((sum, sample) => sum + sample * sample, 0) / samples.length;
+  const power = calculateMeanPower(samples);
   const level =
     (10 * Math.log10(power) - MIN_LEVEL_DB) / (MAX_LEVEL_DB - MIN_LEVEL_DB);
   return clampNumber(level, 0, 1);

@@ -1,8 +1,8 @@
+import { createMemorySongSource } from '../../dev/fakeApi/createMemorySongSource';
 import { DEFAULT_RUN_SETTINGS } from '../../model/runSettings';
 import { workoutSchema } from '../../model/workout';
 import { createRequest, createSongs } from '../../test/factories/generation';
 import { createRunSection, RUNNER } from '../../test/factories/workout';
-import { createMemorySongSource } from '../playlist/createMemorySongSource';
 import { generatePlaylist } from '../playlist/generatePlaylist';
 import { createWorkoutSegments } from './createWorkoutSegments';
 import { findWorkoutError, getWorkoutDurationS } from './sections';

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { createArtistGraph } from '../../dev/catalog/createArtistGraph';
+import { createMemorySongSource } from '../../dev/fakeApi/createMemorySongSource';
 import { countFittingSongs } from '../../domain/playlist/countFittingSongs';
-import { createMemorySongSource } from '../../domain/playlist/createMemorySongSource';
 import { generatePlaylist } from '../../domain/playlist/generatePlaylist';
 import type { GenerateResponse } from '../../model/generation';
 import { GENRE_IDS } from '../../model/genre';

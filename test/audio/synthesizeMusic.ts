@@ -1,5 +1,6 @@
+import { drawItem } from '../../dev/drawItem';
 import { encodeWav } from '../../domain/encodeWav';
-import { createRandom, drawItem } from '../../domain/math/createRandom';
+import { createRandom } from '../../domain/math/createRandom';
 import { ANALYSIS_SAMPLE_RATE_HZ } from '../../domain/signal/sampleRate';
 import { concatenateSamples } from '../../domain/signal/samples';
 

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
-import { createRandom, drawItem } from '../../domain/math/createRandom';
+import { drawItem } from '../../dev/drawItem';
+import { createRandom } from '../../domain/math/createRandom';
 import { generateRequestSchema } from '../../model/generation';
 import type { Segment } from '../../model/segment';
 import type { Song } from '../../model/song';

@@ -1,5 +1,5 @@
 import { DEV_SONGS } from '../../dev/catalog/devSongs';
-import { createMemorySongSource } from '../../domain/playlist/createMemorySongSource';
+import { createMemorySongSource } from '../../dev/fakeApi/createMemorySongSource';
 import { generatePlaylist } from '../../domain/playlist/generatePlaylist';
 import { layOutTracks } from '../../domain/playlist/trackLayout';
 import type { Playlist } from '../../model/playlist';

@@ -1,5 +1,5 @@
+import { createMemorySongSource } from '../../dev/fakeApi/createMemorySongSource';
 import type { ArtistGraph } from '../../domain/neighbours/ArtistGraph';
-import { createMemorySongSource } from '../../domain/playlist/createMemorySongSource';
 import { generatePlaylist } from '../../domain/playlist/generatePlaylist';
 import type { Song } from '../../model/song';
 import { createRequest, type GenerateInput } from '../factories/generation';

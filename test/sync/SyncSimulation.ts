@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { drawItem } from '../../dev/drawItem';
 import {
   createRandom,
   drawInteger,
-  drawItem,
   type Random,
 } from '../../domain/math/createRandom';
 import { setSegmentBpm } from '../../domain/ride/terrainBpm';

@@ -1,9 +1,9 @@
-import { calculateQuantile } from '../../math/statistics';
+import { calculateDotProduct, calculateQuantile } from '../../math/statistics';
 import {
+  applyGaussianFilter,
   resampleSignal,
   type Signal,
   sliceSignal,
-  smoothSignal,
 } from '../signal';
 import type { MotionSample } from './MotionSample';
 
@@ -47,7 +47,7 @@ export function createMotionSignals(
 ): MotionSignals {
   const timesS = samples.map(sample => sample.timeS);
   const createSignal = (getValue: (sample: MotionSample) => number): Signal =>
-    smoothSignal(
+    applyGaussianFilter(
       resampleSignal(timesS, samples.map(getValue), MOTION_RATE_HZ),
       countMotionSamples(SMOOTHING_SIGMA_S),
     );
@@ -62,10 +62,6 @@ export function createMotionSignals(
     angularSpeed: calculateMagnitudes(rotation),
     acceleration: createSignal(sample => sample.accelerationMPerS2),
   };
-}
-
-function calculateDotProduct(left: Signal, right: Signal): number {
-  return left.reduce((sum, value, index) => sum + value * right[index], 0);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { measureClipMotion } from './FrameMotionMeter';
+import { measureClipMotion } from '../../../dev/golf/measureClipMotion';
 
 const SIZE = 16;
 

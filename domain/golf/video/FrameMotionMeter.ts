@@ -54,8 +54,3 @@ export class FrameMotionMeter {
       : null;
   }
 }
-
-export function measureClipMotion(frames: readonly LumaFrame[]): FrameMotion[] {
-  const meter = new FrameMotionMeter();
-  return frames.flatMap(frame => meter.measureFrame(frame) ?? []);
-}

@@ -1,8 +1,8 @@
 import { generateFrames } from '../../../dev/golf/generateFrames';
+import { measureClipMotion } from '../../../dev/golf/measureClipMotion';
 import { createRandom } from '../../math/createRandom';
 import { convertToSwingSample } from '../DetectedSwing';
 import { detectVideoSwings } from './detectVideoSwings';
-import { measureClipMotion } from './FrameMotionMeter';
 
 const SWING = {
   kind: 'full',

@@ -1,5 +1,5 @@
 import { generateFrames } from '../../../dev/golf/generateFrames';
-import { measureClipMotion } from './FrameMotionMeter';
+import { measureClipMotion } from '../../../dev/golf/measureClipMotion';
 import { scoreSwingShape } from './scoreSwingShape';
 import { countVideoSamples, createVideoSignals } from './videoSignals';
 

@@ -1,9 +1,9 @@
 import { calculateQuantile } from '../../math/statistics';
 import {
+  applyGaussianFilter,
   removeSpikes,
   resampleSignal,
   type Signal,
-  smoothSignal,
 } from '../signal';
 import { BAND_COUNT, type FrameMotion } from './measureFrameMotion';
 
@@ -67,7 +67,7 @@ export function createVideoSignals(
 ): VideoSignals {
   const timesS = motions.map(motion => motion.timeS);
   const createSignal = (values: number[], sigmaS: number): Signal =>
-    smoothSignal(
+    applyGaussianFilter(
       resampleSignal(timesS, values, VIDEO_RATE_HZ),
       sigmaS * VIDEO_RATE_HZ,
     );

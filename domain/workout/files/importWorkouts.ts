@@ -13,6 +13,7 @@ import {
   type WorkoutSection,
   type WorkoutSport,
 } from '../../../model/workout';
+import { collapseWhitespace } from '../../format/collapseWhitespace';
 import { EFFORT_NAMES, SEGMENT_TYPE_NAMES } from '../../format/segmentText';
 import { clampNumber } from '../../math/clampNumber';
 import { calculateMean } from '../../math/statistics';
@@ -164,9 +165,7 @@ function listNotices({ sport, blocks, notices }: FileWorkout): string[] {
 
 /** Returns one line of at most `maxLength` UTF-16 code units, without half of a surrogate pair. */
 function cleanText(text: string | undefined, maxLength: number): string {
-  return (text ?? '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim()
+  return collapseWhitespace(text ?? '')
     .slice(0, maxLength)
     .replace(/[\ud800-\udbff]$/, '');
 }

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { calculateSum } from '../../../domain/math/statistics';
 import { cleanName } from '../../../domain/song/cleanName';
 import { ApiError } from '../../../model/errors';
 import type { SongInput } from '../../catalog/createSongRow';
@@ -54,7 +55,7 @@ export async function storeSong(
 }
 
 export function sumMediaBytes(song: PreparedSong): number {
-  return listMediaFiles(song).reduce((sum, file) => sum + file.bytes.length, 0);
+  return calculateSum(listMediaFiles(song).map(file => file.bytes.length));
 }
 
 function listMediaFiles({

@@ -1,3 +1,4 @@
+import { calculateSum } from '../../../domain/math/statistics';
 import { cleanName } from '../../../domain/song/cleanName';
 import { correctTempo } from '../../../domain/tempo/correctTempo';
 import { ApiError } from '../../../model/errors';
@@ -166,5 +167,5 @@ function requireQuota(uploads: Upload[], addedBytes: number): void {
 }
 
 function sumUploadBytes(uploads: Upload[]): number {
-  return uploads.reduce((sum, upload) => sum + upload.sizeBytes, 0);
+  return calculateSum(uploads.map(upload => upload.sizeBytes));
 }

@@ -1,8 +1,10 @@
-import type { Song } from '../../model/song';
-import { groupByKeys } from '../math/groupByKeys';
-import type { ArtistGraph } from '../neighbours/ArtistGraph';
-import { matchesDecades, matchesGenres } from './createSongFilter';
-import { getPopularityBand } from './popularity';
+import { groupByKeys } from '../../domain/math/groupByKeys';
+import type { ArtistGraph } from '../../domain/neighbours/ArtistGraph';
+import {
+  matchesDecades,
+  matchesGenres,
+} from '../../domain/playlist/createSongFilter';
+import { getPopularityBand } from '../../domain/playlist/popularity';
 import {
   compareIds,
   getBpmBucket,
@@ -10,7 +12,8 @@ import {
   type ArtistQuery,
   type SampleQuery,
   type SongSource,
-} from './SongSource';
+} from '../../domain/playlist/SongSource';
+import type { Song } from '../../model/song';
 
 const EMPTY_GRAPH: ArtistGraph = { neighbours: [], charts: [] };
 
