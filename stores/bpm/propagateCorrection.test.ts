@@ -36,11 +36,14 @@ it('slows down a locked song that was being sped up', async () => {
   await stores.player.playPlaylist(5, PLAYLIST);
 
   propagateCorrection(stores, CORRECTED_SONG);
+  await stores.player.audio.advanceClock(6);
 
-  expect(stores.player.audio.clips.map(({ rate }) => rate)).toEqual([
-    123 / 120,
-    123 / 126,
-  ]);
+  expect(
+    stores.player.audio.clips.map(({ rate, rateChanges }) => ({
+      initialRate: rate,
+      finalRate: rateChanges.at(-1).rate,
+    })),
+  ).toEqual([{ initialRate: 123 / 120, finalRate: 123 / 126 }]);
 });
 
 it('fetches the saved playlists', () => {
