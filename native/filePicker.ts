@@ -8,7 +8,7 @@ import {
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import { stat, unlink } from 'react-native-fs';
-import { ActivityFileError } from '../domain/activity/ActivityFileError';
+import { FileReadError } from '../domain/files/FileReadError';
 import type { FileKind, FilePicker, PickedFile } from '../services/FilePicker';
 import { appendFilePart } from './appendFilePart';
 import { readFileRange, toFilePath } from './localFiles';
@@ -41,7 +41,7 @@ async function openReceivedFile(url: string): Promise<PickedFile> {
       type: null,
     });
   } catch {
-    throw new ActivityFileError('readFailed');
+    throw new FileReadError('readFailed');
   }
 }
 

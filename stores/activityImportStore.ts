@@ -5,8 +5,8 @@ import {
   listRideNotices,
   listRunNotices,
 } from '../domain/activity/importNotices';
-import { readFileRange } from '../domain/activity/readFileChunks';
 import { createUuid } from '../domain/createUuid';
+import { readFileRange } from '../domain/files/readFileChunks';
 import { createRide, getRideDurationS } from '../domain/ride/createRide';
 import type { Activity } from '../model/activity';
 import { createMemoryFile, type ReadableFile } from '../model/readableFile';

@@ -1,4 +1,4 @@
-import { createProgressReporter } from '../../domain/activity/progressReporter';
+import { createProgressReporter } from '../../domain/files/progressReporter';
 import { collectSongs } from '../../domain/library/collectSongs';
 import { readLibraryFile } from '../../domain/library/readLibraryFile';
 import type { SongName } from '../../model/library';

@@ -1,16 +1,18 @@
 import { ApiError, type ErrorCode } from '../../model/errors';
-import { truncateText } from '../format/truncateText';
+import { FileReadError, READ_FAILURES } from '../files/FileReadError';
 import {
   MAX_ARCHIVE_ENTRY_COUNT,
   MAX_EXPANDED_SIZE_MB,
   MAX_FILE_SIZE_MB,
   MAX_FIT_SIZE_MB,
-  MAX_XML_TOKEN_SIZE_MB,
-} from './importLimits';
+} from '../files/importLimits';
+import { truncateText } from '../format/truncateText';
 
 const MAX_QUOTED_LENGTH = 40;
 
+/** Overrides the archive messages of READ_FAILURES with advice about activities. */
 const FAILURES = {
+  ...READ_FAILURES,
   unknownType: {
     code: 'unsupported_media',
     message:
@@ -40,18 +42,9 @@ const FAILURES = {
     message:
       'This file was saved as UTF-16 text. Export it again, or save it as UTF-8.',
   },
-  readFailed: {
-    code: 'invalid_request',
-    message:
-      'This file couldn’t be opened. Download it to this device and try again.',
-  },
   emptyFile: {
     code: 'unsupported_media',
     message: 'This file is empty. Export it again.',
-  },
-  damagedFile: {
-    code: 'unsupported_media',
-    message: 'This file is damaged or incomplete. Export it again.',
   },
   invalidValue: {
     code: 'unsupported_media',
@@ -79,10 +72,6 @@ const FAILURES = {
     code: 'payload_too_large',
     message: `This .fit file is over ${MAX_FIT_SIZE_MB} MB. Choose a shorter recording.`,
   },
-  tokenTooLarge: {
-    code: 'payload_too_large',
-    message: `This file has a block of text over ${MAX_XML_TOKEN_SIZE_MB} MB. Export it without notes or pictures.`,
-  },
   entryTooLarge: {
     code: 'payload_too_large',
     message: `A file in this archive unpacks to over ${MAX_FILE_SIZE_MB} MB. Export one activity as a .fit file.`,
@@ -100,7 +89,6 @@ const FAILURES = {
     message:
       'This file has too many archives inside one another. Unpack it and choose one activity.',
   },
-  cancelled: { code: 'cancelled', message: 'Import cancelled.' },
 } satisfies Record<string, { code: ErrorCode; message: string }>;
 
 export type FailureReason = keyof typeof FAILURES;
@@ -123,11 +111,14 @@ export class ActivityFileError extends ApiError {
   }
 }
 
-/** Returns `error` if it is an ActivityFileError, and otherwise a new one with `fallbackReason`. */
+/** Returns `error` if it is an ActivityFileError, and otherwise a new one with a FileReadError's reason or `fallbackReason`. */
 export function convertToActivityFileError(
   error: unknown,
   fallbackReason: FailureReason,
 ): ActivityFileError {
+  if (error instanceof FileReadError) {
+    return new ActivityFileError(error.reason);
+  }
   return error instanceof ActivityFileError
     ? error
     : new ActivityFileError(fallbackReason);

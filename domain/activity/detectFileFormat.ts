@@ -1,9 +1,9 @@
 import { Buffer } from 'buffer';
 import type { ActivityFileType } from '../../model/activity';
 import type { ReadableFile } from '../../model/readableFile';
+import { readFileRange } from '../files/readFileChunks';
 import { ActivityFileError } from './ActivityFileError';
 import { hasFitHeader } from './fit/decodeFitFiles';
-import { readFileRange } from './readFileChunks';
 
 export type FileFormat = ActivityFileType | 'zip' | 'gzip';
 

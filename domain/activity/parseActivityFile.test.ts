@@ -12,11 +12,11 @@ import {
 import { rideSchema } from '../../model/ride';
 import { parseContent } from '../../test/factories/activity';
 import { createIndexedUuid } from '../../test/factories/song';
+import { ArchiveBudget } from '../files/archive/ArchiveBudget';
+import { openZip } from '../files/archive/openZip';
+import { BYTES_PER_MB } from '../files/importLimits';
 import { createRide } from '../ride/createRide';
 import { ActivityFileError } from './ActivityFileError';
-import { ArchiveBudget } from './archive/ArchiveBudget';
-import { openZip } from './archive/openZip';
-import { BYTES_PER_MB } from './importLimits';
 import { parseActivityFile } from './parseActivityFile';
 
 const FIT = createFitRun();

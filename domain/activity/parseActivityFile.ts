@@ -1,28 +1,29 @@
 import type { Activity } from '../../model/activity';
 import type { ReadableFile } from '../../model/readableFile';
+import { ArchiveBudget } from '../files/archive/ArchiveBudget';
+import { expandGzip } from '../files/archive/expandGzip';
+import { openZip } from '../files/archive/openZip';
+import { FileReadError } from '../files/FileReadError';
+import {
+  BYTES_PER_MB,
+  MAX_ARCHIVE_DEPTH,
+  MAX_FILE_SIZE_MB,
+} from '../files/importLimits';
+import {
+  createProgressReporter,
+  type ImportOptions,
+  type ProgressReporter,
+  scaleProgress,
+} from '../files/progressReporter';
 import {
   ActivityFileError,
   type FailureReason,
   convertToActivityFileError,
   indicatesWorkoutFile,
 } from './ActivityFileError';
-import { ArchiveBudget } from './archive/ArchiveBudget';
-import { expandGzip } from './archive/expandGzip';
-import { openZip } from './archive/openZip';
 import { createActivity } from './createActivity';
 import { detectFileFormat } from './detectFileFormat';
 import { readFit } from './fit/readFit';
-import {
-  BYTES_PER_MB,
-  MAX_ARCHIVE_DEPTH,
-  MAX_FILE_SIZE_MB,
-} from './importLimits';
-import {
-  createProgressReporter,
-  type ImportOptions,
-  type ProgressReporter,
-  scaleProgress,
-} from './progressReporter';
 import type { Recording } from './Recording';
 import { readGpx } from './xml/readGpx';
 import { readTcx } from './xml/readTcx';
@@ -158,6 +159,26 @@ async function readActivities(
   }
 }
 
+async function readRootFile(
+  file: ReadableFile,
+  reportProgress: ProgressReporter,
+): Promise<Activity[]> {
+  try {
+    await reportProgress(0);
+    const activities = await readActivities(file, {
+      budget: new ArchiveBudget(),
+      depth: 0,
+      reportProgress,
+    });
+    await reportProgress(1);
+    return activities;
+  } catch (error) {
+    throw error instanceof FileReadError
+      ? new ActivityFileError(error.reason)
+      : error;
+  }
+}
+
 /**
  * Reads the activities of a FIT, GPX, TCX, zip or gzip file, in file order.
  * Other sports, such as a triathlon's swim, are returned only when the file has
@@ -170,14 +191,7 @@ export async function parseActivityFile(
   if (file.sizeBytes > MAX_FILE_SIZE_MB * BYTES_PER_MB) {
     throw new ActivityFileError('fileTooLarge');
   }
-  const reportProgress = createProgressReporter(options);
-  await reportProgress(0);
-  const activities = await readActivities(file, {
-    budget: new ArchiveBudget(),
-    depth: 0,
-    reportProgress,
-  });
-  await reportProgress(1);
+  const activities = await readRootFile(file, createProgressReporter(options));
   const runsAndRides = activities.filter(
     activity => activity.sport !== 'other',
   );

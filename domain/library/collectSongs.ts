@@ -1,6 +1,6 @@
 import { MAX_LIBRARY_SONG_COUNT, type SongName } from '../../model/library';
 import { MAX_SONG_TEXT_LENGTH } from '../../model/song';
-import type { ProgressReporter } from '../activity/progressReporter';
+import type { ProgressReporter } from '../files/progressReporter';
 import { collapseWhitespace } from '../format/collapseWhitespace';
 import { truncateText } from '../format/truncateText';
 import { deriveSongIdentity } from '../song/deriveSongIdentity';

@@ -2,7 +2,7 @@ import { createMemoryLibraryCatalog } from '../../dev/fakeApi/createMemoryLibrar
 import { MAX_LIBRARY_SONG_COUNT } from '../../model/library';
 import { createMemoryFile } from '../../model/readableFile';
 import { createSong } from '../../test/factories/song';
-import type { ImportOptions } from '../activity/progressReporter';
+import type { ImportOptions } from '../files/progressReporter';
 import { importLibrary } from './importLibrary';
 import { matchSongNames } from './matchSongNames';
 

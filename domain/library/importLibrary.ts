@@ -10,7 +10,7 @@ import {
   createProgressReporter,
   scaleProgress,
   type ImportOptions,
-} from '../activity/progressReporter';
+} from '../files/progressReporter';
 import { collectSongs } from './collectSongs';
 import { LibraryFileError } from './LibraryFileError';
 import { mapInBatches } from './mapInBatches';

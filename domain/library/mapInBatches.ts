@@ -1,4 +1,4 @@
-import type { ProgressReporter } from '../activity/progressReporter';
+import type { ProgressReporter } from '../files/progressReporter';
 
 const DEFAULT_BATCH_SIZE = 100;
 

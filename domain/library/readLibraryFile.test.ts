@@ -1,7 +1,7 @@
 import { strToU8, zipSync } from 'fflate';
 import plist from 'plist';
 import { createMemoryFile } from '../../model/readableFile';
-import { createProgressReporter } from '../activity/progressReporter';
+import { createProgressReporter } from '../files/progressReporter';
 import { readLibraryFile } from './readLibraryFile';
 
 const SONG = { title: 'Café Nights', artist: 'Salt & Ash' };

@@ -1,14 +1,14 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { hasErrorCode } from '../../model/errors';
 import type { ReadableFile } from '../../model/readableFile';
-import { ArchiveBudget } from '../activity/archive/ArchiveBudget';
-import { openZip } from '../activity/archive/openZip';
-import { BYTES_PER_MB } from '../activity/importLimits';
+import { ArchiveBudget } from '../files/archive/ArchiveBudget';
+import { openZip } from '../files/archive/openZip';
+import { BYTES_PER_MB } from '../files/importLimits';
 import {
   scaleProgress,
   type ProgressReporter,
-} from '../activity/progressReporter';
-import { readFileRange } from '../activity/readFileChunks';
+} from '../files/progressReporter';
+import { readFileRange } from '../files/readFileChunks';
 import { findTableLayout } from './formats/findTableLayout';
 import { readAppleXml } from './formats/readAppleXml';
 import { isM3u, readM3u } from './formats/readM3u';

@@ -1,7 +1,7 @@
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import type { ReadableFile } from '../../model/readableFile';
-import type { ProgressReporter } from '../activity/progressReporter';
-import { readFileChunks, readTextEncoding } from '../activity/readFileChunks';
+import type { ProgressReporter } from '../files/progressReporter';
+import { readFileChunks, readTextEncoding } from '../files/readFileChunks';
 import { LibraryFileError } from './LibraryFileError';
 
 const CHUNK_SIZE_BYTES = 16 * 1024;

@@ -1,11 +1,11 @@
 import type { ParsedFit } from 'fit-file-parser';
 import type { Sport } from '../../../model/activity';
 import type { ReadableFile } from '../../../model/readableFile';
+import { BYTES_PER_MB, MAX_FIT_SIZE_MB } from '../../files/importLimits';
+import type { ProgressReporter } from '../../files/progressReporter';
+import { readFileRange } from '../../files/readFileChunks';
 import { waitForTimeout } from '../../waitForTimeout';
 import { ActivityFileError } from '../ActivityFileError';
-import { BYTES_PER_MB, MAX_FIT_SIZE_MB } from '../importLimits';
-import type { ProgressReporter } from '../progressReporter';
-import { readFileRange } from '../readFileChunks';
 import { createRecording, type Recording, type Sample } from '../Recording';
 import { parseSportName } from '../sport';
 import { type DecodedFit, decodeFitFiles } from './decodeFitFiles';

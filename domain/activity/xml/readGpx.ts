@@ -1,6 +1,10 @@
 import type { ReadableFile } from '../../../model/readableFile';
+import type { ProgressReporter } from '../../files/progressReporter';
+import {
+  readXmlElements,
+  type XmlElement,
+} from '../../files/xml/readXmlElements';
 import { ActivityFileError } from '../ActivityFileError';
-import type { ProgressReporter } from '../progressReporter';
 import {
   createRecording,
   createSample,
@@ -8,7 +12,6 @@ import {
   type Sample,
 } from '../Recording';
 import { parseSportName } from '../sport';
-import { readXmlElements, type XmlElement } from './readXmlElements';
 import { parseNumber, parseTime } from './xmlValues';
 
 /** A track that starts within this time of the previous one continues it. */

@@ -1,10 +1,10 @@
 /** Reads the property list that Apple Music and iTunes export for a library or a playlist. */
 import type { ReadableFile } from '../../../model/readableFile';
-import type { ProgressReporter } from '../../activity/progressReporter';
+import type { ProgressReporter } from '../../files/progressReporter';
 import {
   readXmlElements,
   type XmlElement,
-} from '../../activity/xml/readXmlElements';
+} from '../../files/xml/readXmlElements';
 import type { LibraryEntry } from '../LibraryEntry';
 import { LibraryFileError } from '../LibraryFileError';
 

@@ -1,4 +1,4 @@
-import type { ProgressReporter } from '../../activity/progressReporter';
+import type { ProgressReporter } from '../../files/progressReporter';
 import type { LibraryEntry } from '../LibraryEntry';
 import { mapInBatches } from '../mapInBatches';
 import { parseSongLine, splitLines } from './readSongLines';

@@ -1,5 +1,5 @@
 /** Reads lists with one song on each line. */
-import type { ProgressReporter } from '../../activity/progressReporter';
+import type { ProgressReporter } from '../../files/progressReporter';
 import type { LibraryEntry } from '../LibraryEntry';
 import { LibraryFileError } from '../LibraryFileError';
 import { mapInBatches } from '../mapInBatches';

@@ -1,6 +1,6 @@
 /** Reads the tables of Exportify, TuneMyMusic, Google Takeout and Apple Music. */
 import Papa from 'papaparse';
-import type { ProgressReporter } from '../../activity/progressReporter';
+import type { ProgressReporter } from '../../files/progressReporter';
 import { normalizeText } from '../../song/normalizeText';
 import type { LibraryEntry } from '../LibraryEntry';
 import { LibraryFileError } from '../LibraryFileError';

@@ -1,6 +1,6 @@
 /** Reads YourLibrary.json and Playlist1.json from Spotify's account data. */
 import { z } from 'zod';
-import type { ProgressReporter } from '../../activity/progressReporter';
+import type { ProgressReporter } from '../../files/progressReporter';
 import type { LibraryEntry } from '../LibraryEntry';
 import { LibraryFileError } from '../LibraryFileError';
 import { mapInBatches } from '../mapInBatches';

@@ -1,7 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import type { ReadableFile } from '../../../model/readableFile';
 import { MAX_SEGMENT_COUNT } from '../../../model/segment';
-import { readFileRange } from '../../activity/readFileChunks';
+import { readFileRange } from '../../files/readFileChunks';
 import { countSections } from '../sections';
 import type { FileWorkout } from './FileWorkout';
 import { readErgWorkout } from './readErgWorkout';

@@ -1,4 +1,4 @@
-import type { XmlNode } from '../../activity/xml/readXmlTree';
+import type { XmlNode } from '../../files/xml/readXmlTree';
 import {
   createStepBlock,
   parseFileNumber,

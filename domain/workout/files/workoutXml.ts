@@ -1,6 +1,6 @@
 import { Buffer } from 'buffer';
 import { createMemoryFile } from '../../../model/readableFile';
-import { readXmlTree, type XmlNode } from '../../activity/xml/readXmlTree';
+import { readXmlTree, type XmlNode } from '../../files/xml/readXmlTree';
 
 /** Returns the root element. Every name is in lower case, because producers disagree on the case. */
 export async function parseWorkoutXml(text: string): Promise<XmlNode> {

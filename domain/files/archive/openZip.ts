@@ -4,7 +4,7 @@ import {
   createMemoryFile,
   type ReadableFile,
 } from '../../../model/readableFile';
-import { ActivityFileError } from '../ActivityFileError';
+import { FileReadError } from '../FileReadError';
 import type { ProgressReporter } from '../progressReporter';
 import { readFileRange } from '../readFileChunks';
 import { type ArchiveBudget, assertEntrySize } from './ArchiveBudget';
@@ -48,7 +48,7 @@ function inflateEntry(
         stream.pause();
         addChunk(chunk, percent / 100).then(() => stream.resume(), reject);
       })
-      .on('error', () => reject(new ActivityFileError('unreadableArchive')))
+      .on('error', () => reject(new FileReadError('unreadableArchive')))
       .on('end', () =>
         resolve(createMemoryFile(entry.name, Buffer.concat(chunks))),
       )
@@ -63,7 +63,7 @@ export async function openZip(
 ): Promise<ZipEntry[]> {
   const bytes = await readFileRange(file, 0, file.sizeBytes);
   const zip = await JSZip.loadAsync(bytes).catch(() => {
-    throw new ActivityFileError('unreadableArchive');
+    throw new FileReadError('unreadableArchive');
   });
   const entries = zip.filter(
     (path, entry) => !entry.dir && !MACOS_METADATA_PATH.test(path),

@@ -4,7 +4,7 @@ import {
   createMemoryFile,
   type ReadableFile,
 } from '../../../model/readableFile';
-import { convertToActivityFileError } from '../ActivityFileError';
+import { FileReadError } from '../FileReadError';
 import type { ProgressReporter } from '../progressReporter';
 import { readFileChunks, readFileRange } from '../readFileChunks';
 import { type ArchiveBudget, assertEntrySize } from './ArchiveBudget';
@@ -56,6 +56,8 @@ export async function expandGzip(
     budget.addExpandedBytes(bytes.length);
     return createMemoryFile(file.name, bytes);
   } catch (error) {
-    throw convertToActivityFileError(error, 'damagedFile');
+    throw error instanceof FileReadError
+      ? error
+      : new FileReadError('damagedFile');
   }
 }

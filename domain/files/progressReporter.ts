@@ -1,5 +1,5 @@
 import { TimeSlicer } from '../TimeSlicer';
-import { ActivityFileError } from './ActivityFileError';
+import { FileReadError } from './FileReadError';
 
 /** A timer can cost a frame in React Native, so the import does not yield after every chunk. */
 const TIME_SLICE_MS = 25;
@@ -22,7 +22,7 @@ export function createProgressReporter({
     onProgress?.(fraction);
     await timeSlicer.yieldIfExpired();
     if (signal?.aborted) {
-      throw new ActivityFileError('cancelled');
+      throw new FileReadError('cancelled');
     }
   };
 }

@@ -2,7 +2,7 @@ import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { decode } from 'html-entities';
 import { Parser } from 'saxen';
 import type { ReadableFile } from '../../../model/readableFile';
-import { ActivityFileError } from '../ActivityFileError';
+import { FileReadError } from '../FileReadError';
 import { BYTES_PER_MB, MAX_XML_TOKEN_SIZE_MB } from '../importLimits';
 import type { ProgressReporter } from '../progressReporter';
 import { readFileChunks, readTextEncoding } from '../readFileChunks';
@@ -98,7 +98,7 @@ export async function readXmlElements(
     }
     bytesSinceOpenTag += chunk.length;
     if (bytesSinceOpenTag > MAX_XML_TOKEN_SIZE_MB * BYTES_PER_MB) {
-      throw new ActivityFileError('tokenTooLarge');
+      throw new FileReadError('tokenTooLarge');
     }
   }
 

@@ -1,5 +1,5 @@
 import type { ReadableFile } from '../../../model/readableFile';
-import { ActivityFileError } from '../ActivityFileError';
+import { FileReadError } from '../FileReadError';
 import { createProgressReporter } from '../progressReporter';
 import { readXmlElements, type XmlElement } from './readXmlElements';
 
@@ -27,7 +27,7 @@ export async function readXmlTree(file: ReadableFile): Promise<XmlNode> {
     createProgressReporter({}),
   );
   if (isTruncated) {
-    throw new ActivityFileError('damagedFile');
+    throw new FileReadError('damagedFile');
   }
   return siblingsByDepth[0][0];
 }

@@ -1,6 +1,6 @@
 import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
 import type { ReadableFile } from '../../model/readableFile';
-import { ActivityFileError } from './ActivityFileError';
+import { FileReadError } from './FileReadError';
 import type { ProgressReporter } from './progressReporter';
 
 /** Each read is a call into native code, so one read serves several chunks. */
@@ -19,7 +19,7 @@ export async function readFileRange(
       Math.min(length, file.sizeBytes - offset),
     );
   } catch {
-    throw new ActivityFileError('readFailed');
+    throw new FileReadError('readFailed');
   }
 }
 

@@ -1,4 +1,4 @@
-import { ActivityFileError } from '../ActivityFileError';
+import { FileReadError } from '../FileReadError';
 import {
   BYTES_PER_MB,
   MAX_ARCHIVE_ENTRY_COUNT,
@@ -8,7 +8,7 @@ import {
 
 export function assertEntrySize(sizeBytes: number): void {
   if (sizeBytes > MAX_FILE_SIZE_MB * BYTES_PER_MB) {
-    throw new ActivityFileError('entryTooLarge');
+    throw new FileReadError('entryTooLarge');
   }
 }
 
@@ -20,14 +20,14 @@ export class ArchiveBudget {
   addEntries(entryCount: number): void {
     this.entryCount += entryCount;
     if (this.entryCount > MAX_ARCHIVE_ENTRY_COUNT) {
-      throw new ActivityFileError('tooManyEntries');
+      throw new FileReadError('tooManyEntries');
     }
   }
 
   addExpandedBytes(sizeBytes: number): void {
     this.expandedBytes += sizeBytes;
     if (this.expandedBytes > MAX_EXPANDED_SIZE_MB * BYTES_PER_MB) {
-      throw new ActivityFileError('archiveTooLarge');
+      throw new FileReadError('archiveTooLarge');
     }
   }
 }
