@@ -21,6 +21,7 @@ test('run', async ({ page, captureScreen }) => {
   await captureScreen('build-run');
 
   await page.getByLabel('Goal time').fill('1:45');
+  await page.getByLabel('Goal time').blur();
   await clickButton(page, /Height/);
   await page.getByLabel('Centimetres').fill('1.80');
   await clickButton(page, 'Save');
