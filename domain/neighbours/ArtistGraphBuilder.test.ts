@@ -75,6 +75,7 @@ function createIndieArtist(id, confidence, listeningNeighbourIds = []) {
   return createArtistFeatures(id, {
     genres: ['indie'],
     genreConfidences: { indie: confidence },
+    songCount: 2,
     listeningNeighbourIds,
   });
 }
@@ -104,6 +105,15 @@ describe('charts', () => {
         createIndieArtist('doubtful', 0.4),
       ]),
     ).toEqual(['clear']);
+  });
+
+  it('need more confidence for an artist with a single song', () => {
+    expect(
+      listChartArtistIds([
+        createIndieArtist('two songs', 0.6),
+        { ...createIndieArtist('one song', 0.6), songCount: 1 },
+      ]),
+    ).toEqual(['two songs']);
   });
 
   it('follow the genres of co-listening neighbours where labels are in doubt', () => {

@@ -6,6 +6,8 @@ const MIN_CONFIDENCE = 0.5;
 const LISTENING_WEIGHT = 0.4;
 /** Counts as this many more neighbours at the genre's usual share, so that a few prove little. */
 const PRIOR_NEIGHBOUR_COUNT = 3;
+/** No other song confirms the labels of an artist's only song. */
+const SINGLE_SONG_PENALTY = 0.15;
 
 /**
  * Returns the artists that are typical of each genre, in the order of `artists`. An artist counts as
@@ -36,14 +38,15 @@ function filterTypicalArtists(
   const usualFraction =
     countMembers(allNeighbourIds) / Math.max(allNeighbourIds.length, 1);
 
-  return genreArtists.filter(({ genreConfidences, listeningNeighbourIds }) => {
+  return genreArtists.filter(artist => {
+    const { genreConfidences, listeningNeighbourIds, songCount } = artist;
     const neighbourCount = listeningNeighbourIds.length;
     const excessFraction =
       (countMembers(listeningNeighbourIds) - usualFraction * neighbourCount) /
       (neighbourCount + PRIOR_NEIGHBOUR_COUNT);
-    return (
-      genreConfidences[genre] + LISTENING_WEIGHT * excessFraction >=
-      MIN_CONFIDENCE
-    );
+    const penalty = songCount === 1 ? SINGLE_SONG_PENALTY : 0;
+    const confidence =
+      genreConfidences[genre] + LISTENING_WEIGHT * excessFraction - penalty;
+    return confidence >= MIN_CONFIDENCE;
   });
 }

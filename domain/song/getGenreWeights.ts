@@ -37,8 +37,7 @@ const WEIGHTS_BY_CATEGORY = new Map<string, GenreWeights>([
   ['alternative', { rock: 0.5, indie: 0.2 }],
   ['garage rock', { indie: 0.8, rock: 0.5, punk: 0.35 }],
   ['dancehall', { world: 0.7, reggae: 0.4 }],
-  ['acoustic', { chill: 0.75, folk: 0.4 }],
-  ['chill', { chill: 0.75, soul: 0.3, 'hip-hop': 0.3 }],
+  ['chill', { chill: 0.75, soul: 0.3, 'hip-hop': 0.3, jazz: -0.5 }],
   ['sleep', { chill: 1 }],
   ['electro', { dance: 0.3, pop: 0.3 }],
   ['electronic', { electronic: 0.5, dance: 0.4 }],
@@ -53,8 +52,14 @@ const WEIGHTS_BY_CATEGORY = new Map<string, GenreWeights>([
   ['hardcore', { punk: 0.4, 'hip-hop': 0.3 }],
   ['ska', { reggae: 0.4, punk: 0.1 }],
   ['singer songwriter', { folk: 0.3, pop: 0.2 }],
+  ['folk', { folk: 0.65 }],
+
+  // "j pop" also lists jazz pop, so an artist in both of these needs other evidence.
+  ['j pop', { 'asian-pop': 1, jazz: -0.5 }],
+  ['jazz', { jazz: 1, 'asian-pop': -0.5 }],
 
   // These are so mixed that they decide a genre only with other evidence.
+  ['acoustic', { chill: 0.5, folk: 0.4 }],
   ['afrobeat', { world: 0.4 }],
   ['anime', { 'asian-pop': 0.4 }],
   ['jamaican dancehall', { reggae: 0.55, world: -1 }],
@@ -62,11 +67,10 @@ const WEIGHTS_BY_CATEGORY = new Map<string, GenreWeights>([
   ['goth', { metal: 0.4, classical: -1 }],
   ['rock n roll', { rock: 0.5 }],
   ['songwriter', { folk: 0.2, pop: 0.2 }],
-  ['folk', { folk: 0.5 }],
   ['funk', { soul: 0.2 }],
   ['hip hop', { 'hip-hop': 0.5 }],
   ['indie', { indie: 0.4 }],
-  ['indie pop', { indie: 0.3, pop: 0.3 }],
+  ['indie pop', { indie: 0.3, pop: 0.3, folk: -0.2 }],
   ['pop', { pop: 0.5 }],
   ['r n b', { soul: 0.2 }],
   ['reggae', { reggae: 0.3 }],

@@ -22,6 +22,7 @@ describe('mapGenreLabel', () => {
     ['uk pop', 'pop'],
     ['latin pop', 'latin'],
     ['christian rock', 'gospel'],
+    ['western swing', 'country'],
   ])('maps %j to %s', (label, expectedId) => {
     expect(mapGenreLabel(normalizeText(label))).toEqual([expectedId]);
   });

@@ -2,7 +2,7 @@ import { GENRE_IDS, type GenreId } from '../../model/genre';
 
 /** The normalized terms of each genre, separated by commas. A term can belong to two genres. */
 const TERMS_BY_GENRE: Record<GenreId, string> = {
-  pop: 'pop, electropop, synthpop, europop, scandipop, poptimism, boy band, girl group, neo mellow, new romantic, schlager, top 40, pop rock, soft rock, mellow gold, easy listening, adult standards',
+  pop: 'pop, electropop, synthpop, europop, scandipop, poptimism, boy band, girl group, neo mellow, new romantic, schlager, top 40, pop rock, soft rock, mellow gold, easy listening, adult standards, lounge, folk pop, anthem folk',
   rock: 'rock, rockabilly, rock n roll, rock and roll, prog, merseybeat, british invasion, british blues, psychedelic, grunge, permanent wave, new wave, pop rock, soft rock, country rock, power pop, alt rock, alternative rock, indie rock, garage rock, britpop, alternative metal, glam metal, funk metal',
   'hip-hop':
     'hip hop, hiphop, rap, trap, drill, grime, crunk, g funk, boom bap, phonk',
@@ -18,12 +18,13 @@ const TERMS_BY_GENRE: Record<GenreId, string> = {
   metal:
     'metal, metalcore, grindcore, deathcore, thrash, djent, alternative metal',
   punk: 'punk, punk rock, emo, screamo, post hardcore',
-  country: 'country, country pop, bluegrass, honky tonk, nashville sound',
+  country:
+    'country, country pop, bluegrass, honky tonk, nashville sound, western swing',
   reggae: 'reggae, dancehall, ska, rocksteady, dub, lovers rock',
   'asian-pop':
     'asian pop, k pop, kpop, j pop, jpop, j rock, j idol, c pop, cantopop, mandopop, anime',
-  folk: 'folk, folk pop, acoustic, americana',
-  jazz: 'jazz, blues, swing, big band, bebop, ragtime',
+  folk: 'folk, folk pop, anthem folk, acoustic, americana, stomp and holler',
+  jazz: 'jazz, blues, swing, big band, bebop, bop, dixieland, ragtime',
   world:
     'world, afrobeat, afrobeats, afropop, bollywood, filmi, bhangra, flamenco, celtic',
   gospel: 'gospel, worship, christian, ccm',

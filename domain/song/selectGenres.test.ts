@@ -55,6 +55,25 @@ describe('selectSongGenres', () => {
     expect(selectSongGenres({}, evidence, { energy: 0.3 })).toEqual([]);
   });
 
+  it.each([
+    ['Harbour - Club Remix', []],
+    ['Harbour - Radio Edit', ['folk']],
+  ])("gives a folk artist's %j the genres %j", (title, expected) => {
+    const evidence = [{ kind: 'artist', label: 'folk', weight: 1 }];
+
+    expect(selectSongGenres({}, evidence, { title })).toEqual(expected);
+  });
+
+  it('does not make a pop artist folk for one folk pop label', () => {
+    expect(selectFirstSongGenres({ artist: ['folk pop', 'uk pop'] })).toEqual([
+      'pop',
+    ]);
+  });
+
+  it('takes no genre from two categories that contradict each other', () => {
+    expect(selectFirstSongGenres({ category: ['jazz', 'j pop'] })).toEqual([]);
+  });
+
   it("keeps a song's own label whatever its sound", () => {
     expect(selectSongGenres({ song: ['punk'] }, [], { energy: 0.3 })).toEqual([
       'punk',

@@ -13,13 +13,14 @@ const MIN_FRACTION = 0.85;
 /** The lower fractions for the genres that often go with the strongest one. */
 const MIN_FRACTIONS_BY_STRONGEST_GENRE: Partial<Record<GenreId, GenreWeights>> =
   {
-    rock: { punk: 0.3, indie: 0.4, folk: 0.5, metal: 0.65 },
+    rock: { punk: 0.3, indie: 0.4, folk: 0.35, metal: 0.65 },
     indie: { rock: 0.5, pop: 0.6 },
     punk: { rock: 0.4 },
     metal: { rock: 0.4 },
     dance: { electronic: 0.5, pop: 0.6 },
     electronic: { dance: 0.5 },
     soul: { pop: 0.5 },
+    folk: { pop: 0.8 },
   };
 /** Outweighs the labels of the artist's other songs, but not several labels of the artist. */
 const OWN_LABEL_WEIGHT = 1.7;

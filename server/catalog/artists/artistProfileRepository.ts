@@ -4,6 +4,7 @@ import type { ArtistProfile, SongsTable } from '../CatalogTables';
 
 const ARTIST_SONG_COLUMNS = [
   'id',
+  'title',
   'artistIds',
   'labels',
   'genres',
