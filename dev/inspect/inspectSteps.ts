@@ -11,9 +11,9 @@ function roundReading(reading: StepReading): StepReading {
 
 export async function inspectSteps(
   filePath: string,
-): Promise<{ readings: StepReading[] }> {
+): Promise<{ estimates: StepReading[] }> {
   const samples = await readAccelerationCsv(filePath);
   return {
-    readings: new CadenceEstimator().addSamples(samples).map(roundReading),
+    estimates: new CadenceEstimator().addSamples(samples).map(roundReading),
   };
 }

@@ -8,7 +8,6 @@ import { expandBlocks } from '../../domain/workout/sections';
 import { openDiskFile } from '../activities/openDiskFile';
 
 interface WorkoutReport extends Pick<FileWorkout, 'sport' | 'notices'> {
-  workoutCount: number;
   stepCount: number;
   totalTimedS: number;
   totalDistanceM: number;
@@ -18,10 +17,19 @@ interface WorkoutReport extends Pick<FileWorkout, 'sport' | 'notices'> {
   cadenceTargets: [number, number][];
 }
 
-/** Describes the first workout of `filePath`, with its repeats expanded. */
-export async function inspectWorkout(filePath: string): Promise<WorkoutReport> {
+/** Describes each workout of `filePath`, with its repeats expanded. */
+export async function inspectWorkout(
+  filePath: string,
+): Promise<{ workouts: WorkoutReport[] }> {
   const workouts = await parseWorkoutFile(await openDiskFile(filePath));
-  const [{ sport, blocks, notices }] = workouts;
+  return { workouts: workouts.map(describeWorkout) };
+}
+
+function describeWorkout({
+  sport,
+  blocks,
+  notices,
+}: FileWorkout): WorkoutReport {
   const steps = expandBlocks(blocks).map(({ section }) => section);
   const lengthTexts = steps.map(formatLength);
   const rangeByText = new Map(
@@ -31,7 +39,6 @@ export async function inspectWorkout(filePath: string): Promise<WorkoutReport> {
   );
   return {
     sport,
-    workoutCount: workouts.length,
     stepCount: steps.length,
     totalTimedS: roundValue(
       calculateSum(steps.map(step => step.durationS ?? 0)),
