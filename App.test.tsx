@@ -25,7 +25,9 @@ jest.mock('jszip', () => mockLibrary());
 jest.mock('saxen', () => mockLibrary());
 jest.mock('react-native-vision-camera', () => mockLibrary());
 jest.mock('react-native-sensors', () => ({}));
-jest.mock('react-native-watch-connectivity', () => ({}));
+jest.mock('react-native-watch-connectivity', () => ({
+  watchEvents: { on: jest.fn() },
+}));
 jest.mock('react-native-wear-connectivity', () => ({}));
 jest.mock('@sayem314/react-native-keep-awake', () => ({}));
 
