@@ -1,16 +1,13 @@
 import { expect, test } from '@playwright/test';
-import { measureDrift } from '../../bench/playback/measureDrift';
-import { measureGlide, measureJoins } from '../../bench/playback/measureJoins';
+import { measureDrift } from '../playback/measureDrift';
+import { measureGlide, measureJoins } from '../playback/measureJoins';
 import {
   measureCues,
   measureGaps,
   measureLock,
   type LockResult,
-} from '../../bench/playback/scenarios';
-import {
-  startRenderer,
-  type Renderer,
-} from '../../bench/playback/startRenderer';
+} from '../playback/scenarios';
+import { startRenderer, type Renderer } from '../playback/startRenderer';
 
 let renderer: Renderer;
 

@@ -1,4 +1,4 @@
-/** Restates the generation rules without the generator's code, for property tests and the benchmark. */
+/** Restates the generation rules without the generator's code, for property tests. */
 import {
   NO_TASTE,
   type GenerateRequest,

@@ -1,4 +1,4 @@
-/** Variants of the protocol. The simpler ones are the benchmark's baselines, and they show that the simulation detects faults. */
+/** Variants of the protocol. The simpler ones show that the simulation detects faults. */
 import { randomUUID } from 'node:crypto';
 import type { Database } from '../../server/database/Database';
 import type { ProtocolVariant } from './SimulatedDevice';
