@@ -12,7 +12,7 @@ import type { Secrets } from './auth/secrets';
 import type { Database } from './database/Database';
 import type { ExportProvider } from './export/providers/ExportProvider';
 import type { MediaStore } from './media/MediaStore';
-import type { AppLinksConfig } from './share/appLinks';
+import type { AppLinksConfig } from './share/AppLinksConfig';
 
 /** A Fastify instance whose routes take their types from zod schemas. */
 export type Server = FastifyInstance<

@@ -8,7 +8,7 @@ import { migrateDatabase } from './database/migrateDatabase';
 import { parseEnvironment, serverEnvironmentSchema } from './environment';
 import { createExportProviders } from './export/exportProviders';
 import { createDirectoryMediaStore } from './media/MediaStore';
-import { parseAppLinksConfig } from './share/appLinks';
+import { parseAppLinksConfig } from './share/AppLinksConfig';
 
 /** Long enough for the slowest statement, which deletes an account with all its fingerprints. */
 const QUERY_TIMEOUT_MS = 20_000;

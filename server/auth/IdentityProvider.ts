@@ -1,5 +1,5 @@
 import type { IdentityProviderSummary } from '../../model/auth';
-import type { AuthorizationRequest } from './browserFlowService';
+import type { AuthorizationRequest } from './AuthorizationRequest';
 
 /** A user as a third party identifies them. */
 export interface Identity {

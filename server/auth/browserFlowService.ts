@@ -12,17 +12,12 @@ import {
 } from '../../model/browserFlow';
 import { ApiError } from '../../model/errors';
 import type { ServerContext } from '../ServerContext';
+import type { AuthorizationRequest } from './AuthorizationRequest';
 import { consumeFlow, insertFlow } from './browserFlowRepository';
 import { createRandomToken } from './secrets';
 
 const STATE_LIFETIME_S = 600;
 const CODE_LIFETIME_S = 60;
-
-export interface AuthorizationRequest<Checks> {
-  authorizationUrl: string;
-  /** The JSON values that the callback needs, such as a nonce or a PKCE verifier. */
-  checks: Checks;
-}
 
 export async function startBrowserFlow<Checks>(
   { database, secrets }: ServerContext,

@@ -3,7 +3,7 @@ import type { AudioTables } from '../audio/AudioTables';
 import type { AuthTables } from '../auth/AuthTables';
 import type { CatalogTables } from '../catalog/CatalogTables';
 import type { ExportTables } from '../export/ExportTables';
-import type { RateLimitTables } from '../http/rateLimitRepository';
+import type { RateLimitTables } from '../http/RateLimitTables';
 import type { NeighbourTables } from '../neighbours/NeighbourTables';
 import type { SyncTables } from '../sync/SyncTables';
 import { createConnectionPool } from './createConnectionPool';

@@ -2,10 +2,6 @@ import { sql } from 'kysely';
 import type { Database } from '../database/Database';
 import { getExpiryTime } from '../database/timestamps';
 
-export interface RateLimitTables {
-  rateLimits: { key: string; requestCount: number; expiresAt: Date };
-}
-
 export interface RateLimitWindow {
   requestCount: number;
   remainingS: number;

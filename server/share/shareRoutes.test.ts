@@ -7,7 +7,7 @@ import { insertSongs } from '../../test/server/insertSongs';
 import { setUpTestServer } from '../../test/server/setUpTestServer';
 import { createAccount } from '../../test/sync/createAccount';
 import { replaceSongWithTombstone } from '../audio/uploads/uploadRepository';
-import { parseAppLinksConfig } from './appLinks';
+import { parseAppLinksConfig } from './AppLinksConfig';
 
 const FINGERPRINT = Array(32).fill('AB').join(':');
 

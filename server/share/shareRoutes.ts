@@ -11,7 +11,7 @@ import { playlistParamsSchema } from '../../model/sync';
 import { requireUserId } from '../auth/authentication';
 import { BEARER_SECURITY } from '../http/openApi';
 import type { Server, ServerContext } from '../ServerContext';
-import { registerAppLinkRoutes } from './appLinks';
+import { registerAppLinkRoutes } from './appLinkRoutes';
 import { renderSharePage } from './renderSharePage';
 import {
   createShareLink,

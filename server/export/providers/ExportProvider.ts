@@ -2,7 +2,7 @@ import type { SongQuery } from '../../../domain/export/createSongQuery';
 import type { RemoteSong } from '../../../domain/export/selectMatch';
 import type { ApplePreview } from '../../../model/export';
 import type { StreamingService } from '../../../model/streamingService';
-import type { AuthorizationRequest } from '../../auth/browserFlowService';
+import type { AuthorizationRequest } from '../../auth/AuthorizationRequest';
 
 export interface Credentials {
   accessToken: string;

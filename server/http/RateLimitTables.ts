@@ -1,0 +1,3 @@
+export interface RateLimitTables {
+  rateLimits: { key: string; requestCount: number; expiresAt: Date };
+}
