@@ -14,11 +14,9 @@ import type { PlaylistTarget } from '../model/playlist';
 import type { Artist, Song } from '../model/song';
 import type { Tuning } from '../model/tuning';
 import { useServices } from '../services/ServicesContext';
+import { CATALOG_QUERY_KEY } from './catalogQueryKey';
 import { useStores } from './StoresContext';
 import { useDebouncedValue } from './useDebouncedValue';
-
-/** The first element of the key of every query whose result changes with the user's own music. */
-export const CATALOG_QUERY_KEY = 'catalog';
 
 export function useSongSearch(text: string): UseQueryResult<Song[]> {
   const { api } = useServices();

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import type { ShortageDiagnosis } from '../domain/playlist/diagnoseShortage';
 import { listRatedItems } from '../domain/taste/UserTaste';
 import type { Playlist } from '../model/playlist';
-import { CATALOG_QUERY_KEY } from './catalogQueries';
+import { CATALOG_QUERY_KEY } from './catalogQueryKey';
 import { useStores } from './StoresContext';
 
 export function useShortageDiagnosis(

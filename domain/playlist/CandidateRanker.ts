@@ -2,11 +2,11 @@ import type { GenerateRequest } from '../../model/generation';
 import type { Song } from '../../model/song';
 import type { TrackScores } from '../../model/track';
 import type { Random } from '../math/createRandom';
+import type { Candidate } from './Candidate';
 import type { ListenerFit } from './ListenerFit';
 import type { PlaylistDraft } from './PlaylistDraft';
 import { getTargetPopularity, scorePopularity } from './popularity';
 import { WEIGHTS } from './rankingWeights';
-import type { Candidate } from './selectCandidates';
 import { needsEnergy, type Slot } from './Slot';
 import {
   findUnderusedArtistIds,

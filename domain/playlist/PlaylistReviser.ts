@@ -3,11 +3,11 @@ import type { Song } from '../../model/song';
 import type { Track } from '../../model/track';
 import { MAX_TOLERANCE_BPM } from '../../model/tuning';
 import { TimeSlicer } from '../TimeSlicer';
+import type { Candidate } from './Candidate';
 import type { CurveFit } from './CurveFit';
 import { fillPlaylist } from './fillPlaylist';
 import type { GenerationContext } from './GenerationContext';
 import { PlaylistDraft } from './PlaylistDraft';
-import type { Candidate } from './selectCandidates';
 import { getOffsetBpm } from './tempoOffsets';
 import {
   getPlayDurationS,

@@ -3,11 +3,12 @@ import { MAX_TRACK_COUNT } from '../../model/playlist';
 import type { Song } from '../../model/song';
 import type { Track } from '../../model/track';
 import { TimeSlicer } from '../TimeSlicer';
+import type { Candidate } from './Candidate';
 import { createTrack } from './createTrack';
 import type { GenerationContext } from './GenerationContext';
 import type { PlaylistDraft } from './PlaylistDraft';
 import { getMusicDurationsS } from './segmentWindows';
-import { selectCandidates, type Candidate } from './selectCandidates';
+import { selectCandidates } from './selectCandidates';
 import type { Slot } from './Slot';
 import { getSegments } from './TempoTarget';
 import {

@@ -1,6 +1,6 @@
 import type { Track, TrackScores } from '../../model/track';
 import { isCleanSong } from '../song/explicitContent';
-import type { Candidate } from './selectCandidates';
+import type { Candidate } from './Candidate';
 import type { Slot } from './Slot';
 
 /** `layOutTracks` sets `playDurationS` once the track's segment is complete. */

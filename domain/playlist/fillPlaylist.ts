@@ -2,9 +2,9 @@ import type { GenerateResponse } from '../../model/generation';
 import type { Song } from '../../model/song';
 import type { Track } from '../../model/track';
 import { countValues } from '../math/countValues';
+import type { Candidate } from './Candidate';
 import type { GenerationContext } from './GenerationContext';
 import { PlaylistDraft } from './PlaylistDraft';
-import type { Candidate } from './selectCandidates';
 import { TrackScheduler, type CandidateFilter } from './TrackScheduler';
 
 /**

@@ -1,6 +1,7 @@
 /** Candidate selection: which songs the rules allow in a slot. */
 import type { Song } from '../../model/song';
 import { MAX_TOLERANCE_BPM } from '../../model/tuning';
+import type { Candidate } from './Candidate';
 import type { GenerationContext } from './GenerationContext';
 import { usesOwnMusic } from './musicSource';
 import type { PlaylistDraft } from './PlaylistDraft';
@@ -17,14 +18,6 @@ import { isWorkout, type TempoTarget } from './TempoTarget';
 const MIN_CANDIDATE_COUNT = 8;
 /** Bounds the search for energetic songs in a genre that has few. */
 const MAX_BALLAD_COUNT = 200;
-
-export interface Candidate {
-  song: Song;
-  durationS: number;
-  matchedBpm: number;
-  /** The distance of `matchedBpm` from the target. */
-  distanceBpm: number;
-}
 
 /** Returns the candidates at the narrowest tolerance that has any; none when even the widest has none. */
 export async function selectCandidates(

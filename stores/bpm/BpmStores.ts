@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Song } from '../../model/song';
 import type { AppServices } from '../../services/AppServices';
-import { CATALOG_QUERY_KEY } from '../catalogQueries';
+import { CATALOG_QUERY_KEY } from '../catalogQueryKey';
 import { subscribeToAccountExit, type SessionStore } from '../sessionStore';
 import { createAnalysisStore, type AnalysisStore } from './analysisStore';
 import {

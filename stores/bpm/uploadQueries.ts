@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 import { hasErrorCode } from '../../model/errors';
 import type { Upload, UploadCorrection, UploadList } from '../../model/upload';
 import { useServices } from '../../services/ServicesContext';
-import { CATALOG_QUERY_KEY } from '../catalogQueries';
+import { CATALOG_QUERY_KEY } from '../catalogQueryKey';
 import { selectIsSignedIn } from '../sessionStore';
 import { useStores } from '../StoresContext';
 

@@ -4,7 +4,7 @@ import { applySongCorrections } from '../../domain/tempo/applySongCorrections';
 import type { DeviceSong } from '../../model/deviceSong';
 import type { Song } from '../../model/song';
 import type { Track } from '../../model/track';
-import { CATALOG_QUERY_KEY } from '../catalogQueries';
+import { CATALOG_QUERY_KEY } from '../catalogQueryKey';
 import type { DraftStore } from '../draftStore';
 import { subscribeToAccountExit, type SessionStore } from '../sessionStore';
 import type { ShelfStore } from '../sync/shelfStore';

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { EMPTY_RUN_LOG } from '../../domain/steps/RunLog';
+import type { StoreApi } from 'zustand';
+import { EMPTY_RUN_LOG, type RunLog } from '../../domain/steps/RunLog';
 import type { KeyValueStore } from '../../services/KeyValueStore';
 import type { ListenStore } from '../player/listenStore';
 import { StoredValue } from '../StoredValue';
-import type { StepStore } from './stepStore';
 
 const runTotalsSchema = z.object({
   runningS: z.number(),
@@ -15,7 +15,7 @@ const runTotalsSchema = z.object({
 export function persistRunLog(
   keyValueStore: KeyValueStore,
   listen: ListenStore,
-  steps: StepStore,
+  steps: StoreApi<{ log: RunLog }>,
 ): void {
   const storedTotals = new StoredValue(
     keyValueStore,
