@@ -1,6 +1,6 @@
 import { createUuid } from '../domain/createUuid';
 import {
-  liftRestrictions,
+  removeRestrictions,
   type Restriction,
 } from '../domain/playlist/diagnoseShortage';
 import {
@@ -171,7 +171,7 @@ export class PlaylistEditor {
   ): Promise<PlaylistEdit> {
     return this.requestEdit(playlistId, playlist =>
       this.generator.reviseTracks(
-        liftRestrictions(playlist, liftedRestrictions),
+        removeRestrictions(playlist, liftedRestrictions),
         { type: 'fill' },
         signal,
       ),

@@ -8,7 +8,7 @@ import {
   resolveOwnPlaylist,
   type SongsById,
 } from '../../domain/sync/resolveTracks';
-import type { PlaylistChange } from '../../domain/sync/selectChangePage';
+import type { ChangedPlaylist } from '../../domain/sync/selectChangePage';
 import type { Playlist } from '../../model/playlist';
 import type { RecordKey, RecordKind } from '../../model/sync';
 import type { KeyValueStore } from '../../services/KeyValueStore';
@@ -43,7 +43,7 @@ export class FakeSyncTables implements AccountTables {
     return transaction;
   }
 
-  async findPlaylist(id: string): Promise<PlaylistChange | null> {
+  async findPlaylist(id: string): Promise<ChangedPlaylist | null> {
     return this.readValue(`playlists/${id}`);
   }
 
@@ -53,7 +53,7 @@ export class FakeSyncTables implements AccountTables {
     );
   }
 
-  listPlaylistRows(): PlaylistChange[] {
+  listPlaylistRows(): ChangedPlaylist[] {
     return this.listValues('playlists');
   }
 

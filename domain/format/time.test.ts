@@ -1,4 +1,9 @@
-import { formatClock, formatLongClock, formatMinutes } from './time';
+import {
+  formatClock,
+  formatLongClock,
+  formatMinutes,
+  parseClockS,
+} from './time';
 
 it.each([
   [0, '0:00'],
@@ -20,4 +25,23 @@ it.each([
   [6500, '1 h 48 min'],
 ])('formatMinutes(%d) is %s', (durationS, expected) => {
   expect(formatMinutes(durationS)).toBe(expected);
+});
+
+describe('parseClockS', () => {
+  it.each([
+    ['50:00', 3000],
+    ['0:50:00', 3000],
+    ['50', 3000],
+    ['90:30', 5430],
+    ['1.45.00', 6300],
+  ])('reads "%s" as %d s', (text, expectedS) => {
+    expect(parseClockS(text)).toBe(expectedS);
+  });
+
+  it.each(['', '0:00', '50:75', '50.5', '1:2:3:4', '50 min'])(
+    'rejects "%s"',
+    text => {
+      expect(parseClockS(text)).toBeNull();
+    },
+  );
 });

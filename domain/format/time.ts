@@ -25,6 +25,23 @@ export function formatMinutes(durationS: number): string {
     : `${hourCount} h ${minuteCount} min`;
 }
 
+/**
+ * Parses minutes, m:ss or h:mm:ss, and returns null for other text or a time of 0.
+ * A point or a comma can replace the colon, which some keypads lack.
+ */
+export function parseClockS(text: string): number | null {
+  const trimmedText = text.trim();
+  if (!/^\d{1,3}([:.,][0-5]\d){0,2}$/.test(trimmedText)) {
+    return null;
+  }
+  const parts = trimmedText.split(/[:.,]/).map(Number);
+  const durationS =
+    parts.length === 1
+      ? parts[0] * 60
+      : parts.reduce((totalS, part) => totalS * 60 + part);
+  return durationS || null;
+}
+
 function padDigits(value: number): string {
   return String(value).padStart(2, '0');
 }

@@ -5,7 +5,7 @@ import { formatCount } from '../format/numbers';
 /** Apple's XML takes about 1.6 kB a song, and is parsed as a stream. */
 export const MAX_XML_SIZE_MB = 100;
 /** The other formats are held in memory. */
-export const MAX_FILE_SIZE_MB = 30;
+export const MAX_LIBRARY_FILE_SIZE_MB = 30;
 
 const MESSAGES = {
   emptyFile: 'This file is empty. Export it again.',
@@ -25,7 +25,7 @@ const MESSAGES = {
     'This zip is damaged, too big or has a password. Unpack it and choose the list of songs inside.',
   noSongsInArchive:
     'This zip has no list of songs in it. Check that the export includes your library or playlists.',
-  fileTooLarge: `This file is too big. The limit is ${MAX_FILE_SIZE_MB} MB, or ${MAX_XML_SIZE_MB} MB for an Apple Music library.`,
+  fileTooLarge: `This file is too big. The limit is ${MAX_LIBRARY_FILE_SIZE_MB} MB, or ${MAX_XML_SIZE_MB} MB for an Apple Music library.`,
   tooManySongs: `An import holds up to ${formatCount(MAX_LIBRARY_SONG_COUNT, 'song')}. Export a part of your library, such as your favourites.`,
   noMatches:
     'Instep doesn’t have any of these songs or artists yet, so nothing was added.',

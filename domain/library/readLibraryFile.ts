@@ -18,7 +18,7 @@ import { readSpotifyJson } from './formats/readSpotifyJson';
 import type { LibraryEntry } from './LibraryEntry';
 import {
   LibraryFileError,
-  MAX_FILE_SIZE_MB,
+  MAX_LIBRARY_FILE_SIZE_MB,
   MAX_XML_SIZE_MB,
 } from './LibraryFileError';
 import { readTextChunks } from './readTextChunks';
@@ -38,7 +38,9 @@ export async function readLibraryFile(
   reportProgress: ProgressReporter,
 ): Promise<LibraryEntry[]> {
   const head = await readHead(file);
-  const maxSizeMb = XML_START.test(head) ? MAX_XML_SIZE_MB : MAX_FILE_SIZE_MB;
+  const maxSizeMb = XML_START.test(head)
+    ? MAX_XML_SIZE_MB
+    : MAX_LIBRARY_FILE_SIZE_MB;
   if (file.sizeBytes > maxSizeMb * BYTES_PER_MB) {
     throw new LibraryFileError('fileTooLarge');
   }

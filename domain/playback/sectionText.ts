@@ -21,11 +21,11 @@ export function describeNextSection({ segment }: Section): string {
   }
   const lengthText = segment.isOpenEnded
     ? ''
-    : ` ${formatSectionLength(segment)}`;
+    : ` ${formatSegmentLength(segment)}`;
   return `Next: ${getSegmentName(segment)}${lengthText} at ${segment.bpm}`;
 }
 
-export function formatSectionLength({
+export function formatSegmentLength({
   isOpenEnded,
   distanceM,
   startS,
@@ -35,11 +35,11 @@ export function formatSectionLength({
     return 'Open';
   }
   return distanceM
-    ? formatSectionDistance(distanceM)
+    ? formatSegmentDistance(distanceM)
     : formatClock(endS - startS);
 }
 
-export function formatSectionDistance(distanceM: number): string {
+export function formatSegmentDistance(distanceM: number): string {
   const { value, symbol } = selectDistanceUnit(distanceM);
   return `${value}\u00a0${symbol}`;
 }

@@ -2,7 +2,7 @@ import type { BpmRange } from './tempoMatching';
 import {
   findSegment,
   getTargetBpm,
-  isWorkout,
+  isRunOrRide,
   type TempoTarget,
 } from './TempoTarget';
 
@@ -50,7 +50,7 @@ export function getSlotBpmRange(target: TempoTarget, slot: Slot): BpmRange {
 /** Returns whether `slot` needs an energetic song: in a run or ride, and in a fast part of a tempo playlist. */
 export function needsEnergy(target: TempoTarget, slot: Slot): boolean {
   return (
-    isWorkout(target) ||
+    isRunOrRide(target) ||
     (target.mode === 'tempo' &&
       getTargetBpm(target, slot.startS) >= MIN_ENERGETIC_BPM)
   );

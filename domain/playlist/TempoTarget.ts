@@ -22,7 +22,7 @@ export type TempoPlan =
 /** Ignores the fields that the mode does not use. */
 export function getTempoPlan(target: TempoTarget): TempoPlan {
   const { mode, shape, segments } = target;
-  if (isWorkout(target) && segments?.length) {
+  if (isRunOrRide(target) && segments?.length) {
     const { endS } = segments[segments.length - 1];
     return { type: 'segments', durationS: endS, segments };
   }
@@ -33,7 +33,7 @@ export function getTempoPlan(target: TempoTarget): TempoPlan {
   return { type: 'steady', durationS, bpm: target.targetBpm };
 }
 
-export function isWorkout({ mode }: TempoTarget): boolean {
+export function isRunOrRide({ mode }: TempoTarget): boolean {
   return mode === 'run' || mode === 'ride';
 }
 

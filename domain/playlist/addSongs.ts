@@ -12,7 +12,7 @@ import {
   createTempoRule,
   findSongMatchedBpm,
   hasPulseAt,
-  type SongTempo,
+  type SongRhythm,
 } from './tempoMatching';
 import { findTargetBpm, getTempoPlan } from './TempoTarget';
 import { getTotalS, groupTracksBySegment } from './trackLayout';
@@ -46,7 +46,7 @@ export function findAdditionError(
 }
 
 /** Returns the `songs` that are within the tolerance of some part of `playlist`, and not yet in it. */
-export function filterFittingSongs<Item extends SongTempo & Pick<Song, 'id'>>(
+export function filterFittingSongs<Item extends SongRhythm & Pick<Song, 'id'>>(
   playlist: Playlist,
   songs: Item[],
 ): Item[] {

@@ -60,7 +60,7 @@ it('omits a restriction that excludes no song', async () => {
   expect(diagnosis.restrictions).toEqual(['allowHalfAndDouble']);
 });
 
-it('lists two restrictions when lifting one is not enough', async () => {
+it('lists two restrictions when removing one is not enough', async () => {
   const tuning = { genres: ['jazz'], allowHalfAndDouble: false };
 
   const diagnosis = await diagnosePlaylist(createSongs(9, { bpm: 80 }), {

@@ -33,7 +33,7 @@ export interface ShortageDiagnosis {
   restrictions: Restriction[];
   /** Set when the only songs left are blocked ones, which no restriction of the playlist admits. */
   isCausedByBlocks?: true;
-  /** The time that is still missing once they are lifted. */
+  /** The time that is still missing without `restrictions`. */
   shortfallS: number;
 }
 
@@ -42,11 +42,11 @@ type FillPlaylist = (
   options: { ignoresBlocks: boolean },
 ) => Promise<Pick<Playlist, 'shortfallS'>>;
 
-export function liftRestrictions(
+export function removeRestrictions(
   playlist: Playlist,
   restrictions: Restriction[],
 ): Playlist {
-  return restrictions.reduce(liftRestriction, playlist);
+  return restrictions.reduce(removeRestriction, playlist);
 }
 
 /**
@@ -62,7 +62,7 @@ export async function diagnoseShortage(
     options = { ignoresBlocks: false },
   ): Promise<ShortageDiagnosis> {
     const { shortfallS } = await fillPlaylist(
-      liftRestrictions(playlist, restrictions),
+      removeRestrictions(playlist, restrictions),
       options,
     );
     return { restrictions, shortfallS };
@@ -100,7 +100,7 @@ function isActive(playlist: Playlist, restriction: Restriction): boolean {
       );
 }
 
-function liftRestriction(
+function removeRestriction(
   playlist: Playlist,
   restriction: Restriction,
 ): Playlist {

@@ -20,7 +20,7 @@ import {
 import {
   getRequiredDurationS,
   getSegments,
-  isWorkout,
+  isRunOrRide,
   listTargetBpms,
   type TempoTarget,
 } from './TempoTarget';
@@ -164,7 +164,7 @@ function planArtistQuery(
     artistIds,
     genres: tuning.genres,
     decades: tuning.decades,
-    minEnergy: isWorkout(request) ? MIN_WORKOUT_ENERGY : 0,
+    minEnergy: isRunOrRide(request) ? MIN_WORKOUT_ENERGY : 0,
   };
 }
 

@@ -12,7 +12,7 @@ import {
   getMatchingBuckets,
   type TempoRule,
 } from './tempoMatching';
-import { isWorkout, type TempoTarget } from './TempoTarget';
+import { isRunOrRide, type TempoTarget } from './TempoTarget';
 
 /** With fewer candidates than this, the pool expands so that the ranking has a choice. */
 const MIN_CANDIDATE_COUNT = 8;
@@ -91,7 +91,7 @@ function listPreferences(
 ): ((song: Song) => boolean)[] {
   return [
     song => request.tuning.keepArtistsApart || !hasNearbyArtist(song, slot),
-    song => !(isWorkout(request) && hasTripleMetre(song)),
+    song => !(isRunOrRide(request) && hasTripleMetre(song)),
     song => !recentWorkKeys.has(song.workKey),
   ];
 }

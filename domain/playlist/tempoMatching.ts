@@ -15,7 +15,7 @@ export interface BpmRange {
   maxBpm: number;
 }
 
-export type SongTempo = Pick<Song, 'bpm' | 'beatDivision'>;
+export type SongRhythm = Pick<Song, 'bpm' | 'beatDivision'>;
 
 export interface TempoRule {
   toleranceBpm: number;
@@ -54,7 +54,7 @@ export function findMatchedBpm(
 
 /** A beat that divides in three cannot be doubled, because it has no pulse halfway. */
 export function hasPulseAt(
-  { bpm, beatDivision }: SongTempo,
+  { bpm, beatDivision }: SongRhythm,
   matchedBpm: number,
 ): boolean {
   return beatDivision !== 3 || matchedBpm !== bpm * HALF_TIME_FACTOR;
@@ -62,7 +62,7 @@ export function hasPulseAt(
 
 /** As `findMatchedBpm`, but only for a tempo at which `song` has a pulse. */
 export function findSongMatchedBpm(
-  song: SongTempo,
+  song: SongRhythm,
   range: BpmRange,
   rule: TempoRule,
 ): number | null {

@@ -21,23 +21,6 @@ export function parseDistanceM(text: string, units: Units): number | null {
   return distance ? distance * DISTANCE_UNITS[units].lengthM : null;
 }
 
-/**
- * Parses minutes, m:ss or h:mm:ss, and returns null for other text or a time of 0.
- * A point or a comma can replace the colon, which some keypads lack.
- */
-export function parseGoalTimeS(text: string): number | null {
-  const trimmedText = text.trim();
-  if (!/^\d{1,3}([:.,][0-5]\d){0,2}$/.test(trimmedText)) {
-    return null;
-  }
-  const parts = trimmedText.split(/[:.,]/).map(Number);
-  const goalTimeS =
-    parts.length === 1
-      ? parts[0] * 60
-      : parts.reduce((totalS, part) => totalS * 60 + part);
-  return goalTimeS || null;
-}
-
 /** Returns the message for a goal that cannot be meant, or null. */
 export function findGoalError(
   distanceM: number,

@@ -5,18 +5,18 @@ import {
 } from '../../model/sync';
 import type { StoredPlaylist } from './AccountTables';
 
-export interface PlaylistChange extends StoredPlaylist {
+export interface ChangedPlaylist extends StoredPlaylist {
   changeNumber: number;
 }
 
-export interface RecordChange extends SyncedRecord {
+export interface ChangedRecord extends SyncedRecord {
   changeNumber: number;
 }
 
 /** Returns the first SYNC_PAGE_SIZE changes after `sinceChangeNumber`, from both lists together. */
 export function selectChangePage(
-  playlistChanges: PlaylistChange[],
-  recordChanges: RecordChange[],
+  playlistChanges: ChangedPlaylist[],
+  recordChanges: ChangedRecord[],
   sinceChangeNumber: number,
 ): SyncResponse {
   const changeNumbers = [...playlistChanges, ...recordChanges]

@@ -5,14 +5,14 @@ import { MAX_RATE_CHANGE } from '../playback/createQueue';
 import {
   createTempoRule,
   findSongMatchedBpm,
-  type SongTempo,
+  type SongRhythm,
 } from '../playlist/tempoMatching';
 import { isPlaylistEligible } from '../song/playlistEligibility';
 
 const BIN_WIDTH_BPM = 5;
 const BIN_COUNT = (MAX_BPM - MIN_BPM) / BIN_WIDTH_BPM + 1;
 
-export interface SummarizedSong extends SongTempo {
+export interface SummarizedSong extends SongRhythm {
   durationS: number | null;
 }
 

@@ -4,11 +4,11 @@ import type { Units } from '../../model/user';
 import { MAX_CADENCE_RPM, MIN_CADENCE_RPM } from '../../model/workout';
 import { getKilometresPerUnit } from '../format/distance';
 import { parseDecimal } from '../format/numbers';
+import { parseClockS } from '../format/time';
 import {
   MAX_PACE_S_PER_KM,
   MIN_PACE_S_PER_KM,
   parseDistanceM,
-  parseGoalTimeS,
 } from '../run/runInput';
 
 const SECONDS_PER_HOUR = 3600;
@@ -19,7 +19,7 @@ const MIN_SPEED_KMH = 1;
 const MAX_SPEED_KMH = 100;
 
 export function parseSectionDurationS(text: string): number | null {
-  return filterRange(parseGoalTimeS(text) ?? 0, 1, MAX_ACTIVITY_DURATION_S);
+  return filterRange(parseClockS(text) ?? 0, 1, MAX_ACTIVITY_DURATION_S);
 }
 
 export function parseSectionDistanceM(
@@ -34,7 +34,7 @@ export function parseSectionDistanceM(
 }
 
 export function parsePaceSPerKm(text: string, units: Units): number | null {
-  const paceSPerKm = (parseGoalTimeS(text) ?? 0) / getKilometresPerUnit(units);
+  const paceSPerKm = (parseClockS(text) ?? 0) / getKilometresPerUnit(units);
   return filterRange(paceSPerKm, MIN_PACE_S_PER_KM, MAX_PACE_S_PER_KM);
 }
 
@@ -49,7 +49,7 @@ export function parseSpeedAsPace(text: string, units: Units): number | null {
 }
 
 /** The inverse of `parseSpeedAsPace`, to one decimal place. */
-export function formatSpeed(paceSPerKm: number, units: Units): string {
+export function formatPaceAsSpeed(paceSPerKm: number, units: Units): string {
   const speed = SECONDS_PER_HOUR / paceSPerKm / getKilometresPerUnit(units);
   return String(Number(speed.toFixed(1)));
 }

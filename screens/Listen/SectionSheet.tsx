@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { ListRow } from '../../components/ListRow';
 import { getSegmentStyle } from '../../components/segmentStyles';
 import { Sheet } from '../../components/Sheet';
-import { formatSectionLength } from '../../domain/playback/sectionText';
+import { formatSegmentLength } from '../../domain/playback/sectionText';
 import { useStores } from '../../stores/StoresContext';
 import { PagedRows } from './PagedRows';
 
@@ -23,7 +23,7 @@ export function SectionSheet({ onClose }: { onClose(): void }): ReactElement {
               key={index}
               icon={getSegmentStyle(segment).icon}
               label={title}
-              detail={`${formatSectionLength(segment)} · ${segment.bpm} BPM`}
+              detail={`${formatSegmentLength(segment)} · ${segment.bpm} BPM`}
               isSelected={index === currentIndex}
               onPress={() => {
                 skipToSection(index);

@@ -7,7 +7,7 @@ import { getSegmentStyle } from '../../components/segmentStyles';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatClock } from '../../domain/format/time';
 import type { Section } from '../../domain/playback/listSections';
-import { formatSectionDistance } from '../../domain/playback/sectionText';
+import { formatSegmentDistance } from '../../domain/playback/sectionText';
 import { useStores } from '../../stores/StoresContext';
 import type { ColorName } from '../../theme/colors';
 import { Centered, Column } from '../../theme/layout';
@@ -101,7 +101,7 @@ function describeEnd({ segment }: Section): string | null {
     return 'Until you move on';
   }
   return segment?.distanceM
-    ? `About ${formatSectionDistance(segment.distanceM)}`
+    ? `About ${formatSegmentDistance(segment.distanceM)}`
     : null;
 }
 

@@ -11,7 +11,7 @@ import {
 } from '../../domain/format/distance';
 import { formatClock } from '../../domain/format/time';
 import {
-  formatSpeed,
+  formatPaceAsSpeed,
   parseCadenceRpm,
   parsePaceSPerKm,
   parseSectionDistanceM,
@@ -92,7 +92,7 @@ export function useSectionFields(
     errorMessage: 'Enter a speed like 20.',
     ...useParsedField({
       value: paceSPerKm,
-      formatValue: value => formatSpeed(value, units),
+      formatValue: value => formatPaceAsSpeed(value, units),
       parseText: text => parseSpeedAsPace(text, units),
       onChange: value => onChange({ paceSPerKm: value }),
     }),

@@ -2,7 +2,7 @@ import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import type { StoredPlaylist } from '../../domain/sync/AccountTables';
 import type { PlaylistVersion } from '../../domain/sync/createVersionsResponse';
-import type { PlaylistChange } from '../../domain/sync/selectChangePage';
+import type { ChangedPlaylist } from '../../domain/sync/selectChangePage';
 import { playlistSchema, type Playlist } from '../../model/playlist';
 import type { Database, Tables } from '../database/Database';
 import {
@@ -20,7 +20,7 @@ export async function findPlaylistChange(
   database: Database,
   userId: string,
   id: string,
-): Promise<PlaylistChange | null> {
+): Promise<ChangedPlaylist | null> {
   const row = await selectUserRows(database, userId)
     .where('id', '=', id)
     .executeTakeFirst();
@@ -83,7 +83,7 @@ export async function findPlaylistChanges(
   database: Database,
   userId: string,
   { afterNumber, lastNumber }: ChangeRange,
-): Promise<PlaylistChange[]> {
+): Promise<ChangedPlaylist[]> {
   const rows = await selectUserRows(database, userId)
     .where('changeNumber', '>', afterNumber)
     .where('changeNumber', '<=', lastNumber)
@@ -140,6 +140,6 @@ function convertToChange({
   content,
   vector,
   changeNumber,
-}: PlaylistRow): PlaylistChange {
+}: PlaylistRow): ChangedPlaylist {
   return { id, playlist: contentSchema.parse(content), vector, changeNumber };
 }

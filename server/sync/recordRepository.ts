@@ -1,5 +1,5 @@
 import type { StoredRecord } from '../../domain/sync/AccountTables';
-import type { RecordChange } from '../../domain/sync/selectChangePage';
+import type { ChangedRecord } from '../../domain/sync/selectChangePage';
 import type { RecordKey, RecordKind, Version } from '../../model/sync';
 import { profileSchema, type Profile } from '../../model/user';
 import type { Database } from '../database/Database';
@@ -24,7 +24,7 @@ export function findRecordChanges(
   database: Database,
   userId: string,
   range: ChangeRange,
-): Promise<RecordChange[]> {
+): Promise<ChangedRecord[]> {
   return database
     .selectFrom('records')
     .select(['kind', 'id', 'revision', 'vector', 'value', 'changeNumber'])

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { PLAYBACK_MODES } from '../../domain/playback/playbackMode';
-import { isWorkout } from '../../domain/playlist/TempoTarget';
+import { isRunOrRide } from '../../domain/playlist/TempoTarget';
 import { publicPlaylistSchema } from '../../model/playlist';
 import { trackSchema } from '../../model/track';
 import type { KeyValueStore } from '../../services/KeyValueStore';
@@ -101,5 +101,5 @@ export async function persistWorkout(
 }
 
 function isOwnWorkout(playlist: ListenPlaylist): boolean {
-  return isWorkout(playlist) && playlist.id !== undefined;
+  return isRunOrRide(playlist) && playlist.id !== undefined;
 }

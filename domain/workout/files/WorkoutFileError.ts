@@ -4,12 +4,12 @@ import { MAX_REPEAT_COUNT } from '../../../model/workout';
 import { truncateText } from '../../format/truncateText';
 
 /** A plan of 48 workouts takes under 0.1 MB. */
-export const MAX_FILE_SIZE_MB = 2;
+export const MAX_WORKOUT_FILE_SIZE_MB = 2;
 const MAX_DETAIL_LENGTH = 40;
 
 const MESSAGES = {
   emptyFile: 'This file is empty. Export it again.',
-  fileTooLarge: `This file is over ${MAX_FILE_SIZE_MB} MB, which is too big for a planned workout.`,
+  fileTooLarge: `This file is over ${MAX_WORKOUT_FILE_SIZE_MB} MB, which is too big for a planned workout.`,
   unknownType:
     'This isn’t a workout file. Choose a .fit, .tcx, .zwo, .mrc or .erg file, and unpack a zip first.',
   notPlanned:

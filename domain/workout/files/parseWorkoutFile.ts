@@ -8,7 +8,7 @@ import { readErgWorkout } from './readErgWorkout';
 import { readFitWorkout } from './readFitWorkout';
 import { readTcxWorkouts } from './readTcxWorkouts';
 import { readZwoWorkout } from './readZwoWorkout';
-import { MAX_FILE_SIZE_MB, WorkoutFileError } from './WorkoutFileError';
+import { MAX_WORKOUT_FILE_SIZE_MB, WorkoutFileError } from './WorkoutFileError';
 import { parseWorkoutXml } from './workoutXml';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
@@ -20,7 +20,7 @@ export async function parseWorkoutFile(
   if (file.sizeBytes === 0) {
     throw new WorkoutFileError('emptyFile');
   }
-  if (file.sizeBytes > MAX_FILE_SIZE_MB * BYTES_PER_MEGABYTE) {
+  if (file.sizeBytes > MAX_WORKOUT_FILE_SIZE_MB * BYTES_PER_MEGABYTE) {
     throw new WorkoutFileError('fileTooLarge');
   }
   const bytes = await readFileRange(file, 0, file.sizeBytes);

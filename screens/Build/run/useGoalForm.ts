@@ -5,8 +5,8 @@ import {
   type ParsedField,
 } from '../../../components/useParsedField';
 import { convertDistance } from '../../../domain/format/distance';
-import { formatLongClock } from '../../../domain/format/time';
-import { parseDistanceM, parseGoalTimeS } from '../../../domain/run/runInput';
+import { formatLongClock, parseClockS } from '../../../domain/format/time';
+import { parseDistanceM } from '../../../domain/run/runInput';
 import type { Units } from '../../../model/user';
 import { useStores } from '../../../stores/StoresContext';
 import { useRunSettings } from './useRunSettings';
@@ -48,7 +48,7 @@ export function useGoalForm(): GoalForm {
   const timeField = useParsedField({
     value: goalTimeS,
     formatValue: formatLongClock,
-    parseText: parseGoalTimeS,
+    parseText: parseClockS,
     onChange(value) {
       setTypedTimeS(value);
       updateSettings({ goalTimeS: value });
