@@ -3,14 +3,12 @@ import {
   removeRestrictions,
   type Restriction,
 } from '../domain/playlist/diagnoseShortage';
-import {
-  recordRemovedSongs,
-  type PlaylistEdit,
-} from '../domain/playlist/PlaylistEdit';
+import type { PlaylistEdit } from '../domain/playlist/PlaylistEdit';
 import {
   hasSameLayout,
   setSegmentMusic,
 } from '../domain/playlist/playlistEdits';
+import { recordRemovedSongs } from '../domain/playlist/removeSongs';
 import { revertEdit } from '../domain/playlist/revertEdit';
 import { listSharedSegmentRefs } from '../domain/playlist/segmentWindows';
 import { getSegments } from '../domain/playlist/TempoTarget';

@@ -4,9 +4,9 @@ import {
 } from '../domain/format/playlistEditText';
 import {
   getAddedTracks,
-  removeSongs,
   type PlaylistEdit,
 } from '../domain/playlist/PlaylistEdit';
+import { removeSongs } from '../domain/playlist/removeSongs';
 import { creditsArtist } from '../domain/song/creditedArtists';
 import { hasErrorCode } from '../model/errors';
 import type { Artist } from '../model/song';

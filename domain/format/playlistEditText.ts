@@ -5,10 +5,10 @@ import {
   getAddedTracks,
   getRemovedTracks,
   hasReorderedTracks,
-  subtractTracks,
   type PlaylistEdit,
 } from '../playlist/PlaylistEdit';
 import { getTempoPlan, type TempoPlan } from '../playlist/TempoTarget';
+import { subtractTracks } from '../playlist/trackDifferences';
 import { formatCount } from './numbers';
 import { truncateText } from './truncateText';
 

@@ -5,9 +5,9 @@ import type { Random } from '../math/createRandom';
 import { drawWeightedSample } from '../math/drawWeightedSample';
 import { drawLikedIds, findReferences, type Reference } from './findReferences';
 import { rankSimilarArtists, type SimilarArtist } from './rankSimilarArtists';
-import { getTempoDemands } from './samplePlan';
 import { selectCharts } from './selectCharts';
 import type { SongSource } from './SongSource';
+import { getTempoDemands } from './tempoDemands';
 
 /** About every second well-known artist has an energetic song within 2 BPM of a running cadence. */
 const ARTISTS_PER_TRACK = 10;

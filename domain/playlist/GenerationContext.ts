@@ -7,12 +7,12 @@ import { CandidateRanker } from './CandidateRanker';
 import { ListenerFit } from './ListenerFit';
 import {
   addShortSongStrata,
-  getTempoDemands,
   planFirstSample,
   planSampleSizes,
   planStrata,
 } from './samplePlan';
 import type { SongSource } from './SongSource';
+import { getTempoDemands } from './tempoDemands';
 import { createTempoRule, type TempoRule } from './tempoMatching';
 import { getSegments } from './TempoTarget';
 

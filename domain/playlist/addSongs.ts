@@ -6,8 +6,8 @@ import { trackSchema, type Track } from '../../model/track';
 import { formatCount } from '../format/numbers';
 import { createGenerationTarget } from './generationRequests';
 import { replaceTracks } from './playlistEdits';
-import { getTempoDemands } from './samplePlan';
 import { getMusicDurationsS } from './segmentWindows';
+import { getTempoDemands } from './tempoDemands';
 import {
   createTempoRule,
   findSongMatchedBpm,

@@ -7,8 +7,9 @@ import {
 import { MAX_BPM, MIN_BPM } from '../../model/tempo';
 import { createRandom } from '../math/createRandom';
 import { CandidatePool } from './CandidatePool';
-import { getTempoDemands, planStrata } from './samplePlan';
+import { planStrata } from './samplePlan';
 import type { SongSource, SongSummary } from './SongSource';
+import { getTempoDemands } from './tempoDemands';
 import {
   createTempoRule,
   findSongMatchedBpm,

@@ -9,8 +9,8 @@ import type { Song } from '../../model/song';
 import type { Track } from '../../model/track';
 import { MAX_TOLERANCE_BPM } from '../../model/tuning';
 import { createSongFilter } from './createSongFilter';
-import { getTempoDemands } from './samplePlan';
 import { compareIds, type SongSource } from './SongSource';
+import { getTempoDemands } from './tempoDemands';
 import {
   createTempoRule,
   findSongMatchedBpm,

@@ -1,7 +1,7 @@
 import { createSegments } from '../../test/factories/generation';
 import { createPlaylist, createTrack } from '../../test/factories/playlist';
-import { removeSongs } from './PlaylistEdit';
 import { moveTrack, replaceTracks, setSegmentMusic } from './playlistEdits';
+import { removeSongs } from './removeSongs';
 import { revertEdit } from './revertEdit';
 
 const [A, B, C, D, E] = [...'ABCDE'].map(title => createTrack({ title }));

@@ -5,11 +5,11 @@ import { isSameJson } from '../sync/isSameJson';
 import {
   getAddedTracks,
   getRemovedTracks,
-  recordRemovedSongs,
-  subtractTracks,
   type PlaylistEdit,
 } from './PlaylistEdit';
 import { hasSameLayout, hasSameMusic, replaceTracks } from './playlistEdits';
+import { recordRemovedSongs } from './removeSongs';
+import { subtractTracks } from './trackDifferences';
 
 /**
  * Reverses `edit` in `current`, and keeps every change that was made since, on any device.

@@ -12,8 +12,9 @@ import { GENERATION_RULES } from '../../test/playlist/findRuleViolations';
 import { addSong, findAdditionError } from './addSongs';
 import { generatePlaylist } from './generatePlaylist';
 import { createGenerationTarget } from './generationRequests';
-import { getRemovedTracks, removeSongs } from './PlaylistEdit';
+import { getRemovedTracks } from './PlaylistEdit';
 import { moveTrack } from './playlistEdits';
+import { removeSongs } from './removeSongs';
 import { revertEdit } from './revertEdit';
 import { revisePlaylist } from './revisePlaylist';
 

@@ -8,24 +8,16 @@ import { drawInteger, type Random } from '../math/createRandom';
 import { drawWeightedSample } from '../math/drawWeightedSample';
 import { calculateSum } from '../math/statistics';
 import { getPopularityBandOrders } from './popularity';
-import { getMusicDurationsS } from './segmentWindows';
 import { MIN_WORKOUT_ENERGY } from './songScores';
 import type { ArtistQuery, SampleQuery } from './SongSource';
+import { getTempoDemands, type TempoDemand } from './tempoDemands';
 import {
   getMatchingBuckets,
   getMatchingRanges,
-  type BpmRange,
   type TempoRule,
 } from './tempoMatching';
-import {
-  getRequiredDurationS,
-  getSegments,
-  isRunOrRide,
-  listTargetBpms,
-  type TempoTarget,
-} from './TempoTarget';
+import { isRunOrRide } from './TempoTarget';
 
-const TYPICAL_SONG_DURATION_S = 210;
 const BASE_CANDIDATE_COUNT = 24;
 const CANDIDATES_PER_TRACK = 4;
 /** Half-time and double-time songs rank lower, so fewer of them are read. */
@@ -46,11 +38,6 @@ export interface FirstSample {
   /** In random order. */
   likedSongIds: string[];
   likedSongLimit: number;
-}
-
-export interface TempoDemand extends BpmRange {
-  /** The estimated number of tracks in the range. */
-  trackCount: number;
 }
 
 function usesWholeCatalog(tuning: Tuning): boolean {
@@ -87,33 +74,6 @@ export function addShortSongStrata(strata: Stratum[]): Stratum[] {
     stratum,
     { ...stratum, shortSongsOnly: true },
   ]);
-}
-
-export function getTempoDemands(target: TempoTarget): TempoDemand[] {
-  const segments = getSegments(target);
-  if (segments) {
-    const durationsS = getMusicDurationsS(target);
-    return [...new Set(segments.map(({ bpm }) => bpm))].map(bpm => ({
-      minBpm: bpm,
-      maxBpm: bpm,
-      trackCount: calculateSum(
-        durationsS
-          .filter((_durationS, segmentRef) => segments[segmentRef].bpm === bpm)
-          .map(estimateTrackCount),
-      ),
-    }));
-  }
-  const bpms = listTargetBpms(target);
-  if (bpms.length === 0) {
-    return [];
-  }
-  return [
-    {
-      minBpm: Math.min(...bpms),
-      maxBpm: Math.max(...bpms),
-      trackCount: estimateTrackCount(getRequiredDurationS(target)),
-    },
-  ];
 }
 
 /** Returns null when the playlist cannot start from the songs of `artistIds`. */
@@ -190,10 +150,6 @@ export function planSampleSizes(
     }
   }
   return sizeByBucket;
-}
-
-export function estimateTrackCount(durationS: number): number {
-  return Math.ceil(durationS / TYPICAL_SONG_DURATION_S);
 }
 
 /** Returns the most frequent genres of `songs`. */

@@ -5,7 +5,7 @@ import type { FavouredArtist } from '../../model/tuning';
 import { clampNumber } from '../math/clampNumber';
 import { interpolateScore } from './interpolateScore';
 import { ARTIST_SPACING, type PlaylistDraft } from './PlaylistDraft';
-import { estimateTrackCount } from './samplePlan';
+import { estimateTrackCount } from './tempoDemands';
 import { getRequiredDurationS } from './TempoTarget';
 
 /** A song that overshoots its boundary by this much scores 0. */

@@ -1,32 +1,11 @@
 import { MAX_TITLE_LENGTH } from '../../model/playlist';
 import { createPlaylist } from '../../test/factories/playlist';
-import { findFirstMovedTrack, getCopyTitle, listConflicts } from './conflicts';
-
-const latest = createPlaylist();
-const [firstTrack, secondTrack, thirdTrack] = latest.tracks;
+import { getCopyTitle, listConflicts } from './conflicts';
 
 it('lists no conflict for the copy of a deleted playlist', () => {
-  const copy = createPlaylist({ conflictOfId: latest.id });
+  const copy = createPlaylist({ conflictOfId: createPlaylist().id });
 
   expect(listConflicts({ [copy.id]: copy })).toEqual([]);
-});
-
-it('finds the first reordered track', () => {
-  expect(
-    findFirstMovedTrack(latest, {
-      ...latest,
-      tracks: [firstTrack, thirdTrack, secondTrack],
-    }),
-  ).toBe(secondTrack);
-});
-
-it('does not report a removal as a reorder', () => {
-  expect(
-    findFirstMovedTrack(latest, {
-      ...latest,
-      tracks: [secondTrack, thirdTrack],
-    }),
-  ).toBeUndefined();
 });
 
 it('marks a copy with the same title, within the title limit', () => {

@@ -6,7 +6,7 @@ import {
   type GenerationTaste,
 } from '../../model/generation';
 import { MAX_TOLERANCE_BPM, type Tuning } from '../../model/tuning';
-import { getTempoDemands } from '../playlist/samplePlan';
+import { getTempoDemands } from '../playlist/tempoDemands';
 import { createTempoRule, findMatchedBpm } from '../playlist/tempoMatching';
 import { deriveSongIdentity } from '../song/deriveSongIdentity';
 import {

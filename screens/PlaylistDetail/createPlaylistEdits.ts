@@ -16,15 +16,13 @@ import {
   findPlacement,
 } from '../../domain/playlist/addSongs';
 import type { Restriction } from '../../domain/playlist/diagnoseShortage';
-import {
-  removeSongs,
-  type PlaylistEdit,
-} from '../../domain/playlist/PlaylistEdit';
+import type { PlaylistEdit } from '../../domain/playlist/PlaylistEdit';
 import {
   canMoveTrack,
   hasSameLayout,
   moveTrack,
 } from '../../domain/playlist/playlistEdits';
+import { removeSongs } from '../../domain/playlist/removeSongs';
 import { findOffCurveTracks } from '../../domain/playlist/tempoOffsets';
 import { findUnfilledSegmentRefs } from '../../domain/playlist/trackLayout';
 import { getErrorMessage } from '../../model/errors';

@@ -7,8 +7,8 @@ import { formatTempoTarget } from '../../domain/format/playlistText';
 import { formatMinutes } from '../../domain/format/time';
 import {
   findFirstMovedTrack,
-  listUniqueTracks,
-} from '../../domain/shelf/conflicts';
+  subtractTracks,
+} from '../../domain/playlist/trackDifferences';
 import { formatEditTime } from '../../domain/shelf/formatEditTime';
 import type { Playlist } from '../../model/playlist';
 import type { Track } from '../../model/track';
@@ -87,12 +87,14 @@ function describeVersion(
   playlist: Playlist,
   other: Playlist,
 ): Record<string, string> {
-  const movedTrack = findFirstMovedTrack(playlist, other);
+  const movedTrack = findFirstMovedTrack(playlist.tracks, other.tracks);
   return {
     Title: playlist.title,
     Songs: `${playlist.tracks.length} · ${formatMinutes(playlist.totalS)}`,
     Tempo: formatTempoTarget(playlist),
-    'Only here': formatTrackTitles(listUniqueTracks(playlist, other)),
+    'Only here': formatTrackTitles(
+      subtractTracks(playlist.tracks, other.tracks),
+    ),
     ...(movedTrack && {
       Order: `${movedTrack.position + 1}. ${movedTrack.title}`,
     }),

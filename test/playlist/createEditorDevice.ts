@@ -1,5 +1,5 @@
 import { FakeApiClient } from '../../dev/fakeApi/FakeApiClient';
-import { removeSongs } from '../../domain/playlist/PlaylistEdit';
+import { removeSongs } from '../../domain/playlist/removeSongs';
 import type { Playlist } from '../../model/playlist';
 import type { Song } from '../../model/song';
 import { createDraftStore } from '../../stores/draftStore';

@@ -1,7 +1,7 @@
 import { DEFAULT_TUNING } from '../../model/tuning';
 import { createSegments } from '../../test/factories/generation';
 import { createPlaylist, createTrack } from '../../test/factories/playlist';
-import { removeSongs } from './PlaylistEdit';
+import { removeSongs } from './removeSongs';
 
 /** Each letter is the artist of one track. */
 function createTracks(artists: string, overrides = {}) {
