@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
+import { ServicesContext } from '../services/ServicesContext';
 import { DARK_THEME } from '../theme/themes';
 import { ErrorBoundary } from './ErrorBoundary';
 
@@ -14,11 +15,13 @@ it('renders its children again on "Try again"', () => {
     return <Text>Recovered</Text>;
   }
   render(
-    <ThemeProvider theme={DARK_THEME}>
-      <ErrorBoundary>
-        <FailingScreen />
-      </ErrorBoundary>
-    </ThemeProvider>,
+    <ServicesContext value={{}}>
+      <ThemeProvider theme={DARK_THEME}>
+        <ErrorBoundary>
+          <FailingScreen />
+        </ErrorBoundary>
+      </ThemeProvider>
+    </ServicesContext>,
   );
 
   shouldThrow = false;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { clampNumber } from '../domain/math/clampNumber';
+import { useServices } from '../services/ServicesContext';
 import { Row } from '../theme/layout';
 import { Footnote } from '../theme/text';
 import { SIZES } from '../theme/themes';
@@ -17,6 +18,9 @@ const STEP_COUNT_BY_KEY: Record<string, number | undefined> = {
   Home: -Infinity,
   End: Infinity,
 };
+
+/** With more steps, their haptics would merge into a vibration, so only `min` and `max` play one. */
+const MAX_HAPTIC_STEP_COUNT = 40;
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -52,9 +56,19 @@ export function Slider({
   onChangeEnd,
   scaleLabels,
 }: SliderProps): ReactElement {
+  const { playHaptic } = useServices();
   const { colors, isDark } = useTheme();
   // The community slider ignores a `value` of 0, so its range is shifted to start at `step`.
   const offset = step - min;
+
+  function dragToValue(nextValue: number): void {
+    const hasFewSteps = (max - min) / step <= MAX_HAPTIC_STEP_COUNT;
+    const isAtLimit = nextValue === min || nextValue === max;
+    if (nextValue !== value && (hasFewSteps || isAtLimit)) {
+      playHaptic?.('selection');
+    }
+    onChange(nextValue);
+  }
 
   function moveBySteps(stepCount: number): void {
     const nextValue = clampNumber(value + stepCount * step, min, max);
@@ -101,7 +115,7 @@ export function Slider({
           maximumTrackTintColor={colors.surfaceRaised}
           thumbTintColor={isDark ? colors.textPrimary : colors.accent}
           onValueChange={shiftedValue =>
-            onChange(Math.round(shiftedValue) - offset)
+            dragToValue(Math.round(shiftedValue) - offset)
           }
           onSlidingComplete={shiftedValue =>
             onChangeEnd?.(Math.round(shiftedValue) - offset)

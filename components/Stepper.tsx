@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
+import { clampNumber } from '../domain/math/clampNumber';
+import { useServices } from '../services/ServicesContext';
 import type { ColorName } from '../theme/colors';
 import { Row } from '../theme/layout';
 import { Numeral } from '../theme/text';
@@ -36,13 +38,20 @@ export function Stepper({
   color = 'accent',
   size = 'large',
 }: StepperProps): ReactElement {
+  const { playHaptic } = useServices();
+
+  function changeValue(difference: number): void {
+    playHaptic?.('selection');
+    onChange(clampNumber(value + difference, min, max));
+  }
+
   return (
     <Row role="group" aria-label={label} $gap="xs" $justify="space-between">
       <RepeatButton
         icon="minus"
         label={`Decrease ${label}`}
         disabled={value <= min}
-        onStep={() => onChange(Math.max(min, value - step))}
+        onStep={() => changeValue(-step)}
       />
       <Value
         aria-live="polite"
@@ -58,7 +67,7 @@ export function Stepper({
         icon="plus"
         label={`Increase ${label}`}
         disabled={value >= max}
-        onStep={() => onChange(Math.min(max, value + step))}
+        onStep={() => changeValue(step)}
       />
     </Row>
   );

@@ -2,6 +2,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState, Platform } from 'react-native';
 import { writeFile } from 'react-native-fs';
+import { trigger } from 'react-native-haptic-feedback';
 import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
 import { request } from 'react-native-permissions';
 import Share from 'react-native-share';
@@ -10,6 +11,7 @@ import { createKeychainTokenStore } from './keychainTokenStore';
 import { createMmkvStore } from './mmkvStore';
 import { createNetworkMonitor } from './networkMonitor';
 import { permissionService } from './permissionService';
+import { playHaptic } from './playHaptic';
 import { shareService } from './shareService';
 
 jest.mock('@react-native-community/netinfo', () =>
@@ -20,6 +22,7 @@ jest.mock('react-native-fs', () => ({
   CachesDirectoryPath: '/caches',
   writeFile: jest.fn(),
 }));
+jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 jest.mock('react-native-keychain', () => {
   const credentials = new Map();
   return {
@@ -159,6 +162,14 @@ describe('permissionService', () => {
   it('grants motion without a prompt', async () => {
     expect(await permissionService.requestPermission('motion')).toBe('granted');
     expect(request).not.toHaveBeenCalled();
+  });
+});
+
+describe('playHaptic', () => {
+  it('passes no option that overrides the system settings', () => {
+    playHaptic('selection');
+
+    expect(trigger).toHaveBeenCalledWith('clockTick');
   });
 });
 

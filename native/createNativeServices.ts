@@ -16,6 +16,7 @@ import { createMmkvStore } from './mmkvStore';
 import { createNativeMusicServices } from './music/createNativeMusicServices';
 import { createNetworkMonitor } from './networkMonitor';
 import { permissionService } from './permissionService';
+import { playHaptic } from './playHaptic';
 import { shareService } from './shareService';
 
 export function createNativeServices(serverUrl: string): AppServices {
@@ -38,5 +39,6 @@ export function createNativeServices(serverUrl: string): AppServices {
     permissionService,
     shareService,
     GradientView,
+    playHaptic,
   };
 }

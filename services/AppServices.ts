@@ -8,6 +8,7 @@ import type { ExportService } from './ExportService';
 import type { FilePicker } from './FilePicker';
 import type { ForegroundMonitor } from './ForegroundMonitor';
 import type { GradientViewProps } from './GradientView';
+import type { HapticKind } from './HapticKind';
 import type { KeyValueStore } from './KeyValueStore';
 import type { Accelerometer } from './MotionSource';
 import type { MusicServices } from './MusicServices';
@@ -32,4 +33,6 @@ export interface AppServices extends MusicServices, SwingServices {
   permissionService: PermissionService;
   shareService: ShareService;
   GradientView: ComponentType<GradientViewProps>;
+  /** Absent in a browser. */
+  playHaptic?(kind: HapticKind): void;
 }

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { useToasts } from '../../components/useToasts';
 import type { Playlist } from '../../model/playlist';
 import type { Navigation } from '../../navigation/routes';
+import { useServices } from '../../services/ServicesContext';
 import type { DraftRequest, DraftResult } from '../../stores/PlaylistEditor';
 import { useStores } from '../../stores/StoresContext';
 import { useAbortController } from '../../stores/useAbortController';
@@ -12,6 +13,7 @@ import { useAbortController } from '../../stores/useAbortController';
 export function useDraftGeneration({
   replacesScreen = false,
 } = {}): UseMutationResult<DraftResult, Error, Omit<DraftRequest, 'tuning'>> {
+  const { playHaptic } = useServices();
   const { hideToast, showUndoToast } = useToasts();
   const navigation = useNavigation<Navigation>();
   const { build, draft, playlistEditor } = useStores();
@@ -34,6 +36,7 @@ export function useDraftGeneration({
       hideToast();
     },
     onSuccess({ playlistId, discardedDraft }) {
+      playHaptic?.('success');
       if (replacesScreen) {
         navigation.replace('PlaylistDetail', { playlistId });
       } else {

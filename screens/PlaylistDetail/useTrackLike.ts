@@ -3,12 +3,14 @@ import { useToasts } from '../../components/useToasts';
 import { formatTracks } from '../../domain/format/playlistEditText';
 import { getSongVerdict } from '../../domain/taste/UserTaste';
 import type { Track } from '../../model/track';
+import { useServices } from '../../services/ServicesContext';
 import { useStores } from '../../stores/StoresContext';
 
 export function useTrackLike(track: Track): {
   isLiked: boolean;
   toggleLike(): void;
 } {
+  const { playHaptic } = useServices();
   const { showUndoToast } = useToasts();
   const { taste } = useStores();
   const isLiked = useStore(
@@ -22,6 +24,7 @@ export function useTrackLike(track: Track): {
       .rateSong({ ...track, id: track.songId }, isLiked ? 'neutral' : 'liked');
     const title = formatTracks([track]);
     if (undoRating) {
+      playHaptic?.('impact');
       showUndoToast(
         isLiked ? `Removed ${title} from your likes` : `Liked ${title}`,
         undoRating,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useSuccessHaptic } from '../../components/useSuccessHaptic';
 import { formatCount } from '../../domain/format/numbers';
 import { convertToSwingSample } from '../../domain/golf/DetectedSwing';
 import { KIND_NOUNS } from '../../domain/golf/swingText';
@@ -29,6 +30,7 @@ export function ReviewStep({
   );
   const title = `${formatCount(swings.length, KIND_NOUNS[kind])} captured`;
   useAnnouncement(title);
+  useSuccessHaptic();
 
   function showResult(): void {
     const measureId = saveMeasure({

@@ -57,5 +57,6 @@ export function createTestServices({
       openUrl: jest.fn().mockResolvedValue(undefined),
     },
     GradientView: () => <View testID="gradient" />,
+    playHaptic: jest.fn(),
   };
 }

@@ -9,6 +9,7 @@ import {
 import styled from 'styled-components/native';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { MIN_TAP_COUNT, TAP_TIMEOUT_MS } from '../../../domain/tempo/tapTempo';
+import { useServices } from '../../../services/ServicesContext';
 import { useDebouncedValue } from '../../../stores/useDebouncedValue';
 import { DURATIONS_MS } from '../../../theme/themes';
 import {
@@ -37,6 +38,7 @@ interface TapPadProps {
 }
 
 export function TapPad({ bpm, tapCount, onTap }: TapPadProps): ReactElement {
+  const { playHaptic } = useServices();
   const pulse = useSharedValue(0);
   const isPressCountedRef = useRef(false);
 
@@ -48,6 +50,7 @@ export function TapPad({ bpm, tapCount, onTap }: TapPadProps): ReactElement {
     pulse.set(
       withSequence(withTiming(1, { duration: 0 }), withTiming(0, PULSE_TIMING)),
     );
+    playHaptic?.('impact');
     onTap(timeStamp);
   }
 

@@ -6,6 +6,7 @@ import { Sheet } from '../../../components/Sheet';
 import { CadenceCard } from '../../../components/steps/CadenceCard';
 import { SensorNotice } from '../../../components/steps/SensorNotice';
 import { useAnnouncement } from '../../../components/useAnnouncement';
+import { useSuccessHaptic } from '../../../components/useSuccessHaptic';
 import type { StepEstimate } from '../../../domain/steps/StepReading';
 import { useCadenceMeasurement } from '../../../stores/steps/useCadenceMeasurement';
 import { useGoalCadence } from '../../../stores/steps/useGoalCadence';
@@ -28,6 +29,7 @@ export function MeasureCadenceSheet({
   useAnnouncement(
     status === 'complete' ? `${cadenceSpm} steps a minute` : null,
   );
+  useSuccessHaptic(status === 'complete');
 
   function acceptCadence(): void {
     if (saveCadence(cadenceSpm)) {
