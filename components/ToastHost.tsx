@@ -1,4 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import styled from 'styled-components/native';
@@ -6,12 +12,15 @@ import { useStore } from 'zustand';
 import { useStores } from '../stores/StoresContext';
 import { STORAGE_FULL_MESSAGE } from '../stores/sync/StorageFullError';
 import { Body } from '../theme/text';
-import { RADII, SIZES, SPACING } from '../theme/themes';
+import { DURATIONS_MS, RADII, SIZES, SPACING } from '../theme/themes';
 import { useTotalBottomBarHeight } from './BottomBar';
 import { TextButton } from './TextButton';
 import { useToasts, type ToastAction } from './useToasts';
 
 type ToastParams = ToastConfigParams<{ action?: ToastAction }>;
+
+/** The library slides a toast across the bottom bars, where it would receive the taps on their buttons. */
+const NO_SLIDE = { type: 'timing', duration: 0 } as const;
 
 /** Renders toasts above the tab bar, the mini player and the screen's footer. */
 export function ToastHost(): ReactElement {
@@ -39,6 +48,7 @@ export function ToastHost(): ReactElement {
       type="message"
       config={{ message: renderToast }}
       position="bottom"
+      animationConfig={NO_SLIDE}
       bottomOffset={insets.bottom + SPACING.sm}
     />
   );
@@ -52,30 +62,40 @@ function ToastPanel({ text1, hide, props }: ToastParams): ReactElement {
   const { action } = props;
   // The library reads `bottomOffset` once for each toast, but the screen can change while it shows.
   const marginBottom = useTotalBottomBarHeight();
+  const opacity = useSharedValue(0);
+  useEffect(
+    () => opacity.set(withTiming(1, { duration: DURATIONS_MS.quick })),
+    [opacity],
+  );
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
-    <Panel style={{ marginBottom }}>
-      <Message role="alert" numberOfLines={6} $grow>
-        {text1}
-      </Message>
-      {action && (
-        <TextButton
-          label={action.label}
-          onPress={() => {
-            hide();
-            action.onPress();
-          }}
-        />
-      )}
-    </Panel>
+    <Animated.View style={[styles.container, { marginBottom }, fadeStyle]}>
+      <Panel>
+        <Message role="alert" numberOfLines={6} $grow>
+          {text1}
+        </Message>
+        {action && (
+          <TextButton
+            label={action.label}
+            onPress={() => {
+              hide();
+              action.onPress();
+            }}
+          />
+        )}
+      </Panel>
+    </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { width: '92%', maxWidth: SIZES.oneColumnMaxWidth },
+});
 
 const Panel = styled.View`
   flex-direction: row;
   align-items: center;
   gap: ${SPACING.md}px;
-  width: 92%;
-  max-width: ${SIZES.oneColumnMaxWidth}px;
   padding: 0 ${SPACING.lg}px;
   border-width: ${SIZES.hairline}px;
   border-radius: ${RADII.card}px;

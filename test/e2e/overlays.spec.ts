@@ -1,5 +1,24 @@
+import type { Page } from '@playwright/test';
 import { clickButton, expect, test } from './fixtures';
+import { openFirstPlaylistMenu, openShelfWithPlaylist } from './shelfSteps';
 import { enterTimes, openGolfMode } from './swingSteps';
+
+/** Returns a handle to an array that gets the bottom edge of the toast's text in each frame. */
+function recordToastBottoms(page: Page) {
+  return page.evaluateHandle(() => {
+    const bottoms: number[] = [];
+    requestAnimationFrame(function recordFrame() {
+      const toast = document.querySelector(
+        '[data-testid=toastAnimatedContainer] [role=alert]',
+      );
+      if (toast) {
+        bottoms.push(toast.getBoundingClientRect().bottom);
+      }
+      requestAnimationFrame(recordFrame);
+    });
+    return bottoms;
+  });
+}
 
 test('a toast appears above Generate and the mini player', async ({ page }) => {
   await openGolfMode(page);
@@ -12,13 +31,27 @@ test('a toast appears above Generate and the mini player', async ({ page }) => {
   await clickButton(page, /Delete/);
 
   const undoButton = page.getByRole('button', { name: 'Undo' });
-  // A trial click waits for the end of the animation.
+  // A trial click waits until the position is stable after the change of screen.
   await undoButton.click({ trial: true });
   const undoBox = await undoButton.boundingBox();
   const generateBox = await page
     .getByRole('button', { name: 'Generate' })
     .boundingBox();
   expect(undoBox!.y + undoBox!.height).toBeLessThan(generateBox!.y);
+});
+
+test('a toast covers the tab bar in no frame', async ({ page, backend }) => {
+  await openShelfWithPlaylist(page, backend);
+  const tabBarBox = await page.getByRole('tablist').boundingBox();
+  const toastBottoms = await recordToastBottoms(page);
+
+  await openFirstPlaylistMenu(page);
+  await clickButton(page, 'Delete');
+  await clickButton(page, 'Undo');
+
+  const maxBottom = Math.max(...(await toastBottoms.jsonValue()));
+  expect(maxBottom).toBeGreaterThan(0);
+  expect(maxBottom).toBeLessThan(tabBarBox!.y);
 });
 
 test('a tap outside a sheet closes it', async ({ page }) => {

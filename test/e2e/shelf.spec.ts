@@ -1,17 +1,11 @@
 import type { Page } from '@playwright/test';
 import { listServerTitles, storePlaylist } from '../sync/serverPlaylists';
-import {
-  clickButton,
-  completeSignIn,
-  expect,
-  openTab,
-  signIn,
-  test,
-} from './fixtures';
+import { clickButton, completeSignIn, expect, openTab, test } from './fixtures';
 import { getTrackRows, getTracks } from './playlistSteps';
 import {
   connectDevice,
   getPlaylistRows,
+  openShelfWithPlaylist,
   renameFirstPlaylist,
 } from './shelfSteps';
 import type { Backend } from './startBackend';
@@ -31,15 +25,6 @@ async function generateAndSave(page: Page, backend: Backend) {
   await clickButton(page, 'Back');
   await openTab(page, 'Shelf');
   return tracks.map(({ bpm }) => bpm);
-}
-
-async function openShelfWithPlaylist(page: Page, backend: Backend) {
-  const { api, email } = await connectDevice(backend);
-  await storePlaylist(api, 'Tuesday tempo');
-  await signIn(page, backend, email);
-  await openTab(page, 'Shelf');
-  await getPlaylistRows(page).waitFor();
-  return api;
 }
 
 test('acceptance 1: a saved 160 BPM playlist is on the Shelf', async ({

@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import { HttpApiClient } from '../../services/api/HttpApiClient';
 import { HttpTransport } from '../../services/api/HttpTransport';
 import { MemoryTokenStore } from '../fakes/MemoryTokenStore';
-import { clickButton } from './fixtures';
+import { storePlaylist } from '../sync/serverPlaylists';
+import { clickButton, openTab, signIn } from './fixtures';
 import type { Backend } from './startBackend';
 
 const LONG_PRESS_MS = 900;
@@ -23,8 +24,21 @@ export function getPlaylistRows(page: Page) {
   return page.getByRole('button', { name: /, \w+ playlist, / });
 }
 
+export async function openShelfWithPlaylist(page: Page, backend: Backend) {
+  const { api, email } = await connectDevice(backend);
+  await storePlaylist(api, 'Tuesday tempo');
+  await signIn(page, backend, email);
+  await openTab(page, 'Shelf');
+  await getPlaylistRows(page).waitFor();
+  return api;
+}
+
+export function openFirstPlaylistMenu(page: Page) {
+  return getPlaylistRows(page).first().click({ delay: LONG_PRESS_MS });
+}
+
 export async function renameFirstPlaylist(page: Page, title: string) {
-  await getPlaylistRows(page).first().click({ delay: LONG_PRESS_MS });
+  await openFirstPlaylistMenu(page);
   await clickButton(page, 'Rename');
   await page.getByRole('textbox', { name: 'Name' }).fill(title);
   await clickButton(page, 'Save name');
