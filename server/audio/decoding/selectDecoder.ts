@@ -4,12 +4,10 @@ import {
   EncodedPacketSink,
   type InputAudioTrack,
 } from 'mediabunny';
+import { PROTECTED_CODEC_IDS } from '../../../domain/music/audioMetadata';
 import type { PcmChunk } from './PcmChunk';
 import { readOggPages, readPacketBatches } from './readPackets';
 import { runDecoder } from './runDecoder';
-
-/** FairPlay, Audible and Common Encryption. */
-const PROTECTED_CODEC_IDS = ['drms', 'aavd', 'enca'];
 
 type DecodeTrack = (
   track: InputAudioTrack,

@@ -34,7 +34,7 @@ describe('readTags', () => {
     expect(tags.title).toBe('Hill');
   });
 
-  it('tells AAC from Apple Lossless after an ID3 tag', async () => {
+  it('distinguishes AAC from Apple Lossless after an ID3 tag', async () => {
     const aac = await readTagsOfBytes(createId3Tag(), createSilentAacM4a(1));
     const alac = await readTagsOfBytes(
       createId3Tag(),

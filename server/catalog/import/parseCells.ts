@@ -1,7 +1,6 @@
 const DECIMAL_NUMBER = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
 const PYTHON_OR_JSON_LIST = /^\[(?:['"].*['"])?\]$/;
 const QUOTED_ITEM = /'((?:[^'\\]|\\.)*)'|"((?:[^"\\]|\\.)*)"/g;
-const ISRC = /^[A-Z]{2}[A-Z\d]{3}\d{7}$/;
 /** Spreadsheets write a boolean in the language of their user. */
 const EXPLICIT_RATING =
   /^(?:true|t|yes|y|x|1|1[.,]0|e|explicit|wahr|vrai|verdadero|verdadeiro|vero|waar|sant|sann|sand|tosi|prawda|pravda|igaz|истина|ja|oui|s[iíì]|sim)$/i;
@@ -56,11 +55,6 @@ export function parseListLiteral(cell: string): string[] | null {
   return [...cell.matchAll(QUOTED_ITEM)].map(match =>
     (match[1] ?? match[2]).replace(/\\(['"\\])/g, '$1'),
   );
-}
-
-export function parseIsrc(cell: string): string | null {
-  const isrc = cell.toUpperCase().replace(/[\s-]/g, '');
-  return ISRC.test(isrc) ? isrc : null;
 }
 
 export function parseRecordingId(cell: string): string | null {

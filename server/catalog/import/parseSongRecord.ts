@@ -1,4 +1,5 @@
 import { cleanText } from '../../../domain/song/cleanText';
+import { parseIsrc } from '../../../domain/song/isrc';
 import type { SongLabels } from '../../../domain/song/songLabels';
 import type { SongInput } from '../createSongRow';
 import type { Feature, Scales } from './detectScales';
@@ -8,7 +9,6 @@ import {
   parseDecimal,
   parseExplicitRating,
   parseHttpsUrl,
-  parseIsrc,
   parseListLiteral,
   parseRecordingId,
   parseYear,

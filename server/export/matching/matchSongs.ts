@@ -6,6 +6,7 @@ import {
   type LocalSong,
   type RemoteSong,
 } from '../../../domain/export/selectMatch';
+import { ISRC_PATTERN } from '../../../domain/song/isrc';
 import type { Database } from '../../database/Database';
 import type { RemoteCatalog } from '../providers/ExportProvider';
 import {
@@ -17,7 +18,6 @@ import {
 
 /** Short, because a service adds songs every day. */
 const MISS_LIFETIME_S = 24 * 3600;
-const ISRC_PATTERN = /^[A-Z]{2}[A-Z\d]{3}\d{7}$/;
 
 /**
  * Returns the id of each song in `catalog`, or null where it is missing: from the cache, then by ISRC,
