@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { beatDivisionSchema } from './beats';
 
 export const MAX_SONG_TEXT_LENGTH = 500;
+export const MIN_SONG_YEAR = 1900;
+export const MAX_SONG_YEAR = 2099;
 
 export const artistSchema = z.object({
   /** The normalized name, so that two spellings of one artist share an id. */

@@ -6,6 +6,7 @@ import {
   type IOptions,
 } from 'music-metadata';
 import type { ReadableFile } from '../../model/readableFile';
+import { MAX_SONG_YEAR, MIN_SONG_YEAR } from '../../model/song';
 import { createFileTokenizer } from './createFileTokenizer';
 
 /** The MP4 sample formats of FairPlay, Audible and Common Encryption. */
@@ -42,11 +43,12 @@ export function extractDescriptiveTags(
   nativeTags: IAudioMetadata['native'],
 ): DescriptiveTags {
   const { title = '', artist = '', artists = [], genres = [] } = commonTags;
+  const year = commonTags.originalYear ?? commonTags.year ?? 0;
   return {
     title,
     artist: artists.length > 1 ? artists.join('; ') : artist,
     genres,
-    year: commonTags.originalYear ?? commonTags.year ?? null,
+    year: year >= MIN_SONG_YEAR && year <= MAX_SONG_YEAR ? year : null,
     isExplicit: hasExplicitAdvisory(nativeTags),
   };
 }

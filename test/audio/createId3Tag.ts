@@ -2,6 +2,7 @@ import { Buffer } from 'buffer';
 
 const UTF8_ENCODING = '\x03';
 const FRONT_COVER = '\x03';
+const EXPLICIT_ADVISORY = ['ITUNESADVISORY', '1'].join('\0');
 
 /** A PNG image of one pixel. */
 export const COVER_PNG = Buffer.from(
@@ -14,6 +15,8 @@ export interface Id3Fields {
   artist?: string;
   genre?: string;
   taggedBpm?: number;
+  year?: number;
+  isExplicit?: boolean;
   cover?: Buffer;
   /** Version 3 is valid only while each frame is under 128 bytes. */
   version?: 3 | 4;
@@ -25,10 +28,12 @@ export function createId3Tag({
   artist = 'Artist',
   genre = 'Rock',
   taggedBpm = 0,
+  year,
+  isExplicit = false,
   cover = COVER_PNG,
   version = 4,
 }: Id3Fields = {}) {
-  const frames = Buffer.concat([
+  const frames = [
     createFrame('TIT2', Buffer.from(UTF8_ENCODING + title)),
     createFrame('TPE1', Buffer.from(UTF8_ENCODING + artist)),
     createFrame('TCON', Buffer.from(UTF8_ENCODING + genre)),
@@ -40,12 +45,21 @@ export function createId3Tag({
         cover,
       ]),
     ),
-  ]);
+  ];
+  if (year) {
+    frames.push(createFrame('TDRC', Buffer.from(UTF8_ENCODING + year)));
+  }
+  if (isExplicit) {
+    frames.push(
+      createFrame('TXXX', Buffer.from(UTF8_ENCODING + EXPLICIT_ADVISORY)),
+    );
+  }
+  const body = Buffer.concat(frames);
   return Buffer.concat([
     Buffer.from('ID3'),
     Buffer.of(version, 0, 0),
-    encodeSynchsafeInteger(frames.length),
-    frames,
+    encodeSynchsafeInteger(body.length),
+    body,
   ]);
 }
 

@@ -78,6 +78,8 @@ function createSongInput(song: PreparedSong, origin: SongOrigin): SongInput {
       'Untitled',
     artist: cleanName(tags.artist),
     genres: tags.genres,
+    year: tags.year,
+    explicit: tags.isExplicit,
     isrc: tags.isrc,
     durationS: Math.max(1, Math.round(song.durationS)),
     energy: song.energy,

@@ -97,6 +97,18 @@ describe('my uploads', () => {
     });
   });
 
+  it.each([
+    [{ isExplicit: true }, { explicit: true }],
+    [{ year: 1987 }, { year: 1987 }],
+    [{ year: 9999 }, { year: null }],
+  ])('stores the tag %j as %j', async (tags, expectedFields) => {
+    const { song } = await keepFile(
+      Buffer.concat([createId3Tag(tags), musicMp3]),
+    );
+
+    expect(song).toMatchObject(expectedFields);
+  });
+
   it('applies no content filter', async () => {
     await keepFile(
       Buffer.concat([

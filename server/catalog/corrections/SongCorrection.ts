@@ -1,7 +1,11 @@
 import { z } from 'zod';
 import { cleanText } from '../../../domain/song/cleanText';
 import { GENRE_IDS } from '../../../model/genre';
-import { MAX_SONG_TEXT_LENGTH } from '../../../model/song';
+import {
+  MAX_SONG_TEXT_LENGTH,
+  MAX_SONG_YEAR,
+  MIN_SONG_YEAR,
+} from '../../../model/song';
 import { MAX_SONG_BPM, MIN_SONG_BPM } from '../import/findSkipReason';
 
 const nameSchema = z
@@ -16,7 +20,7 @@ export const songCorrectionSchema = z
     artist: nameSchema,
     bpm: z.coerce.number().min(MIN_SONG_BPM).max(MAX_SONG_BPM),
     durationS: z.coerce.number().int().min(1).max(86_400),
-    year: z.coerce.number().int().min(1900).max(2099),
+    year: z.coerce.number().int().min(MIN_SONG_YEAR).max(MAX_SONG_YEAR),
     beatsPerBar: z.coerce.number().int().min(2).max(12),
     genres: z
       .string()
