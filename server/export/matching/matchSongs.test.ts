@@ -9,6 +9,7 @@ import {
 import { insertSongs } from '../../../test/server/insertSongs';
 import { setUpExportServer } from '../../../test/server/setUpExportServer';
 import { NOW } from '../../database/timestamps';
+import { matchSongs } from './matchSongs';
 
 const server = setUpExportServer();
 
@@ -111,6 +112,26 @@ describe('the match cache', () => {
     expect(server.services.youtubeMusic.playlists[1].songIds).toEqual([
       track.title,
     ]);
+  });
+
+  it("does not apply an explicit song's entry to a clean song with the same text", async () => {
+    const { database } = server.getContext();
+    const song = createExportTrack();
+    const catalog = {
+      cacheScope: 'editions',
+      cacheLifetimeS: 3600,
+      searchSongs: async () => [
+        { ...song, id: 'explicit', explicit: true },
+        { ...song, id: 'clean', explicit: false },
+      ],
+    };
+    await matchSongs(database, catalog, [{ ...song, explicit: true }]);
+
+    const remoteIds = await matchSongs(database, catalog, [
+      { ...song, explicit: false },
+    ]);
+
+    expect(remoteIds).toEqual(['clean']);
   });
 });
 

@@ -88,9 +88,11 @@ async function findByText(
 /** The key covers every input of the match, so that a client's text cannot affect another song's entry. */
 function createCacheKey(
   { cacheScope }: RemoteCatalog,
-  { isrc, title, artist, durationS }: LocalSong,
+  { isrc, title, artist, durationS, explicit }: LocalSong,
 ): string {
   return createHash('sha256')
-    .update(JSON.stringify([cacheScope, isrc, title, artist, durationS]))
+    .update(
+      JSON.stringify([cacheScope, isrc, title, artist, durationS, explicit]),
+    )
     .digest('base64url');
 }
