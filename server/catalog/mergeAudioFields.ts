@@ -35,6 +35,9 @@ function mergeTempos(
   incoming: SongsTable,
   preferred: SongsTable,
 ): Pick<SongsTable, 'bpm' | 'verified'> {
+  if (stored.corrections.bpm !== undefined) {
+    return stored;
+  }
   const factor =
     incoming.source === 'ingest'
       ? findOctaveFactor(incoming.bpm, stored.bpm)

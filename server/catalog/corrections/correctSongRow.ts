@@ -1,4 +1,8 @@
 import { deriveArtistId } from '../../../domain/song/deriveSongIdentity';
+import {
+  correctTempo,
+  type MeasuredTempo,
+} from '../../../domain/tempo/correctTempo';
 import type { SongsTable } from '../CatalogTables';
 import { createSongRow, type CreditedSongRow } from '../createSongRow';
 import { applyCorrections } from '../mergeSongRows';
@@ -8,6 +12,7 @@ import type { SongCorrection } from './SongCorrection';
 export function correctSongRow(
   row: SongsTable,
   correction: SongCorrection,
+  measuredTempo: MeasuredTempo | null,
 ): CreditedSongRow {
   const { title, artist, excluded, ...values } = correction;
   const renamed = createSongRow({
@@ -31,8 +36,11 @@ export function correctSongRow(
   if (excluded !== undefined) {
     corrections.hasExcludedContent = excluded;
   }
+  // The beat fields are not corrections, so that a later ingest can measure them.
+  const tempo =
+    values.bpm === undefined ? {} : correctTempo(measuredTempo, values.bpm);
   return {
-    row: applyCorrections({ ...row, corrections }),
+    row: applyCorrections({ ...row, ...tempo, corrections }),
     artists: renamed.artists,
   };
 }

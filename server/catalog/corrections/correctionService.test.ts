@@ -1,6 +1,7 @@
 import { createIndexedUuid } from '../../../test/factories/song';
 import { setUpTestServer } from '../../../test/server/setUpTestServer';
 import { upsertAudioFile } from '../../audio/songs/audioFileRepository';
+import { upsertTempoMeasurement } from '../../audio/songs/tempoRepository';
 import { refreshArtists } from '../artists/refreshArtists';
 import { searchArtists, searchSongs } from '../catalogService';
 import { saveSongs } from '../saveSongs';
@@ -89,6 +90,54 @@ describe('correctSong', () => {
     await expect(
       correctSong(database, songIds[0], { bpm: 60 }),
     ).rejects.toThrow('No song in the catalogue');
+  });
+});
+
+describe('a corrected tempo of an ingested song', () => {
+  const MEASURED_TEMPO = {
+    bpm: 120,
+    verified: true,
+    beatDivision: 3,
+    firstBeatS: 0.25,
+    previewFirstBeatS: 0.25,
+  };
+
+  async function ingestSong() {
+    await importSong({ source: 'ingest', ...MEASURED_TEMPO });
+    await upsertTempoMeasurement(database, songId, MEASURED_TEMPO);
+  }
+
+  it('has no beat division at another octave', async () => {
+    await ingestSong();
+
+    const row = await correctSong(database, songId, { bpm: 60 });
+
+    expect(row).toMatchObject({ beatDivision: null, firstBeatS: 0.25 });
+  });
+
+  it('has no beat offset at an unrelated tempo', async () => {
+    await ingestSong();
+
+    const row = await correctSong(database, songId, { bpm: 80 });
+
+    expect(row.firstBeatS).toBeNull();
+  });
+
+  it('gets no beat division from a later ingest', async () => {
+    await correctSong(database, songId, { bpm: 80 });
+
+    await ingestSong();
+
+    expect((await findSharedRow(database, songId)).beatDivision).toBeNull();
+  });
+
+  it('restores the measured fields after a mistyped tempo', async () => {
+    await ingestSong();
+    await correctSong(database, songId, { bpm: 80 });
+
+    const row = await correctSong(database, songId, { bpm: 120 });
+
+    expect(row).toMatchObject(MEASURED_TEMPO);
   });
 });
 

@@ -1,3 +1,4 @@
+import { findMeasuredTempo } from '../../audio/songs/tempoRepository';
 import type { Database } from '../../database/Database';
 import type { MediaStore } from '../../media/MediaStore';
 import type { SongsTable } from '../CatalogTables';
@@ -19,7 +20,8 @@ export function correctSong(
 ): Promise<SongsTable> {
   return database.transaction().execute(async transaction => {
     const storedRow = await lockSharedRow(transaction, songId);
-    const song = correctSongRow(storedRow, correction);
+    const measuredTempo = await findMeasuredTempo(transaction, songId);
+    const song = correctSongRow(storedRow, correction, measuredTempo);
     await upsertSongRows(transaction, [song.row]);
     await updateSummaries(transaction, [song], [storedRow]);
     return song.row;
