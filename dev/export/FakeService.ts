@@ -1,5 +1,4 @@
 import { randomBytes } from 'node:crypto';
-import { setTimeout } from 'node:timers/promises';
 import type { FastifyRequest } from 'fastify';
 import type { Server } from '../../server/ServerContext';
 import type { FakeCatalog } from './FakeCatalog';
@@ -28,12 +27,8 @@ export interface FakePlaylist {
 
 export interface RecordedRequest {
   operation: Operation;
-  method: string;
-  /** The route pattern, without the service's prefix. */
-  route: string;
   query: Record<string, string>;
   body: unknown;
-  receivedAtMs: number;
 }
 
 /** Replaces the handling of one request. `handleRequest` applies it and returns the normal response. */
@@ -55,7 +50,6 @@ export class FakeService {
   /** Clear this too to withdraw the grant. */
   readonly refreshTokens = new Set<string>();
   rotatesRefreshTokens = false;
-  latencyMs = 0;
   private readonly interceptors = new Map<string, Interceptor>();
 
   constructor(readonly catalog: FakeCatalog) {}
@@ -135,18 +129,10 @@ export class FakeService {
       url: route,
       handler: async (request, reply) => {
         const { query, body } = request;
-        this.requests.push({
-          operation,
-          method,
-          route,
-          query,
-          body,
-          receivedAtMs: Date.now(),
-        });
+        this.requests.push({ operation, query, body });
         const interceptor = this.interceptors.get(
           `${operation} ${this.listRequests(operation).length}`,
         );
-        await setTimeout(this.latencyMs);
         const handleRequest = (): unknown => handler(request);
         const response = await (interceptor
           ? interceptor(handleRequest)

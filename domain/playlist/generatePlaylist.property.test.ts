@@ -14,7 +14,7 @@ import {
   findUnusedEligibleSongs,
   GENERATION_RULES,
   type GenerationCase,
-} from '../../test/playlist/findRuleViolations';
+} from '../../test/playlist/generationRules';
 import {
   calculateSwingDuration,
   calculateSwingRhythm,

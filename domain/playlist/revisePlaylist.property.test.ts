@@ -8,7 +8,7 @@ import {
   createSegments,
 } from '../../test/factories/generation';
 import { createPlaylist } from '../../test/factories/playlist';
-import { GENERATION_RULES } from '../../test/playlist/findRuleViolations';
+import { GENERATION_RULES } from '../../test/playlist/generationRules';
 import { addSong, findAdditionError } from './addSongs';
 import { generatePlaylist } from './generatePlaylist';
 import { createGenerationTarget } from './generationRequests';

@@ -84,12 +84,6 @@ export const GENERATION_RULES: Record<
     ),
 };
 
-export function findRuleViolations(generationCase: GenerationCase): string[] {
-  return Object.keys(GENERATION_RULES).filter(
-    name => !GENERATION_RULES[name](generationCase),
-  );
-}
-
 /**
  * Returns the songs that qualified for a slot that was widened or left empty.
  * `songsById` must hold every song that could qualify.

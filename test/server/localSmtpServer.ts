@@ -5,7 +5,7 @@ import { SMTPServer } from 'smtp-server';
 import { MemoryMailer } from './MemoryMailer';
 
 /** Starts an SMTP server on loopback that delivers every message to `mailbox`. */
-export async function startLocalSmtpServer(port = 0) {
+export async function startLocalSmtpServer() {
   const mailbox = new MemoryMailer();
   const smtpServer = new SMTPServer({
     authOptional: true,
@@ -22,7 +22,7 @@ export async function startLocalSmtpServer(port = 0) {
       callback();
     },
   });
-  const listener = smtpServer.listen(port, '127.0.0.1');
+  const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
 
   return {

@@ -17,15 +17,13 @@ const NO_VIOLATIONS = {
 const testServer = setUpTestServer();
 
 it('converges three devices without a lost edit, a duplicate or a resurrected playlist', async () => {
-  const { violations } = await new SyncSimulation(testServer, 1).runOperations(
-    500,
-  );
+  const violations = await new SyncSimulation(testServer, 1).runOperations(500);
 
   expect(violations).toEqual(NO_VIOLATIONS);
 });
 
 it('keeps the values of a newer server', async () => {
-  const { violations } = await new SyncSimulation(testServer, 2, {
+  const violations = await new SyncSimulation(testServer, 2, {
     applyVariant: imitateNewerServer,
   }).runOperations(200);
 
@@ -33,7 +31,7 @@ it('keeps the values of a newer server', async () => {
 });
 
 it('loses no edit or deletion across restores', async () => {
-  const { violations } = await new SyncSimulation(testServer, 3, {
+  const violations = await new SyncSimulation(testServer, 3, {
     hasRestores: true,
   }).runOperations(500);
 
@@ -49,13 +47,13 @@ it('detects the lost edits of last-write-wins', async () => {
     applyVariant: createLastWriteWinsVariant(testServer.database),
   });
 
-  const { violations } = await simulation.runOperations(200);
+  const violations = await simulation.runOperations(200);
 
   expect(violations.lostEditCount).toBeGreaterThan(0);
 });
 
 it('detects the duplicates of retries without a mutationId', async () => {
-  const { violations } = await new SyncSimulation(testServer, 1, {
+  const violations = await new SyncSimulation(testServer, 1, {
     applyVariant: omitMutationIds,
   }).runOperations(200);
 

@@ -56,10 +56,7 @@ export class SyncSimulation {
   private observer: SimulatedDevice;
   private readonly ledger = new EditLedger();
   private readonly undoByDevice = new Map<SimulatedDevice, () => void>();
-  private readonly conflictCopyIds = new Set<string>();
   private divergenceCount = 0;
-  private restartCount = 0;
-  private restoreCount = 0;
   private restoreBackup?: () => Promise<void>;
   private readonly erasedValueIds = new Set<string>();
   private readonly email = `${randomUUID()}@example.com`;
@@ -86,10 +83,6 @@ export class SyncSimulation {
     for (let count = 1; count <= operationCount; count += 1) {
       const device = drawItem(this.random, this.devices);
       await drawItem(this.random, operations)(device);
-      device
-        .listPlaylists()
-        .filter(({ conflictOfId }) => conflictOfId)
-        .forEach(({ id }) => this.conflictCopyIds.add(id));
       if (this.options.hasRestores) {
         await this.backUpOrRestore(count);
       }
@@ -101,7 +94,7 @@ export class SyncSimulation {
         await this.convergeAndAudit();
       }
     }
-    return this.createReport();
+    return this.countViolations();
   }
 
   private async backUpOrRestore(operationCount: number) {
@@ -116,7 +109,6 @@ export class SyncSimulation {
       this.restoreBackup = await createBackup(testServer.database);
     } else if (operationCount % OPERATIONS_PER_RESTORE === 0) {
       await this.restoreBackup?.();
-      this.restoreCount += 1;
       // The previous observer would send back nearly everything, and hide the faults of the devices.
       this.observer = new SimulatedDevice(testServer, { applyVariant });
       await this.observer.signIn(this.email);
@@ -250,7 +242,6 @@ export class SyncSimulation {
   }
 
   private restartDevice(device: SimulatedDevice) {
-    this.restartCount += 1;
     this.undoByDevice.delete(device);
     device.restartApp();
   }
@@ -288,30 +279,14 @@ export class SyncSimulation {
       .forEach(({ id }) => this.erasedValueIds.add(id));
   }
 
-  private createReport() {
+  private countViolations() {
     const { ledger } = this;
-    const sumFaults = (name: 'droppedResponseCount' | 'lateRequestCount') =>
-      this.devices.reduce(
-        (sum, { connection }) => sum + connection.faultCounts[name],
-        0,
-      );
     return {
-      activity: {
-        editCount: ledger.editIds.length,
-        deletionCount: ledger.deletions.size,
-        conflictCopyCount: this.conflictCopyIds.size,
-        restartCount: this.restartCount,
-        restoreCount: this.restoreCount,
-        droppedResponseCount: sumFaults('droppedResponseCount'),
-        lateRequestCount: sumFaults('lateRequestCount'),
-      },
-      violations: {
-        divergenceCount: this.divergenceCount,
-        lostEditCount: ledger.lostEditIds.size,
-        duplicateCount: ledger.duplicatedEditIds.size,
-        erasedValueCount: this.erasedValueIds.size,
-        resurrectionCount: ledger.resurrectedIds.size,
-      },
+      divergenceCount: this.divergenceCount,
+      lostEditCount: ledger.lostEditIds.size,
+      duplicateCount: ledger.duplicatedEditIds.size,
+      erasedValueCount: this.erasedValueIds.size,
+      resurrectionCount: ledger.resurrectedIds.size,
     };
   }
 }

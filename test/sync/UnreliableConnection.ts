@@ -11,7 +11,6 @@ interface PendingCall {
 
 /** Holds each sync call of one device until the simulation delivers, drops or delays it. */
 export class UnreliableConnection {
-  readonly faultCounts = { droppedResponseCount: 0, lateRequestCount: 0 };
   private call: PendingCall | null = null;
   private readonly lateRequests: PendingCall['send'][] = [];
 
@@ -51,10 +50,7 @@ export class UnreliableConnection {
   abandonCall() {
     const { call } = this;
     this.call = null;
-    if (call?.response) {
-      this.faultCounts.droppedResponseCount += 1;
-    } else if (call) {
-      this.faultCounts.lateRequestCount += 1;
+    if (call && !call.response) {
       this.lateRequests.push(call.send);
     }
     return call;
