@@ -38,7 +38,12 @@ const createProject = platform => ({
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
   ],
-  setupFilesAfterEnv: ['<rootDir>/test/phone/setup.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/phone/setup.ts',
+    // It registers hooks, so it must not load lazily inside a test.
+    '@testing-library/react-native',
+  ],
+  transform: { '\\.(js|tsx?)$': '<rootDir>/test/phone/transformer.cjs' },
   transformIgnorePatterns: [
     `node_modules/(?!(${transformedPackages.join('|')})/)`,
   ],

@@ -137,6 +137,7 @@ describe('Ride mode', () => {
     const durationS = await getTotalDurationS();
 
     fireEvent((await getTrackRows())[0], 'swipeableOpen');
+    await screen.findByText(/to fill the section/);
 
     expect(await getTotalDurationS()).toBe(durationS);
   });
