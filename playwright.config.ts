@@ -1,12 +1,14 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './test/e2e/findChromium';
+import { LAUNCH_OPTIONS } from './test/e2e/launchOptions';
 
 export default defineConfig({
   globalSetup: './test/e2e/globalSetup.ts',
   outputDir: 'build/e2e/results',
   reporter: 'list',
   forbidOnly: true,
-  workers: 2,
+  fullyParallel: true,
+  // A third worker keeps two cores busy while a test waits for playback or a recording.
+  workers: 3,
   expect: { timeout: 15_000 },
   use: {
     viewport: { width: 390, height: 844 },
@@ -14,7 +16,7 @@ export default defineConfig({
     colorScheme: 'dark',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: LAUNCH_OPTIONS,
   },
   projects: [
     {

@@ -5,7 +5,6 @@ import {
 } from '../../model/bpm';
 import {
   createMusicFile,
-  FAKE_MICROPHONE_OPTIONS,
   getSongRow,
   MICROPHONE_MUSIC,
   openTool,
@@ -13,7 +12,6 @@ import {
   SILENT_FILE,
   TEXT_FILE,
   touchPad,
-  writeMicrophoneFile,
 } from './bpmSteps';
 import {
   clickButton,
@@ -27,8 +25,7 @@ import { getTrackTitles } from './playlistSteps';
 /** Covers a 10 s recording, or encoding two minutes of audio, on a busy machine. */
 const AUDIO_TIMEOUT_MS = 60_000;
 
-test.use(FAKE_MICROPHONE_OPTIONS);
-test.beforeAll(writeMicrophoneFile);
+test.use({ permissions: ['microphone'] });
 
 test('acceptance 9: eight taps 0.5 s apart show 120 BPM', async ({ page }) => {
   await page.goto('/bpm');

@@ -1,11 +1,6 @@
-import { writeFile } from 'node:fs/promises';
-import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { encodeWav } from '../../domain/encodeWav';
 import { createMusicWav, type MusicOptions } from '../audio/synthesizeMusic';
-import { findChromium } from './findChromium';
-
-const MICROPHONE_FILE_PATH = path.resolve('build/e2e/microphone.wav');
 
 /** What Chromium's fake microphone hears. */
 export const MICROPHONE_MUSIC = {
@@ -14,21 +9,6 @@ export const MICROPHONE_MUSIC = {
   durationS: 30,
   sampleRateHz: 16_000,
 };
-
-export const FAKE_MICROPHONE_OPTIONS = {
-  permissions: ['microphone'],
-  launchOptions: {
-    executablePath: findChromium(),
-    args: [
-      '--use-fake-device-for-media-stream',
-      `--use-file-for-fake-audio-capture=${MICROPHONE_FILE_PATH}`,
-    ],
-  },
-};
-
-export function writeMicrophoneFile() {
-  return writeFile(MICROPHONE_FILE_PATH, createMusicWav(MICROPHONE_MUSIC));
-}
 
 export function createMusicFile(title: string, options: MusicOptions) {
   return {

@@ -7,6 +7,8 @@ import {
   suppressBrowserMotion,
 } from './swingSteps';
 
+const COUNTDOWN_END_MS = 4000;
+
 test('acceptance 5: 0.80 and 0.27 give ratio 3.0, 112 BPM and a marker at Tour', async ({
   page,
 }) => {
@@ -27,12 +29,18 @@ test('captures a swing from the motion events of a browser', async ({
   page,
 }) => {
   await suppressBrowserMotion(page);
+  await page.clock.install();
   await page.goto('/swing/measure/phone/full');
+  await page.getByRole('button', { name: 'Start' }).waitFor();
+  // The capture times out unless the clock stops between the steps.
+  await page.clock.pauseAt(Date.now() + 60_000);
   await clickButton(page, 'Start');
   await dispatchMotion(page, []);
+  await page.clock.runFor(COUNTDOWN_END_MS);
   await page.getByText('Swing now').waitFor();
 
   await dispatchMotion(page, [createFullSwing(0.85)]);
+  await page.clock.resume();
 
   await expect(
     page.getByRole('img', { name: /backswing 0.8\d s, downswing 0.2[678] s/ }),

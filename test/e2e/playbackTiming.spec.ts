@@ -1,4 +1,3 @@
-import { expect, test } from '@playwright/test';
 import { measureDrift } from '../playback/measureDrift';
 import { measureGlide, measureJoins } from '../playback/measureJoins';
 import {
@@ -8,6 +7,7 @@ import {
   type LockResult,
 } from '../playback/scenarios';
 import { startRenderer, type Renderer } from '../playback/startRenderer';
+import { expect, test } from './fixtures';
 
 let renderer: Renderer;
 

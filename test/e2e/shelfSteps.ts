@@ -7,8 +7,6 @@ import { storePlaylist } from '../sync/serverPlaylists';
 import { clickButton, openTab, signIn } from './fixtures';
 import type { Backend } from './startBackend';
 
-const LONG_PRESS_MS = 900;
-
 /** Signs in outside the browser, as another device would. */
 export async function connectDevice(
   { url, mailbox }: Backend,
@@ -33,8 +31,11 @@ export async function openShelfWithPlaylist(page: Page, backend: Backend) {
   return api;
 }
 
-export function openFirstPlaylistMenu(page: Page) {
-  return getPlaylistRows(page).first().click({ delay: LONG_PRESS_MS });
+export async function openFirstPlaylistMenu(page: Page) {
+  await getPlaylistRows(page).first().hover();
+  await page.mouse.down();
+  await page.getByRole('button', { name: 'Rename' }).waitFor();
+  await page.mouse.up();
 }
 
 export async function renameFirstPlaylist(page: Page, title: string) {

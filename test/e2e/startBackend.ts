@@ -1,4 +1,3 @@
-import getPort from 'get-port';
 import { registerDevMediaRoutes } from '../../dev/catalog/devMediaRoutes';
 import { seedDevCatalog } from '../../dev/catalog/seedDevCatalog';
 import { startFakeStreaming } from '../../dev/export/startFakeStreaming';
@@ -7,6 +6,7 @@ import {
   startLocalIssuer,
 } from '../../dev/server/localIdentityProvider';
 import { createSmtpMailer } from '../../server/auth/Mailer';
+import { findFreePort } from '../server/findFreePort';
 import { startLocalSmtpServer } from '../server/localSmtpServer';
 import { createTemporaryDatabase } from '../server/temporaryDatabase';
 import { startTestServer } from '../server/testServer';
@@ -19,7 +19,7 @@ export async function startBackend() {
   const temporaryDatabase = await createTemporaryDatabase();
   const smtpServer = await startLocalSmtpServer();
   const { issuer, mockServer } = await startLocalIssuer();
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await findFreePort();
   const publicUrl = `http://127.0.0.1:${port}`;
   const streaming = await startFakeStreaming(publicUrl);
   const testServer = await startTestServer(temporaryDatabase.url, {

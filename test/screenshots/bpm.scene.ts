@@ -1,7 +1,6 @@
 import type { TempoAnalysis } from '../../model/bpm';
 import {
   createMusicFile,
-  FAKE_MICROPHONE_OPTIONS,
   getSongRow,
   MICROPHONE_MUSIC,
   openTool,
@@ -9,7 +8,6 @@ import {
   SILENT_FILE,
   TEXT_FILE,
   touchPad,
-  writeMicrophoneFile,
 } from '../e2e/bpmSteps';
 import { clickButton, completeSignIn, pickFiles } from '../e2e/fixtures';
 import { test } from './fixtures';
@@ -38,8 +36,7 @@ const UNCERTAIN_ANALYSIS: TempoAnalysis = {
   durationS: 30,
 };
 
-test.use(FAKE_MICROPHONE_OPTIONS);
-test.beforeAll(writeMicrophoneFile);
+test.use({ permissions: ['microphone'] });
 
 test('tap and search', async ({ page, captureScreen }) => {
   await page.goto('/bpm');

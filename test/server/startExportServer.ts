@@ -1,8 +1,8 @@
-import getPort from 'get-port';
 import { startFakeStreaming } from '../../dev/export/startFakeStreaming';
 import { createSecrets } from '../../server/auth/secrets';
 import type { ServerContext } from '../../server/ServerContext';
 import { createExportClient } from './exportClient';
+import { findFreePort } from './findFreePort';
 import { startTestServer } from './testServer';
 
 const TOKEN_SECRET = 'export-token-secret-of-32-characters';
@@ -11,7 +11,7 @@ export type ExportServer = Awaited<ReturnType<typeof startExportServer>>;
 
 /** The real server and providers, against fakes that start with an empty catalogue and show writes at once. */
 export async function startExportServer(databaseUrl: string) {
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const streaming = await startFakeStreaming(url, { songs: [] });
   const exportProviders = streaming.providers.map(provider => ({
