@@ -28,7 +28,7 @@ export async function collectSongs(
   let skippedCount = 0;
 
   function selectNewSong(entry: SongName): SongName[] {
-    const song = cleanSongName(entry);
+    const song = truncateSongName(entry);
     const { artistIds, baseTitle } = deriveSongIdentity(song);
     if (song.title === '' || song.artist === '' || artistIds.length === 0) {
       skippedCount += 1;
@@ -57,10 +57,10 @@ export async function collectSongs(
   return { songs, artistCount: mainArtistIds.size, skippedCount };
 }
 
-export function cleanSongName({ title, artist }: SongName): SongName {
-  return { title: cleanText(title), artist: cleanText(artist) };
+export function truncateSongName({ title, artist }: SongName): SongName {
+  return { title: truncateName(title), artist: truncateName(artist) };
 }
 
-function cleanText(text: string): string {
+function truncateName(text: string): string {
   return truncateText(collapseWhitespace(text), MAX_NAME_LENGTH);
 }

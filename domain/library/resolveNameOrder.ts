@@ -1,6 +1,6 @@
 import type { SongMatch, SongName } from '../../model/library';
 import { calculateSum } from '../math/statistics';
-import { cleanSongName } from './collectSongs';
+import { truncateSongName } from './collectSongs';
 import type { LibraryEntry } from './LibraryEntry';
 
 /** A list that a person typed, and that may therefore mix both orders, is shorter than this. */
@@ -25,9 +25,9 @@ export async function resolveNameOrder(
   if (sample.length === 0) {
     return entries;
   }
-  const matches = await matchSongs(sample.map(cleanSongName));
+  const matches = await matchSongs(sample.map(truncateSongName));
   const reversedMatches = await matchSongs(
-    sample.map(getReversedName).map(cleanSongName),
+    sample.map(getReversedName).map(truncateSongName),
   );
   // A positive vote is for the reversed order.
   const votesByEntry = new Map(

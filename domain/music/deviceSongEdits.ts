@@ -1,7 +1,7 @@
 import type { DeviceSong, SongMeasurement } from '../../model/deviceSong';
 import type { ListedSong } from '../../model/rating';
 import type { UploadCorrection } from '../../model/upload';
-import { cleanName, formatArtistCredit } from '../song/cleanName';
+import { convertToStoredName, formatArtistCredit } from '../song/storedName';
 import { deriveSongIdentity } from '../song/deriveSongIdentity';
 import { findOctaveFactor } from '../tempo/findOctaveFactor';
 
@@ -72,8 +72,8 @@ export function applyCorrection(
   { title, artist, bpm }: UploadCorrection,
 ): DeviceSong {
   const names = deriveNameFields(
-    cleanName(title ?? '') || song.title,
-    cleanName(artist ?? song.artist),
+    convertToStoredName(title ?? '') || song.title,
+    convertToStoredName(artist ?? song.artist),
   );
   return {
     ...song,

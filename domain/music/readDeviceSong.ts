@@ -8,7 +8,7 @@ import type {
 } from '../../model/deviceSong';
 import type { ReadableFile } from '../../model/readableFile';
 import { MAX_FULL_AUDIO_DURATION_S } from '../playback/audioSource';
-import { cleanName } from '../song/cleanName';
+import { convertToStoredName } from '../song/storedName';
 import { hasExplicitTitle } from '../song/explicitContent';
 import { mapGenreLabel } from '../song/mapGenreLabel';
 import { normalizeText } from '../song/normalizeText';
@@ -32,8 +32,10 @@ export async function readDeviceSong(
   const sample = await readIdSample(content);
   const tags = await readSongTags(content);
   const title =
-    cleanName(tags.title) || cleanName(getBaseName(file.name)) || 'Untitled';
-  const artist = cleanName(tags.artist);
+    convertToStoredName(tags.title) ||
+    convertToStoredName(getBaseName(file.name)) ||
+    'Untitled';
+  const artist = convertToStoredName(tags.artist);
   const bpm = isPlausibleBpm(tags.bpm) ? tags.bpm : null;
   return {
     // The id is independent of the path, so a file keeps it when it moves and on another device.

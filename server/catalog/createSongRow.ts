@@ -1,5 +1,5 @@
 import { hash, randomUUID } from 'node:crypto';
-import { formatArtistCredit } from '../../domain/song/cleanName';
+import { formatArtistCredit } from '../../domain/song/storedName';
 import { truncateText } from '../../domain/format/truncateText';
 import { deriveSongIdentity } from '../../domain/song/deriveSongIdentity';
 import { hasExplicitTitle } from '../../domain/song/explicitContent';

@@ -47,7 +47,7 @@ export async function importWorkouts(
   file: ReadableFile,
   runner: Runner,
 ): Promise<ImportedWorkout[]> {
-  const fileTitle = cleanText(
+  const fileTitle = truncateToLine(
     file.name.replace(/\.\w+$/, ''),
     MAX_TITLE_LENGTH,
   );
@@ -57,7 +57,7 @@ export async function importWorkouts(
       return [];
     }
     const name =
-      cleanText(workout.name, MAX_TITLE_LENGTH) ||
+      truncateToLine(workout.name, MAX_TITLE_LENGTH) ||
       fileTitle ||
       'Imported workout';
     const blocks = inferSteps(workout.blocks).map(
@@ -86,9 +86,11 @@ function convertStep(
   const { speedMps, relativeSpeed } = step;
   return {
     ...createSection(sport, step.effort, runner),
-    name: cleanText(step.name, MAX_SECTION_NAME_LENGTH) || getDefaultName(step),
+    name:
+      truncateToLine(step.name, MAX_SECTION_NAME_LENGTH) ||
+      getDefaultName(step),
     length: getLength(step),
-    cueNote: cleanText(step.note, MAX_CUE_NOTE_LENGTH),
+    cueNote: truncateToLine(step.note, MAX_CUE_NOTE_LENGTH),
     ...(speedMps && { paceSPerKm: METRES_PER_KILOMETRE / speedMps }),
     ...(relativeSpeed && {
       paceSPerKm: scaleGoalPace(runner, 1) / relativeSpeed,
@@ -164,7 +166,7 @@ function listNotices({ sport, blocks, notices }: FileWorkout): string[] {
 }
 
 /** Returns one line of at most `maxLength` UTF-16 code units, without half of a surrogate pair. */
-function cleanText(text: string | undefined, maxLength: number): string {
+function truncateToLine(text: string | undefined, maxLength: number): string {
   return collapseWhitespace(text ?? '')
     .slice(0, maxLength)
     .replace(/[\ud800-\udbff]$/, '');

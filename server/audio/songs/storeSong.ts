@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { calculateSum } from '../../../domain/math/statistics';
-import { cleanName } from '../../../domain/song/cleanName';
+import { convertToStoredName } from '../../../domain/song/storedName';
 import { ApiError } from '../../../model/errors';
 import type { SongInput } from '../../catalog/createSongRow';
 import { saveSongs } from '../../catalog/saveSongs';
@@ -73,10 +73,10 @@ function createSongInput(song: PreparedSong, origin: SongOrigin): SongInput {
     source: origin.ownerId ? 'upload' : 'ingest',
     ownerId: origin.ownerId,
     title:
-      cleanName(tags.title) ||
-      cleanName(path.parse(origin.fileName).name) ||
+      convertToStoredName(tags.title) ||
+      convertToStoredName(path.parse(origin.fileName).name) ||
       'Untitled',
-    artist: cleanName(tags.artist),
+    artist: convertToStoredName(tags.artist),
     genres: tags.genres,
     year: tags.year,
     explicit: tags.isExplicit,

@@ -1,5 +1,5 @@
 import { calculateSum } from '../../../domain/math/statistics';
-import { cleanName } from '../../../domain/song/cleanName';
+import { convertToStoredName } from '../../../domain/song/storedName';
 import { correctTempo } from '../../../domain/tempo/correctTempo';
 import { ApiError } from '../../../model/errors';
 import type { Song } from '../../../model/song';
@@ -131,8 +131,8 @@ function createRenamedRow(
   const { row } = createSongRow({
     ...song,
     source: 'upload',
-    title: cleanName(title ?? '') || song.title,
-    artist: cleanName(artist ?? song.artist),
+    title: convertToStoredName(title ?? '') || song.title,
+    artist: convertToStoredName(artist ?? song.artist),
   });
   // The displayed credit no longer has the separators by which its artists were split.
   return artist === undefined ? { ...row, artistIds: song.artistIds } : row;

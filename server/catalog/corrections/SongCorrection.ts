@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { cleanText } from '../../../domain/song/cleanText';
+import { sanitizeSongText } from '../../../domain/song/sanitizeSongText';
 import { GENRE_IDS } from '../../../model/genre';
 import {
   MAX_SONG_TEXT_LENGTH,
@@ -10,7 +10,7 @@ import { MAX_SONG_BPM, MIN_SONG_BPM } from '../import/findSkipReason';
 
 const nameSchema = z
   .string()
-  .transform(cleanText)
+  .transform(sanitizeSongText)
   .pipe(z.string().min(1).max(MAX_SONG_TEXT_LENGTH));
 
 /** Parses the options of `catalog correct`. */

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { cleanText } from '../../../domain/song/cleanText';
+import { sanitizeSongText } from '../../../domain/song/sanitizeSongText';
 import type { Database } from '../../database/Database';
 import type { SongInput } from '../createSongRow';
 import { findSkipReason } from '../import/findSkipReason';
@@ -57,8 +57,8 @@ function convertRecordings(
     const song: SongInput = {
       ...recording,
       source: 'dump',
-      title: cleanText(recording.title),
-      artist: cleanText(recording.artist),
+      title: sanitizeSongText(recording.title),
+      artist: sanitizeSongText(recording.artist),
     };
     const skipReason = findSkipReason(song);
     const location = `recording ${recording.recordingId}`;

@@ -1,4 +1,4 @@
-import { formatArtistCredit } from '../../../domain/song/cleanName';
+import { formatArtistCredit } from '../../../domain/song/storedName';
 import { MAX_SONG_TEXT_LENGTH, type Song } from '../../../model/song';
 
 export const MIN_SONG_BPM = 20;

@@ -1,4 +1,4 @@
-import { cleanText } from '../../../domain/song/cleanText';
+import { sanitizeSongText } from '../../../domain/song/sanitizeSongText';
 import { parseIsrc } from '../../../domain/song/isrc';
 import type { SongLabels } from '../../../domain/song/songLabels';
 import type { SongInput } from '../createSongRow';
@@ -46,7 +46,7 @@ export function parseSongRecord(
   const explicitRating = parseExplicitRating(getCell(record, columns.explicit));
   return {
     source: 'import',
-    title: cleanName(getCell(record, columns.title)),
+    title: parseNameCell(getCell(record, columns.title)),
     artist: parseArtistCredit(getCell(record, columns.artist), scales),
     bpm: parseDecimal(getCell(record, columns.bpm)) ?? 0,
     durationS: parseDuration(
@@ -72,13 +72,13 @@ export function parseSongRecord(
 }
 
 /** Million Song Dataset tables write a comma as an underscore: "Earth_ Wind & Fire". */
-function cleanName(cell: string): string {
-  return cleanText(cell).replace(/(?<=[\p{L}\d.])_ /gu, ', ');
+function parseNameCell(cell: string): string {
+  return sanitizeSongText(cell).replace(/(?<=[\p{L}\d.])_ /gu, ', ');
 }
 
 /** Returns the credit with semicolons between artists. */
 function parseArtistCredit(cell: string, scales: Scales): string {
-  const credit = cleanName(cell);
+  const credit = parseNameCell(cell);
   const names = parseListLiteral(credit);
   if (names) {
     return names.join(';');

@@ -9,7 +9,7 @@ const DOUBLE_ENCODING_MARKER = /[ÂÃÄÅ]|â€/;
 const REPLACEMENT_CHARACTER = '\ufffd';
 
 /** Returns a title or name in composed Unicode, on one line and without control characters. */
-export function cleanText(text: string): string {
+export function sanitizeSongText(text: string): string {
   return collapseWhitespace(
     repairDoubleEncoding(text)
       .normalize('NFC')
