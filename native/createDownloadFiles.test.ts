@@ -36,7 +36,7 @@ beforeEach(async () => {
   getFSInfo.mockResolvedValue({ freeSpace: 1e9 });
   controller = new AbortController();
   transport = new HttpTransport('https://instep.test', new MemoryTokenStore());
-  await transport.tokens.startSession(SESSION);
+  await transport.tokenManager.startSession(SESSION);
 });
 
 function mockResponse(statusCode) {
@@ -88,9 +88,9 @@ describe('downloadFile', () => {
     mockResponse(401);
     mockResponse(200);
     jest
-      .spyOn(transport.tokens, 'refreshTokens')
+      .spyOn(transport.tokenManager, 'refreshTokens')
       .mockImplementation(() =>
-        transport.tokens.startSession({ ...SESSION, accessToken: 'new' }),
+        transport.tokenManager.startSession({ ...SESSION, accessToken: 'new' }),
       );
 
     await downloadSong();

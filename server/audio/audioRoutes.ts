@@ -5,7 +5,7 @@ import { identificationSchema, tempoAnalysisSchema } from '../../model/bpm';
 import { getOptionalUserId } from '../auth/authentication';
 import { registerMediaRoutes } from '../media/mediaRoutes';
 import type { Server, ServerContext } from '../ServerContext';
-import type { AudioContext } from './AudioContext';
+import type { AudioRouteContext } from './AudioRouteContext';
 import { AudioWorkerPool } from './AudioWorkerPool';
 import { identifyClip } from './identifyClip';
 import {
@@ -34,7 +34,7 @@ export async function registerAudioRoutes(
   });
 }
 
-function registerBpmRoutes(server: Server, context: AudioContext): void {
+function registerBpmRoutes(server: Server, context: AudioRouteContext): void {
   const { workerPool } = context;
 
   server.post(

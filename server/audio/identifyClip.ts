@@ -1,13 +1,13 @@
 import type { Identification } from '../../model/bpm';
 import { findSongsByIds } from '../catalog/songRepository';
-import type { AudioContext } from './AudioContext';
+import type { AudioRouteContext } from './AudioRouteContext';
 import { MIN_MATCH_SCORE } from './fingerprint/AlignmentScorer';
 import { rankMatches } from './fingerprint/rankMatches';
 import type { ReceivedFile } from './receiveFile';
 
 /** Identifies a clip among the shared songs and the uploads of `userId`. */
 export async function identifyClip(
-  { database, workerPool }: AudioContext,
+  { database, workerPool }: AudioRouteContext,
   userId: string | null,
   { filePath, cancelSignal }: ReceivedFile,
 ): Promise<Identification> {

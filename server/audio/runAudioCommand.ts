@@ -3,7 +3,7 @@ import { InvalidArgumentError, Option } from 'commander';
 import { runCatalogUpdate } from '../catalog/runCatalogUpdate';
 import { parseEnvironment, serverEnvironmentSchema } from '../environment';
 import { createDirectoryMediaStore } from '../media/MediaStore';
-import type { AudioCommandContext } from './AudioContext';
+import type { AudioCommandContext } from './AudioRouteContext';
 import { AudioWorkerPool } from './AudioWorkerPool';
 
 export function createWorkersOption(): Option {

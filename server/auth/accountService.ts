@@ -1,5 +1,5 @@
 import type { Session, VerifyRequest } from '../../model/auth';
-import { revokeExportCredentials } from '../export/connections/credentialService';
+import { revokeUserCredentials } from '../export/connections/credentialService';
 import type { ServerContext } from '../ServerContext';
 import { findIdentities } from './identityRepository';
 import { linkPendingIdentity } from './identityService';
@@ -24,7 +24,7 @@ export async function deleteAccount(
 ): Promise<void> {
   await Promise.all([
     revokeIdentities(context, userId),
-    revokeExportCredentials(context, userId),
+    revokeUserCredentials(context, userId),
   ]);
   // If deleteUserFiles fails, the rollback keeps the account, so that the user can retry.
   await context.database.transaction().execute(async transaction => {

@@ -16,11 +16,11 @@ import {
   startIdentitySignIn,
 } from './identityService';
 
-const params = z.object({ providerId: z.string() });
+const providerParamsSchema = z.object({ providerId: z.string() });
 const callbackParametersSchema = z
   .object({ state: z.string() })
   .catchall(z.string());
-const config = { rateLimit: { max: 60, timeWindow: '1 minute' } };
+const RATE_LIMIT = { max: 60, timeWindow: '1 minute' };
 
 export async function registerIdentityRoutes(
   server: Server,
@@ -33,7 +33,7 @@ export async function registerIdentityRoutes(
         summary: 'List the configured sign-in providers',
         response: { 200: identityProvidersResponseSchema },
       },
-      config,
+      config: { rateLimit: RATE_LIMIT },
     },
     async () => ({
       providers: context.identityProviders.map(({ id, name }) => ({
@@ -48,11 +48,11 @@ export async function registerIdentityRoutes(
     {
       schema: {
         summary: 'Start a third-party sign-in',
-        params,
+        params: providerParamsSchema,
         body: flowStartRequestSchema,
         response: { 200: flowStartSchema },
       },
-      config,
+      config: { rateLimit: RATE_LIMIT },
     },
     async request =>
       startIdentitySignIn(
@@ -65,8 +65,12 @@ export async function registerIdentityRoutes(
   server.get(
     '/auth/providers/:providerId/callback',
     {
-      schema: { hide: true, params, querystring: callbackParametersSchema },
-      config,
+      schema: {
+        hide: true,
+        params: providerParamsSchema,
+        querystring: callbackParametersSchema,
+      },
+      config: { rateLimit: RATE_LIMIT },
     },
     async (request, reply) =>
       reply.redirect(
@@ -85,8 +89,12 @@ export async function registerIdentityRoutes(
     scope.post(
       '/auth/providers/:providerId/callback',
       {
-        schema: { hide: true, params, body: callbackParametersSchema },
-        config,
+        schema: {
+          hide: true,
+          params: providerParamsSchema,
+          body: callbackParametersSchema,
+        },
+        config: { rateLimit: RATE_LIMIT },
       },
       async (request, reply) =>
         reply.redirect(
@@ -105,11 +113,11 @@ export async function registerIdentityRoutes(
     {
       schema: {
         summary: 'Redeem the one-time code of a third-party sign-in',
-        params,
+        params: providerParamsSchema,
         body: flowRedemptionSchema,
         response: { 200: identityResultSchema },
       },
-      config,
+      config: { rateLimit: RATE_LIMIT },
     },
     request => redeemIdentity(context, request.params.providerId, request.body),
   );

@@ -1,14 +1,14 @@
 import type { SongLabels } from '../../domain/song/songLabels';
 import type { Artist, Song } from '../../model/song';
 
-export type SongSource = 'seed' | 'dump' | 'import' | 'ingest' | 'upload';
+export type SourceKind = 'seed' | 'dump' | 'import' | 'ingest' | 'upload';
 
 export interface SongsTable extends Omit<Song, 'isPrivate'> {
   /** The user who uploaded a private song; null for the shared catalogue. */
   ownerId: string | null;
   /** The hash of the identity key. Null for a private song, which never merges. */
   identityHash: string | null;
-  source: SongSource;
+  source: SourceKind;
   /** The evidence from which `genres` is chosen. */
   labels: SongLabels;
   /** True for speech, noise, children's tracks and seasonal songs. */

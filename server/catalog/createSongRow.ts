@@ -13,14 +13,14 @@ import { mergeSongLabels, type SongLabels } from '../../domain/song/songLabels';
 import { weighLabels } from '../../domain/song/weighLabels';
 import { MAX_SEARCH_QUERY_LENGTH } from '../../model/catalog';
 import type { Artist, Song } from '../../model/song';
-import type { SongSource, SongsTable } from './CatalogTables';
+import type { SourceKind, SongsTable } from './CatalogTables';
 
 type DerivedField =
   'artistIds' | 'workKey' | 'isPlaylistEligible' | 'isPrivate';
 
 /** A song as its source describes it. An omitted field is unknown. */
 export interface SongInput extends Partial<Omit<Song, DerivedField>> {
-  source: SongSource;
+  source: SourceKind;
   title: string;
   /** Semicolons or "feat." separate several artists. */
   artist: string;

@@ -1,11 +1,11 @@
 import { normalizeText } from '../../domain/song/normalizeText';
 import { isPlaylistEligible } from '../../domain/song/playlistEligibility';
 import { mergeSongLabels } from '../../domain/song/songLabels';
-import type { SongSource, SongsTable } from './CatalogTables';
+import type { SourceKind, SongsTable } from './CatalogTables';
 import { mergeAudioFields } from './mergeAudioFields';
 
 /** From the least to the most reliable. */
-const SOURCE_ORDER: SongSource[] = ['seed', 'dump', 'import', 'ingest'];
+const SOURCE_ORDER: SourceKind[] = ['seed', 'dump', 'import', 'ingest'];
 
 /** Combines two descriptions of one song. The result keeps the id of `stored` and loses no known field. */
 export function mergeSongRows(

@@ -60,7 +60,7 @@ export function createHttpAuthApi(transport: HttpTransport): AuthApi {
         url: '/auth/verify',
         data: request,
       });
-      await transport.tokens.startSession(session);
+      await transport.tokenManager.startSession(session);
       return session.user;
     },
 
@@ -88,16 +88,16 @@ export function createHttpAuthApi(transport: HttpTransport): AuthApi {
       if ('identityToken' in result) {
         return result;
       }
-      await transport.tokens.startSession(result);
+      await transport.tokenManager.startSession(result);
       return result.user;
     },
 
-    resumeSession: userId => transport.tokens.resumeSession(userId),
+    resumeSession: userId => transport.tokenManager.resumeSession(userId),
 
-    subscribeToSessionEnd: transport.tokens.sessionEndListeners.subscribe,
+    subscribeToSessionEnd: transport.tokenManager.sessionEndListeners.subscribe,
 
     async signOut() {
-      const tokens = await transport.tokens.clearSession();
+      const tokens = await transport.tokenManager.clearSession();
       if (tokens) {
         // Not awaited: the tokens are already erased, and a session that is not ended expires.
         transport
@@ -112,7 +112,7 @@ export function createHttpAuthApi(transport: HttpTransport): AuthApi {
 
     async deleteAccount() {
       await transport.sendRequest({ method: 'DELETE', url: '/me' });
-      await transport.tokens.clearSession();
+      await transport.tokenManager.clearSession();
     },
 
     async isAccountDeleted({ id, createdAt }) {

@@ -25,8 +25,11 @@ async function createStaleTransport(serverUrl = testServer.url) {
   const tokenStore = new MemoryTokenStore();
   const transport = new HttpTransport(serverUrl, tokenStore);
   const sessionEndListener = vi.fn();
-  transport.tokens.sessionEndListeners.subscribe(sessionEndListener);
-  await transport.tokens.startSession({ ...session, accessToken: 'expired' });
+  transport.tokenManager.sessionEndListeners.subscribe(sessionEndListener);
+  await transport.tokenManager.startSession({
+    ...session,
+    accessToken: 'expired',
+  });
   return { transport, tokenStore, session, sessionEndListener };
 }
 
@@ -47,7 +50,7 @@ it('refreshes an expired access token for concurrent requests', async () => {
 it('keeps the session when two browser tabs refresh at once', async () => {
   const { transport, tokenStore, session } = await createStaleTransport();
   const otherTab = new HttpTransport(testServer.url, tokenStore);
-  otherTab.tokens.resumeSession(session.user.id);
+  otherTab.tokenManager.resumeSession(session.user.id);
 
   const userIds = await Promise.all([transport, otherTab].map(requestUserId));
 
@@ -80,7 +83,7 @@ it('reports an account that another device deleted', async () => {
 
 it("does not use another user's stored tokens", async () => {
   const { transport, tokenStore } = await createStaleTransport();
-  await new HttpTransport(testServer.url, tokenStore).tokens.startSession(
+  await new HttpTransport(testServer.url, tokenStore).tokenManager.startSession(
     await testServer.signIn(),
   );
 

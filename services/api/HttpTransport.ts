@@ -26,14 +26,14 @@ export type HttpRequest = AxiosRequestConfig & { url: string };
 /** The app's one axios instance. It adds the access token, and rejects with ApiError. */
 export class HttpTransport {
   readonly serverUrl: string;
-  readonly tokens: TokenManager;
+  readonly tokenManager: TokenManager;
   private readonly client: AxiosInstance = axios.create({
     timeout: REQUEST_TIMEOUT_MS,
   });
 
   constructor(serverUrl: string, tokenStore: TokenStore) {
     this.serverUrl = serverUrl;
-    this.tokens = new TokenManager(tokenStore, refreshToken =>
+    this.tokenManager = new TokenManager(tokenStore, refreshToken =>
       this.requestRefresh(refreshToken),
     );
   }
@@ -53,8 +53,8 @@ export class HttpTransport {
   /** Sends `request` as the current user. After a 401, it refreshes the tokens and sends it once more. */
   async sendRequest<Body = void>(request: HttpRequest): Promise<Body> {
     // Read once, so that a request that starts for one account is never repeated for another.
-    const userId = this.tokens.getUserId();
-    const tokens = await this.tokens.loadTokens(userId);
+    const userId = this.tokenManager.getUserId();
+    const tokens = await this.tokenManager.loadTokens(userId);
     try {
       return await this.sendWithToken(request, tokens?.accessToken);
     } catch (error) {
@@ -62,8 +62,8 @@ export class HttpTransport {
         throw error;
       }
     }
-    await this.tokens.refreshTokens(userId, tokens);
-    const refreshedTokens = await this.tokens.loadTokens(userId);
+    await this.tokenManager.refreshTokens(userId, tokens);
+    const refreshedTokens = await this.tokenManager.loadTokens(userId);
     return this.sendWithToken(request, refreshedTokens?.accessToken);
   }
 

@@ -48,13 +48,14 @@ export function isRejection(error: unknown): boolean {
 
 export function createHttpSyncApi(transport: HttpTransport): SyncApi {
   // Not `requestJson`: it replaces an invalid playlist with null, which here means a deletion.
-  const sendRequest = <Body>(request: HttpRequest): Promise<Body> =>
-    transport.sendRequest({ ...request, timeout: TRANSFER_TIMEOUT_MS });
+  function sendLargeRequest<Body>(request: HttpRequest): Promise<Body> {
+    return transport.sendRequest({ ...request, timeout: TRANSFER_TIMEOUT_MS });
+  }
 
   return {
     putPlaylist: async data =>
       receivedPlaylistsSchema.parse(
-        await sendRequest({ method: 'PUT', url: '/playlists', data }),
+        await sendLargeRequest({ method: 'PUT', url: '/playlists', data }),
       ),
     deletePlaylist: (playlistId, baseRevision, epoch) =>
       transport.sendRequest({
@@ -64,19 +65,23 @@ export function createHttpSyncApi(transport: HttpTransport): SyncApi {
       }),
     putRecord: async data =>
       receivedRecordSchema.parse(
-        await sendRequest({ method: 'PUT', url: '/sync/records', data }),
+        await sendLargeRequest({ method: 'PUT', url: '/sync/records', data }),
       ),
     getChanges: async (since, epoch) =>
       receivedChangesSchema.parse(
-        await sendRequest({ url: '/sync', params: { since, epoch } }),
+        await sendLargeRequest({ url: '/sync', params: { since, epoch } }),
       ),
     getVersions: async () =>
       versionsResponseSchema.parse(
-        await sendRequest({ url: '/sync/versions' }),
+        await sendLargeRequest({ url: '/sync/versions' }),
       ),
     recoverPlaylist: data =>
-      sendRequest({ method: 'POST', url: '/sync/recovery/playlists', data }),
+      sendLargeRequest({
+        method: 'POST',
+        url: '/sync/recovery/playlists',
+        data,
+      }),
     recoverRecord: data =>
-      sendRequest({ method: 'POST', url: '/sync/recovery/records', data }),
+      sendLargeRequest({ method: 'POST', url: '/sync/recovery/records', data }),
   };
 }

@@ -24,7 +24,7 @@ export async function createExportClient(
   const keyValueStore = new MemoryStore();
   const exportService = createHttpExportService(transport, keyValueStore);
   if (session) {
-    await transport.tokens.startSession(session);
+    await transport.tokenManager.startSession(session);
   }
 
   /** Returns the URL that the browser is sent back to. */

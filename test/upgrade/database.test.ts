@@ -40,7 +40,7 @@ function createClients(name: 'signedInDevice' | 'guestDevice') {
   const { keyValueStore, tokenStore } = loadDeviceStorage(name);
   const transport = new HttpTransport(testServer.url, tokenStore);
   if (tokenStore.tokens) {
-    transport.tokens.resumeSession(tokenStore.tokens.userId);
+    transport.tokenManager.resumeSession(tokenStore.tokens.userId);
   }
   return {
     api: new HttpApiClient(transport),

@@ -10,12 +10,12 @@ export type ByteStreamFormat = (typeof BYTE_STREAM_FORMATS)[number];
 export type AudioFormat =
   ByteStreamFormat | 'flac' | 'm4a' | 'ogg' | 'rf64' | 'webm';
 
-export interface EncodedAudio {
+export interface DetectedAudio {
   format: AudioFormat;
   bytes: Buffer;
 }
 
-export interface AudioFile extends EncodedAudio {
+export interface AudioFile extends DetectedAudio {
   /** The ID3v2 tags and padding that precede `bytes`. */
   id3Bytes: Buffer;
   /** True for an MP3 that starts inside a frame, which not every player recognises. */

@@ -11,7 +11,7 @@ import {
   concatenateSamples,
   mixChannels,
 } from '../../../domain/signal/samples';
-import { isByteStreamFormat, type EncodedAudio } from './AudioFile';
+import { isByteStreamFormat, type DetectedAudio } from './AudioFile';
 import { decodeByteStream } from './decodeByteStream';
 import { decodeContainer } from './decodeContainer';
 import { validateSampleCount, validateSampleRate } from './decodingLimits';
@@ -21,7 +21,7 @@ import type { PcmChunk } from './PcmChunk';
 const MIN_MIX_POWER_RATIO = 0.2;
 
 /** Returns the whole file as mono samples at ANALYSIS_SAMPLE_RATE_HZ. */
-export async function decodeTrack(file: EncodedAudio): Promise<Float32Array> {
+export async function decodeTrack(file: DetectedAudio): Promise<Float32Array> {
   const { chunks, isComplete } = await decodeMonoChunks(
     file,
     MAX_AUDIO_DURATION_S,
@@ -34,7 +34,7 @@ export async function decodeTrack(file: EncodedAudio): Promise<Float32Array> {
 
 /** Returns at most the first `durationS` as mono samples at ANALYSIS_SAMPLE_RATE_HZ. */
 export async function decodeClip(
-  file: EncodedAudio,
+  file: DetectedAudio,
   durationS: number,
 ): Promise<Float32Array> {
   const { chunks } = await decodeMonoChunks(file, durationS);
@@ -51,7 +51,7 @@ export async function decodeClip(
 export async function* decodeChunks({
   format,
   bytes,
-}: EncodedAudio): AsyncGenerator<PcmChunk> {
+}: DetectedAudio): AsyncGenerator<PcmChunk> {
   const chunks = isByteStreamFormat(format)
     ? decodeByteStream(format, bytes)
     : decodeContainer(bytes);
@@ -81,7 +81,7 @@ export async function* decodeChunks({
 }
 
 async function decodeMonoChunks(
-  file: EncodedAudio,
+  file: DetectedAudio,
   maxDurationS: number,
 ): Promise<{ chunks: Float32Array[]; isComplete: boolean }> {
   const chunks: Float32Array[] = [];

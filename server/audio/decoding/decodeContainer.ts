@@ -37,12 +37,12 @@ export async function* decodeContainer(
   });
   try {
     const track = await input.getPrimaryAudioTrack();
-    const decodeTrack = track && (await selectDecoder(track));
-    if (!track || !decodeTrack) {
+    const decodePackets = track && (await selectDecoder(track));
+    if (!track || !decodePackets) {
       throw new ApiError('unsupported_media', UNSUPPORTED_AUDIO_MESSAGE);
     }
     await validateTrack(track);
-    yield* decodeTrack(track, bytes);
+    yield* decodePackets(track, bytes);
   } finally {
     input.dispose();
   }

@@ -9,12 +9,12 @@ import type { PcmChunk } from './PcmChunk';
 import { readOggPages, readPacketBatches } from './readPackets';
 import { runDecoder } from './runDecoder';
 
-type DecodeTrack = (
+type TrackDecoder = (
   track: InputAudioTrack,
   fileBytes: Buffer,
 ) => AsyncGenerator<PcmChunk>;
 
-const DECODERS_BY_CODEC: Partial<Record<string, DecodeTrack>> = {
+const DECODERS_BY_CODEC: Partial<Record<string, TrackDecoder>> = {
   aac: decodeAac,
   alac: decodeAlac,
   flac: decodeFlac,
@@ -33,7 +33,7 @@ const MAX_ALAC_PACKET_SAMPLES = 2 ** 17;
 
 export async function selectDecoder(
   track: InputAudioTrack,
-): Promise<DecodeTrack | undefined> {
+): Promise<TrackDecoder | undefined> {
   const internalCodecId = String(await track.getInternalCodecId());
   if (PROTECTED_CODEC_IDS.includes(internalCodecId)) {
     return undefined;

@@ -5,7 +5,7 @@ import type { Fingerprint, PeakList } from './Fingerprint';
 const MAX_CANDIDATE_COUNT = 60;
 
 /** A song, with the offsets at which landmarks of a clip agree with it. */
-export interface Candidate {
+export interface MatchCandidate {
   songId: string;
   offsetsFrames: number[];
   peaks: PeakList;
@@ -38,11 +38,11 @@ export async function insertFingerprint(
 }
 
 /** Returns the shared songs and songs of `userId` that have the most hashes in common at one offset. */
-export async function findCandidates(
+export async function findMatchCandidates(
   database: Database,
   landmarks: Fingerprint['landmarks'],
   userId: string | null,
-): Promise<Candidate[]> {
+): Promise<MatchCandidate[]> {
   const { rows } = await sql<CandidateRow>`
     WITH votes AS (
       SELECT fingerprint_id, landmarks.frame - clip.frame AS offset_frames,

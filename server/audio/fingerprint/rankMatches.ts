@@ -1,7 +1,7 @@
 import type { Database } from '../../database/Database';
 import { AlignmentScorer } from './AlignmentScorer';
 import type { Fingerprint } from './Fingerprint';
-import { findCandidates } from './fingerprintRepository';
+import { findMatchCandidates } from './fingerprintRepository';
 
 export interface Match {
   songId: string;
@@ -14,7 +14,11 @@ export async function rankMatches(
   clip: Fingerprint,
   userId: string | null,
 ): Promise<Match[]> {
-  const candidates = await findCandidates(database, clip.landmarks, userId);
+  const candidates = await findMatchCandidates(
+    database,
+    clip.landmarks,
+    userId,
+  );
   const scorer = new AlignmentScorer(clip.peaks);
   return candidates
     .map(({ songId, offsetsFrames, peaks }) => ({

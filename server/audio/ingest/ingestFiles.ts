@@ -1,7 +1,7 @@
 import path from 'node:path';
 import type { SongTempo } from '../../../domain/tempo/correctTempo';
 import { hasErrorCode } from '../../../model/errors';
-import type { AudioCommandContext } from '../AudioContext';
+import type { AudioCommandContext } from '../AudioRouteContext';
 import { findIngestedSong } from '../songs/audioFileRepository';
 import { hashFile } from '../songs/hashFile';
 import { storeSong } from '../songs/storeSong';
@@ -77,14 +77,16 @@ async function ingestFile(
       input: { filePath, includesFullLength, includesCover: true },
     })
     .catch(throwFileError);
-  const origin = {
+  const sourceFile = {
     ownerId: null,
     contentHash,
     fileName: path.basename(filePath),
   };
   await database
     .transaction()
-    .execute(transaction => storeSong(transaction, mediaStore, song, origin));
+    .execute(transaction =>
+      storeSong(transaction, mediaStore, song, sourceFile),
+    );
   return { status: 'added', tempo: song.tempo };
 }
 

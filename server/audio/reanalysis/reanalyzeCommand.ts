@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import type { AudioCommandContext } from '../AudioContext';
+import type { AudioCommandContext } from '../AudioRouteContext';
 import { createWorkersOption, runAudioCommand } from '../runAudioCommand';
 import { findSongsWithoutBeats } from './reanalysisRepository';
 import { reanalyzeSong } from './reanalyzeSong';

@@ -3,7 +3,7 @@ import { correctTempo } from '../../../domain/tempo/correctTempo';
 import { runUserTransaction } from '../../auth/runUserTransaction';
 import { lockSharedSongs } from '../../catalog/songRepository';
 import type { Database } from '../../database/Database';
-import type { AudioCommandContext } from '../AudioContext';
+import type { AudioCommandContext } from '../AudioRouteContext';
 import { PREVIEW_FILE_NAME } from '../songs/preview';
 import {
   createTempoMeasurement,

@@ -1,5 +1,5 @@
 import { createMp3Encoder } from 'wasm-media-encoders';
-import type { EncodedAudio } from '../decoding/AudioFile';
+import type { DetectedAudio } from '../decoding/AudioFile';
 import { decodeChunks } from '../decoding/decodeAudio';
 import { mixChannels } from '../../../domain/signal/samples';
 
@@ -16,7 +16,7 @@ export interface Mp3Options {
 
 /** Encodes part of `file` as stereo MP3, in which time 0 corresponds to `startS`. */
 export async function encodeMp3(
-  file: EncodedAudio,
+  file: DetectedAudio,
   options: Mp3Options,
 ): Promise<Buffer> {
   const encoder = await createMp3Encoder();

@@ -16,7 +16,7 @@ import { upsertAudioFile } from './audioFileRepository';
 import type { PreparedSong } from './prepareSong';
 import { upsertTempoMeasurement } from './tempoRepository';
 
-export interface SongOrigin extends MediaLocation {
+export interface SourceFile extends MediaLocation {
   /** Titles an untagged file. */
   fileName: string;
 }
@@ -29,12 +29,12 @@ export async function storeSong(
   transaction: Database,
   mediaStore: MediaStore,
   song: PreparedSong,
-  origin: SongOrigin,
+  sourceFile: SourceFile,
 ): Promise<string> {
   const {
     songIds: [songId],
-  } = await saveSongs(transaction, [createSongInput(song, origin)]);
-  const { contentHash } = origin;
+  } = await saveSongs(transaction, [createSongInput(song, sourceFile)]);
+  const { contentHash } = sourceFile;
   const isStored = await upsertAudioFile(transaction, {
     songId,
     contentHash,
@@ -50,7 +50,7 @@ export async function storeSong(
     await upsertTempoMeasurement(transaction, songId, song.measurement);
   }
   await insertFingerprint(transaction, songId, song.fingerprint);
-  await mediaStore.saveFiles(origin, listMediaFiles(song));
+  await mediaStore.saveFiles(sourceFile, listMediaFiles(song));
   return songId;
 }
 
@@ -66,15 +66,18 @@ function listMediaFiles({
   return [preview, fullLength, cover].filter(file => file !== null);
 }
 
-function createSongInput(song: PreparedSong, origin: SongOrigin): SongInput {
+function createSongInput(
+  song: PreparedSong,
+  sourceFile: SourceFile,
+): SongInput {
   const { tags, preview, fullLength, cover } = song;
   return {
     ...song.tempo,
-    source: origin.ownerId ? 'upload' : 'ingest',
-    ownerId: origin.ownerId,
+    source: sourceFile.ownerId ? 'upload' : 'ingest',
+    ownerId: sourceFile.ownerId,
     title:
       convertToStoredName(tags.title) ||
-      convertToStoredName(path.parse(origin.fileName).name) ||
+      convertToStoredName(path.parse(sourceFile.fileName).name) ||
       'Untitled',
     artist: convertToStoredName(tags.artist),
     genres: tags.genres,
@@ -83,8 +86,8 @@ function createSongInput(song: PreparedSong, origin: SongOrigin): SongInput {
     isrc: tags.isrc,
     durationS: Math.max(1, Math.round(song.durationS)),
     energy: song.energy,
-    previewUrl: createMediaUrl(origin, preview.name),
-    audioUrl: fullLength && createMediaUrl(origin, fullLength.name),
-    artUrl: cover && createMediaUrl(origin, cover.name),
+    previewUrl: createMediaUrl(sourceFile, preview.name),
+    audioUrl: fullLength && createMediaUrl(sourceFile, fullLength.name),
+    artUrl: cover && createMediaUrl(sourceFile, cover.name),
   };
 }

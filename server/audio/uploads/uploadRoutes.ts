@@ -8,7 +8,7 @@ import {
 import { requireUserId } from '../../auth/authentication';
 import { BEARER_SECURITY } from '../../http/openApi';
 import type { Server } from '../../ServerContext';
-import type { AudioContext } from '../AudioContext';
+import type { AudioRouteContext } from '../AudioRouteContext';
 import { AUDIO_BODY_SCHEMA, receiveFile } from '../receiveFile';
 import {
   correctUpload,
@@ -19,7 +19,7 @@ import {
 
 export function registerUploadRoutes(
   server: Server,
-  context: AudioContext,
+  context: AudioRouteContext,
 ): void {
   server.post(
     '/uploads',

@@ -15,7 +15,7 @@ import { runUserTransaction } from '../../auth/runUserTransaction';
 import type { SongsTable } from '../../catalog/CatalogTables';
 import { createSongRow } from '../../catalog/createSongRow';
 import type { Database } from '../../database/Database';
-import type { AudioContext } from '../AudioContext';
+import type { AudioRouteContext } from '../AudioRouteContext';
 import type { ReceivedFile } from '../receiveFile';
 import { hashFile } from '../songs/hashFile';
 import { storeSong, sumMediaBytes } from '../songs/storeSong';
@@ -29,7 +29,7 @@ import {
 } from './uploadRepository';
 
 export async function listUploads(
-  { database }: AudioContext,
+  { database }: AudioRouteContext,
   userId: string,
 ): Promise<UploadList> {
   const uploads = await findUploads(database, userId);
@@ -43,7 +43,7 @@ export async function listUploads(
 
 /** Keeps `file` as a private song. A file that the user already has returns that upload. */
 export async function createUpload(
-  context: AudioContext,
+  context: AudioRouteContext,
   userId: string,
   { filePath, fileName, cancelSignal }: ReceivedFile,
   bpm?: number,
@@ -87,7 +87,7 @@ export async function createUpload(
 }
 
 export function correctUpload(
-  { database }: AudioContext,
+  { database }: AudioRouteContext,
   userId: string,
   songId: string,
   { bpm, ...names }: UploadCorrection,
@@ -111,7 +111,7 @@ export function correctUpload(
 }
 
 export function deleteUpload(
-  { database, mediaStore }: AudioContext,
+  { database, mediaStore }: AudioRouteContext,
   userId: string,
   songId: string,
 ): Promise<void> {

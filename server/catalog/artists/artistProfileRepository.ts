@@ -49,7 +49,7 @@ export async function dequeueStaleArtistIds(
 }
 
 /** Returns the shared, playlist-eligible songs that credit one of `artistIds`. */
-export async function findArtistSongs(
+export async function findCreditedSongs(
   database: Database,
   artistIds: string[],
 ): Promise<ArtistSong[]> {

@@ -4,11 +4,11 @@ import { lockSharedSongs } from '../songRepository';
 import { updateGenreCounts } from '../summaryRepository';
 import {
   dequeueStaleArtistIds,
-  findArtistSongs,
+  findCreditedSongs,
   updateArtistProfiles,
   updateArtistSongs,
 } from './artistProfileRepository';
-import { describeArtists } from './describeArtists';
+import { calculateArtistProfiles } from './calculateArtistProfiles';
 
 const BATCH_ARTIST_COUNT = 2000;
 
@@ -29,8 +29,8 @@ async function refreshNextBatch(transaction: Database): Promise<number> {
     transaction,
     BATCH_ARTIST_COUNT,
   );
-  const storedSongs = await findArtistSongs(transaction, artistIds);
-  const { profiles, songs } = describeArtists(artistIds, storedSongs);
+  const storedSongs = await findCreditedSongs(transaction, artistIds);
+  const { profiles, songs } = calculateArtistProfiles(artistIds, storedSongs);
   await updateArtistProfiles(transaction, profiles);
   await updateArtistSongs(
     transaction,

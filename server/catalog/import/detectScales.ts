@@ -37,7 +37,7 @@ export function detectScales(columns: ColumnMap, sample: string[][]): Scales {
     readNumbers(sample, columns[feature]),
   );
   const hasPercentages = featureValues.some(
-    values => getUpperValue(values) > 10,
+    values => calculateUpperQuartile(values) > 10,
   );
   return {
     durationFormat: detectDurationFormat(
@@ -80,7 +80,7 @@ function detectFeatureMax(
   hasPercentages: boolean,
 ): number | null {
   const isIntegral = values.every(Number.isInteger);
-  if (getUpperValue(values) <= 1) {
+  if (calculateUpperQuartile(values) <= 1) {
     return hasPercentages && isIntegral ? 100 : 1;
   }
   if (hasPercentages) {
@@ -94,6 +94,6 @@ function readNumbers(sample: string[][], column: Column | undefined): number[] {
 }
 
 /** Not the maximum, so that a few mistyped cells do not change the scale of a column. */
-function getUpperValue(values: number[]): number {
+function calculateUpperQuartile(values: number[]): number {
   return calculateQuantile(values, 0.75);
 }

@@ -40,7 +40,7 @@ export function detectDurationFormat(
   return {
     unitS: findUnit(header)?.unitS ?? inferUnit(cells),
     isClockShifted:
-      getPositiveMedian(cells.map(parseClockTime)) > MAX_MEDIAN_SECONDS,
+      calculatePositiveMedian(cells.map(parseClockTime)) > MAX_MEDIAN_SECONDS,
   };
 }
 
@@ -79,7 +79,7 @@ function findUnit(text: string): (typeof UNITS)[number] | undefined {
 }
 
 function inferUnit(cells: string[]): number {
-  const median = getPositiveMedian(cells.map(parseDecimal));
+  const median = calculatePositiveMedian(cells.map(parseDecimal));
   if (median === 0) {
     return 1;
   }
@@ -87,7 +87,7 @@ function inferUnit(cells: string[]): number {
   return unit?.unitS ?? MILLISECOND_S;
 }
 
-function getPositiveMedian(values: (number | null)[]): number {
+function calculatePositiveMedian(values: (number | null)[]): number {
   return calculateQuantile(
     values.map(value => value ?? 0).filter(value => value > 0),
     0.5,

@@ -5,7 +5,7 @@ import {
   findByNamePrefix,
   findByWords,
   POPULAR_TIERS,
-  type Candidate,
+  type SearchCandidate,
   type SearchTable,
   type WordQuery,
 } from './searchRepository';
@@ -19,7 +19,7 @@ export async function findCandidates(
   database: Database,
   table: SearchTable,
   terms: SearchTerm[],
-): Promise<Candidate[]> {
+): Promise<SearchCandidate[]> {
   const namePrefix = terms.map(term => term.word).join(' ');
   const candidates = await findByNamePrefix(database, table, namePrefix);
   const hasEnoughNames = candidates.length >= MAX_SEARCH_RESULT_COUNT;

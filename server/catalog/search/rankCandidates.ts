@@ -1,6 +1,6 @@
 import { calculateMean } from '../../../domain/math/statistics';
 import { parseTitle } from '../../../domain/song/parseTitle';
-import type { Candidate } from './searchRepository';
+import type { SearchCandidate } from './searchRepository';
 import type { SearchTerm } from './SearchTerm';
 
 /** Scores are on the scale of popularity, which contributes 0 to 1. */
@@ -19,9 +19,9 @@ const COMPLETE_QUERY_LENGTH = 4;
 
 /** Returns the candidates that match every term, once each and the best first. */
 export function rankCandidates(
-  candidates: Candidate[],
+  candidates: SearchCandidate[],
   terms: SearchTerm[],
-): Candidate[] {
+): SearchCandidate[] {
   const candidatesById = new Map(
     candidates.map(candidate => [candidate.id, candidate]),
   );
@@ -34,7 +34,10 @@ export function rankCandidates(
     .map(({ candidate }) => candidate);
 }
 
-function scoreCandidate(candidate: Candidate, terms: SearchTerm[]): number {
+function scoreCandidate(
+  candidate: SearchCandidate,
+  terms: SearchTerm[],
+): number {
   const query = terms.map(term => term.word).join(' ');
   const completeness = Math.min(1, query.length / COMPLETE_QUERY_LENGTH) ** 2;
   const isStudioVersion = parseTitle(candidate.name).version === 'studio';
@@ -48,7 +51,7 @@ function scoreCandidate(candidate: Candidate, terms: SearchTerm[]): number {
 }
 
 function scoreCoverage(
-  { searchName, mainArtistId }: Candidate,
+  { searchName, mainArtistId }: SearchCandidate,
   terms: SearchTerm[],
 ): number {
   const coverages = [searchName, mainArtistId ?? ''].map(name =>

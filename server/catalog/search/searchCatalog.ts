@@ -4,7 +4,7 @@ import type { Database } from '../../database/Database';
 import { findCandidates } from './findCandidates';
 import { listCorrectedQueries, removeStopWords } from './listCorrectedQueries';
 import { rankCandidates } from './rankCandidates';
-import type { Candidate, SearchTable } from './searchRepository';
+import type { SearchCandidate, SearchTable } from './searchRepository';
 import type { SearchTerm } from './SearchTerm';
 import { isWellKnown, mergeSuggestions, suggestSongs } from './suggestSongs';
 
@@ -16,8 +16,8 @@ export function searchCatalog(
   database: Database,
   table: SearchTable,
   query: string,
-  privateCandidates: Candidate[] = [],
-): Promise<Candidate[]> {
+  privateCandidates: SearchCandidate[] = [],
+): Promise<SearchCandidate[]> {
   // A search runs many short queries in sequence, and under load each would wait for the pool again.
   return database
     .connection()
@@ -30,13 +30,13 @@ async function findBestMatches(
   database: Database,
   table: SearchTable,
   query: string,
-  privateCandidates: Candidate[],
-): Promise<Candidate[]> {
+  privateCandidates: SearchCandidate[],
+): Promise<SearchCandidate[]> {
   const privateWords = new Set(
     privateCandidates.flatMap(candidate => candidate.searchWords),
   );
 
-  async function findMatches(terms: SearchTerm[]): Promise<Candidate[]> {
+  async function findMatches(terms: SearchTerm[]): Promise<SearchCandidate[]> {
     const candidates = await findCandidates(database, table, terms);
     return rankCandidates([...privateCandidates, ...candidates], terms).slice(
       0,
@@ -46,7 +46,7 @@ async function findBestMatches(
 
   async function findCorrectedMatches(
     terms: SearchTerm[],
-  ): Promise<Candidate[] | null> {
+  ): Promise<SearchCandidate[] | null> {
     for await (const correctedTerms of listCorrectedQueries(
       database,
       terms,
@@ -67,7 +67,7 @@ async function findBestMatches(
   const typedText = typedTerms.map(term => term.word).join(' ');
   const exactMatches = await findMatches(typedTerms);
   const suggestions =
-    table === 'songs' && !hasObviousMatch(exactMatches, typedText)
+    table === 'songs' && !hasWellKnownPrefixMatch(exactMatches, typedText)
       ? await suggestSongs(database, typedText)
       : [];
   const correctedMatches = isPossiblyMisspelled(typedTerms, exactMatches.length)
@@ -81,7 +81,10 @@ async function findBestMatches(
 }
 
 /** Returns true when `typedText` starts the title or the artist of a well-known match, and continues with the other. */
-function hasObviousMatch(matches: Candidate[], typedText: string): boolean {
+function hasWellKnownPrefixMatch(
+  matches: SearchCandidate[],
+  typedText: string,
+): boolean {
   return matches
     .filter(isWellKnown)
     .flatMap(({ searchName, mainArtistId }) => [

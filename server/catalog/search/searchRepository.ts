@@ -15,7 +15,7 @@ const MAX_WELL_KNOWN_SONG_COUNT = 20;
 const LAST_CODE_POINT = '\u{10ffff}';
 
 /** The fields of a song or artist that ranking needs. */
-export interface Candidate {
+export interface SearchCandidate {
   id: string;
   popularity: number | null;
   /** The title or artist name, as displayed. */
@@ -51,8 +51,8 @@ export async function findByNamePrefix(
   database: Database,
   table: SearchTable,
   prefix: string,
-): Promise<Candidate[]> {
-  const { rows } = await sql<Candidate>`
+): Promise<SearchCandidate[]> {
+  const { rows } = await sql<SearchCandidate>`
     SELECT * FROM ${SHARED_CANDIDATES[table]}
     WHERE search_name BETWEEN ${prefix} AND ${prefix + LAST_CODE_POINT}
     ORDER BY search_name, popularity DESC NULLS LAST
@@ -66,8 +66,8 @@ export async function findByWords(
   table: SearchTable,
   tier: number,
   { terms, filterTerm }: WordQuery,
-): Promise<Candidate[]> {
-  const { rows } = await sql<Candidate>`
+): Promise<SearchCandidate[]> {
+  const { rows } = await sql<SearchCandidate>`
     SELECT * FROM (
       SELECT * FROM ${SHARED_CANDIDATES[table]}
       WHERE get_popularity_tier(popularity) = ${sql.lit(tier)} AND ${matchTerms(terms)}
@@ -84,9 +84,9 @@ export async function findByWords(
 export async function findWellKnownSongs(
   database: Database,
   texts: string[],
-): Promise<Candidate[]> {
+): Promise<SearchCandidate[]> {
   const fullName = sql`(search_name || ' ' || artist_ids[1])`;
-  const { rows } = await sql<Candidate>`
+  const { rows } = await sql<SearchCandidate>`
     SELECT DISTINCT matches.* FROM unnest(${texts}::text[]) AS query, LATERAL (
       ${SONG_CANDIDATES}
       WHERE popularity >= ${sql.lit(MIN_WELL_KNOWN_POPULARITY)} AND owner_id IS NULL
@@ -102,8 +102,8 @@ export async function findWellKnownSongs(
 export async function findPrivateCandidates(
   database: Database,
   userId: string,
-): Promise<Candidate[]> {
-  const { rows } = await sql<Candidate>`
+): Promise<SearchCandidate[]> {
+  const { rows } = await sql<SearchCandidate>`
     ${SONG_CANDIDATES} WHERE owner_id = ${userId}
   `.execute(database);
   return rows;

@@ -5,7 +5,7 @@ import { calculateCoverage, createPhrase, type Phrase } from './compareWords';
 import {
   findWellKnownSongs,
   MIN_WELL_KNOWN_POPULARITY,
-  type Candidate,
+  type SearchCandidate,
 } from './searchRepository';
 import { abbreviateWords, expandWords } from './spellWords';
 
@@ -23,7 +23,7 @@ const WELL_KNOWN_MATCH_BONUS = 0.2;
 const MAX_PROMOTED_SONG_COUNT = 2;
 
 export interface Suggestion {
-  song: Candidate;
+  song: SearchCandidate;
   /** The fraction of the query that the title and the artist account for. */
   queryCoverage: number;
   score: number;
@@ -49,9 +49,9 @@ export async function suggestSongs(
 /** Puts the suggestions that fit `query` better than the first match before `matches`, and the others after. */
 export function mergeSuggestions(
   query: string,
-  matches: Candidate[],
+  matches: SearchCandidate[],
   suggestions: Suggestion[],
-): Candidate[] {
+): SearchCandidate[] {
   const matchScore = matches.length > 0 ? scoreMatch(matches[0], query) : 0;
   const promotedSuggestions = suggestions
     .filter(({ score }) => score > matchScore)
@@ -64,16 +64,16 @@ export function mergeSuggestions(
   return [...new Map(songs.map(song => [song.id, song])).values()];
 }
 
-export function isWellKnown({ popularity }: Candidate): boolean {
+export function isWellKnown({ popularity }: SearchCandidate): boolean {
   return (popularity ?? 0) >= MIN_WELL_KNOWN_POPULARITY;
 }
 
-function scoreMatch(match: Candidate, query: string): number {
+function scoreMatch(match: SearchCandidate, query: string): number {
   const { score } = scoreSong(match, createPhrase(query));
   return isWellKnown(match) ? score + WELL_KNOWN_MATCH_BONUS : score;
 }
 
-function scoreSong(song: Candidate, query: Phrase): Suggestion {
+function scoreSong(song: SearchCandidate, query: Phrase): Suggestion {
   const title = createPhrase(song.searchName);
   const artist = createPhrase(song.mainArtistId ?? '');
   const queryCoverage = calculateCoverage(

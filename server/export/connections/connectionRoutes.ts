@@ -19,8 +19,8 @@ import {
 } from './connectionService';
 import { identifyCaller } from './ownerService';
 
-const params = z.object({ service: streamingServiceSchema });
-const config = { rateLimit: { max: 60, timeWindow: '1 minute' } };
+const serviceParamsSchema = z.object({ service: streamingServiceSchema });
+const RATE_LIMIT = { max: 60, timeWindow: '1 minute' };
 
 export function registerConnectionRoutes(
   server: Server,
@@ -49,11 +49,11 @@ export function registerConnectionRoutes(
     {
       schema: {
         summary: 'Start connecting a streaming service',
-        params,
+        params: serviceParamsSchema,
         body: flowStartRequestSchema,
         response: { 200: flowStartSchema },
       },
-      config,
+      config: { rateLimit: RATE_LIMIT },
     },
     async request =>
       startConnection(context, request.params.service, request.body.client),
@@ -70,7 +70,7 @@ export function registerConnectionRoutes(
         }),
         querystring: z.object({ state: z.string() }).catchall(z.string()),
       },
-      config,
+      config: { rateLimit: RATE_LIMIT },
     },
     async (request, reply) =>
       reply.redirect(
@@ -88,11 +88,11 @@ export function registerConnectionRoutes(
     {
       schema: {
         summary: 'Redeem the one-time code of a streaming connection',
-        params,
+        params: serviceParamsSchema,
         body: flowRedemptionSchema,
         response: { 200: connectResponseSchema },
       },
-      config,
+      config: { rateLimit: RATE_LIMIT },
     },
     async request => ({
       guestToken: await redeemConnection(
@@ -109,9 +109,9 @@ export function registerConnectionRoutes(
     {
       schema: {
         summary: 'Disconnect a streaming service and delete its jobs',
-        params,
+        params: serviceParamsSchema,
       },
-      config,
+      config: { rateLimit: RATE_LIMIT },
     },
     async (request, reply) => {
       await removeConnection(

@@ -68,7 +68,7 @@ export async function revokeCredentials(
 }
 
 /** Call this before deleting the user, which deletes the connections. */
-export async function revokeExportCredentials(
+export async function revokeUserCredentials(
   context: ServerContext,
   userId: string,
 ): Promise<void> {

@@ -11,7 +11,7 @@ export interface JobRun {
   job: JobRow;
 }
 
-export function markFailed(job: JobRow, failure: ExportFailure): void {
+export function markJobFailed(job: JobRow, failure: ExportFailure): void {
   job.status = 'failed';
   job.failure = failure;
 }

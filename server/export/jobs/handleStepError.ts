@@ -1,7 +1,7 @@
 import { replaceCredentials } from '../connections/credentialService';
 import type { Credentials } from '../providers/ExportProvider';
 import { getErrorKind, ProviderError } from '../providers/ProviderError';
-import { markFailed, type JobRun } from './JobRun';
+import { markJobFailed, type JobRun } from './JobRun';
 import { pauseService } from './serviceLimitRepository';
 
 /** With the exponential backoff, a job fails after about a minute without progress. */
@@ -25,13 +25,13 @@ export async function handleStepError(
   switch (kind) {
     case 'token_rejected':
       return job.errorCount < MAX_ERROR_COUNT
-        ? refreshToken(run)
-        : markFailed(job, 'expired');
+        ? refreshAccessToken(run)
+        : markJobFailed(job, 'expired');
     case 'expired':
       return renewCredentials(run, async () => null);
     case 'refused':
     case 'quota_exceeded':
-      return markFailed(job, kind);
+      return markJobFailed(job, kind);
     case 'rate_limited':
       return scheduleRetry(run, 'rate_limited', error);
     case 'not_found':
@@ -47,7 +47,7 @@ export async function handleStepError(
   }
 }
 
-async function refreshToken(run: JobRun): Promise<void> {
+async function refreshAccessToken(run: JobRun): Promise<void> {
   const { provider, credentials } = run;
   try {
     await renewCredentials(
@@ -72,7 +72,7 @@ async function renewCredentials(
   if (credentials) {
     run.credentials = credentials;
   } else {
-    markFailed(run.job, 'expired');
+    markJobFailed(run.job, 'expired');
   }
 }
 
@@ -85,7 +85,7 @@ async function scheduleRetry(
     await pauseService(context.database, job.service, error.retryAfterS);
   }
   if (job.errorCount >= MAX_ERROR_COUNT) {
-    markFailed(job, failure);
+    markJobFailed(job, failure);
   } else {
     job.failure = failure;
     job.delayS = Math.max(job.delayS, 2 ** (job.errorCount - 1));

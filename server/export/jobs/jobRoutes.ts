@@ -6,8 +6,7 @@ import { identifyCaller } from '../connections/ownerService';
 import type { ExportQueue } from './ExportQueue';
 import { cancelJob, getJob, startJob } from './jobService';
 
-const params = z.object({ jobId: z.uuid() });
-const response = { 200: exportJobSchema };
+const jobParamsSchema = z.object({ jobId: z.uuid() });
 
 export function registerJobRoutes(
   server: Server,
@@ -21,7 +20,7 @@ export function registerJobRoutes(
         summary: 'Start or resume an export job',
         params: z.object({ service: streamingServiceSchema }),
         body: exportRequestSchema,
-        response,
+        response: { 200: exportJobSchema },
       },
       // Every job spends the operator's quota with the service.
       config: { rateLimit: { max: 60, timeWindow: '1 hour' } },
@@ -38,8 +37,8 @@ export function registerJobRoutes(
     {
       schema: {
         summary: 'Get the progress of an export job',
-        params,
-        response,
+        params: jobParamsSchema,
+        response: { 200: exportJobSchema },
       },
       config: { rateLimit: { max: 1200, timeWindow: '1 minute' } },
     },
@@ -54,7 +53,11 @@ export function registerJobRoutes(
   server.delete(
     '/export/jobs/:jobId',
     {
-      schema: { summary: 'Cancel an export job', params, response },
+      schema: {
+        summary: 'Cancel an export job',
+        params: jobParamsSchema,
+        response: { 200: exportJobSchema },
+      },
       config: { rateLimit: { max: 60, timeWindow: '1 minute' } },
     },
     async request =>

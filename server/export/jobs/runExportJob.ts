@@ -7,7 +7,7 @@ import {
 } from './deleteEmptyPlaylist';
 import { handleStepError } from './handleStepError';
 import { claimJob, updateClaimedJob } from './jobRepository';
-import { markFailed, type JobRun } from './JobRun';
+import { markJobFailed, type JobRun } from './JobRun';
 import { runNextStep } from './runNextStep';
 
 /**
@@ -26,7 +26,7 @@ export async function runExportJob(
   const provider = findProvider(context, job.service);
   const credentials = await loadCredentials(context, job);
   if (!provider || !credentials) {
-    markFailed(job, provider ? 'expired' : 'unavailable');
+    markJobFailed(job, provider ? 'expired' : 'unavailable');
     await updateClaimedJob(context.database, job);
     return null;
   }

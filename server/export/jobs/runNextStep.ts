@@ -8,7 +8,7 @@ import type { RemoteCatalog, RemoteLibrary } from '../providers/ExportProvider';
 import { getErrorKind } from '../providers/ProviderError';
 import { consumeOwnerQuota, reserveWriteUnits } from './dailyQuota';
 import { updateClaimedJob, type JobRow } from './jobRepository';
-import { markFailed, type JobRun } from './JobRun';
+import { markJobFailed, type JobRun } from './JobRun';
 
 /** Also the number of parallel searches of one job. */
 const SEARCH_BATCH_SIZE = 10;
@@ -100,7 +100,7 @@ async function confirmWrite(run: JobRun): Promise<void> {
 
 function finishJob(job: JobRow): void {
   if (job.progress.addedCount === 0) {
-    markFailed(job, 'no_matches');
+    markJobFailed(job, 'no_matches');
   } else {
     job.status = 'completed';
     clearErrors(job);

@@ -141,14 +141,14 @@ function createCatalog(requestJson: JsonClient): RemoteCatalog {
       return videos.items.map(({ id, snippet, contentDetails }) => ({
         id,
         ...parseVideoTitle(snippet.title, snippet.channelTitle),
-        durationS: parseDuration(contentDetails.duration),
+        durationS: parseIsoDuration(contentDetails.duration),
       }));
     },
   };
 }
 
 /** Returns the seconds of an ISO 8601 duration below one day, and 0 for a live stream. */
-function parseDuration(duration: string): number {
+function parseIsoDuration(duration: string): number {
   const [, hours = 0, minutes = 0, seconds = 0] =
     /^PT(?:(\d+)H)?(?:(\d+)M)?(?:(\d+)S)?$/.exec(duration) ?? [];
   return Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds);

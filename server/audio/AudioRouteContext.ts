@@ -1,11 +1,11 @@
 import type { ServerContext } from '../ServerContext';
 import type { AudioWorkerPool } from './AudioWorkerPool';
 
-export interface AudioContext extends ServerContext {
+export interface AudioRouteContext extends ServerContext {
   workerPool: AudioWorkerPool;
 }
 
 export type AudioCommandContext = Pick<
-  AudioContext,
+  AudioRouteContext,
   'database' | 'mediaStore' | 'workerPool'
 >;

@@ -17,7 +17,7 @@ const LABEL_WEIGHT_DIGIT_COUNT = 2;
  * Returns the profiles of `artistIds`, and `storedSongs` in the same order with their genres and
  * work keys revised. `storedSongs` are all the songs that credit these artists.
  */
-export function describeArtists(
+export function calculateArtistProfiles(
   artistIds: string[],
   storedSongs: ArtistSong[],
 ): { profiles: ArtistProfileRow[]; songs: ArtistSong[] } {
