@@ -60,3 +60,7 @@ export function getErrorMessage(error: unknown): string {
 export function createNetworkError(): ApiError {
   return new ApiError('network_unavailable', NEEDS_CONNECTION_MESSAGE);
 }
+
+export function createCancellationError(): ApiError {
+  return new ApiError('cancelled', 'Cancelled');
+}

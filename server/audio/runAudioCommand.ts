@@ -1,8 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { InvalidArgumentError, Option } from 'commander';
+import { openMediaStore } from '../catalog/openMediaStore';
 import { runCatalogUpdate } from '../catalog/runCatalogUpdate';
-import { parseEnvironment, serverEnvironmentSchema } from '../environment';
-import { createDirectoryMediaStore } from '../media/MediaStore';
 import type { AudioCommandContext } from './AudioRouteContext';
 import { AudioWorkerPool } from './AudioWorkerPool';
 
@@ -20,11 +19,7 @@ export function runAudioCommand(
   workerCount: number,
   update: (context: AudioCommandContext) => Promise<void>,
 ): Promise<void> {
-  const { MEDIA_DIRECTORY } = parseEnvironment(
-    serverEnvironmentSchema.pick({ MEDIA_DIRECTORY: true }),
-    process.env,
-  );
-  const mediaStore = createDirectoryMediaStore(MEDIA_DIRECTORY);
+  const mediaStore = openMediaStore();
   const workerPool = new AudioWorkerPool(workerCount);
   return runCatalogUpdate(database =>
     update({ database, mediaStore, workerPool }).finally(() =>

@@ -14,7 +14,7 @@ import { ApiError } from '../../model/errors';
 import type { ServerContext } from '../ServerContext';
 import type { AuthorizationRequest } from './AuthorizationRequest';
 import { consumeFlow, insertFlow } from './browserFlowRepository';
-import { createRandomToken } from './secrets';
+import { createRandomToken, type Secrets } from './secrets';
 
 const STATE_LIFETIME_S = 600;
 const CODE_LIFETIME_S = 60;
@@ -31,7 +31,7 @@ export async function startBrowserFlow<Checks>(
   await insertFlow(
     database,
     {
-      keyHash: secrets.hashValue(`${purpose} state ${state}`),
+      keyHash: hashState(secrets, purpose, state),
       client,
       verifierHash: secrets.hashValue(verifier),
       encryptedPayload: await secrets.encryptValue(checks),
@@ -51,10 +51,7 @@ export async function completeBrowserFlow<Checks>(
   state: string,
   exchangeGrant: (checks: Checks) => Promise<unknown>,
 ): Promise<string> {
-  const flow = await consumeFlow(
-    database,
-    secrets.hashValue(`${purpose} state ${state}`),
-  );
+  const flow = await consumeFlow(database, hashState(secrets, purpose, state));
   const redirectUrl =
     flow?.client === 'app'
       ? APP_REDIRECT_URL
@@ -78,9 +75,7 @@ export async function completeBrowserFlow<Checks>(
     database,
     {
       ...flow,
-      keyHash: secrets.hashValue(
-        `${purpose} code ${code} ${flow.verifierHash}`,
-      ),
+      keyHash: hashCode(secrets, purpose, code, flow.verifierHash),
       encryptedPayload: await secrets.encryptValue(result),
     },
     CODE_LIFETIME_S,
@@ -96,10 +91,24 @@ export async function redeemBrowserFlow<Result>(
 ): Promise<Result> {
   const flow = await consumeFlow(
     database,
-    secrets.hashValue(`${purpose} code ${code} ${secrets.hashValue(verifier)}`),
+    hashCode(secrets, purpose, code, secrets.hashValue(verifier)),
   );
   if (!flow) {
     throw new ApiError('invalid_code', 'That took too long. Try again.');
   }
   return secrets.decryptValue<Result>(flow.encryptedPayload);
+}
+
+function hashState(secrets: Secrets, purpose: string, state: string): string {
+  return secrets.hashValue(`${purpose} state ${state}`);
+}
+
+/** The key includes `verifierHash`, so a wrong verifier finds no flow. */
+function hashCode(
+  secrets: Secrets,
+  purpose: string,
+  code: string,
+  verifierHash: string,
+): string {
+  return secrets.hashValue(`${purpose} code ${code} ${verifierHash}`);
 }

@@ -11,6 +11,7 @@ import {
   type RateLimit,
 } from '../http/rateLimits';
 import type { ServerContext } from '../ServerContext';
+import type { Secrets } from './secrets';
 import { consumeAttempt, consumeCode, saveCode } from './signInCodeRepository';
 import { createSignInMessage } from './signInMessage';
 
@@ -58,7 +59,7 @@ export async function sendSignInCode(
   await saveCode(
     database,
     secrets.hashValue(email),
-    secrets.hashValue(`${email} ${code}`),
+    hashSignInCode(secrets, email, code),
   );
 }
 
@@ -72,13 +73,12 @@ export async function verifySignInCode(
   if (!(await consumeAttempt(database, emailHash))) {
     throw new ApiError('invalid_code', EXPIRED_CODE_MESSAGE);
   }
-  if (
-    !(await consumeCode(
-      database,
-      emailHash,
-      secrets.hashValue(`${email} ${code}`),
-    ))
-  ) {
+  const codeHash = hashSignInCode(secrets, email, code);
+  if (!(await consumeCode(database, emailHash, codeHash))) {
     throw new ApiError('invalid_code', INVALID_CODE_MESSAGE);
   }
+}
+
+function hashSignInCode(secrets: Secrets, email: string, code: string): string {
+  return secrets.hashValue(`${email} ${code}`);
 }

@@ -109,6 +109,12 @@ export function createSongRow(input: SongInput): CreditedSongRow {
   return { row, artists: identity.artists, filmIdentityHash };
 }
 
+/** Returns the title and the artist of `row`, and the keys that are derived from them. */
+export function getNameFields(row: SongsTable): Partial<SongsTable> {
+  const { title, artist, artistIds, workKey, searchName, searchWords } = row;
+  return { title, artist, artistIds, workKey, searchName, searchWords };
+}
+
 function hashIdentityKey(identityKey: string): string {
   return hash('sha1', identityKey, 'base64');
 }

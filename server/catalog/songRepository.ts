@@ -82,6 +82,11 @@ export function convertRowToSong({ ownerId, ...fields }: SongRow): Song {
   return { ...fields, isPrivate: ownerId !== null };
 }
 
+/** The condition on `owner_id` that admits the shared songs and the private songs of `userId`. */
+export function isVisibleToUser(userId: string | null): RawBuilder<boolean> {
+  return sql`(owner_id IS NULL OR owner_id = ${userId})`;
+}
+
 /** Returns songs in the order of `ids`, without unknown ids and other users' private songs. */
 export async function findSongsByIds(
   database: Database,
@@ -95,7 +100,7 @@ export async function findSongsByIds(
     .selectFrom('songs')
     .select(SONG_COLUMNS)
     .where(sql<boolean>`id = ANY(${ids})`)
-    .where(sql<boolean>`(owner_id IS NULL OR owner_id = ${userId})`)
+    .where(isVisibleToUser(userId))
     .execute();
   // ORDER BY array_position would be quadratic, and a page of playlists has thousands of ids.
   const songsById = new Map(rows.map(row => [row.id, convertRowToSong(row)]));

@@ -7,7 +7,7 @@ import {
   type SongSummary,
 } from '../../domain/playlist/SongSource';
 import type { Song } from '../../model/song';
-import { SONG_COLUMNS } from '../catalog/songRepository';
+import { isVisibleToUser, SONG_COLUMNS } from '../catalog/songRepository';
 import type { Database } from '../database/Database';
 
 /** The predicate of the partial indexes. */
@@ -125,7 +125,7 @@ export async function findWorkKeys(
   }
   const { rows } = await sql<{ workKeys: string[] | null }>`
     SELECT json_agg(work_key) AS work_keys FROM songs
-    WHERE id IN (SELECT unnest(${songIds}::uuid[])) AND (owner_id IS NULL OR owner_id = ${userId})
+    WHERE id IN (SELECT unnest(${songIds}::uuid[])) AND ${isVisibleToUser(userId)}
   `.execute(database);
   return rows[0].workKeys ?? [];
 }

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import staticFiles from '@fastify/static';
 import { ApiError } from '../../model/errors';
+import { NOT_AVAILABLE_MESSAGE } from '../../model/share';
 import type { Server, ServerConfig } from '../ServerContext';
 
 /** Serves the built web client. A page request for an unknown path gets the app, which routes it. */
@@ -31,6 +32,6 @@ export async function registerWebClient(
     if (webDirectory && isPageRequest) {
       return reply.sendFile('index.html');
     }
-    throw new ApiError('not_found', 'Not available');
+    throw new ApiError('not_found', NOT_AVAILABLE_MESSAGE);
   });
 }

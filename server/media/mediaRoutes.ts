@@ -1,6 +1,7 @@
 import staticFiles from '@fastify/static';
 import { z } from 'zod';
 import { ApiError } from '../../model/errors';
+import { NOT_AVAILABLE_MESSAGE } from '../../model/share';
 import { getOptionalUserId } from '../auth/authentication';
 import { BEARER_SECURITY } from '../http/openApi';
 import type { Server, ServerContext } from '../ServerContext';
@@ -58,7 +59,7 @@ export async function registerMediaRoutes(
     async (request, reply) => {
       const ownerId = await getOptionalUserId(context, request);
       if (!ownerId) {
-        throw new ApiError('not_found', 'Not available');
+        throw new ApiError('not_found', NOT_AVAILABLE_MESSAGE);
       }
       // The directory is the requester's own, so another user's file is not found.
       const { contentHash, fileName } = request.params;

@@ -8,6 +8,7 @@ import type { z } from 'zod';
 import { tokensSchema, type Tokens } from '../../model/auth';
 import {
   ApiError,
+  createCancellationError,
   createNetworkError,
   errorResponseSchema,
   hasErrorCode,
@@ -101,7 +102,7 @@ export class HttpTransport {
 
 function convertToApiError(error: unknown): unknown {
   if (isCancel(error)) {
-    return new ApiError('cancelled', 'Cancelled');
+    return createCancellationError();
   }
   if (!isAxiosError(error)) {
     return error;

@@ -1,6 +1,6 @@
 import { measureLevels } from '../../domain/playback/measureLevels';
 import type { Tone } from '../../domain/playback/Tone';
-import { ApiError } from '../../model/errors';
+import { createCancellationError } from '../../model/errors';
 import type { HttpTransport } from '../api/HttpTransport';
 import type { AudioClip, AudioScheduler, Cancel } from '../AudioPlayer';
 import type { EncodedAudio } from '../EncodedAudio';
@@ -39,7 +39,7 @@ export function createAudioScheduler(
     signal?: AbortSignal,
   ): Promise<AudioClip> {
     if (signal?.aborted) {
-      throw new ApiError('cancelled', 'Cancelled');
+      throw createCancellationError();
     }
     const buffer = await getGraph().decodeAudio(audio);
     const levels = measureLevels(listChannels(buffer), buffer.sampleRate);

@@ -9,7 +9,11 @@ import {
   type Acknowledgement,
   type Mutation,
 } from '../../domain/sync/SyncEntry';
-import { ApiError, getErrorMessage, hasErrorCode } from '../../model/errors';
+import {
+  createCancellationError,
+  getErrorMessage,
+  hasErrorCode,
+} from '../../model/errors';
 import type { RecordFields, VersionVector } from '../../model/sync';
 import type { PlaylistJson } from '../../model/syncJson';
 import { isRejection, type SyncApi } from '../../services/api/SyncApi';
@@ -237,7 +241,7 @@ export class SyncRun {
 
   private assertActive(): void {
     if (this.options.signal.aborted) {
-      throw new ApiError('cancelled', 'Cancelled');
+      throw createCancellationError();
     }
   }
 }

@@ -1,4 +1,8 @@
-import { ApiError, createNetworkError } from '../../model/errors';
+import {
+  ApiError,
+  createCancellationError,
+  createNetworkError,
+} from '../../model/errors';
 import type { TransferOptions } from '../../services/api/postAudioFile';
 import {
   createNoSpaceError,
@@ -40,7 +44,7 @@ export class FakeDownloadFiles implements DownloadFiles {
       );
     }
     if (options.signal.aborted) {
-      throw new ApiError('cancelled', 'Cancelled');
+      throw createCancellationError();
     }
     this.writeFile(name, url, AUDIO_FILE_BYTES);
   }

@@ -1,4 +1,4 @@
-import { ApiError } from '../../model/errors';
+import { createCancellationError } from '../../model/errors';
 import type {
   UploadableFile,
   TransferOptions,
@@ -18,7 +18,7 @@ export function createPendingTransfers() {
     new Promise((resolve, reject) => {
       requests.push({ ...options, file, resolve, reject });
       options.signal.addEventListener('abort', () =>
-        reject(new ApiError('cancelled', 'Cancelled')),
+        reject(createCancellationError()),
       );
     });
   return { requests, sendFile };

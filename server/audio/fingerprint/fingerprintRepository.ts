@@ -1,4 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
+import { isVisibleToUser } from '../../catalog/songRepository';
 import type { Database } from '../../database/Database';
 import type { Fingerprint, PeakList } from './Fingerprint';
 
@@ -54,7 +55,7 @@ export async function findMatchCandidates(
     ), candidates AS (
       SELECT fingerprint_id, offset_frames
       FROM votes JOIN fingerprints ON id = fingerprint_id
-      WHERE owner_id IS NULL OR owner_id = ${userId}
+      WHERE ${isVisibleToUser(userId)}
       ORDER BY vote_count DESC
       LIMIT ${MAX_CANDIDATE_COUNT}
     )

@@ -1,9 +1,9 @@
-import { sql } from 'kysely';
 import type {
   MeasuredTempo,
   SongTempo,
 } from '../../../domain/tempo/correctTempo';
 import { NO_SONG_BEATS, type SongBeats } from '../../../model/beats';
+import { isVisibleToUser } from '../../catalog/songRepository';
 import type { Database } from '../../database/Database';
 import type { TempoMeasurement } from './TempoMeasurement';
 
@@ -42,7 +42,7 @@ export async function findSongBeats(
     .innerJoin('songs', 'songs.id', 'tempoMeasurements.songId')
     .select(['fullBeats', 'previewBeats'])
     .where('songId', '=', songId)
-    .where(sql<boolean>`(owner_id IS NULL OR owner_id = ${userId})`)
+    .where(isVisibleToUser(userId))
     .executeTakeFirst();
   return row ?? NO_SONG_BEATS;
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Upload } from '../../../model/upload';
 import type { SongsTable } from '../../catalog/CatalogTables';
+import { getNameFields } from '../../catalog/createSongRow';
 import { convertRowToSong, SONG_COLUMNS } from '../../catalog/songRepository';
 import type { Database } from '../../database/Database';
 import { allocateChangeNumber } from '../../sync/changeRepository';
@@ -48,27 +49,12 @@ export async function updateSongNames(
   database: Database,
   row: SongsTable,
 ): Promise<void> {
-  const {
-    title,
-    artist,
-    artistIds,
-    workKey,
-    explicit,
-    isRated,
-    searchName,
-    searchWords,
-  } = row;
   await database
     .updateTable('songs')
     .set({
-      title,
-      artist,
-      artistIds,
-      workKey,
-      explicit,
-      isRated,
-      searchName,
-      searchWords,
+      ...getNameFields(row),
+      explicit: row.explicit,
+      isRated: row.isRated,
     })
     .where('id', '=', row.id)
     .execute();

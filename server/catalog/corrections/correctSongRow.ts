@@ -4,7 +4,11 @@ import {
   type MeasuredTempo,
 } from '../../../domain/tempo/correctTempo';
 import type { SongsTable } from '../CatalogTables';
-import { createSongRow, type CreditedSongRow } from '../createSongRow';
+import {
+  createSongRow,
+  getNameFields,
+  type CreditedSongRow,
+} from '../createSongRow';
 import { applyCorrections } from '../mergeSongRows';
 import type { SongCorrection } from './SongCorrection';
 
@@ -43,11 +47,6 @@ export function correctSongRow(
     row: applyCorrections({ ...row, ...tempo, corrections }),
     artists: renamed.artists,
   };
-}
-
-function getNameFields(row: SongsTable): SongsTable['corrections'] {
-  const { title, artist, artistIds, workKey, searchName, searchWords } = row;
-  return { title, artist, artistIds, workKey, searchName, searchWords };
 }
 
 /** A stored credit has commas both between artists and inside names. The former follow a whole name. */

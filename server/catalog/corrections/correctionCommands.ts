@@ -2,10 +2,9 @@ import { Command, InvalidArgumentError } from 'commander';
 import { z } from 'zod';
 import { GENRE_IDS } from '../../../model/genre';
 import type { Song } from '../../../model/song';
-import { parseEnvironment, serverEnvironmentSchema } from '../../environment';
-import { createDirectoryMediaStore } from '../../media/MediaStore';
 import { refreshArtists } from '../artists/refreshArtists';
 import { searchSongs } from '../catalogService';
+import { openMediaStore } from '../openMediaStore';
 import { runWithDatabase } from '../runWithDatabase';
 import { allowSong, correctSong, removeSong } from './correctionService';
 import { songCorrectionSchema } from './SongCorrection';
@@ -57,11 +56,7 @@ export function createRemoveCommand(): Command {
     .description('delete a song and its audio; later imports skip it')
     .argument('<id>', 'the id that `find` prints', parseSongId)
     .action(async (songId: string) => {
-      const { MEDIA_DIRECTORY } = parseEnvironment(
-        serverEnvironmentSchema.pick({ MEDIA_DIRECTORY: true }),
-        process.env,
-      );
-      const mediaStore = createDirectoryMediaStore(MEDIA_DIRECTORY);
+      const mediaStore = openMediaStore();
       await runWithDatabase(async database => {
         const song = await removeSong(database, mediaStore, songId);
         await refreshArtists(database);
