@@ -1,7 +1,7 @@
 import { normalizeText } from '../../domain/song/normalizeText';
-import { isPlaylistEligible } from '../../domain/song/playlistEligibility';
 import { mergeSongLabels } from '../../domain/song/songLabels';
 import type { SourceKind, SongsTable } from './CatalogTables';
+import { applyCorrections } from './corrections/applyCorrections';
 import { mergeAudioFields } from './mergeAudioFields';
 
 /** From the least to the most reliable. */
@@ -42,13 +42,6 @@ export function mergeSongRows(
     previewUrl: preferred.previewUrl ?? other.previewUrl,
     artUrl: preferred.artUrl ?? other.artUrl,
   });
-}
-
-/** Returns `row` with its corrections in effect, and with the eligibility that results. */
-export function applyCorrections(row: SongsTable): SongsTable {
-  const correctedRow = { ...row, ...row.corrections };
-  correctedRow.isPlaylistEligible = isPlaylistEligible(correctedRow);
-  return correctedRow;
 }
 
 export function getHigherPopularity(

@@ -90,8 +90,8 @@ export async function saveSongRows(
 
 /** Seeded songs never coexist with other shared songs, so the summaries describe only them. */
 async function removeSeedSongs(transaction: Database): Promise<void> {
-  const seedRows = await deleteSeedRows(transaction);
-  if (seedRows.length > 0) {
+  const hadSeedRows = await deleteSeedRows(transaction);
+  if (hadSeedRows) {
     await clearSummaries(transaction);
   }
 }

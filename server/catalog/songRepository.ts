@@ -149,12 +149,13 @@ export async function upsertSongRows(
   `.execute(database);
 }
 
-export function deleteSeedRows(database: Database): Promise<SongsTable[]> {
-  return database
+/** Returns false when there were none. */
+export async function deleteSeedRows(database: Database): Promise<boolean> {
+  const { numDeletedRows } = await database
     .deleteFrom('songs')
     .where('source', '=', 'seed')
-    .returning(WRITABLE_COLUMNS)
-    .execute();
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0;
 }
 
 /** Makes other writers of shared songs wait until `transaction` ends. Readers do not wait. */

@@ -1,16 +1,10 @@
 import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
-import { ApiError } from '../../model/errors';
-import {
-  STREAMING_SERVICE_NAMES,
-  type StreamingService,
-} from '../../model/streamingService';
 import {
   parseOptionalEnvironment,
   privateKeySchema,
   type Environment,
 } from '../environment';
-import type { ServerContext } from '../ServerContext';
 import { createAppleMusicProvider } from './providers/appleMusicProvider';
 import type { ExportProvider } from './providers/ExportProvider';
 import { createSpotifyProvider } from './providers/spotifyProvider';
@@ -94,25 +88,4 @@ export function createExportProviders(
         dailySearchLimit: youtube.YOUTUBE_DAILY_SEARCHES,
       }),
   ].filter(provider => provider !== null);
-}
-
-export function findProvider(
-  { exportProviders }: ServerContext,
-  service: StreamingService,
-): ExportProvider | undefined {
-  return exportProviders.find(provider => provider.service === service);
-}
-
-export function requireProvider(
-  context: ServerContext,
-  service: StreamingService,
-): ExportProvider {
-  const provider = findProvider(context, service);
-  if (!provider) {
-    throw new ApiError(
-      'not_found',
-      `Export to ${STREAMING_SERVICE_NAMES[service]} isn't available. Save a file instead.`,
-    );
-  }
-  return provider;
 }

@@ -15,14 +15,8 @@ export async function registerExportRoutes(
     server.addHook('onClose', () => queue.stopPolling());
   }
 
-  await server.register(async (scope: Server) => {
-    // A cache cannot distinguish guests, and Apple's URLs must not be stored.
-    scope.addHook('onRequest', async (_request, reply) => {
-      reply.header('cache-control', 'no-store');
-    });
-    registerConnectionRoutes(scope, context);
-    registerMusicKitRoutes(scope, context);
-    registerJobRoutes(scope, context, queue);
-    registerApplePreviewRoutes(scope, context);
-  });
+  registerConnectionRoutes(server, context);
+  registerMusicKitRoutes(server, context);
+  registerJobRoutes(server, context, queue);
+  registerApplePreviewRoutes(server, context);
 }

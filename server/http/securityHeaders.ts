@@ -23,7 +23,8 @@ export async function registerSecurityHeaders(
     // Third-party sign-in opens a pop-up window and then navigates it.
     crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
   });
-  // Responses hold tokens and private data. The routes of static files replace this header.
+  // Responses hold tokens, private data and Apple's URLs, which must not be stored.
+  // The routes of static files replace this header.
   server.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });

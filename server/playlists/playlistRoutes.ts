@@ -16,10 +16,8 @@ import { handleError } from '../http/errorHandler';
 import { BEARER_SECURITY } from '../http/openApi';
 import type { Server, ServerContext } from '../ServerContext';
 import { runSyncTransaction } from '../sync/runSyncTransaction';
+import { SYNC_RATE_LIMIT } from '../sync/syncRateLimit';
 import { listPlaylists } from './playlistService';
-
-/** High enough for a device that uploads a long offline period at once. */
-export const SYNC_RATE_LIMIT = { max: 1200, timeWindow: '1 minute' };
 
 const TOO_LARGE_MESSAGE = `This playlist is over ${MAX_PLAYLIST_BODY_BYTES / 1_000_000} MB. Remove some songs to sync it.`;
 

@@ -8,10 +8,10 @@ import {
 } from '../../model/sync';
 import { requireUserId } from '../auth/authentication';
 import { BEARER_SECURITY } from '../http/openApi';
-import { SYNC_RATE_LIMIT } from '../playlists/playlistRoutes';
 import type { Server, ServerContext } from '../ServerContext';
 import { registerRecoveryRoutes } from './recoveryRoutes';
 import { runSyncTransaction } from './runSyncTransaction';
+import { SYNC_RATE_LIMIT } from './syncRateLimit';
 import { getChanges } from './syncService';
 
 export function registerSyncRoutes(

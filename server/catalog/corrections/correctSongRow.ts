@@ -9,7 +9,7 @@ import {
   getNameFields,
   type CreditedSongRow,
 } from '../createSongRow';
-import { applyCorrections } from '../mergeSongRows';
+import { applyCorrections } from './applyCorrections';
 import type { SongCorrection } from './SongCorrection';
 
 /** Adds the fields of `correction`, and those that derive from them, to the corrections of `row`. */

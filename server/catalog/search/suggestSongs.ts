@@ -24,8 +24,6 @@ const MAX_PROMOTED_SONG_COUNT = 2;
 
 export interface Suggestion {
   song: SearchCandidate;
-  /** The fraction of the query that the title and the artist account for. */
-  queryCoverage: number;
   score: number;
 }
 
@@ -86,5 +84,5 @@ function scoreSong(song: SearchCandidate, query: Phrase): Suggestion {
     ARTIST_COVERAGE_WEIGHT * calculateCoverage(artist, query) +
     (POPULARITY_WEIGHT * (song.popularity ?? 0)) / 100 +
     (parseTitle(song.name).version === 'studio' ? STUDIO_VERSION_BONUS : 0);
-  return { song, queryCoverage, score };
+  return { song, score };
 }

@@ -11,7 +11,7 @@ import {
   startBrowserFlow,
 } from '../../auth/browserFlowService';
 import type { ServerContext } from '../../ServerContext';
-import { requireProvider } from '../exportProviders';
+import { requireProvider } from '../findProvider';
 import type {
   AuthorizationChecks,
   Credentials,

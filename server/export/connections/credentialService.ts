@@ -1,5 +1,5 @@
 import type { ServerContext } from '../../ServerContext';
-import { findProvider } from '../exportProviders';
+import { findProvider } from '../findProvider';
 import type { Credentials } from '../providers/ExportProvider';
 import {
   findConnections,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createRandomToken } from '../../auth/secrets';
 import type { Server, ServerContext } from '../../ServerContext';
-import { findProvider } from '../exportProviders';
+import { findProvider } from '../findProvider';
 import { MUSIC_KIT_PAGE_PATH } from '../providers/appleMusicProvider';
 import { handleConnectionCallback } from './connectionService';
 import { renderMusicKitPage } from './musicKitPage';

@@ -1,7 +1,7 @@
 import { arrangeExportJob } from '../../../test/server/arrangeExportJob';
 import { addAvailableTracks } from '../../../test/server/exportClient';
 import { setUpExportServer } from '../../../test/server/setUpExportServer';
-import { findProvider } from '../exportProviders';
+import { findProvider } from '../findProvider';
 
 const server = setUpExportServer();
 

@@ -1,6 +1,6 @@
 import type { ServerContext } from '../../ServerContext';
 import { loadCredentials } from '../connections/credentialService';
-import { findProvider } from '../exportProviders';
+import { findProvider } from '../findProvider';
 import { findJob, updateJobProgress, type JobRow } from './jobRepository';
 
 /**

@@ -12,7 +12,7 @@ import { findUploadIds } from '../../audio/uploads/uploadRepository';
 import type { ServerContext } from '../../ServerContext';
 import { lockConnection } from '../connections/connectionRepository';
 import { findOwnerId, type Caller } from '../connections/ownerService';
-import { requireProvider } from '../exportProviders';
+import { requireProvider } from '../findProvider';
 import type { JobTrack } from '../ExportTables';
 import { cleanUpCancelledJob } from './deleteEmptyPlaylist';
 import type { ExportQueue } from './ExportQueue';

@@ -2,7 +2,7 @@ import { ApiError } from '../../../model/errors';
 import type { ApplePreview } from '../../../model/export';
 import { findSongsByIds } from '../../catalog/songRepository';
 import type { ServerContext } from '../../ServerContext';
-import { findProvider } from '../exportProviders';
+import { findProvider } from '../findProvider';
 import { matchSongs } from './matchSongs';
 
 /** Looks up the catalogue songs that have no audio of their own. Apple's URLs are never stored. */
