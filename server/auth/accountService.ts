@@ -38,10 +38,8 @@ async function revokeIdentities(
   { database, identityProviders, logger, secrets }: ServerContext,
   userId: string,
 ): Promise<void> {
-  for (const { issuer, encryptedRevocationToken } of await findIdentities(
-    database,
-    userId,
-  )) {
+  const identities = await findIdentities(database, userId);
+  for (const { issuer, encryptedRevocationToken } of identities) {
     const provider = identityProviders.find(
       candidate => candidate.issuer === issuer,
     );

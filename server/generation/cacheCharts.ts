@@ -16,6 +16,7 @@ type FindCharts = SongSource['findCharts'];
 export function cacheCharts(findCharts: FindCharts): FindCharts {
   const cache = new LruMap<ArtistChart>(MAX_CHART_COUNT, TTL_MS);
   return async (keys, length) => {
+    // Read before the query, during which an entry can expire.
     const cachedCharts = keys.map(key => cache.get(getCacheKey(key)));
     const missingKeys = keys.filter((_key, index) => !cachedCharts[index]);
     if (missingKeys.length > 0) {

@@ -59,6 +59,7 @@ function hashKey(secrets: Secrets, key: string, windowS: number): string {
   return secrets.hashValue(`${key} ${windowS}`);
 }
 
+/** Divides the count by `rateLimitMultiplier`, which is the same as multiplying every limit. */
 async function countRequest(
   { config, database, secrets }: ServerContext,
   key: string,
@@ -76,20 +77,22 @@ async function countRequest(
 }
 
 function createRateLimitError(retryAfterS: number): ApiError {
-  const minuteCount = Math.ceil(retryAfterS / 60);
-  let delay = `${minuteCount} minutes`;
-  if (minuteCount <= 1) {
-    delay = 'a minute';
-  } else if (minuteCount > 60) {
-    delay = `${Math.ceil(minuteCount / 60)} hours`;
-  }
   return new ApiError(
     'rate_limited',
-    `Too many tries. Try again in ${delay}.`,
+    `Too many tries. Try again in ${formatDelay(retryAfterS)}.`,
     retryAfterS,
   );
 }
 
+function formatDelay(delayS: number): string {
+  const minuteCount = Math.ceil(delayS / 60);
+  if (minuteCount > 60) {
+    return `${Math.ceil(minuteCount / 60)} hours`;
+  }
+  return minuteCount > 1 ? `${minuteCount} minutes` : 'a minute';
+}
+
+/** @fastify/rate-limit takes a class and constructs it, so `context` reaches the store by closure. */
 function createStoreClass(context: ServerContext): FastifyRateLimitStoreCtor {
   return class PostgresRateLimitStore implements FastifyRateLimitStore {
     private routeName = '';

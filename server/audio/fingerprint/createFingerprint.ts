@@ -42,11 +42,11 @@ export function createFingerprint(
     peaks.filter(peak => peak.bin >= MIN_MIDRANGE_BIN),
   ].map(peakSet => selectStrongestPeaks(peakSet, peaksPerS));
   const selectedPeaks = [...new Set(peakSets.flat())];
-  const landmarks = peakSets.map(peakSet =>
+  const landmarks = peakSets.flatMap(peakSet =>
     createLandmarks(selectStrongestPeaks(peakSet, anchorsPerS), targetCount),
   );
   return {
-    landmarks: mergeLandmarks([...landmarks[0], ...landmarks[1]]),
+    landmarks: mergeLandmarks(landmarks),
     peaks: {
       frames: new Uint16Array(selectedPeaks.map(peak => peak.frame)),
       bins: new Uint16Array(selectedPeaks.map(peak => peak.bin)),

@@ -82,7 +82,12 @@ function createLandmarkRows({
   hashes,
   frames,
 }: Fingerprint['landmarks']): RawBuilder<unknown> {
-  return sql`unnest(${`{${hashes.join()}}`}::integer[], ${`{${frames.join()}}`}::integer[])`;
+  return sql`unnest(${formatArrayLiteral(hashes)}::integer[], ${formatArrayLiteral(frames)}::integer[])`;
+}
+
+/** pg would send a typed array as bytea. */
+function formatArrayLiteral(values: Int32Array | Uint16Array): string {
+  return `{${values.join()}}`;
 }
 
 /** Copies `bytes`, because a Buffer may start at an odd offset. */

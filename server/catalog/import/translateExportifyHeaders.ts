@@ -1,15 +1,39 @@
 /** Exportify translates its headers into the user's language, and keeps the order of its columns. */
 
-/** The columns up to the ISRC. An empty name is a column that the import does not read. */
-const TRACK_HEADERS =
-  'trackuri,trackname,,artistnames,,,,,albumreleasedate,albumimageurl,,,trackdurationms,trackpreviewurl,explicit,popularity,isrc'.split(
-    ',',
-  );
+const TRACK_HEADERS = [
+  'trackuri',
+  'trackname',
+  'artisturis',
+  'artistnames',
+  'albumuri',
+  'albumname',
+  'albumartisturis',
+  'albumartistnames',
+  'albumreleasedate',
+  'albumimageurl',
+  'discnumber',
+  'tracknumber',
+  'trackdurationms',
+  'trackpreviewurl',
+  'explicit',
+  'popularity',
+  'isrc',
+];
 /** These end the table, unless the optional album columns follow them. */
-const FEATURE_HEADERS =
-  'danceability,energy,,,,speechiness,acousticness,,,valence,tempo,timesignature'.split(
-    ',',
-  );
+const FEATURE_HEADERS = [
+  'danceability',
+  'energy',
+  'key',
+  'loudness',
+  'mode',
+  'speechiness',
+  'acousticness',
+  'instrumentalness',
+  'liveness',
+  'valence',
+  'tempo',
+  'timesignature',
+];
 const ALBUM_COLUMN_COUNT = 3;
 /** "Added by" and "Added at" follow the ISRC, with the optional "Is playable" and "Artist genres". */
 const MIN_MIDDLE_COLUMN_COUNT = 2;

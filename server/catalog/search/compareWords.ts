@@ -27,24 +27,17 @@ export interface Phrase {
 /** Prepares normalized `text` for comparison. */
 export function createPhrase(text: string): Phrase {
   const words = expandWords(text).split(' ');
-  const tokens = words.flatMap((word, index): Token[] => {
-    const token = {
-      text: word,
-      phoneticCode: doubleMetaphone(word)[0],
-      wordIndexes: [index],
-    };
-    return index === 0
-      ? [token]
-      : [
-          token,
-          {
-            text: words[index - 1] + word,
-            phoneticCode: '',
-            wordIndexes: [index - 1, index],
-          },
-        ];
-  });
-  return { words, tokens };
+  const wordTokens = words.map((word, index) => ({
+    text: word,
+    phoneticCode: doubleMetaphone(word)[0],
+    wordIndexes: [index],
+  }));
+  const pairTokens = words.slice(0, -1).map((word, index) => ({
+    text: word + words[index + 1],
+    phoneticCode: '',
+    wordIndexes: [index, index + 1],
+  }));
+  return { words, tokens: [...wordTokens, ...pairTokens] };
 }
 
 /** Returns the fraction of the letters of `phrase` that similar words in `other` account for. */

@@ -10,49 +10,72 @@ import type { SearchTerm } from './SearchTerm';
 /** Words that users add around a title and an artist: "yesterday by the beatles". */
 const STOP_WORDS = ['by', 'the', 'and', 'feat', 'ft', 'featuring'];
 
+type CorrectTerm = (term: SearchTerm) => Promise<SearchTerm>;
+
 export function removeStopWords(terms: SearchTerm[]): SearchTerm[] {
   return terms.filter(({ word }) => !STOP_WORDS.includes(word));
 }
 
-/** Yields increasingly loose readings of a query. Each is computed only when the caller asks for it. */
+/** Yields queries with increasingly many corrections. Each is computed only when the caller asks for it. */
 export async function* listCorrectedQueries(
   database: Database,
   typedTerms: SearchTerm[],
   privateWords: Set<string>,
 ): AsyncGenerator<SearchTerm[]> {
-  const terms = removeStopWords(typedTerms);
+  let terms = removeStopWords(typedTerms);
   if (terms.length === 0) {
     return;
   }
-  const knownIndexes: number[] = [];
-  const unknownIndexes: number[] = [];
-  for (const [index, term] of terms.entries()) {
-    const indexes = (await isKnownTerm(database, term))
-      ? knownIndexes
-      : unknownIndexes;
-    indexes.push(index);
-  }
+  const hadStopWords = terms.length < typedTerms.length;
+  const { knownIndexes, unknownIndexes } = await partitionTerms(
+    database,
+    terms,
+  );
+  const addCloseWords: CorrectTerm = term =>
+    addCloseCorrections(database, term, privateWords);
+  const addDistantWords: CorrectTerm = term =>
+    addDistantCorrections(database, term);
 
-  async function correctTerms(
-    indexes: number[],
-    addCorrections: typeof addCloseCorrections,
-  ): Promise<SearchTerm[]> {
-    for (const index of indexes) {
-      terms[index] = await addCorrections(database, terms[index], privateWords);
-    }
-    return [...terms];
-  }
-
-  if (knownIndexes.length < typedTerms.length) {
-    yield await correctTerms(unknownIndexes, addCloseCorrections);
+  if (hadStopWords || unknownIndexes.length > 0) {
+    terms = await correctTerms(terms, unknownIndexes, addCloseWords);
+    yield terms;
   }
   yield* await joinAdjacentWords(database, terms);
   if (knownIndexes.length > 0) {
-    yield await correctTerms(knownIndexes, addCloseCorrections);
+    terms = await correctTerms(terms, knownIndexes, addCloseWords);
+    yield terms;
   }
   if (unknownIndexes.length > 0) {
-    yield await correctTerms(unknownIndexes, addDistantCorrections);
+    yield await correctTerms(terms, unknownIndexes, addDistantWords);
   }
+}
+
+async function partitionTerms(
+  database: Database,
+  terms: SearchTerm[],
+): Promise<{ knownIndexes: number[]; unknownIndexes: number[] }> {
+  const knownIndexes: number[] = [];
+  const unknownIndexes: number[] = [];
+  for (const [index, term] of terms.entries()) {
+    if (await isKnownTerm(database, term)) {
+      knownIndexes.push(index);
+    } else {
+      unknownIndexes.push(index);
+    }
+  }
+  return { knownIndexes, unknownIndexes };
+}
+
+async function correctTerms(
+  terms: SearchTerm[],
+  indexes: number[],
+  correctTerm: CorrectTerm,
+): Promise<SearchTerm[]> {
+  const correctedTerms = [...terms];
+  for (const index of indexes) {
+    correctedTerms[index] = await correctTerm(terms[index]);
+  }
+  return correctedTerms;
 }
 
 /** Returns one query for each pair of adjacent words that is a known word: "cold play". */

@@ -18,11 +18,12 @@ export async function transferGuestRows(
   await database.transaction().execute(async transaction => {
     // This locks the user's row, so concurrent requests transfer one after the other.
     const userOwnerId = await upsertUserOwner(transaction, userId);
-    for (const { service } of await copyConnections(
+    const connections = await copyConnections(
       transaction,
       guestOwnerId,
       userOwnerId,
-    )) {
+    );
+    for (const { service } of connections) {
       await transaction
         .updateTable('exportJobs')
         .set({ ownerId: userOwnerId })

@@ -79,9 +79,10 @@ export class ExportQueue {
     if (this.pollingTimer === undefined || batchSize === 0) {
       return;
     }
-    for (const message of await this.boss.fetch<RunRequest>(QUEUE_NAME, {
+    const messages = await this.boss.fetch<RunRequest>(QUEUE_NAME, {
       batchSize,
-    })) {
+    });
+    for (const message of messages) {
       const controller = new AbortController();
       const timer = setTimeout(() => controller.abort(), TIME_SLICE_MS);
       const run = this.executeRun(message, controller.signal)

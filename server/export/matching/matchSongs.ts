@@ -30,10 +30,13 @@ export async function matchSongs(
 ): Promise<(string | null)[]> {
   const keys = songs.map(song => createCacheKey(catalog, song));
   const idsByKey = await findMatches(database, keys);
-  const uncachedSongsByKey = new Map(
-    keys.map((key, index) => [key, songs[index]]),
-  );
-  idsByKey.forEach((_id, key) => uncachedSongsByKey.delete(key));
+  const uncachedSongsByKey = new Map<string, LocalSong>();
+  for (const [index, key] of keys.entries()) {
+    if (!idsByKey.has(key)) {
+      uncachedSongsByKey.set(key, songs[index]);
+    }
+  }
+
   const candidatesByIsrc = await findByIsrcs(catalog, [
     ...uncachedSongsByKey.values(),
   ]);
@@ -50,7 +53,7 @@ export async function matchSongs(
       lifetimeS: match ? catalog.cacheLifetimeS : MISS_LIFETIME_S,
     });
   });
-  // When one search fails, the others still reach the cache before the batch is retried.
+  // The successful searches are cached before `Promise.all` rethrows the error of a failed one.
   await Promise.allSettled(searches);
   await upsertMatches(database, newEntries);
   await Promise.all(searches);

@@ -93,10 +93,8 @@ export function createAppleMusicProvider(
       if (!userToken) {
         throw new ProviderError('refused', 'musicUserToken is missing');
       }
-      const { data } = await createClient(userToken)(
-        resourcesSchema,
-        '/me/storefront',
-      );
+      const requestJson = createClient(userToken);
+      const { data } = await requestJson(resourcesSchema, '/me/storefront');
       return { accessToken: userToken, refreshToken: null, region: data[0].id };
     },
 
