@@ -125,7 +125,7 @@ export const generateResponseSchema = z.object({
   appliedToleranceBpm: z.int(),
   /** The required time that the tracks do not cover. */
   shortfallS: z.int().nonnegative(),
-  /** The number of songs that only the artist spacing rule kept out of a short playlist. */
+  /** The number of songs that only the artist spacing rule kept out of a short playlist. Release 0.1.0 requires it. */
   blockedSongCount: z.int().nonnegative(),
   /** Empty in the response to a revision. */
   missingArtists: z.array(missingArtistSchema).default([]),

@@ -61,7 +61,7 @@ export const playlistSchema = publicPlaylistSchema.extend({
   appliedToleranceBpm: z.int().nullable().default(null),
   /** The time for which the last generation found no songs. */
   shortfallS: z.int().nonnegative().default(0),
-  /** The number of songs that only the artist spacing rule kept out of that time. */
+  /** The number of songs that only the artist spacing rule kept out of that time. Only release 0.1.0 shows it. */
   blockedSongCount: z.int().nonnegative().default(0),
   /** The favoured artists for which the last generation found no song within the tolerance. */
   missingArtists: z

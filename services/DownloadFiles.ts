@@ -16,9 +16,9 @@ export interface DownloadFiles {
     options: TransferOptions,
   ): Promise<void>;
   writeText(name: string, text: string): Promise<void>;
-  /** Rejects when the file has gone. */
+  /** Rejects when the file is missing. */
   readText(name: string): Promise<string>;
-  /** When the file has gone, either this or the decoder rejects. */
+  /** When the file is missing, either this or the decoder rejects. */
   readAudio(name: string): Promise<EncodedAudio>;
   deleteFile(name: string): Promise<void>;
 }

@@ -1,4 +1,5 @@
 import type { ReadableFile } from '../model/readableFile';
+import type { Unsubscribe } from './ListenerSet';
 
 export type FileKind = 'activity' | 'audio' | 'library';
 
@@ -16,10 +17,10 @@ export interface FilePicker {
     allowMultiple?: boolean;
   }): Promise<PickedFile[]>;
   /**
-   * Calls `listener` for each file that another app shares with this one, and returns the
-   * function that unsubscribes. `pendingFile` rejects when the file cannot be copied.
+   * Calls `listener` for each file that another app shares with this one.
+   * `pendingFile` rejects when the file cannot be copied.
    */
   subscribeToReceivedFiles(
     listener: (pendingFile: Promise<PickedFile>) => void,
-  ): () => void;
+  ): Unsubscribe;
 }

@@ -24,7 +24,7 @@ export interface MusicFiles {
   /** Lists the music files at `scanLocation`. */
   scanFiles(): Promise<DeviceFile[]>;
   openFile(file: DeviceFile): ReadableFile;
-  /** Resolves to null when the file has gone. */
+  /** Resolves to null when the file is missing. */
   readAudio(file: DeviceFile): Promise<EncodedAudio | null>;
   /** Addresses only the app's directory of copies, so it cannot delete any other file. */
   deleteCopy(file: DeviceFile): Promise<void>;

@@ -4,7 +4,7 @@ export interface TextFile {
   text: string;
 }
 
-/** Hands content to other apps. A method resolves normally when the user cancels. */
+/** Passes content to other apps. A method resolves normally when the user cancels. */
 export interface ShareService {
   /** Opens the system share sheet. Absent in a browser that has none. */
   shareLink?(link: { title: string; url: string }): Promise<void>;

@@ -1,4 +1,6 @@
 import { encodeWav } from '../../domain/encodeWav';
+import { ANALYSIS_SAMPLE_RATE_HZ } from '../../domain/signal/sampleRate';
+import { mixChannels } from '../../domain/signal/samples';
 import { postAudio } from '../../test/audio/postAudio';
 import {
   createMusicWav,
@@ -7,8 +9,6 @@ import {
 } from '../../test/audio/synthesizeMusic';
 import { synthesizeNoise } from '../../test/audio/synthesizeNoise';
 import { setUpTestServer } from '../../test/server/setUpTestServer';
-import { ANALYSIS_SAMPLE_RATE_HZ } from '../../domain/signal/sampleRate';
-import { mixChannels } from '../../domain/signal/samples';
 
 const testServer = setUpTestServer();
 const noiseWav = encodeWav(synthesizeNoise(10), ANALYSIS_SAMPLE_RATE_HZ);

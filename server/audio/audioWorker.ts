@@ -1,4 +1,5 @@
 /** The entry of a worker thread. Decoding and analysis are synchronous, so they run only here. */
+import { estimateTempo } from '../../domain/analysis/estimateTempo';
 import {
   CLIP_DURATION_S,
   NO_STEADY_BEAT_MESSAGE,
@@ -13,13 +14,12 @@ import {
 } from './fingerprint/createFingerprint';
 import type { Fingerprint } from './fingerprint/Fingerprint';
 import { findSpectralPeaks } from './fingerprint/spectralPeaks';
+import { runSimdFft } from './signal/runSimdFft';
 import {
   prepareSong,
   type PreparedSong,
   type SongRequest,
 } from './songs/prepareSong';
-import { estimateTempo } from '../../domain/analysis/estimateTempo';
-import { runSimdFft } from './signal/runSimdFft';
 
 /** A longer clip would raise the score of a wrong song above the calibrated range. */
 const MAX_CLIP_DURATION_S = CLIP_DURATION_S + 2;
@@ -41,7 +41,7 @@ export interface Job<Name extends JobName> {
   input: AudioJobs[Name]['input'];
 }
 
-/** An ApiError travels as data, because structured cloning drops its class and code. */
+/** An ApiError is returned as data, because structured cloning drops its class and code. */
 export type JobResult<Name extends JobName> =
   | { output: AudioJobs[Name]['output'] }
   | { error: { code: ErrorCode; message: string } };
@@ -84,7 +84,7 @@ async function analyzeClip(filePath: string): Promise<ClipAnalysis> {
   );
   const tempo = estimateTempo(samples, runSimdFft);
   return {
-    // An identification has no confidence field, so it omits a tempo that is only a guess.
+    // An identification has no confidence field, so it omits a tempo whose confidence is 0.
     tempo: tempo?.confidence === 0 ? null : tempo,
     fingerprint: createFingerprint(findSpectralPeaks(samples), CLIP_DENSITY),
   };

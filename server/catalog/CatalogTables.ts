@@ -20,7 +20,7 @@ export interface SongsTable extends Omit<Song, 'isPrivate'> {
   corrections: Partial<Omit<SongsTable, 'corrections'>>;
 }
 
-/** What an artist's songs say about the artist. `refreshArtists` computes it. */
+/** The fields that `refreshArtists` derives from an artist's songs. */
 export interface ArtistProfile {
   /** The strongest genre first. */
   genres: string[];

@@ -10,7 +10,7 @@ export function registerHealthRoute(
     '/health',
     {
       schema: {
-        summary: 'Check that the database answers',
+        summary: 'Check that the database responds',
         response: { 200: z.object({ status: z.literal('ok') }) },
       },
       config: { rateLimit: false },

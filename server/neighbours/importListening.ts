@@ -16,7 +16,7 @@ const MAX_ENTRY_COUNT = 10_000_000;
 const BATCH_ARTIST_COUNT = 1000;
 
 export interface ListeningReport {
-  /** The number of lists that the neighbours rest on. */
+  /** The number of lists from which the neighbours were computed. */
   listCount: number;
   artistCount: number;
 }

@@ -13,7 +13,7 @@ type NullableJson<Value extends object> = JSONColumnType<
 >;
 
 export interface SyncTables {
-  /** The number of the user's latest change. Its row lock serializes the user's writes. */
+  /** The number of the user's latest change. */
   changeCounters: { userId: string; changeNumber: number };
   playlists: {
     userId: string;

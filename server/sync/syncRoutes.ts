@@ -38,7 +38,7 @@ export function registerSyncRoutes(
     {
       schema: {
         summary:
-          'Change a record: settings, ratings, a ride, a swing measure or a library import',
+          'Change a record: settings, ratings, a ride, a workout, a swing measure or a library import',
         security: BEARER_SECURITY,
         body: putRecordRequestSchema,
         response: { 200: putRecordResponseSchema },

@@ -57,7 +57,7 @@ export class BufferPlayback implements ClipPlayback {
       source.changeRate(rate, timeS);
       return;
     }
-    // The first source has no time stretcher, so one that has takes over at the same position.
+    // The first source has no time stretcher, so a source with one replaces it at the same position.
     const { startTimeS, offsetS } = this.schedule;
     const audibleTimeS = this.addSource({
       startTimeS: timeS,

@@ -1,3 +1,9 @@
+import { ANALYSIS_SAMPLE_RATE_HZ } from '../../../domain/signal/sampleRate';
+import {
+  calculateMeanPower,
+  concatenateSamples,
+  mixChannels,
+} from '../../../domain/signal/samples';
 import {
   AUDIO_TOO_LONG_MESSAGE,
   DAMAGED_AUDIO_MESSAGE,
@@ -5,12 +11,6 @@ import {
 } from '../../../model/bpm';
 import { ApiError } from '../../../model/errors';
 import { Resampler } from '../signal/Resampler';
-import { ANALYSIS_SAMPLE_RATE_HZ } from '../../../domain/signal/sampleRate';
-import {
-  calculateMeanPower,
-  concatenateSamples,
-  mixChannels,
-} from '../../../domain/signal/samples';
 import { isByteStreamFormat, type DetectedAudio } from './AudioFile';
 import { decodeByteStream } from './decodeByteStream';
 import { decodeContainer } from './decodeContainer';

@@ -1,7 +1,7 @@
 import { createMp3Encoder } from 'wasm-media-encoders';
+import { mixChannels } from '../../../domain/signal/samples';
 import type { DetectedAudio } from '../decoding/AudioFile';
 import { decodeChunks } from '../decoding/decodeAudio';
-import { mixChannels } from '../../../domain/signal/samples';
 
 /** The encoder and a decoder delay the audio by this much, and the output has no header that says so. */
 const CODEC_DELAY_SAMPLES = 1105;

@@ -1,3 +1,6 @@
+import { estimateEnergy } from '../../../domain/analysis/estimateEnergy';
+import { estimateTempo } from '../../../domain/analysis/estimateTempo';
+import { ANALYSIS_SAMPLE_RATE_HZ } from '../../../domain/signal/sampleRate';
 import {
   correctTempo,
   type SongTempo,
@@ -13,11 +16,8 @@ import {
 } from '../fingerprint/createFingerprint';
 import type { Fingerprint } from '../fingerprint/Fingerprint';
 import { findSpectralPeaks } from '../fingerprint/spectralPeaks';
-import { ANALYSIS_SAMPLE_RATE_HZ } from '../../../domain/signal/sampleRate';
-import { estimateTempo } from '../../../domain/analysis/estimateTempo';
 import { runSimdFft } from '../signal/runSimdFft';
 import { encodeMp3 } from './encodeMp3';
-import { estimateEnergy } from '../../../domain/analysis/estimateEnergy';
 import { getPreviewRange, PREVIEW_FILE_NAME } from './preview';
 import { readTags, type Tags } from './readTags';
 import {

@@ -6,7 +6,7 @@ const LINE_BREAK = /[\r\n]+/;
 
 /**
  * An unclosed quote joins the following rows into one cell, up to the next quote. A cell of notes
- * may have several lines too, but it leaves the cell count alone, and its lines have no tempo.
+ * may have several lines too, but it does not change the cell count, and its lines have no tempo.
  */
 export function hasUnclosedQuote(
   record: string[],

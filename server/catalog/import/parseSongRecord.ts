@@ -18,7 +18,7 @@ import { parseDuration } from './parseDuration';
 /** "Dance/Electronic" is one genre of the music stores. */
 const LABEL_SEPARATOR = /[,;|]|(?<!dance ?)\/|\/(?! ?electronic)/i;
 
-/** A `track_genre` column holds Spotify's categories, several of which do not mean what they say. */
+/** A `track_genre` column holds Spotify's categories, several of which have misleading names. */
 const LABEL_BY_CATEGORY = new Map([
   ['dub', 'dubstep'],
   ['garage', 'garage rock'],

@@ -64,7 +64,7 @@ export function registerConnectionRoutes(
     {
       schema: {
         hide: true,
-        // Apple Music's token must not travel in a URL, so its page posts it to another route.
+        // Apple Music's token must not be sent in a URL, so its page posts it to another route.
         params: z.object({
           service: streamingServiceSchema.exclude(['appleMusic']),
         }),

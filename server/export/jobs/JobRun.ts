@@ -3,7 +3,7 @@ import type { ServerContext } from '../../ServerContext';
 import type { Credentials, ExportProvider } from '../providers/ExportProvider';
 import type { JobRow } from './jobRepository';
 
-/** One worker's turn at a job. Steps change `job` in memory, and the run stores it after each step. */
+/** One time slice of a job. Steps change `job` in memory, and the run stores it after each step. */
 export interface JobRun {
   context: ServerContext;
   provider: ExportProvider;

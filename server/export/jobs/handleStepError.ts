@@ -35,7 +35,7 @@ export async function handleStepError(
     case 'rate_limited':
       return scheduleRetry(run, 'rate_limited', error);
     case 'not_found':
-      // A new playlist can be missing for a moment. One that stays missing was deleted by the user.
+      // A new playlist can be missing temporarily. One that stays missing was deleted by the user.
       if (job.errorCount >= MAX_ERROR_COUNT) {
         job.progress.playlist = null;
         job.progress.addedCount = 0;

@@ -72,7 +72,7 @@ describe('a run that stalls during a write', () => {
     expect(delayS).toBeGreaterThan(PROVIDER_TIMEOUT_S / 2);
   });
 
-  it('writes nothing more after another run has taken over', async () => {
+  it('writes nothing more after another run has claimed the job', async () => {
     const { fake, runOnce, runToEnd, remoteIds } = await arrangeExportJob(
       server,
       'youtubeMusic',

@@ -60,7 +60,7 @@ describe.each([
 });
 
 describe('the match cache', () => {
-  it('saves the search of a second export', async () => {
+  it('prevents the search of a second export', async () => {
     const [track] = addAvailableTracks(server.catalog, 1);
 
     await exportTrack('youtubeMusic', track);
