@@ -32,7 +32,7 @@ function createWorkletsPlugin(): Plugin {
       filter: {
         id: [
           /^(?!.*node_modules).*\.tsx?$/,
-          /node_modules\/react-native-(gesture-handler|sortables)\/.*\.js$/,
+          /node_modules\/react-native-gesture-handler\/.*\.js$/,
         ],
         code: /worklet|reanimated|gesture-handler/i,
       },

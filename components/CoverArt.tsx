@@ -44,6 +44,8 @@ export const CoverArt = memo(function CoverArtView({
       {isDeviceSongId(songId) && <DeviceCover songId={songId} />}
       {artUrl !== null && (
         <Image
+          // In a recycled row, an Image shows the previous picture until the next one loads.
+          key={artUrl}
           source={{ uri: resolveUrl(api.serverUrl, artUrl) }}
           style={StyleSheet.absoluteFill}
         />

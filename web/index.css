@@ -59,10 +59,8 @@ textarea:focus-visible {
   outline: none;
 }
 
-/* Otherwise, a quick drag from the handle scrolls the list. */
 [data-testid='drag-handle'] {
   cursor: grab;
-  touch-action: none;
 }
 
 * {

@@ -1,17 +1,15 @@
 import { memo, type ReactElement } from 'react';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import styled from 'styled-components/native';
-import { shallow } from 'zustand/shallow';
 import type { SongNote } from '../../components/SongRow';
-import { SortHandle } from '../../components/SortHandle';
+import { SortHandle } from '../../components/sortable/SortHandle';
 import { TrackRow } from '../../components/TrackRow';
 import type { Track } from '../../model/track';
-import { Body } from '../../theme/text';
-import { RADII, SIZES, SPACING } from '../../theme/themes';
+import { RADII, SPACING } from '../../theme/themes';
+import type { PendingEdit, PlaylistEdits } from './createPlaylistEdits';
+import { SwipeToRemove } from './SwipeToRemove';
 import { TrackActions } from './TrackActions';
 import { TrackReasonLine } from './TrackReasonLine';
 import { TrackScoreBars } from './TrackScoreBars';
-import type { PendingEdit, PlaylistEdits } from './createPlaylistEdits';
 
 interface EditableTrackRowProps {
   playlistId: string;
@@ -36,104 +34,48 @@ export const EditableTrackRow = memo(function EditableTrackRowView({
   onExpand,
 }: EditableTrackRowProps): ReactElement {
   return (
-    <Swipeable
-      rightThreshold={SIZES.coverLarge}
-      overshootRight={false}
-      renderRightActions={renderRemoveLabel}
-      onSwipeableOpen={() => edits.removeTrack(track)}
+    <SwipeToRemove
+      itemKey={track.songId}
+      onRemove={() => edits.removeTrack(track)}
     >
-      <Backdrop>
-        <Panel $isExpanded={isExpanded}>
-          <TrackRow
-            track={track}
-            note={note}
-            isExpanded={isExpanded}
-            onPress={() => onExpand(isExpanded ? null : track.songId)}
-          >
-            <SortHandle />
-          </TrackRow>
-          {isExpanded && (
-            <Details>
-              {track.reason && <TrackReasonLine reason={track.reason} />}
-              {track.scores && <TrackScoreBars scores={track.scores} />}
-              <TrackActions
-                playlistId={playlistId}
-                track={track}
-                isLast={isLast}
-                edits={edits}
-                pendingEdit={pendingEdit}
-              />
-            </Details>
-          )}
-        </Panel>
-      </Backdrop>
-    </Swipeable>
+      <Panel $isExpanded={isExpanded}>
+        <TrackRow
+          track={track}
+          note={note}
+          isExpanded={isExpanded}
+          onPress={() => onExpand(isExpanded ? null : track.songId)}
+        >
+          <SortHandle />
+        </TrackRow>
+        {isExpanded && (
+          <Details>
+            {track.reason && <TrackReasonLine reason={track.reason} />}
+            {track.scores && <TrackScoreBars scores={track.scores} />}
+            <TrackActions
+              playlistId={playlistId}
+              track={track}
+              isLast={isLast}
+              edits={edits}
+              pendingEdit={pendingEdit}
+            />
+          </Details>
+        )}
+      </Panel>
+    </SwipeToRemove>
   );
-}, hasSameContent);
+});
 
-/** An edit replaces every Track object, because it renumbers the tracks and validates the playlist. */
-function hasSameContent(
-  previous: EditableTrackRowProps,
-  next: EditableTrackRowProps,
-): boolean {
-  return next.isExpanded
-    ? shallow(previous, next)
-    : shallow(getCollapsedFields(previous), getCollapsedFields(next));
-}
-
-/** Only an expanded row uses the fields that are set to null. */
-function getCollapsedFields({
-  track,
-  note,
-  ...props
-}: EditableTrackRowProps): object {
-  return {
-    ...props,
-    ...track,
-    ...note,
-    artistIds: null,
-    position: null,
-    reason: null,
-    scores: null,
-  };
-}
-
-function renderRemoveLabel(): ReactElement {
-  return (
-    <RemoveLabel aria-hidden>
-      <Body
-        $color="background"
-        $weight="semiBold"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        Remove
-      </Body>
-    </RemoveLabel>
-  );
-}
-
-const Backdrop = styled.View`
-  padding: 0 ${SPACING.sm}px;
-  background-color: ${({ theme }) => theme.colors.background};
-`;
-
-const Panel = styled.View<{ $isExpanded: boolean }>`
+/** Flattening this view when a drag collapses the row would reparent the handle, and cancel its gesture. */
+const Panel = styled.View.attrs({ collapsable: false })<{
+  $isExpanded: boolean;
+}>`
+  margin: 0 ${SPACING.sm}px;
   padding-left: ${SPACING.sm}px;
   border-radius: ${RADII.card}px;
-  background-color: ${({ theme, $isExpanded }) => theme.colors[$isExpanded ? 'surface' : 'background']};
+  background-color: ${({ theme, $isExpanded }) => ($isExpanded ? theme.colors.surface : 'transparent')};
 `;
 
 const Details = styled.View`
   gap: ${SPACING.md}px;
   padding: ${SPACING.xs}px ${SPACING.sm}px ${SPACING.sm}px 0;
-`;
-
-/** The margin keeps it hidden behind a row whose edge falls between two pixels. */
-const RemoveLabel = styled.View`
-  align-items: center;
-  justify-content: center;
-  width: ${SIZES.illustration}px;
-  margin: ${SIZES.hairline}px;
-  background-color: ${({ theme }) => theme.colors.error};
 `;

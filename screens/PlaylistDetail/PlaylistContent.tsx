@@ -93,7 +93,7 @@ export function PlaylistContent({
             playlist={playlist}
             edits={edits}
             pendingEdit={pendingEdit}
-            header={!isWide && summary}
+            header={isWide ? null : summary}
             onAddSong={openSongSearch}
             onScrollOffset={offset =>
               setIsSummaryHidden(offset > SIZES.coverLarge)

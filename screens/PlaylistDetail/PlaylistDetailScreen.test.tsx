@@ -9,9 +9,9 @@ import {
   getTotalDurationS,
   getTrackRows,
   getTrackTitles,
+  scrollToRow,
 } from '../../test/phone/playlistSteps';
 import {
-  advanceTime,
   enterText,
   pressButton,
   pressByRole,
@@ -19,12 +19,19 @@ import {
   renderAppAtPath,
   setOnline,
 } from '../../test/phone/renderApp';
-import { TRACK_LABEL_PATTERN } from '../../test/trackLabel';
 
 async function generatePlaylist(songs?) {
   const services = await renderApp(createTestServices({ songs }));
   await pressButton('Generate');
   return services;
+}
+
+function openDraft(playlist) {
+  const services = createTestServices();
+  new StoredValue(services.keyValueStore, 'draft', playlistSchema).writeValue(
+    playlist,
+  );
+  return renderAppAtPath(`playlist/${playlist.id}`, services);
 }
 
 function createSongs(songCount, overrides = {}) {
@@ -41,7 +48,7 @@ async function showFirstTrackActions() {
 }
 
 async function swipeFirstTrack() {
-  fireEvent((await getTrackRows())[0], 'swipeableOpen');
+  fireEvent((await getTrackRows())[0], 'remove');
 }
 
 describe('editing', () => {
@@ -311,17 +318,13 @@ it('shows no tempo chart for a steady playlist', async () => {
 });
 
 it('shows both lengths of a track that its segment cuts', async () => {
-  const services = createTestServices();
   const ride = createPlaylist({
     mode: 'ride',
     segments: createSegments([{ durationS: 100, bpm: 160 }]),
     tracks: [createTrack({ segmentRef: 0, playDurationS: 100 })],
   });
-  new StoredValue(services.keyValueStore, 'draft', playlistSchema).writeValue(
-    ride,
-  );
 
-  await renderAppAtPath(`playlist/${ride.id}`, services);
+  await openDraft(ride);
 
   expect(await screen.findByText(/1:40\sof\s3:20/)).toBeOnTheScreen();
 });
@@ -346,19 +349,35 @@ it('links a song without audio to a streaming service', async () => {
   );
 });
 
-it('opens a 120-track playlist with one batch of rows', async () => {
-  await renderApp(
-    createTestServices({
-      songs: createSongs(130, { bpm: 170, durationS: 108 }),
-    }),
+describe('a playlist of 1,000 tracks', () => {
+  const tracks = Array.from({ length: 1000 }, (_, index) =>
+    createTrack({ title: `Track ${index}`, durationS: 80 }),
   );
-  await pressByRole('radio', 'Run');
-  await pressByRole('radio', 'Marathon');
 
-  await pressButton('Generate');
-  await advanceTime(0);
+  beforeEach(() => openDraft(createPlaylist({ tracks })));
 
-  expect(screen.getAllByLabelText(TRACK_LABEL_PATTERN)).toHaveLength(8);
+  it('mounts only the rows near the viewport', async () => {
+    await scrollToRow(500);
+
+    expect((await getTrackRows()).length).toBeLessThan(30);
+  });
+
+  it('does not pass the expansion of a row to the track that reuses it', async () => {
+    await expandFirstTrack();
+
+    await scrollToRow(100);
+
+    expect(screen.queryByText('Swap')).toBeNull();
+  });
+
+  it('keeps a track expanded while it is out of view', async () => {
+    await expandFirstTrack();
+    await scrollToRow(100);
+
+    await scrollToRow(0);
+
+    expect(screen.getByLabelText(/^Track 0,/)).toBeExpanded();
+  });
 });
 
 it('explains a link to a playlist that is not on the device', async () => {

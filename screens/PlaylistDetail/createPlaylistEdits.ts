@@ -41,8 +41,7 @@ export interface PlaylistEdits {
   addSong(song: Song, segmentRef: number | null): void;
   addSongs(songs: Song[]): void;
   removeTrack(track: Track): void;
-  /** Returns false when the track stays where it was. */
-  moveTrack(fromPosition: number, toPosition: number): boolean;
+  moveTrack(fromPosition: number, toPosition: number): void;
   swapTrack(track: Track): Promise<void>;
   addSimilarTracks(track: Track): Promise<void>;
   regenerateTracks(): Promise<void>;
@@ -144,7 +143,7 @@ export function createPlaylistEdits(
         !canMoveTrack(editor.getPlaylist(playlistId), fromPosition, toPosition)
       ) {
         showToast('That section has another tempo');
-        return false;
+        return;
       }
       const edit = runLocalEdit(playlist =>
         moveTrack(playlist, fromPosition, toPosition),
@@ -153,7 +152,6 @@ export function createPlaylistEdits(
         const track = edit.before.tracks[fromPosition];
         reportAndRefill(`Moved ${formatTracks([track])}`, edit);
       }
-      return edit !== null;
     },
 
     swapTrack: ({ songId }) =>

@@ -13,14 +13,14 @@ import type { Track } from '../../model/track';
 import { createOffsetNote } from './tempoFitNotes';
 
 export type TrackListItem =
-  | { kind: 'track'; key: string; track: Track; note?: SongNote }
-  | { kind: 'segment'; key: string; segments: Segment[]; segmentRef: number };
+  | { type: 'track'; key: string; track: Track; note?: SongNote }
+  | { type: 'segment'; key: string; segments: Segment[]; segmentRef: number };
 
 /** Returns the tracks, with a heading before each segment's. Segments that share their tracks have one heading. */
 export function createTrackListItems(playlist: Playlist): TrackListItem[] {
   const offsetsBpm = listOffsetsBpm(playlist, playlist.tracks);
   const createTrackItem = (track: Track): TrackListItem => ({
-    kind: 'track',
+    type: 'track',
     key: track.songId,
     track: updateTempoFit(track, offsetsBpm[track.position]),
     note: createTrackNote(playlist, track, offsetsBpm[track.position]),
@@ -33,7 +33,7 @@ export function createTrackListItems(playlist: Playlist): TrackListItem[] {
   const trackGroups = groupTracksBySegment(playlist.tracks, segments.length);
   return groupWindowsBySegment(playlist).flatMap((windows, segmentRef) => {
     const heading: TrackListItem = {
-      kind: 'segment',
+      type: 'segment',
       key: `segment ${segmentRef}`,
       segments: windows.map(window => segments[window.segmentRef]),
       segmentRef,
@@ -51,7 +51,7 @@ export function getTrackMove(
   toIndex: number,
 ): { fromPosition: number; toPosition: number } | null {
   const countTracksBefore = (index: number): number =>
-    items.slice(0, index).filter(({ kind }) => kind === 'track').length;
+    items.slice(0, index).filter(({ type }) => type === 'track').length;
   const fromPosition = countTracksBefore(fromIndex);
   const toPosition =
     toIndex > fromIndex

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import styled, { css } from 'styled-components/native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { SortHandle } from '../../components/SortHandle';
+import { SortHandle } from '../../components/sortable/SortHandle';
 import { Stepper } from '../../components/Stepper';
 import { TextButton } from '../../components/TextButton';
 import { MAX_REPEAT_COUNT, type WorkoutSection } from '../../model/workout';

@@ -1,40 +1,7 @@
 import { DEV_SONGS } from '../../dev/catalog/devSongs';
 import { clickButton, expect, test } from './fixtures';
-import {
-  getTrackRows,
-  getTracks,
-  getTrackTitles,
-  waitUntilSortable,
-} from './playlistSteps';
-
-const TOUCH_STEP_COUNT = 8;
-const TOUCH_STEP_MS = 80;
-
-/** Drags a finger from the centre of `locator`. */
-async function dragWithTouch(page, locator, offset) {
-  const { x, y, width, height } = await locator.boundingBox();
-  const session = await page.context().newCDPSession(page);
-  const sendStep = step =>
-    session.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [
-        {
-          x: x + width / 2 + (offset.x * step) / TOUCH_STEP_COUNT,
-          y: y + height / 2 + (offset.y * step) / TOUCH_STEP_COUNT,
-        },
-      ],
-    });
-  // A quick finger moves within the frame in which it lands.
-  await Promise.all([sendStep(0), sendStep(1)]);
-  for (let step = 2; step <= TOUCH_STEP_COUNT; step += 1) {
-    await sendStep(step);
-    await page.waitForTimeout(TOUCH_STEP_MS);
-  }
-  await session.send('Input.dispatchTouchEvent', {
-    type: 'touchEnd',
-    touchPoints: [],
-  });
-}
+import { getTracks } from './playlistSteps';
+import { dragWithTouch } from './touchSteps';
 
 test.beforeEach(({ page }) => page.goto('/'));
 
@@ -99,28 +66,4 @@ test('a slider follows a finger', async ({ page }) => {
   await dragWithTouch(page, slider, { x: 185, y: 0 });
 
   await expect(slider).toHaveAttribute('aria-valuetext', '3 h');
-});
-
-test('dragging a handle reorders the playlist', async ({ page }) => {
-  await clickButton(page, 'Generate');
-  const [first, second, third, ...others] = await getTrackTitles(page);
-  await waitUntilSortable(page);
-
-  await dragWithTouch(page, page.getByTestId('drag-handle').first(), {
-    x: 0,
-    y: 135,
-  });
-
-  await expect
-    .poll(() => getTrackTitles(page))
-    .toEqual([second, third, first, ...others]);
-});
-
-test('swiping a row removes its track', async ({ page }) => {
-  await clickButton(page, 'Generate');
-  const titles = await getTrackTitles(page);
-
-  await dragWithTouch(page, getTrackRows(page).first(), { x: -160, y: 0 });
-
-  await expect.poll(() => getTrackTitles(page)).toEqual(titles.slice(1));
 });

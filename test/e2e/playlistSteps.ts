@@ -1,38 +1,27 @@
 import { expect, type Page } from '@playwright/test';
 import { parseTrackLabel, TRACK_LABEL_PATTERN } from '../trackLabel';
 
+const TALL_WINDOW_HEIGHT = 4000;
+
 export function getTrackRows(page: Page) {
   return page.getByRole('button', { name: TRACK_LABEL_PATTERN });
 }
 
-/** Returns the tracks of Playlist Detail, once every row has mounted. */
+/** Returns every track of Playlist Detail. The list mounts only the rows in view, so the window grows meanwhile. */
 export async function getTracks(page: Page) {
+  const viewport = page.viewportSize()!;
+  const summary = page.getByText(/^\d+ songs? · /).filter({ visible: true });
   await getTrackRows(page).first().waitFor();
-  await page
-    .getByRole('progressbar', { name: 'Loading songs' })
-    .waitFor({ state: 'detached' });
-  const labels = await getTrackRows(page).evaluateAll(rows =>
-    rows.map(row => row.getAttribute('aria-label')!),
-  );
+  await page.setViewportSize({ ...viewport, height: TALL_WINDOW_HEIGHT });
+  let labels: string[] = [];
+  await expect(async () => {
+    labels = await getTrackRows(page).evaluateAll(rows =>
+      rows.map(row => row.getAttribute('aria-label')!),
+    );
+    expect(labels).toHaveLength(parseInt(await summary.innerText(), 10));
+  }).toPass();
+  await page.setViewportSize(viewport);
   return labels.map(parseTrackLabel);
-}
-
-/** The grid ignores touches until it has measured its rows, after which it positions them absolutely. */
-export async function waitUntilSortable(page: Page) {
-  await expect
-    .poll(() =>
-      page
-        .getByTestId('drag-handle')
-        .first()
-        .evaluate(handle => {
-          let ancestor = handle.parentElement!;
-          while (getComputedStyle(ancestor).position !== 'absolute') {
-            ancestor = ancestor.parentElement!;
-          }
-          return ancestor.querySelectorAll('[data-testid=drag-handle]').length;
-        }),
-    )
-    .toBe(1);
 }
 
 export async function getTrackTitles(page: Page) {

@@ -1,8 +1,5 @@
 import { setUpTests } from 'react-native-reanimated';
 
-/** react-native-sortables logs these on every mount under Jest. */
-const SORTABLES_WARNINGS =
-  /Dependencies should only be used on the web|animatedRef is not initialized/;
 const FRAME_DURATION_MS = 16;
 
 jest.mock(
@@ -16,10 +13,3 @@ setUpTests();
 global.requestAnimationFrame = callback =>
   setTimeout(() => callback(performance.now()), FRAME_DURATION_MS);
 global.cancelAnimationFrame = timer => clearTimeout(timer);
-
-const logWarning = console.warn;
-console.warn = (message, ...details) => {
-  if (!SORTABLES_WARNINGS.test(message)) {
-    logWarning(message, ...details);
-  }
-};
