@@ -5,26 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <link rel="icon" href="/logo.svg" />
     <title>Privacy · Instep</title>
-    <style>
-      body {
-        max-width: 560px;
-        margin: 0 auto;
-        padding: 32px 16px;
-        background: #000;
-        color: #a2abad;
-        font:
-          17px/1.5 system-ui,
-          sans-serif;
-      }
-      h1,
-      h2 {
-        color: #fff;
-        line-height: 1.2;
-      }
-      a {
-        color: #7fd6d6;
-      }
-    </style>
+    <link rel="stylesheet" href="/page.css" />
   </head>
   <body>
     <main>

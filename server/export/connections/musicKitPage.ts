@@ -1,20 +1,5 @@
 import escapeHtml from 'escape-html';
 
-/** The colours are those of the app's dark theme. */
-const STYLE = `
-  body { display: grid; place-items: center; min-height: 100vh; margin: 0; background: #000; color: #fff;
-    font: 17px/1.4 system-ui, sans-serif; text-align: center; }
-  main { display: grid; gap: 16px; width: min(328px, 100vw - 32px); }
-  img { justify-self: center; }
-  h1, p { margin: 0; }
-  h1 { font-size: 26px; }
-  p { color: #a2abad; }
-  button { min-height: 52px; border: 2px solid #5f9ea0; border-radius: 8px; background: none; color: inherit;
-    font: 600 18px system-ui, sans-serif; cursor: pointer; }
-  button:active, button:disabled { opacity: 0.5; }
-  #connect { border-color: #7fd6d6; background: #7fd6d6; color: #03201f; }
-`;
-
 const SCRIPT = `
   const message = document.getElementById('message');
   const connectButton = document.getElementById('connect');
@@ -74,16 +59,19 @@ export function renderMusicKitPage({
 <head>
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
+  <meta name="theme-color" content="#000000">
   <title>Connect Apple Music · Instep</title>
   <link rel="icon" href="/logo.svg">
-  <style>${STYLE}</style>
+  <link rel="stylesheet" href="/page.css">
 </head>
 <body data-developer-token="${escapeHtml(developerToken)}">
-  <main>
-    <img src="/logo.svg" alt="" width="76" height="76">
-    <h1>Connect Apple Music</h1>
-    <p id="message" role="status">Instep adds the playlists you export to your library. You need an Apple Music subscription.</p>
-    <button id="connect" disabled>Continue</button>
+  <main class="prompt">
+    <header>
+      <img src="/logo.svg" alt="" width="76" height="76">
+      <h1>Connect Apple Music</h1>
+      <p id="message" role="status">Instep adds the playlists you export to your library. You need an Apple Music subscription.</p>
+    </header>
+    <button id="connect" class="primary" disabled>Continue</button>
     <button id="cancel">Cancel</button>
   </main>
   <script nonce="${scriptNonce}">${SCRIPT}</script>

@@ -33,7 +33,7 @@ export function registerMusicKitRoutes(
           directives: {
             'default-src': ["'self'", APPLE_HOSTS],
             'script-src': [`'nonce-${scriptNonce}'`, new URL(scriptUrl).origin],
-            'style-src': ["'unsafe-inline'"],
+            'style-src': ["'self'", "'unsafe-inline'"],
             'base-uri': ["'none'"],
             'frame-ancestors': ["'none'"],
           },
