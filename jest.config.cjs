@@ -4,6 +4,7 @@ const transformedPackages = [
   '(jest-)?react-native[^/]*',
   '@borewit/text-codec',
   '@exodus/bytes',
+  '@material/material-color-utilities',
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify/flash-list',

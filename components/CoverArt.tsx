@@ -6,9 +6,8 @@ import { isDeviceSongId } from '../domain/song/songOrigin';
 import { resolveUrl } from '../services/api/resolveUrl';
 import { useServices } from '../services/ServicesContext';
 import { useDeviceCover } from '../stores/music/deviceMusicQueries';
-import { COVER_PALETTES } from '../theme/colors';
 import { RADII } from '../theme/themes';
-import { COVER_PATTERNS } from './coverPatterns';
+import { getGeneratedCover } from './coverPatterns';
 
 interface CoverArtProps {
   songId: string;
@@ -25,10 +24,7 @@ export const CoverArt = memo(function CoverArtView({
   radius = RADII.control,
 }: CoverArtProps): ReactElement {
   const { api } = useServices();
-  const hash = hashText(songId);
-  // The two lengths are coprime, so every combination occurs.
-  const palette = COVER_PALETTES[hash % COVER_PALETTES.length];
-  const layers = COVER_PATTERNS[hash % COVER_PATTERNS.length];
+  const { palette, layers } = getGeneratedCover(songId);
   return (
     <Frame aria-hidden $radius={radius} $background={palette.background}>
       <Svg width={size} height={size} viewBox="0 0 100 100">
@@ -62,14 +58,6 @@ function DeviceCover({ songId }: { songId: string }): ReactElement | null {
       resizeMethod="resize"
       style={StyleSheet.absoluteFill}
     />
-  );
-}
-
-function hashText(text: string): number {
-  const prime = 1_000_003;
-  return Array.from(text).reduce(
-    (hash, character) => (hash * 131 + character.charCodeAt(0)) % prime,
-    0,
   );
 }
 

@@ -1,12 +1,14 @@
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { formatPlaylistLength } from '../domain/format/playlistText';
 import { getTempoPlan } from '../domain/playlist/TempoTarget';
 import type { PublicPlaylist } from '../model/playlist';
 import { Column, Row } from '../theme/layout';
 import { Caption, Heading, Label, Title } from '../theme/text';
-import { SIZES } from '../theme/themes';
+import { SIZES, SPACING } from '../theme/themes';
 import { useLayoutSize } from '../theme/useLayoutSize';
 import { ElevationChart } from './ElevationChart';
+import { Entrance } from './Entrance';
 import { PlaylistCover } from './PlaylistCover';
 import { getPlaylistBars } from './tempoBars';
 import { TempoChart } from './TempoChart';
@@ -30,12 +32,14 @@ export function PlaylistSummary({
     <>
       <Row $gap="lg">
         {!hasLargeText && (
-          <PlaylistCover
-            tracks={tracks}
-            size={isWide ? SIZES.coverTablet : phoneCoverSize}
-          />
+          <Entrance order={0} motion="zoom">
+            <PlaylistCover
+              tracks={tracks}
+              size={isWide ? SIZES.coverTablet : phoneCoverSize}
+            />
+          </Entrance>
         )}
-        <Column $grow $gap="xs">
+        <Details order={1}>
           <PlaylistTitle title={playlist.title} />
           <Caption>{formatPlaylistLength(playlist)}</Caption>
           <Row $gap="sm" $wrap>
@@ -44,7 +48,7 @@ export function PlaylistSummary({
             </Column>
             {children}
           </Row>
-        </Column>
+        </Details>
       </Row>
       {plan.type === 'segments' && elevation?.length ? (
         <ElevationChart
@@ -74,3 +78,8 @@ function PlaylistTitle({ title }: { title: string }): ReactElement {
   }
   return <Title>{title}</Title>;
 }
+
+const Details = styled(Entrance)`
+  flex: 1;
+  gap: ${SPACING.xs}px;
+`;

@@ -15,6 +15,8 @@ import { SIZES, SPACING } from '../theme/themes';
 import { BottomBar } from './BottomBar';
 
 interface ScreenProps extends PropsWithChildren {
+  /** Drawn behind the whole screen, the status bar included. */
+  backdrop?: ReactNode;
   header?: ReactNode;
   /** Holds the primary action, within reach of the thumb and above the keyboard. */
   footer?: ReactNode;
@@ -26,6 +28,7 @@ interface ScreenProps extends PropsWithChildren {
 
 /** The frame of every screen: safe areas, keyboard avoidance, gutters and a maximum width. */
 export function Screen({
+  backdrop,
   header,
   footer,
   isScrollable = true,
@@ -39,6 +42,7 @@ export function Screen({
     : SIZES.oneColumnMaxWidth;
   return (
     <SafeArea $insets={hasTabBar ? { ...insets, bottom: 0 } : insets}>
+      {backdrop}
       <KeyboardArea behavior="padding">
         <Bounded $maxWidth={maxWidth}>{header}</Bounded>
         {isScrollable ? (

@@ -1,4 +1,6 @@
-/** The SVG paths of generated covers, in a 100 × 100 view box. */
+import { COVER_PALETTES } from '../theme/colors';
+
+/** An SVG path of a generated cover, in a 100 × 100 view box. */
 export interface CoverLayer {
   path: string;
   opacity: number;
@@ -57,7 +59,7 @@ const CHEVRONS = [14, 36, 58].map((x, index) => ({
   opacity: 0.4 + index * 0.3,
 }));
 
-export const COVER_PATTERNS: CoverLayer[][] = [
+const COVER_PATTERNS: CoverLayer[][] = [
   SUNSET,
   RIPPLES,
   MOUNTAINS,
@@ -66,3 +68,23 @@ export const COVER_PATTERNS: CoverLayer[][] = [
   RECORD,
   CHEVRONS,
 ];
+
+export function getGeneratedCover(songId: string): {
+  palette: { background: string; foreground: string };
+  layers: CoverLayer[];
+} {
+  const hash = hashText(songId);
+  // The two lengths are coprime, so every combination occurs.
+  return {
+    palette: COVER_PALETTES[hash % COVER_PALETTES.length],
+    layers: COVER_PATTERNS[hash % COVER_PATTERNS.length],
+  };
+}
+
+function hashText(text: string): number {
+  const prime = 1_000_003;
+  return Array.from(text).reduce(
+    (hash, character) => (hash * 131 + character.charCodeAt(0)) % prime,
+    0,
+  );
+}

@@ -4,10 +4,12 @@ import { AppState, Platform } from 'react-native';
 import { writeFile } from 'react-native-fs';
 import { trigger } from 'react-native-haptic-feedback';
 import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
+import { Images } from 'react-native-nitro-image';
 import { request } from 'react-native-permissions';
 import Share from 'react-native-share';
 import { foregroundMonitor } from './foregroundMonitor';
 import { createKeychainTokenStore } from './keychainTokenStore';
+import { loadThumbnail } from './loadThumbnail';
 import { createMmkvStore } from './mmkvStore';
 import { createNetworkMonitor } from './networkMonitor';
 import { permissionService } from './permissionService';
@@ -36,6 +38,9 @@ jest.mock('react-native-keychain', () => {
     resetGenericPassword: async ({ service }) => credentials.delete(service),
   };
 });
+jest.mock('react-native-nitro-image', () => ({
+  Images: { loadFromEncodedImageDataAsync: jest.fn() },
+}));
 // Under Jest, react-native-mmkv uses its own in-memory implementation.
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('react-native-permissions', () =>
@@ -44,6 +49,38 @@ jest.mock('react-native-permissions', () =>
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
 beforeEach(() => jest.clearAllMocks());
+
+describe('loadThumbnail', () => {
+  const DATA_URI = 'data:image/jpeg;base64,AQID';
+  const decodeImage = jest.mocked(Images.loadFromEncodedImageDataAsync);
+
+  function mockPixelFormat(pixelFormat) {
+    const pixelData = { buffer: new ArrayBuffer(4), pixelFormat };
+    const thumbnail = { toRawPixelDataAsync: async () => pixelData };
+    decodeImage.mockResolvedValue({ resizeAsync: async () => thumbnail });
+  }
+
+  it('decodes exactly the bytes of a data URI', async () => {
+    mockPixelFormat('RGBA');
+
+    await loadThumbnail(DATA_URI);
+
+    const [{ buffer }] = decodeImage.mock.lastCall;
+    expect([...new Uint8Array(buffer)]).toEqual([1, 2, 3]);
+  });
+
+  it("reports the platform's channel order", async () => {
+    mockPixelFormat('BGRA');
+
+    expect((await loadThumbnail(DATA_URI)).channelOrder).toBe('BGRA');
+  });
+
+  it('rejects an unknown pixel format', async () => {
+    mockPixelFormat('unknown');
+
+    await expect(loadThumbnail(DATA_URI)).rejects.toThrow('pixelFormat');
+  });
+});
 
 describe('createKeychainTokenStore', () => {
   const tokens = {

@@ -12,6 +12,7 @@ import { foregroundMonitor } from './foregroundMonitor';
 import { swingServices } from './golf/swingServices';
 import { GradientView } from './GradientView';
 import { createKeychainTokenStore } from './keychainTokenStore';
+import { loadThumbnail } from './loadThumbnail';
 import { createMmkvStore } from './mmkvStore';
 import { createNativeMusicServices } from './music/createNativeMusicServices';
 import { createNetworkMonitor } from './networkMonitor';
@@ -35,6 +36,7 @@ export function createNativeServices(serverUrl: string): AppServices {
     filePicker,
     foregroundMonitor,
     keyValueStore,
+    loadThumbnail,
     networkMonitor: createNetworkMonitor(),
     permissionService,
     shareService,

@@ -23,7 +23,7 @@ export type MusicListName = 'device' | 'liked' | 'uploads';
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Listen: undefined;
-  PlaylistDetail: { playlistId: string };
+  PlaylistDetail: { playlistId: string; from?: 'generation' };
   Tuning: { playlistId?: string } | undefined;
   Workout: undefined;
   SharedPlaylist: { shareId: string };

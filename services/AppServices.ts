@@ -16,6 +16,7 @@ import type { NetworkMonitor } from './NetworkMonitor';
 import type { PermissionService } from './PermissionService';
 import type { ShareService } from './ShareService';
 import type { SwingServices } from './SwingServices';
+import type { LoadThumbnail } from './Thumbnail';
 
 /** Every platform capability that the app uses. An optional one is absent where the platform lacks it. */
 export interface AppServices extends MusicServices, SwingServices {
@@ -29,6 +30,7 @@ export interface AppServices extends MusicServices, SwingServices {
   filePicker: FilePicker;
   foregroundMonitor: ForegroundMonitor;
   keyValueStore: KeyValueStore;
+  loadThumbnail: LoadThumbnail;
   networkMonitor: NetworkMonitor;
   permissionService: PermissionService;
   shareService: ShareService;

@@ -64,7 +64,12 @@ export const OPACITIES = { pressed: 0.6, disabled: 0.4, chartFill: 0.28 };
 
 export const SHADOWS = { raised: '0 8px 24px #00000052' };
 
-export const DURATIONS_MS = { quick: 160, standard: 260, pulse: 800 };
+export const DURATIONS_MS = {
+  quick: 160,
+  standard: 260,
+  slow: 600,
+  pulse: 800,
+};
 
 export const DARK_THEME = { isDark: true, colors: DARK_COLORS };
 export type Theme = typeof DARK_THEME;

@@ -10,6 +10,7 @@ import { createDownloadFiles } from './createDownloadFiles';
 import { filePicker } from './filePicker';
 import { swingServices } from './golf/swingServices';
 import { GradientView } from './GradientView';
+import { loadThumbnail } from './loadThumbnail';
 import { createLocalStore } from './localStore';
 import { foregroundMonitor, networkMonitor } from './monitors';
 import { musicServices } from './music/musicServices';
@@ -33,6 +34,7 @@ export function createWebServices(): AppServices {
     filePicker,
     foregroundMonitor,
     keyValueStore,
+    loadThumbnail,
     networkMonitor,
     permissionService,
     shareService,

@@ -44,7 +44,7 @@ interface SortableListProps<Item>
     > {
   ref?: Ref<FlashListRef<Item>>;
   items: Item[];
-  renderItem(info: { item: Item }): ReactElement;
+  renderItem(info: { item: Item; index: number }): ReactElement;
 }
 
 /** A virtualised list whose rows are reordered by dragging their SortHandle. */
@@ -93,7 +93,12 @@ export function SortableList<Item extends SortableItem>({
           scrollEnabled={!draggedItem}
         />
         {draggedItem && (
-          <DraggedRow>{renderItem({ item: draggedItem })}</DraggedRow>
+          <DraggedRow>
+            {renderItem({
+              item: draggedItem,
+              index: items.indexOf(draggedItem),
+            })}
+          </DraggedRow>
         )}
       </Column>
     </DragStoreContext>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
+import { CoverBackdrop } from '../../components/CoverBackdrop';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
@@ -84,6 +85,7 @@ export function ListenScreen({
   return (
     <Screen
       hasTwoColumns
+      backdrop={<CoverBackdrop track={item?.track} height="100%" />}
       header={
         <StackHeader dismissal="minimize" title={playlist?.title ?? 'Listen'}>
           {item && (

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ItemCover } from '../../components/player/ItemCover';
 import type { QueueItem } from '../../domain/playback/createQueue';
 import { getTempoPlan } from '../../domain/playlist/TempoTarget';
 import type { PublicPlaylist } from '../../model/playlist';
 import { Centered, Column } from '../../theme/layout';
-import { RADII, SIZES } from '../../theme/themes';
+import { RADII, SHADOWS, SIZES } from '../../theme/themes';
 import { CueControls } from './CueControls';
 import { ItemHeading } from './ItemHeading';
 import { NextItemCaption } from './NextItemCaption';
@@ -59,9 +59,15 @@ function Artwork({ item }: { item: QueueItem }): ReactElement {
     >
       <Centered style={StyleSheet.absoluteFill}>
         {size >= SIZES.coverSmall && (
-          <ItemCover item={item} size={size} radius={RADII.card} />
+          <View style={styles.cover}>
+            <ItemCover item={item} size={size} radius={RADII.card} />
+          </View>
         )}
       </Centered>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  cover: { borderRadius: RADII.card, boxShadow: SHADOWS.raised },
+});

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
+import { CoverBackdrop } from '../../components/CoverBackdrop';
+import { Entrance } from '../../components/Entrance';
 import { MiniPlayer } from '../../components/player/MiniPlayer';
 import { PlaylistSummary } from '../../components/PlaylistSummary';
 import { Screen } from '../../components/Screen';
@@ -53,15 +55,19 @@ export function PlaylistContent({
       <PlaylistSummary playlist={playlist}>
         <PlaylistSyncStatus playlistId={playlist.id} />
       </PlaylistSummary>
-      <PlaylistButtons playlist={playlist} onOpenSheet={setOpenSheet} />
-      <DownloadCard playlist={playlist} />
-      <PlaylistSyncNotice playlistId={playlist.id} />
-      <PlaylistNotices
-        playlist={playlist}
-        isFilling={pendingEdit === 'fill'}
-        edits={edits}
-      />
-      <TrackLegend tracks={playlist.tracks} />
+      <Entrance order={2}>
+        <Column $gap="md">
+          <PlaylistButtons playlist={playlist} onOpenSheet={setOpenSheet} />
+          <DownloadCard playlist={playlist} />
+          <PlaylistSyncNotice playlistId={playlist.id} />
+          <PlaylistNotices
+            playlist={playlist}
+            isFilling={pendingEdit === 'fill'}
+            edits={edits}
+          />
+          <TrackLegend tracks={playlist.tracks} />
+        </Column>
+      </Entrance>
     </Summary>
   );
 
@@ -69,6 +75,7 @@ export function PlaylistContent({
     <Screen
       hasTwoColumns
       isScrollable={false}
+      backdrop={<CoverBackdrop track={playlist.tracks[0]} />}
       header={
         <StackHeader
           title={isSummaryHidden && !isWide ? playlist.title : undefined}

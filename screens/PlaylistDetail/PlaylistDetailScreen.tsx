@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { EntranceSequence } from '../../components/Entrance';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import type { ScreenProps } from '../../navigation/routes';
@@ -13,7 +14,14 @@ export function PlaylistDetailScreen({
 }: ScreenProps<'PlaylistDetail'>): ReactElement {
   const playlist = usePlaylist(route.params.playlistId);
   if (playlist) {
-    return <PlaylistContent key={playlist.id} playlist={playlist} />;
+    return (
+      <EntranceSequence
+        key={playlist.id}
+        isEnabled={route.params.from === 'generation'}
+      >
+        <PlaylistContent playlist={playlist} />
+      </EntranceSequence>
+    );
   }
   return (
     <Screen header={<StackHeader />}>

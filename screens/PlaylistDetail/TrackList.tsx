@@ -3,6 +3,7 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { Entrance } from '../../components/Entrance';
 import { SegmentSheet } from '../../components/section/SegmentSheet';
 import { SkeletonRows } from '../../components/Skeleton';
 import { SortableList } from '../../components/sortable/SortableList';
@@ -19,6 +20,9 @@ import {
   type TrackListItem,
 } from './trackListItems';
 import { useRowInView } from './useRowInView';
+
+/** After the cover, the title and the buttons. */
+const FIRST_ROW_ENTRANCE_ORDER = 3;
 
 interface TrackListProps {
   playlist: Playlist;
@@ -60,7 +64,7 @@ export function TrackList({
     }
   }
 
-  function renderItem({ item }: { item: TrackListItem }): ReactElement {
+  function renderRow(item: TrackListItem): ReactElement {
     if (item.type === 'segment') {
       return (
         <SegmentHeading
@@ -103,7 +107,11 @@ export function TrackList({
       <SortableList
         ref={listRef}
         items={isRegenerating ? [] : items}
-        renderItem={renderItem}
+        renderItem={({ item, index }) => (
+          <Entrance order={FIRST_ROW_ENTRANCE_ORDER + index}>
+            {renderRow(item)}
+          </Entrance>
+        )}
         ListHeaderComponent={header}
         ListEmptyComponent={placeholder}
         ListFooterComponent={

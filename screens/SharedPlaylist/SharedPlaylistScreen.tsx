@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { CoverBackdrop } from '../../components/CoverBackdrop';
 import { MiniPlayer } from '../../components/player/MiniPlayer';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
@@ -17,7 +18,7 @@ export function SharedPlaylistScreen({
   route,
 }: ScreenProps<'SharedPlaylist'>): ReactElement {
   const { shareId } = route.params;
-  const title = useSharedPlaylist(shareId).data?.title;
+  const { title, tracks } = useSharedPlaylist(shareId).data ?? {};
   const [exportedPlaylist, setExportedPlaylist] =
     useState<PublicPlaylist | null>(null);
   const requireSignIn = useRequireSignIn();
@@ -32,6 +33,7 @@ export function SharedPlaylistScreen({
     <Screen
       hasTwoColumns
       isScrollable={false}
+      backdrop={<CoverBackdrop track={tracks?.[0]} />}
       header={
         Platform.OS === 'web' ? (
           <BrandHeader onBuild={openBuild} />

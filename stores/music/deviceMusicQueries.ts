@@ -10,6 +10,7 @@ import {
   searchDeviceSongs,
 } from '../../domain/music/searchDeviceSongs';
 import { filterFittingSongs } from '../../domain/playlist/addSongs';
+import { isDeviceSongId } from '../../domain/song/songOrigin';
 import { waitForTimeout } from '../../domain/waitForTimeout';
 import type { DeviceSong } from '../../model/deviceSong';
 import type { Playlist } from '../../model/playlist';
@@ -57,12 +58,13 @@ export function useFittingDeviceSongs(playlist: Playlist): Song[] {
   );
 }
 
-/** Returns the picture in the song's file as a data URI. It is read when shown, and never stored. */
+/** Returns the picture in a device song's file as a data URI. It is read when shown, and never stored. */
 export function useDeviceCover(songId: string): string | null {
   const { musicFiles } = useServices();
   const { loadLibrary, getSong } = useStores().deviceMusic.getState();
   const { data = null } = useQuery({
     queryKey: ['deviceCover', songId],
+    enabled: isDeviceSongId(songId),
     staleTime: Infinity,
     gcTime: COVER_CACHE_TIME_MS,
     async queryFn({ signal }) {

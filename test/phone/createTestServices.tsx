@@ -45,6 +45,7 @@ export function createTestServices({
     },
     foregroundMonitor: new ListenerSet<boolean>(),
     keyValueStore: new MemoryStore(),
+    loadThumbnail: jest.fn(),
     networkMonitor,
     permissionService: {
       requestPermission: jest.fn().mockResolvedValue('granted'),

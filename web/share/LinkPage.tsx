@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { CoverBackdrop } from '../../components/CoverBackdrop';
 import { MiniPlayer } from '../../components/player/MiniPlayer';
 import { Screen } from '../../components/Screen';
 import { useToasts } from '../../components/useToasts';
@@ -10,6 +11,7 @@ import { JobWatchers } from '../../screens/Export/JobWatchers';
 import { BrandHeader } from '../../screens/SharedPlaylist/BrandHeader';
 import { SharedPlaylistPage } from '../../screens/SharedPlaylist/SharedPlaylistPage';
 import { useSaveSharedPlaylist } from '../../screens/SharedPlaylist/useSaveSharedPlaylist';
+import { useSharedPlaylist } from '../../stores/sync/useSharedPlaylist';
 
 interface LinkPageProps {
   shareId: string;
@@ -20,6 +22,7 @@ interface LinkPageProps {
 /** The browser's equivalent of SharedPlaylistScreen for a visitor who opens a share link. */
 export function LinkPage({ shareId, openApp }: LinkPageProps): ReactElement {
   const { showToast } = useToasts();
+  const firstTrack = useSharedPlaylist(shareId).data?.tracks[0];
   const [sheet, setSheet] = useState<ReactElement | null>(null);
   const savePlaylist = useSaveSharedPlaylist(signIn);
 
@@ -76,6 +79,7 @@ export function LinkPage({ shareId, openApp }: LinkPageProps): ReactElement {
     <Screen
       hasTwoColumns
       isScrollable={false}
+      backdrop={<CoverBackdrop track={firstTrack} />}
       header={<BrandHeader onBuild={openBuild} />}
     >
       <SharedPlaylistPage
