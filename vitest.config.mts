@@ -27,7 +27,7 @@ export default defineConfig({
           ...projectOptions,
           name: 'shared',
           include: [
-            '{dev,domain,model,server,services,stores,test,theme,web}/**/*.test.ts',
+            '{components,dev,domain,model,server,services,stores,test,theme,web}/**/*.test.ts',
           ],
           exclude: [...defaultExclude, ...ISOLATED_FILES],
           // Loading the server's modules again for each file costs more than most tests.
