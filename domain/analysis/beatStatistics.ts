@@ -1,3 +1,4 @@
+import { smoothSymmetrically } from '../math/smoothSymmetrically';
 import { calculateMean, calculateSum } from '../math/statistics';
 import { FRAME_RATE_HZ } from './spectrogram';
 import { sampleBeatPhase } from './trackBeats';
@@ -10,17 +11,9 @@ const MIN_TRIPLET_LEAD = 0.1;
 
 /** Averages each beat with its neighbours, which removes the jitter of whole frames. */
 export function calculateBeatTimes(beatFrames: number[]): number[] {
-  return beatFrames.map((_, index) => {
-    const radius = Math.min(
-      SMOOTHING_RADIUS_BEATS,
-      index,
-      beatFrames.length - 1 - index,
-    );
-    const frame = calculateMean(
-      beatFrames.slice(index - radius, index + radius + 1),
-    );
-    return frame / FRAME_RATE_HZ + ONSET_DELAY_S;
-  });
+  return smoothSymmetrically(beatFrames, SMOOTHING_RADIUS_BEATS).map(
+    frame => frame / FRAME_RATE_HZ + ONSET_DELAY_S,
+  );
 }
 
 /** Returns the circular mean of the beats' offsets from a constant grid at `bpm`. */

@@ -1,6 +1,7 @@
 /** Operations on a uniformly sampled signal. Index ranges include the start and exclude the end. */
 import { clampNumber } from '../math/clampNumber';
-import { calculateSum } from '../math/statistics';
+import { interpolateLinearly } from '../math/interpolateLinearly';
+import { calculateMedian, calculateSum } from '../math/statistics';
 
 export type Signal = readonly number[];
 
@@ -12,21 +13,11 @@ export function resampleSignal(
 ): number[] {
   const sampleCount =
     Math.floor((timesS[timesS.length - 1] - timesS[0]) * rateHz) + 1;
-  const signal: number[] = [];
-  let rightIndex = 1;
-  for (let index = 0; index < sampleCount; index++) {
-    const timeS = timesS[0] + index / rateHz;
-    while (rightIndex < timesS.length - 1 && timesS[rightIndex] < timeS) {
-      rightIndex++;
-    }
-    const leftIndex = rightIndex - 1;
-    const weight =
-      (timeS - timesS[leftIndex]) / (timesS[rightIndex] - timesS[leftIndex]);
-    signal.push(
-      values[leftIndex] + weight * (values[rightIndex] - values[leftIndex]),
-    );
-  }
-  return signal;
+  const sampleTimesS = Array.from(
+    { length: sampleCount },
+    (_, index) => timesS[0] + index / rateHz,
+  );
+  return interpolateLinearly(timesS, values, sampleTimesS);
 }
 
 /** Applies a Gaussian filter that repeats the edge values. `sigma` is in samples. */
@@ -53,10 +44,7 @@ export function removeSpikes(signal: Signal): number[] {
   return signal.map((value, index) => {
     const previous = signal[index - 1] ?? value;
     const next = signal[index + 1] ?? value;
-    return Math.max(
-      Math.min(previous, next),
-      Math.min(Math.max(previous, next), value),
-    );
+    return calculateMedian([previous, value, next]);
   });
 }
 

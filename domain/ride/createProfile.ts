@@ -1,4 +1,6 @@
 import type { ActivityPoint } from '../../model/activity';
+import { interpolateLinearly } from '../math/interpolateLinearly';
+import { smoothSymmetrically } from '../math/smoothSymmetrically';
 import { cleanElevation, type ElevationSample } from './cleanElevation';
 
 const SAMPLE_SPACING_M = 20;
@@ -11,40 +13,6 @@ const ASCENT_THRESHOLD_M = 2;
 export interface ProfileSample extends ElevationSample {
   /** Moving time. */
   tS: number;
-}
-
-/** Interpolates linearly at the ascending `distancesM`, holding the first and last values beyond the ends. */
-function resampleByDistance<Item extends { distanceM: number }>(
-  items: Item[],
-  getValue: (item: Item) => number,
-  distancesM: number[],
-): number[] {
-  let index = 0;
-  return distancesM.map(distanceM => {
-    while (index < items.length && items[index].distanceM <= distanceM) {
-      index += 1;
-    }
-    const before = items[Math.max(0, index - 1)];
-    const after = items[Math.min(index, items.length - 1)];
-    if (before === after) {
-      return getValue(before);
-    }
-    const fraction =
-      (distanceM - before.distanceM) / (after.distanceM - before.distanceM);
-    return getValue(before) + (getValue(after) - getValue(before)) * fraction;
-  });
-}
-
-/** Unlike in `calculateMovingAverage`, the window narrows symmetrically at the ends, which preserves the slope there. */
-function smoothElevations(values: number[], maxRadius: number): number[] {
-  return values.map((_, index) => {
-    const radius = Math.min(maxRadius, index, values.length - 1 - index);
-    let sum = 0;
-    for (let offset = -radius; offset <= radius; offset += 1) {
-      sum += values[index + offset];
-    }
-    return sum / (2 * radius + 1);
-  });
 }
 
 /** Returns the cleaned elevation at equal distances, smoothed over 100 m; empty without elevation. */
@@ -64,14 +32,20 @@ export function createProfile(points: ActivityPoint[]): ProfileSample[] {
   );
   const radius = Math.floor(SMOOTHING_WINDOW_M / 2 / (totalM / stepCount));
 
-  const timesS = resampleByDistance(points, point => point.tS, distancesM);
-  const elevationsM = smoothElevations(
-    resampleByDistance(samples, sample => sample.eleM, distancesM),
-    radius,
+  const timesS = interpolateLinearly(
+    points.map(point => point.distanceM),
+    points.map(point => point.tS),
+    distancesM,
   );
-  const riddenElevationsM = smoothElevations(
-    resampleByDistance(samples, sample => sample.riddenEleM, distancesM),
-    radius,
+  const sampleDistancesM = samples.map(sample => sample.distanceM);
+  const resampleAndSmooth = (valuesM: number[]): number[] =>
+    smoothSymmetrically(
+      interpolateLinearly(sampleDistancesM, valuesM, distancesM),
+      radius,
+    );
+  const elevationsM = resampleAndSmooth(samples.map(sample => sample.eleM));
+  const riddenElevationsM = resampleAndSmooth(
+    samples.map(sample => sample.riddenEleM),
   );
   return distancesM.map((distanceM, index) => ({
     distanceM,

@@ -1,19 +1,18 @@
 import type { ElevationPoint } from '../../model/ride';
+import { interpolateLinearly } from '../math/interpolateLinearly';
 
 /** Returns the elevation at `timeS`. Outside the profile the nearest point holds; an empty profile gives 0. */
 export function interpolateElevation(
   points: ElevationPoint[],
   timeS: number,
 ): number {
-  const nextIndex = points.findIndex(({ tS }) => tS > timeS);
-  if (nextIndex <= 0) {
-    return points.at(nextIndex)?.eleM ?? 0;
+  if (points.length === 0) {
+    return 0;
   }
-  const previous = points[nextIndex - 1];
-  const next = points[nextIndex];
-  return (
-    previous.eleM +
-    ((next.eleM - previous.eleM) * (timeS - previous.tS)) /
-      (next.tS - previous.tS)
+  const [eleM] = interpolateLinearly(
+    points.map(point => point.tS),
+    points.map(point => point.eleM),
+    [timeS],
   );
+  return eleM;
 }
