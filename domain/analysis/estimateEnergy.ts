@@ -1,4 +1,4 @@
-import { clampNumber } from '../math/clampNumber';
+import { scaleToUnitRange } from '../math/scaleToUnitRange';
 import { calculateMeanPower } from '../signal/samples';
 
 /** The RMS level of a quiet acoustic recording and of a loud master. */
@@ -30,6 +30,5 @@ function calculateDifferencePower(samples: Float32Array): number {
 }
 
 function scalePower(power: number, [minDb, maxDb]: number[]): number {
-  const fraction = (10 * Math.log10(power) - minDb) / (maxDb - minDb);
-  return clampNumber(fraction, 0, 1);
+  return scaleToUnitRange(10 * Math.log10(power), minDb, maxDb);
 }

@@ -1,3 +1,4 @@
+import { findMaxBy } from '../math/extrema';
 import { calculateChoiceProbabilities } from '../math/logLinearModel';
 import { calculateSum } from '../math/statistics';
 import { flattenFeatures, type CandidateFeatures } from './candidateFeatures';
@@ -38,13 +39,13 @@ export function selectTempo(
     return index === -1 ? 0 : probabilities[index];
   }
 
-  const pulse = selectBest(candidates, bpm =>
+  const pulse = findMaxBy(candidates, ({ bpm }) =>
     calculateSum(listOctaves(bpm).map(getProbability)),
   );
   const octaveCandidates = candidates.filter(({ bpm }) =>
     listOctaves(pulse.bpm).some(octaveBpm => isSameTempo(bpm, octaveBpm)),
   );
-  const best = selectBest(octaveCandidates, getProbability);
+  const best = findMaxBy(octaveCandidates, ({ bpm }) => getProbability(bpm));
 
   const halfProbability = getProbability(best.bpm / 2);
   const doubleProbability = getProbability(best.bpm * 2);
@@ -59,14 +60,6 @@ export function selectTempo(
     isOctaveUncertain:
       Math.max(halfProbability, doubleProbability) >= MIN_UNCERTAIN_PROBABILITY,
   };
-}
-
-function selectBest(
-  candidates: TempoCandidate[],
-  getScore: (bpm: number) => number,
-): TempoCandidate {
-  const scores = candidates.map(({ bpm }) => getScore(bpm));
-  return candidates[scores.indexOf(Math.max(...scores))];
 }
 
 function listOctaves(bpm: number): number[] {

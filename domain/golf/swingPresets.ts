@@ -1,5 +1,6 @@
 import type { SwingKind, SwingSample, SwingTempo } from '../../model/swing';
-import { clampNumber } from '../math/clampNumber';
+import { findMinBy } from '../math/extrema';
+import { scaleToUnitRange } from '../math/scaleToUnitRange';
 import { calculateSwingDuration, SUBDIVISION_COUNTS } from './swingTempo';
 
 /** In order of increasing duration. */
@@ -33,15 +34,14 @@ export function getPresetSwing(
 }
 
 export function findNearestPreset(durationS: number): SwingPreset {
-  const distancesS = SWING_PRESETS.map(preset =>
+  return findMinBy(SWING_PRESETS, preset =>
     Math.abs(durationS - getPresetDuration(preset)),
   );
-  return SWING_PRESETS[distancesS.indexOf(Math.min(...distancesS))];
 }
 
 /** Returns the position of `durationS` on the comparison scale, clamped to 0 (quick) to 1 (smooth). */
 export function calculateScalePosition(durationS: number): number {
   const startS = getPresetDuration('quick') - SCALE_MARGIN_S;
   const endS = getPresetDuration('smooth') + SCALE_MARGIN_S;
-  return clampNumber((durationS - startS) / (endS - startS), 0, 1);
+  return scaleToUnitRange(durationS, startS, endS);
 }

@@ -4,6 +4,7 @@ import { MAX_TRACK_COUNT, type Playlist } from '../../model/playlist';
 import type { Song } from '../../model/song';
 import { trackSchema, type Track } from '../../model/track';
 import { formatCount } from '../format/numbers';
+import { findMinBy } from '../math/extrema';
 import { createGenerationTarget } from './generationRequests';
 import { replaceTracks } from './playlistEdits';
 import { getMusicDurationsS } from './segmentWindows';
@@ -73,7 +74,7 @@ export function findPlacement(
     createGenerationTarget(playlist),
     playlist.tuning,
   );
-  return listLocations(playlist, song)
+  const placements = listLocations(playlist, song)
     .filter(
       location => segmentRef === null || location.segmentRef === segmentRef,
     )
@@ -84,12 +85,8 @@ export function findPlacement(
         offsetBpm: song.bpm * factor - targetBpm,
       })),
     )
-    .filter(({ matchedBpm }) => hasPulseAt(song, matchedBpm))
-    .reduce((best, placement) =>
-      Math.abs(placement.offsetBpm) < Math.abs(best.offsetBpm)
-        ? placement
-        : best,
-    );
+    .filter(({ matchedBpm }) => hasPulseAt(song, matchedBpm));
+  return findMinBy(placements, ({ offsetBpm }) => Math.abs(offsetBpm));
 }
 
 /** Inserts `song` at `placement`. Throws an ApiError with the message of `findAdditionError`. */

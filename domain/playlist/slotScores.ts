@@ -3,7 +3,7 @@ import type { GenerateRequest } from '../../model/generation';
 import type { Song } from '../../model/song';
 import type { FavouredArtist } from '../../model/tuning';
 import { clampNumber } from '../math/clampNumber';
-import { interpolateScore } from './interpolateScore';
+import { scaleToUnitRange } from '../math/scaleToUnitRange';
 import { ARTIST_SPACING, type PlaylistDraft } from './PlaylistDraft';
 import { estimateTrackCount } from './tempoDemands';
 import { getRequiredDurationS } from './TempoTarget';
@@ -24,10 +24,10 @@ export function scoreBoundaryFit(
   remainingS: number,
 ): number {
   if (durationS >= remainingS) {
-    return interpolateScore(durationS - remainingS, MAX_OVERSHOOT_S, 0);
+    return scaleToUnitRange(durationS - remainingS, MAX_OVERSHOOT_S, 0);
   }
   const shorterPartS = Math.min(durationS, remainingS - durationS);
-  return interpolateScore(
+  return scaleToUnitRange(
     shorterPartS,
     FRAGMENT_DURATION_S,
     REGULAR_DURATION_S,
@@ -63,7 +63,7 @@ export function scoreStyleTurn(
   }
   const useCount = earlierStyles.filter(other => other === style).length;
   const allowance = style === earlierStyles.at(-1) ? MAX_TURN_LENGTH - 1 : 0;
-  return interpolateScore(useCount - allowance, STYLE_WINDOW_LENGTH, -1);
+  return scaleToUnitRange(useCount - allowance, STYLE_WINDOW_LENGTH, -1);
 }
 
 /** Returns the favoured artists that are below their share. A weight of 1 is all that the spacing allows. */

@@ -1,8 +1,8 @@
 /** Scores from 0 to 1 that depend on songs alone, not on a slot. */
 import type { Effort } from '../../model/segment';
 import type { Song } from '../../model/song';
+import { scaleToUnitRange } from '../math/scaleToUnitRange';
 import { isSeasonalTitle } from '../song/playlistEligibility';
-import { interpolateScore } from './interpolateScore';
 
 const NEUTRAL_SCORE = 0.5;
 /** Features this far apart have nothing in common. Two random songs are about half as far. */
@@ -81,7 +81,7 @@ function scoreFeature(
 ): number {
   return value === null
     ? NEUTRAL_SCORE
-    : interpolateScore(value, zeroValue, oneValue);
+    : scaleToUnitRange(value, zeroValue, oneValue);
 }
 
 /** Returns how alike two songs are in genre, era and audio features. */
@@ -107,7 +107,7 @@ function scoreCloseness(
 ): number {
   return value === null || otherValue === null
     ? NEUTRAL_SCORE
-    : interpolateScore(Math.abs(value - otherValue), maxDistance, 0);
+    : scaleToUnitRange(Math.abs(value - otherValue), maxDistance, 0);
 }
 
 /** The cosine similarity of the two sets. */

@@ -2,7 +2,7 @@
 import type { Playlist } from '../../model/playlist';
 import type { Track } from '../../model/track';
 import { MAX_TOLERANCE_BPM } from '../../model/tuning';
-import { interpolateScore } from './interpolateScore';
+import { scaleToUnitRange } from '../math/scaleToUnitRange';
 import {
   findSegment,
   findTargetBpm,
@@ -36,7 +36,7 @@ export function listOffsetsBpm(target: TempoTarget, tracks: Track[]): number[] {
 
 /** Returns 1 on the target, and 0 at the widest tolerance. */
 export function scoreTempoFit(offsetBpm: number): number {
-  return interpolateScore(Math.abs(offsetBpm), MAX_TOLERANCE_BPM, 0);
+  return scaleToUnitRange(Math.abs(offsetBpm), MAX_TOLERANCE_BPM, 0);
 }
 
 /** Returns the tolerance that the screen states for `playlist`. */

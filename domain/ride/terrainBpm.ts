@@ -1,6 +1,7 @@
 import { type Segment, type Terrain, terrainSchema } from '../../model/segment';
 import { MAX_BPM, MIN_BPM } from '../../model/tempo';
 import { clampNumber } from '../math/clampNumber';
+import { findMaxBy } from '../math/extrema';
 import { calculateSum } from '../math/statistics';
 
 export const DEFAULT_BPM_BY_TERRAIN: Record<Terrain, number> = {
@@ -28,10 +29,9 @@ function sumDurations(segments: Segment[]): number {
 }
 
 function findPrevailingBpm(segments: Segment[]): number {
-  const getDurationS = (bpm: number): number =>
-    sumDurations(segments.filter(segment => segment.bpm === bpm));
-  return [...new Set(segments.map(segment => segment.bpm))].reduce(
-    (best, bpm) => (getDurationS(bpm) > getDurationS(best) ? bpm : best),
+  const bpms = [...new Set(segments.map(segment => segment.bpm))];
+  return findMaxBy(bpms, bpm =>
+    sumDurations(segments.filter(segment => segment.bpm === bpm)),
   );
 }
 

@@ -6,6 +6,7 @@ import {
 import type { Playlist } from '../../model/playlist';
 import type { SentPlaylist } from '../../model/sync';
 import { clampNumber } from '../math/clampNumber';
+import { findMinBy } from '../math/extrema';
 import {
   findTargetBpm,
   getSegments,
@@ -61,8 +62,7 @@ function deriveMatchedBpm(
   timeS: number,
 ): number {
   const targetBpm = findTargetBpm(target, timeS) ?? bpm;
-  return [bpm, bpm * 2, bpm / 2].sort(
-    (first, second) =>
-      Math.abs(first - targetBpm) - Math.abs(second - targetBpm),
-  )[0];
+  return findMinBy([bpm, bpm * 2, bpm / 2], octaveBpm =>
+    Math.abs(octaveBpm - targetBpm),
+  );
 }

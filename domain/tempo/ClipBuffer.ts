@@ -1,5 +1,5 @@
 import { CLIP_DURATION_S } from '../../model/bpm';
-import { clampNumber } from '../math/clampNumber';
+import { scaleToUnitRange } from '../math/scaleToUnitRange';
 import { calculateMeanPower } from '../signal/samples';
 
 /** The number of levels in a full clip. */
@@ -47,8 +47,6 @@ export class ClipBuffer {
 }
 
 function calculateLevel(samples: Float32Array): number {
-  const power = calculateMeanPower(samples);
-  const level =
-    (10 * Math.log10(power) - MIN_LEVEL_DB) / (MAX_LEVEL_DB - MIN_LEVEL_DB);
-  return clampNumber(level, 0, 1);
+  const levelDb = 10 * Math.log10(calculateMeanPower(samples));
+  return scaleToUnitRange(levelDb, MIN_LEVEL_DB, MAX_LEVEL_DB);
 }

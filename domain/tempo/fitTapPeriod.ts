@@ -1,3 +1,4 @@
+import { findMaxBy } from '../math/extrema';
 import { fitSlope } from '../math/fitSlope';
 import { calculateSum } from '../math/statistics';
 
@@ -25,16 +26,17 @@ export function fitTapPeriod(timesMs: readonly number[]): number | null {
   if (runsByCandidate.length === 0) {
     return null;
   }
-  const linkCounts = runsByCandidate.map(runs =>
-    calculateSum(runs.map(run => run.length - 1)),
-  );
-  const bestRuns = runsByCandidate[linkCounts.indexOf(Math.max(...linkCounts))];
+  const bestRuns = findMaxBy(runsByCandidate, countLinks);
   // One interval is an imprecise period, so the taps are linked again with the fitted one.
   return fitCommonPeriod(findRuns(timesMs, fitCommonPeriod(bestRuns)));
 }
 
 export function listIntervals(timesMs: readonly number[]): number[] {
   return timesMs.slice(1).map((timeMs, index) => timeMs - timesMs[index]);
+}
+
+function countLinks(runs: Run[]): number {
+  return calculateSum(runs.map(run => run.length - 1));
 }
 
 /** A spurious tap is in no run. */

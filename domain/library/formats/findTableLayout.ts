@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { findMaxBy } from '../../math/extrema';
 import { normalizeText } from '../../song/normalizeText';
 
 const DELIMITERS = [',', '\t', ';', '|'];
@@ -76,9 +77,7 @@ export function findTableLayout(text: string): TableLayout | null {
 
 /** Returns the delimiter that is most frequent in `line`. */
 function findDelimiter(line: string): string {
-  return [...DELIMITERS].sort(
-    (first, second) => line.split(second).length - line.split(first).length,
-  )[0];
+  return findMaxBy(DELIMITERS, delimiter => line.split(delimiter).length);
 }
 
 function splitCells(line: string, delimiter: string): string[] {

@@ -1,7 +1,7 @@
-import { clampNumber } from '../math/clampNumber';
+import { clampNumber } from './clampNumber';
 
 /** Returns 0 at `zeroValue` and 1 at `oneValue`, linear between them and constant beyond. */
-export function interpolateScore(
+export function scaleToUnitRange(
   value: number,
   zeroValue: number,
   oneValue: number,
