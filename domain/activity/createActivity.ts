@@ -1,4 +1,5 @@
 import type { Activity, ActivityPoint } from '../../model/activity';
+import { collapseWhitespace } from '../format/collapseWhitespace';
 import { calculateSum } from '../math/statistics';
 import { calculateCadence, isOnFoot } from './calculateCadence';
 import {
@@ -14,7 +15,7 @@ import { removePositionSpikes } from './removePositionSpikes';
 import { sortSamples } from './sortSamples';
 import { inferSport } from './sport';
 
-/** Samples that cover less of the device's total time than this ratio allows are not stretched to it. */
+/** The samples' times are scaled to the device's total time, unless that takes a larger factor. */
 const MAX_TIME_SCALE = 1.25;
 /** 108 km/h. */
 const MAX_AVERAGE_SPEED_MPS = 30;
@@ -129,7 +130,7 @@ export async function createActivity(
   }
 
   await yieldIfExpired();
-  const recordedName = recording.name?.replace(/\s+/g, ' ').trim() ?? '';
+  const recordedName = collapseWhitespace(recording.name ?? '');
   const cadenceSpm = calculateCadence(intervals, recording);
   const sport =
     recording.declaredSport === 'unknown'

@@ -1,28 +1,30 @@
 import type { UnavailableReason } from '../playback/audioSource';
 import { formatCount } from './numbers';
 
+const SINGULAR = { verb: 'is', fileNoun: 'file', pronoun: 'it' };
+const PLURAL = { verb: 'are', fileNoun: 'files', pronoun: 'them' };
+
 export function describeUnavailableSongs(
   reason: UnavailableReason,
   songCount: number,
 ): { message: string; detail: string } {
   const songs = formatCount(songCount, 'song');
-  const [be, files, them] =
-    songCount === 1 ? ['is', 'file', 'it'] : ['are', 'files', 'them'];
+  const { verb, fileNoun, pronoun } = songCount === 1 ? SINGULAR : PLURAL;
   switch (reason) {
     case 'otherDevice':
       return {
-        message: `${songs} ${be}n't on this device.`,
-        detail: `Use the one that has the ${files}, or add ${them} to My music.`,
+        message: `${songs} ${verb}n't on this device.`,
+        detail: `Use the one that has the ${fileNoun}, or add ${pronoun} to My music.`,
       };
     case 'fileProblem':
       return {
-        message: `${formatCount(songCount, 'file')} ${be} missing or won't play.`,
-        detail: `Add ${them} to My music again.`,
+        message: `${formatCount(songCount, 'file')} ${verb} missing or won't play.`,
+        detail: `Add ${pronoun} to My music again.`,
       };
     case 'deletedUpload':
       return {
-        message: `${songs} ${be} no longer in your uploads.`,
-        detail: `Listen plays without ${them}.`,
+        message: `${songs} ${verb} no longer in your uploads.`,
+        detail: `Listen plays without ${pronoun}.`,
       };
   }
 }

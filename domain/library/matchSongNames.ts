@@ -67,14 +67,21 @@ function selectVersion(
   versions: CandidateSong[],
   key: SongKey,
 ): ListedSong | null {
-  const rankVersion = ({ title }: CandidateSong): number =>
-    ['', key.versionLabel].lastIndexOf(parseTitle(title).versionLabel);
   const [song = null] = [...versions].sort(
     (first, second) =>
       Number(second.isPlaylistEligible) - Number(first.isPlaylistEligible) ||
-      rankVersion(second) - rankVersion(first) ||
+      scoreVersion(second, key) - scoreVersion(first, key) ||
       (second.popularity ?? 0) - (first.popularity ?? 0) ||
       first.id.localeCompare(second.id),
   );
   return song;
+}
+
+function scoreVersion({ title }: CandidateSong, key: SongKey): number {
+  const { versionLabel } = parseTitle(title);
+  if (versionLabel === key.versionLabel) {
+    return 2;
+  }
+  const isStudioVersion = versionLabel === '';
+  return isStudioVersion ? 1 : 0;
 }

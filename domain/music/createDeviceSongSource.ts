@@ -1,4 +1,5 @@
 import type { DeviceSong } from '../../model/deviceSong';
+import { groupByKeys } from '../math/groupByKeys';
 import {
   compareIds,
   getBpmBucket,
@@ -21,7 +22,7 @@ export interface DeviceLibrary {
 }
 
 /**
- * The device's songs take the part of the shared catalogue, so a request ranks a sample of them.
+ * The device's songs replace the shared catalogue, so a request ranks a sample of them.
  * They change with each analysed song, so a source serves one request.
  */
 export function createDeviceSongSource({
@@ -79,15 +80,18 @@ export function createDeviceSongSource({
 function createBucketIndex(
   songs: DeviceSong[],
 ): (bpmBucket: number) => ReadySong[] {
-  const buckets: DeviceSong[][] = [];
-  for (const song of songs) {
-    (buckets[getBpmBucket(song.bpm ?? 0)] ??= []).push(song);
-  }
-  const sortedBuckets: ReadySong[][] = [];
-  return bpmBucket =>
-    (sortedBuckets[bpmBucket] ??= (buckets[bpmBucket] ?? [])
-      .filter(isEligibleSong)
-      .sort(compareIds));
+  const songsByBucket = groupByKeys(songs, song => [
+    getBpmBucket(song.bpm ?? 0),
+  ]);
+  const sortedSongsByBucket = new Map<number, ReadySong[]>();
+  return bpmBucket => {
+    const bucketSongs = songsByBucket.get(bpmBucket) ?? [];
+    const sortedSongs =
+      sortedSongsByBucket.get(bpmBucket) ??
+      bucketSongs.filter(isEligibleSong).sort(compareIds);
+    sortedSongsByBucket.set(bpmBucket, sortedSongs);
+    return sortedSongs;
+  };
 }
 
 /** Returns the `songs` that `query` admits, from `startId` upwards and then from the lowest id. */

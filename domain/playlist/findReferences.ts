@@ -14,6 +14,8 @@ const LIKED_ARTIST_COUNT = 12;
 const LIKED_SONG_COUNT = 4;
 /** The weight of the taste beside that of a seed or a favoured artist. */
 const TASTE_WEIGHT = 0.25;
+/** The weight of a like falls with this power of its rank in the list. */
+const RANK_EXPONENT = 1.5;
 
 /** An artist whose neighbours a playlist draws from. */
 export interface Reference extends ArtistNeighbours {
@@ -60,7 +62,7 @@ export async function findReferences(
   );
 }
 
-/** Draws from a list of the taste, whose first items count most. */
+/** Draws from a list of the taste, whose first items count most. The ranks start at `count`, so that the first `count` items have similar weights. */
 export function drawLikedIds(
   random: Random,
   ids: string[],
@@ -70,7 +72,7 @@ export function drawLikedIds(
     random,
     ids,
     count,
-    (_id, index) => (count + index) ** -1.5,
+    (_id, index) => (count + index) ** -RANK_EXPONENT,
   );
 }
 

@@ -8,6 +8,7 @@ import {
 } from '../../model/generation';
 import type { Playlist, PlaylistTarget } from '../../model/playlist';
 import type { Tuning } from '../../model/tuning';
+import { calculateSwingDuration } from '../golf/swingTempo';
 import { createRequestTaste } from '../taste/createRequestTaste';
 import type { UserTaste } from '../taste/UserTaste';
 
@@ -28,7 +29,7 @@ export function createGenerationTarget(
     shape,
     durationS,
     goalTimeS,
-    swingDurationS: swing && swing.backswingS + swing.downswingS,
+    swingDurationS: swing && calculateSwingDuration(swing),
     segments,
   };
 }

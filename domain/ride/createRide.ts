@@ -6,6 +6,7 @@ import {
   MIN_AVERAGE_SPEED_KMH,
   type Ride,
 } from '../../model/ride';
+import { truncateText } from '../format/truncateText';
 import {
   calculateAscent,
   createProfile,
@@ -18,8 +19,6 @@ import { MIN_SEGMENT_DURATION_S, segmentProfile } from './segmentProfile';
 import { DEFAULT_BPM_BY_TERRAIN } from './terrainBpm';
 
 const KMH_PER_MPS = 3.6;
-/** The first half of an emoji that truncation has split. */
-const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
 
 export interface RideOptions extends Pick<Ride, 'id' | 'createdAt'> {
   /** Required for a planned route, and otherwise ignored. */
@@ -81,7 +80,7 @@ export function measureUntrackedTimeS({
     : 0;
 }
 
-/** Continues a track that stops early on the level, to the device's totals. */
+/** Extends a track that stops early to the device's total time, at a grade of 0. */
 function extendProfile(
   profile: ProfileSample[],
   activity: Activity,
@@ -126,9 +125,7 @@ export function createRide(
       : activity.movingTimeS;
   return {
     id,
-    name: activity.name
-      .slice(0, MAX_RIDE_NAME_LENGTH)
-      .replace(TRAILING_HIGH_SURROGATE, ''),
+    name: truncateText(activity.name, MAX_RIDE_NAME_LENGTH),
     fileType: activity.isFromZip ? 'zip' : activity.fileType,
     distanceM:
       activity.distanceM === null ? null : Math.round(activity.distanceM),

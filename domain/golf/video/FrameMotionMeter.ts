@@ -10,18 +10,17 @@ const MAX_ANALYSIS_SIZE = 96;
 const MIN_FRAME_DISTANCE_S = 0.028;
 
 function halveFrame({ timeS, size, pixels }: LumaFrame): LumaFrame {
-  const halfSize = size >> 1;
+  const halfSize = Math.floor(size / 2);
   const halfPixels = new Uint8Array(halfSize * halfSize);
   for (let row = 0; row < halfSize; row++) {
     for (let column = 0; column < halfSize; column++) {
       const index = 2 * (row * size + column);
-      halfPixels[row * halfSize + column] =
-        (pixels[index] +
-          pixels[index + 1] +
-          pixels[index + size] +
-          pixels[index + size + 1] +
-          2) >>
-        2;
+      const sum =
+        pixels[index] +
+        pixels[index + 1] +
+        pixels[index + size] +
+        pixels[index + size + 1];
+      halfPixels[row * halfSize + column] = Math.round(sum / 4);
     }
   }
   return { timeS, size: halfSize, pixels: halfPixels };

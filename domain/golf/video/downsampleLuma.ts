@@ -17,8 +17,8 @@ export function downsampleLuma(
   'worklet';
   const cropSize = Math.min(width, height);
   const step = cropSize / size;
-  const right = Math.floor(step / 2);
-  const below = right * bytesPerRow;
+  const rightOffset = Math.floor(step / 2);
+  const belowOffset = rightOffset * bytesPerRow;
   const columnOffsets = new Int32Array(size);
   for (let column = 0; column < size; column++) {
     columnOffsets[column] = (width - cropSize) / 2 + (column + 0.25) * step;
@@ -30,12 +30,12 @@ export function downsampleLuma(
       Math.floor((height - cropSize) / 2 + (row + 0.25) * step) * bytesPerRow;
     for (let column = 0; column < size; column++) {
       const offset = rowOffset + columnOffsets[column];
-      pixels[row * size + column] =
-        (bytes[offset] +
-          bytes[offset + right] +
-          bytes[offset + below] +
-          bytes[offset + below + right]) >>
-        2;
+      const sum =
+        bytes[offset] +
+        bytes[offset + rightOffset] +
+        bytes[offset + belowOffset] +
+        bytes[offset + belowOffset + rightOffset];
+      pixels[row * size + column] = sum / 4;
     }
   }
   return pixels;

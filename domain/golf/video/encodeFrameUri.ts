@@ -10,21 +10,14 @@ const PIXEL_OFFSET = PALETTE_OFFSET + 4 * GREY_LEVEL_COUNT;
 /** Returns a data URI of an 8-bit BMP, which iOS, Android and browsers decode. `size` must be a multiple of 4. */
 export function encodeFrameUri({ size, pixels }: LumaFrame): string {
   const bytes = Buffer.alloc(PIXEL_OFFSET + pixels.length);
-  let offset = bytes.write('BM');
-  for (const value of [
-    bytes.length,
-    0,
-    PIXEL_OFFSET,
-    INFO_HEADER_BYTES,
-    size,
-    size,
-  ]) {
-    offset = bytes.writeUInt32LE(value, offset);
-  }
-  const planeCount = 1;
-  const bitsPerPixel = 8;
-  offset = bytes.writeUInt16LE(planeCount, offset);
-  bytes.writeUInt16LE(bitsPerPixel, offset);
+  bytes.write('BM', 0);
+  bytes.writeUInt32LE(bytes.length, 2);
+  bytes.writeUInt32LE(PIXEL_OFFSET, 10);
+  bytes.writeUInt32LE(INFO_HEADER_BYTES, 14);
+  bytes.writeUInt32LE(size, 18); // Width
+  bytes.writeUInt32LE(size, 22); // Height
+  bytes.writeUInt16LE(1, 26); // Plane count
+  bytes.writeUInt16LE(8, 28); // Bits per pixel
 
   for (let level = 0; level < GREY_LEVEL_COUNT; level++) {
     bytes.set([level, level, level], PALETTE_OFFSET + 4 * level);

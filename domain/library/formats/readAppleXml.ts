@@ -31,9 +31,10 @@ export async function readAppleXml(
   }
 
   function closeElement({ name, text, depth }: XmlElement): void {
-    if (name === 'key') {
+    if (name === 'key' && depth === SECTION_DEPTH) {
+      isInTracks = text === 'Tracks';
+    } else if (name === 'key') {
       key = text;
-      isInTracks = depth === SECTION_DEPTH ? key === 'Tracks' : isInTracks;
     } else if (isInTracks && depth === FIELD_DEPTH && name !== 'false') {
       trackFields.set(key, text);
     } else if (isInTracks && depth === TRACK_DEPTH) {
