@@ -72,7 +72,7 @@ describe('moving time', () => {
     });
   });
 
-  it('takes a stop out of the points when the device total excludes it', async () => {
+  it('removes a stop from the points when the device total excludes it', async () => {
     const { points } = await measureSamples(
       createSamples([RUN_LEG, STANDING_LEG, RUN_LEG]),
       { totalTimeS: 1000 },

@@ -254,7 +254,7 @@ describe('archives', () => {
     expect(onProgress).toHaveBeenLastCalledWith(0);
   });
 
-  it('calls a truncated gzip file incomplete, not oversized', async () => {
+  it('reports a truncated gzip file as incomplete, not oversized', async () => {
     await expect(parseContent(GZIP.bytes.slice(0, -100))).rejects.toThrow(
       'damaged or incomplete',
     );

@@ -30,7 +30,7 @@ import { readTcx } from './xml/readTcx';
 
 /** The fraction of a compressed file's progress that expanding it takes. */
 const EXPANSION_PROGRESS = 0.3;
-/** The share of an uncompressed file's progress that precedes measuring. */
+/** The fraction of an uncompressed file's progress that precedes measuring. */
 const DECODING_PROGRESS = 0.9;
 
 /** The failures of zip entries that are not activity files, such as photos and tables. */

@@ -113,13 +113,13 @@ describe('estimateTempo', () => {
     expect(estimateTempo(samples, fft)?.bpm).toBeCloseTo(120, 0);
   });
 
-  it('is confident about a constant tempo', () => {
+  it('returns a high confidence for a constant tempo', () => {
     expect(estimateTempo(synthesizeMusic(), fft)?.confidence).toBeGreaterThan(
       MIN_VERIFIED_CONFIDENCE,
     );
   });
 
-  it('is not confident when the tempo changes halfway', () => {
+  it('returns a low confidence when the tempo changes halfway', () => {
     const samples = concatenateSamples(
       [100, 127].map(bpm => synthesizeMusic({ bpm, durationS: 20 })),
     );

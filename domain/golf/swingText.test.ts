@@ -7,7 +7,7 @@ describe('describeRhythm', () => {
     ).toBe('Start on a beat. Impact is 2 beats later.');
   });
 
-  it('says that a swing under 0.30 s is shorter than any beat', () => {
+  it('reports that a swing under 0.30 s is shorter than any beat', () => {
     expect(
       describeRhythm({ kind: 'full', backswingS: 0.15, downswingS: 0.1 }),
     ).toContain('shorter than the fastest beat');

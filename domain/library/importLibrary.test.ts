@@ -60,7 +60,7 @@ it("counts an artist's songs that the catalogue lacks", async () => {
   ]);
 });
 
-it('does not take a title for the artist of the same name', async () => {
+it('does not match a title to the artist of the same name', async () => {
   const { content } = await importLines([
     'Overpass - Mona Vale',
     'Slow Comet - Mona Vale',

@@ -27,7 +27,7 @@ const HEAD_SIZE_BYTES = 1024;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const XML_START = /^<[?!a-z]/i;
 const JSON_START = /^(?:\{\s*["}]|\[\s*[{\]])/;
-/** An archive's other files include notes that could pass for a list of songs. */
+/** An archive's other files include notes that would parse as a list of songs. */
 const ARCHIVED_EXPORT_NAME = /\.(?:json|xml|csv|m3u8?)$/i;
 /** The fraction of a file's progress that decoding or inflating takes. */
 const DECODING_FRACTION = 0.5;

@@ -1,8 +1,8 @@
 export interface ScanResult {
   addedCount: number;
-  /** Known songs whose file was found at another path, or came back. */
+  /** Known songs whose file was found at another path, or after it was missing. */
   foundCount: number;
-  /** Songs whose file has gone since the last scan. */
+  /** Songs whose file is missing since the last scan. */
   missingCount: number;
   /** Picked files that the library already has. */
   duplicateCount: number;

@@ -11,7 +11,7 @@ describe('applyMeasurement', () => {
     ['refines a tag at the octave of the tag', { bpm: 87.1 }, 174.2],
     ['replaces a tag that a verified tempo contradicts', { bpm: 120 }, 120],
     [
-      'keeps a tag against a doubtful tempo',
+      'keeps a tag against an unverified tempo',
       { bpm: 120, verified: false },
       174,
     ],
@@ -42,7 +42,7 @@ describe('applyCorrection', () => {
     });
   });
 
-  it('leaves the tempo open to measurement after a rename', () => {
+  it('keeps bpmSource after a rename', () => {
     expect(
       applyCorrection(createDeviceSong(), { title: 'New' }).bpmSource,
     ).toBe('measurement');

@@ -20,7 +20,7 @@ import { readSongTags, type SongTags } from './readSongTags';
 /** Taggers write 0 for an unknown tempo, and some write it multiplied by 10 or 100. */
 const MIN_TAGGED_BPM = 50;
 const MAX_TAGGED_BPM = 220;
-/** Tells apart two files of equal name and size. */
+/** Distinguishes two files of equal name and size. */
 const ID_SAMPLE_BYTES = 32;
 const ID_NAMESPACE = '5b0c7f0e-3c1d-4d55-9a52-7e6f1c2ab940';
 

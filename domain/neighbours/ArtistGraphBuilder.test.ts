@@ -116,7 +116,7 @@ describe('charts', () => {
     ).toEqual(['two songs']);
   });
 
-  it('follow the genres of co-listening neighbours where labels are in doubt', () => {
+  it('follow the genres of co-listening neighbours where labels give low confidence', () => {
     const indieIds = ['first', 'second', 'third'];
 
     expect(

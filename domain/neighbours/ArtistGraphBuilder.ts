@@ -30,7 +30,7 @@ export class ArtistGraphBuilder {
     this.labelIndex = new LabelIndex(this.artists);
   }
 
-  /** Blends the neighbours by label with `listeningNeighbours`, which count more the more lists they rest on. */
+  /** Blends the neighbours by label with `listeningNeighbours`, whose weight grows with the artist's `listCount`. */
   createNeighbours(
     artist: RankedArtist,
     listeningNeighbours: Neighbour[] = [],

@@ -3,7 +3,7 @@ import { groupByKeys } from '../math/groupByKeys';
 import type { Neighbour } from './ArtistGraph';
 import { selectNeighbours } from './selectNeighbours';
 
-/** One shared list is chance. */
+/** Unrelated artists often share one list. */
 const MIN_SHARED_LIST_COUNT = 2;
 
 /** Item-item cosine similarity over lists of distinct artist ids, such as playlists or listening profiles. */

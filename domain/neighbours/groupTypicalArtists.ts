@@ -4,7 +4,7 @@ import type { ArtistFeatures } from './ArtistGraph';
 const MIN_CONFIDENCE = 0.5;
 /** How far co-listening moves the confidence that the labels give. */
 const LISTENING_WEIGHT = 0.4;
-/** Counts as this many more neighbours at the genre's usual share, so that a few prove little. */
+/** Counts as this many more neighbours at the genre's usual fraction, so that a few neighbours have little effect. */
 const PRIOR_NEIGHBOUR_COUNT = 3;
 /** No other song confirms the labels of an artist's only song. */
 const SINGLE_SONG_PENALTY = 0.15;

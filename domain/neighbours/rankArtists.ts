@@ -2,7 +2,7 @@ import type { ArtistFeatures } from './ArtistGraph';
 
 /** The popularity of an artist that has none. */
 const NEUTRAL_POPULARITY = 35;
-/** More songs than this say no more about an artist's reach. */
+/** A larger `songCount` adds no familiarity. */
 const MAX_SONG_COUNT = 40;
 
 export interface RankedArtist extends ArtistFeatures {

@@ -85,7 +85,7 @@ async function findChartScores(
   references: Reference[],
 ): Promise<Map<string, number>> {
   const keys = selectCharts(request, references);
-  // At the popular end of the slider, the sample is the whole of the charts and misses no hit.
+  // At the popular end of the slider, the sample includes every artist of the charts.
   const lengthFactor =
     CHART_LENGTH_FACTOR ** Math.min(1 - request.tuning.popularity / 100, 1);
   const totalLength = lengthFactor * planArtistCount(request);

@@ -143,7 +143,7 @@ describe('tuning', () => {
     },
   );
 
-  it('admits a better song further from the target as the tolerance loosens', async () => {
+  it('admits a better song further from the target as the tolerance widens', async () => {
     const distant = createSongs(20, { bpm: 165, energy: 0.9 });
     const near = createSongs(20, { energy: 0.4 });
     const getFraction = (toleranceBpm: number) =>

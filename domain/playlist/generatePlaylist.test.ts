@@ -130,7 +130,7 @@ describe('artist spacing', () => {
     expect((await generateFromSongs(songs)).blockedSongCount).toBe(8);
   });
 
-  it('counts none when the songs ran out', async () => {
+  it('counts none when every song is used', async () => {
     expect((await generateFromSongs(createSongs(2))).blockedSongCount).toBe(0);
   });
 });

@@ -23,7 +23,7 @@ export const WEIGHTS = {
   /** With the energy that it lacks, this outweighs a similar or favoured artist. */
   ballad: -32,
   tripleMetre: -32,
-  /** Outweighs a boundary fit, at which intros and skits would win short segments. */
+  /** Outweighs a boundary fit, which would select intros and skits for short segments. */
   novelty: -70,
   alternateVersion: -3,
   beatClarity: 1.5,

@@ -210,7 +210,7 @@ describe('moreLikeThis', () => {
     ).toEqual([true, false, false, false, true, true]);
   });
 
-  it('says that there is no time after the last track of a ride', async () => {
+  it('reports that there is no time after the last track of a ride', async () => {
     const change = { ...MORE, position: 5 };
 
     await expect(
@@ -249,7 +249,7 @@ describe('fill', () => {
     ]);
   });
 
-  it("leaves the other segments' tracks alone", async () => {
+  it("keeps the other segments' tracks", async () => {
     const ride = await createPlaylist(RIDE);
 
     const { tracks } = await applyChange(

@@ -32,7 +32,7 @@ const LIKED_SONGS_PER_TRACK = 6;
 /** A part of the catalogue that gets an equal fraction of every bucket's sample. */
 export type Stratum = Omit<SampleQuery, 'buckets'>;
 
-/** The songs that stand in for the strata until a bucket expands. */
+/** The songs that are read instead of the strata until a bucket expands. */
 export interface FirstSample {
   artistQuery: ArtistQuery;
   /** In random order. */

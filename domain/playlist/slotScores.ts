@@ -66,7 +66,7 @@ export function scoreStyleTurn(
   return scaleToUnitRange(useCount - allowance, STYLE_WINDOW_LENGTH, -1);
 }
 
-/** Returns the favoured artists that are below their share. A weight of 1 is all that the spacing allows. */
+/** Returns the favoured artists that are below their target fraction. A weight of 1 is the most that the spacing allows. */
 export function findUnderusedArtistIds(
   artists: FavouredArtist[],
   draft: PlaylistDraft,

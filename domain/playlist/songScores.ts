@@ -51,7 +51,7 @@ export function hasTripleMetre({ beatsPerBar }: Song): boolean {
   return beatsPerBar === 3;
 }
 
-/** Returns how well a song carries a run or a ride. A ballad scores near 0. */
+/** Returns how well a song suits a run or a ride. A ballad scores near 0. */
 export function scoreWorkoutEnergy(song: Song): number {
   // Energy saturates, or the harshest recordings would lead every run. Low valence marks a power ballad.
   return (

@@ -85,7 +85,7 @@ describe('segmentation', () => {
     ).toMatchObject([{ type: 'cruise', endS: 1240 }]);
   });
 
-  it('cruises from the end of the points to the total time', () => {
+  it('adds a cruise segment from the end of the points to the total time', () => {
     expect(
       createRideFromLegs([createLeg(6)], { movingTimeS: 7200 }).segments,
     ).toMatchObject([

@@ -1,6 +1,6 @@
 import { calculateGradePct, type ProfileSample } from './createProfile';
 
-/** A rule of thumb for steady effort: a 5 % climb takes twice the time of the flat. */
+/** An approximation for steady effort: a 5 % climb takes twice the time of the flat. */
 const CLIMB_SLOWDOWN_PER_PCT = 0.2;
 const DESCENT_SPEEDUP_PER_PCT = 0.12;
 /** Braking and air resistance limit the speed on steeper descents. */

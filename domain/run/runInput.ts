@@ -21,7 +21,7 @@ export function parseDistanceM(text: string, units: Units): number | null {
   return distance ? distance * DISTANCE_UNITS[units].lengthM : null;
 }
 
-/** Returns the message for a goal that cannot be meant, or null. */
+/** Returns the message for an implausible goal, or null. */
 export function findGoalError(
   distanceM: number,
   goalTimeS: number,

@@ -73,7 +73,7 @@ export function calculateGenreConfidences(
   );
 }
 
-/** Playlists are the last resort. */
+/** Playlist labels count only when the other labels give no genre. */
 function selectEvidence(evidence: WeightedLabel[]): WeightedLabel[] {
   const directEvidence = evidence.filter(({ kind }) => kind !== 'playlist');
   return selectStrongestGenres(directEvidence).length > 0

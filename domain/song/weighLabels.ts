@@ -8,7 +8,7 @@ const WEIGHT_BY_KIND: Record<LabelKind, number> = {
   category: 1,
   playlist: 0.65,
 };
-/** Counts as this many more songs without the label, so that one playlist entry proves little. */
+/** Counts as this many more songs without the label, so that one playlist entry has little effect. */
 const PRIOR_SONG_COUNT_BY_KIND: Record<LabelKind, number> = {
   song: 0.2,
   artist: 0.2,

@@ -28,7 +28,7 @@ function createIndex(imports: LibraryImport[]): LibraryIndex {
     for (const song of songs) {
       songsById.set(song.id, song);
     }
-    // Imports overlap, so the largest count is closer to the truth than the sum.
+    // Imports overlap, so the largest count is a better estimate than the sum.
     for (const artist of artists) {
       if (artist.songCount > (artistsById.get(artist.id)?.songCount ?? 0)) {
         artistsById.set(artist.id, artist);

@@ -19,7 +19,7 @@ it('inserts after a pick the three most similar artists that are not listed', ()
   expect(insertLetters('abc', { a: 'cwxyz' })).toBe('awxybc');
 });
 
-it('inserts after an artist that an earlier pick brought in', () => {
+it('inserts after an artist that an earlier pick inserted', () => {
   expect(insertLetters('ab', { a: 'x', x: 'ay' })).toBe('axyb');
 });
 

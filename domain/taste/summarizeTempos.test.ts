@@ -3,7 +3,7 @@ import { summarizeTempos, widenToLockRange } from './summarizeTempos';
 
 const SONGS = [40, 85, 120, 171, 230].map(bpm => ({ bpm, durationS: 200 }));
 
-it('adds up the songs that fit directly or at half time', () => {
+it('sums the songs that fit directly or at half time', () => {
   expect(summarizeTempos(SONGS, 170, DEFAULT_TUNING).fittingDurationS).toBe(
     400,
   );

@@ -61,7 +61,7 @@ export function summarizeTempos(
   return summary;
 }
 
-/** Returns `tuning` with the widest tolerance that generation uses and that Lock to target makes up. */
+/** Returns `tuning` with the widest tolerance that generation uses and that Lock to target can correct. */
 export function widenToLockRange(tuning: Tuning, targetBpm: number): Tuning {
   const slowestBpm = targetBpm / (1 + MAX_RATE_CHANGE);
   return {

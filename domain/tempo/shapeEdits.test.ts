@@ -14,7 +14,7 @@ describe('setCurve', () => {
 });
 
 describe('setEndBpm', () => {
-  it('leaves the other end alone while the direction holds', () => {
+  it('keeps the other end while the direction holds', () => {
     expect(setEndBpm(rise, 'startBpm', 130)).toEqual({
       ...rise,
       startBpm: 130,

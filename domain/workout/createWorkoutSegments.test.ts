@@ -105,7 +105,7 @@ describe('findWorkoutError', () => {
   it.each([
     ['The limit is 500', 6, 10],
     ['24 hours', 1, 900],
-  ])('says "%s"', (expectedText, sectionCount, durationS) => {
+  ])('returns "%s"', (expectedText, sectionCount, durationS) => {
     const sections = Array(sectionCount).fill(
       createRunSection({ length: createTime(durationS) }),
     );

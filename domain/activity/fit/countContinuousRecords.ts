@@ -4,7 +4,7 @@ import { convertToEpochSeconds, type FitRecord } from './readFitSamples';
 const MAX_TIME_GAP_S = 30 * 24 * 3600;
 /** A device corrects its clock when it gets a GPS fix. */
 const MAX_CLOCK_CORRECTION_S = 60;
-/** A distance sensor catches up after a tunnel. */
+/** After a tunnel, a device adds the missed distance in one record. */
 const DISTANCE_MARGIN_M = 500;
 /** 108 km/h. */
 const MAX_SPEED_MPS = 30;

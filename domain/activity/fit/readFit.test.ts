@@ -153,7 +153,7 @@ describe('FIT import', () => {
     },
   );
 
-  it('skips a multisport session that sums up the others', async () => {
+  it('skips a multisport session that totals the others', async () => {
     const summary = { sport: 'multisport', points: [], totalTimeS: 1000 };
     expect(await parseContent(encodeFit([RUN, summary]))).toMatchObject([
       { sport: 'run' },

@@ -14,7 +14,7 @@ import { readFitSamples, convertToEpochSeconds } from './readFitSamples';
 type FitSession = NonNullable<ParsedFit['sessions']>[number];
 
 const UNSPECIFIC_SPORTS = ['generic', 'all', 'multisport'];
-/** Decoding a larger file blocks the thread noticeably, so the screen first gets a few frames. */
+/** Decoding a larger file blocks the thread noticeably, so it waits RENDER_DELAY_MS for the screen to render. */
 const MAX_IMMEDIATE_SIZE_BYTES = 128 * 1024;
 const RENDER_DELAY_MS = 50;
 
@@ -108,7 +108,7 @@ function readRecordings({ messages, isTruncated }: DecodedFit): Recording[] {
   if (sessions.length === 0) {
     return [recording];
   }
-  // A multisport session beside others only sums them up.
+  // A multisport session beside others only repeats their totals.
   const sortedSessions = sessions
     .filter(session => session.sport !== 'multisport' || sessions.length === 1)
     .filter(isFirstCopy)

@@ -15,7 +15,7 @@ describe('TimeBuffer', () => {
     expect(getBufferedTimes([1, 3, 2])).toEqual([1, 2, 3]);
   });
 
-  it('starts again when the clock restarts', () => {
+  it('discards every item when the clock restarts', () => {
     expect(getBufferedTimes([100, 101, 0, 1])).toEqual([0, 1]);
   });
 

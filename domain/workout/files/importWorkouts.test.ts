@@ -136,7 +136,7 @@ describe('a ZWO workout', () => {
     });
   });
 
-  it('says that a run without a unit is read as metres', async () => {
+  it('reports that a run without a unit is read as metres', async () => {
     const [{ notices }] = await importContent(
       createZwoText(step, '<sportType>run</sportType>'),
     );

@@ -31,7 +31,7 @@ export function readTcxWorkouts(root: XmlNode): FileWorkout[] {
   }));
 }
 
-/** Elements are told apart by their children, because `xsi:type` can be absent. */
+/** Elements are distinguished by their children, because `xsi:type` can be absent. */
 function readBlocks(step: XmlNode): FileBlock[] {
   const repeatCount = readNumber(step, 'repetitions');
   if (repeatCount !== undefined) {

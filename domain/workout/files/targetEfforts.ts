@@ -6,7 +6,7 @@ const EFFORT_THRESHOLDS = {
   powerZone: [3, 4, 6],
   heartRateZone: [3, 4, 5],
   maxHeartRatePct: [75, 85, 95],
-  /** The same shares of 190 bpm. */
+  /** The same percentages of 190 bpm. */
   heartRateBpm: [143, 162, 181],
   relativeSpeed: [0.9, 1.02, 1.15],
 };
