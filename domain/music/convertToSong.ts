@@ -1,6 +1,9 @@
 import type { DeviceSong } from '../../model/deviceSong';
 import type { Song } from '../../model/song';
-import { isPlaylistEligible } from '../song/playlistEligibility';
+import {
+  hasEligibleDuration,
+  isPlaylistEligible,
+} from '../song/playlistEligibility';
 import { findOctaveFactor } from '../tempo/findOctaveFactor';
 
 /** A song that can be played and matched to a target. */
@@ -23,10 +26,7 @@ export function hasVerifiedTempo({
 
 /** The content filter does not apply to the user's own music. */
 export function isEligibleSong(song: DeviceSong): song is ReadySong {
-  return (
-    isReadySong(song) &&
-    isPlaylistEligible({ durationS: song.durationS, hasExcludedContent: false })
-  );
+  return isReadySong(song) && hasEligibleDuration(song);
 }
 
 /** A scan would add a song again whose own file still exists. */

@@ -1,7 +1,7 @@
 import type { PublicPlaylist } from '../../model/playlist';
 import type { Track } from '../../model/track';
 import { clampNumber } from '../math/clampNumber';
-import { findSegment, findTargetBpm } from '../playlist/TempoTarget';
+import { getTrackTargetBpm } from '../playlist/TempoTarget';
 import { getPlayDurationS, layOutTracks } from '../playlist/trackLayout';
 import {
   applySourceTempo,
@@ -45,12 +45,7 @@ export function createQueue(
     const durationS = getPlayDurationS(track);
     const startS = endS;
     endS += durationS;
-    // A playlist that was stored without a complete target follows its tracks.
-    const targetBpm = Math.round(
-      findSegment(playlist, segmentRef)?.bpm ??
-        findTargetBpm(playlist, startS + durationS / 2) ??
-        matchedBpm,
-    );
+    const targetBpm = Math.round(getTrackTargetBpm(playlist, track, startS));
     const isCutByNextTrack =
       durationS < track.durationS &&
       tracks[index + 1]?.segmentRef === segmentRef;

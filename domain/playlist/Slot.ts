@@ -1,3 +1,8 @@
+import { clampNumber } from '../math/clampNumber';
+import {
+  MAX_SONG_DURATION_S,
+  MIN_SONG_DURATION_S,
+} from '../song/playlistEligibility';
 import type { BpmRange } from './tempoMatching';
 import {
   findSegment,
@@ -6,9 +11,6 @@ import {
   type TempoTarget,
 } from './TempoTarget';
 
-/** The durations of playlist-eligible songs. */
-const MIN_SONG_DURATION_S = 60;
-const MAX_SONG_DURATION_S = 600;
 const MIN_ENERGETIC_BPM = 120;
 
 /** A position in a playlist that needs a track. */
@@ -36,14 +38,14 @@ export function getSlotBpm(
 /** Returns the range of `getSlotBpm` over all song durations. */
 export function getSlotBpmRange(target: TempoTarget, slot: Slot): BpmRange {
   // A song of this duration has its midpoint at the middle of the playlist, where a bell peaks.
-  const centredDurationS = (target.durationS ?? 0) - 2 * slot.startS;
-  const bpms = [MIN_SONG_DURATION_S, centredDurationS, MAX_SONG_DURATION_S]
-    .filter(
-      songDurationS =>
-        songDurationS >= MIN_SONG_DURATION_S &&
-        songDurationS <= MAX_SONG_DURATION_S,
-    )
-    .map(durationS => getSlotBpm(target, slot, durationS));
+  const centredDurationS = clampNumber(
+    (target.durationS ?? 0) - 2 * slot.startS,
+    MIN_SONG_DURATION_S,
+    MAX_SONG_DURATION_S,
+  );
+  const bpms = [MIN_SONG_DURATION_S, centredDurationS, MAX_SONG_DURATION_S].map(
+    durationS => getSlotBpm(target, slot, durationS),
+  );
   return { minBpm: Math.min(...bpms), maxBpm: Math.max(...bpms) };
 }
 

@@ -2,6 +2,7 @@
 import type { PlaylistTarget } from '../../model/playlist';
 import type { Segment } from '../../model/segment';
 import type { Shape } from '../../model/tempo';
+import type { Track } from '../../model/track';
 import { clampNumber } from '../math/clampNumber';
 
 /** A run playlist outlasts its run by this much. */
@@ -103,6 +104,22 @@ export function findSegment(
   segmentRef: number | null,
 ): Segment | undefined {
   return segmentRef === null ? undefined : getSegments(target)?.[segmentRef];
+}
+
+/**
+ * Returns the target of `track` when it starts at `startS`: its segment's tempo, or that at its
+ * midpoint. Where `target` has no tempo, the track's own applies.
+ */
+export function getTrackTargetBpm(
+  target: TempoTarget,
+  track: Track,
+  startS: number,
+): number {
+  return (
+    findSegment(target, track.segmentRef)?.bpm ??
+    findTargetBpm(target, startS + track.durationS / 2) ??
+    track.matchedBpm
+  );
 }
 
 /** Returns the minimum length of a playlist for `target`. */

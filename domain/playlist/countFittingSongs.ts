@@ -28,9 +28,7 @@ export async function countFittingSongs(
 ): Promise<SongCountResponse> {
   const rule = createTempoRule(target, tuning);
   const ranges = target ? getTempoDemands(target) : [FULL_RANGE];
-  const buckets = [
-    ...new Set(ranges.flatMap(range => getMatchingBuckets(range, rule))),
-  ];
+  const buckets = getMatchingBuckets(ranges, rule);
   const pool = new CandidatePool({
     source,
     tuning,

@@ -57,9 +57,7 @@ async function findFavouredMatches(
   const ranges = getTempoDemands(request);
   const [songs, workKeys] = await Promise.all([
     source.findPersonalSongs({
-      bpmBuckets: [
-        ...new Set(ranges.flatMap(range => getMatchingBuckets(range, rule))),
-      ],
+      bpmBuckets: getMatchingBuckets(ranges, rule),
       artistIds: tuning.artists.map(artist => artist.id),
       songIds: [],
       songLimit: 0,

@@ -136,12 +136,15 @@ export function planSampleSizes(
   const sizeByBucket = new Map<number, number>();
   const windowBpm = 2 * rule.toleranceBpm;
   for (const demand of demands) {
-    const directBuckets = getMatchingBuckets(demand, { ...rule, factors: [1] });
+    const directBuckets = getMatchingBuckets([demand], {
+      ...rule,
+      factors: [1],
+    });
     const directSize =
       BASE_CANDIDATE_COUNT / windowBpm +
       (CANDIDATES_PER_TRACK * demand.trackCount) /
         (demand.maxBpm - demand.minBpm + windowBpm);
-    for (const bucket of getMatchingBuckets(demand, rule)) {
+    for (const bucket of getMatchingBuckets([demand], rule)) {
       const fraction = directBuckets.includes(bucket)
         ? 1
         : INDIRECT_SAMPLE_FRACTION;

@@ -50,7 +50,7 @@ async function selectAtTolerance(
   rule: TempoRule,
 ): Promise<Candidate[]> {
   const { pool, request } = context;
-  const buckets = getMatchingBuckets(getSlotBpmRange(request, slot), rule);
+  const buckets = getMatchingBuckets([getSlotBpmRange(request, slot)], rule);
   let candidates: Candidate[] = [];
   for (const bucket of buckets) {
     for (const song of pool.getSongs(bucket)) {

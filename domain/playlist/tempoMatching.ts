@@ -75,14 +75,9 @@ export function findSongMatchedBpm(
 /** Returns the tempos of the songs that match one of `ranges`, as disjoint ranges. */
 export function getMatchingRanges(
   ranges: BpmRange[],
-  { toleranceBpm, factors }: TempoRule,
+  rule: TempoRule,
 ): BpmRange[] {
-  const songRanges = ranges.flatMap(({ minBpm, maxBpm }) =>
-    factors.map(factor => ({
-      minBpm: (minBpm - toleranceBpm) / factor,
-      maxBpm: (maxBpm + toleranceBpm) / factor,
-    })),
-  );
+  const songRanges = listSongRanges(ranges, rule);
   songRanges.sort((first, second) => first.minBpm - second.minBpm);
   const mergedRanges: BpmRange[] = [];
   for (const range of songRanges) {
@@ -96,20 +91,33 @@ export function getMatchingRanges(
   return mergedRanges;
 }
 
-/** Returns every bucket that can hold a song that matches `range`. */
+/** Returns every bucket that can hold a song that matches one of `ranges`. */
 export function getMatchingBuckets(
-  { minBpm, maxBpm }: BpmRange,
-  { toleranceBpm, factors }: TempoRule,
+  ranges: BpmRange[],
+  rule: TempoRule,
 ): number[] {
   const buckets = new Set<number>();
-  for (const factor of factors) {
-    const firstBucket = getBpmBucket((minBpm - toleranceBpm) / factor);
-    const lastBucket = getBpmBucket((maxBpm + toleranceBpm) / factor);
+  for (const { minBpm, maxBpm } of listSongRanges(ranges, rule)) {
+    const firstBucket = getBpmBucket(minBpm);
+    const lastBucket = getBpmBucket(maxBpm);
     for (let bucket = firstBucket; bucket <= lastBucket; bucket += 1) {
       buckets.add(bucket);
     }
   }
   return [...buckets];
+}
+
+/** Returns the song tempos that match, for each of `ranges` and each factor. */
+function listSongRanges(
+  ranges: BpmRange[],
+  { toleranceBpm, factors }: TempoRule,
+): BpmRange[] {
+  return ranges.flatMap(({ minBpm, maxBpm }) =>
+    factors.map(factor => ({
+      minBpm: (minBpm - toleranceBpm) / factor,
+      maxBpm: (maxBpm + toleranceBpm) / factor,
+    })),
+  );
 }
 
 /** Otherwise impact would fall between two beats of a half-time song. */

@@ -4,9 +4,8 @@ import type { Track } from '../../model/track';
 import { MAX_TOLERANCE_BPM } from '../../model/tuning';
 import { scaleToUnitRange } from '../math/scaleToUnitRange';
 import {
-  findSegment,
-  findTargetBpm,
   getTempoPlan,
+  getTrackTargetBpm,
   type TempoTarget,
 } from './TempoTarget';
 import { getPlayDurationS } from './trackLayout';
@@ -17,11 +16,7 @@ export function getOffsetBpm(
   track: Track,
   startS: number,
 ): number {
-  const targetBpm =
-    findSegment(target, track.segmentRef)?.bpm ??
-    findTargetBpm(target, startS + track.durationS / 2) ??
-    track.matchedBpm;
-  return track.matchedBpm - targetBpm;
+  return track.matchedBpm - getTrackTargetBpm(target, track, startS);
 }
 
 /** Returns one offset for each of `tracks`. */

@@ -1,5 +1,6 @@
-const MIN_DURATION_S = 60;
-const MAX_DURATION_S = 600;
+/** The durations of the songs that playlists use. */
+export const MIN_SONG_DURATION_S = 60;
+export const MAX_SONG_DURATION_S = 600;
 /** Spotify documents values above this as "probably made entirely of spoken words". */
 const MAX_SPEECHINESS = 0.66;
 
@@ -43,10 +44,17 @@ export function isPlaylistEligible(song: {
   durationS: number | null;
   hasExcludedContent: boolean;
 }): boolean {
+  return !song.hasExcludedContent && hasEligibleDuration(song);
+}
+
+export function hasEligibleDuration({
+  durationS,
+}: {
+  durationS: number | null;
+}): boolean {
   return (
-    !song.hasExcludedContent &&
-    song.durationS !== null &&
-    song.durationS >= MIN_DURATION_S &&
-    song.durationS <= MAX_DURATION_S
+    durationS !== null &&
+    durationS >= MIN_SONG_DURATION_S &&
+    durationS <= MAX_SONG_DURATION_S
   );
 }

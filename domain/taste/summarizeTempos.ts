@@ -7,7 +7,7 @@ import {
   findSongMatchedBpm,
   type SongRhythm,
 } from '../playlist/tempoMatching';
-import { isPlaylistEligible } from '../song/playlistEligibility';
+import { hasEligibleDuration } from '../song/playlistEligibility';
 
 const BIN_WIDTH_BPM = 5;
 const BIN_COUNT = (MAX_BPM - MIN_BPM) / BIN_WIDTH_BPM + 1;
@@ -48,11 +48,10 @@ export function summarizeTempos(
     const binIndex = Math.round((song.bpm - MIN_BPM) / BIN_WIDTH_BPM);
     const bin = summary.bins[clampNumber(binIndex, 0, BIN_COUNT - 1)];
     bin.songCount += 1;
-    const isEligible = isPlaylistEligible({
-      durationS: song.durationS,
-      hasExcludedContent: false,
-    });
-    if (isEligible && findSongMatchedBpm(song, range, rule) !== null) {
+    if (
+      hasEligibleDuration(song) &&
+      findSongMatchedBpm(song, range, rule) !== null
+    ) {
       bin.fittingSongCount += 1;
       summary.fittingSongCount += 1;
       summary.fittingDurationS += song.durationS ?? 0;

@@ -1,7 +1,7 @@
 import type { PublicPlaylist } from '../../model/playlist';
 import type { Song } from '../../model/song';
 import type { Track } from '../../model/track';
-import { findSegment, findTargetBpm } from '../playlist/TempoTarget';
+import { getTrackTargetBpm } from '../playlist/TempoTarget';
 import { getTotalS } from '../playlist/trackLayout';
 import { findNearestOctave } from './findOctaveFactor';
 
@@ -15,6 +15,8 @@ export function applySongCorrections<Playlist extends PublicPlaylist>(
     if (!song?.isPrivate) {
       return track;
     }
+    const startS = getTotalS(playlist.tracks.slice(0, index));
+    const targetBpm = getTrackTargetBpm(playlist, track, startS);
     return {
       ...track,
       title: song.title,
@@ -24,7 +26,7 @@ export function applySongCorrections<Playlist extends PublicPlaylist>(
       matchedBpm:
         song.bpm === track.bpm
           ? track.matchedBpm
-          : findNearestOctave(song.bpm, getTrackTargetBpm(playlist, index)),
+          : findNearestOctave(song.bpm, targetBpm),
       beatDivision: song.beatDivision,
       verified: song.verified,
       firstBeatS: song.firstBeatS,
@@ -32,15 +34,4 @@ export function applySongCorrections<Playlist extends PublicPlaylist>(
     };
   });
   return { ...playlist, tracks };
-}
-
-function getTrackTargetBpm(playlist: PublicPlaylist, index: number): number {
-  const track = playlist.tracks[index];
-  const midpointS =
-    getTotalS(playlist.tracks.slice(0, index)) + track.durationS / 2;
-  return (
-    findSegment(playlist, track.segmentRef)?.bpm ??
-    findTargetBpm(playlist, midpointS) ??
-    track.matchedBpm
-  );
 }
