@@ -25,6 +25,8 @@ export interface Slot {
   nearbyArtistIds: Set<string>;
 }
 
+export type SlotLocation = Pick<Slot, 'position' | 'segmentRef' | 'remainingS'>;
+
 /** Returns the tempo that a song of `durationS` has to match: its segment's, or that at its midpoint. */
 export function getSlotBpm(
   target: TempoTarget,

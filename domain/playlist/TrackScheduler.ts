@@ -5,11 +5,12 @@ import type { Track } from '../../model/track';
 import { TimeSlicer } from '../TimeSlicer';
 import type { Candidate } from './Candidate';
 import { createTrack } from './createTrack';
+import { findEmptiestSlot } from './findEmptiestSlot';
 import type { GenerationContext } from './GenerationContext';
 import type { PlaylistDraft } from './PlaylistDraft';
 import { getMusicDurationsS } from './segmentWindows';
 import { selectCandidates } from './selectCandidates';
-import type { Slot } from './Slot';
+import type { Slot, SlotLocation } from './Slot';
 import { getSegments } from './TempoTarget';
 import {
   getShortfallS,
@@ -45,9 +46,7 @@ export class TrackScheduler {
   }
 
   /** Returns the inserted track, or null when no song fits or the playlist is at its limit. */
-  async fillSlot(
-    location: Pick<Slot, 'position' | 'segmentRef' | 'remainingS'>,
-  ): Promise<Track | null> {
+  async fillSlot(location: SlotLocation): Promise<Track | null> {
     const { context, draft } = this;
     if (draft.tracks.length >= MAX_TRACK_COUNT) {
       return null;
@@ -94,6 +93,20 @@ export class TrackScheduler {
       position += segmentTracks.length;
       const gapS = durationsS[segmentRef] - getTotalS(segmentTracks);
       position += await this.fillGap(position, segmentRef, gapS);
+    }
+  }
+
+  /** Adds each track to the least filled segment, which spreads too few songs over all segments. */
+  async fillSegmentsEvenly(): Promise<void> {
+    const { request } = this.context;
+    const exhaustedRefs = new Set<number | null>();
+    let location = findEmptiestSlot(request, this.draft.tracks, exhaustedRefs);
+    while (location) {
+      await this.timeSlicer.yieldIfExpired();
+      if (!(await this.fillSlot(location))) {
+        exhaustedRefs.add(location.segmentRef);
+      }
+      location = findEmptiestSlot(request, this.draft.tracks, exhaustedRefs);
     }
   }
 

@@ -4,7 +4,9 @@ import type { Track } from '../../model/track';
 import { countValues } from '../math/countValues';
 import type { Candidate } from './Candidate';
 import type { GenerationContext } from './GenerationContext';
+import { usesOwnMusic } from './musicSource';
 import { PlaylistDraft } from './PlaylistDraft';
+import { getSegments } from './TempoTarget';
 import { TrackScheduler, type CandidateFilter } from './TrackScheduler';
 
 /**
@@ -13,6 +15,9 @@ import { TrackScheduler, type CandidateFilter } from './TrackScheduler';
  * When songs are scarce, taking the best one first can leave only songs by one artist, which the
  * spacing rule then blocks. A short or widened result is therefore tried again with the artists
  * that have the most songs placed first.
+ *
+ * Segments are filled in order, so the first ones can take every song of a small library. A short result
+ * from the user's own music is therefore scheduled again with the songs spread over all segments.
  */
 export async function fillPlaylist(
   context: GenerationContext,
@@ -28,7 +33,21 @@ export async function fillPlaylist(
     return scheduler.getResponse();
   }
 
+  const { request } = context;
   const ranked = await scheduleTracks();
+  if (
+    ranked.shortfallS > 0 &&
+    getSegments(request) &&
+    usesOwnMusic(request.tuning)
+  ) {
+    const scheduler = new TrackScheduler(
+      context,
+      new PlaylistDraft(tracks, songs),
+    );
+    await scheduler.fillSegmentsEvenly();
+    return scheduler.getResponse();
+  }
+
   const isWidened = ranked.appliedToleranceBpm > context.tempoRule.toleranceBpm;
   if (ranked.shortfallS === 0 && !isWidened) {
     return ranked;

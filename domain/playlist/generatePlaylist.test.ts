@@ -183,6 +183,48 @@ describe('length', () => {
   });
 });
 
+describe('a small device library', () => {
+  async function listSegmentRefs(
+    songCount: number,
+    parts: { durationS: number; bpm: number }[],
+  ) {
+    const { tracks } = await generateFromSongs(createSongs(songCount), {
+      mode: 'ride',
+      segments: createSegments(parts),
+      tuning: { deviceSongsOnly: true },
+    });
+    return tracks.map(track => track.segmentRef);
+  }
+
+  it('is divided between segments by their durations', async () => {
+    expect(
+      await listSegmentRefs(6, [
+        { durationS: 1200, bpm: 160 },
+        { durationS: 2400, bpm: 162 },
+      ]),
+    ).toEqual([0, 0, 1, 1, 1, 1]);
+  });
+
+  it('gives each tempo a song before a second segment of one tempo', async () => {
+    expect(
+      await listSegmentRefs(2, [
+        { durationS: 200, bpm: 160 },
+        { durationS: 200, bpm: 160 },
+        { durationS: 200, bpm: 162 },
+      ]),
+    ).toEqual([0, 2]);
+  });
+
+  it('fills the other segments when no song fits one', async () => {
+    expect(
+      await listSegmentRefs(9, [
+        { durationS: 400, bpm: 120 },
+        { durationS: 400, bpm: 160 },
+      ]),
+    ).toEqual([1, 1]);
+  });
+});
+
 describe('sampling', () => {
   async function countSampledSongs(songs: Song[]) {
     const source = createMemorySongSource(songs);
