@@ -18,11 +18,27 @@ it('moves to the nearest tempo that the songs fill', () => {
 });
 
 it('reaches every song of an album with varied tempos', () => {
-  const songs = [116, 120, 124, 128, 132].map(bpm => ({ bpm, durationS: 180 }));
+  const songs = [116, 120, 124, 128, 132].map(bpm => ({
+    bpm,
+    beatDivision: null,
+    durationS: 180,
+  }));
 
   expect(Math.abs(suggestTargetBpm(songs, TARGET) - 124)).toBeLessThanOrEqual(
     2,
   );
+});
+
+it('does not double songs whose beat divides in three', () => {
+  const songs = createSongs(20, { bpm: 80, beatDivision: 3 });
+
+  expect(suggestTargetBpm(songs, TARGET)).toBe(82);
+});
+
+it('ignores a song that is too long for a playlist', () => {
+  const songs = createSongs(1, { bpm: 124, durationS: 1800 });
+
+  expect(suggestTargetBpm(songs, TARGET)).toBe(160);
 });
 
 it('keeps the tempo when there are no songs', () => {

@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { isEligibleSong } from '../../domain/music/convertToSong';
+import {
+  convertToSong,
+  isEligibleSong,
+} from '../../domain/music/convertToSong';
 import type { Navigation } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
 import { useSelectMusicSource } from './useSelectMusicSource';
@@ -13,7 +16,7 @@ export function useSelectDeviceMusic(): () => Promise<void> {
     await deviceMusic.getState().loadLibrary();
     const songs = deviceMusic.getState().songs.filter(isEligibleSong);
     if (songs.length > 0) {
-      selectSource('device', songs);
+      selectSource('device', songs.map(convertToSong));
     } else {
       navigation.navigate('MyMusic');
     }

@@ -1,18 +1,18 @@
 import { useToasts } from '../../components/useToasts';
-import { suggestTargetBpm } from '../../domain/music/suggestTargetBpm';
+import {
+  suggestTargetBpm,
+  type SourceSong,
+} from '../../domain/music/suggestTargetBpm';
 import {
   createSourceFields,
   type MusicSource,
 } from '../../domain/playlist/musicSource';
-import type { ListedSong } from '../../model/rating';
 import { useStores } from '../../stores/StoresContext';
-
-export type SourceSongs = Pick<ListedSong, 'bpm' | 'durationS'>[];
 
 /** Sets the music that Build draws from. A steady tempo that `songs` cannot fill moves to one that they can. */
 export function useSelectMusicSource(): (
   source: MusicSource,
-  songs: SourceSongs,
+  songs: SourceSong[],
 ) => void {
   const { showToast } = useToasts();
   const { build } = useStores();

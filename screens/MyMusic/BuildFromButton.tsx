@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import type { SourceSong } from '../../domain/music/suggestTargetBpm';
 import type { MusicSource } from '../../domain/playlist/musicSource';
 import type { Navigation } from '../../navigation/routes';
-import {
-  useSelectMusicSource,
-  type SourceSongs,
-} from '../Build/useSelectMusicSource';
+import { useSelectMusicSource } from '../Build/useSelectMusicSource';
 
 interface BuildFromButtonProps {
   label: string;
   source: MusicSource;
   /** Returns the songs of `source` that a playlist can use. */
-  listSongs(): SourceSongs;
+  listSongs(): SourceSong[];
 }
 
 /** Opens Build with `source` selected. It belongs in a ButtonRow. */

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button, ButtonRow } from '../../../components/Button';
-import { isEligibleSong } from '../../../domain/music/convertToSong';
+import {
+  convertToSong,
+  isEligibleSong,
+} from '../../../domain/music/convertToSong';
 import { useServices } from '../../../services/ServicesContext';
 import { useStores } from '../../../stores/StoresContext';
 import { BuildFromButton } from '../BuildFromButton';
@@ -24,7 +27,12 @@ export function DeviceButtons(): ReactElement {
         <BuildFromButton
           label="Build from my music"
           source="device"
-          listSongs={() => deviceMusic.getState().songs.filter(isEligibleSong)}
+          listSongs={() =>
+            deviceMusic
+              .getState()
+              .songs.filter(isEligibleSong)
+              .map(convertToSong)
+          }
         />
       </ButtonRow>
     );
