@@ -31,6 +31,10 @@ export class PlaylistDraft {
     }
   }
 
+  listSongs(): Song[] {
+    return this.songsByPosition.filter(song => song !== undefined);
+  }
+
   hasVersionOf(song: Song): boolean {
     return this.workKeys.has(song.workKey);
   }

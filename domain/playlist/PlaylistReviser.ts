@@ -8,6 +8,7 @@ import type { CurveFit } from './CurveFit';
 import { fillPlaylist } from './fillPlaylist';
 import type { GenerationContext } from './GenerationContext';
 import { PlaylistDraft } from './PlaylistDraft';
+import type { SlotLocation } from './Slot';
 import { getOffsetBpm } from './tempoOffsets';
 import {
   getPlayDurationS,
@@ -19,11 +20,8 @@ import { TrackScheduler } from './TrackScheduler';
 
 const TIME_SLICE_MS = 10;
 
-interface Insertion {
-  position: number;
-  segmentRef: number | null;
-  /** The preferred duration of the new track. */
-  remainingS: number;
+/** `remainingS` is the preferred duration of the new track. */
+interface Insertion extends SlotLocation {
   /** A shorter track leaves the playlist or the segment short. */
   minDurationS: number;
   /** Only a song that is closer than this to the target qualifies. */
@@ -128,20 +126,16 @@ export class PlaylistReviser {
   ): Promise<boolean> {
     await this.timeSlicer.yieldIfExpired();
     const draft = new PlaylistDraft(otherTracks, this.songs);
-    let candidateSongs: Song[] = [];
-    const scheduler = new TrackScheduler(this.context, draft, candidates => {
-      candidateSongs = candidates.map(({ song }) => song);
-      return this.filterCandidates(candidates, otherTracks, insertion);
-    });
+    const scheduler = new TrackScheduler(this.context, draft, candidates =>
+      this.filterCandidates(candidates, otherTracks, insertion),
+    );
     const track = await scheduler.fillSlot(insertion);
     if (!track) {
       this.hasBlockedSongs ||= scheduler.countBlockedSongs() > 0;
       return false;
     }
     this.tracks = layOutTracks(this.context.request, draft.tracks);
-    this.songs = this.songs.concat(
-      candidateSongs.filter(({ id }) => id === track.songId),
-    );
+    this.songs = draft.listSongs();
     this.acceptTrack(insertion.position);
     return true;
   }

@@ -26,22 +26,17 @@ export type CandidateFilter = (candidates: Candidate[]) => Candidate[];
 
 /** Scheduling: finds the slots of a draft and puts the best candidate into each. */
 export class TrackScheduler {
-  private readonly context: GenerationContext;
-  private readonly draft: PlaylistDraft;
-  private readonly filterCandidates: CandidateFilter;
   private readonly timeSlicer = new TimeSlicer(TIME_SLICE_MS);
   /** The songs that would have filled an empty slot without the spacing rule. */
   private readonly blockedSongs = new Set<Song>();
   private appliedToleranceBpm: number;
 
   constructor(
-    context: GenerationContext,
-    draft: PlaylistDraft,
-    filterCandidates: CandidateFilter = candidates => candidates,
+    private readonly context: GenerationContext,
+    private readonly draft: PlaylistDraft,
+    private readonly filterCandidates: CandidateFilter = candidates =>
+      candidates,
   ) {
-    this.context = context;
-    this.draft = draft;
-    this.filterCandidates = filterCandidates;
     this.appliedToleranceBpm = context.tempoRule.toleranceBpm;
   }
 
