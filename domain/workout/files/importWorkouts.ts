@@ -15,6 +15,7 @@ import {
 } from '../../../model/workout';
 import { collapseWhitespace } from '../../format/collapseWhitespace';
 import { EFFORT_NAMES, SEGMENT_TYPE_NAMES } from '../../format/segmentText';
+import { truncateText } from '../../format/truncateText';
 import { clampNumber } from '../../math/clampNumber';
 import { calculateMean } from '../../math/statistics';
 import { convertCadenceToBpm, METRES_PER_KILOMETRE } from '../../run/cadence';
@@ -165,9 +166,6 @@ function listNotices({ sport, blocks, notices }: FileWorkout): string[] {
   ].filter(notice => notice !== false);
 }
 
-/** Returns one line of at most `maxLength` UTF-16 code units, without half of a surrogate pair. */
 function truncateToLine(text: string | undefined, maxLength: number): string {
-  return collapseWhitespace(text ?? '')
-    .slice(0, maxLength)
-    .replace(/[\ud800-\udbff]$/, '');
+  return truncateText(collapseWhitespace(text ?? ''), maxLength);
 }
