@@ -7,12 +7,8 @@ import {
   type SampleQuery,
   type SongSource,
 } from '../playlist/SongSource';
-import {
-  convertToSong,
-  findReadySongs,
-  isEligibleSong,
-  type ReadySong,
-} from './convertToSong';
+import { convertToSong, findReadySongs } from './convertToSong';
+import { isEligibleSong, type ReadySong } from './deviceSongStatus';
 
 export interface DeviceLibrary {
   songs: DeviceSong[];

@@ -2,7 +2,8 @@ import type { DeviceSong } from '../../model/deviceSong';
 import type { Artist, Song } from '../../model/song';
 import { filterByWords } from '../filterByWords';
 import { deriveSongIdentity } from '../song/deriveSongIdentity';
-import { convertToSong, isReadySong } from './convertToSong';
+import { convertToSong } from './convertToSong';
+import { isReadySong } from './deviceSongStatus';
 
 const MAX_RESULT_COUNT = 30;
 

@@ -2,7 +2,7 @@ import type { DeviceSong } from '../../model/deviceSong';
 import { hasErrorCode } from '../../model/errors';
 import type { SongMedia } from '../../model/song';
 import type { Track } from '../../model/track';
-import { hasVerifiedTempo } from '../music/convertToSong';
+import { hasVerifiedTempo } from '../music/deviceSongStatus';
 import { findNearestOctave } from '../tempo/findOctaveFactor';
 
 /** A recording is decoded whole, and ten minutes take about 210 MB. */

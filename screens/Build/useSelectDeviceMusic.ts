@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  convertToSong,
-  isEligibleSong,
-} from '../../domain/music/convertToSong';
+import { convertToSong } from '../../domain/music/convertToSong';
+import { isEligibleSong } from '../../domain/music/deviceSongStatus';
 import type { Navigation } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
 import { useSelectMusicSource } from './useSelectMusicSource';

@@ -1,5 +1,5 @@
-import { needsAnalysis } from '../../domain/music/convertToSong';
 import { applyMeasurement } from '../../domain/music/deviceSongEdits';
+import { needsAnalysis } from '../../domain/music/deviceSongStatus';
 import type { AudioMeasurement } from '../../domain/music/measureAudio';
 import { measureExcerpts } from '../../domain/music/measureExcerpts';
 import { getDecodingProblem } from '../../domain/music/musicFileNames';

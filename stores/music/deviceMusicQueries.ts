@@ -1,10 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import {
-  convertToSong,
-  isEligibleSong,
-} from '../../domain/music/convertToSong';
+import { convertToSong } from '../../domain/music/convertToSong';
+import { isEligibleSong } from '../../domain/music/deviceSongStatus';
 import {
   searchDeviceArtists,
   searchDeviceSongs,

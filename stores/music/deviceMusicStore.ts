@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
-import { needsAnalysis } from '../../domain/music/convertToSong';
 import { applyCorrection } from '../../domain/music/deviceSongEdits';
+import { needsAnalysis } from '../../domain/music/deviceSongStatus';
 import type { DeviceSong } from '../../model/deviceSong';
 import type { UploadCorrection } from '../../model/upload';
 import type { KeyValueStore } from '../../services/KeyValueStore';

@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { convertToSong, isReadySong } from '../../domain/music/convertToSong';
+import { convertToSong } from '../../domain/music/convertToSong';
+import { isReadySong } from '../../domain/music/deviceSongStatus';
 import { applySongCorrections } from '../../domain/tempo/applySongCorrections';
 import type { DeviceSong } from '../../model/deviceSong';
 import type { Song } from '../../model/song';

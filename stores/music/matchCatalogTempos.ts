@@ -1,5 +1,5 @@
-import { needsAnalysis } from '../../domain/music/convertToSong';
 import { applyCatalogMatch } from '../../domain/music/deviceSongEdits';
+import { needsAnalysis } from '../../domain/music/deviceSongStatus';
 import { MAX_MATCH_BATCH_SIZE } from '../../model/library';
 import type { TasteApi } from '../../services/api/TasteApi';
 import type { SongTable } from './SongTable';

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button, ButtonRow } from '../../../components/Button';
-import {
-  convertToSong,
-  isEligibleSong,
-} from '../../../domain/music/convertToSong';
+import { convertToSong } from '../../../domain/music/convertToSong';
+import { isEligibleSong } from '../../../domain/music/deviceSongStatus';
 import { useServices } from '../../../services/ServicesContext';
 import { useStores } from '../../../stores/StoresContext';
 import { BuildFromButton } from '../BuildFromButton';

@@ -5,10 +5,8 @@ import { ScrollPanel } from '../../../components/ScrollPanel';
 import { SkeletonRows } from '../../../components/Skeleton';
 import { SearchableList } from '../../../components/taste/SearchableList';
 import { TempoFitCard } from '../../../components/taste/TempoFitCard';
-import {
-  convertToSong,
-  isReadySong,
-} from '../../../domain/music/convertToSong';
+import { convertToSong } from '../../../domain/music/convertToSong';
+import { isReadySong } from '../../../domain/music/deviceSongStatus';
 import { getSongSearchText } from '../../../domain/music/searchDeviceSongs';
 import type { DeviceSong } from '../../../model/deviceSong';
 import { useServices } from '../../../services/ServicesContext';

@@ -3,11 +3,11 @@ import { Button, ButtonRow } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { TasteRow } from '../../../components/taste/TasteRow';
 import { describeSongStatus } from '../../../domain/format/deviceMusicText';
+import { convertToSong } from '../../../domain/music/convertToSong';
 import {
-  convertToSong,
   isReadySong,
   isRemovableSong,
-} from '../../../domain/music/convertToSong';
+} from '../../../domain/music/deviceSongStatus';
 import type { DeviceSong } from '../../../model/deviceSong';
 import { ExpandableSongRow } from '../../Bpm/ExpandableSongRow';
 import { AddToPlaylistButton } from '../../PlaylistDetail/AddToPlaylistButton';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Notice } from '../../../components/Notice';
 import { formatMinutes } from '../../../domain/format/time';
-import { needsAnalysis } from '../../../domain/music/convertToSong';
+import { needsAnalysis } from '../../../domain/music/deviceSongStatus';
 import { useServices } from '../../../services/ServicesContext';
 import { useStores } from '../../../stores/StoresContext';
 import { ProgressCard } from './ProgressCard';

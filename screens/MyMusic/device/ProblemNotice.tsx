@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Notice } from '../../../components/Notice';
 import { TextButton } from '../../../components/TextButton';
 import { formatCount } from '../../../domain/format/numbers';
-import { isRemovableSong } from '../../../domain/music/convertToSong';
+import { isRemovableSong } from '../../../domain/music/deviceSongStatus';
 import type { DeviceSong } from '../../../model/deviceSong';
 
 interface ProblemNoticeProps {
