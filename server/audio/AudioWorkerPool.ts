@@ -6,12 +6,12 @@ import { ApiError } from '../../model/errors';
 import type { AudioJobs, Job, JobName, JobResult } from './audioWorker';
 
 /** A third of the cores leaves room for PostgreSQL and a second instance. The cap bounds memory. */
-export const DEFAULT_WORKER_COUNT = Math.max(
+const DEFAULT_WORKER_COUNT = Math.max(
   1,
   Math.min(4, Math.floor(availableParallelism() / 3)),
 );
 /** Counts running and queued jobs. */
-export const MAX_JOBS_PER_WORKER = 8;
+const MAX_JOBS_PER_WORKER = 8;
 const JOB_TIMEOUT_MS = 180_000;
 const IDLE_TIMEOUT_MS = 600_000;
 const MAX_WORKER_HEAP_MB = 256;

@@ -233,7 +233,7 @@ function sharesArtist(song: Song, others: Song[]): boolean {
   );
 }
 
-export function getTrackSongs({ response, songsById }: GenerationCase): Song[] {
+function getTrackSongs({ response, songsById }: GenerationCase): Song[] {
   return response.tracks.map(track => songsById.get(track.songId)!);
 }
 
