@@ -1,6 +1,5 @@
 import type { DeviceSong } from '../../model/deviceSong';
 import type { Song } from '../../model/song';
-import { isPlaylistEligible } from '../song/playlistEligibility';
 import { findOctaveFactor } from '../tempo/findOctaveFactor';
 import {
   hasVerifiedTempo,
