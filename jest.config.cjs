@@ -4,6 +4,7 @@ const transformedPackages = [
   '(jest-)?react-native[^/]*',
   '@borewit/text-codec',
   '@exodus/bytes',
+  '@lodev09/react-native-true-sheet',
   '@material/material-color-utilities',
   '@react-native[^/]*',
   '@react-navigation',

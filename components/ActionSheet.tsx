@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { DividedList, ListRow, type ListRowProps } from './ListRow';
-import { runAfterSheetCloses, Sheet } from './Sheet';
+import { Sheet, type SheetHandle } from './Sheet';
 
 interface ActionSheetProps {
   title: string;
@@ -14,17 +14,15 @@ export function ActionSheet({
   actions,
   onClose,
 }: ActionSheetProps): ReactElement {
+  const sheetRef = useRef<SheetHandle>(null);
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet ref={sheetRef} title={title} onClose={onClose}>
       <DividedList>
         {actions.map(action => (
           <ListRow
             key={action.label}
             {...action}
-            onPress={() => {
-              onClose();
-              runAfterSheetCloses(action.onPress);
-            }}
+            onPress={() => sheetRef.current?.closeSheet(action.onPress)}
           />
         ))}
       </DividedList>

@@ -1,5 +1,12 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import type { TextInputProps } from 'react-native';
+import {
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import type { TextInput, TextInputProps } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import type { ColorName } from '../theme/colors';
 import { Row } from '../theme/layout';
@@ -12,6 +19,7 @@ import {
   SIZES,
   SPACING,
 } from '../theme/themes';
+import { SheetOpeningContext } from './sheetState';
 
 interface InputFrameProps extends TextInputProps {
   hasError?: boolean;
@@ -28,6 +36,7 @@ export function InputFrame({
   header,
   leading,
   trailing,
+  autoFocus,
   onFocus,
   onBlur,
   ...inputProps
@@ -35,12 +44,21 @@ export function InputFrame({
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const borderColor = isFocused ? 'outline' : 'surfaceRaised';
+  const inputRef = useRef<TextInput>(null);
+  const isSheetOpening = useContext(SheetOpeningContext);
+  // A keyboard that opens during a sheet's presentation disturbs the sheet's layout.
+  useEffect(() => {
+    if (autoFocus && !isSheetOpening) {
+      inputRef.current?.focus();
+    }
+  }, [autoFocus, isSheetOpening]);
   return (
     <Frame $borderColor={hasError ? 'error' : borderColor}>
       {header}
       <Row $gap="sm">
         {leading}
         <Input
+          ref={inputRef}
           $isNumeral={isNumeral}
           maxFontSizeMultiplier={isNumeral ? LARGE_TEXT_MAX_SCALE : undefined}
           keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -9,11 +9,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
+import { useServices } from '../services/ServicesContext';
 import { useStores } from '../stores/StoresContext';
 import { STORAGE_FULL_MESSAGE } from '../stores/sync/StorageFullError';
 import { Body } from '../theme/text';
 import { DURATIONS_MS, RADII, SIZES, SPACING } from '../theme/themes';
 import { useTotalBottomBarHeight } from './BottomBar';
+import { openSheetCountStore } from './sheetState';
 import { TextButton } from './TextButton';
 import { useToasts, type ToastAction } from './useToasts';
 
@@ -22,7 +24,7 @@ type ToastParams = ToastConfigParams<{ action?: ToastAction }>;
 /** The library slides a toast across the bottom bars, where it would receive the taps on their buttons. */
 const NO_SLIDE = { type: 'timing', duration: 0 } as const;
 
-/** Renders toasts above the tab bar, the mini player and the screen's footer. */
+/** Renders toasts above the tab bar, the mini player and the screen's footer, or at the top while a sheet is open. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   const { session, sync } = useStores();
@@ -55,7 +57,23 @@ export function ToastHost(): ReactElement {
 }
 
 function renderToast(params: ToastParams): ReactElement | null {
-  return params.isVisible ? <ToastPanel {...params} /> : null;
+  return params.isVisible ? <ToastLayer {...params} /> : null;
+}
+
+function ToastLayer(params: ToastParams): ReactElement {
+  const { OverlayView } = useServices();
+  const insets = useSafeAreaInsets();
+  const isSheetOpen = useStore(openSheetCountStore, count => count > 0);
+  if (!isSheetOpen) {
+    return <ToastPanel {...params} />;
+  }
+  return (
+    <OverlayView>
+      <TopArea pointerEvents="box-none" $topInset={insets.top}>
+        <ToastPanel {...params} />
+      </TopArea>
+    </OverlayView>
+  );
 }
 
 function ToastPanel({ text1, hide, props }: ToastParams): ReactElement {
@@ -91,6 +109,11 @@ function ToastPanel({ text1, hide, props }: ToastParams): ReactElement {
 const styles = StyleSheet.create({
   container: { width: '92%', maxWidth: SIZES.oneColumnMaxWidth },
 });
+
+const TopArea = styled.View<{ $topInset: number }>`
+  align-items: center;
+  padding-top: ${({ $topInset }) => $topInset + SPACING.sm}px;
+`;
 
 const Panel = styled.View`
   flex-direction: row;

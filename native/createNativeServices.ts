@@ -1,3 +1,4 @@
+import { TrueSheetOverlay } from '@lodev09/react-native-true-sheet';
 import { HttpApiClient } from '../services/api/HttpApiClient';
 import { HttpTransport } from '../services/api/HttpTransport';
 import type { AppServices } from '../services/AppServices';
@@ -19,6 +20,7 @@ import { createNetworkMonitor } from './networkMonitor';
 import { permissionService } from './permissionService';
 import { playHaptic } from './playHaptic';
 import { shareService } from './shareService';
+import { SheetView } from './SheetView';
 
 export function createNativeServices(serverUrl: string): AppServices {
   const transport = new HttpTransport(serverUrl, createKeychainTokenStore());
@@ -41,6 +43,8 @@ export function createNativeServices(serverUrl: string): AppServices {
     permissionService,
     shareService,
     GradientView,
+    OverlayView: TrueSheetOverlay,
+    SheetView,
     playHaptic,
   };
 }

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, PropsWithChildren } from 'react';
 import type { ApiClient } from './api/ApiClient';
 import type { AudioPlayer } from './AudioPlayer';
 import type { AudioRecorder } from './AudioRecorder';
@@ -15,6 +15,7 @@ import type { MusicServices } from './MusicServices';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { PermissionService } from './PermissionService';
 import type { ShareService } from './ShareService';
+import type { SheetViewProps } from './SheetView';
 import type { SwingServices } from './SwingServices';
 import type { LoadThumbnail } from './Thumbnail';
 
@@ -35,6 +36,9 @@ export interface AppServices extends MusicServices, SwingServices {
   permissionService: PermissionService;
   shareService: ShareService;
   GradientView: ComponentType<GradientViewProps>;
+  /** Fills the window above every sheet. Touches outside its children pass through it. */
+  OverlayView: ComponentType<PropsWithChildren>;
+  SheetView: ComponentType<SheetViewProps>;
   /** Absent in a browser. */
   playHaptic?(kind: HapticKind): void;
 }

@@ -14,8 +14,10 @@ import { loadThumbnail } from './loadThumbnail';
 import { createLocalStore } from './localStore';
 import { foregroundMonitor, networkMonitor } from './monitors';
 import { musicServices } from './music/musicServices';
+import { OverlayView } from './OverlayView';
 import { permissionService } from './permissionService';
 import { shareService } from './shareService';
+import { SheetView } from './SheetView';
 import { tokenStore } from './tokenStore';
 
 export function createWebServices(): AppServices {
@@ -39,5 +41,7 @@ export function createWebServices(): AppServices {
     permissionService,
     shareService,
     GradientView,
+    OverlayView,
+    SheetView,
   };
 }

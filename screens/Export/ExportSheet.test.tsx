@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Sheet } from '../../components/Sheet';
 import { ApiError } from '../../model/errors';
 import { createPlaylist, createTrack } from '../../test/factories/playlist';
 import {
@@ -288,11 +289,8 @@ describe('export settings', () => {
     await renderAppAtPath('export-settings', services);
 
     await pressButton('Disconnect Spotify');
-    fireEvent.press(
-      within(screen.getByLabelText('Disconnect Spotify?')).getByText(
-        'Disconnect',
-      ),
-    );
+    const sheet = within(screen.UNSAFE_getByType(Sheet));
+    fireEvent.press(sheet.getByText('Disconnect'));
 
     expect(await screen.findByLabelText('Connect Spotify')).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
-import { runAfterSheetCloses, Sheet } from '../../components/Sheet';
+import { Sheet, type SheetHandle } from '../../components/Sheet';
 import { useServices } from '../../services/ServicesContext';
 import { Column, Row } from '../../theme/layout';
 import { Body, Caption, Numeral } from '../../theme/text';
@@ -20,14 +20,15 @@ export function SourceSheet({
   onClose,
 }: SourceSheetProps): ReactElement {
   const { shareService } = useServices();
+  const sheetRef = useRef<SheetHandle>(null);
 
   function chooseFile(): void {
-    onClose();
-    runAfterSheetCloses(onChooseFile);
+    sheetRef.current?.closeSheet(onChooseFile);
   }
 
   return (
     <Sheet
+      ref={sheetRef}
       title={name}
       onClose={onClose}
       footer={

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { EnterTimesSheet } from '../../components/golf/EnterTimesSheet';
-import { runAfterSheetCloses } from '../../components/Sheet';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import type { CaptureStepProps } from './CaptureFrame';
@@ -45,7 +44,7 @@ export function SwingCaptureScreen({
       {isEnteringTimes && (
         <EnterTimesSheet
           kind={kind}
-          onSaved={id => runAfterSheetCloses(() => setMeasureId(id))}
+          onSaved={setMeasureId}
           onClose={() => setIsEnteringTimes(false)}
         />
       )}

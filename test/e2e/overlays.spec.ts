@@ -63,3 +63,26 @@ test('a tap outside a sheet closes it', async ({ page }) => {
 
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
+
+test('a drag on the header of a sheet closes it', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.goto('/profile');
+  await clickButton(page, /Units/);
+  await page.getByRole('heading', { name: 'Units' }).hover();
+
+  await page.mouse.down();
+  await page.mouse.move(200, 840, { steps: 3 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a tap outside a sheet asks about unsaved input', async ({ page }) => {
+  await page.goto('/profile');
+  await clickButton(page, /Height/);
+  await page.getByRole('dialog').locator('input:focus').fill('5');
+
+  await page.touchscreen.tap(200, 20);
+
+  await expect(page.getByText('Close without saving?')).toBeVisible();
+});

@@ -1,7 +1,9 @@
+import { TrueSheetOverlay } from '@lodev09/react-native-true-sheet';
 import { View } from 'react-native';
 import { createFakeSensors } from '../../dev/golf/createFakeSensors';
 import { FakeApiClient } from '../../dev/fakeApi/FakeApiClient';
 import type { Song } from '../../model/song';
+import { SheetView } from '../../native/SheetView';
 import { ListenerSet } from '../../services/ListenerSet';
 import { createFakeMusicServices } from '../fakes/createFakeMusicServices';
 import { FakeAccelerometer } from '../fakes/FakeAccelerometer';
@@ -58,6 +60,8 @@ export function createTestServices({
       openUrl: jest.fn().mockResolvedValue(undefined),
     },
     GradientView: () => <View testID="gradient" />,
+    OverlayView: TrueSheetOverlay,
+    SheetView,
     playHaptic: jest.fn(),
   };
 }

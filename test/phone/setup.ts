@@ -2,6 +2,9 @@ import { setUpTests } from 'react-native-reanimated';
 
 const FRAME_DURATION_MS = 16;
 
+jest.mock('@lodev09/react-native-true-sheet', () =>
+  require('@lodev09/react-native-true-sheet/mock'),
+);
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

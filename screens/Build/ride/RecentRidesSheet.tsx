@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { DividedList, ListRow } from '../../../components/ListRow';
-import { runAfterSheetCloses, Sheet } from '../../../components/Sheet';
+import { Sheet, type SheetHandle } from '../../../components/Sheet';
 import { useToasts } from '../../../components/useToasts';
 import {
   formatRideDate,
@@ -28,10 +28,12 @@ export function RecentRidesSheet({
   const { showUndoToast } = useToasts();
   const { activityImport, build, rides } = useStores();
   const { items, deleteItem } = useStore(rides);
+  const sheetRef = useRef<SheetHandle>(null);
 
   function importRide(): void {
-    onClose();
-    runAfterSheetCloses(() => activityImport.getState().startImport('ride'));
+    sheetRef.current?.closeSheet(() =>
+      activityImport.getState().startImport('ride'),
+    );
   }
 
   function selectRide(rideId: string): void {
@@ -56,6 +58,7 @@ export function RecentRidesSheet({
 
   return (
     <Sheet
+      ref={sheetRef}
       title="Recent rides"
       onClose={onClose}
       footer={

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { Button, ButtonRow } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { DividedList, ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { runAfterSheetCloses, Sheet } from '../../../components/Sheet';
+import { Sheet, type SheetHandle } from '../../../components/Sheet';
 import { useToasts } from '../../../components/useToasts';
 import { formatWorkoutSummary } from '../../../domain/format/workoutText';
 import type { WorkoutOption } from '../../../domain/workout/workoutTemplates';
@@ -28,16 +28,16 @@ export function WorkoutListSheet({
   const { build, workoutEditor, workouts } = useStores();
   const { savedWorkouts, templates, selectedWorkout } =
     useWorkoutOptions(sport);
+  const sheetRef = useRef<SheetHandle>(null);
 
   function openEmptyWorkout(): void {
-    onClose();
     workoutEditor.getState().openEmptyWorkout(sport);
     navigation.navigate('Workout');
   }
 
   function importWorkout(): void {
     openEmptyWorkout();
-    runAfterSheetCloses(() => workoutEditor.getState().importFile());
+    workoutEditor.getState().importFile();
   }
 
   function deleteWorkout({ id, name }: WorkoutOption): void {
@@ -70,6 +70,7 @@ export function WorkoutListSheet({
 
   return (
     <Sheet
+      ref={sheetRef}
       title="Workouts"
       onClose={onClose}
       footer={
@@ -77,14 +78,14 @@ export function WorkoutListSheet({
           <Button
             icon="tray-arrow-down"
             label="Import"
-            onPress={importWorkout}
+            onPress={() => sheetRef.current?.closeSheet(importWorkout)}
           />
           <Button
             grow
             variant="primary"
             icon="plus"
             label="New workout"
-            onPress={openEmptyWorkout}
+            onPress={() => sheetRef.current?.closeSheet(openEmptyWorkout)}
           />
         </ButtonRow>
       }
