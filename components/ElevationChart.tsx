@@ -6,7 +6,8 @@ import { formatCount } from '../domain/format/numbers';
 import { summarizeTerrain } from '../domain/ride/terrainBpm';
 import type { ElevationPoint } from '../model/ride';
 import type { Segment } from '../model/segment';
-import { FONT_SIZES, FONTS, OPACITIES, SIZES } from '../theme/themes';
+import { getFontFamily } from '../theme/getFontFamily';
+import { FONT_SIZES, OPACITIES, SIZES } from '../theme/themes';
 import {
   createElevationGeometry,
   type ElevationGeometry,
@@ -129,7 +130,7 @@ function TempoStrip({
             x={getX((startS + endS) / 2)}
             y={STRIP_TEXT_Y}
             textAnchor="middle"
-            fontFamily={FONTS.semiBold}
+            fontFamily={getFontFamily('semiBold')}
             fontSize={FONT_SIZES.footnote}
             fill={colors[SEGMENT_STYLES[type].color]}
           >

@@ -9,11 +9,11 @@ import {
 import type { TextInput, TextInputProps } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import type { ColorName } from '../theme/colors';
+import { getFontFamily } from '../theme/getFontFamily';
 import { Row } from '../theme/layout';
 import { LARGE_TEXT_MAX_SCALE } from '../theme/text';
 import {
   FONT_SIZES,
-  FONTS,
   NUMERAL_SIZES,
   RADII,
   SIZES,
@@ -94,6 +94,6 @@ const Input = styled.TextInput<{ $isNumeral: boolean }>`
   min-height: ${SIZES.button - 2 * SIZES.border}px;
   padding: 0;
   color: ${({ theme }) => theme.colors.textPrimary};
-  font-family: '${({ $isNumeral }) => ($isNumeral ? FONTS.numeral : FONTS.regular)}';
+  font-family: '${({ $isNumeral }) => getFontFamily($isNumeral ? 'numeral' : 'regular')}';
   font-size: ${({ $isNumeral }) => ($isNumeral ? NUMERAL_SIZES.medium : FONT_SIZES.body)}px;
 `;

@@ -1,6 +1,7 @@
 import styled, { css } from 'styled-components/native';
 import type { ColorName } from './colors';
-import { FONT_SIZES, FONTS, NUMERAL_SIZES } from './themes';
+import { getFontFamily } from './getFontFamily';
+import { FONT_SIZES, NUMERAL_SIZES, type FONTS } from './themes';
 
 /** Titles and numerals are already large, so they grow less than body text does. */
 export const LARGE_TEXT_MAX_SCALE = 1.3;
@@ -24,7 +25,7 @@ function createTextStyle(
   return css<TextStyleProps>`
     min-width: 0px;
     font-size: ${fontSize}px;
-    font-family: '${({ $weight = weight }) => FONTS[$weight]}';
+    font-family: '${({ $weight = weight }) => getFontFamily($weight)}';
     color: ${({ theme, $color = color }) => theme.colors[$color]};
     ${({ $align }) => $align && `text-align: ${$align};`}
     ${({ $grow }) => ($grow ? 'flex: 1;' : 'flex-shrink: 1;')}

@@ -8,7 +8,8 @@ import {
   SWING_PRESETS,
 } from '../../domain/golf/swingPresets';
 import { formatSeconds, PRESET_NAMES } from '../../domain/golf/swingText';
-import { FONT_SIZES, FONTS, SIZES } from '../../theme/themes';
+import { getFontFamily } from '../../theme/getFontFamily';
+import { FONT_SIZES, SIZES } from '../../theme/themes';
 
 const HEIGHT = 140;
 const INSET = 10;
@@ -59,7 +60,7 @@ export function TrendChart({
             <Text
               y={LABEL_BASELINE_OFFSET}
               fill={colors.textSecondary}
-              fontFamily={FONTS.medium}
+              fontFamily={getFontFamily('medium')}
               fontSize={FONT_SIZES.footnote}
             >
               {PRESET_NAMES[preset]}
