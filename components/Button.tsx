@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import type { ColorName } from '../theme/colors';
 import { Label } from '../theme/text';
@@ -48,6 +48,8 @@ export function Button({
   const { colors } = useTheme();
   const { isNarrow } = useLayoutSize();
   const color = CONTENT_COLORS[variant];
+  // Beside the label, the spinner would widen the button and wrap a narrow row.
+  const coversLabel = isLoading && isNarrow;
   return (
     <ButtonFrame
       $variant={variant}
@@ -57,14 +59,26 @@ export function Button({
       disabled={disabled || isLoading}
       onPress={() => onPress()}
     >
-      {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {isLoading && (
+        <ActivityIndicator
+          aria-hidden
+          color={colors[color]}
+          style={coversLabel && StyleSheet.absoluteFill}
+        />
+      )}
       {icon && !isLoading && !isNarrow && <Icon name={icon} color={color} />}
-      <Label $color={color} $align="center">
+      <Label
+        $color={color}
+        $align="center"
+        style={coversLabel && styles.hidden}
+      >
         {label}
       </Label>
     </ButtonFrame>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { opacity: 0 } });
 
 export const ButtonFrame = styled(Touchable)<{
   $variant: ButtonVariant;

@@ -14,6 +14,7 @@ interface ChipProps {
   disabled?: boolean;
   /** Takes the free space of a row. */
   grow?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 /** An option that is switched on and off independently of the others. */
@@ -24,6 +25,7 @@ export function Chip({
   icon,
   disabled,
   grow,
+  maxFontSizeMultiplier,
 }: ChipProps): ReactElement {
   const color = isSelected ? 'accent' : 'textPrimary';
   const iconName = isSelected ? 'check' : icon;
@@ -40,7 +42,11 @@ export function Chip({
       {iconName && (
         <Icon name={iconName} color={color} size={SIZES.iconSmall} />
       )}
-      <Body $color={color} $weight="medium">
+      <Body
+        $color={color}
+        $weight="medium"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+      >
         {label}
       </Body>
     </Frame>

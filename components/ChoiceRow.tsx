@@ -1,13 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { ActionSheet } from './ActionSheet';
+import { ChoiceSheet, type Choice } from './ChoiceSheet';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
-
-export interface Choice<Value> {
-  value: Value;
-  label: string;
-  detail?: string;
-}
 
 interface ChoiceRowProps<Value> {
   icon: IconName;
@@ -35,14 +29,11 @@ export function ChoiceRow<Value>({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <ActionSheet
+        <ChoiceSheet
           title={label}
-          actions={choices.map(choice => ({
-            label: choice.label,
-            detail: choice.detail,
-            isSelected: choice.value === value,
-            onPress: () => onChange(choice.value),
-          }))}
+          choices={choices}
+          value={value}
+          onChange={onChange}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -6,6 +6,9 @@ import { useLayoutSize } from '../theme/useLayoutSize';
 import { Icon, type IconName } from './Icon';
 import { SelectableFrame } from './SelectableFrame';
 
+/** The segments' minimum widths add up to this part of the control, which evens out short labels. */
+const TOTAL_MIN_WIDTH_PCT = 75;
+
 export interface SegmentOption<Value> {
   value: Value;
   label: string;
@@ -40,7 +43,7 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             $isSelected={isSelected}
             $unselectedBorder="surface"
-            $hasEqualWidth={!isNarrow}
+            $segmentCount={options.length}
             onPress={() => onChange(option.value)}
           >
             {option.icon && !isNarrow && (
@@ -68,8 +71,11 @@ const Group = styled.View`
   background-color: ${({ theme }) => theme.colors.surface};
 `;
 
-const Segment = styled(SelectableFrame)<{ $hasEqualWidth: boolean }>`
+/** A segment is never narrower than its label: the group wraps before a word breaks. */
+const Segment = styled(SelectableFrame)<{ $segmentCount: number }>`
   flex-direction: row;
+  flex-grow: 1;
   gap: ${SPACING.xs}px;
-  ${({ $hasEqualWidth }) => ($hasEqualWidth ? 'flex: 1;' : 'flex-grow: 1;')}
+  min-width: ${({ $segmentCount }) => TOTAL_MIN_WIDTH_PCT / $segmentCount}%;
+  max-width: 100%;
 `;

@@ -1,13 +1,13 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { Row } from '../theme/layout';
-import { Body, LARGE_TEXT_MAX_SCALE, Title } from '../theme/text';
+import { Title } from '../theme/text';
 import { SIZES, SPACING } from '../theme/themes';
 
 interface TabHeaderProps extends PropsWithChildren {
   title: string;
-  /** Continues the title, on the same line. */
-  subtitle?: string;
+  /** Continues the title, on the same line where it fits. */
+  subtitle?: ReactNode;
 }
 
 /** The large title of a tab, with optional actions (`children`) at the other end. */
@@ -18,21 +18,20 @@ export function TabHeader({
 }: TabHeaderProps): ReactElement {
   return (
     <Container>
-      <Row $grow $gap="sm" $align="baseline">
+      <TitleRow $grow $wrap $align="baseline">
         <TabTitle>{title}</TabTitle>
-        {subtitle !== undefined && (
-          <Body
-            $color="textSecondary"
-            maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
-          >
-            {subtitle}
-          </Body>
-        )}
-      </Row>
+        {subtitle}
+      </TitleRow>
       {children}
     </Container>
   );
 }
+
+/** A title above a subtitle fits in the container's padding, so the header keeps its height. */
+const TitleRow = styled(Row)`
+  column-gap: ${SPACING.sm}px;
+  margin: -${SPACING.xs}px 0;
+`;
 
 const TabTitle = styled(Title)`
   flex-shrink: 0;

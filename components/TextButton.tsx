@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { Row } from '../theme/layout';
 import { Body } from '../theme/text';
+import { SPACING } from '../theme/themes';
 import { useLayoutSize } from '../theme/useLayoutSize';
 import { Icon, type IconName } from './Icon';
 import { TouchTarget } from './IconButton';
@@ -28,12 +30,16 @@ export function TextButton({
       disabled={disabled}
       onPress={() => onPress()}
     >
-      <Row $gap="sm">
+      <Content $gap="sm">
         {icon && !isNarrow && <Icon name={icon} color="accent" />}
         <Body $color="accent" $weight="medium" $align="center">
           {label}
         </Body>
-      </Row>
+      </Content>
     </TouchTarget>
   );
 }
+
+const Content = styled(Row)`
+  padding: ${SPACING.sm}px 0;
+`;

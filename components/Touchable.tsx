@@ -39,7 +39,7 @@ export function Touchable({
       style={({ pressed }) => [
         style,
         pressed && PRESSED_STYLE,
-        props.disabled && DISABLED_STYLE,
+        props.disabled && !props['aria-busy'] && DISABLED_STYLE,
       ]}
     />
   );

@@ -10,6 +10,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
 import { ArtistPickerScreen } from '../screens/ArtistPicker/ArtistPickerScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScreen';
@@ -32,7 +33,7 @@ import { TuningScreen } from '../screens/Tuning/TuningScreen';
 import { WorkoutScreen } from '../screens/Workout/WorkoutScreen';
 import { useServices } from '../services/ServicesContext';
 import { useStores } from '../stores/StoresContext';
-import type { Theme } from '../theme/themes';
+import { DURATIONS_MS, type Theme } from '../theme/themes';
 import { createLinkingOptions } from './linking';
 import { renderScreenLayout } from './renderScreenLayout';
 import { restoreSignIn } from './restoreSignIn';
@@ -45,6 +46,11 @@ const Stack = createNativeStackNavigator<StackParams>();
 const MODAL_OPTIONS: NativeStackNavigationOptions = {
   animation: 'slide_from_bottom',
   gestureEnabled: false,
+};
+
+const FADE_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'fade',
+  animationDuration: DURATIONS_MS.standard,
 };
 
 const DOCUMENT_TITLE_OPTIONS = {
@@ -66,6 +72,7 @@ export function RootNavigator({
   const { api, keyValueStore } = useServices();
   const { player } = useStores();
   const theme = useTheme();
+  const isMotionReduced = useReducedMotion();
   const navigation = useNavigationContainerRef<StackParams>();
   const linking = useMemo(() => createLinkingOptions(api.serverUrl), [api]);
   return (
@@ -94,7 +101,10 @@ export function RootNavigator({
         <Stack.Screen
           name="PlaylistDetail"
           getComponent={() => PlaylistDetailScreen}
-          options={{ title: 'Playlist' }}
+          options={({ route }) => ({
+            title: 'Playlist',
+            ...(route.params.from === 'generation' && FADE_OPTIONS),
+          })}
         />
         <Stack.Screen
           name="ExportSettings"
@@ -136,7 +146,12 @@ export function RootNavigator({
           getComponent={() => LicensesScreen}
           options={{ title: 'Licences' }}
         />
-        <Stack.Group screenOptions={MODAL_OPTIONS}>
+        <Stack.Group
+          screenOptions={{
+            ...MODAL_OPTIONS,
+            ...(isMotionReduced && FADE_OPTIONS),
+          }}
+        >
           <Stack.Screen
             name="ArtistPicker"
             getComponent={() => ArtistPickerScreen}

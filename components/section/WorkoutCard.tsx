@@ -12,6 +12,7 @@ import type { WorkoutPlan } from '../../model/workout';
 import { Card, Row } from '../../theme/layout';
 import { Heading } from '../../theme/text';
 import { SIZES } from '../../theme/themes';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 import { StatisticRow } from '../StatisticRow';
 import { getSegmentBars } from '../tempoBars';
 import { TempoChart } from '../TempoChart';
@@ -30,6 +31,7 @@ export function WorkoutCard({
   units,
   children,
 }: WorkoutCardProps): ReactElement {
+  const { hasLargeText } = useLayoutSize();
   const bars = useMemo(() => getSegmentBars(segments), [segments]);
   const sizeStatistic =
     sport === 'run'
@@ -43,10 +45,8 @@ export function WorkoutCard({
         };
   return (
     <Card $background="accentSurface" $padding="md" $gap="sm">
-      <Row $gap="sm">
-        <Heading $grow numberOfLines={2}>
-          {name}
-        </Heading>
+      <Row $gap="sm" $justify="space-between" $wrap={hasLargeText}>
+        <Heading numberOfLines={2}>{name}</Heading>
         {children}
       </Row>
       {segments.length > 0 && (

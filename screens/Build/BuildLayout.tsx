@@ -1,27 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  useCallback,
-  useEffect,
-  useRef,
-  type PropsWithChildren,
-  type ReactElement,
-} from 'react';
-import { Button, ButtonRow } from '../../components/Button';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollPanel } from '../../components/ScrollPanel';
 import type { PlaylistTarget } from '../../model/playlist';
 import type { Navigation } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
 import { Column, Row } from '../../theme/layout';
 import { useLayoutSize } from '../../theme/useLayoutSize';
-import { ImportStatus } from './import/ImportStatus';
-import { MusicSourceCard } from './MusicSourceCard';
+import { BuildFooter } from './BuildFooter';
+import { IsGeneratingContext } from './GenerationPulse';
 import { TasteInvitation } from './TasteInvitation';
 import { TuningOverview } from './TuningOverview';
 import { TuningSummary } from './TuningSummary';
 import { UnsavedPlaylistNotice } from './UnsavedPlaylistNotice';
 import { useDraftGeneration } from './useDraftGeneration';
-import { useSelectDeviceMusic } from './useSelectDeviceMusic';
 
 const UNUSED_TARGET_FIELDS: Omit<PlaylistTarget, 'mode'> = {
   targetBpm: null,
@@ -49,7 +40,6 @@ export function BuildLayout({
   const navigation = useNavigation<Navigation>();
   const { build } = useStores();
   const generation = useDraftGeneration();
-  const selectDeviceMusic = useSelectDeviceMusic();
   const { isWide } = useLayoutSize();
   const fullTarget = target && { ...UNUSED_TARGET_FIELDS, ...target, title };
 
@@ -58,53 +48,33 @@ export function BuildLayout({
     navigation.navigate('Tuning');
   }
 
-  // The ref keeps the callback stable, so that a change of the target does not render the invitation.
-  const targetRef = useRef(fullTarget);
-  useEffect(() => {
-    targetRef.current = fullTarget;
-  });
-  const openArtistPicker = useCallback(() => {
-    build.setState({ target: targetRef.current });
+  function openArtistPicker(): void {
+    build.setState({ target: fullTarget });
     navigation.navigate('ArtistPicker', { from: 'build' });
-  }, [build, navigation]);
-
-  function switchToDeviceMusic(): void {
-    generation.reset();
-    selectDeviceMusic();
   }
 
   const footer = (
-    <>
-      <ImportStatus />
-      <ErrorNotice
-        error={generation.error}
-        offlineAction={{ label: 'Use my music', onPress: switchToDeviceMusic }}
-      />
-      <ButtonRow>
-        <Button icon="tune-variant" label="Tune" onPress={openTuning} />
-        <Button
-          grow
-          variant="primary"
-          label="Generate"
-          disabled={!fullTarget}
-          isLoading={generation.isPending}
-          onPress={() => fullTarget && generation.mutate(fullTarget)}
-        />
-      </ButtonRow>
-    </>
+    <BuildFooter
+      error={generation.error}
+      isGenerating={generation.isPending}
+      onTune={openTuning}
+      onGenerate={fullTarget && (() => generation.mutate(fullTarget))}
+      onClearError={generation.reset}
+    />
   );
 
   return (
     <Row $grow $align="stretch">
       <Column $grow>
         <ScrollPanel footer={!isWide && footer}>
-          {!isWide && <TasteInvitation onPress={openArtistPicker} />}
-          {children}
+          <IsGeneratingContext value={generation.isPending}>
+            {children}
+          </IsGeneratingContext>
           {!isWide && (
             <>
-              <MusicSourceCard />
-              <TuningSummary onPress={openTuning} />
               <UnsavedPlaylistNotice />
+              <TuningSummary onPress={openTuning} />
+              <TasteInvitation onPress={openArtistPicker} />
             </>
           )}
         </ScrollPanel>
@@ -113,9 +83,8 @@ export function BuildLayout({
         <Column $grow>
           <ScrollPanel footer={footer}>
             <UnsavedPlaylistNotice />
-            <TasteInvitation onPress={openArtistPicker} />
-            <MusicSourceCard />
             <TuningOverview target={fullTarget} onPress={openTuning} />
+            <TasteInvitation onPress={openArtistPicker} />
           </ScrollPanel>
         </Column>
       )}

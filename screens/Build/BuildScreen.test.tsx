@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
+import { createNetworkError } from '../../model/errors';
 import {
   getTotalDurationS,
   getTrackTempos,
@@ -106,6 +108,52 @@ describe('Tempo mode', () => {
   });
 });
 
+describe('the number', () => {
+  /** The time from a beat to the peak of its pulse, in whole frames. */
+  const PEAK_TIME_MS = 80;
+
+  function getScale() {
+    return getAnimatedStyle(screen.getByTestId('generation-pulse')).transform[0]
+      .scale;
+  }
+
+  it('pulses while a generation is pending', async () => {
+    const { api } = await renderApp();
+    jest
+      .spyOn(api.generation, 'generatePlaylist')
+      .mockReturnValue(new Promise(() => {}));
+
+    await pressButton('Generate');
+    await advanceTime(PEAK_TIME_MS);
+
+    expect(getScale()).toBeGreaterThan(1);
+  });
+
+  it('stops pulsing after a generation fails', async () => {
+    const { api } = await renderApp();
+    let rejectGeneration;
+    jest.spyOn(api.generation, 'generatePlaylist').mockReturnValue(
+      new Promise((_resolve, reject) => {
+        rejectGeneration = reject;
+      }),
+    );
+    await pressButton('Generate');
+    await advanceTime(PEAK_TIME_MS);
+
+    rejectGeneration(createNetworkError());
+    await screen.findByText('Needs connection');
+    await advanceTime(1000);
+
+    expect(getScale()).toBe(1);
+  });
+});
+
+it('names the music source beside the title', async () => {
+  await renderApp();
+
+  expect(screen.getByText('from the catalogue')).toBeOnTheScreen();
+});
+
 describe('Run mode', () => {
   beforeEach(async () => {
     await renderApp();
@@ -125,6 +173,7 @@ describe('Run mode', () => {
   });
 
   it('acceptance 3: a height of 180 cm gives 166 spm', async () => {
+    await pressButton('Your stride');
     await pressButton('Height');
     await enterText('Centimetres', '180');
     await pressButton('Save');
@@ -134,6 +183,7 @@ describe('Run mode', () => {
 
   it('takes the height in feet and inches after a switch to miles', async () => {
     await pressButton('Switch to miles');
+    await pressButton('Your stride');
     await pressButton('Height');
     await enterText('Feet', '5');
     await enterText('Inches', '11');
@@ -198,6 +248,7 @@ describe('Run mode', () => {
 
   describe('with an edited cadence', () => {
     beforeEach(async () => {
+      await pressButton('Your stride');
       await pressButton('Cadence');
       await pressButton('Increase Cadence');
       await pressButton('Save');
@@ -211,6 +262,7 @@ describe('Run mode', () => {
 
     it('returns to the estimate when it is cleared', async () => {
       await pressButton('171 · set by you');
+      await pressButton('Cadence');
       await pressButton('Use estimate');
 
       expect(screen.getByLabelText('170 BPM')).toBeOnTheScreen();
@@ -220,7 +272,9 @@ describe('Run mode', () => {
 
 describe('on a tablet', () => {
   const phoneWindow = Dimensions.get('window');
-  beforeAll(() => Dimensions.set({ window: { ...phoneWindow, width: 1024 } }));
+  beforeAll(() =>
+    Dimensions.set({ window: { ...phoneWindow, width: 1024, fontScale: 1 } }),
+  );
   afterAll(() => Dimensions.set({ window: phoneWindow }));
 
   it('recounts the fitting songs when the tempo changes', async () => {

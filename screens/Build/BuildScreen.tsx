@@ -7,9 +7,9 @@ import { TabHeader } from '../../components/TabHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { MODE_OPTIONS } from '../../components/modeOptions';
 import { Gutter } from '../../theme/layout';
-import { useLayoutSize } from '../../theme/useLayoutSize';
 import { GolfPanel } from './golf/GolfPanel';
 import { ImportQuestionSheet } from './import/ImportQuestionSheet';
+import { MusicSourceButton } from './MusicSourceButton';
 import { RidePanel } from './ride/RidePanel';
 import { RunPanel } from './run/RunPanel';
 import { useRunImportToast } from './run/useRunImportToast';
@@ -24,17 +24,9 @@ const PANELS: Record<Mode, ComponentType> = {
   ride: RidePanel,
 };
 
-const SUBTITLES: Record<Mode, string> = {
-  tempo: 'a playlist at your tempo',
-  run: 'a running playlist',
-  golf: 'a playlist for your swing',
-  ride: 'a playlist for your ride',
-};
-
 export function BuildScreen(): ReactElement {
   const { activityImport, build } = useStores();
   const mode = useStore(build, state => state.settings.mode);
-  const { hasLargeText, isNarrow } = useLayoutSize();
   const Panel = PANELS[mode];
   const sport = mode === 'run' || mode === 'ride' ? mode : null;
   const isWorkout = useStore(build, ({ settings }) =>
@@ -42,7 +34,6 @@ export function BuildScreen(): ReactElement {
       ? settings.runKind === 'intervals'
       : settings.rideKind === 'workout',
   );
-  const isHeaderFull = isNarrow && (sport !== null || hasLargeText);
   useRunImportToast();
 
   function selectMode(nextMode: Mode): void {
@@ -55,10 +46,7 @@ export function BuildScreen(): ReactElement {
       hasTwoColumns
       isScrollable={false}
       header={
-        <TabHeader
-          title="Build"
-          subtitle={isHeaderFull ? undefined : SUBTITLES[mode]}
-        >
+        <TabHeader title="Build" subtitle={<MusicSourceButton />}>
           {sport && <WorkoutChip sport={sport} isSelected={isWorkout} />}
         </TabHeader>
       }

@@ -1,11 +1,13 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { useStore } from 'zustand';
-import { ListCard, ListRow } from '../../components/ListRow';
+import { TextButton } from '../../components/TextButton';
 import { hasChosenArtists } from '../../domain/taste/UserTaste';
 import { useStores } from '../../stores/StoresContext';
+import { SPACING } from '../../theme/themes';
 
 /** Leads to the artist picker until the user has picked an artist, imported a library or skipped it. */
-export const TasteInvitation = memo(function TasteInvitationView({
+export function TasteInvitation({
   onPress,
 }: {
   onPress(): void;
@@ -20,15 +22,17 @@ export const TasteInvitation = memo(function TasteInvitationView({
     return null;
   }
   return (
-    <ListCard>
-      <ListRow
+    <Container>
+      <TextButton
         icon="heart-outline"
-        color="accent"
         label="Make it sound like you"
-        detail="Pick a few artists you love"
-        value=""
         onPress={onPress}
       />
-    </ListCard>
+    </Container>
   );
-});
+}
+
+/** The button's touch target already leaves space around its label. */
+const Container = styled.View`
+  margin: -${SPACING.md}px 0 -${SPACING.sm}px;
+`;

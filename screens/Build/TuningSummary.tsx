@@ -4,18 +4,27 @@ import { useStore } from 'zustand';
 import { Icon } from '../../components/Icon';
 import { TouchTarget } from '../../components/IconButton';
 import { formatTuning } from '../../domain/format/tuningText';
+import { DEFAULT_TUNING } from '../../model/tuning';
 import { useStores } from '../../stores/StoresContext';
 import { Caption } from '../../theme/text';
 import { SIZES, SPACING } from '../../theme/themes';
 
-export function TuningSummary({ onPress }: { onPress(): void }): ReactElement {
+/** One line that describes the tuning, unless it is the default. */
+export function TuningSummary({
+  onPress,
+}: {
+  onPress(): void;
+}): ReactElement | null {
   const summary = useStore(useStores().build, state =>
     formatTuning(state.settings.tuning),
   );
+  if (summary === formatTuning(DEFAULT_TUNING)) {
+    return null;
+  }
   return (
     <Container aria-label={`Tuning: ${summary}`} onPress={onPress}>
       <Icon name="tune-variant" color="textSecondary" size={SIZES.iconSmall} />
-      <Caption $grow>{summary}</Caption>
+      <Caption>{summary}</Caption>
     </Container>
   );
 }
@@ -23,5 +32,5 @@ export function TuningSummary({ onPress }: { onPress(): void }): ReactElement {
 const Container = styled(TouchTarget)`
   flex-direction: row;
   gap: ${SPACING.sm}px;
-  margin: -${SPACING.sm}px 0;
+  margin-top: -${SPACING.md}px;
 `;

@@ -37,10 +37,11 @@ export function useDraftGeneration({
     },
     onSuccess({ playlistId, discardedDraft }) {
       playHaptic?.('success');
+      const params = { playlistId, from: 'generation' } as const;
       if (replacesScreen) {
-        navigation.replace('PlaylistDetail', { playlistId });
+        navigation.replace('PlaylistDetail', params);
       } else {
-        navigation.navigate('PlaylistDetail', { playlistId });
+        navigation.navigate('PlaylistDetail', params);
       }
       if (discardedDraft) {
         showUndoToast(`Replaced “${discardedDraft.title}”`, () =>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { ChoiceRow, type Choice } from '../../components/ChoiceRow';
+import { ChoiceRow } from '../../components/ChoiceRow';
+import type { Choice } from '../../components/ChoiceSheet';
 import { HeightSheet } from '../../components/HeightSheet';
 import { ListCard, ListRow } from '../../components/ListRow';
 import { formatHeight } from '../../domain/format/height';

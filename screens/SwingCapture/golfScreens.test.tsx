@@ -42,7 +42,8 @@ async function performSwing({ golfer }) {
 
 async function captureSwings(method) {
   const services = await openGolfMode();
-  await pressButton(`Measure with ${method}`);
+  await pressButton('Measure');
+  await pressButton(new RegExp(`^${method}`, 'i'));
   await pressButton('Start');
   for (let swingIndex = 0; swingIndex < 3; swingIndex++) {
     await performSwing(services);

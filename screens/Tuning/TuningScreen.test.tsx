@@ -94,7 +94,10 @@ it('leaves the tuning unchanged when the draft is discarded', async () => {
   await pressButton('Close');
   await pressButton('Discard');
 
-  expect(await screen.findByText('All genres · ±2 BPM')).toBeOnTheScreen();
+  await pressButton('Tune');
+  expect(
+    await screen.findByRole('checkbox', { name: 'Rock' }),
+  ).not.toBeChecked();
 });
 
 it('keeps the draft when the user stays', async () => {

@@ -27,6 +27,7 @@ async function importText(text) {
 }
 
 async function increaseCadence() {
+  await pressButton('Your stride');
   await pressButton('Cadence');
   await pressButton('Increase Cadence');
   await pressButton('Save');

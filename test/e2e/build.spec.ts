@@ -29,7 +29,8 @@ test.describe('Run mode', () => {
   });
 
   test('acceptance 3: a height of 180 cm gives 166 spm', async ({ page }) => {
-    await clickButton(page, /Height/);
+    await clickButton(page, /Your stride/);
+    await clickButton(page, /^Height/);
     await page.getByLabel('Centimetres').fill('180');
     await clickButton(page, 'Save');
 

@@ -22,8 +22,18 @@ test('run', async ({ page, captureScreen }) => {
 
   await page.getByLabel('Goal time').fill('1:45');
   await page.getByLabel('Goal time').blur();
-  await clickButton(page, /Height/);
+  await clickButton(page, /Your stride/);
+  await captureScreen('build-run-stride');
+
+  await clickButton(page, /^Height/);
   await page.getByLabel('Centimetres').fill('1.80');
   await clickButton(page, 'Save');
   await captureScreen('build-run-errors');
+});
+
+test('golf methods', async ({ page, captureScreen }) => {
+  await page.goto('/');
+  await page.getByRole('radio', { name: 'Golf' }).click();
+  await clickButton(page, 'Measure');
+  await captureScreen('build-golf-methods');
 });

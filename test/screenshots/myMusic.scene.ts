@@ -1,6 +1,6 @@
 import type { Route } from '@playwright/test';
 import { getSongRow, SILENT_FILE, TEXT_FILE } from '../e2e/bpmSteps';
-import { clickButton, pickFiles } from '../e2e/fixtures';
+import { clickButton, expect, pickFiles } from '../e2e/fixtures';
 import { createAlbumFiles } from '../e2e/musicSteps';
 import { test } from './fixtures';
 
@@ -35,6 +35,7 @@ test('my music', async ({ page, captureScreen }) => {
   await captureScreen('my-music-problems');
 
   await clickButton(page, 'Build from my music');
-  await clickButton(page, /Music from/);
+  await clickButton(page, 'Music from this device');
   await captureScreen('build-music-source');
+  await expect(page.getByRole('radio', { name: /^This device/ })).toBeChecked();
 });

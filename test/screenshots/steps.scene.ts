@@ -53,7 +53,8 @@ test('measure my cadence', async ({ page, captureScreen }) => {
   const dispatchMovement = createMovementDispatcher(page);
   await page.goto('/');
   await page.getByRole('radio', { name: 'Run' }).click();
-  await clickButton(page, 'Measure my cadence');
+  await clickButton(page, /Your stride/);
+  await clickButton(page, /Measure my cadence/);
   await captureScreen('steps-measure');
 
   await clickButton(page, 'Start');

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { KIND_OPTIONS } from '../../../components/golf/swingOptions';
+import { IconButton } from '../../../components/IconButton';
 import { ResultCard } from '../../../components/ResultCard';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { TextButton } from '../../../components/TextButton';
 import { TileGroup } from '../../../components/TileGroup';
 import { calculateMeanSwing } from '../../../domain/golf/swingMeasure';
 import {
@@ -22,8 +23,10 @@ import { playlistTargetSchema } from '../../../model/playlist';
 import { useStores } from '../../../stores/StoresContext';
 import { Column } from '../../../theme/layout';
 import { Caption } from '../../../theme/text';
+import { SPACING } from '../../../theme/themes';
 import { useStartListening } from '../../Listen/useStartListening';
 import { BuildLayout } from '../BuildLayout';
+import { GenerationPulse } from '../GenerationPulse';
 import { LengthSlider } from '../LengthSlider';
 import { BeatDiagram } from './BeatDiagram';
 import { MeasureButtons } from './MeasureButtons';
@@ -51,14 +54,28 @@ export function GolfPanel(): ReactElement {
   });
   const title = `${selectedMeasure ? 'My' : PRESET_NAMES[preset]} ${KIND_NOUNS[kind]}`;
 
+  function playClick(): void {
+    startListening({ ...target, title, tracks: [], totalS: 0 }, 'clickOnly');
+  }
+
   return (
     <BuildLayout target={target} title={title}>
-      <ResultCard bpm={bpm}>
-        <Column $gap="sm">
-          <BeatDiagram swing={swing} />
-          <Caption $align="center">{describeRhythm(swing)}</Caption>
-        </Column>
-      </ResultCard>
+      <GenerationPulse bpm={bpm}>
+        <ResultCard bpm={bpm}>
+          <Column $gap="xs">
+            <BeatDiagram swing={swing} />
+            <Caption $align="center">{describeRhythm(swing)}</Caption>
+          </Column>
+          <CardCorner>
+            <IconButton
+              icon="volume-high"
+              color="accent"
+              label="Hear the tempo"
+              onPress={playClick}
+            />
+          </CardCorner>
+        </ResultCard>
+      </GenerationPulse>
       <SegmentedControl
         label="Stroke"
         options={KIND_OPTIONS}
@@ -90,19 +107,14 @@ export function GolfPanel(): ReactElement {
           onChange={() => selectMeasure(offeredMeasure)}
         />
       )}
-      <MeasureButtons kind={kind}>
-        <TextButton
-          icon="metronome"
-          label="Hear the tempo"
-          onPress={() =>
-            startListening(
-              { ...target, title, tracks: [], totalS: 0 },
-              'clickOnly',
-            )
-          }
-        />
-      </MeasureButtons>
+      <MeasureButtons kind={kind} />
       <LengthSlider />
     </BuildLayout>
   );
 }
+
+const CardCorner = styled.View`
+  position: absolute;
+  top: ${SPACING.xs}px;
+  right: ${SPACING.xs}px;
+`;

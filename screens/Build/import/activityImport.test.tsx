@@ -63,7 +63,7 @@ describe('Run mode', () => {
     await pressButton('Undo');
 
     expect(screen.getByLabelText('Goal time')).toHaveDisplayValue('0:50:00');
-    expect(screen.getByText('170 · estimated')).toBeOnTheScreen();
+    expect(screen.getByLabelText('170 steps /min')).toBeOnTheScreen();
   });
 
   it('shows a measured cadence with its source', async () => {
@@ -191,7 +191,7 @@ describe('Ride mode', () => {
   it('changes the speed of a recorded ride', async () => {
     await importFile(createSampleFile('flat.gpx', encodeGpx([RIDE_POINTS])));
 
-    await pressButton('Your speed');
+    await pressButton(/^Your speed/);
     await increaseStepper('Average speed', 2);
     await pressButton('Use this speed');
 
@@ -202,7 +202,7 @@ describe('Ride mode', () => {
     const fit = encodeFit([{ sport: 'cycling', points: [], totalTimeS: 1800 }]);
     await importFile(createSampleFile('trainer.fit', fit));
 
-    await pressButton('Finish time');
+    await pressButton(/^Finish time/);
     await increaseStepper('Finish time', 2);
     await pressButton('Use this time');
 

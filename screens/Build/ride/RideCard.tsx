@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../../components/IconButton';
 import { NameSheet } from '../../../components/NameSheet';
@@ -13,28 +14,33 @@ import {
 import { useStores } from '../../../stores/StoresContext';
 import { Card, Column, Row } from '../../../theme/layout';
 import { Body, Caption } from '../../../theme/text';
+import { SIZES, SPACING } from '../../../theme/themes';
 import { useLayoutSize } from '../../../theme/useLayoutSize';
+import { useScaledWidth } from '../../../theme/useScaledWidth';
 import { RecentRidesSheet } from './RecentRidesSheet';
 import { ScrubbableChart } from './ScrubbableChart';
 import { SelectedSegment } from './SelectedSegment';
 import type { SegmentsEdit } from './TerrainTempoList';
 
-interface RideCardProps {
+interface RideCardProps extends PropsWithChildren {
   ride: Ride;
   elevation: ElevationPoint[];
   onRename(name: string): void;
   onEditSegments(edit: SegmentsEdit): void;
 }
 
+/** A ride's name, chart and selected segment. `children` appear below the chart. */
 export function RideCard({
   ride,
   elevation,
   onRename,
   onEditSegments,
+  children,
 }: RideCardProps): ReactElement {
   const { segments } = ride;
   const units = useStore(useStores().profile, state => state.value.units);
-  const { hasLargeText } = useLayoutSize();
+  const { isNarrow } = useLayoutSize();
+  const minWidth = useScaledWidth(SIZES.fieldMinWidth);
   const summary = <Caption>{formatRideSummary(ride, units)}</Caption>;
   const [isChoosingRide, setIsChoosingRide] = useState(false);
   const [isRenaming, setIsRenaming] = useState(false);
@@ -50,12 +56,12 @@ export function RideCard({
 
   return (
     <Card $padding="md" $gap="xs">
-      <Row $gap="xs">
-        <Column $grow>
+      <Row $gap="xs" $wrap>
+        <Column $grow style={{ minWidth }}>
           <Body role="heading" $weight="medium" numberOfLines={2}>
             {ride.name}
           </Body>
-          {!hasLargeText && summary}
+          {!isNarrow && summary}
         </Column>
         <IconButton
           icon="pencil-outline"
@@ -69,7 +75,7 @@ export function RideCard({
           onPress={() => setIsChoosingRide(true)}
         />
       </Row>
-      {hasLargeText && summary}
+      {isNarrow && summary}
       <ScrubbableChart
         segments={segments}
         elevation={elevation}
@@ -77,13 +83,16 @@ export function RideCard({
         markerS={markerS}
         onScrub={setMarkerS}
       />
-      {selectedIndex === null && segments.length > 1 && (
-        <TextButton
-          icon="gesture-tap"
-          label="Edit one section"
-          onPress={() => selectSegment(0)}
-        />
-      )}
+      <ActionRow $justify="space-around" $wrap>
+        {children}
+        {selectedIndex === null && segments.length > 1 && (
+          <TextButton
+            icon="gesture-tap"
+            label="Edit one section"
+            onPress={() => selectSegment(0)}
+          />
+        )}
+      </ActionRow>
       {selectedIndex !== null && (
         <SelectedSegment
           segments={segments}
@@ -114,3 +123,8 @@ export function RideCard({
     </Card>
   );
 }
+
+const ActionRow = styled(Row)`
+  column-gap: ${SPACING.lg}px;
+  margin-bottom: -${SPACING.sm}px;
+`;

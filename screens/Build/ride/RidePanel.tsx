@@ -7,9 +7,10 @@ import { getElevationPoints } from '../../../domain/ride/createRide';
 import type { Ride } from '../../../model/ride';
 import { useStores } from '../../../stores/StoresContext';
 import { BuildLayout } from '../BuildLayout';
+import { GenerationPulse } from '../GenerationPulse';
 import { RideCard } from './RideCard';
 import { RideEmptyState } from './RideEmptyState';
-import { RideSpeedRow } from './RideSpeedRow';
+import { RideSpeedButton } from './RideSpeedButton';
 import { TerrainTempoList, type SegmentsEdit } from './TerrainTempoList';
 
 export function RidePanel(): ReactElement {
@@ -48,21 +49,24 @@ export function RidePanel(): ReactElement {
       target={{ mode: 'ride', segments: ride.segments, elevation }}
       title={formatRideTitle(ride, units)}
     >
-      <RideCard
-        key={ride.id}
-        ride={ride}
-        elevation={elevation}
-        onRename={name => editRide(() => ({ name }))}
-        onEditSegments={editSegments}
-      />
+      <GenerationPulse bpm={ride.segments[0].bpm}>
+        <RideCard
+          key={ride.id}
+          ride={ride}
+          elevation={elevation}
+          onRename={name => editRide(() => ({ name }))}
+          onEditSegments={editSegments}
+        >
+          <RideSpeedButton
+            ride={storedRide}
+            units={units}
+            onChange={finishTimeS => editRide(() => ({ finishTimeS }))}
+          />
+        </RideCard>
+      </GenerationPulse>
       {ride.ascentM === null && (
         <Notice message="No elevation in file, so the whole ride is one cruise section." />
       )}
-      <RideSpeedRow
-        ride={storedRide}
-        units={units}
-        onChange={finishTimeS => editRide(() => ({ finishTimeS }))}
-      />
       <TerrainTempoList segments={ride.segments} onEdit={editSegments} />
     </BuildLayout>
   );

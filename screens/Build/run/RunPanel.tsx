@@ -13,6 +13,7 @@ import { useStores } from '../../../stores/StoresContext';
 import { useRunner } from '../../../stores/workout/useRunner';
 import { Row } from '../../../theme/layout';
 import { BuildLayout } from '../BuildLayout';
+import { GenerationPulse } from '../GenerationPulse';
 import { RunResultCard } from './RunResultCard';
 import { StrideSettings } from './StrideSettings';
 import { UnitToggle } from './UnitToggle';
@@ -41,6 +42,7 @@ export function RunPanel(): ReactElement {
   const isTyping = distanceField.isTyping || timeField.isTyping;
   const paceSPerKm = runner.goalPaceSPerKm;
   const cadenceSpm = getGoalCadence(runner);
+  const targetBpm = convertCadenceToBpm(cadenceSpm);
   const limitText =
     isValid &&
     !isTyping &&
@@ -52,21 +54,15 @@ export function RunPanel(): ReactElement {
 
   return (
     <BuildLayout
-      target={
-        isValid
-          ? {
-              mode: 'run',
-              targetBpm: convertCadenceToBpm(cadenceSpm),
-              goalTimeS,
-            }
-          : null
-      }
+      target={isValid ? { mode: 'run', targetBpm, goalTimeS } : null}
       title={`${distanceName} in ${formatClock(goalTimeS)}`}
     >
-      <RunResultCard
-        run={isValid ? { paceSPerKm, cadenceSpm, goalTimeS } : null}
-        units={units}
-      />
+      <GenerationPulse bpm={targetBpm}>
+        <RunResultCard
+          run={isValid ? { paceSPerKm, cadenceSpm, goalTimeS } : null}
+          units={units}
+        />
+      </GenerationPulse>
       <Row $gap="sm" $align="flex-start" $wrap>
         <NumberField
           grow

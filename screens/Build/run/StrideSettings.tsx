@@ -1,7 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { ActionSheet } from '../../../components/ActionSheet';
 import { HeightSheet } from '../../../components/HeightSheet';
-import { ListCard, ListRow } from '../../../components/ListRow';
+import {
+  ListCard,
+  ListRow,
+  type ListRowProps,
+} from '../../../components/ListRow';
 import { formatPaceWithUnit } from '../../../domain/format/distance';
 import { formatHeight } from '../../../domain/format/height';
 import { getGoalCadence } from '../../../domain/run/Runner';
@@ -17,7 +22,7 @@ interface StrideSettingsProps {
   showsPace?: boolean;
 }
 
-/** The two ways to refine the estimated cadence: a height, or the cadence itself. */
+/** One row that opens the ways to refine the estimated cadence: a height, an entered cadence or a measured one. */
 export function StrideSettings({
   showsPace = false,
 }: StrideSettingsProps): ReactElement {
@@ -34,37 +39,59 @@ export function StrideSettings({
     state => state.value.heightCm !== null,
   );
   const [openSheet, setOpenSheet] = useState<
-    'height' | 'cadence' | 'measurement' | null
+    'menu' | 'height' | 'cadence' | 'measurement' | null
   >(null);
   const hasOwnCadence = ownCadence !== null;
   const clearHeightLabel = hasProfileHeight ? 'Use profile' : 'Clear';
+  const heightText = heightCm === null ? null : formatHeight(heightCm, units);
+  const cadenceText = `${cadenceSpm} · ${describeCadenceSource(settings)}`;
+
+  const heightAction: ListRowProps = {
+    icon: 'human-male-height',
+    label: 'Height',
+    detail: 'Refines the estimate',
+    value: heightText ?? 'Optional',
+    onPress: () => setOpenSheet('height'),
+  };
+  const cadenceActions: ListRowProps[] = [
+    {
+      icon: 'shoe-print',
+      label: 'Cadence',
+      detail: `Steps a minute at ${paceText}`,
+      value: cadenceText,
+      onPress: () => setOpenSheet('cadence'),
+    },
+    {
+      icon: 'run',
+      label: 'Measure my cadence',
+      detail: 'Jog for 20 seconds',
+      value: '',
+      onPress: () => setOpenSheet('measurement'),
+    },
+  ];
 
   return (
     <>
       <ListCard>
-        {!hasOwnCadence && (
-          <ListRow
-            icon="human-male-height"
-            label="Height"
-            value={
-              heightCm === null ? 'Optional' : formatHeight(heightCm, units)
-            }
-            onPress={() => setOpenSheet('height')}
-          />
-        )}
         <ListRow
           icon="shoe-print"
-          label="Cadence"
-          detail={showsPace ? `At ${paceText}` : undefined}
-          value={`${cadenceSpm} · ${describeCadenceSource(settings)}`}
-          onPress={() => setOpenSheet('cadence')}
-        />
-        <ListRow
-          icon="run"
-          label="Measure my cadence"
-          onPress={() => setOpenSheet('measurement')}
+          label="Your stride"
+          detail={showsPace && hasOwnCadence ? `At ${paceText}` : undefined}
+          value={
+            hasOwnCadence ? cadenceText : (heightText ?? 'Height or cadence')
+          }
+          onPress={() => setOpenSheet('menu')}
         />
       </ListCard>
+      {openSheet === 'menu' && (
+        <ActionSheet
+          title="Your stride"
+          actions={
+            hasOwnCadence ? cadenceActions : [heightAction, ...cadenceActions]
+          }
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
       {openSheet === 'height' && (
         <HeightSheet
           heightCm={heightCm}

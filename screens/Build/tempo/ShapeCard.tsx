@@ -9,10 +9,6 @@ import { SPACING } from '../../../theme/themes';
 import { ShapeCurve } from './ShapeCurve';
 
 const CURVE_TEXT = {
-  none: {
-    title: 'One steady tempo',
-    help: 'Every song matches your BPM. Pick a shape below to speed up or slow down as the playlist plays.',
-  },
   rise: {
     title: 'Start easy, finish fast',
     help: 'Each song is a little faster than the last, from your start BPM to your end BPM.',
@@ -28,8 +24,7 @@ const CURVE_TEXT = {
 };
 
 interface ShapeCardProps {
-  /** Null draws a steady tempo. */
-  shape: Shape | null;
+  shape: Shape;
   durationS: number;
 }
 
@@ -38,7 +33,7 @@ export const ShapeCard = memo(function ShapeCardView({
   durationS,
 }: ShapeCardProps): ReactElement {
   const [isHelpOpen, setIsHelpOpen] = useState(false);
-  const { title, help } = CURVE_TEXT[shape?.curve ?? 'none'];
+  const { title, help } = CURVE_TEXT[shape.curve];
   return (
     <Card $padding="md">
       <Header>
@@ -55,9 +50,7 @@ export const ShapeCard = memo(function ShapeCardView({
       {isHelpOpen && <Caption>{help}</Caption>}
       <ShapeCurve
         shape={shape}
-        label={
-          shape ? `${title}: ${shape.startBpm} to ${shape.endBpm} BPM` : title
-        }
+        label={`${title}: ${shape.startBpm} to ${shape.endBpm} BPM`}
       />
       <Row aria-hidden>
         <Footnote $grow>0</Footnote>

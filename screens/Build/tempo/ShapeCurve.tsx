@@ -23,8 +23,7 @@ import { DURATIONS_MS, OPACITIES } from '../../../theme/themes';
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-const SHAPED_HEIGHT = 136;
-const STEADY_HEIGHT = 48;
+const HEIGHT = 136;
 const MARKER_RADIUS = 6;
 const LINE_WIDTH = 4;
 const LOWEST_POINT_CLEARANCE = 28;
@@ -32,8 +31,14 @@ const LINE_SEGMENT_COUNT = 40;
 /** A difference of this many BPM between the ends uses the full height. */
 const FULL_HEIGHT_RANGE_BPM = 40;
 
+const PEAK_INDEXES: Record<Shape['curve'], number> = {
+  fade: 0,
+  bell: LINE_SEGMENT_COUNT / 2,
+  rise: LINE_SEGMENT_COUNT,
+};
+
 interface ShapeCurveProps {
-  shape: Shape | null;
+  shape: Shape;
   /** Read by screen readers. */
   label: string;
 }
@@ -42,7 +47,6 @@ interface ShapeCurveProps {
 export function ShapeCurve({ shape, label }: ShapeCurveProps): ReactElement {
   const { colors } = useTheme();
   const { width, onLayout } = useMeasuredWidth();
-  const height = shape ? SHAPED_HEIGHT : STEADY_HEIGHT;
   const stepWidth = (width - 2 * MARKER_RADIUS) / LINE_SEGMENT_COUNT;
 
   const yValues = useSharedValue(calculateYValues(shape));
@@ -64,20 +68,15 @@ export function ShapeCurve({ shape, label }: ShapeCurveProps): ReactElement {
   );
   const lineProps = useAnimatedProps(() => ({ d: linePath.get() }));
   const areaProps = useAnimatedProps(() => ({
-    d: `${linePath.get()}V${height}H${MARKER_RADIUS}z`,
+    d: `${linePath.get()}V${HEIGHT}H${MARKER_RADIUS}z`,
   }));
 
-  const topColor = shape ? colors.highlight : colors.accent;
-  const peakIndex =
-    shape &&
-    { fade: 0, bell: LINE_SEGMENT_COUNT / 2, rise: LINE_SEGMENT_COUNT }[
-      shape.curve
-    ];
-  const markerIndexes = [...new Set([0, peakIndex ?? 0, LINE_SEGMENT_COUNT])];
+  const peakIndex = PEAK_INDEXES[shape.curve];
+  const markerIndexes = [...new Set([0, peakIndex, LINE_SEGMENT_COUNT])];
 
   return (
     <View accessible role="img" aria-label={label} onLayout={onLayout}>
-      <Svg width={width} height={height}>
+      <Svg width={width} height={HEIGHT}>
         <Defs>
           <LinearGradient
             id="shapeLine"
@@ -85,9 +84,9 @@ export function ShapeCurve({ shape, label }: ShapeCurveProps): ReactElement {
             x1={0}
             x2={0}
             y1={0}
-            y2={height - LOWEST_POINT_CLEARANCE}
+            y2={HEIGHT - LOWEST_POINT_CLEARANCE}
           >
-            <Stop offset={0.1} stopColor={topColor} />
+            <Stop offset={0.1} stopColor={colors.highlight} />
             <Stop offset={1} stopColor={colors.accent} />
           </LinearGradient>
           <LinearGradient
@@ -96,11 +95,11 @@ export function ShapeCurve({ shape, label }: ShapeCurveProps): ReactElement {
             x1={0}
             x2={0}
             y1={0}
-            y2={height}
+            y2={HEIGHT}
           >
             <Stop
               offset={0}
-              stopColor={topColor}
+              stopColor={colors.highlight}
               stopOpacity={OPACITIES.chartFill}
             />
             <Stop offset={1} stopColor={colors.accent} stopOpacity={0} />
@@ -147,12 +146,9 @@ function Marker({ index, x, yValues, color }: MarkerProps): ReactElement {
   );
 }
 
-function calculateYValues(shape: Shape | null): number[] {
+function calculateYValues(shape: Shape): number[] {
   return Array.from({ length: LINE_SEGMENT_COUNT + 1 }, (_, index) => {
-    if (!shape) {
-      return STEADY_HEIGHT - LOWEST_POINT_CLEARANCE;
-    }
-    const lowestY = SHAPED_HEIGHT - LOWEST_POINT_CLEARANCE;
+    const lowestY = HEIGHT - LOWEST_POINT_CLEARANCE;
     const rangeBpm = Math.max(
       Math.abs(shape.endBpm - shape.startBpm),
       FULL_HEIGHT_RANGE_BPM,

@@ -4,6 +4,7 @@ import type { Shape } from '../../../model/tempo';
 import { useStores } from '../../../stores/StoresContext';
 import { useLayoutSize } from '../../../theme/useLayoutSize';
 import { BuildLayout } from '../BuildLayout';
+import { GenerationPulse } from '../GenerationPulse';
 import { LengthSlider } from '../LengthSlider';
 import { ShapeCard } from './ShapeCard';
 import { ShapePicker } from './ShapePicker';
@@ -38,14 +39,15 @@ export function TempoPanel(): ReactElement {
           : `Steady ${targetBpm}`
       }
     >
-      {!isShaped && (
+      {isShaped ? (
+        <GenerationPulse bpm={shape.startBpm}>
+          <ShapeCard shape={shape} durationS={durationS} />
+        </GenerationPulse>
+      ) : (
         <SteadyTempoCard
           bpm={targetBpm}
           onChange={bpm => updateSettings({ targetBpm: bpm })}
         />
-      )}
-      {(isShaped || !isNarrow) && (
-        <ShapeCard shape={isShaped ? shape : null} durationS={durationS} />
       )}
       {/* A small phone has room for one card above the picker without scrolling. */}
       {isNarrow && <ShapePicker />}

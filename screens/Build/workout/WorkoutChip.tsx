@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Chip } from '../../../components/Chip';
 import type { WorkoutSport } from '../../../model/workout';
 import { useStores } from '../../../stores/StoresContext';
+import { LARGE_TEXT_MAX_SCALE } from '../../../theme/text';
 
 interface WorkoutChipProps {
   sport: WorkoutSport;
@@ -18,6 +19,7 @@ export function WorkoutChip({
     <Chip
       icon="square-wave"
       label="Workout"
+      maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
       isSelected={isSelected}
       onChange={isWorkout =>
         updateSettings(

@@ -12,6 +12,7 @@ import { useStores } from '../../../stores/StoresContext';
 import { useRunner } from '../../../stores/workout/useRunner';
 import { useWorkoutOptions } from '../../../stores/workout/useWorkoutOptions';
 import { BuildLayout } from '../BuildLayout';
+import { GenerationPulse } from '../GenerationPulse';
 import { StrideSettings } from '../run/StrideSettings';
 import { WorkoutListSheet } from './WorkoutListSheet';
 
@@ -34,13 +35,15 @@ export function WorkoutPanel({ sport }: { sport: WorkoutSport }): ReactElement {
 
   return (
     <BuildLayout target={{ mode: sport, segments }} title={workout.name}>
-      <WorkoutCard plan={workout} segments={segments} units={units}>
-        <TextButton
-          label="Change"
-          accessibilityLabel="Change workout"
-          onPress={() => setIsChoosing(true)}
-        />
-      </WorkoutCard>
+      <GenerationPulse bpm={segments[0].bpm}>
+        <WorkoutCard plan={workout} segments={segments} units={units}>
+          <TextButton
+            label="Change"
+            accessibilityLabel="Change workout"
+            onPress={() => setIsChoosing(true)}
+          />
+        </WorkoutCard>
+      </GenerationPulse>
       <ListCard>
         <ListRow
           icon="pencil-outline"

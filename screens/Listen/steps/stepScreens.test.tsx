@@ -26,6 +26,7 @@ describe('Measure my cadence', () => {
   async function startMeasurement() {
     await renderAppAtPath('', services);
     await pressByRole('radio', 'Run');
+    await pressButton('Your stride');
     await pressButton('Measure my cadence');
     await pressButton('Start');
   }

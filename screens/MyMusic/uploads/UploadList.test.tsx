@@ -54,10 +54,9 @@ async function deleteExpandedUpload() {
   await pressButton('Delete');
 }
 
-async function openTuningSummary() {
+async function openBuildTab() {
   await pressButton('Back');
   await pressByRole('tab', 'Build');
-  return screen.getByRole('button', { name: /^Tuning:/ });
 }
 
 it('shows the used quota', () => {
@@ -129,8 +128,8 @@ it('builds from the catalogue again when the last upload is deleted', async () =
 
   await deleteExpandedUpload();
 
-  await openTuningSummary();
-  expect(screen.getByText('The catalogue')).toBeOnTheScreen();
+  await openBuildTab();
+  expect(screen.getByText('from the catalogue')).toBeOnTheScreen();
 });
 
 it('removes a deleted upload from the seeds', async () => {
@@ -140,7 +139,8 @@ it('removes a deleted upload from the seeds', async () => {
 
   await deleteExpandedUpload();
 
-  expect(await openTuningSummary()).not.toHaveTextContent(/seed/);
+  await openBuildTab();
+  expect(screen.queryByText(/seed song/)).toBeNull();
 });
 
 it('counts the uploads that account deletion removes', async () => {

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { ListCard, ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { TextButton } from '../../../components/TextButton';
 import { formatSpeed } from '../../../domain/format/activityText';
@@ -14,7 +13,7 @@ import type { Units } from '../../../model/user';
 import { AverageSpeedForm } from './AverageSpeedForm';
 import { FinishTimeForm } from './FinishTimeForm';
 
-interface RideSpeedRowProps {
+interface RideSpeedButtonProps {
   /** As stored, without its finish time applied. */
   ride: Ride;
   units: Units;
@@ -22,11 +21,11 @@ interface RideSpeedRowProps {
 }
 
 /** Sets a ride's average speed, or its finish time when it has no distance. */
-export function RideSpeedRow({
+export function RideSpeedButton({
   ride,
   units,
   onChange,
-}: RideSpeedRowProps): ReactElement {
+}: RideSpeedButtonProps): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   const { distanceM } = ride;
   const importedTimeS = getRideDurationS(ride);
@@ -45,14 +44,12 @@ export function RideSpeedRow({
 
   return (
     <>
-      <ListCard>
-        <ListRow
-          icon={distanceM ? 'speedometer' : 'timer-outline'}
-          label={distanceM ? 'Your speed' : 'Finish time'}
-          value={formatValue(finishTimeS)}
-          onPress={() => setIsEditing(true)}
-        />
-      </ListCard>
+      <TextButton
+        icon={distanceM ? 'speedometer' : 'timer-outline'}
+        label={formatValue(finishTimeS)}
+        accessibilityLabel={`${distanceM ? 'Your speed' : 'Finish time'}: ${formatValue(finishTimeS)}`}
+        onPress={() => setIsEditing(true)}
+      />
       {isEditing && (
         <Sheet
           title={
