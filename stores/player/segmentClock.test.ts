@@ -1,4 +1,3 @@
-import { TONE_SOUNDS } from '../../domain/playback/listTones';
 import {
   removeTracks,
   replaceTracks,
@@ -10,6 +9,11 @@ import {
   generateDevPlaylist,
   INTERVAL_SEGMENTS,
 } from '../../test/factories/playback';
+import {
+  getElapsedS,
+  getEntryS,
+  listToneTimesS,
+} from '../../test/player/audioTimes';
 import { createTestPlayer } from '../../test/player/createTestPlayer';
 import { START_DELAY_S } from './Mixer';
 
@@ -23,37 +27,11 @@ beforeEach(() => {
   audio = player.audio;
 });
 
-/** Converts a time on the audio clock to the time since the workout started. */
-function getElapsedS(timeS) {
-  return Number((timeS - START_DELAY_S).toFixed(6));
-}
-
-/** Returns the elapsed time at which the song is first at full volume. */
-function getEntryS(url) {
-  const { startTimeS, fadeInS } = audio.clips.find(clip => clip.url === url);
-  return getElapsedS(startTimeS + fadeInS);
-}
-
-function listToneTimesS(soundName) {
-  return audio.tones
-    .filter(tone => tone.frequencyHz === TONE_SOUNDS[soundName].frequencyHz)
-    .map(tone => getElapsedS(tone.timeS));
-}
-
-/** The ride, with `fields` in its first segment. */
-function createRideWith(fields) {
-  const ride = createRidePlaylist();
-  return {
-    ...ride,
-    segments: [{ ...ride.segments[0], ...fields }, ride.segments[1]],
-  };
-}
-
 describe('a ride', () => {
   it('changes song at the section boundary', async () => {
     await player.playPlaylist(60, createRidePlaylist());
 
-    expect(getEntryS('/C')).toBe(50);
+    expect(getEntryS(audio, '/C')).toBe(50);
   });
 
   it('starts the next song when one ends early', async () => {
@@ -61,7 +39,7 @@ describe('a ride', () => {
 
     await player.playPlaylist(20, createRidePlaylist());
 
-    expect(getEntryS('/B')).toBe(10);
+    expect(getEntryS(audio, '/B')).toBe(10);
   });
 
   it('clicks through the last seconds of a section instead of starting a song', async () => {
@@ -69,7 +47,7 @@ describe('a ride', () => {
 
     await player.playPlaylist(60, createRidePlaylist());
 
-    expect(listToneTimesS('click')).toEqual([48, 48.666667, 49.333333]);
+    expect(listToneTimesS(audio, 'click')).toEqual([48, 48.666667, 49.333333]);
   });
 
   it('clicks from the end of a preview', async () => {
@@ -81,7 +59,7 @@ describe('a ride', () => {
       'segmentClock',
     );
 
-    expect(listToneTimesS('click')[0]).toBe(10);
+    expect(listToneTimesS(audio, 'click')[0]).toBe(10);
   });
 
   it("clicks at the section's tempo when its only song fails", async () => {
@@ -89,7 +67,7 @@ describe('a ride', () => {
 
     await player.playPlaylist(60, createRidePlaylist());
 
-    expect(listToneTimesS('click').slice(0, 2)).toEqual([50, 50.8]);
+    expect(listToneTimesS(audio, 'click').slice(0, 2)).toEqual([50, 50.8]);
   });
 
   it('keeps its clock while a download is late', async () => {
@@ -99,7 +77,7 @@ describe('a ride', () => {
     finishDownload();
     await audio.advanceClock(20);
 
-    expect(getEntryS('/C')).toBe(50);
+    expect(getEntryS(audio, '/C')).toBe(50);
   });
 
   it('keeps its clock when the current song is removed', async () => {
@@ -110,7 +88,7 @@ describe('a ride', () => {
       .updatePlaylist(removeTracks(ride, [ride.tracks[0].songId]));
     await audio.advanceClock(50);
 
-    expect(getEntryS('/C')).toBe(50);
+    expect(getEntryS(audio, '/C')).toBe(50);
   });
 
   it('keeps its clock while the music is off', async () => {
@@ -121,7 +99,7 @@ describe('a ride', () => {
     player.getState().selectMode('segmentClock');
     await audio.advanceClock(25);
 
-    expect(getEntryS('/C')).toBe(50);
+    expect(getEntryS(audio, '/C')).toBe(50);
   });
 
   it('returns from a quick pass to the time at which it left', async () => {
@@ -142,204 +120,9 @@ describe('a ride', () => {
 
     await player.playPlaylist(100, createRidePlaylist(), 'clickOnly');
 
-    expect(listToneTimesS('click').filter(timeS => timeS < 80)).toHaveLength(
-      Math.ceil((50 * 90 + 30 * 75) / 60),
-    );
-  });
-});
-
-describe('Next and Previous on a ride', () => {
-  beforeEach(() => player.playPlaylist(10.3, createRidePlaylist()));
-
-  it.each([
-    ['skipToNext', '/B'],
-    ['skipToPrevious', '/A'],
-  ])('%s plays %s from its start', (command, url) => {
-    player.getState()[command]();
-
-    expect(audio.clips[1]).toMatchObject({ url, offsetS: 0 });
-  });
-
-  it.each(['skipToNext', 'skipToPrevious'])(
-    '%s keeps the time of the next section',
-    async command => {
-      player.getState()[command]();
-      await audio.advanceClock(50);
-
-      expect(getEntryS('/C')).toBe(50);
-    },
-  );
-
-  it('still have music after every song was skipped', async () => {
-    for (let count = 0; count < 3; count += 1) {
-      player.getState().skipToNext();
-    }
-    await audio.advanceClock(3);
-
-    expect(audio.getAudibleUrls()).toEqual(['/B']);
-  });
-
-  it('undo each other', async () => {
-    player.getState().skipToNext();
-    await audio.advanceClock(2);
-
-    player.getState().skipToPrevious();
-    await audio.advanceClock(3);
-
-    expect(audio.getAudibleUrls()).toEqual(['/A']);
-  });
-
-  it('play the song that is named as next, also from the last of a section', async () => {
-    await audio.advanceClock(30);
-    const { nextItem } = player.getState();
-
-    player.getState().skipToNext();
-
-    expect(player.getState().item).toBe(nextItem);
-  });
-
-  it('have no effect on Play again', async () => {
-    player.getState().skipToNext();
-    await audio.advanceClock(100);
-
-    player.getState().resumePlayback();
-    await audio.advanceClock(20);
-
-    expect(audio.getAudibleUrls()).toEqual(['/A']);
-  });
-});
-
-describe('Next section', () => {
-  beforeEach(async () => {
-    await player.playPlaylist(10, createRidePlaylist());
-    player.getState().skipToNextSection();
-  });
-
-  it("plays that section's song", async () => {
-    await audio.advanceClock(3);
-
-    expect(audio.getAudibleUrls()).toEqual(['/C']);
-  });
-
-  it('gives that section its full time', async () => {
-    await audio.advanceClock(32);
-
-    expect(listToneTimesS('sectionStart')).toEqual([10, 40]);
-  });
-});
-
-describe('Stay here, two seconds before the end of a section', () => {
-  beforeEach(async () => {
-    await player.playPlaylist(48 + START_DELAY_S, createRidePlaylist());
-    player.getState().setSectionHeld(true);
-    await audio.advanceClock(120);
-  });
-
-  it("repeats the section's songs", () => {
-    expect(audio.clips.map(({ url }) => url)).toEqual([
-      '/A',
-      '/B',
-      '/A',
-      '/B',
-      '/A',
-      '/B',
-    ]);
-  });
-
-  it('continues the countdown when it is released', async () => {
-    player.getState().setSectionHeld(false);
-    await audio.advanceClock(3);
-
-    expect(getEntryS('/C')).toBe(170 + START_DELAY_S);
-  });
-});
-
-describe('an open section', () => {
-  beforeEach(() =>
-    player.playPlaylist(200, createRideWith({ isOpenEnded: true })),
-  );
-
-  it('outlasts its estimate', () => {
-    expect(player.getState()).toMatchObject({
-      section: { title: 'Cruise' },
-      hasMusic: true,
-    });
-  });
-
-  it("ends with the headset's Next", () => {
-    audio.emitEvent({ type: 'next' });
-
-    expect(player.getState().section.title).toBe('Climb');
-  });
-});
-
-it("has the next section's song ready during Stay here", async () => {
-  audio.durationsByUrl.set('/A', 200);
-  await player.playPlaylist(10, createRidePlaylist());
-  player.getState().setSectionHeld(true);
-  await audio.advanceClock(60);
-
-  player.getState().skipToNextSection();
-
-  expect(player.getState().clipStatus).toBe('ready');
-});
-
-describe('section cues', () => {
-  it('count down the last three seconds', async () => {
-    await player.playPlaylist(60, createRidePlaylist());
-
-    expect(listToneTimesS('countdown')).toEqual([47, 48, 49]);
-  });
-
-  it('speak each section, its length and its note', async () => {
-    await player.playPlaylist(
-      100,
-      createRideWith({ distanceM: 1609.344, cueNote: 'Sit tall' }),
-    );
-
-    expect(audio.spokenTexts).toEqual([
-      'Cruise. 1 mile. Sit tall',
-      'Climb. 30 seconds',
-      'Ride done',
-    ]);
-  });
-
-  it('are not repeated after a pause', async () => {
-    await player.playPlaylist(10, createRidePlaylist());
-
-    player.getState().pausePlayback();
-    player.getState().resumePlayback();
-    await audio.advanceClock(5);
-
-    expect(audio.spokenTexts).toHaveLength(1);
-  });
-
-  it('can be switched off', async () => {
-    player.changeSettings({ isCountdownOn: false, isSpeechOn: false });
-
-    await player.playPlaylist(60, createRidePlaylist());
-
-    expect([...audio.spokenTexts, ...audio.tones]).toEqual([]);
-  });
-});
-
-describe('the coach', () => {
-  beforeEach(() => player.playPlaylist(60, createRidePlaylist(), 'coach'));
-
-  it('plays neither songs nor the click', () => {
-    expect([...audio.requestedUrls, ...listToneTimesS('click')]).toEqual([]);
-  });
-
-  it("clicks at the section's tempo on request", () => {
-    player.changeSettings({ isClickOn: true });
-
-    expect(listToneTimesS('click').slice(0, 2)).toEqual([60.4, 61.2]);
-  });
-
-  it('takes the output back when the songs are chosen', () => {
-    player.getState().selectMode('segmentClock');
-
-    expect(audio.sharing).toBe('exclusive');
+    expect(
+      listToneTimesS(audio, 'click').filter(timeS => timeS < 80),
+    ).toHaveLength(Math.ceil((50 * 90 + 30 * 75) / 60));
   });
 });
 

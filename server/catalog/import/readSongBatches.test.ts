@@ -1,28 +1,9 @@
 import { gzipSync } from 'node:zlib';
 import { zipSync } from 'fflate';
-import { writeTemporaryFile } from '../../../test/server/writeTemporaryFile';
-import { ImportReport } from './ImportReport';
-import { readSongBatches } from './readSongBatches';
+import { readSongRows } from '../../../test/server/readSongRows';
 
 const TABLE = 'title,artist,bpm\nCafé,Tides,120.5\n';
 const EXPECTED_ROWS = [{ title: 'Café', artist: 'Tides', bpm: 120.5 }];
-
-async function readRows(content, options = {}, fileName = 'songs.csv') {
-  const filePath = await writeTemporaryFile(fileName, content);
-  const report = new ImportReport();
-  const rows = [];
-  for await (const songs of readSongBatches(filePath, options, report)) {
-    rows.push(...songs.map(song => song.row));
-  }
-  return { rows, notes: report.formatNotes() };
-}
-
-async function readColumn(header, cell) {
-  const { rows } = await readRows(
-    `title,artist,bpm,${header}\nA,B,120,${cell}`,
-  );
-  return rows[0];
-}
 
 describe('table formats', () => {
   it.each([
@@ -43,11 +24,11 @@ describe('table formats', () => {
       'title\tkey\tartist\tbpm\nCafé\t\tTides\t120.5',
     ],
   ])('reads a table with %s', async (_case, content) => {
-    expect((await readRows(content)).rows).toMatchObject(EXPECTED_ROWS);
+    expect((await readSongRows(content)).rows).toMatchObject(EXPECTED_ROWS);
   });
 
   it('reads a gzip file', async () => {
-    const { rows } = await readRows(gzipSync(TABLE), {}, 'songs.csv.gz');
+    const { rows } = await readSongRows(gzipSync(TABLE), {}, 'songs.csv.gz');
 
     expect(rows).toMatchObject(EXPECTED_ROWS);
   });
@@ -59,7 +40,7 @@ describe('table formats', () => {
       'songs.csv': Buffer.from(TABLE),
     });
 
-    expect((await readRows(archive, {}, 'songs.zip')).rows).toMatchObject(
+    expect((await readSongRows(archive, {}, 'songs.zip')).rows).toMatchObject(
       EXPECTED_ROWS,
     );
   });
@@ -67,7 +48,7 @@ describe('table formats', () => {
   it('rejects a truncated gzip file', async () => {
     const content = gzipSync(TABLE).subarray(0, 30);
 
-    await expect(readRows(content, {}, 'songs.csv.gz')).rejects.toThrow(
+    await expect(readSongRows(content, {}, 'songs.csv.gz')).rejects.toThrow(
       'unexpected end of file',
     );
   });
@@ -76,11 +57,11 @@ describe('table formats', () => {
     const table =
       'title,artist,bpm,notes\nA,B,120,"opener\nC,D,121,ok\nE,F,122,on 12"\n';
 
-    await expect(readRows(table)).rejects.toThrow('Row 2 has a quote');
+    await expect(readSongRows(table)).rejects.toThrow('Row 2 has a quote');
   });
 
   it('reads a note of several lines', async () => {
-    const { rows } = await readRows(
+    const { rows } = await readSongRows(
       'title,artist,bpm,notes\nCafé,Tides,120.5,"slow,\nthen fast, loud, long"',
     );
 
@@ -88,7 +69,7 @@ describe('table formats', () => {
   });
 
   it('reads a translated Exportify table by the order of its columns', async () => {
-    const { rows } = await readRows(
+    const { rows } = await readSongRows(
       'Titel-URI,Titelname,c,Künstler,e,f,g,h,Datum,j,k,l,Dauer,n,Explizit,Beliebtheit,ISRC,r,s,Künstlergenres,u,Energie,w,x,y,z,aa,ab,ac,ad,Geschwindigkeit,Takt\n' +
         ',Café,,Tides,,,,,1999-05-01,,,,210000,,false,50,,,,pop,,0.8,,,,,,,,,120.5,3',
     );
@@ -108,7 +89,7 @@ describe('table formats', () => {
   it('rejects a quote that joins several rows', async () => {
     const content = 'title,artist,bpm\n"One,A,100\nTwo,B,110\nThree",C,120';
 
-    await expect(readRows(content)).rejects.toThrow('Row 2 has a quote');
+    await expect(readSongRows(content)).rejects.toThrow('Row 2 has a quote');
   });
 });
 
@@ -139,172 +120,13 @@ describe.each([
   ],
 ])('an unknown %s', (_case, content, expectedMessage, options) => {
   it('is rejected with the option that resolves it', async () => {
-    await expect(readRows(content)).rejects.toThrow(expectedMessage);
+    await expect(readSongRows(content)).rejects.toThrow(expectedMessage);
   });
 
   it('is read with that option', async () => {
-    expect((await readRows(content, options)).rows).toMatchObject(
+    expect((await readSongRows(content, options)).rows).toMatchObject(
       EXPECTED_ROWS,
     );
-  });
-});
-
-describe('cell values', () => {
-  it.each([
-    ['duration_ms', '210000'],
-    ['duration_ms', '"210,000"'],
-    ['duration', '210000'],
-    ['duration', '210.2'],
-    ['duration', '3.5'],
-    ['duration', '3.5 min'],
-    ['duration', '２１０'],
-    ['Time', '03:30:00'],
-    ['Time', '3:30'],
-    ['length', '0:03:30'],
-  ])('reads %s %s as 210 seconds', async (header, cell) => {
-    expect((await readColumn(header, cell)).durationS).toBe(210);
-  });
-
-  it.each(['0.8', '8', '80', '80%', '8e-1'])(
-    'reads energy %s as 0.8',
-    async cell => {
-      expect((await readColumn('energy', cell)).energy).toBe(0.8);
-    },
-  );
-
-  it("ignores AcousticBrainz's danceability scale", async () => {
-    expect((await readColumn('danceability', '1.15')).danceability).toBeNull();
-  });
-
-  it('scales a fractional popularity to 100', async () => {
-    expect((await readColumn('song_hotttnesss', '0.6')).popularity).toBe(60);
-  });
-
-  it('reads genres from a Python list', async () => {
-    const row = await readColumn(
-      'artist_genres',
-      `"['dance pop', 'nu metal']"`,
-    );
-
-    expect(row.genres).toEqual(['metal', 'pop']);
-  });
-
-  it('reads the Spotify seed "dub" as electronic', async () => {
-    expect((await readColumn('track_genre', 'dub')).genres).toEqual([
-      'electronic',
-    ]);
-  });
-
-  it.each(['0.145833333', '0.002430556'])(
-    'reads the day fraction %s as 210 seconds',
-    async cell => {
-      expect((await readColumn('duration', cell)).durationS).toBe(210);
-    },
-  );
-
-  it.each([
-    ['TRUE', { explicit: true, isRated: true }],
-    ['WAHR', { explicit: true, isRated: true }],
-    ['E', { explicit: true, isRated: true }],
-    ['FAUX', { explicit: false, isRated: true }],
-    ['', { explicit: false, isRated: false }],
-    ['maybe', { explicit: false, isRated: false }],
-  ])('reads the rating %j as %j', async (cell, expectedFields) => {
-    expect(await readColumn('explicit', cell)).toMatchObject(expectedFields);
-  });
-
-  it.each([
-    ['Release Date', '1984-06-04', 1984],
-    ['Release Date', '4/6/1984', 1984],
-    ['Release Date', '30847', 1984],
-    ['year', '0', null],
-    ['decade', '1980', 1989],
-  ])('reads %s %s as the year %s', async (header, cell, expectedYear) => {
-    expect((await readColumn(header, cell)).year).toBe(expectedYear);
-  });
-
-  it.each([
-    ['3', 3],
-    ['4.0', 4],
-    ['6/8', 6],
-    ['1', null],
-  ])('reads the time signature %s as %s beats', async (cell, expectedCount) => {
-    expect((await readColumn('Time Signature', cell)).beatsPerBar).toBe(
-      expectedCount,
-    );
-  });
-
-  it('records what each label describes', async () => {
-    const { labels } = await readColumn(
-      'genre,artist_genres,playlist_genre',
-      'Ska,Pop Punk,EDM',
-    );
-
-    expect(labels).toEqual({
-      song: ['ska'],
-      artist: ['pop punk'],
-      playlist: ['edm'],
-    });
-  });
-
-  it('normalizes an ISRC', async () => {
-    expect((await readColumn('ISRC', 'zz-abc-24-00001')).isrc).toBe(
-      'ZZABC2400001',
-    );
-  });
-
-  it('ignores a preview URL that is not https', async () => {
-    expect(
-      (await readColumn('preview_url', 'file:///a.mp3')).previewUrl,
-    ).toBeNull();
-  });
-
-  it('notes a duration that it cannot read', async () => {
-    const { notes } = await readRows('title,artist,bpm,time\nA,B,120,3m 30s');
-
-    expect(notes).toEqual([expect.stringContaining('format it as 3:30')]);
-  });
-});
-
-describe('artist credits', () => {
-  async function readFirstArtistIds(header, credits) {
-    const lines = credits.map(credit => `A,"${credit}",120`);
-    const { rows } = await readRows(
-      [`title,${header},bpm`, ...lines].join('\n'),
-    );
-    return rows[0].artistIds;
-  }
-
-  it('splits at commas when many credits have one', async () => {
-    const credits = [1, 2, 3, 4, 5].map(index => `Salt, Sand ${index}`);
-
-    expect(await readFirstArtistIds('artist', credits)).toEqual([
-      'salt',
-      'sand 1',
-    ]);
-  });
-
-  it('keeps a comma inside a name when few credits have one', async () => {
-    expect(await readFirstArtistIds('artist', ['Salt, Sand', 'Tides'])).toEqual(
-      ['salt sand'],
-    );
-  });
-
-  it('keeps a comma inside a name when the table joins artists with semicolons', async () => {
-    const credits = ['Salt, Sand', 'Tides;Reef', 'Tides;Dune'];
-
-    expect(await readFirstArtistIds('Artist Name(s)', credits)).toEqual([
-      'salt sand',
-    ]);
-  });
-
-  it('splits Exportify artists at unescaped commas', async () => {
-    const credits = ['Salt\\, Sand, Tides'];
-
-    expect(await readFirstArtistIds('Artist Name(s)', credits)).toEqual([
-      'salt sand',
-      'tides',
-    ]);
   });
 });
 
@@ -317,7 +139,7 @@ describe('skipped rows', () => {
     ['Harbour,Tides,1200', 'tempo outside 20 to 400 BPM'],
     ['Harbour,Tides,120,5', 'more cells than the header'],
   ])('reports %j as "%s"', async (line, reason) => {
-    const { notes } = await readRows(`title,artist,bpm\n\n${line}`);
+    const { notes } = await readSongRows(`title,artist,bpm\n\n${line}`);
 
     expect(notes).toEqual([`1 skipped: ${reason} (first at row 3)`]);
   });
