@@ -11,6 +11,7 @@ const ISOLATED_FILES = [
 
 const projectOptions = {
   globals: true,
+  setupFiles: ['test/seedRandom.ts'],
   testTimeout: 60_000,
   hookTimeout: 60_000,
 };
