@@ -43,8 +43,6 @@ const createProject = platform => ({
   setupFilesAfterEnv: [
     '<rootDir>/test/seedRandom.ts',
     '<rootDir>/test/phone/setup.ts',
-    // It registers hooks, so it must not load lazily inside a test.
-    '@testing-library/react-native',
   ],
   // Reading a global of Jest's sandbox takes a hundred times as long as reading a variable.
   sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],

@@ -1,3 +1,5 @@
+// Loaded first, because it registers hooks, and restarts fake timers that are already installed.
+import '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 const FRAME_DURATION_MS = 16;
