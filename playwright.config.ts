@@ -7,8 +7,8 @@ export default defineConfig({
   reporter: 'list',
   forbidOnly: true,
   fullyParallel: true,
-  // A third worker keeps two cores busy while a test waits for playback or a recording.
-  workers: 3,
+  // On two cores, a third worker could starve the server's low-priority audio threads.
+  workers: 2,
   expect: { timeout: 15_000 },
   use: {
     viewport: { width: 390, height: 844 },
