@@ -11,6 +11,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// React's scheduler keeps the preset's mock, which reads the real time and records every call.
+performance.now = () => Date.now();
 jest.useFakeTimers();
 setUpTests();
 

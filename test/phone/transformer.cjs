@@ -6,7 +6,7 @@ const swcJest = require('@swc/jest');
 const babelJest = require('babel-jest');
 
 const WORKLET_PATH_PATTERN =
-  /^(?!.*node_modules)|node_modules\/react-native-(gesture-handler|sortables)\//;
+  /^(?!.*node_modules)|node_modules\/react-native-gesture-handler\//;
 const WORKLET_SOURCE_PATTERN =
   /['"](worklet|react-native-(reanimated|gesture-handler))['"]/;
 

@@ -136,7 +136,7 @@ describe('Ride mode', () => {
     await pressButton('Generate');
     const durationS = await getTotalDurationS();
 
-    fireEvent((await getTrackRows())[0], 'swipeableOpen');
+    fireEvent((await getTrackRows())[0], 'remove');
     await screen.findByText(/to fill the section/);
 
     expect(await getTotalDurationS()).toBe(durationS);
