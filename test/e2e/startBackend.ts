@@ -14,8 +14,8 @@ import { WEB_DIRECTORY } from './globalSetup';
 
 export type Backend = Awaited<ReturnType<typeof startBackend>>;
 
-/** The real server on PostgreSQL with the dev catalogue, and local mail, identity and streaming services. */
-export async function startBackend() {
+/** The real server on PostgreSQL, with local mail, identity and streaming services. */
+export async function startBackend(seedCatalog = seedDevCatalog) {
   const temporaryDatabase = await createTemporaryDatabase();
   const smtpServer = await startLocalSmtpServer();
   const { issuer, mockServer } = await startLocalIssuer();
@@ -33,7 +33,7 @@ export async function startBackend() {
     exportProviders: streaming.providers,
     registerRoutes: registerDevMediaRoutes,
   });
-  await seedDevCatalog(testServer.database);
+  await seedCatalog(testServer.database);
 
   return {
     url: testServer.url,

@@ -1,8 +1,10 @@
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { build, loadConfigFromFile } from 'vite';
 import { clickButton } from '../e2e/fixtures';
 import { test } from './fixtures';
+import { patchFontScale } from './largeText';
 
 const SOURCE_DIRECTORY = path.resolve('test/screenshots/watchClient');
 const OUTPUT_DIRECTORY = path.resolve('build/e2e/watchClient');
@@ -31,6 +33,13 @@ async function openWatchClient(page: Page) {
   await page.route('**/assets/*', (route, request) =>
     route.fulfill({ path: OUTPUT_DIRECTORY + new URL(request.url()).pathname }),
   );
+  await page.route('**/assets/*.js', async (route, request) => {
+    const scriptPath = OUTPUT_DIRECTORY + new URL(request.url()).pathname;
+    await route.fulfill({
+      body: patchFontScale(await readFile(scriptPath, 'utf8')),
+      contentType: 'text/javascript',
+    });
+  });
   await page.goto('/swing/measure/watch/full');
 }
 
