@@ -6,6 +6,7 @@ import type { Navigation } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
 import { Column, Row } from '../../theme/layout';
 import { useLayoutSize } from '../../theme/useLayoutSize';
+import { useOpenTuning } from '../Tuning/useOpenTuning';
 import { BuildFooter } from './BuildFooter';
 import { IsGeneratingContext } from './GenerationPulse';
 import { TasteInvitation } from './TasteInvitation';
@@ -40,13 +41,9 @@ export function BuildLayout({
   const navigation = useNavigation<Navigation>();
   const { build } = useStores();
   const generation = useDraftGeneration();
+  const openTuning = useOpenTuning();
   const { isWide } = useLayoutSize();
   const fullTarget = target && { ...UNUSED_TARGET_FIELDS, ...target, title };
-
-  function openTuning(): void {
-    build.setState({ target: fullTarget });
-    navigation.navigate('Tuning');
-  }
 
   function openArtistPicker(): void {
     build.setState({ target: fullTarget });
@@ -57,7 +54,7 @@ export function BuildLayout({
     <BuildFooter
       error={generation.error}
       isGenerating={generation.isPending}
-      onTune={openTuning}
+      onTune={() => openTuning(fullTarget)}
       onGenerate={fullTarget && (() => generation.mutate(fullTarget))}
       onClearError={generation.reset}
     />
@@ -73,7 +70,7 @@ export function BuildLayout({
           {!isWide && (
             <>
               <UnsavedPlaylistNotice />
-              <TuningSummary onPress={openTuning} />
+              <TuningSummary onPress={() => openTuning(fullTarget)} />
               <TasteInvitation onPress={openArtistPicker} />
             </>
           )}
@@ -83,7 +80,10 @@ export function BuildLayout({
         <Column $grow>
           <ScrollPanel footer={footer}>
             <UnsavedPlaylistNotice />
-            <TuningOverview target={fullTarget} onPress={openTuning} />
+            <TuningOverview
+              target={fullTarget}
+              onPress={() => openTuning(fullTarget)}
+            />
             <TasteInvitation onPress={openArtistPicker} />
           </ScrollPanel>
         </Column>

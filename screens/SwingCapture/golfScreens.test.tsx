@@ -65,6 +65,17 @@ describe('Golf mode', () => {
     expect(screen.queryByText('consistency')).toBeNull();
   });
 
+  it('counts the songs that fit the swing after "Use this tempo"', async () => {
+    const { api } = await openGolfMode();
+    const countFittingSongs = jest.spyOn(api.generation, 'countFittingSongs');
+    await enterTimes('0.7', '0.23');
+
+    await pressButton('Use this tempo');
+
+    const [request] = countFittingSongs.mock.lastCall;
+    expect(request.target).toMatchObject({ mode: 'golf', targetBpm: 129 });
+  });
+
   it('shows the half-time tempo of Smooth', async () => {
     await openGolfMode();
 

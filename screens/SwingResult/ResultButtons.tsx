@@ -2,11 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Button, ButtonRow } from '../../components/Button';
 import { EnterTimesSheet } from '../../components/golf/EnterTimesSheet';
-import { isCapturedMeasure } from '../../domain/golf/swingMeasure';
+import { createGolfTarget } from '../../domain/golf/createGolfTarget';
+import {
+  calculateMeanSwing,
+  isCapturedMeasure,
+} from '../../domain/golf/swingMeasure';
 import type { SwingMeasure } from '../../model/swing';
 import type { Navigation } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
 import { useLayoutSize } from '../../theme/useLayoutSize';
+import { useOpenTuning } from '../Tuning/useOpenTuning';
 
 export function ResultButtons({
   measure,
@@ -15,14 +20,18 @@ export function ResultButtons({
 }): ReactElement {
   const navigation = useNavigation<Navigation>();
   const { build, golf } = useStores();
+  const openTuning = useOpenTuning();
   const { isNarrow } = useLayoutSize();
   const [isEditing, setIsEditing] = useState(false);
 
   function applyTempo(): void {
+    const { settings, updateSettings } = build.getState();
     golf.getState().selectMeasure(measure);
-    build.getState().updateSettings({ mode: 'golf' });
+    updateSettings({ mode: 'golf' });
     navigation.popTo('Tabs', { screen: 'Build' });
-    navigation.navigate('Tuning');
+    openTuning(
+      createGolfTarget(calculateMeanSwing(measure), null, settings.durationS),
+    );
   }
 
   return (

@@ -6,6 +6,7 @@ import { IconButton } from '../../../components/IconButton';
 import { ResultCard } from '../../../components/ResultCard';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { TileGroup } from '../../../components/TileGroup';
+import { createGolfTarget } from '../../../domain/golf/createGolfTarget';
 import { calculateMeanSwing } from '../../../domain/golf/swingMeasure';
 import {
   getPresetSwing,
@@ -19,7 +20,6 @@ import {
   METHOD_NAMES,
   PRESET_NAMES,
 } from '../../../domain/golf/swingText';
-import { playlistTargetSchema } from '../../../model/playlist';
 import { useStores } from '../../../stores/StoresContext';
 import { Column } from '../../../theme/layout';
 import { Caption } from '../../../theme/text';
@@ -40,26 +40,21 @@ export function GolfPanel(): ReactElement {
   const { selectKind, selectPreset, selectMeasure } = golf.getState();
 
   const selectedMeasure = measures.find(({ id }) => id === measureIds[kind]);
+  const selectedPreset = selectedMeasure ? null : preset;
   const offeredMeasure =
     selectedMeasure ?? measures.find(measure => measure.kind === kind);
   const swing = selectedMeasure
     ? calculateMeanSwing(selectedMeasure)
     : getPresetSwing(preset, kind);
   const { bpm } = calculateSwingRhythm(swing);
-  const target = playlistTargetSchema.parse({
-    mode: 'golf',
-    targetBpm: bpm,
-    swing,
-    durationS,
-  });
-  const title = `${selectedMeasure ? 'My' : PRESET_NAMES[preset]} ${KIND_NOUNS[kind]}`;
+  const target = createGolfTarget(swing, selectedPreset, durationS);
 
   function playClick(): void {
-    startListening({ ...target, title, tracks: [], totalS: 0 }, 'clickOnly');
+    startListening({ ...target, tracks: [], totalS: 0 }, 'clickOnly');
   }
 
   return (
-    <BuildLayout target={target} title={title}>
+    <BuildLayout target={target} title={target.title}>
       <GenerationPulse bpm={bpm}>
         <ResultCard bpm={bpm}>
           <Column $gap="xs">
@@ -90,7 +85,7 @@ export function GolfPanel(): ReactElement {
           label: PRESET_NAMES[value],
           detail: formatSwingTimes(getPresetSwing(value, kind)),
         }))}
-        value={selectedMeasure ? null : preset}
+        value={selectedPreset}
         onChange={selectPreset}
       />
       {offeredMeasure && (
