@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { Sheet } from '../../components/Sheet';
 import { createSongFile } from '../../test/audio/songFile';
 import { createTestServices } from '../../test/phone/createTestServices';
 import { getTrackTitles } from '../../test/phone/playlistSteps';
@@ -118,4 +119,15 @@ it('gives a picked song without a beat the typed tempo', async () => {
   expect(
     screen.getByRole('button', { name: /^Drone,.* 90 BPM/ }),
   ).toBeOnTheScreen();
+});
+
+it("offers to leave out only the genres of the device's songs", async () => {
+  await pressButton('Scan this phone');
+  await pressButton('Build from my music');
+  await pressButton('Tune');
+
+  await pressButton(/Leave out/);
+
+  const sheet = within(screen.UNSAFE_getByType(Sheet));
+  expect(sheet.getByRole('checkbox')).toHaveAccessibleName('Rock');
 });

@@ -22,19 +22,19 @@ export const GenreSection = memo(function GenreSectionView({
   'genres' | 'excludedGenres' | 'deviceSongsOnly'
 >): ReactElement {
   const {
-    data: catalogGenres = [],
+    data: sourceGenres = [],
     error,
     isPending,
     isSuccess,
     refetch,
   } = useGenres(deviceSongsOnly);
   const [isExpanded, setIsExpanded] = useState(false);
-  // A selected genre stays removable when the catalogue no longer has it.
+  // A selected genre stays removable when the music source no longer has it.
   const genres = [
-    ...catalogGenres,
+    ...sourceGenres,
     ...getGenres(
       selectedIds.filter(
-        genreId => !catalogGenres.some(({ id }) => id === genreId),
+        genreId => !sourceGenres.some(({ id }) => id === genreId),
       ),
     ),
   ];

@@ -13,10 +13,14 @@ export const StyleFilters = memo(function StyleFiltersView({
   decades,
   genres,
   excludedGenres,
+  deviceSongsOnly,
   onChange,
-}: TuningSectionProps<'decades' | 'genres' | 'excludedGenres'>): ReactElement {
-  const catalogGenreIds = useGenres().data?.map(({ id }) => id) ?? GENRE_IDS;
-  const genreOptions = getGenres([...catalogGenreIds, ...excludedGenres]).map(
+}: TuningSectionProps<
+  'decades' | 'genres' | 'excludedGenres' | 'deviceSongsOnly'
+>): ReactElement {
+  const sourceGenreIds =
+    useGenres(deviceSongsOnly).data?.map(({ id }) => id) ?? GENRE_IDS;
+  const genreOptions = getGenres([...sourceGenreIds, ...excludedGenres]).map(
     ({ id, name }) => ({ value: id, label: name }),
   );
 

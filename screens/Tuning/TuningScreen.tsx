@@ -114,6 +114,7 @@ export function TuningScreen({
           genres={tuning.genres}
           excludedGenres={tuning.excludedGenres}
           decades={tuning.decades}
+          deviceSongsOnly={tuning.deviceSongsOnly}
           onChange={changeTuning}
         />
         <ArtistSection
