@@ -15,6 +15,11 @@ export interface DraftState {
 
 export type DraftStore = StoreApi<DraftState>;
 
+/** Returns the draft if discarding it would lose an edit. */
+export function selectEditedDraft(state: DraftState): Playlist | null {
+  return state.isEdited ? state.playlist : null;
+}
+
 /** The draft is stored, because the system can end the app while the user reads the sign-in email. */
 export function createDraftStore(keyValueStore: KeyValueStore): DraftStore {
   const storedDraft = new StoredValue(

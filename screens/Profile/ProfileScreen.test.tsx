@@ -72,6 +72,24 @@ describe('Sign out', () => {
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
 
+  it('keeps a draft that is edited during its sync', async () => {
+    const { api } = await renderAppAtPath('profile', await signInDevice());
+    jest.spyOn(api.sync, 'getChanges').mockReturnValue(new Promise(() => {}));
+    await pressButton('Sign out');
+
+    await pressByRole('tab', 'Build');
+    await pressButton('Generate');
+    await pressButton('More actions');
+    await pressButton('Rename');
+    await enterText('Name', 'Track night');
+    await pressButton('Save name');
+    await advanceTime(10_000);
+
+    expect(
+      screen.getByRole('heading', { name: 'Track night' }),
+    ).toBeOnTheScreen();
+  });
+
   it('warns about an unsynced edit', async () => {
     await setOnline(
       await renderAppAtPath('profile', await signInDevice()),

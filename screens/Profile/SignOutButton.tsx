@@ -3,15 +3,14 @@ import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { formatCount } from '../../domain/format/numbers';
+import { selectEditedDraft } from '../../stores/draftStore';
 import { useStores } from '../../stores/StoresContext';
 import { waitForSync } from '../../stores/sync/waitForSync';
 
 export function SignOutButton(): ReactElement {
   const { draft, session, sync } = useStores();
   const { pendingCount, hasPendingLinkDeletion } = useStore(sync);
-  const editedDraft = useStore(draft, state =>
-    state.isEdited ? state.playlist : null,
-  );
+  const editedDraft = useStore(draft, selectEditedDraft);
   const [isConfirming, setIsConfirming] = useState(false);
   const [isSyncing, setIsSyncing] = useState(false);
   const { signOut } = session.getState();
@@ -28,7 +27,11 @@ export function SignOutButton(): ReactElement {
     setIsSyncing(true);
     await waitForSync(sync);
     setIsSyncing(false);
-    if (sync.getState().pendingCount > 0 || editedDraft) {
+    // The user can edit or switch account during the sync.
+    if (
+      sync.getState().pendingCount > 0 ||
+      selectEditedDraft(draft.getState())
+    ) {
       setIsConfirming(true);
     } else if (session.getState().user?.id === userId) {
       await signOut();

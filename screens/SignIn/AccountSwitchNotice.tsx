@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Notice } from '../../components/Notice';
+import { selectEditedDraft } from '../../stores/draftStore';
 import { useStores } from '../../stores/StoresContext';
 
 /** States what is lost when another account replaces the expired one of `email`. */
@@ -9,9 +10,7 @@ export function AccountSwitchNotice({
 }: {
   email: string;
 }): ReactElement {
-  const editedTitle = useStore(useStores().draft, state =>
-    state.isEdited ? state.playlist?.title : undefined,
-  );
+  const editedTitle = useStore(useStores().draft, selectEditedDraft)?.title;
   return (
     <Notice
       message={`Using another account signs out ${email}.`}
