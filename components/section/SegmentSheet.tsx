@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import {
   describeSegment,
   getSegmentName,
@@ -8,6 +8,7 @@ import type { Segment, SegmentMusic } from '../../model/segment';
 import { Caption } from '../../theme/text';
 import { Button } from '../Button';
 import { getSegmentStyle } from '../segmentStyles';
+import type { SheetHandle } from '../Sheet';
 import { SwitchRow } from '../SwitchRow';
 import { SectionSheet } from './SectionSheet';
 
@@ -16,7 +17,11 @@ interface SegmentSheetProps {
   segmentRef: number;
   isSaving?: boolean;
   getSaveLabel(bpm: number): string;
-  onSave(segmentRefs: number[], music: SegmentMusic): Promise<void> | void;
+  /** Returns false after a failure, which keeps the sheet open. */
+  onSave(
+    segmentRefs: number[],
+    music: SegmentMusic,
+  ): Promise<boolean> | boolean;
   onClose(): void;
 }
 
@@ -32,6 +37,7 @@ export function SegmentSheet({
   const segment = segments[segmentRef];
   const [music, setMusic] = useState<SegmentMusic>({ bpm: segment.bpm });
   const [isForAll, setIsForAll] = useState(false);
+  const sheetRef = useRef<SheetHandle>(null);
   const draft = { ...segment, ...music };
   const hasChanges =
     draft.bpm !== segment.bpm || draft.effort !== segment.effort;
@@ -42,12 +48,14 @@ export function SegmentSheet({
   );
 
   async function saveMusic(): Promise<void> {
-    await onSave(isForAll ? sameNameRefs : [segmentRef], music);
-    onClose();
+    if (await onSave(isForAll ? sameNameRefs : [segmentRef], music)) {
+      sheetRef.current?.closeSheet();
+    }
   }
 
   return (
     <SectionSheet
+      ref={sheetRef}
       title={describeSegment(segment)}
       effort={draft.effort}
       bpm={draft.bpm}

@@ -36,18 +36,22 @@ import type { AppStores } from '../../stores/AppStores';
 export type PendingEdit =
   'regenerate' | 'fill' | 'swap' | 'moreLikeThis' | 'segmentMusic';
 
+/** The edits that return a promise resolve to false after a failure. */
 export interface PlaylistEdits {
   /** With a null `segmentRef`, the song goes where it fits best. */
   addSong(song: Song, segmentRef: number | null): void;
   addSongs(songs: Song[]): void;
   removeTrack(track: Track): void;
   moveTrack(fromPosition: number, toPosition: number): void;
-  swapTrack(track: Track): Promise<void>;
-  addSimilarTracks(track: Track): Promise<void>;
-  regenerateTracks(): Promise<void>;
-  fillPlaylist(liftedRestrictions: Restriction[]): Promise<void>;
-  replaceSongs(songIds: string[]): Promise<void>;
-  changeSegmentMusic(segmentRefs: number[], music: SegmentMusic): Promise<void>;
+  swapTrack(track: Track): Promise<boolean>;
+  addSimilarTracks(track: Track): Promise<boolean>;
+  regenerateTracks(): Promise<boolean>;
+  fillPlaylist(liftedRestrictions: Restriction[]): Promise<boolean>;
+  replaceSongs(songIds: string[]): Promise<boolean>;
+  changeSegmentMusic(
+    segmentRefs: number[],
+    music: SegmentMusic,
+  ): Promise<boolean>;
 }
 
 /** Each edit ends in a toast that says what changed and offers Undo, or that gives the reason it failed. */
@@ -61,15 +65,18 @@ export function createPlaylistEdits(
     name: PendingEdit,
     request: Promise<PlaylistEdit>,
     describeEdit: (edit: PlaylistEdit) => string,
-  ): Promise<void> {
+  ): Promise<boolean> {
     setPendingEdit(name);
     try {
       const edit = await request;
       showUndoToast(describeEdit(edit), () => editor.undoEdits([edit]));
+      return true;
     } catch (error) {
       showToast(getErrorMessage(error));
+      return false;
+    } finally {
+      setPendingEdit(null);
     }
-    setPendingEdit(null);
   }
 
   /** Returns null after a failure. */

@@ -26,7 +26,8 @@ interface RideCardProps extends PropsWithChildren {
   ride: Ride;
   elevation: ElevationPoint[];
   onRename(name: string): void;
-  onEditSegments(edit: SegmentsEdit): void;
+  /** Returns false when the edit was not stored. */
+  onEditSegments(edit: SegmentsEdit): boolean;
 }
 
 /** A ride's name, chart and selected segment. `children` appear below the chart. */

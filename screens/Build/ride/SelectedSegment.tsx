@@ -13,7 +13,8 @@ interface SelectedSegmentProps {
   segments: RideSegment[];
   index: number;
   onSelect(index: number): void;
-  onChangeBpm(indexes: number[], bpm: number): void;
+  /** Returns false when the edit was not stored. */
+  onChangeBpm(indexes: number[], bpm: number): boolean;
   onClose(): void;
 }
 
