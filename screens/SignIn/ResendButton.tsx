@@ -17,7 +17,7 @@ export function ResendButton({
   onPress,
 }: ResendButtonProps): ReactElement {
   // Reads the clock, because timers stop while the user is in the mail app.
-  const [nowMs, setNowMs] = useState(sentAtMs);
+  const [nowMs, setNowMs] = useState(Date.now);
   const remainingS = Math.round(RESEND_DELAY_S - (nowMs - sentAtMs) / 1000);
 
   useEffect(() => {

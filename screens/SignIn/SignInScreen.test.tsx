@@ -119,6 +119,16 @@ describe('a restart during the code step', () => {
     ).toBeOnTheScreen();
   });
 
+  it('offers a new code at once when the delay has passed', async () => {
+    jest.setSystemTime(Date.now() + 60_000);
+
+    await restartApp();
+
+    expect(
+      screen.getByRole('button', { name: 'Send a new code' }),
+    ).toBeEnabled();
+  });
+
   it.each([
     ['has expired', () => jest.setSystemTime(Date.now() + 600_000)],
     ['was abandoned', () => pressButton('Use another email')],
