@@ -15,7 +15,9 @@ export function SeedChip({ songId }: { songId: string }): ReactElement {
     if (!build.getState().addSeed(songId)) {
       showToast(`Maximum ${MAX_SEED_COUNT}`);
     } else if (tuning.tastePct === 0) {
-      showToast('Added as a seed. It counts once you raise Taste in Tuning.');
+      showToast(
+        'Added as a seed. It counts once you raise the Sounds like slider in Tuning.',
+      );
     } else {
       showToast('New playlists will lean towards this song');
     }
