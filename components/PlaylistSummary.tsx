@@ -5,7 +5,7 @@ import { getTempoPlan } from '../domain/playlist/TempoTarget';
 import type { PublicPlaylist } from '../model/playlist';
 import { Column, Row } from '../theme/layout';
 import { Caption, Heading, Label, Title } from '../theme/text';
-import { SIZES, SPACING } from '../theme/themes';
+import { RADII, SHADOWS, SIZES, SPACING } from '../theme/themes';
 import { useLayoutSize } from '../theme/useLayoutSize';
 import { ElevationChart } from './ElevationChart';
 import { Entrance } from './Entrance';
@@ -14,6 +14,11 @@ import { getPlaylistBars } from './tempoBars';
 import { TempoChart } from './TempoChart';
 import { TempoTag } from './TempoTag';
 
+/** The shadow separates the cover from a backdrop of its own colour. */
+const RAISED_COVER_STYLE = {
+  borderRadius: RADII.control,
+  boxShadow: SHADOWS.raised,
+};
 const MAX_LARGE_TITLE_LENGTH = 16;
 const MAX_MEDIUM_TITLE_LENGTH = 48;
 
@@ -32,7 +37,7 @@ export function PlaylistSummary({
     <>
       <Row $gap="lg">
         {!hasLargeText && (
-          <Entrance order={0} motion="zoom">
+          <Entrance order={0} motion="zoom" style={RAISED_COVER_STYLE}>
             <PlaylistCover
               tracks={tracks}
               size={isWide ? SIZES.coverTablet : phoneCoverSize}

@@ -39,7 +39,7 @@ export interface SongRowProps extends PropsWithChildren {
   isExpanded?: boolean;
 }
 
-/** A song: cover, title, artist, length and tempo, then `children`. */
+/** A song: cover, title, artist, length and tempo, then `children`. With large text, the tempo is below the artist. */
 export function SongRow({
   song,
   matchedBpm = song.bpm,
@@ -71,37 +71,37 @@ export function SongRow({
     .filter(Boolean)
     .join(', ');
 
-  const isTextWrapped = isExpanded || hasLargeText;
+  const titleLineCount = hasLargeText ? 2 : 1;
+  const tempoValue = <Numeral $size="small">{tempo.value}</Numeral>;
   const content = (
     <>
       <Column $grow>
         <Body
           $weight="medium"
           $color={isPlaying ? 'accent' : 'textPrimary'}
-          numberOfLines={isTextWrapped ? undefined : 1}
+          numberOfLines={isExpanded ? undefined : titleLineCount}
         >
           {song.title}
         </Body>
-        {isTextWrapped ? (
-          <Caption>
-            {[artist, duration].filter(Boolean).join('\u00A0· ')}
-          </Caption>
-        ) : (
-          <Row>
-            <Caption numberOfLines={1}>{artist}</Caption>
-            {duration && (
-              <Details numberOfLines={1}>{`\u00A0· ${duration}`}</Details>
-            )}
+        <ArtistLine
+          artist={artist}
+          duration={!hasLargeText && duration}
+          isWrapped={isExpanded}
+        />
+        {hasLargeText && (
+          <Row $gap="xs" $align="baseline">
+            {tempoValue}
+            <Unit>{joinDetails(tempo.unit, duration)}</Unit>
           </Row>
         )}
         {note && <Footnote $color={note.color}>{note.text}</Footnote>}
       </Column>
-      <Column $align="flex-end">
-        <Numeral $size="small">{tempo.value}</Numeral>
-        <Footnote maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>
-          {tempo.unit}
-        </Footnote>
-      </Column>
+      {!hasLargeText && (
+        <Column $align="flex-end">
+          {tempoValue}
+          <Unit>{tempo.unit}</Unit>
+        </Column>
+      )}
     </>
   );
 
@@ -129,13 +129,43 @@ export function SongRow({
   );
 }
 
+interface ArtistLineProps {
+  artist: string;
+  duration: string | false;
+  isWrapped?: boolean;
+}
+
+function ArtistLine({
+  artist,
+  duration,
+  isWrapped,
+}: ArtistLineProps): ReactElement {
+  if (isWrapped) {
+    return <Caption>{joinDetails(artist, duration)}</Caption>;
+  }
+  return (
+    <Row>
+      <Caption numberOfLines={1}>{artist}</Caption>
+      {duration && <Details numberOfLines={1}>{`\u00A0· ${duration}`}</Details>}
+    </Row>
+  );
+}
+
+function joinDetails(...details: (string | false)[]): string {
+  return details.filter(Boolean).join('\u00A0· ');
+}
+
+const Unit = styled(Footnote).attrs({
+  maxFontSizeMultiplier: LARGE_TEXT_MAX_SCALE,
+})``;
+
 const contentStyle = css`
   flex: 1;
   flex-direction: row;
   align-items: center;
   gap: ${SPACING.sm}px;
   min-height: ${SIZES.coverMedium + SPACING.md}px;
-  padding: ${SPACING.xs}px 0 ${SPACING.xs}px ${SPACING.md}px;
+  padding: ${SPACING.sm}px 0 ${SPACING.sm}px ${SPACING.md}px;
 `;
 
 const PressableContent = styled(Touchable)`

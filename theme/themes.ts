@@ -62,7 +62,7 @@ export const NUMERAL_SIZES = {
 
 export const OPACITIES = { pressed: 0.6, disabled: 0.4, chartFill: 0.28 };
 
-export const SHADOWS = { raised: '0 8px 24px #00000052' };
+export const SHADOWS = { raised: '0 4px 20px #00000059' };
 
 export const DURATIONS_MS = {
   quick: 160,

@@ -7,6 +7,7 @@ import type { PublicPlaylist } from '../../model/playlist';
 import { useStores } from '../../stores/StoresContext';
 import { Column, Row } from '../../theme/layout';
 import { Body, Heading, Numeral } from '../../theme/text';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 import { BeatIndicator } from './BeatIndicator';
 
 interface ItemHeadingProps {
@@ -14,7 +15,7 @@ interface ItemHeadingProps {
   item: QueueItem;
 }
 
-/** The song's title and artist, beside the tempo that is heard. */
+/** The song's title and artist, beside the tempo that is heard. A title in large text takes the full width. */
 export function ItemHeading({
   playlist,
   item,
@@ -24,34 +25,39 @@ export function ItemHeading({
   const { track } = item;
   const isEstimate = hasMusic && !track?.verified;
   const roundedBpm = Math.round(bpm);
+  const { hasLargeText } = useLayoutSize();
+  const heading = <Heading numberOfLines={2}>{title}</Heading>;
   return (
-    <Row $gap="md">
-      <Column $grow $gap="xs">
-        <Heading numberOfLines={2}>{title}</Heading>
-        <Row>
-          <Body $color="textSecondary" numberOfLines={1}>
-            {artist}
-          </Body>
-          {track && (
-            <TrackNumber $color="textSecondary">
-              {`\u00a0· ${track.position + 1} of ${playlist.tracks.length}`}
-            </TrackNumber>
-          )}
-        </Row>
-      </Column>
-      <Column
-        accessible
-        role="img"
-        aria-label={`Playing at ${isEstimate ? 'about ' : ''}${roundedBpm} BPM`}
-        $align="center"
-      >
-        <Numeral $size="display" $color="accent">
-          {isEstimate && <Numeral $color="accent">≈</Numeral>}
-          {roundedBpm}
-        </Numeral>
-        <BeatIndicator isPlaying={status === 'playing'} />
-      </Column>
-    </Row>
+    <>
+      {hasLargeText && heading}
+      <Row $gap="md">
+        <Column $grow $gap="xs">
+          {!hasLargeText && heading}
+          <Row>
+            <Body $color="textSecondary" numberOfLines={hasLargeText ? 2 : 1}>
+              {artist}
+            </Body>
+            {track && !hasLargeText && (
+              <TrackNumber $color="textSecondary">
+                {`\u00a0· ${track.position + 1} of ${playlist.tracks.length}`}
+              </TrackNumber>
+            )}
+          </Row>
+        </Column>
+        <Column
+          accessible
+          role="img"
+          aria-label={`Playing at ${isEstimate ? 'about ' : ''}${roundedBpm} BPM`}
+          $align="center"
+        >
+          <Numeral $size="display" $color="accent">
+            {isEstimate && <Numeral $color="accent">≈</Numeral>}
+            {roundedBpm}
+          </Numeral>
+          <BeatIndicator isPlaying={status === 'playing'} />
+        </Column>
+      </Row>
+    </>
   );
 }
 

@@ -6,6 +6,7 @@ import { getTempoPlan } from '../../domain/playlist/TempoTarget';
 import type { PublicPlaylist } from '../../model/playlist';
 import { Centered, Column } from '../../theme/layout';
 import { RADII, SHADOWS, SIZES } from '../../theme/themes';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 import { CueControls } from './CueControls';
 import { ItemHeading } from './ItemHeading';
 import { NextItemCaption } from './NextItemCaption';
@@ -27,6 +28,9 @@ export function NowPlayingPanel({
   item,
 }: NowPlayingPanelProps): ReactElement {
   const isSteady = getTempoPlan(playlist).type === 'steady';
+  const { isNarrow, isShort } = useLayoutSize();
+  // The Sound and Queue sheets have the same controls and tempos.
+  const hasSpaceForShortcuts = !isNarrow || !isShort;
   return (
     <PanelLayout picture={<Artwork item={item} />}>
       <LiveCadenceRow playlist={playlist} />
@@ -36,13 +40,14 @@ export function NowPlayingPanel({
         <SeekBar item={item} />
       </Column>
       <TransportControls hasRatings />
-      {playlist.swing ? (
-        <CueControls swing={playlist.swing} />
-      ) : (
-        <QueueChart isSteady={isSteady} />
+      {playlist.swing && <CueControls swing={playlist.swing} />}
+      {hasSpaceForShortcuts && (
+        <>
+          {!isSteady && <QueueChart />}
+          <SoundChips playlist={playlist} />
+          <NextItemCaption />
+        </>
       )}
-      <SoundChips playlist={playlist} />
-      <NextItemCaption />
     </PanelLayout>
   );
 }
@@ -58,7 +63,7 @@ function Artwork({ item }: { item: QueueItem }): ReactElement {
       }
     >
       <Centered style={StyleSheet.absoluteFill}>
-        {size >= SIZES.coverSmall && (
+        {size >= SIZES.coverLarge && (
           <View style={styles.cover}>
             <ItemCover item={item} size={size} radius={RADII.card} />
           </View>

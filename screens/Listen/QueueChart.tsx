@@ -4,14 +4,9 @@ import { TempoChart } from '../../components/TempoChart';
 import { getItemBpm } from '../../domain/playback/createQueue';
 import { createClickItem } from '../../domain/playback/listSections';
 import { useStores } from '../../stores/StoresContext';
-import { SIZES, SPACING } from '../../theme/themes';
 
-/** The tempo curve, with the current item highlighted. A steady tempo has no curve, and gets a thin progress strip. */
-export function QueueChart({
-  isSteady,
-}: {
-  isSteady: boolean;
-}): ReactElement | null {
+/** The tempo curve, with the current item highlighted. */
+export function QueueChart(): ReactElement | null {
   const { queue, index, sections, section } = useStore(
     useStores().player.listen,
   );
@@ -24,7 +19,6 @@ export function QueueChart({
   }, [queue, section, sections]);
   return bars.length > 1 ? (
     <TempoChart
-      height={isSteady ? SPACING.sm : SIZES.listRow}
       bars={bars}
       activeIndex={section ? sections.indexOf(section) : index}
     />

@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Chip } from '../../components/Chip';
 import { hasSongs } from '../../domain/playback/playbackMode';
-import { isRunningPlaylist } from '../../domain/steps/stepTempo';
 import type { PublicPlaylist } from '../../model/playlist';
 import { useStores } from '../../stores/StoresContext';
 import { Row } from '../../theme/layout';
-import { useLayoutSize } from '../../theme/useLayoutSize';
 
 /** Renders nothing while the click is the only sound, because neither switch would change it. */
 export function SoundChips({
@@ -17,7 +15,6 @@ export function SoundChips({
   const { listen, settings } = useStores().player;
   const mode = useStore(listen, state => state.mode);
   const { isLocked, areCuesOn, changeSettings } = useStore(settings);
-  const { isNarrow } = useLayoutSize();
   if (mode === 'clickOnly' && !(playlist.swing && areCuesOn)) {
     return null;
   }
@@ -33,7 +30,6 @@ export function SoundChips({
         />
       )}
       <ClickChip grow />
-      {isRunningPlaylist(playlist) && !isNarrow && <StepsChip />}
     </Row>
   );
 }
@@ -47,22 +43,6 @@ export function ClickChip({ grow }: { grow?: boolean }): ReactElement {
       icon="metronome"
       isSelected={isClickOn}
       onChange={value => changeSettings({ isClickOn: value })}
-    />
-  );
-}
-
-function StepsChip(): ReactElement {
-  const { steps } = useStores();
-  const isCadenceOn = useStore(steps, state => state.isCadenceOn);
-  return (
-    <Chip
-      grow
-      label="Steps"
-      icon="run"
-      isSelected={isCadenceOn}
-      onChange={value =>
-        steps.getState().changeSettings({ isCadenceOn: value })
-      }
     />
   );
 }

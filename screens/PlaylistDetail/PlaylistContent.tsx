@@ -8,7 +8,6 @@ import { MiniPlayer } from '../../components/player/MiniPlayer';
 import { PlaylistSummary } from '../../components/PlaylistSummary';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import { TrackLegend } from '../../components/TrackLegend';
 import type { Playlist } from '../../model/playlist';
 import type { Track } from '../../model/track';
 import type { Navigation } from '../../navigation/routes';
@@ -65,7 +64,6 @@ export function PlaylistContent({
             isFilling={pendingEdit === 'fill'}
             edits={edits}
           />
-          <TrackLegend tracks={playlist.tracks} />
         </Column>
       </Entrance>
     </Summary>

@@ -7,6 +7,7 @@ import { Entrance } from '../../components/Entrance';
 import { SegmentSheet } from '../../components/section/SegmentSheet';
 import { SkeletonRows } from '../../components/Skeleton';
 import { SortableList } from '../../components/sortable/SortableList';
+import { TrackLegend } from '../../components/TrackLegend';
 import { getSegments } from '../../domain/playlist/TempoTarget';
 import type { Playlist } from '../../model/playlist';
 import { Gutter } from '../../theme/layout';
@@ -115,13 +116,14 @@ export function TrackList({
         ListHeaderComponent={header}
         ListEmptyComponent={placeholder}
         ListFooterComponent={
-          <ListEnd>
+          <ListEnd $gap="lg">
             <Button
               icon="plus"
               label="Add a song"
               disabled={isRegenerating}
               onPress={() => onAddSong(null)}
             />
+            <TrackLegend tracks={playlist.tracks} />
           </ListEnd>
         }
         onDragStart={collapseRow}

@@ -88,7 +88,6 @@ export function SharedPlaylistContent({
           onPress={() => saving.mutate()}
         />
       )}
-      <TrackLegend tracks={playlist.tracks} />
     </Summary>
   );
 
@@ -105,6 +104,11 @@ export function SharedPlaylistContent({
             data={playlist.tracks}
             renderItem={renderTrack}
             ListHeaderComponent={isWide ? null : summary}
+            ListFooterComponent={
+              <ListEnd>
+                <TrackLegend tracks={playlist.tracks} />
+              </ListEnd>
+            }
           />
         </Column>
       </Row>
@@ -136,6 +140,10 @@ function renderTrack({ item }: { item: Track }): ReactElement {
 
 const Summary = styled(Gutter)`
   padding-bottom: ${SPACING.md}px;
+`;
+
+const ListEnd = styled(Gutter)`
+  margin: ${SPACING.md}px 0;
 `;
 
 const AppBanner = styled(BottomBar)`

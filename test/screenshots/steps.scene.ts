@@ -23,7 +23,9 @@ async function startRunPlaylist(page: Page) {
 test('follow my steps', async ({ page, captureScreen }) => {
   const dispatchMovement = createMovementDispatcher(page);
   await startRunPlaylist(page);
-  await page.getByRole('checkbox', { name: 'Steps' }).click();
+  await clickButton(page, 'Sound');
+  await page.getByRole('switch', { name: 'Steps' }).click();
+  await clickButton(page, 'Close');
   await dispatchMovement(createRun(166), 20);
   await captureScreen('steps-hold');
 

@@ -72,7 +72,9 @@ describe('steps in Listen', () => {
   it('shows the distance from the target that the music holds', async () => {
     await startListening();
 
-    await pressByRole('checkbox', 'Steps');
+    await pressButton('Sound');
+    await pressByRole('switch', 'Steps');
+    await pressButton('Close');
     await emitMovement(createRun(165), 8);
 
     expect(screen.getByText('steps a minute · 5 over')).toBeOnTheScreen();
