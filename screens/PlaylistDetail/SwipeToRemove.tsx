@@ -3,7 +3,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -32,7 +32,7 @@ export function SwipeToRemove({
   children,
 }: SwipeToRemoveProps): ReactElement {
   const { playHaptic } = useServices();
-  const { width } = useWindowDimensions();
+  const width = useSharedValue(0);
   const distance = useSharedValue(0);
   useLayoutEffect(() => distance.set(0), [distance, itemKey]);
 
@@ -60,7 +60,9 @@ export function SwipeToRemove({
     onDeactivate: event => {
       const config = { duration: DURATIONS_MS.quick };
       if (!event.canceled && distance.get() > REMOVAL_DISTANCE) {
-        distance.set(withTiming(width, config, () => scheduleOnRN(removeItem)));
+        distance.set(
+          withTiming(width.get(), config, () => scheduleOnRN(removeItem)),
+        );
       } else {
         distance.set(withTiming(0, config));
       }
@@ -72,24 +74,34 @@ export function SwipeToRemove({
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <Animated.View style={translationStyle}>
-        {children}
-        <RemoveLabel aria-hidden style={{ width }}>
-          <Body $color="background" $weight="semiBold">
-            Remove
-          </Body>
-        </RemoveLabel>
-      </Animated.View>
+      <View onLayout={event => width.set(event.nativeEvent.layout.width)}>
+        <Underlay aria-hidden>
+          <Animated.View style={[StyleSheet.absoluteFill, translationStyle]}>
+            <RemoveLabel>
+              <Body $color="background" $weight="semiBold">
+                Remove
+              </Body>
+            </RemoveLabel>
+          </Animated.View>
+        </Underlay>
+        <Animated.View style={translationStyle}>{children}</Animated.View>
+      </View>
     </GestureDetector>
   );
 }
 
-/** Follows the row in from beyond the list's edge. The margin hides it where that edge falls between two pixels. */
-const RemoveLabel = styled.View`
+const Underlay = styled.View`
   position: absolute;
+  overflow: hidden;
+  width: 100%;
+  height: 100%;
+`;
+
+/** The row is transparent, so the label follows it in from beyond its right edge. */
+const RemoveLabel = styled.View`
+  flex: 1;
   left: 100%;
   justify-content: center;
-  height: 100%;
   margin-left: ${SPACING.xs}px;
   padding-left: ${SPACING.lg}px;
   background-color: ${({ theme }) => theme.colors.error};

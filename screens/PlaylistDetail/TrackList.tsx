@@ -50,7 +50,7 @@ export function TrackList({
   const [editedSegmentRef, setEditedSegmentRef] = useState<number | null>(null);
   const expandedIndex = items.findIndex(({ key }) => key === expandedSongId);
   const isRegenerating = pendingEdit === 'regenerate';
-  useRowInView(listRef, expandedIndex);
+  useRowInView(listRef, expandedSongId, expandedIndex);
 
   function collapseRow(index: number): void {
     if (index === expandedIndex) {

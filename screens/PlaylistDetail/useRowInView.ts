@@ -1,14 +1,21 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, type RefObject } from 'react';
+import { useEffect, useRef, type RefObject } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-/** When `index` changes, scrolls a partly visible row at `index` fully into view. A row taller than the list shows its top. */
+/**
+ * Scrolls the row with `key` fully into view when it is partly visible. A row taller than the list shows its top.
+ * The list follows a change of `index` without animation, so that the row stays under the finger.
+ */
 export function useRowInView<Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
+  key: string | null,
   index: number,
 ): void {
   const isMotionReduced = useReducedMotion();
+  const previousKey = useRef(key);
   useEffect(() => {
+    const isAnimated = !isMotionReduced && key !== previousKey.current;
+    previousKey.current = key;
     // The list measures a resized row after this commit.
     const frameRequest = requestAnimationFrame(() => {
       const list = listRef.current;
@@ -24,9 +31,9 @@ export function useRowInView<Item>(
       const isVisible =
         bottomY > currentOffset && topY < currentOffset + height;
       if (isVisible && offset !== currentOffset) {
-        list.scrollToOffset({ offset, animated: !isMotionReduced });
+        list.scrollToOffset({ offset, animated: isAnimated });
       }
     });
     return () => cancelAnimationFrame(frameRequest);
-  }, [index, isMotionReduced, listRef]);
+  }, [index, isMotionReduced, key, listRef]);
 }

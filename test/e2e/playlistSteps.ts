@@ -16,7 +16,12 @@ export async function getTracks(page: Page) {
   let labels: string[] = [];
   await expect(async () => {
     labels = await getTrackRows(page).evaluateAll(rows =>
-      rows.map(row => row.getAttribute('aria-label')!),
+      rows
+        .sort(
+          (first, second) =>
+            first.getBoundingClientRect().y - second.getBoundingClientRect().y,
+        )
+        .map(row => row.getAttribute('aria-label')!),
     );
     expect(labels).toHaveLength(parseInt(await summary.innerText(), 10));
   }).toPass();

@@ -51,6 +51,14 @@ test('a row that is held at the bottom edge scrolls to the end of the list', asy
   expect(await getTrackTitles(page)).toEqual([...others, first]);
 });
 
+test('recycled rows are in reading order after a scroll', async ({ page }) => {
+  await page
+    .getByRole('button', { name: 'Add a song' })
+    .scrollIntoViewIfNeeded();
+
+  await expect(getTrackRows(page).last()).toContainText(TITLES.at(-1)!);
+});
+
 test('swiping a row removes its track', async ({ page }) => {
   await dragWithTouch(page, getRow(page, TITLES[0]), { x: -160, y: 0 });
 
