@@ -24,7 +24,7 @@ interface SongCardProps {
 /** The current song in one row, for a view whose subject is the workout. */
 export function SongCard({ playlist, item }: SongCardProps): ReactElement {
   const mode = useStore(useStores().player.listen, state => state.mode);
-  const { isNarrow } = useLayoutSize();
+  const { hasLargeText, isNarrow } = useLayoutSize();
   const track = useRatableTrack();
   const { title, artist } = describeItem(item, playlist, mode);
   return (
@@ -35,7 +35,9 @@ export function SongCard({ playlist, item }: SongCardProps): ReactElement {
           <Label numberOfLines={1}>{title}</Label>
           <Row>
             <Caption numberOfLines={1}>{artist}</Caption>
-            {item.track && <SongStatus item={item} />}
+            {item.track && !(isNarrow && hasLargeText) && (
+              <SongStatus item={item} />
+            )}
           </Row>
         </Column>
         {track && (

@@ -12,6 +12,7 @@ import { useStores } from '../../stores/StoresContext';
 import { Column, Row } from '../../theme/layout';
 import { Body } from '../../theme/text';
 import { SIZES } from '../../theme/themes';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 import { SectionSheet } from './SectionSheet';
 import { useSectionElapsedS } from './usePositionS';
 
@@ -27,6 +28,7 @@ export function WorkoutOverview({
 }: WorkoutOverviewProps): ReactElement {
   const sections = useStore(useStores().player.listen, state => state.sections);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { hasLargeText } = useLayoutSize();
   const cueNote = section.segment?.cueNote ?? '';
   return (
     <Column $gap="sm">
@@ -39,8 +41,8 @@ export function WorkoutOverview({
         <WorkoutChart playlist={playlist} section={section} />
       </Touchable>
       {section.segment && (
-        <Row $gap="sm">
-          <Body $color="textSecondary" $grow>
+        <Row $gap="sm" $wrap $justify="space-between">
+          <Body $color="textSecondary" $grow={!hasLargeText}>
             {describeNextSection(sections[sections.indexOf(section) + 1])}
           </Body>
           <RemainingTime

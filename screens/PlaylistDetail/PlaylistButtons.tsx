@@ -9,8 +9,7 @@ import { useAudioResolver } from '../../stores/player/useAudioResolver';
 import { useStores } from '../../stores/StoresContext';
 import { Column, Row } from '../../theme/layout';
 import { Caption } from '../../theme/text';
-import { SIZES } from '../../theme/themes';
-import { useScaledWidth } from '../../theme/useScaledWidth';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 import { useStartListening } from '../Listen/useStartListening';
 import { useRequireSignIn } from '../SignIn/useRequireSignIn';
 
@@ -30,7 +29,7 @@ export function PlaylistButtons({
   const isSaved = useStore(shelf, state => playlist.id in state.playlists);
   const requireSignIn = useRequireSignIn();
   const startListening = useStartListening();
-  const captionMinWidth = useScaledWidth(SIZES.fieldMinWidth);
+  const { hasLargeText } = useLayoutSize();
   const isEmpty = playlist.tracks.length === 0;
 
   async function savePlaylist(): Promise<void> {
@@ -113,7 +112,7 @@ export function PlaylistButtons({
       </ButtonRow>
       {isExportPrimary && (
         <Row $gap="sm" $wrap>
-          <Caption $grow style={{ minWidth: captionMinWidth }}>
+          <Caption $grow={!hasLargeText}>
             {`${streamingOnlyCount === tracks.length ? 'These songs' : 'Most songs'} play in full only in your streaming service.`}
           </Caption>
           <TextButton

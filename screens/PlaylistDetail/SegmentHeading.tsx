@@ -13,6 +13,7 @@ import type { Segment } from '../../model/segment';
 import { Row } from '../../theme/layout';
 import { Caption, Label, Numeral } from '../../theme/text';
 import { RADII, SIZES, SPACING } from '../../theme/themes';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 
 interface SegmentHeadingProps {
   /** The segment at `segmentRef`, and the later ones that share its tracks. */
@@ -28,6 +29,7 @@ export const SegmentHeading = memo(function SegmentHeadingView({
   onEdit,
   onAddSong,
 }: SegmentHeadingProps): ReactElement {
+  const { isNarrow } = useLayoutSize();
   const [segment] = segments;
   const { icon, color } = getSegmentStyle(segment);
   const label = [...new Set(segments.map(getSegmentName))].join(', ');
@@ -39,7 +41,7 @@ export const SegmentHeading = memo(function SegmentHeadingView({
         accessibilityHint="Changes the tempo"
         onPress={() => onEdit(segmentRef)}
       >
-        <Icon name={icon} color={color} />
+        {!isNarrow && <Icon name={icon} color={color} />}
         <Row $grow $wrap $gap="sm" $align="baseline">
           <Label numberOfLines={2}>{label}</Label>
           <Caption>{timeRange}</Caption>

@@ -103,3 +103,11 @@ test('songs from a table', async ({ page, captureScreen }) => {
   await getTrackRows(page).nth(1).click();
   await captureScreen('playlist-no-previews');
 });
+
+test('the end of a long playlist', async ({ page, captureScreen }) => {
+  const tracks = DEV_SONGS.map(song => createTrack({ verified: false }, song));
+  await openDraft(page, createPlaylist({ tracks }));
+  await getTrackRows(page).first().waitFor();
+  await page.getByText(/^Estimated tempo/).scrollIntoViewIfNeeded();
+  await captureScreen('playlist-end');
+});
