@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { Sheet } from '../../components/Sheet';
 import type { PublicPlaylist } from '../../model/playlist';
 import { useStores } from '../../stores/StoresContext';
-import { PagedRows } from './PagedRows';
+import { ListSheet } from './ListSheet';
 import { QueueRow } from './QueueRow';
 
 interface QueueSheetProps {
@@ -26,20 +25,20 @@ export function QueueSheet({
   }
 
   return (
-    <Sheet title="Queue" isFullHeight onClose={onClose}>
-      <PagedRows
-        items={queue}
-        currentIndex={index}
-        renderRow={(item, itemIndex) => (
-          <QueueRow
-            key={itemIndex}
-            playlist={playlist}
-            item={item}
-            isCurrent={itemIndex === index}
-            onPress={() => playItem(itemIndex)}
-          />
-        )}
-      />
-    </Sheet>
+    <ListSheet
+      title="Queue"
+      items={queue}
+      currentIndex={index}
+      renderRow={(item, itemIndex) => (
+        <QueueRow
+          key={itemIndex}
+          playlist={playlist}
+          item={item}
+          isCurrent={itemIndex === index}
+          onPress={() => playItem(itemIndex)}
+        />
+      )}
+      onClose={onClose}
+    />
   );
 }

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { ListRow } from '../../components/ListRow';
 import { getSegmentStyle } from '../../components/segmentStyles';
-import { Sheet } from '../../components/Sheet';
 import { formatSegmentLength } from '../../domain/playback/sectionText';
 import { useStores } from '../../stores/StoresContext';
-import { PagedRows } from './PagedRows';
+import { ListSheet } from './ListSheet';
 
 export function SectionSheet({ onClose }: { onClose(): void }): ReactElement {
   const { sections, section, skipToSection } = useStore(
@@ -13,26 +12,26 @@ export function SectionSheet({ onClose }: { onClose(): void }): ReactElement {
   );
   const currentIndex = sections.findIndex(other => other === section);
   return (
-    <Sheet title="Sections" onClose={onClose}>
-      <PagedRows
-        items={sections}
-        currentIndex={currentIndex}
-        renderRow={({ segment, title }, index) =>
-          segment && (
-            <ListRow
-              key={index}
-              icon={getSegmentStyle(segment).icon}
-              label={title}
-              detail={`${formatSegmentLength(segment)} · ${segment.bpm} BPM`}
-              isSelected={index === currentIndex}
-              onPress={() => {
-                skipToSection(index);
-                onClose();
-              }}
-            />
-          )
-        }
-      />
-    </Sheet>
+    <ListSheet
+      title="Sections"
+      items={sections}
+      currentIndex={currentIndex}
+      renderRow={({ segment, title }, index) =>
+        segment && (
+          <ListRow
+            key={index}
+            icon={getSegmentStyle(segment).icon}
+            label={title}
+            detail={`${formatSegmentLength(segment)} · ${segment.bpm} BPM`}
+            isSelected={index === currentIndex}
+            onPress={() => {
+              skipToSection(index);
+              onClose();
+            }}
+          />
+        )
+      }
+      onClose={onClose}
+    />
   );
 }
