@@ -7,7 +7,7 @@ import Animated, {
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import type { Track } from '../model/track';
-import { createTint } from '../theme/coverColors';
+import { createTint } from '../theme/createTint';
 import { DURATIONS_MS } from '../theme/themes';
 import { useCoverColor } from './useCoverColor';
 

@@ -3,8 +3,8 @@ import type { Track } from '../model/track';
 import { resolveUrl } from '../services/api/resolveUrl';
 import { useServices } from '../services/ServicesContext';
 import { useDeviceCover } from '../stores/music/deviceMusicQueries';
-import { findProminentColor } from '../theme/coverColors';
 import { getGeneratedCover } from './coverPatterns';
+import { findProminentColor } from './findProminentColor';
 
 /**
  * Returns the colour of the cover that CoverArt shows for `track`, and the previous colour while artwork loads.

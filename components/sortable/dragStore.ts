@@ -136,6 +136,6 @@ export function createDragStore<Item>(
 }
 
 /** Returns the top of the viewport in the coordinates of `getLayout`, which start below the header. */
-export function getViewportY<Item>(list: FlashListRef<Item>): number {
+function getViewportY<Item>(list: FlashListRef<Item>): number {
   return list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
 }

@@ -9,7 +9,7 @@ import { SIZES, SPACING } from '../../theme/themes';
 /** Introduces the app to a visitor who arrives from a link. */
 export function BrandHeader({ onBuild }: { onBuild(): void }): ReactElement {
   return (
-    <Container $wrap $justify="space-between">
+    <Container $wrap $gap="md" $justify="space-between">
       <Row $gap="sm">
         <Logo size={SIZES.icon + SPACING.sm} />
         <Heading>Instep</Heading>

@@ -1,5 +1,5 @@
 import { getGeneratedCover } from '../../components/coverPatterns';
-import { createTint } from '../../theme/coverColors';
+import { createTint } from '../../theme/createTint';
 import { createPlaylist, createTrack } from '../factories/playlist';
 import { parseChannels } from '../textContrast';
 import { clickButton, expect, test } from './fixtures';

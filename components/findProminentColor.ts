@@ -1,8 +1,6 @@
-/** Colours that come from a song's cover, with the method that Android uses for its media controls. */
+/** The method is that of Android's media controls: cluster the pixels, then score each cluster by area and chroma. */
 import {
-  argbFromHex,
   argbFromRgb,
-  Hct,
   hexFromArgb,
   QuantizerCelebi,
   Score,
@@ -10,11 +8,8 @@ import {
 import type { Thumbnail } from '../services/Thumbnail';
 
 const CLUSTER_COUNT = 16;
-/** An HCT tone fixes the luminance. Beyond these tones, a text colour's contrast would fall below 4.5. */
-const DARK_TINT = { tone: 21, maxChroma: 40 };
-const LIGHT_TINT = { tone: 92, maxChroma: 24 };
 
-/** Returns the most prominent colourful colour of an image, or null for a greyscale one. */
+/** Returns the most prominent colour of an image, or null for a greyscale one. */
 export function findProminentColor({
   bytes,
   channelOrder,
@@ -37,11 +32,4 @@ export function findProminentColor({
     fallbackColorARGB: 0,
   });
   return color === 0 ? null : hexFromArgb(color);
-}
-
-/** Returns a background with the hue of `color`, on which every text colour of the theme is legible. */
-export function createTint(color: string, isDark: boolean): string {
-  const { tone, maxChroma } = isDark ? DARK_TINT : LIGHT_TINT;
-  const { hue, chroma } = Hct.fromInt(argbFromHex(color));
-  return hexFromArgb(Hct.from(hue, Math.min(chroma, maxChroma), tone).toInt());
 }
