@@ -6,7 +6,7 @@ import {
 
 /** An HCT tone fixes the luminance. Beyond these tones, a text colour's contrast would fall below 4.5. */
 const DARK_TINT = { tone: 21, maxChroma: 40 };
-const LIGHT_TINT = { tone: 92, maxChroma: 24 };
+const LIGHT_TINT = { tone: 92, maxChroma: 18 };
 
 /** Returns a background with the hue of `color`, on which every text colour of the theme is legible. */
 export function createTint(color: string, isDark: boolean): string {

@@ -15,12 +15,11 @@ function getFirstHandle(page) {
   return page.getByTestId('drag-handle').first();
 }
 
-test.beforeEach(({ page }) =>
-  openDraft(
-    page,
-    createPlaylist({ tracks: TITLES.map(title => createTrack({ title })) }),
-  ),
-);
+test.beforeEach(async ({ page }) => {
+  const tracks = TITLES.map(title => createTrack({ title }));
+  await openDraft(page, createPlaylist({ tracks }));
+  await getRow(page, TITLES[0]).waitFor();
+});
 
 test('dragging a handle reorders the playlist', async ({ page }) => {
   const [first, second, third, ...others] = TITLES;

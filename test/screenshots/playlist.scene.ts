@@ -104,10 +104,10 @@ test('songs from a table', async ({ page, captureScreen }) => {
   await captureScreen('playlist-no-previews');
 });
 
-test('the end of a long playlist', async ({ page, captureScreen }) => {
+test('a long playlist, scrolled', async ({ page, captureScreen }) => {
   const tracks = DEV_SONGS.map(song => createTrack({ verified: false }, song));
   await openDraft(page, createPlaylist({ tracks }));
   await getTrackRows(page).first().waitFor();
   await page.getByText(/^Estimated tempo/).scrollIntoViewIfNeeded();
-  await captureScreen('playlist-end');
+  await captureScreen('playlist-scrolled');
 });
