@@ -38,6 +38,34 @@ describe('CadenceEstimator', () => {
     );
   });
 
+  it('counts the slower steps of a turn', () => {
+    const generator = new StepGenerator();
+    const turn = {
+      cadenceSpm: 140,
+      stepAmplitudeMPerS2: 4,
+      strideAmplitudeMPerS2: 1,
+    };
+    const samples = [
+      ...generator.generateSamples(createRun(170), 6.5),
+      ...generator.generateSamples(turn, 1),
+      ...generator.generateSamples(createRun(170), 2.6),
+    ];
+
+    expect(Math.abs(getLastReading(samples).cadenceSpm - 165)).toBeLessThan(
+      1.5,
+    );
+  });
+
+  it('ignores the time before the first step', () => {
+    const generator = new StepGenerator();
+    const samples = [
+      ...generator.generateSamples(STANDING, 6),
+      ...generator.generateSamples(createRun(170), 4.1),
+    ];
+
+    expect(Math.abs(getLastReading(samples).cadenceSpm - 170)).toBeLessThan(1);
+  });
+
   it('distinguishes a walk from a run', () => {
     expect(getLastReading(generateSamples(WALKING)).gait).toBe('walk');
   });

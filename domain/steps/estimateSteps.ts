@@ -1,15 +1,16 @@
 /**
  * The spectral peak of the acceleration's magnitude gives the step frequency to about 3 spm. The
- * autocorrelation peak near two steps refines it: a phone on one side of the body receives unequal
- * left and right steps, so only the stride repeats exactly.
+ * autocorrelation peak near two steps gives the stride: a phone on one side of the body receives
+ * unequal left and right steps, so only the stride repeats exactly. The steps' phase then gives
+ * their mean frequency, which includes the slower steps of a turn or a start that both peaks ignore.
  */
-import { clampNumber } from '../math/clampNumber';
 import type { Fft } from '../signal/Fft';
 import {
   calculateMovingAverage,
   calculateRms,
   sumRange,
 } from '../signal/samples';
+import { measureStepFrequency } from './measureStepFrequency';
 import { MIN_RUN_SPM, NO_STEPS, type StepEstimate } from './StepReading';
 
 export const SIGNAL_RATE_HZ = 25;
@@ -61,7 +62,8 @@ export function estimateSteps(
   if (stride.correlation < MIN_STRIDE_CORRELATION) {
     return NO_STEPS;
   }
-  return classifyGait((2 * SAMPLES_PER_MINUTE) / stride.lag, rms);
+  const stepsPerSample = measureStepFrequency(signal, stride.lag);
+  return classifyGait(stepsPerSample * SAMPLES_PER_MINUTE, rms);
 }
 
 function classifyGait(cadenceSpm: number, rms: number): StepEstimate {
@@ -92,7 +94,7 @@ function findSpectralPeak(
   return peak;
 }
 
-/** Returns the fractional lag of the highest autocorrelation near `expectedLag`, by parabolic interpolation. */
+/** Returns the lag of the highest autocorrelation near `expectedLag`, in samples. */
 function findCorrelationPeak(
   signal: Float32Array,
   expectedLag: number,
@@ -104,11 +106,7 @@ function findCorrelationPeak(
       peak = { lag: expectedLag + offset, correlation };
     }
   }
-  const before = calculateAutocorrelation(signal, peak.lag - 1);
-  const after = calculateAutocorrelation(signal, peak.lag + 1);
-  const curvature = before - 2 * peak.correlation + after;
-  const shift = curvature < 0 ? (before - after) / (2 * curvature) : 0;
-  return { ...peak, lag: peak.lag + clampNumber(shift, -1, 1) };
+  return peak;
 }
 
 /** Returns a value from -1 to 1. */
