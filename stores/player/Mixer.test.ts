@@ -120,6 +120,32 @@ describe('a tempo override', () => {
   });
 });
 
+describe('a tempo override 3 s before a join', () => {
+  beforeEach(async () => {
+    await player.playPlaylist(27);
+    player.getState().setTempoOverride(162);
+    await audio.advanceClock(6);
+  });
+
+  it('applies to the song that is ending', () => {
+    expect(audio.clips[0].rateChanges).toMatchObject([{ rate: 162 / 160 }]);
+  });
+
+  it('moves the crossfade with the end of the song', () => {
+    const [endingClip, nextClip] = audio.clips;
+
+    expect(endingClip.endTimeS).toBeCloseTo(
+      nextClip.startTimeS + nextClip.fadeInS,
+    );
+  });
+
+  it('keeps the beat', () => {
+    const bpms = listClickBpms();
+
+    expect([Math.min(...bpms), Math.max(...bpms)]).toEqual([160, 162]);
+  });
+});
+
 describe('setNextTrack', () => {
   it('moves a later song forward', async () => {
     const { tracks } = await player.playPlaylist(5);

@@ -18,6 +18,8 @@ const FINAL_FADE_S = 0.5;
 const MAX_RATE_STEP = 0.015;
 const MIN_RATE_STEP_INTERVAL_S = 0.5;
 const RATE_CHANGE_DELAY_S = 0.3;
+/** A change of rate moves a planned join, which needs this long before its crossfade to be scheduled again. */
+const JOIN_RESCHEDULE_MARGIN_S = 0.5;
 
 /** The voices on the audio clock. It joins each to the next with a crossfade that ends on a beat of both. */
 export class Mixer {
@@ -96,7 +98,7 @@ export class Mixer {
 
   /** Takes one step towards `targetRate`. It waits during a join, whose beats a change would separate. */
   glideToRate(targetRate: number): void {
-    if (!this.current || this.listVoices().length > 1) {
+    if (!this.current || this.isJoining()) {
       return;
     }
     const nowS = this.audioClock.getCurrentTimeS();
@@ -113,6 +115,15 @@ export class Mixer {
     this.current = null;
     this.outgoing = null;
     this.incoming = null;
+  }
+
+  private isJoining(): boolean {
+    const { incoming } = this;
+    const crossfadeTimeS = incoming
+      ? incoming.entryTimeS - incoming.fadeInS
+      : Infinity;
+    const remainingS = crossfadeTimeS - this.audioClock.getCurrentTimeS();
+    return remainingS < JOIN_RESCHEDULE_MARGIN_S || this.getOutgoing() !== null;
   }
 
   private getOutgoing(): Voice | null {
