@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { createRandom } from '../math/createRandom';
+import { simulateFollowingRunner } from '../../dev/steps/simulateFollowingRunner';
+import { calculateMean } from '../math/statistics';
 import { NO_STEPS } from './StepReading';
 import { TempoFollower } from './TempoFollower';
 
@@ -14,41 +15,50 @@ function followEstimates(estimates) {
   return estimates.map(estimate => follower.addEstimate(estimate)).at(-1);
 }
 
-/** Returns the largest distance from 170 spm in an hour, for a runner who keeps `offsetSpm` ± `variationSpm` from the music. */
-function measureDriftSpm(offsetSpm, variationSpm = 0.5) {
-  const random = createRandom(1);
-  const follower = new TempoFollower(170);
-  let musicSpm = 170;
-  let driftSpm = 0;
-  for (let timeS = 0; timeS < 3600; timeS++) {
-    const noiseSpm = variationSpm * (2 * random() - 1);
-    musicSpm = follower.addEstimate({
-      gait: 'run',
-      cadenceSpm: musicSpm + offsetSpm + noiseSpm,
-    });
-    driftSpm = Math.max(driftSpm, Math.abs(musicSpm - 170));
-  }
-  return driftSpm;
+const createSteadyRun = (cadenceSpm, durationS) =>
+  createRunEstimates(...Array(durationS).fill(cadenceSpm));
+
+/** Returns the distance of the last 10 min's mean from the initial cadence, averaged over ten seeds. */
+function measureDriftSpm(runner) {
+  const driftsSpm = Array.from({ length: 10 }, (_, seed) =>
+    Math.abs(
+      calculateMean(simulateFollowingRunner({ ...runner, seed }).slice(-600)),
+    ),
+  );
+  return calculateMean(driftsSpm);
 }
 
 describe('TempoFollower', () => {
-  it('takes 95 % of a change outside the dead band', () => {
-    expect(followEstimates(createRunEstimates(174, 174, 174))).toBe(173.8);
+  it('holds the target while the runner is in step with it', () => {
+    expect(followEstimates(createSteadyRun(172, 600))).toBe(170);
   });
 
-  it('ignores a small change away from the target', () => {
-    expect(followEstimates(createRunEstimates(174, 174, 174, 175))).toBeCloseTo(
-      174,
-      0,
+  it('takes the cadence of a runner who is out of step', () => {
+    expect(followEstimates(createRunEstimates(174, 174, 174))).toBe(174);
+  });
+
+  it('takes 90 % of a later change', () => {
+    expect(followEstimates(createRunEstimates(174, 174, 174, 176))).toBeCloseTo(
+      175.8,
+      1,
     );
   });
 
-  it('follows a small change towards the target', () => {
-    expect(followEstimates(createRunEstimates(174, 174, 174, 173))).toBeCloseTo(
-      173,
-      0,
-    );
+  it('ignores a change within the dead band', () => {
+    expect(followEstimates(createRunEstimates(174, 174, 174, 174.4))).toBe(174);
   });
+
+  it.each([164, 171, 177, 184])(
+    'settles on the cadence of a runner who changes from 174 to %d spm',
+    cadenceSpm => {
+      const musicSpm = followEstimates([
+        ...createSteadyRun(174, 60),
+        ...createSteadyRun(cadenceSpm, 3600),
+      ]);
+
+      expect(musicSpm).toBeCloseTo(cadenceSpm, 0);
+    },
+  );
 
   it('ignores a run of two readings', () => {
     expect(followEstimates(createRunEstimates(190, 190))).toBe(170);
@@ -73,25 +83,41 @@ describe('TempoFollower', () => {
       179,
     );
   });
+});
 
-  it.each([-1, 0, 1])(
-    'does not drift with a runner who keeps %d spm from the music',
-    offsetSpm => {
-      expect(measureDriftSpm(offsetSpm)).toBe(0);
+describe('an hour with a runner who follows the music', () => {
+  it.each([-2, -1, 0, 1, 2])(
+    'never leaves the target at a lead of %d ± 0.5 spm',
+    leadSpm => {
+      const offsetsSpm = simulateFollowingRunner({
+        leadSpm,
+        variationSpm: 0.5,
+        seed: 1,
+      });
+
+      expect(new Set(offsetsSpm)).toEqual(new Set([0]));
     },
   );
 
-  it.each([-2, 2])(
-    'stops after two changes with a runner who keeps %d spm from the music',
-    offsetSpm => {
-      expect(measureDriftSpm(offsetSpm)).toBeLessThan(5);
+  it.each([-1, -0.5, 0, 0.5, 1])(
+    'ends in step with the target at a lead of %d ± 2.5 spm',
+    leadSpm => {
+      expect(measureDriftSpm({ leadSpm, variationSpm: 2.5 })).toBeLessThan(2);
     },
   );
 
-  it.each([-0.5, 0, 0.5])(
-    'stays near the target with a runner who keeps %d ± 2.5 spm from the music',
-    offsetSpm => {
-      expect(measureDriftSpm(offsetSpm, 2.5)).toBeLessThan(15);
+  it.each([-1, -0.5, 0, 0.5, 1])(
+    "ends at the runner's own cadence at a lead of %d ± 2.5 spm",
+    leadSpm => {
+      expect(
+        measureDriftSpm({ leadSpm, variationSpm: 2.5, initialOffsetSpm: 5 }),
+      ).toBeLessThan(0.5);
     },
   );
+
+  it('stops moving the anchor at a lead of 2 ± 0.5 spm', () => {
+    expect(
+      measureDriftSpm({ leadSpm: 2, variationSpm: 0.5, initialOffsetSpm: 3 }),
+    ).toBeLessThan(10);
+  });
 });

@@ -1,5 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createRun, STANDING, WALKING } from '../../dev/steps/StepGenerator';
+import { createRandom } from '../../domain/math/createRandom';
+import { calculateMean } from '../../domain/math/statistics';
 import {
   createPlayableTrack,
   createRidePlaylist,
@@ -108,6 +110,22 @@ describe('the tempo', () => {
     }
 
     expect(player.getState().bpm).toBeCloseTo(160);
+  });
+
+  it("returns to the runner's own cadence after they start to stay ahead of the music", async () => {
+    await startRun();
+    await simulateMovement(createRun(164), 15);
+    const random = createRandom(1);
+    const bpms = [];
+
+    for (let elapsedS = 0; elapsedS < 840; elapsedS++) {
+      const { bpm } = player.getState();
+      bpms.push(bpm);
+      const leadSpm = 1 + 2.5 * (2 * random() - 1);
+      await simulateMovement(createRun(bpm + leadSpm), 1);
+    }
+
+    expect(Math.abs(calculateMean(bpms.slice(-180)) - 164)).toBeLessThan(2);
   });
 
   it('returns to the target with Hold target', async () => {
