@@ -82,7 +82,7 @@ export function MeasureCadenceSheet({
     }
     return (
       <ButtonRow>
-        <Button label="Measure again" onPress={startMeasurement} />
+        <Button grow label="Measure again" onPress={startMeasurement} />
         <Button
           grow
           variant="primary"

@@ -7,6 +7,7 @@ import type { QueueItem } from '../../../domain/playback/createQueue';
 import { getStepsPerBeat } from '../../../domain/steps/stepTempo';
 import type { PublicPlaylist } from '../../../model/playlist';
 import { useStores } from '../../../stores/StoresContext';
+import { useLayoutSize } from '../../../theme/useLayoutSize';
 import { PanelLayout } from '../PanelLayout';
 import { PlaybackNotice } from '../PlaybackNotice';
 import { SongCard } from '../SongCard';
@@ -29,7 +30,11 @@ export function FollowPanel({
   const playback = useStore(player.listen);
   const { estimate, problem, log, retrySensor } = useStore(steps);
   const canFinishRun = useCanFinishRun();
+  const { hasLargeText } = useLayoutSize();
   const { running, average, inStep } = describeRun(log);
+  const statistics = !problem && (
+    <StatisticRow statistics={[running, average, inStep]} />
+  );
   const card = problem ? (
     <CadenceCard
       grow
@@ -53,10 +58,12 @@ export function FollowPanel({
   );
   return (
     <PanelLayout picture={card}>
-      {!problem && <StatisticRow statistics={[running, average, inStep]} />}
+      {/* With large text, the statistics would push Pause off the screen. */}
+      {!hasLargeText && statistics}
       <PlaybackNotice playlist={playlist} />
       <SongCard playlist={playlist} item={item} />
       <TransportControls />
+      {hasLargeText && statistics}
     </PanelLayout>
   );
 }

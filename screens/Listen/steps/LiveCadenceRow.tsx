@@ -35,12 +35,16 @@ export function LiveCadenceRow({
     <Frame accessible $gap="sm" $justify="center">
       <Icon name="run" color="accent" />
       {estimate && estimate.gait !== 'none' && (
-        <Numeral $color="accent">{Math.round(estimate.cadenceSpm)}</Numeral>
+        <Cadence $color="accent">{Math.round(estimate.cadenceSpm)}</Cadence>
       )}
       <Caption>{describeHolding(estimate, playback)}</Caption>
     </Frame>
   );
 }
+
+const Cadence = styled(Numeral)`
+  flex-shrink: 0;
+`;
 
 const Frame = styled(Row)`
   min-height: ${SIZES.touchTarget}px;

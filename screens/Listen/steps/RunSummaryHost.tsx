@@ -43,7 +43,7 @@ function RunSummarySheet({
 
   const footer = canKeepCadence ? (
     <ButtonRow>
-      <Button label="Not now" onPress={onClose} />
+      <Button grow label="Not now" onPress={onClose} />
       <Button
         grow
         variant="primary"
