@@ -64,3 +64,10 @@ export function createNetworkError(): ApiError {
 export function createCancellationError(): ApiError {
   return new ApiError('cancelled', 'Cancelled');
 }
+
+/** React Native's AbortSignal lacks `throwIfAborted`. */
+export function throwIfAborted(signal?: Pick<AbortSignal, 'aborted'>): void {
+  if (signal?.aborted) {
+    throw createCancellationError();
+  }
+}

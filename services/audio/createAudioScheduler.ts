@@ -1,6 +1,6 @@
 import { measureLevels } from '../../domain/playback/measureLevels';
 import type { Tone } from '../../domain/playback/Tone';
-import { createCancellationError } from '../../model/errors';
+import { throwIfAborted } from '../../model/errors';
 import type { HttpTransport } from '../api/HttpTransport';
 import type { AudioClip, AudioScheduler, Cancel } from '../AudioPlayer';
 import type { EncodedAudio } from '../EncodedAudio';
@@ -38,9 +38,7 @@ export function createAudioScheduler(
     audio: EncodedAudio,
     signal?: AbortSignal,
   ): Promise<AudioClip> {
-    if (signal?.aborted) {
-      throw createCancellationError();
-    }
+    throwIfAborted(signal);
     const buffer = await getGraph().decodeAudio(audio);
     const levels = measureLevels(listChannels(buffer), buffer.sampleRate);
     return {

@@ -1,4 +1,5 @@
 import { ClipBuffer } from '../../domain/tempo/ClipBuffer';
+import { throwIfAborted } from '../../model/errors';
 import type { UploadableFile } from '../../services/api/postAudioFile';
 import type { AudioRecorder } from '../../services/AudioRecorder';
 import { ListenerSet } from '../../services/ListenerSet';
@@ -64,11 +65,4 @@ function fillBuffer(
       resolve();
     }
   });
-}
-
-/** React Native's AbortSignal lacks `throwIfAborted`. */
-function throwIfAborted(signal: AbortSignal): void {
-  if (signal.aborted) {
-    throw new Error('The recording was aborted');
-  }
 }

@@ -10,9 +10,9 @@ import {
   type Mutation,
 } from '../../domain/sync/SyncEntry';
 import {
-  createCancellationError,
   getErrorMessage,
   hasErrorCode,
+  throwIfAborted,
 } from '../../model/errors';
 import type { RecordFields, VersionVector } from '../../model/sync';
 import type { PlaylistJson } from '../../model/syncJson';
@@ -58,11 +58,9 @@ export class SyncRun {
 
   /** The database may have been restored since the device's last sync. Returns its current epoch. */
   private async joinEpoch(): Promise<string> {
-    const { api, replica } = this.options;
-    this.assertActive();
-    const epoch = await sendLostVersions(api, replica, () =>
-      this.assertActive(),
-    );
+    const { api, replica, signal } = this.options;
+    throwIfAborted(signal);
+    const epoch = await sendLostVersions(api, replica, signal);
     replica.startEpoch(epoch);
     return epoch;
   }
@@ -113,7 +111,7 @@ export class SyncRun {
     id: string,
     sendMutation: SendMutation<Value>,
   ): Promise<boolean> {
-    this.assertActive();
+    throwIfAborted(this.options.signal);
     table.updateEntry(id, markSent);
     const mutation = table.readEntry(id).sent;
     if (!mutation) {
@@ -214,13 +212,13 @@ export class SyncRun {
   };
 
   private async pullChanges(): Promise<void> {
-    const { api, replica } = this.options;
+    const { api, replica, signal } = this.options;
     let hasMore = true;
     while (hasMore) {
-      this.assertActive();
+      throwIfAborted(signal);
       const cursor = replica.readCursor();
       const changes = await api.getChanges(cursor, this.epoch);
-      this.assertActive();
+      throwIfAborted(signal);
       // If another tab has moved the cursor, this page may be older than the stored entries.
       if (replica.readCursor() === cursor) {
         replica.applyChanges(changes);
@@ -235,14 +233,8 @@ export class SyncRun {
     id: string,
     mutation: Mutation<Value>,
   ): boolean {
-    this.assertActive();
+    throwIfAborted(this.options.signal);
     return table.readEntry(id).sent?.mutationId === mutation.mutationId;
-  }
-
-  private assertActive(): void {
-    if (this.options.signal.aborted) {
-      throw createCancellationError();
-    }
   }
 }
 

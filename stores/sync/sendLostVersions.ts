@@ -11,6 +11,7 @@ import {
   includesEdits,
   includesRevocations,
 } from '../../domain/sync/versionVector';
+import { throwIfAborted } from '../../model/errors';
 import type { Version } from '../../model/sync';
 import type { PlaylistJson } from '../../model/syncJson';
 import { isRejection, type SyncApi } from '../../services/api/SyncApi';
@@ -19,15 +20,15 @@ import type { LocalReplica } from './LocalReplica';
 
 /**
  * Sends back each version that the device received from the server and that the server no longer
- * has. Returns the server's epoch. `assertActive` throws after the session has changed.
+ * has. Returns the server's epoch. After `signal` aborts, it sends and writes nothing.
  */
 export async function sendLostVersions(
   api: SyncApi,
   replica: LocalReplica,
-  assertActive: () => void,
+  signal: AbortSignal,
 ): Promise<string> {
   const { epoch, playlists, records } = await api.getVersions();
-  assertActive();
+  throwIfAborted(signal);
 
   async function sendSnapshots<Value>(
     table: EntryTable<Value>,
@@ -36,7 +37,7 @@ export async function sendLostVersions(
   ): Promise<void> {
     for (const [id, snapshot] of listLostSnapshots(table, serverVersions)) {
       try {
-        await sendSnapshot(id, snapshot).finally(assertActive);
+        await sendSnapshot(id, snapshot).finally(() => throwIfAborted(signal));
       } catch (error) {
         if (!isRejection(error)) {
           throw error;

@@ -1,7 +1,7 @@
 import {
   ApiError,
-  createCancellationError,
   createNetworkError,
+  throwIfAborted,
 } from '../../model/errors';
 import type { TransferOptions } from '../../services/api/postAudioFile';
 import {
@@ -43,9 +43,7 @@ export class FakeDownloadFiles implements DownloadFiles {
         options.signal.addEventListener('abort', resolve),
       );
     }
-    if (options.signal.aborted) {
-      throw createCancellationError();
-    }
+    throwIfAborted(options.signal);
     this.writeFile(name, url, AUDIO_FILE_BYTES);
   }
 
