@@ -32,13 +32,14 @@ async function createOfflineDevice(songs: DeviceSong[]) {
   return {
     generator,
     taste: taste.getState(),
-    generateTracks: (overrides: Partial<Playlist> = {}) =>
+    generateTracks: (overrides: Partial<Playlist> = {}, signal?: AbortSignal) =>
       generator.generateTracks(
         createPlaylist({
           durationS: 1800,
           tuning: { ...DEFAULT_TUNING, deviceSongsOnly: true },
           ...overrides,
         }),
+        signal,
       ),
   };
 }
@@ -83,6 +84,16 @@ it('sends a catalogue request to the server', async () => {
   await expect(generateTracks({ tuning: DEFAULT_TUNING })).rejects.toThrow(
     'Needs connection',
   );
+});
+
+it('rejects a request that is aborted while it runs', async () => {
+  const { generateTracks } = await createOfflineDevice(createDeviceSongs(20));
+  const controller = new AbortController();
+
+  const generation = generateTracks({}, controller.signal);
+  controller.abort();
+
+  await expect(generation).rejects.toMatchObject({ code: 'cancelled' });
 });
 
 it('uses all five songs of one album', async () => {

@@ -5,6 +5,7 @@ import { revisePlaylist } from '../../domain/playlist/revisePlaylist';
 import type { SongSource } from '../../domain/playlist/SongSource';
 import { deriveSongIdentity } from '../../domain/song/deriveSongIdentity';
 import type { UserTaste } from '../../domain/taste/UserTaste';
+import { throwIfAborted } from '../../model/errors';
 import {
   NO_TASTE,
   type GenerateRequest,
@@ -46,27 +47,31 @@ export function createGenerationRouter(
   >(
     runRequest: (source: SongSource, request: Request) => Promise<Response>,
     request: Request,
+    signal?: AbortSignal,
   ): Promise<Response> {
     await deviceMusic.getState().loadLibrary();
     const { songs, getSong } = deviceMusic.getState();
-    return runRequest(createDeviceSongSource({ songs, getSong, getWorkKey }), {
+    const source = createDeviceSongSource({ songs, getSong, getWorkKey });
+    const response = await runRequest(source, {
       ...request,
       taste: addLikedFiles(request.taste ?? NO_TASTE),
     });
+    throwIfAborted(signal);
+    return response;
   }
 
   return {
     generatePlaylist: (request, signal) =>
       request.tuning.deviceSongsOnly
-        ? runOnDevice(generatePlaylist, request)
+        ? runOnDevice(generatePlaylist, request, signal)
         : serverApi.generatePlaylist(request, signal),
     revisePlaylist: (request, signal) =>
       request.tuning.deviceSongsOnly
-        ? runOnDevice(revisePlaylist, request)
+        ? runOnDevice(revisePlaylist, request, signal)
         : serverApi.revisePlaylist(request, signal),
     countFittingSongs: (request, signal) =>
       request.tuning.deviceSongsOnly
-        ? runOnDevice(countFittingSongs, request)
+        ? runOnDevice(countFittingSongs, request, signal)
         : serverApi.countFittingSongs(request, signal),
   };
 }
