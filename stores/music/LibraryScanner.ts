@@ -1,3 +1,4 @@
+import { groupByKeys } from '../../domain/math/groupByKeys';
 import { applyNewTags } from '../../domain/music/deviceSongEdits';
 import type { ScanResult } from '../../domain/music/ScanResult';
 import type { DeviceFile, DeviceSong } from '../../model/deviceSong';
@@ -23,8 +24,10 @@ export class LibraryScanner {
     failedCount: 0,
   };
   private readonly unsavedSongs = new Map<string, DeviceSong>();
-  /** The known songs whose file was not listed or is read again, by path. */
-  private readonly absentSongs = new Map<string, DeviceSong>();
+  /** The known songs whose file was not listed or is read again. */
+  private readonly absentSongIds = new Set<string>();
+  /** The songs before the scan. A missing song can share its path with the one that replaced it. */
+  private songsByPath = new Map<string, DeviceSong[]>();
   private isCancelled = false;
 
   constructor(
@@ -49,7 +52,9 @@ export class LibraryScanner {
     { retriesProblems }: { retriesProblems: boolean },
   ): Promise<ScanResult> {
     const newFiles = new Map(files.map(file => [file.path, file]));
-    for (const song of this.table.listSongs()) {
+    const songs = this.table.listSongs();
+    this.songsByPath = groupByKeys(songs, song => [song.file.path]);
+    for (const song of songs) {
       const { path, sizeBytes } = song.file;
       const isUnchanged = newFiles.get(path)?.sizeBytes === sizeBytes;
       const needsRetry = retriesProblems
@@ -58,7 +63,7 @@ export class LibraryScanner {
       if (isUnchanged && !needsRetry) {
         newFiles.delete(path);
       } else {
-        this.absentSongs.set(path, song);
+        this.absentSongIds.add(song.id);
       }
     }
     await this.indexFiles([...newFiles.values()].map(file => async () => file));
@@ -98,28 +103,47 @@ export class LibraryScanner {
   }
 
   private async addSong(song: DeviceSong): Promise<void> {
-    const { id, file, problem, durationS } = song;
-    const knownSong = this.unsavedSongs.get(id) ?? this.table.getSong(id);
-    const earlierSong = this.absentSongs.get(file.path);
-    if (knownSong && this.isAbsent(knownSong)) {
-      this.absentSongs.delete(knownSong.file.path);
-      this.unsavedSongs.set(id, { ...knownSong, file, problem });
-      const wasLost =
-        knownSong.problem === 'missing' || knownSong.file.path !== file.path;
-      this.result.foundCount += Number(wasLost);
-    } else if (knownSong) {
-      await this.discardDuplicate(file);
-    } else if (earlierSong && earlierSong.durationS === durationS) {
-      this.absentSongs.delete(file.path);
-      this.unsavedSongs.set(earlierSong.id, applyNewTags(earlierSong, song));
+    const knownSong =
+      this.unsavedSongs.get(song.id) ?? this.table.getSong(song.id);
+    if (!knownSong) {
+      this.addUnknownSong(song);
+    } else if (this.isAbsent(knownSong)) {
+      this.restoreSong(knownSong, song);
     } else {
-      this.unsavedSongs.set(id, song);
+      await this.discardDuplicate(song.file);
+    }
+  }
+
+  /** New tags change a file's id, so a retagged song is identified by its path and duration. */
+  private addUnknownSong(song: DeviceSong): void {
+    const retaggedSong = this.songsByPath
+      .get(song.file.path)
+      ?.find(
+        ({ id, durationS }) =>
+          this.absentSongIds.has(id) && durationS === song.durationS,
+      );
+    if (retaggedSong) {
+      this.absentSongIds.delete(retaggedSong.id);
+      this.unsavedSongs.set(retaggedSong.id, applyNewTags(retaggedSong, song));
+    } else {
+      this.unsavedSongs.set(song.id, song);
       this.result.addedCount += 1;
     }
   }
 
-  private isAbsent({ id, file, problem }: DeviceSong): boolean {
-    return problem === 'missing' || this.absentSongs.get(file.path)?.id === id;
+  private restoreSong(
+    knownSong: DeviceSong,
+    { file, problem }: DeviceSong,
+  ): void {
+    this.absentSongIds.delete(knownSong.id);
+    this.unsavedSongs.set(knownSong.id, { ...knownSong, file, problem });
+    if (knownSong.problem === 'missing' || knownSong.file.path !== file.path) {
+      this.result.foundCount += 1;
+    }
+  }
+
+  private isAbsent({ id, problem }: DeviceSong): boolean {
+    return problem === 'missing' || this.absentSongIds.has(id);
   }
 
   private async discardDuplicate(file: DeviceFile): Promise<void> {
@@ -137,8 +161,8 @@ export class LibraryScanner {
 
   /** A playable song keeps its tempo and corrections for when its file comes back. */
   private async markAbsentSongs(): Promise<void> {
-    const songs = [...this.absentSongs.values()]
-      .flatMap(({ id }) => this.table.getSong(id) ?? [])
+    const songs = [...this.absentSongIds]
+      .flatMap(id => this.table.getSong(id) ?? [])
       .filter(({ problem }) => problem !== 'missing');
     const missingSongs = songs
       .filter(({ problem }) => problem === null)

@@ -127,6 +127,34 @@ describe('a second scan', () => {
   });
 });
 
+describe.each([
+  ['Overpass', 'Tidewater', OVERPASS, TIDEWATER],
+  ['Tidewater', 'Overpass', TIDEWATER, OVERPASS],
+])(
+  'a path that held %s and then %s',
+  (firstTitle, _secondTitle, firstFile, secondFile) => {
+    const listPlayableSongs = () =>
+      device.listSongs().filter(({ problem }) => problem === null);
+
+    beforeEach(async () => {
+      await device.scanFiles({ 'Music/01.wav': firstFile });
+      await device.scanFiles({ 'Music/01.wav': secondFile });
+    });
+
+    it('has no playable song after the file is deleted', async () => {
+      await device.scanFiles({});
+
+      expect(listPlayableSongs()).toEqual([]);
+    });
+
+    it('has only the first song after its file is restored', async () => {
+      await device.scanFiles({ 'Music/01.wav': firstFile });
+
+      expect(listPlayableSongs()).toMatchObject([{ title: firstTitle }]);
+    });
+  },
+);
+
 describe('scanDevice', () => {
   it('retries a file that failed to decode', async () => {
     vi.spyOn(
