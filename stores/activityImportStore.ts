@@ -1,19 +1,15 @@
 import { createStore, type StoreApi } from 'zustand';
 import { indicatesWorkoutFile } from '../domain/activity/ActivityFileError';
-import { applyImportedRun } from '../domain/activity/applyImportedRun';
-import {
-  listRideNotices,
-  listRunNotices,
-} from '../domain/activity/importNotices';
-import { createUuid } from '../domain/createUuid';
 import { readFileRange } from '../domain/files/readFileChunks';
-import { createRide, getRideDurationS } from '../domain/ride/createRide';
 import type { Activity } from '../model/activity';
 import { createMemoryFile, type ReadableFile } from '../model/readableFile';
-import type { Ride } from '../model/ride';
 import type { FilePicker, PickedFile } from '../services/FilePicker';
-import type { BuildStore } from './buildStore';
-import type { SyncedStores } from './sync/SyncedStores';
+import {
+  saveRide,
+  saveRun,
+  type ImportResult,
+  type ImportTargets,
+} from './saveActivity';
 import { waitForModule } from './waitForModule';
 
 export type ImportMode = 'run' | 'ride';
@@ -26,7 +22,7 @@ export type ImportStep =
   | { name: 'chooseMode'; activity: Activity }
   | { name: 'chooseSpeed'; activity: Activity }
   | { name: 'confirmWorkout'; file: ReadableFile }
-  | { name: 'done'; notices: string[]; undoImport?(): void }
+  | ({ name: 'done' } & ImportResult)
   | { name: 'failed'; error: unknown };
 
 export interface ActivityImportState {
@@ -51,10 +47,6 @@ export interface ActivityImportState {
 }
 
 export type ActivityImportStore = StoreApi<ActivityImportState>;
-
-type ImportTargets = Pick<SyncedStores, 'rides' | 'runSettings'> & {
-  build: BuildStore;
-};
 
 export function createActivityImportStore(
   filePicker: FilePicker,
@@ -115,12 +107,15 @@ export function createActivityImportStore(
         set({ step: { name: 'chooseSpeed', activity } });
         return;
       }
-      if (mode === 'run') {
-        set({ step: saveRun(targets, activity) });
-        return;
+      try {
+        const result =
+          mode === 'run'
+            ? saveRun(targets, activity)
+            : saveRide(targets, activity, averageSpeedKmh);
+        set({ step: { name: 'done', ...result } });
+      } catch (error) {
+        set({ step: { name: 'failed', error } });
       }
-      const notices = saveRide(targets, activity, averageSpeedKmh);
-      set({ step: { name: 'done', notices } });
     },
 
     resetImport() {
@@ -182,53 +177,4 @@ function findImpliedMode(
     return requestedMode;
   }
   return sport !== 'other' && sport === (requestedMode ?? sport) ? sport : null;
-}
-
-function saveRun(
-  { build, runSettings }: ImportTargets,
-  activity: Activity,
-): ImportStep {
-  const { value, updateFields } = runSettings.getState();
-  updateFields(applyImportedRun(value, activity));
-  build.getState().updateSettings({ mode: 'run', runKind: 'steady' });
-  return {
-    name: 'done',
-    notices: listRunNotices(activity),
-    undoImport: () => updateFields(value),
-  };
-}
-
-/** Returns the notices for the user. A ride that is already stored is selected, with its edited tempos. */
-function saveRide(
-  { build, rides }: ImportTargets,
-  activity: Activity,
-  averageSpeedKmh?: number,
-): string[] {
-  const { items, saveItem } = rides.getState();
-  const ride = createRide(activity, {
-    id: createUuid(),
-    createdAt: new Date().toISOString(),
-    averageSpeedKmh,
-  });
-  const storedRide = items.find(item => isSameRide(item, ride));
-  if (storedRide || saveItem(ride)) {
-    build.getState().updateSettings({
-      mode: 'ride',
-      rideKind: 'route',
-      rideId: (storedRide ?? ride).id,
-    });
-  }
-  return listRideNotices(ride, activity);
-}
-
-function isSameRide(first: Ride, second: Ride): boolean {
-  // A stored ride can have been renamed.
-  const hasSameStart =
-    first.startedAt !== null && first.startedAt === second.startedAt;
-  return (
-    (hasSameStart || first.name === second.name) &&
-    first.distanceM === second.distanceM &&
-    first.ascentM === second.ascentM &&
-    getRideDurationS(first) === getRideDurationS(second)
-  );
 }
