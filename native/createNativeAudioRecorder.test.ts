@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import AudioRecord from 'react-native-audio-record';
 import { unlink, writeFile } from 'react-native-fs';
 import { encodeWav } from '../domain/encodeWav';
+import { isMusicFileName } from '../domain/music/musicFileNames';
 import {
   audioApiModule as mockAudioApi,
   resetSimulatedPhone,
@@ -62,6 +63,12 @@ it("deletes the library's own file", async () => {
   await recording.stopRecording();
 
   expect(unlink).toHaveBeenCalledWith('/documents/microphone.wav');
+});
+
+it("hides the library's own file from the music scan", () => {
+  const [{ wavFile }] = AudioRecord.init.mock.calls[0];
+
+  expect(isMusicFileName(wavFile)).toBe(false);
 });
 
 it('does not start while the previous recording is stopping', async () => {

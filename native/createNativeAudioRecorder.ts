@@ -14,6 +14,8 @@ import { appendFilePart } from './appendFilePart';
 const VOICE_RECOGNITION_SOURCE = 6;
 const BYTES_PER_SAMPLE = 2;
 const FULL_SCALE = 0x8000;
+/** On iOS, a recording that the app's termination interrupts stays in Documents. Files and the music scan omit a hidden file. */
+const WAV_FILE_NAME = '.microphone.wav';
 /** On Android, `stop` never settles if the recording thread has already ended. */
 const STOP_TIMEOUT_MS = 2000;
 
@@ -40,7 +42,7 @@ export function createNativeAudioRecorder(): AudioRecorder {
           channels: 1,
           bitsPerSample: 8 * BYTES_PER_SAMPLE,
           audioSource: VOICE_RECOGNITION_SOURCE,
-          wavFile: 'microphone.wav',
+          wavFile: WAV_FILE_NAME,
         });
         isInitialized = true;
       }
