@@ -7,7 +7,7 @@ import { createMmkvStore } from '../../native/mmkvStore';
 import type { AppServices } from '../../services/AppServices';
 import { createDevServices } from '../createDevServices';
 import { DEV_PORT } from '../devSettings';
-import { addSensorMenuItem } from '../golf/addSensorMenuItem';
+import { addSensorMenuItem } from './addSensorMenuItem';
 import { replaceLoopbackHost } from './replaceLoopbackHost';
 
 // `npm run dev` runs Metro and the server on one computer.

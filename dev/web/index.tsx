@@ -2,8 +2,8 @@ import { createWebServices } from '../../web/createWebServices';
 import { createLocalStore } from '../../web/localStore';
 import { renderWebApp } from '../../web/renderWebApp';
 import { renderLinkPage } from '../../web/share/renderLinkPage';
+import { addFakeSensors } from '../addFakeSensors';
 import { createDevServices } from '../createDevServices';
-import { addFakeSensors } from '../golf/addFakeSensors';
 
 const services = await createDevServices(
   createWebServices(),

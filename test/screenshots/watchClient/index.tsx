@@ -1,4 +1,4 @@
-import { addFakeSensors } from '../../../dev/golf/addFakeSensors';
+import { addFakeSensors } from '../../../dev/addFakeSensors';
 import { createWebServices } from '../../../web/createWebServices';
 import { renderWebApp } from '../../../web/renderWebApp';
 

@@ -2,7 +2,7 @@ import { DevSettings } from 'react-native';
 import { z } from 'zod';
 import type { AppServices } from '../../services/AppServices';
 import { StoredValue } from '../../stores/StoredValue';
-import { addFakeSensors } from './addFakeSensors';
+import { addFakeSensors } from '../addFakeSensors';
 
 /** Adds a dev menu item that switches between the real and the fake sensors, and returns the selected ones. */
 export function addSensorMenuItem(services: AppServices): AppServices {

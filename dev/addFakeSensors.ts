@@ -1,9 +1,9 @@
-import { getPresetSwing } from '../../domain/golf/swingPresets';
-import type { AppServices } from '../../services/AppServices';
-import { START_TONE } from '../../stores/golf/captureTones';
-import { createGolfStore } from '../../stores/golf/golfStore';
-import { simulatedRunner } from '../steps/simulatedRunner';
-import { createFakeSensors } from './createFakeSensors';
+import { getPresetSwing } from '../domain/golf/swingPresets';
+import type { AppServices } from '../services/AppServices';
+import { START_TONE } from '../stores/golf/captureTones';
+import { createGolfStore } from '../stores/golf/golfStore';
+import { createFakeSensors } from './golf/createFakeSensors';
+import { simulatedRunner } from './steps/simulatedRunner';
 
 const MAX_BACKSWING_VARIATION_S = 0.06;
 
@@ -27,9 +27,9 @@ export function addFakeSensors(services: AppServices): AppServices {
     permissionService: {
       ...services.permissionService,
       requestPermission: async permission =>
-        permission === 'microphone'
-          ? services.permissionService.requestPermission(permission)
-          : 'granted',
+        permission === 'camera' || permission === 'motion'
+          ? 'granted'
+          : services.permissionService.requestPermission(permission),
     },
     audioPlayer: {
       ...audioPlayer,
