@@ -50,32 +50,3 @@ export class StoredValue<Value> {
     this.keyValueStore.removeKey(this.key);
   }
 }
-
-/** Every key that belongs to an account starts with this prefix. */
-export function getAccountKeyPrefix(userId: string): string {
-  return `account/${userId}/`;
-}
-
-/** Returns the id of each account that has a key in `keyValueStore`. */
-export function listStoredUserIds(keyValueStore: KeyValueStore): string[] {
-  const userIds = keyValueStore
-    .getAllKeys()
-    .filter(key => key.startsWith('account/'))
-    .map(key => key.split('/')[1]);
-  return [...new Set(userIds)];
-}
-
-export function moveAccountKeys(
-  keyValueStore: KeyValueStore,
-  fromUserId: string,
-  toUserId: string,
-): void {
-  const fromPrefix = getAccountKeyPrefix(fromUserId);
-  for (const key of keyValueStore.getAllKeys()) {
-    const text = key.startsWith(fromPrefix) && keyValueStore.getString(key);
-    if (text) {
-      keyValueStore.setString(key.replace(fromUserId, toUserId), text);
-      keyValueStore.removeKey(key);
-    }
-  }
-}

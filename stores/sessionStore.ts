@@ -5,10 +5,11 @@ import { userSchema, type User } from '../model/user';
 import type { AppServices } from '../services/AppServices';
 import { removeKeysWithPrefix } from '../services/KeyValueStore';
 import { removePendingCode } from './pendingCode';
+import { getAccountKeyPrefix } from './scope/accountKeys';
 import { recoverLostAccount } from './scope/recoverLostAccount';
 import { removeScopedKeys } from './scope/removeScopedKeys';
 import { recordOwner } from './scope/storedOwners';
-import { getAccountKeyPrefix, StoredValue } from './StoredValue';
+import { StoredValue } from './StoredValue';
 
 const storedSessionSchema = z.object({
   /** The user as of sign-in. */
@@ -147,6 +148,7 @@ export function createSessionStore({
     if (user && isAccountExit(store.getState(), session)) {
       removeScopedKeys(keyValueStore);
       publishSession(SIGNED_OUT);
+      // The sign-out has removed the synced data, so only an account with other data gets an owner.
       recordOwner(keyValueStore, user);
     }
     publishSession(session);

@@ -1,5 +1,5 @@
 import type { PermissionService } from '../services/PermissionService';
-import { requestMotionPermission } from './golf/requestMotionPermission';
+import { requestMotionPermission } from './requestMotionPermission';
 
 export const permissionService: PermissionService = {
   async requestPermission(permission) {

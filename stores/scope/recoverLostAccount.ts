@@ -1,6 +1,6 @@
 import type { User } from '../../model/user';
 import type { AppServices } from '../../services/AppServices';
-import { moveAccountKeys } from '../StoredValue';
+import { moveAccountKeys } from './accountKeys';
 import { listOwners, removeOwner } from './storedOwners';
 
 /**

@@ -4,7 +4,7 @@ import { createPlaylist } from '../../test/factories/playlist';
 import { MemoryStore } from '../../test/fakes/MemoryStore';
 import { createTestServices } from '../../test/phone/createTestServices';
 import { expireStoredSession } from '../../test/phone/sessionSteps';
-import { listStoredUserIds } from '../StoredValue';
+import { listStoredUserIds } from './accountKeys';
 import { createScopeStore } from './scopeStore';
 
 const EMAIL = 'runner@example.com';

@@ -1,11 +1,8 @@
 import type { z } from 'zod';
 import { userSchema } from '../../model/user';
 import type { KeyValueStore } from '../../services/KeyValueStore';
-import {
-  getAccountKeyPrefix,
-  listStoredUserIds,
-  StoredValue,
-} from '../StoredValue';
+import { StoredValue } from '../StoredValue';
+import { getAccountKeyPrefix, listStoredUserIds } from './accountKeys';
 
 const ownerSchema = userSchema.pick({ id: true, email: true, createdAt: true });
 /** Identifies a signed-out account whose data is still on the device. */

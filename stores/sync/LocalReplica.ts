@@ -18,7 +18,8 @@ import {
   type ReceivedChanges,
 } from '../../model/syncJson';
 import type { KeyValueStore } from '../../services/KeyValueStore';
-import { getAccountKeyPrefix, StoredValue } from '../StoredValue';
+import { getAccountKeyPrefix } from '../scope/accountKeys';
+import { StoredValue } from '../StoredValue';
 import { EntryTable, type EntryUpdate } from './EntryTable';
 import { StorageFullError } from './StorageFullError';
 

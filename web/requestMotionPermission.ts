@@ -1,4 +1,4 @@
-import type { PermissionStatus } from '../../services/PermissionService';
+import type { PermissionStatus } from '../services/PermissionService';
 
 /** Only Safari asks, and only during a user gesture. */
 export async function requestMotionPermission(): Promise<PermissionStatus> {
