@@ -12,7 +12,7 @@ export function listDevStreamingSongs(publicUrl: string): FakeSong[] {
     title:
       index % LIVE_ONLY_INTERVAL === 0 ? `${song.title} (Live)` : song.title,
     artists: splitArtistCredit(song.artist),
-    durationS: song.durationS ?? 0,
+    durationS: song.durationS,
     explicit: song.explicit,
     previewUrl: publicUrl + song.previewUrl,
   }));

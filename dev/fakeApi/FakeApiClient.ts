@@ -8,7 +8,9 @@ import type { ShareApi } from '../../services/api/ShareApi';
 import type { SyncApi } from '../../services/api/SyncApi';
 import type { TasteApi } from '../../services/api/TasteApi';
 import type { UploadApi } from '../../services/api/UploadApi';
+import { createArtistGraph } from '../catalog/createArtistGraph';
 import { DEV_SONGS } from '../catalog/devSongs';
+import { createMemorySongSource } from './createMemorySongSource';
 import { createFakeBpmApi, createFakeUploadApi } from './fakeAudioApis';
 import { createFakeAuthApi } from './fakeAuthApi';
 import { FakeBackend, type FakeBackendOptions } from './FakeBackend';
@@ -32,14 +34,15 @@ export class FakeApiClient implements ApiClient {
 
   constructor(options: FakeBackendOptions, songs: Song[] = DEV_SONGS) {
     const backend = new FakeBackend(options);
+    const source = createMemorySongSource(songs, createArtistGraph(songs));
     this.serverUrl = options.serverUrl;
     this.auth = createFakeAuthApi(backend);
     this.bpm = createFakeBpmApi(backend);
     this.catalog = createFakeCatalogApi(backend, songs);
-    this.generation = createFakeGenerationApi(backend, songs);
+    this.generation = createFakeGenerationApi(backend, source);
     this.share = createFakeShareApi(backend, songs);
     this.sync = createFakeSyncApi(backend, songs);
-    this.taste = createFakeTasteApi(backend, songs);
+    this.taste = createFakeTasteApi(backend, source, songs);
     this.uploads = createFakeUploadApi(backend);
   }
 }

@@ -1,23 +1,20 @@
 import { countFittingSongs } from '../../domain/playlist/countFittingSongs';
 import { generatePlaylist } from '../../domain/playlist/generatePlaylist';
 import { revisePlaylist } from '../../domain/playlist/revisePlaylist';
+import type { SongSource } from '../../domain/playlist/SongSource';
 import {
   generateRequestSchema,
   reviseRequestSchema,
   songCountRequestSchema,
 } from '../../model/generation';
 import { parseRequest } from '../../model/parseRequest';
-import type { Song } from '../../model/song';
 import type { GenerationApi } from '../../services/api/GenerationApi';
-import { createArtistGraph } from '../catalog/createArtistGraph';
-import { createMemorySongSource } from './createMemorySongSource';
 import type { FakeBackend } from './FakeBackend';
 
 export function createFakeGenerationApi(
   backend: FakeBackend,
-  songs: Song[],
+  source: SongSource,
 ): GenerationApi {
-  const source = createMemorySongSource(songs, createArtistGraph(songs));
   return {
     async generatePlaylist(request) {
       backend.beginRequest();

@@ -1,4 +1,5 @@
 import { matchSongNames } from '../../domain/library/matchSongNames';
+import type { SongSource } from '../../domain/playlist/SongSource';
 import {
   listPopularArtists,
   listSimilarArtists,
@@ -10,16 +11,14 @@ import {
 import { parseRequest } from '../../model/parseRequest';
 import type { Song } from '../../model/song';
 import type { TasteApi } from '../../services/api/TasteApi';
-import { createArtistGraph } from '../catalog/createArtistGraph';
 import { createMemoryLibraryCatalog } from './createMemoryLibraryCatalog';
-import { createMemorySongSource } from './createMemorySongSource';
 import type { FakeBackend } from './FakeBackend';
 
 export function createFakeTasteApi(
   backend: FakeBackend,
+  source: SongSource,
   songs: Song[],
 ): TasteApi {
-  const source = createMemorySongSource(songs, createArtistGraph(songs));
   return {
     async listPopularArtists(query) {
       backend.beginRequest();

@@ -20,7 +20,7 @@ export class FakeGolfer {
   startSwing(swing: SwingTempo, delayS = 0): void {
     this.swings.push({
       ...swing,
-      takeawayTimeS: this.getTime() + delayS + REACTION_TIME_S,
+      takeawayTimeS: this.getTimeS() + delayS + REACTION_TIME_S,
     });
   }
 
@@ -29,18 +29,12 @@ export class FakeGolfer {
     intervalS: number,
     listener: (interval: SwingInterval) => void,
   ): Unsubscribe {
-    let startTimeS = this.getTime();
+    let startTimeS = this.getTimeS();
     const timer = setInterval(() => {
-      for (
-        ;
-        startTimeS + intervalS <= this.getTime();
-        startTimeS += intervalS
-      ) {
-        listener({
-          swings: this.swings,
-          startTimeS,
-          endTimeS: startTimeS + intervalS,
-        });
+      while (startTimeS + intervalS <= this.getTimeS()) {
+        const endTimeS = startTimeS + intervalS;
+        listener({ swings: this.swings, startTimeS, endTimeS });
+        startTimeS = endTimeS;
       }
     }, TIMER_INTERVAL_MS);
     this.observerCount += 1;
@@ -50,7 +44,7 @@ export class FakeGolfer {
     };
   }
 
-  private getTime(): number {
+  private getTimeS(): number {
     return (Date.now() - this.originMs) / 1000;
   }
 }

@@ -43,7 +43,7 @@ program
 
 program
   .command('workout')
-  .description('the steps of the first planned workout in a file')
+  .description('the steps of each planned workout in a file')
   .argument('<file...>', '.fit, .tcx, .zwo, .mrc or .erg files')
   .action(createAction(inspectWorkout));
 
