@@ -72,11 +72,11 @@ export class PlaylistEditor {
       }),
       signal,
     );
-    const draft = this.draft.getState();
-    draft.setPlaylist(playlist);
+    const { playlist: previousDraft, isEdited } = this.draft.getState();
+    this.draft.getState().setPlaylist(playlist);
     return {
       playlistId: playlist.id,
-      discardedDraft: draft.isEdited ? draft.playlist : null,
+      discardedDraft: isEdited ? previousDraft : null,
     };
   }
 

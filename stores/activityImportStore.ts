@@ -169,6 +169,7 @@ export function createActivityImportStore(
   return store;
 }
 
+/** Returns null when the user must choose. */
 function findImpliedMode(
   { sport }: Activity,
   requestedMode: ImportMode | null,
@@ -176,5 +177,8 @@ function findImpliedMode(
   if (sport === 'unknown') {
     return requestedMode;
   }
-  return sport !== 'other' && sport === (requestedMode ?? sport) ? sport : null;
+  if (sport === 'other') {
+    return null;
+  }
+  return requestedMode === null || requestedMode === sport ? sport : null;
 }

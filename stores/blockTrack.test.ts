@@ -4,7 +4,6 @@ import { createPlaylist, createTrack } from '../test/factories/playlist';
 import { createTestPlayer } from '../test/player/createTestPlayer';
 import { createEditorDevice } from '../test/playlist/createEditorDevice';
 import { blockTrack } from './blockTrack';
-import { selectCurrentItem } from './player/PlaybackState';
 import { StorageFullError } from './sync/StorageFullError';
 
 const ARTIST = { id: 'mona vale', name: 'Mona Vale' };
@@ -36,7 +35,7 @@ function blockFirstTrack(overrides = {}) {
 }
 
 function getPlayingSongId() {
-  return selectCurrentItem(player.listen.getState()).track.songId;
+  return player.listen.getState().item.track.songId;
 }
 
 const spareId = expect.toBeOneOf(spareSongs.map(song => song.id));

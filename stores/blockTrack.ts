@@ -12,7 +12,6 @@ import { hasErrorCode } from '../model/errors';
 import type { Artist } from '../model/song';
 import type { Track } from '../model/track';
 import type { ListenStore } from './player/listenStore';
-import { selectCurrentItem } from './player/PlaybackState';
 import type { Player } from './player/Player';
 import type { PlaylistEditor } from './PlaylistEditor';
 import { StorageFullError } from './sync/StorageFullError';
@@ -58,22 +57,22 @@ export async function blockTrack(
   );
   const staysInQueue =
     tracks.length === 0 || isChosenTrack(player.listen, track);
-  if (staysInQueue && isPlaying(player.listen, track)) {
+  if (staysInQueue && isCurrentTrack(player.listen, track)) {
     player.listen.getState().skipToNext();
   }
   if (!playlist || tracks.length === 0) {
     return { message: blockText, undoBlock: undoRating };
   }
 
-  const wasPlaying =
+  const wasCurrent =
     player.listen.getState().playlist?.id === playlist.id &&
-    isPlaying(player.listen, track);
+    isCurrentTrack(player.listen, track);
   const { edit, message } = await replaceOrRemoveTracks(
     playlistEditor,
     playlist.id,
     tracks,
   );
-  if (wasPlaying) {
+  if (wasCurrent) {
     playReplacement(player.listen, edit, track);
   }
   return {
@@ -107,8 +106,8 @@ async function replaceOrRemoveTracks(
   }
 }
 
-function isPlaying(listen: ListenStore, { songId }: Track): boolean {
-  return selectCurrentItem(listen.getState())?.track?.songId === songId;
+function isCurrentTrack(listen: ListenStore, { songId }: Track): boolean {
+  return listen.getState().item?.track?.songId === songId;
 }
 
 /** A track that was chosen for the runner's tempo is in the queue whether or not the playlist has it. */

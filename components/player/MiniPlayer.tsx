@@ -2,10 +2,7 @@ import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { describeItem } from '../../domain/playback/describeItem';
-import {
-  selectCurrentItem,
-  selectIsActive,
-} from '../../stores/player/PlaybackState';
+import { selectIsActive } from '../../stores/player/PlaybackState';
 import { useStores } from '../../stores/StoresContext';
 import { Column, Row } from '../../theme/layout';
 import { Body, Caption, LARGE_TEXT_MAX_SCALE } from '../../theme/text';
@@ -27,7 +24,7 @@ export function MiniPlayer({
   onOpen(): void;
 }): ReactElement | null {
   const listen = useStore(useStores().player.listen);
-  const item = selectCurrentItem(listen);
+  const { item } = listen;
   if (!item || !listen.playlist) {
     return null;
   }

@@ -9,7 +9,6 @@ import { StackHeader } from '../../components/StackHeader';
 import { formatTempoTarget } from '../../domain/format/playlistText';
 import { hasSongs } from '../../domain/playback/playbackMode';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectCurrentItem } from '../../stores/player/PlaybackState';
 import { selectCanFollow } from '../../stores/steps/stepStore';
 import { useStores } from '../../stores/StoresContext';
 import { NoAudioOptions } from './NoAudioOptions';
@@ -31,7 +30,7 @@ export function ListenScreen({
   const canFollow = selectCanFollow(listen);
   const [sheetName, setSheetName] = useState<'queue' | 'sound' | null>(null);
   const { playlist, mode, section, selectMode } = listen;
-  const item = selectCurrentItem(listen);
+  const { item } = listen;
 
   function renderContent(): ReactElement {
     if (!playlist) {

@@ -8,7 +8,6 @@ import { NEEDS_CONNECTION_MESSAGE } from '../../model/errors';
 import type { PublicPlaylist } from '../../model/playlist';
 import type { ListenSettings } from '../../stores/player/listenSettingsStore';
 import type { ListenState } from '../../stores/player/ListenState';
-import { selectCurrentItem } from '../../stores/player/PlaybackState';
 import { useStores } from '../../stores/StoresContext';
 
 /** Explains the most important reason why playback differs from the playlist, if there is one. */
@@ -63,7 +62,7 @@ function getHint(
     const hasOwnSongs = playlist.tracks.some(track => track.isPrivate);
     return `Skipping ${formatCount(omittedCount, 'song')} ${hasOwnSongs ? "that can't play here" : 'with no preview'}.`;
   }
-  const item = selectCurrentItem(listen);
+  const { item } = listen;
   if (!item?.track || !listen.hasMusic) {
     return null;
   }

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { PlaybackMode } from '../../domain/playback/playbackMode';
 import type { Navigation } from '../../navigation/routes';
 import type { ListenPlaylist } from '../../stores/player/ListenState';
-import { selectCurrentItem } from '../../stores/player/PlaybackState';
 import { useStores } from '../../stores/StoresContext';
 
 /**
@@ -21,7 +20,7 @@ export function useStartListening(): (
       playlist.id === undefined
         ? playlist === listen.playlist
         : playlist.id === listen.playlist?.id;
-    if (!isInPlayer || !selectCurrentItem(listen)) {
+    if (!isInPlayer || !listen.item) {
       listen.startPlaylist(playlist, mode);
     } else if (mode) {
       listen.selectMode(mode);

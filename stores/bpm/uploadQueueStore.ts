@@ -41,7 +41,7 @@ export type UploadQueueStore = StoreApi<UploadQueueState>;
 /** Keeps picked files as private songs, one at a time. No file is sent again unless the user asks. */
 export function createUploadQueueStore(
   { api, filePicker }: Pick<AppServices, 'api' | 'filePicker'>,
-  onUploadsChange: () => Promise<void>,
+  invalidateUploads: () => Promise<void>,
 ): UploadQueueStore {
   let controller = new AbortController();
 
@@ -80,7 +80,7 @@ export function createUploadQueueStore(
       get().queuedTracks.forEach(({ file }) => file.dispose());
       set({ queuedTracks: [], transfer: IDLE_TRANSFER });
       // The server may have stored the track before the cancellation reached it.
-      onUploadsChange();
+      invalidateUploads();
     },
 
     requeueTrack(track, bpm) {
@@ -104,7 +104,7 @@ export function createUploadQueueStore(
   function applyTransfer(track: QueuedTrack, transfer: Transfer<Upload>): void {
     if (transfer.status === 'done') {
       track.file.dispose();
-      onUploadsChange();
+      invalidateUploads();
       advanceQueue();
     } else if (
       transfer.status === 'failed' &&

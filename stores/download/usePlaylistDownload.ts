@@ -44,12 +44,10 @@ export function usePlaylistDownload(
   // Selecting null for counts that are not shown avoids a render once the files are read.
   const counts = useAudioResolver(resolver => {
     const result = resolver.countOfflineTracks(tracks);
-    return result &&
-      (offersDownload ||
-        isRequested ||
-        getUnrequestedStatus(result) === 'ready')
-      ? result
-      : null;
+    if (!result || offersDownload || isRequested) {
+      return result;
+    }
+    return getUnrequestedStatus(result) === 'ready' ? result : null;
   });
   const isExpired = useStore(session, state => state.isExpired);
   const queueStatus = useStore(downloads, state =>

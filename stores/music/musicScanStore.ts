@@ -38,7 +38,7 @@ export function createMusicScanStore(
   table: SongTable,
   deviceMusic: DeviceMusicStore,
 ): MusicScanStore {
-  const wasScanPermitted = new StoredValue(
+  const storedIsPermitted = new StoredValue(
     keyValueStore,
     'device/musicScan',
     z.boolean(),
@@ -63,12 +63,14 @@ export function createMusicScanStore(
       return queueScan(scanner => scanner.addPickedFiles(files));
     },
 
-    scanDevice: async () =>
-      (await requestPermission())
-        ? queueScan(scanner =>
-            reconcileFiles(scanner, { retriesProblems: true }),
-          )
-        : null,
+    async scanDevice() {
+      if (!(await requestPermission())) {
+        return null;
+      }
+      return queueScan(scanner =>
+        reconcileFiles(scanner, { retriesProblems: true }),
+      );
+    },
 
     rescanFiles: () =>
       queueScan(scanner => reconcileFiles(scanner, { retriesProblems: false })),
@@ -79,7 +81,7 @@ export function createMusicScanStore(
   async function requestPermission(): Promise<boolean> {
     const status = await permissionService.requestPermission('music');
     const isGranted = status === 'granted';
-    wasScanPermitted.writeValueIfPossible(isGranted);
+    storedIsPermitted.writeValueIfPossible(isGranted);
     store.setState({ isPermissionDenied: !isGranted });
     return isGranted;
   }
@@ -91,7 +93,7 @@ export function createMusicScanStore(
   ): Promise<ScanResult> {
     const canScan =
       musicFiles.scanLocation === 'documents' ||
-      (wasScanPermitted.readValue() && (await requestPermission()));
+      (storedIsPermitted.readValue() && (await requestPermission()));
     const copies = await musicFiles.listCopies();
     const scannedFiles = canScan ? await musicFiles.scanFiles() : [];
     return scanner.reconcileFiles(copies.concat(scannedFiles), options);

@@ -77,15 +77,15 @@ export class PlaybackEngine {
     this.isOutputBusy = false;
     const sharing =
       this.playhead.program.mode === 'coach' ? 'mixed' : 'exclusive';
-    const isGranted = this.audioPlayer.activateSession(sharing).then(
+    const pendingGrant = this.audioPlayer.activateSession(sharing).then(
       () => true,
       () => false,
     );
     this.updatePlayback();
-    activation.isComplete = await isGranted;
+    const isGranted = await pendingGrant;
     if (this.activation === activation) {
-      this.isOutputBusy = !activation.isComplete;
-      this.activation = activation.isComplete ? activation : null;
+      this.isOutputBusy = !isGranted;
+      this.activation = isGranted ? { isComplete: true } : null;
       this.updatePlayback();
     }
   }

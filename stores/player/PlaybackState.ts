@@ -70,10 +70,6 @@ export const ZERO_PROGRESS: PlaybackProgress = {
   beatsPerS: 0,
 };
 
-export function selectCurrentItem({ item }: PlaybackState): QueueItem | null {
-  return item;
-}
-
 /** True from Play until Pause or the end, loading included. */
 export function selectIsActive({ status }: PlaybackState): boolean {
   return status === 'playing' || status === 'loading';

@@ -3,7 +3,7 @@ import { resolveUrl } from '../../services/api/resolveUrl';
 import type { AudioEvent, AudioSession } from '../../services/AudioPlayer';
 import type { Unsubscribe } from '../../services/ListenerSet';
 import type { ListenStore, ProgressStore } from './listenStore';
-import { selectCurrentItem, selectIsActive } from './PlaybackState';
+import { selectIsActive } from './PlaybackState';
 
 /** Progress advances by at most 1.5 s per tick, so any other change is a seek. */
 const MAX_TICK_S = 2;
@@ -51,7 +51,7 @@ export function connectSystemControls(
 
   function updateNowPlaying(): void {
     const listen = listenStore.getState();
-    const item = selectCurrentItem(listen);
+    const { item } = listen;
     if (item && listen.playlist) {
       unsubscribeFromEvents ??= audioSession.subscribe(handleEvent);
       const { title, artist } = describeItem(

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import { useStores } from '../StoresContext';
-import { selectCurrentItem, selectIsActive } from './PlaybackState';
+import { selectIsActive } from './PlaybackState';
 
 /** True while the song plays or loads, as a preview or in Listen. Re-renders only when that changes. */
 export function useIsSongPlaying(songId: string): boolean {
@@ -8,9 +8,7 @@ export function useIsSongPlaying(songId: string): boolean {
   const isInPreview = useStore(preview, state => state.songId === songId);
   const isInListen = useStore(
     listen,
-    state =>
-      selectIsActive(state) &&
-      selectCurrentItem(state)?.track?.songId === songId,
+    state => selectIsActive(state) && state.item?.track?.songId === songId,
   );
   return isInPreview || isInListen;
 }

@@ -116,6 +116,7 @@ export function createShelfStore({
     undoablePlaylistIds.add(playlistId);
     const cancelTimer = clock.startTimer(() => {
       undoablePlaylistIds.delete(playlistId);
+      // Schedules the sync that sends the deletion.
       table.editListeners.emit({ isStored: true });
     }, UNDO_TIMEOUT_MS);
 

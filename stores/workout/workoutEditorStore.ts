@@ -61,7 +61,7 @@ export function createWorkoutEditorStore(
   filePicker: FilePicker,
   { build, profile, runSettings, workouts }: EditorStores,
 ): WorkoutEditorStore {
-  async function readWorkouts(file: ReadableFile): Promise<ImportedWorkout[]> {
+  async function readFile(file: ReadableFile): Promise<WorkoutImportStep> {
     // The parsers are large, so they load on first use.
     const { importWorkouts } = await waitForModule(
       import('../../domain/workout/files/importWorkouts'),
@@ -70,27 +70,15 @@ export function createWorkoutEditorStore(
       runSettings.getState().value,
       profile.getState().value.heightCm,
     );
-    return importWorkouts(file, runner);
+    return {
+      name: 'chooseWorkout',
+      workouts: await importWorkouts(file, runner),
+    };
   }
 
-  /** Returns the step that follows the read. */
-  async function runImport(
-    givenFile?: ReadableFile,
-  ): Promise<WorkoutImportStep> {
-    try {
-      const [pickedFile] = givenFile
-        ? []
-        : await filePicker.pickFiles({ kind: 'activity' });
-      const file = givenFile ?? pickedFile;
-      return file
-        ? {
-            name: 'chooseWorkout',
-            workouts: await readWorkouts(file).finally(pickedFile?.dispose),
-          }
-        : IDLE_STEP;
-    } catch (error) {
-      return { name: 'failed', error };
-    }
+  async function readPickedFile(): Promise<WorkoutImportStep> {
+    const [file] = await filePicker.pickFiles({ kind: 'activity' });
+    return file ? readFile(file).finally(file.dispose) : IDLE_STEP;
   }
 
   return createStore<WorkoutEditorState>((set, get) => ({
@@ -122,7 +110,11 @@ export function createWorkoutEditorStore(
     async importFile(file) {
       const readingStep: WorkoutImportStep = { name: 'reading' };
       set({ importStep: readingStep });
-      const step = await runImport(file);
+      const pendingStep = file ? readFile(file) : readPickedFile();
+      const step = await pendingStep.catch((error): WorkoutImportStep => ({
+        name: 'failed',
+        error,
+      }));
       const isCancelled = get().importStep !== readingStep;
       if (isCancelled) {
         return;
