@@ -99,7 +99,7 @@ describe('while offline', () => {
     expect(device.getSongIds(playlist.id)).toEqual([second.id, third.id]);
   });
 
-  it('says that the track was not replaced', async () => {
+  it('reports that the track was not replaced', async () => {
     expect((await blockFirstTrack({ artist: ARTIST })).message).toBe(
       'Blocked Mona Vale. Removed 2 songs. A replacement needs connection.',
     );

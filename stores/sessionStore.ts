@@ -155,7 +155,7 @@ export function createSessionStore({
     storedSession.writeValue(session);
   }
 
-  /** Publishes a change of user as a sign-out and a sign-in, so that no scope sees two users. */
+  /** Publishes a change of user as a sign-out and a sign-in, so that no scope has two users. */
   function publishSession(session: StoredSession): void {
     if (isAccountExit(store.getState(), session)) {
       store.setState(SIGNED_OUT);
@@ -192,7 +192,7 @@ export function createSessionStore({
     } else if (storedSession.readValue()?.user?.id === user.id) {
       saveSession({ user, isExpired: true });
     } else {
-      // The tokens are gone because another browser tab signed out.
+      // Another browser tab has signed out and removed the tokens.
       loadSession();
     }
   });

@@ -29,7 +29,7 @@ export function synthesizeSong(song: DevSong, durationS: number): Float32Array {
   return samples;
 }
 
-/** A note that outlasts the loop wraps to its start. */
+/** A note that ends after the loop wraps to its start. */
 function renderLoop(song: DevSong, loopDurationS: number): Float32Array {
   const loop = new Float32Array(Math.ceil(loopDurationS * SAMPLE_RATE_HZ));
   for (const { startBeat, durationS, gain, waveform } of composeLoop(song)) {

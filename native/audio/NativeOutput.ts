@@ -29,7 +29,7 @@ export class NativeOutput {
       iosMode: 'default',
       iosOptions: sharing === 'mixed' ? ['mixWithOthers'] : [],
     });
-    // On Android this requests the audio focus, which pauses other apps. The activation rejects if it was rejected.
+    // On Android this requests the audio focus, which pauses other apps. `setAudioSessionActivity` rejects if that request failed.
     AudioManager.observeAudioInterruptions(
       sharing === 'exclusive' || Platform.OS === 'ios',
     );

@@ -2,7 +2,7 @@ import type { AudioBuffer, AudioContext } from 'react-native-audio-api';
 import type { SourceChain } from '../../services/audio/AudioGraph';
 
 const CHUNK_DURATION_S = 2;
-/** The music outlasts a JavaScript thread that is blocked for 14 s. */
+/** Playback continues while the JavaScript thread is blocked for up to 14 s. */
 const QUEUED_CHUNK_COUNT = 8;
 /**
  * The library's time stretcher emits nothing until it has 70 ms of input, and its search window

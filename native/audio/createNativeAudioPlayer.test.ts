@@ -209,7 +209,7 @@ describe('a navigation prompt', () => {
     expect(phone.listAudibleMusic()).toEqual(DUCKED);
   });
 
-  it('gives the volume back at its end, also after a second prompt', async () => {
+  it('restores the volume at its end, also after a second prompt', async () => {
     await emitEvent('duck');
 
     await emitEvent('interruption', { type: 'ended', shouldResume: false });
@@ -254,7 +254,7 @@ describe('a spoken cue', () => {
   });
 
   it.each(['onFinish', 'onError', 'onStopped'])(
-    'gives the volume back after %s',
+    'restores the volume after %s',
     async eventName => {
       phone.endUtterance(eventName);
       await advanceTime(1);
@@ -263,7 +263,7 @@ describe('a spoken cue', () => {
     },
   );
 
-  it('gives the volume back when the engine reports no end', async () => {
+  it('restores the volume when the engine reports no end', async () => {
     await advanceTime(23);
 
     expect(phone.listAudibleMusic()).toEqual(FULL_VOLUME);

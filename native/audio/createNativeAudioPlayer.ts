@@ -28,7 +28,7 @@ export function createNativeAudioPlayer(transport: HttpTransport): AudioPlayer {
     listeners.emit({ type: 'interruptionEnded', shouldResume: hasRun });
   }
 
-  /** The library runs these calls on a thread pool, where a pause could overtake the play before it. */
+  /** The library runs these calls on a thread pool, which does not preserve their order. */
   function enqueueOperation(operation: () => Promise<void>): Promise<void> {
     const result = lastOperation.then(operation);
     lastOperation = result.catch(error =>

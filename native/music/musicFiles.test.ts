@@ -66,7 +66,7 @@ it('gives the decoder an encoded file URI', async () => {
   );
 });
 
-it('returns no audio for a file that has gone', async () => {
+it('returns no audio for a missing file', async () => {
   const [file] = await musicFiles.scanFiles();
   jest.mocked(exists).mockResolvedValue(false);
 

@@ -148,7 +148,7 @@ export function createAnalysisStore(
     } catch (correctionError) {
       outcome = { correctionError };
     }
-    // The user may have picked another file in the meantime.
+    // The user may have picked another file during the request.
     if (store.getState().upload === upload) {
       store.setState(outcome);
     }

@@ -66,7 +66,7 @@ export class DownloadedSongs {
     return beatsSchema.nullable().parse(JSON.parse(text));
   }
 
-  /** Calls `listUsedNames` after the directory is read, because a download can start in the meantime. */
+  /** Calls `listUsedNames` after the directory is read, because a download can start during the read. */
   async deleteUnusedFiles(listUsedNames: () => string[]): Promise<void> {
     const fileSizes = await this.refreshListing();
     const usedNames = new Set(listUsedNames());

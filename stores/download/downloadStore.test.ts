@@ -117,7 +117,7 @@ describe('a downloaded playlist', () => {
   });
 });
 
-describe('a file that has gone', () => {
+describe('a missing file', () => {
   let id;
 
   beforeEach(async () => {

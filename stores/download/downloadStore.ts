@@ -26,7 +26,7 @@ interface DownloadState extends QueueState {
   downloadPlaylist(playlistId: string): boolean;
   /** Also cancels. Deletes the songs that no other downloaded playlist has. */
   removeDownload(playlistId: string): Promise<void>;
-  /** Reads the directory again, and downloads each song that failed or has gone. */
+  /** Reads the directory again, and downloads each song that failed or is missing. */
   retryDownloads(): Promise<void>;
 }
 

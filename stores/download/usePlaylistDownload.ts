@@ -85,7 +85,7 @@ function getUnrequestedStatus({
   readyCount,
   trackCount,
 }: OfflineCounts): DownloadStatus | null {
-  // Songs that only another playlist has downloaded would leave with that playlist.
+  // Songs that only another playlist has downloaded are deleted with that playlist's download.
   if (pendingCount > 0 || downloadedBytes > 0) {
     return 'available';
   }

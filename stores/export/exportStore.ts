@@ -174,7 +174,7 @@ export function createExportStore(
       });
       return job;
     } catch (error) {
-      // The connection or its owner is gone, and the job with it.
+      // The server deletes a job with its connection or its owner.
       if (hasErrorCode(error, 'not_connected', 'not_found')) {
         replaceRecord(jobId, null);
         await reloadConnections();

@@ -48,7 +48,7 @@ interface SwingCaptureOptions<Sample> {
   tonePlayer: Pick<PreviewState, 'playTones' | 'stopSound'>;
 }
 
-/** Leads the golfer through SWING_COUNT swings. Each phase has at most one pending timer. */
+/** The state machine that captures SWING_COUNT swings. Each phase has at most one pending timer. */
 export class SwingCapture<Sample = unknown> {
   readonly store = createStore<CaptureState>(() => ({
     phase: { name: 'inactive' },

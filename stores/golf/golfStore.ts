@@ -37,7 +37,7 @@ interface GolfState {
 
 export type GolfStore = StoreApi<GolfState>;
 
-/** The selection in Golf mode, which belongs to the device. The measures themselves sync. */
+/** The selection in Golf mode, which does not sync. The measures themselves do. */
 export function createGolfStore(keyValueStore: KeyValueStore): GolfStore {
   const storedSettings = new StoredValue(
     keyValueStore,

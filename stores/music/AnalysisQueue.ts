@@ -1,6 +1,6 @@
 import type { SongAnalyzer } from './SongAnalyzer';
 
-/** `failed`: the analysis thread or the storage failed, which is no fault of a song. */
+/** `failed`: the analysis thread or the storage failed, so no song is marked with a problem. */
 export type AnalysisStatus = 'idle' | 'running' | 'paused' | 'failed';
 
 export interface AnalysisState {

@@ -23,7 +23,7 @@ export interface DeviceSongLookup {
    * duration. The result's `problem` is set only when there is no playable copy.
    */
   findSong(reference: SongReference): DeviceSong | null;
-  /** When the file has gone, sets the song's `problem` to `missing` and rejects. */
+  /** When the file does not exist, sets the song's `problem` to `missing` and rejects. */
   readAudio(songId: string): Promise<EncodedAudio>;
   /** Returns every beat of the song, and measures them on first use. Null without a steady beat. */
   loadBeats(songId: string): Promise<Beats | null>;

@@ -14,7 +14,7 @@ export interface ScanProgress {
   totalCount: number;
 }
 
-/** One pass that brings `table` in step with the files. It reads tags, and decodes no audio. */
+/** One pass that reconciles `table` with the files. It reads tags, and decodes no audio. */
 export class LibraryScanner {
   private readonly result: ScanResult = {
     addedCount: 0,
@@ -159,7 +159,7 @@ export class LibraryScanner {
     await this.table.saveSongs(songs);
   }
 
-  /** A playable song keeps its tempo and corrections for when its file comes back. */
+  /** A playable song keeps its tempo and corrections in case its file is restored. */
   private async markAbsentSongs(): Promise<void> {
     const songs = [...this.absentSongIds]
       .flatMap(id => this.table.getSong(id) ?? [])

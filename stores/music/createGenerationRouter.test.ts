@@ -112,7 +112,7 @@ it('applies no content filter', async () => {
   expect((await generateTracks()).tracks).toHaveLength(1);
 });
 
-it('skips a song whose file has gone', async () => {
+it('skips a song whose file is missing', async () => {
   const { generateTracks } = await createOfflineDevice([
     createDeviceSong({ problem: 'missing' }),
   ]);

@@ -93,7 +93,7 @@ describe('the analysis', () => {
     expect(device.listSongs()).toMatchObject([{ problem: 'tooLong' }]);
   });
 
-  it('blames no song when its thread fails', async () => {
+  it('marks no song when its thread fails', async () => {
     vi.spyOn(device.services.audioAnalyzer, 'measureAudio').mockRejectedValue(
       new Error('The worker script did not load'),
     );
@@ -155,7 +155,7 @@ describe('findSong', () => {
 });
 
 describe('readAudio', () => {
-  it('marks a song whose file has gone', async () => {
+  it('marks a song whose file is missing', async () => {
     await device.scanFiles(FILES);
     device.services.musicFiles.ownFiles.clear();
 

@@ -94,7 +94,7 @@ describe('a second scan', () => {
     ]);
   });
 
-  it('keeps the id of a retagged file that goes and comes back', async () => {
+  it('keeps the id of a retagged file that is deleted and restored', async () => {
     const files = {
       'Music/01.wav': createSongFile({ title: 'Retagged song' }),
     };
@@ -112,13 +112,13 @@ describe('a second scan', () => {
     expect(result).toMatchObject({ addedCount: 1, missingCount: 1 });
   });
 
-  it('marks a song whose file has gone', async () => {
+  it('marks a song whose file is missing', async () => {
     await device.scanFiles({});
 
     expect(device.listSongs()).toMatchObject([{ problem: 'missing' }]);
   });
 
-  it('restores a song whose file comes back', async () => {
+  it('restores a song whose file is restored', async () => {
     await device.scanFiles({});
 
     await device.scanFiles({ 'Music/01.wav': OVERPASS });

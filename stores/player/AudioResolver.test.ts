@@ -72,7 +72,7 @@ describe('a catalogue track that the user owns as a file', () => {
     expect(player.getState().item.rate).toBeCloseTo(160 / 164, 4);
   });
 
-  it('plays its preview when the file has gone', async () => {
+  it('plays its preview when the file is missing', async () => {
     device.services.musicFiles.ownFiles.clear();
 
     const { audio } = await playTracks({});

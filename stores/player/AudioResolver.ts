@@ -149,7 +149,7 @@ export class AudioResolver {
       return this.loadFromNetwork(request, signal);
     }
     return this.loadDownload(download, signal).catch(() => {
-      // The file may have gone.
+      // The file may be missing.
       this.downloadedSongs.refreshListing();
       return this.loadFromNetwork(request, signal);
     });

@@ -47,7 +47,7 @@ export interface ListenState extends PlaybackState {
   skipToPrevious(): void;
   skipToSection(index: number): void;
   skipToNextSection(): void;
-  /** A held section's clock stands still while its music continues. */
+  /** A held section's clock is stopped while its music continues. */
   setSectionHeld(isHeld: boolean): void;
   /** The music glides to `bpm`, within the limits of Lock to target. Null returns to the playlist's target. */
   setTempoOverride(bpm: number | null): void;

@@ -29,7 +29,7 @@ export interface Transition {
   cursor: Cursor | null;
 }
 
-/** Keeps the music in step with the section clock: a section chooses the songs, and no song moves the clock. */
+/** Synchronizes the music with the section clock: a section chooses the songs, and no song moves the clock. */
 export class Playhead {
   readonly sectionClock: SectionClock;
   readonly songPlayer: SongPlayer;
@@ -52,7 +52,7 @@ export class Playhead {
     this.moveToCursor(this.selector.findFirstCursor(this.getSection()));
   }
 
-  /** Returns null in a sequence, during which the section clock stands still. */
+  /** Returns null in a sequence, during which the section clock is stopped. */
   getSection(): Section | null {
     return this.program.mode === 'sequence'
       ? null

@@ -9,7 +9,7 @@ export class SectionClock {
   isHeld = false;
   /** The elapsed time from which the clock last started. */
   private offsetS = 0;
-  /** The audio clock's time at the start of the section. Null while this clock stands still. */
+  /** The audio clock's time at the start of the section. Null while this clock is stopped. */
   private startTimeS: number | null = null;
 
   constructor(
@@ -38,7 +38,7 @@ export class SectionClock {
     return this.startTimeS;
   }
 
-  /** Infinite while the clock stands still, and in a section that only the athlete ends. */
+  /** Infinite while the clock is stopped, and in a section that only the athlete ends. */
   getEndTimeS(): number {
     const section = this.getSection();
     return this.startTimeS === null || !section || section.segment?.isOpenEnded

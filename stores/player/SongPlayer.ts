@@ -62,7 +62,7 @@ export class SongPlayer {
     this.cursor = { item, positionS: this.getCursor()?.positionS ?? 0 };
   }
 
-  /** Brings the mixer into line with the cursor, its audio and its target. */
+  /** Updates the mixer to match the cursor, its audio and its target. */
   updateVoice(): void {
     this.cursor = this.getCursor();
     if (!this.cursor) {

@@ -13,7 +13,7 @@ import type { ListenSettings } from './listenSettingsStore';
 import type { SoundSettings } from './PlaybackEngine';
 import type { Program } from './Playhead';
 
-/** Everything that the listener has chosen. */
+/** Everything that the user has chosen. */
 interface ListenChoices {
   playlist: PublicPlaylist;
   mode: PlaybackMode;

@@ -17,7 +17,7 @@ export function usePreparedBeats(tracks: Track[]): void {
   }, [prepareBeats, songIds]);
 }
 
-/** Finds the tracks' files that have gone, now and on each return to the app. Only the app deletes its own copies. */
+/** Detects the tracks' missing files, now and on each return to the app. Only the app deletes its own copies. */
 export function useFileCheck(tracks: Track[]): void {
   const { foregroundMonitor } = useServices();
   const { readAudio } = useStores().deviceMusic.getState();

@@ -40,7 +40,7 @@ describe('a sequence', () => {
     expect(audio.clips[1]).toMatchObject({ url: '/B', offsetS: 0 });
   });
 
-  it('passes over a failed song without a gap', async () => {
+  it('skips a failed song without a gap', async () => {
     audio.failingUrls.add('/B');
 
     await player.playPlaylist(40);

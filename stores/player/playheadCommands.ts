@@ -1,4 +1,4 @@
-/** The listener's ways of moving a playhead. */
+/** The user's commands that move a playhead. */
 import { findSongIndex } from '../../domain/playback/createQueue';
 import type { Playhead } from './Playhead';
 

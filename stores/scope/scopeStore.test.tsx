@@ -102,7 +102,7 @@ describe.each([
     );
   });
 
-  it('the previous scope never sees the next user', async () => {
+  it('the previous scope never receives the next user', async () => {
     await signIn(OTHER_EMAIL);
 
     expect(previousStores.session.getState().user).toBeNull();

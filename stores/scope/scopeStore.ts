@@ -36,7 +36,7 @@ export function createScopeStore(services: AppServices): ScopeStore {
     // Each scope has its own copy of the session, which stays signed out once the scope has ended.
     const session = createStore(deviceStores.session.getState);
     const baseStores = { ...deviceStores, session };
-    // The scope's stores see one generation API, whether a request runs here or on the server.
+    // The scope's stores call one generation API, whether a request runs here or on the server.
     const generation = createGenerationRouter(
       services.api.generation,
       deviceStores.deviceMusic,

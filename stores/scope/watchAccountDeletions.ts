@@ -5,7 +5,7 @@ import { listOwners } from './storedOwners';
 
 /**
  * Erases the data of each expired or signed-out account that was deleted on another device. A
- * signed-in account learns of its deletion from the response to any request.
+ * signed-in account's deletion is reported in the response to any request.
  */
 export function watchAccountDeletions(
   { api, foregroundMonitor, keyValueStore, networkMonitor }: AppServices,

@@ -50,7 +50,7 @@ export class LocalReplica {
 
   /** Removes the data that the server is known to have. The rest stays for the account's next sign-in. */
   switchAccount(userId: string | null): void {
-    // The cursor goes first: without it, the next sync restores whatever an interruption leaves out.
+    // The cursor is removed first: without it, the next sync restores whatever an interruption leaves out.
     this.getStoredText('cursor').removeValue();
     this.getStoredText('epoch').removeValue();
     if (this.isConfirmedByServer) {

@@ -238,7 +238,7 @@ export class SyncRun {
   }
 }
 
-/** Deletions come first, because they make room under the account's limits. */
+/** Deletions come first, because they free some of the account's quota. */
 export function listPendingIds<Value>(table: EntryTable<Value>): string[] {
   const deletedIds: string[] = [];
   const editedIds: string[] = [];

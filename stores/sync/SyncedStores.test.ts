@@ -242,7 +242,7 @@ describe("a guest's data", () => {
     });
   });
 
-  it('is gone for the next guest after sign-out', async () => {
+  it('is absent for the next guest after sign-out', async () => {
     const phone = createDevice();
     phone.rides.getState().saveItem(createRideRecord());
     await phone.signIn();

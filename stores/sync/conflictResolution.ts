@@ -20,7 +20,7 @@ export function keepOnlyCopy(
   { latest, copy }: Conflict,
 ): (() => void) | null {
   const { updatePlaylist, deletePlaylist } = shelf.getState();
-  // The deletion goes first, because it can be cancelled if the storage fills up.
+  // The deletion runs first, because it can be cancelled if the storage fills up.
   const undoDeletion = deletePlaylist(copy.id);
   if (!undoDeletion) {
     return null;

@@ -61,7 +61,7 @@ export async function sendLostVersions(
   return epoch;
 }
 
-/** Deletions come first, because they make room under the account's limits. */
+/** Deletions come first, because they free some of the account's quota. */
 function listLostSnapshots<Value>(
   table: EntryTable<Value>,
   serverVersions: Record<string, Version>,

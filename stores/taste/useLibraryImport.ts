@@ -18,7 +18,7 @@ type ImportStep =
 interface LibraryImportControls {
   step: ImportStep;
   progressPct: number;
-  /** Opens the file picker. The file takes the place of the import `replacedId`. */
+  /** Opens the file picker. The file replaces the import `replacedId`. */
   importFile(replacedId?: string): Promise<void>;
   /** Resolves to true when the songs are stored. */
   importText(text: string): Promise<boolean>;

@@ -1,5 +1,5 @@
 /* eslint-env serviceworker */
-// Answers with the files that keepClientOffline stored, but only when the server is unreachable.
+// Responds with the files that keepClientOffline stored, but only when the server is unreachable.
 
 self.addEventListener('activate', event => event.waitUntil(clients.claim()));
 
