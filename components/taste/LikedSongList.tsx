@@ -7,9 +7,9 @@ import { useStores } from '../../stores/StoresContext';
 import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
 import { ScrollPanel } from '../ScrollPanel';
+import { SearchableList } from '../SearchableList';
 import { SongRow } from '../SongRow';
 import { useToasts } from '../useToasts';
-import { SearchableList } from './SearchableList';
 import { TasteRow } from './TasteRow';
 import { TempoFitCard } from './TempoFitCard';
 

@@ -3,18 +3,18 @@ import { Keyboard } from 'react-native';
 import styled from 'styled-components/native';
 import { ButtonRow } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { ExpandableSongRow } from '../../components/ExpandableSongRow';
 import { ScrollPanel } from '../../components/ScrollPanel';
 import { SearchField } from '../../components/SearchField';
 import { SearchResults } from '../../components/SearchResults';
+import { SeedChip } from '../../components/SeedChip';
 import type { Song } from '../../model/song';
 import { useSongSearch } from '../../stores/catalogQueries';
 import { Gutter } from '../../theme/layout';
 import { SPACING } from '../../theme/themes';
 import { AddToPlaylistButton } from '../PlaylistDetail/AddToPlaylistButton';
 import { BuildButton } from './BuildButton';
-import { ExpandableSongRow } from './ExpandableSongRow';
 import { OctavePicker } from './OctavePicker';
-import { SeedChip } from './SeedChip';
 
 interface SearchPanelProps {
   text: string;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton';
+import { SearchSheet } from '../../components/SearchSheet';
 import { SongRow } from '../../components/SongRow';
 import { describeSegment } from '../../domain/format/segmentText';
 import {
@@ -15,7 +16,6 @@ import {
   useFittingDeviceSongs,
 } from '../../stores/music/deviceMusicQueries';
 import { useFittingLikedSongs } from '../../stores/useFittingLikedSongs';
-import { SearchSheet } from '../Tuning/SearchSheet';
 import { createPlacementNote } from './tempoFitNotes';
 
 interface AddSongSheetProps {

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { EmptyState } from '../../components/EmptyState';
 import { ScrollPanel } from '../../components/ScrollPanel';
-import { SearchableList } from '../../components/taste/SearchableList';
+import { SearchableList } from '../../components/SearchableList';
 import { TasteRow } from '../../components/taste/TasteRow';
 import { TextButton } from '../../components/TextButton';
 import { useToasts } from '../../components/useToasts';

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ScrollPanel } from '../../components/ScrollPanel';
-import { SearchableList } from '../../components/taste/SearchableList';
+import { SearchableList } from '../../components/SearchableList';
 import { TasteRow } from '../../components/taste/TasteRow';
 import { useToasts } from '../../components/useToasts';
 import { formatCount } from '../../domain/format/numbers';

@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../components/IconButton';
 import { ListPanel, ListRow } from '../../components/ListRow';
+import { SearchSheet } from '../../components/SearchSheet';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Slider } from '../../components/Slider';
 import { TextButton } from '../../components/TextButton';
@@ -21,7 +22,6 @@ import { useStores } from '../../stores/StoresContext';
 import { Column, Row } from '../../theme/layout';
 import { Body, Caption } from '../../theme/text';
 import { SPACING } from '../../theme/themes';
-import { SearchSheet } from './SearchSheet';
 import type { TuningSectionProps } from './TuningSectionProps';
 
 const DEFAULT_WEIGHT = 0.7;

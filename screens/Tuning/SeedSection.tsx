@@ -1,6 +1,7 @@
 import { memo, useState, type ReactElement } from 'react';
 import { CoverArt } from '../../components/CoverArt';
 import { IconButton } from '../../components/IconButton';
+import { SearchSheet } from '../../components/SearchSheet';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Slider } from '../../components/Slider';
 import { SongRow } from '../../components/SongRow';
@@ -13,7 +14,6 @@ import { useDeviceSongSearch } from '../../stores/music/deviceMusicQueries';
 import { Card, Column, Row } from '../../theme/layout';
 import { Body, Caption } from '../../theme/text';
 import { SIZES } from '../../theme/themes';
-import { SearchSheet } from './SearchSheet';
 import type { TuningSectionProps } from './TuningSectionProps';
 
 const TASTE_RANGE_PCT = { min: 0, max: 100, step: 5 };

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Button, ButtonRow } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { ScrollPanel } from '../../../components/ScrollPanel';
+import { SeedChip } from '../../../components/SeedChip';
 import { SongRow } from '../../../components/SongRow';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import type { Song } from '../../../model/song';
@@ -11,7 +12,6 @@ import { AddToPlaylistButton } from '../../PlaylistDetail/AddToPlaylistButton';
 import { BuildButton } from '../BuildButton';
 import { OctaveDoubtCard } from '../OctaveDoubtCard';
 import { OctavePicker } from '../OctavePicker';
-import { SeedChip } from '../SeedChip';
 import { TempoDial } from '../TempoDial';
 
 interface IdentificationResultProps {

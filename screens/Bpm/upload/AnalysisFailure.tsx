@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button, ButtonRow } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { FileCard } from '../../../components/FileCard';
 import type { IconName } from '../../../components/Icon';
 import { ScrollPanel } from '../../../components/ScrollPanel';
 import { useAnnouncement } from '../../../components/useAnnouncement';
@@ -8,7 +9,6 @@ import { getErrorMessage, hasErrorCode } from '../../../model/errors';
 import type { UploadableFile } from '../../../services/api/postAudioFile';
 import { isRetryableError } from '../../../stores/bpm/runTransfer';
 import { useStores } from '../../../stores/StoresContext';
-import { FileCard } from '../FileCard';
 
 interface AnalysisFailureProps {
   file: UploadableFile | null;

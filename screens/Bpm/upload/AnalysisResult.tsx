@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button, ButtonRow } from '../../../components/Button';
+import { FileCard } from '../../../components/FileCard';
 import { Notice } from '../../../components/Notice';
 import { ScrollPanel } from '../../../components/ScrollPanel';
 import { useAnnouncement } from '../../../components/useAnnouncement';
@@ -9,7 +10,6 @@ import type { TempoAnalysis } from '../../../model/bpm';
 import type { PickedFile } from '../../../services/FilePicker';
 import { useStores } from '../../../stores/StoresContext';
 import { BuildButton } from '../BuildButton';
-import { FileCard } from '../FileCard';
 import { OctaveDoubtCard } from '../OctaveDoubtCard';
 import { OctavePicker } from '../OctavePicker';
 import { TempoDial } from '../TempoDial';

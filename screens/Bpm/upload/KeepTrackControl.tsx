@@ -5,12 +5,12 @@ import { Button } from '../../../components/Button';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Notice } from '../../../components/Notice';
 import { TextButton } from '../../../components/TextButton';
+import { TransferProgress } from '../../../components/TransferProgress';
 import { getErrorMessage } from '../../../model/errors';
 import type { Navigation } from '../../../navigation/routes';
 import { useStores } from '../../../stores/StoresContext';
 import { Column, Row } from '../../../theme/layout';
 import { useRequireSignIn } from '../../SignIn/useRequireSignIn';
-import { TransferProgress } from '../TransferProgress';
 
 /** Keeps the analysed file as a private song, at the selected tempo. */
 export function KeepTrackControl(): ReactElement {

@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button, ButtonRow } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { FileCard } from '../../../components/FileCard';
 import { ScrollPanel } from '../../../components/ScrollPanel';
+import { TransferProgress } from '../../../components/TransferProgress';
 import { formatByteCount } from '../../../domain/format/formatByteCount';
 import { MAX_AUDIO_FILE_BYTES } from '../../../model/bpm';
 import type { Navigation } from '../../../navigation/routes';
 import { useStores } from '../../../stores/StoresContext';
 import { Dial, DialFace, DialIcon } from '../Dial';
 import { ActivityRings } from '../DialRings';
-import { FileCard } from '../FileCard';
-import { TransferProgress } from '../TransferProgress';
 import { AnalysisFailure } from './AnalysisFailure';
 import { AnalysisResult } from './AnalysisResult';
 

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { Button, ButtonRow } from '../../../components/Button';
+import { ExpandableSongRow } from '../../../components/ExpandableSongRow';
 import { IconButton } from '../../../components/IconButton';
 import { TasteRow } from '../../../components/taste/TasteRow';
 import { describeSongStatus } from '../../../domain/format/deviceMusicText';
@@ -9,7 +10,6 @@ import {
   isRemovableSong,
 } from '../../../domain/music/deviceSongStatus';
 import type { DeviceSong } from '../../../model/deviceSong';
-import { ExpandableSongRow } from '../../Bpm/ExpandableSongRow';
 import { AddToPlaylistButton } from '../../PlaylistDetail/AddToPlaylistButton';
 
 const TOO_SHORT_NOTE = {

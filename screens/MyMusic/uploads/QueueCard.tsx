@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { ErrorNotice } from '../../../components/ErrorNotice';
+import { FileCard } from '../../../components/FileCard';
 import { TextButton } from '../../../components/TextButton';
+import { TransferProgress } from '../../../components/TransferProgress';
 import { useStores } from '../../../stores/StoresContext';
-import { FileCard } from '../../Bpm/FileCard';
-import { TransferProgress } from '../../Bpm/TransferProgress';
 
 /** The file that is being sent, or at which the queue is paused. */
 export function QueueCard(): ReactElement | null {

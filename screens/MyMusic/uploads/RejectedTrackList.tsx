@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { FileCard } from '../../../components/FileCard';
 import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
 import { getErrorMessage, hasErrorCode } from '../../../model/errors';
 import type { RejectedTrack } from '../../../stores/bpm/uploadQueueStore';
 import { useStores } from '../../../stores/StoresContext';
-import { FileCard } from '../../Bpm/FileCard';
 import { TrackBpmSheet } from './TrackBpmSheet';
 
 /** The files that were not added, each with its reason. */

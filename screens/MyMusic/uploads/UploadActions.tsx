@@ -4,11 +4,11 @@ import { Button, ButtonRow } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
+import { SeedChip } from '../../../components/SeedChip';
 import { useToasts } from '../../../components/useToasts';
 import { getErrorMessage } from '../../../model/errors';
 import type { Upload } from '../../../model/upload';
 import { useDeleteUpload } from '../../../stores/bpm/uploadQueries';
-import { SeedChip } from '../../Bpm/SeedChip';
 import { AddToPlaylistButton } from '../../PlaylistDetail/AddToPlaylistButton';
 import { EditUploadSheet } from './EditUploadSheet';
 

@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { SearchField } from '../../components/SearchField';
-import { SearchResults } from '../../components/SearchResults';
-import { Sheet } from '../../components/Sheet';
-import { Column } from '../../theme/layout';
-import { Caption, Label } from '../../theme/text';
+import { Column } from '../theme/layout';
+import { Caption, Label } from '../theme/text';
+import { SearchField } from './SearchField';
+import { SearchResults } from './SearchResults';
+import { Sheet } from './Sheet';
 
 interface SearchSheetProps<Result> {
   title: string;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { ProgressBar } from '../../components/ProgressBar';
-import { useAnnouncement } from '../../components/useAnnouncement';
-import { Column, Row } from '../../theme/layout';
-import { Caption } from '../../theme/text';
+import { Column, Row } from '../theme/layout';
+import { Caption } from '../theme/text';
+import { ProgressBar } from './ProgressBar';
+import { useAnnouncement } from './useAnnouncement';
 
 /** The progress of sending a file, and after its last byte the wait for the server. */
 export function TransferProgress({

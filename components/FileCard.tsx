@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { Icon } from '../../components/Icon';
-import { formatByteCount } from '../../domain/format/formatByteCount';
-import type { UploadableFile } from '../../services/api/postAudioFile';
-import { Card, Column, Row } from '../../theme/layout';
-import { Body, Caption } from '../../theme/text';
-import { SIZES } from '../../theme/themes';
-import { useScaledWidth } from '../../theme/useScaledWidth';
+import { formatByteCount } from '../domain/format/formatByteCount';
+import type { UploadableFile } from '../services/api/postAudioFile';
+import { Card, Column, Row } from '../theme/layout';
+import { Body, Caption } from '../theme/text';
+import { SIZES } from '../theme/themes';
+import { useScaledWidth } from '../theme/useScaledWidth';
+import { Icon } from './Icon';
 
 interface FileCardProps extends PropsWithChildren {
   /** Nothing is shown for null. */

@@ -7,11 +7,11 @@ import {
   type ReactNode,
 } from 'react';
 import styled from 'styled-components/native';
-import { filterByWords } from '../../domain/filterByWords';
-import { Gutter } from '../../theme/layout';
-import { SPACING } from '../../theme/themes';
-import { EmptyState } from '../EmptyState';
-import { SearchField } from '../SearchField';
+import { filterByWords } from '../domain/filterByWords';
+import { Gutter } from '../theme/layout';
+import { SPACING } from '../theme/themes';
+import { EmptyState } from './EmptyState';
+import { SearchField } from './SearchField';
 
 /** A shorter list needs no search field. */
 const MIN_SEARCHABLE_ITEM_COUNT = 12;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { Chip } from '../../components/Chip';
-import { useToasts } from '../../components/useToasts';
-import { MAX_SEED_COUNT } from '../../model/tuning';
-import { useStores } from '../../stores/StoresContext';
+import { MAX_SEED_COUNT } from '../model/tuning';
+import { useStores } from '../stores/StoresContext';
+import { Chip } from './Chip';
+import { useToasts } from './useToasts';
 
 /** Adds a song to the seeds of the next playlist, or removes it. */
 export function SeedChip({ songId }: { songId: string }): ReactElement {

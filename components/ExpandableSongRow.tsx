@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { SongRow, type SongNote } from '../../components/SongRow';
-import type { Song } from '../../model/song';
-import { Card, Column } from '../../theme/layout';
-import { SPACING } from '../../theme/themes';
+import type { Song } from '../model/song';
+import { Card, Column } from '../theme/layout';
+import { SPACING } from '../theme/themes';
+import { SongRow, type SongNote } from './SongRow';
 
 interface ExpandableSongRowProps extends PropsWithChildren {
   song: Song;
