@@ -6,12 +6,18 @@ import { RADII, SIZES, SPACING } from '../theme/themes';
 import { useLayoutSize } from '../theme/useLayoutSize';
 import { Icon, type IconName } from './Icon';
 
-interface EmptyStateProps extends PropsWithChildren {
+export interface Explanation {
   /** An icon to show in a circle, or a drawing. */
   illustration: IconName | ReactElement;
   title: string;
   message: string;
 }
+
+export const NO_MATCHES_EXPLANATION: Explanation = {
+  illustration: 'magnify',
+  title: 'No matches',
+  message: 'Check the spelling, or try fewer words.',
+};
 
 /** Explains an empty, failed or denied screen. `children` are the next steps. */
 export function EmptyState({
@@ -19,7 +25,7 @@ export function EmptyState({
   title,
   message,
   children,
-}: EmptyStateProps): ReactElement {
+}: PropsWithChildren<Explanation>): ReactElement {
   const { hasLargeText } = useLayoutSize();
   return (
     <Container $gap="xl">
@@ -37,7 +43,7 @@ export function EmptyState({
 
 function Illustration({
   illustration,
-}: Pick<EmptyStateProps, 'illustration'>): ReactElement {
+}: Pick<Explanation, 'illustration'>): ReactElement {
   const { isShort } = useLayoutSize();
   if (typeof illustration !== 'string') {
     return illustration;

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Column } from '../theme/layout';
-import { EmptyState } from './EmptyState';
+import { EmptyState, NO_MATCHES_EXPLANATION } from './EmptyState';
 import { ErrorNotice } from './ErrorNotice';
 import { SkeletonRows } from './Skeleton';
 
@@ -22,13 +22,7 @@ export function SearchResults<Result>({
     return <SkeletonRows label="Searching" />;
   }
   if (data.length === 0) {
-    return (
-      <EmptyState
-        illustration="magnify"
-        title="No matches"
-        message="Check the spelling, or try fewer words."
-      />
-    );
+    return <EmptyState {...NO_MATCHES_EXPLANATION} />;
   }
   return <Column>{data.map(renderResult)}</Column>;
 }

@@ -10,13 +10,12 @@ import styled from 'styled-components/native';
 import { filterByWords } from '../domain/filterByWords';
 import { Gutter } from '../theme/layout';
 import { SPACING } from '../theme/themes';
-import { EmptyState } from './EmptyState';
+import { EmptyState, NO_MATCHES_EXPLANATION } from './EmptyState';
+import { DISABLED_SCROLL_ANCHORING } from './scrollAnchoring';
 import { SearchField } from './SearchField';
 
 /** A shorter list needs no search field. */
 const MIN_SEARCHABLE_ITEM_COUNT = 12;
-/** FlashList would otherwise follow a row while the search moves it. */
-const FIXED_SCROLL_POSITION = { disabled: true };
 
 interface SearchableListProps<Item> {
   items: Item[];
@@ -52,7 +51,7 @@ export function SearchableList<Item extends { id: string }>({
       renderItem={({ item, index }) => (
         <Gutter>{renderItem(item, index, visibleItems)}</Gutter>
       )}
-      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+      maintainVisibleContentPosition={DISABLED_SCROLL_ANCHORING}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
@@ -67,13 +66,7 @@ export function SearchableList<Item extends { id: string }>({
           )}
         </Header>
       }
-      ListEmptyComponent={
-        <EmptyState
-          illustration="magnify"
-          title="No matches"
-          message="Check the spelling, or try fewer words."
-        />
-      }
+      ListEmptyComponent={<EmptyState {...NO_MATCHES_EXPLANATION} />}
     />
   );
 }

@@ -1,10 +1,6 @@
-import { memo, useEffect, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { TEMPO_COLORS } from '../theme/colors';
@@ -12,6 +8,7 @@ import { DURATIONS_MS, SIZES } from '../theme/themes';
 import { EFFORT_STYLES } from './segmentStyles';
 import { describeTempoBars, layOutTempoBars, type TempoBar } from './tempoBars';
 import { useMeasuredWidth } from './useMeasuredWidth';
+import { useMountProgress } from './useMountProgress';
 
 /** The hexadecimal alpha of a bar that is not the active one. */
 const DIMMED_ALPHA = '4D';
@@ -31,11 +28,7 @@ export const TempoChart = memo(function TempoChartView({
 }: TempoChartProps): ReactElement {
   const { colors } = useTheme();
   const { width, onLayout } = useMeasuredWidth();
-  const scale = useSharedValue(0);
-  useEffect(
-    () => scale.set(withTiming(1, { duration: DURATIONS_MS.standard })),
-    [scale],
-  );
+  const scale = useMountProgress(DURATIONS_MS.standard);
   const scaleStyle = useAnimatedStyle(() => ({
     transform: [{ scaleY: scale.get() }],
   }));

@@ -1,10 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import styled from 'styled-components/native';
@@ -17,6 +13,7 @@ import { DURATIONS_MS, RADII, SIZES, SPACING } from '../theme/themes';
 import { useTotalBottomBarHeight } from './BottomBar';
 import { openSheetCountStore } from './sheetState';
 import { TextButton } from './TextButton';
+import { useMountProgress } from './useMountProgress';
 import { useToasts, type ToastAction } from './useToasts';
 
 type ToastParams = ToastConfigParams<{ action?: ToastAction }>;
@@ -80,11 +77,7 @@ function ToastPanel({ text1, hide, props }: ToastParams): ReactElement {
   const { action } = props;
   // The library reads `bottomOffset` once for each toast, but the screen can change while it shows.
   const marginBottom = useTotalBottomBarHeight();
-  const opacity = useSharedValue(0);
-  useEffect(
-    () => opacity.set(withTiming(1, { duration: DURATIONS_MS.quick })),
-    [opacity],
-  );
+  const opacity = useMountProgress(DURATIONS_MS.quick);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <Animated.View style={[styles.container, { marginBottom }, fadeStyle]}>

@@ -15,6 +15,7 @@ import {
 import { useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { Column } from '../../theme/layout';
+import { DISABLED_SCROLL_ANCHORING } from '../scrollAnchoring';
 import { DraggedRow } from './DraggedRow';
 import {
   createDragStore,
@@ -22,9 +23,6 @@ import {
   type DragListeners,
 } from './dragStore';
 import { SortableCell } from './SortableCell';
-
-/** Otherwise, the list scrolls to follow its first visible row when that row moves. */
-const DISABLED_SCROLL_ANCHORING = { disabled: true };
 
 export interface SortableItem {
   key: string;

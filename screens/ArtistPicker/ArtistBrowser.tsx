@@ -1,6 +1,10 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
+import {
+  EmptyState,
+  NO_MATCHES_EXPLANATION,
+  type Explanation,
+} from '../../components/EmptyState';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { SearchField } from '../../components/SearchField';
 import type { Artist } from '../../model/song';
@@ -9,6 +13,12 @@ import { useStores } from '../../stores/StoresContext';
 import { useArtistSuggestions } from '../../stores/taste/useArtistSuggestions';
 import { ArtistGrid, ArtistGridSkeleton } from './ArtistGrid';
 import { GenreFilter } from './GenreFilter';
+
+const NO_SUGGESTIONS_EXPLANATION: Explanation = {
+  illustration: 'magnify',
+  title: 'No suggestions',
+  message: 'Search for an artist by name.',
+};
 
 /** Suggested or searched artists. A pick is stored at once, and similar artists appear after it. */
 export function ArtistBrowser(): ReactElement {
@@ -58,13 +68,9 @@ export function ArtistBrowser(): ReactElement {
       {query.isPending && <ArtistGridSkeleton />}
       {query.isSuccess && artists.length === 0 && (
         <EmptyState
-          illustration="magnify"
-          title={isSearching ? 'No matches' : 'No suggestions'}
-          message={
-            isSearching
-              ? 'Check the spelling, or try fewer words.'
-              : 'Search for an artist by name.'
-          }
+          {...(isSearching
+            ? NO_MATCHES_EXPLANATION
+            : NO_SUGGESTIONS_EXPLANATION)}
         />
       )}
     </>

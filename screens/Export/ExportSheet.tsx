@@ -5,12 +5,12 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Sheet, type SheetProps } from '../../components/Sheet';
 import { SkeletonRows } from '../../components/Skeleton';
-import { FALLBACK_SEARCH_SERVICE } from '../../domain/export/getSongSearchUrl';
 import { planExport, type ExportPlan } from '../../domain/export/planExport';
 import { formatCount } from '../../domain/format/numbers';
 import type { ExportJob } from '../../model/export';
 import { useConnections } from '../../stores/export/exportQueries';
 import type { ExportPlaylist } from '../../stores/export/exportRecord';
+import { useSearchService } from '../../stores/export/useSearchService';
 import { useStores } from '../../stores/StoresContext';
 import { useIsOnline } from '../../stores/useIsOnline';
 import { ConnectingNotice } from './ConnectingNotice';
@@ -67,6 +67,7 @@ export function ExportSheet({
     opensEarlierJob: startsWithDefault,
   });
   const connectionsQuery = useConnections();
+  const searchService = useSearchService();
   const isOnline = useIsOnline();
   const defaultService = useStore(
     useStores().profile,
@@ -82,7 +83,6 @@ export function ExportSheet({
   const hasStreamingSongs = plan.tracks.length > 0;
   const offersStreaming =
     hasStreamingSongs && isOnline && (isLoading || connections.length > 0);
-  const searchService = defaultService ?? FALLBACK_SEARCH_SERVICE;
   const title = formatTitle(plan);
   const flowNotice = flow.connectingService ? (
     <ConnectingNotice
@@ -94,7 +94,7 @@ export function ExportSheet({
   );
 
   useOneTapExport(flow, {
-    isEnabled: startsWithDefault && plan.tracks.length > 0,
+    isEnabled: startsWithDefault && hasStreamingSongs,
     isLoading,
     connection: connections.find(({ service }) => service === defaultService),
   });

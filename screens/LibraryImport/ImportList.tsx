@@ -4,7 +4,6 @@ import { ActionSheet } from '../../components/ActionSheet';
 import { ListCard, ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useToasts } from '../../components/useToasts';
-import { createUuid } from '../../domain/createUuid';
 import { formatCount } from '../../domain/format/numbers';
 import type { LibraryImport } from '../../model/library';
 import { useStores } from '../../stores/StoresContext';
@@ -16,17 +15,13 @@ export function ImportList({
   onRepeat(importId: string): void;
 }): ReactElement | null {
   const { showUndoToast } = useToasts();
-  const { items, saveItem, deleteItem } = useStore(useStores().libraryImports);
+  const { items, deleteItem } = useStore(useStores().libraryImports);
   const [selectedImport, setSelectedImport] = useState<LibraryImport | null>(
     null,
   );
 
-  function removeImport(libraryImport: LibraryImport): void {
-    if (deleteItem(libraryImport.id)) {
-      showUndoToast(`Removed “${libraryImport.name}”`, () =>
-        saveItem({ ...libraryImport, id: createUuid() }),
-      );
-    }
+  function removeImport({ id, name }: LibraryImport): void {
+    showUndoToast(`Removed “${name}”`, deleteItem(id));
   }
 
   if (items.length === 0) {

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
+import { KIND_OPTIONS } from '../../components/golf/swingOptions';
 import { ListRow } from '../../components/ListRow';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
@@ -13,19 +14,10 @@ import {
 import { calculateSwingDuration } from '../../domain/golf/swingTempo';
 import { KIND_NAMES, PRESET_NAMES } from '../../domain/golf/swingText';
 import { hasSongs } from '../../domain/playback/playbackMode';
-import {
-  swingKindSchema,
-  type SwingKind,
-  type SwingTempo,
-} from '../../model/swing';
+import type { SwingKind, SwingTempo } from '../../model/swing';
 import { useStores } from '../../stores/StoresContext';
 import { Column } from '../../theme/layout';
 import { Caption } from '../../theme/text';
-
-const KIND_OPTIONS = swingKindSchema.options.map(kind => ({
-  value: kind,
-  label: KIND_NAMES[kind],
-}));
 
 /** Changes the swing of the cues until playback stops. The playlist keeps `ownSwing`. */
 export function SwingRow({ ownSwing }: { ownSwing: SwingTempo }): ReactElement {

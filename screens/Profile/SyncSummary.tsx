@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { Icon, type IconName } from '../../components/Icon';
+import { Icon } from '../../components/Icon';
+import type { StatusDescription } from '../../components/StatusLabel';
 import { formatCount } from '../../domain/format/numbers';
 import { useStores } from '../../stores/StoresContext';
 import type { SyncStoreState } from '../../stores/sync/syncStore';
-import type { ColorName } from '../../theme/colors';
 import { Row } from '../../theme/layout';
 import { Caption } from '../../theme/text';
 import { SIZES } from '../../theme/themes';
@@ -19,11 +19,10 @@ export function SyncSummary(): ReactElement {
   );
 }
 
-function describeSyncState({ status, pendingCount }: SyncStoreState): {
-  icon: IconName;
-  color: ColorName;
-  text: string;
-} {
+function describeSyncState({
+  status,
+  pendingCount,
+}: SyncStoreState): StatusDescription {
   if (status === 'syncing') {
     return {
       icon: 'cloud-sync-outline',

@@ -15,6 +15,7 @@ import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { DISABLED_SCROLL_ANCHORING } from '../../components/scrollAnchoring';
 import { searchShelf, type ShelfItem } from '../../domain/shelf/searchShelf';
 import {
   sortPlaylists,
@@ -34,9 +35,6 @@ import {
 } from './ShelfControls';
 import { SyncNotice } from './SyncNotice';
 import { usePlaylistMenu } from './usePlaylistMenu';
-
-/** Otherwise the list scrolls to follow a row that an edit moves, and hides a new first row. */
-const FIXED_SCROLL_POSITION = { disabled: true };
 
 /** The saved playlists, with their search, sort and filter. */
 export function PlaylistBrowser(): ReactElement {
@@ -108,7 +106,7 @@ export function PlaylistBrowser(): ReactElement {
         numColumns={columnCount}
         keyExtractor={({ playlist }) => playlist.id}
         renderItem={renderItem}
-        maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+        maintainVisibleContentPosition={DISABLED_SCROLL_ANCHORING}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         refreshing={isRefreshing}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState, type Explanation } from '../../components/EmptyState';
 import { METHOD_ICONS } from '../../components/golf/swingOptions';
 import { TextButton } from '../../components/TextButton';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -9,7 +9,7 @@ import { captureMethodSchema } from '../../model/swing';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { CaptureFrame, type CaptureStepProps } from './CaptureFrame';
-import { explainUnsupportedMethod, type Explanation } from './captureText';
+import { explainUnsupportedMethod } from './captureText';
 
 interface ProblemStepProps extends CaptureStepProps {
   explanation: Explanation;

@@ -1,4 +1,4 @@
-import type { IconName } from '../../components/Icon';
+import type { Explanation } from '../../components/EmptyState';
 import type { MissReason } from '../../domain/golf/capture/SwingRecorder';
 import { KIND_NOUNS } from '../../domain/golf/swingText';
 import type { CaptureMethod, SwingKind } from '../../model/swing';
@@ -18,12 +18,6 @@ export const SWING_EVENTS = [
   { event: 'topTimeS', name: 'Top' },
   { event: 'impactTimeS', name: 'Impact' },
 ] as const;
-
-export interface Explanation {
-  illustration: IconName;
-  title: string;
-  message: string;
-}
 
 export const PROBLEM_EXPLANATIONS: Record<
   CaptureMethod,

@@ -1,10 +1,7 @@
-import { useEffect, type ReactElement } from 'react';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import type { ReactElement } from 'react';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import styled from 'styled-components/native';
+import { useMountProgress } from '../../components/useMountProgress';
 import { calculateSwingDuration } from '../../domain/golf/swingTempo';
 import { formatSeconds, formatSwingRatio } from '../../domain/golf/swingText';
 import type { SwingSample } from '../../model/swing';
@@ -28,11 +25,7 @@ const PHASES = [
 /** One bar for each swing, as long as its time and split at the top. */
 export function SwingBars({ swings }: { swings: SwingSample[] }): ReactElement {
   const longestDurationS = Math.max(...swings.map(calculateSwingDuration));
-  const scale = useSharedValue(0);
-  useEffect(
-    () => scale.set(withTiming(1, { duration: DURATIONS_MS.standard })),
-    [scale],
-  );
+  const scale = useMountProgress(DURATIONS_MS.standard);
   const scaleStyle = useAnimatedStyle(() => ({
     transform: [{ scaleX: scale.get() }],
   }));

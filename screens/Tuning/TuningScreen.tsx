@@ -17,6 +17,7 @@ import {
   getMusicSource,
   usesOwnMusic,
 } from '../../domain/playlist/musicSource';
+import { isSameJson } from '../../domain/sync/isSameJson';
 import { DEFAULT_TUNING, type Tuning } from '../../model/tuning';
 import type { ScreenProps } from '../../navigation/routes';
 import { useFittingSongCount } from '../../stores/catalogQueries';
@@ -153,10 +154,7 @@ export function TuningScreen({
         />
       </Column>
       <DiscardChangesGuard
-        hasChanges={
-          !submission.isSuccess &&
-          JSON.stringify(tuning) !== JSON.stringify(initialTuning)
-        }
+        hasChanges={!submission.isSuccess && !isSameJson(tuning, initialTuning)}
       />
     </Screen>
   );

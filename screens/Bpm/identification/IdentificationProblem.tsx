@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button, ButtonRow } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import type { IconName } from '../../../components/Icon';
+import { EmptyState, type Explanation } from '../../../components/EmptyState';
 import { ScrollPanel } from '../../../components/ScrollPanel';
 import { TextButton } from '../../../components/TextButton';
 import { useAnnouncement } from '../../../components/useAnnouncement';
@@ -13,10 +12,7 @@ import { Row } from '../../../theme/layout';
 
 type Problem = MicrophoneProblem | 'noBeat';
 
-const EXPLANATIONS: Record<
-  Problem,
-  { illustration: IconName; title: string; message: string }
-> = {
+const EXPLANATIONS: Record<Problem, Explanation> = {
   denied: {
     illustration: 'microphone-off',
     title: 'Microphone access is off',

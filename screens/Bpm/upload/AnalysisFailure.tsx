@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button, ButtonRow } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
+import { EmptyState, type Explanation } from '../../../components/EmptyState';
 import { FileCard } from '../../../components/FileCard';
-import type { IconName } from '../../../components/Icon';
 import { ScrollPanel } from '../../../components/ScrollPanel';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { getErrorMessage, hasErrorCode } from '../../../model/errors';
@@ -49,11 +48,7 @@ export function AnalysisFailure({
   );
 }
 
-function explainError(error: unknown): {
-  illustration: IconName;
-  title: string;
-  message: string;
-} {
+function explainError(error: unknown): Explanation {
   const errorMessage = getErrorMessage(error);
   if (hasErrorCode(error, 'no_steady_beat')) {
     return {
