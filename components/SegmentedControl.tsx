@@ -9,7 +9,7 @@ import { SelectableFrame } from './SelectableFrame';
 /** The segments' minimum widths add up to this part of the control, which evens out short labels. */
 const TOTAL_MIN_WIDTH_PCT = 75;
 
-export interface SegmentOption<Value> {
+export interface SegmentedOption<Value> {
   value: Value;
   label: string;
   icon?: IconName;
@@ -18,7 +18,7 @@ export interface SegmentOption<Value> {
 interface SegmentedControlProps<Value> {
   /** Read by screen readers. */
   label: string;
-  options: readonly SegmentOption<Value>[];
+  options: readonly SegmentedOption<Value>[];
   value: Value;
   onChange(value: Value): void;
 }

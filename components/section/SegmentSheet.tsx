@@ -10,7 +10,7 @@ import { Button } from '../Button';
 import { getSegmentStyle } from '../segmentStyles';
 import type { SheetHandle } from '../Sheet';
 import { SwitchRow } from '../SwitchRow';
-import { SectionSheet } from './SectionSheet';
+import { SectionEditorSheet } from './SectionEditorSheet';
 
 interface SegmentSheetProps {
   segments: Segment[];
@@ -54,7 +54,7 @@ export function SegmentSheet({
   }
 
   return (
-    <SectionSheet
+    <SectionEditorSheet
       ref={sheetRef}
       title={describeSegment(segment)}
       effort={draft.effort}
@@ -87,6 +87,6 @@ export function SegmentSheet({
           onChange={setIsForAll}
         />
       )}
-    </SectionSheet>
+    </SectionEditorSheet>
   );
 }

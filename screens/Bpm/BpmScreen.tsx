@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Screen } from '../../components/Screen';
 import {
   SegmentedControl,
-  type SegmentOption,
+  type SegmentedOption,
 } from '../../components/SegmentedControl';
 import { TabHeader } from '../../components/TabHeader';
 import { Gutter } from '../../theme/layout';
@@ -13,7 +13,7 @@ import { UploadPanel } from './upload/UploadPanel';
 
 type Tool = 'tap' | 'identify' | 'search' | 'upload';
 
-const TOOL_OPTIONS: SegmentOption<Tool>[] = [
+const TOOL_OPTIONS: SegmentedOption<Tool>[] = [
   { value: 'tap', label: 'Tap', icon: 'gesture-tap' },
   { value: 'identify', label: 'Listen', icon: 'microphone-outline' },
   { value: 'search', label: 'Search', icon: 'magnify' },

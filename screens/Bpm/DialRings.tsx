@@ -19,7 +19,7 @@ const PULSE_OPACITY = 0.6;
 const PULSE_SCALE = 0.05;
 
 /** Rings that pulse continuously while `isActive`, and otherwise rest. */
-export function ActivityRings({
+export function PulsingRings({
   isActive,
 }: {
   isActive: boolean;

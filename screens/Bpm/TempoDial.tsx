@@ -3,7 +3,7 @@ import { Centered, Row } from '../../theme/layout';
 import { Numeral } from '../../theme/text';
 import { useLayoutSize } from '../../theme/useLayoutSize';
 import { Dial, DialFace, DialLabel, DialNumeral } from './Dial';
-import { ActivityRings } from './DialRings';
+import { PulsingRings } from './DialRings';
 
 interface TempoDialProps {
   bpm: number;
@@ -36,7 +36,7 @@ export function TempoDial({ bpm, isCompact }: TempoDialProps): ReactElement {
     <Dial>
       {diameter => (
         <>
-          <ActivityRings isActive={false} />
+          <PulsingRings isActive={false} />
           <DialFace {...statusProps}>
             <DialNumeral $diameter={diameter}>{roundedBpm}</DialNumeral>
             <DialLabel>BPM</DialLabel>

@@ -94,7 +94,7 @@ export function DownloadCard({
       <Row $gap="md">
         <Icon name={icon} color={color} />
         <Column $grow>
-          <Title text={text} />
+          <AnnouncedStatus text={text} />
           <Caption>{detail}</Caption>
           {areButtonsBelow && (
             <Row $gap="xl" $wrap>
@@ -121,7 +121,7 @@ export function DownloadCard({
   );
 }
 
-function Title({ text }: { text: string }): ReactElement {
+function AnnouncedStatus({ text }: { text: string }): ReactElement {
   useAnnouncement(text);
   return (
     <Body aria-live="polite" $weight="medium">

@@ -14,7 +14,7 @@ import type { PlaylistTarget } from '../../model/playlist';
 import type { Track } from '../../model/track';
 import { Column } from '../../theme/layout';
 import { Caption } from '../../theme/text';
-import { formatJobTitle, WORKOUT_NAMES } from './exportText';
+import { formatJobTitle, MODE_NOUNS } from './exportText';
 import { SongCountCard } from './SongCountCard';
 import { SongLinkList } from './SongLinkList';
 
@@ -55,7 +55,7 @@ export function JobResult({
         <Notice
           tone="warning"
           icon="timer-sand"
-          message={`${formatMinutes(shortfallMin * 60)} short of your ${WORKOUT_NAMES[target.mode]}.`}
+          message={`${formatMinutes(shortfallMin * 60)} short of your ${MODE_NOUNS[target.mode]}.`}
           detail={
             onReplaceSongs && 'Replace what is missing, then export again.'
           }

@@ -5,7 +5,7 @@ import { formatCount } from '../../domain/format/numbers';
 import type { Mode } from '../../model/playlist';
 import { Column } from '../../theme/layout';
 import { Caption } from '../../theme/text';
-import { WORKOUT_NAMES } from './exportText';
+import { MODE_NOUNS } from './exportText';
 
 interface OmittedSongsProps {
   plan: ExportPlan;
@@ -29,7 +29,7 @@ export function OmittedSongs({
           </Caption>
           <Caption>
             Other apps play whole songs, so this keeps the tempo in step with
-            your {WORKOUT_NAMES[mode]}.
+            your {MODE_NOUNS[mode]}.
           </Caption>
         </Column>
       )}

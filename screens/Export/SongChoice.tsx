@@ -4,7 +4,7 @@ import type { ExportPlan } from '../../domain/export/planExport';
 import { groupWindowsBySegment } from '../../domain/playlist/segmentWindows';
 import type { PublicPlaylist } from '../../model/playlist';
 import { Caption } from '../../theme/text';
-import { formatAllSongsLabel, WORKOUT_NAMES } from './exportText';
+import { formatAllSongsLabel, MODE_NOUNS } from './exportText';
 import { OmittedSongs } from './OmittedSongs';
 
 interface SongChoiceProps {
@@ -37,7 +37,7 @@ export function SongChoice({
       {(includesAllSongs || plan.omittedTracks.length > 0) && (
         <SwitchRow
           label={formatAllSongsLabel(plan)}
-          detail={`The tempo may drift from your ${WORKOUT_NAMES[mode]}`}
+          detail={`The tempo may drift from your ${MODE_NOUNS[mode]}`}
           value={includesAllSongs}
           onChange={onChange}
         />

@@ -15,7 +15,7 @@ export const CONNECTION_LABELS: Record<Connection['status'], string> = {
   expired: 'Connection expired',
 };
 
-export const WORKOUT_NAMES: Record<Mode, string> = {
+export const MODE_NOUNS: Record<Mode, string> = {
   tempo: 'workout',
   run: 'run',
   golf: 'practice',

@@ -1,6 +1,6 @@
 import type { IconName } from '../../components/Icon';
 
-/** A place that a library comes from, and how to get a file from it. */
+/** A service that a library comes from, and how to get a file from it. */
 export interface LibrarySource {
   name: string;
   icon: IconName;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '../../components/Screen';
 import {
   SegmentedControl,
-  type SegmentOption,
+  type SegmentedOption,
 } from '../../components/SegmentedControl';
 import { StackHeader } from '../../components/StackHeader';
 import { LikedSongList } from '../../components/taste/LikedSongList';
@@ -13,9 +13,9 @@ import { DeviceButtons } from './device/DeviceButtons';
 import { DeviceSongList } from './device/DeviceSongList';
 import { LikedButtons } from './LikedButtons';
 import { UploadButtons } from './uploads/UploadButtons';
-import { UploadList } from './uploads/UploadList';
+import { UploadedSongList } from './uploads/UploadedSongList';
 
-const LIST_OPTIONS: SegmentOption<MusicListName>[] = [
+const LIST_OPTIONS: SegmentedOption<MusicListName>[] = [
   { value: 'device', label: 'This device' },
   { value: 'liked', label: 'Liked' },
   { value: 'uploads', label: 'Uploads' },
@@ -24,7 +24,7 @@ const LIST_OPTIONS: SegmentOption<MusicListName>[] = [
 const PANELS = {
   device: { List: DeviceSongList, Buttons: DeviceButtons },
   liked: { List: LikedSongList, Buttons: LikedButtons },
-  uploads: { List: UploadList, Buttons: UploadButtons },
+  uploads: { List: UploadedSongList, Buttons: UploadButtons },
 };
 
 export function MyMusicScreen({

@@ -11,11 +11,11 @@ import { useStores } from '../../stores/StoresContext';
 import { Row } from '../../theme/layout';
 import { useRequireSignIn } from '../SignIn/useRequireSignIn';
 import { AccountHeader } from './AccountHeader';
-import { LibraryList } from './LibraryList';
+import { ExportAndHistoryLinks } from './ExportAndHistoryLinks';
+import { MusicLinks } from './MusicLinks';
 import { PreferenceList } from './PreferenceList';
 import { SignInCard } from './SignInCard';
 import { SignOutButton } from './SignOutButton';
-import { TasteList } from './TasteList';
 
 export function ProfileScreen(): ReactElement {
   const navigation = useNavigation<Navigation>();
@@ -30,9 +30,9 @@ export function ProfileScreen(): ReactElement {
       ) : (
         <SignInCard onSignIn={requireSignIn} />
       )}
-      <TasteList />
+      <MusicLinks />
       <PreferenceList />
-      <LibraryList />
+      <ExportAndHistoryLinks />
       {user && (
         <>
           <SignOutButton />

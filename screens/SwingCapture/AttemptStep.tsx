@@ -14,7 +14,7 @@ import { Centered, Column } from '../../theme/layout';
 import { Body, Title } from '../../theme/text';
 import { useLayoutSize } from '../../theme/useLayoutSize';
 import { CameraStage } from './CameraStage';
-import { CaptureFrame, type CaptureStepProps } from './CaptureFrame';
+import { CaptureLayout, type CaptureStepProps } from './CaptureLayout';
 import { CaptureProgress } from './CaptureProgress';
 import { CaptureTips } from './CaptureTips';
 import { explainMiss, getInstruction, SWING_TITLES } from './captureText';
@@ -79,7 +79,7 @@ export function AttemptStep({
   }
 
   return (
-    <CaptureFrame
+    <CaptureLayout
       method={method}
       buttons={
         <>
@@ -142,6 +142,6 @@ export function AttemptStep({
       {phase.name !== 'missed' && !swings.some(Boolean) && (
         <CaptureTips method={method} />
       )}
-    </CaptureFrame>
+    </CaptureLayout>
   );
 }

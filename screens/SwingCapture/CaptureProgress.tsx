@@ -8,7 +8,7 @@ interface CaptureProgressProps extends Pick<CaptureState, 'swings'> {
   attemptIndex?: number;
 }
 
-/** One segment for each swing: full when captured, and dimmed for the current attempt. */
+/** One bar for each swing: full when captured, and dimmed for the current attempt. */
 export function CaptureProgress({
   swings,
   attemptIndex,
@@ -24,7 +24,7 @@ export function CaptureProgress({
       $gap="sm"
     >
       {swings.map((swing, index) => (
-        <Segment
+        <Bar
           key={index}
           $isCaptured={swing !== null}
           $isCurrent={index === attemptIndex}
@@ -34,7 +34,7 @@ export function CaptureProgress({
   );
 }
 
-const Segment = styled.View<{ $isCaptured: boolean; $isCurrent: boolean }>`
+const Bar = styled.View<{ $isCaptured: boolean; $isCurrent: boolean }>`
   flex: 1;
   height: ${SIZES.progressBar}px;
   border-radius: ${RADII.tag}px;

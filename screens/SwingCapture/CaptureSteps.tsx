@@ -2,9 +2,12 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
 import { useServices } from '../../services/ServicesContext';
-import { useSwingCapture } from '../../stores/golf/useSwingCapture';
+import {
+  useSwingCapture,
+  type SwingCaptureBinding,
+} from '../../stores/golf/useSwingCapture';
 import { AttemptStep } from './AttemptStep';
-import type { CaptureStepProps } from './CaptureFrame';
+import type { CaptureStepProps } from './CaptureLayout';
 import { PROBLEM_EXPLANATIONS } from './captureText';
 import { ProblemStep } from './ProblemStep';
 import { ReviewStep } from './ReviewStep';
@@ -15,13 +18,13 @@ export function CaptureSteps({
   isSaved,
   ...props
 }: CaptureStepProps & { isFocused: boolean; isSaved: boolean }): ReactElement {
-  const session = useSwingCapture(props.method, props.kind, isFocused);
-  const hasSwings = useStore(session.capture.store, state =>
+  const binding = useSwingCapture(props.method, props.kind, isFocused);
+  const hasSwings = useStore(binding.capture.store, state =>
     state.swings.some(swing => swing !== null),
   );
   return (
     <>
-      <PhaseStep {...props} {...session} />
+      <PhaseStep {...props} {...binding} />
       <DiscardChangesGuard hasChanges={hasSwings && !isSaved} />
     </>
   );
@@ -31,7 +34,7 @@ function PhaseStep({
   capture,
   onCameraEvent,
   ...props
-}: CaptureStepProps & ReturnType<typeof useSwingCapture>): ReactElement {
+}: CaptureStepProps & SwingCaptureBinding): ReactElement {
   const { method } = props;
   const { permissionService } = useServices();
   const phase = useStore(capture.store, state => state.phase);

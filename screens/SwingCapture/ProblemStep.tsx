@@ -8,7 +8,7 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { captureMethodSchema } from '../../model/swing';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
-import { CaptureFrame, type CaptureStepProps } from './CaptureFrame';
+import { CaptureLayout, type CaptureStepProps } from './CaptureLayout';
 import { explainUnsupportedMethod } from './captureText';
 
 interface ProblemStepProps extends CaptureStepProps {
@@ -33,7 +33,7 @@ export function ProblemStep({
   );
   useAnnouncement(explanation.title);
   return (
-    <CaptureFrame
+    <CaptureLayout
       method={method}
       buttons={
         <>
@@ -57,6 +57,6 @@ export function ProblemStep({
           />
         ))}
       </EmptyState>
-    </CaptureFrame>
+    </CaptureLayout>
   );
 }

@@ -10,7 +10,7 @@ import type { SwingCapture } from '../../stores/golf/SwingCapture';
 import { useSaveMeasure } from '../../stores/golf/useSaveMeasure';
 import { Column, Row } from '../../theme/layout';
 import { Body, Title } from '../../theme/text';
-import { CaptureFrame, type CaptureStepProps } from './CaptureFrame';
+import { CaptureLayout, type CaptureStepProps } from './CaptureLayout';
 import { CaptureProgress } from './CaptureProgress';
 import { SWING_EVENTS, SWING_TITLES } from './captureText';
 import { EventFrame } from './EventFrame';
@@ -44,7 +44,7 @@ export function ReviewStep({
   }
 
   return (
-    <CaptureFrame
+    <CaptureLayout
       method={method}
       buttons={
         <Button
@@ -90,6 +90,6 @@ export function ReviewStep({
           )}
         </SwingCard>
       ))}
-    </CaptureFrame>
+    </CaptureLayout>
   );
 }

@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { EnterTimesSheet } from '../../components/golf/EnterTimesSheet';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
-import type { CaptureStepProps } from './CaptureFrame';
+import type { CaptureStepProps } from './CaptureLayout';
 import { CaptureSteps } from './CaptureSteps';
 import { explainUnsupportedMethod } from './captureText';
 import { ProblemStep } from './ProblemStep';

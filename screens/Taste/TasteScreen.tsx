@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import {
   SegmentedControl,
-  type SegmentOption,
+  type SegmentedOption,
 } from '../../components/SegmentedControl';
 import { StackHeader } from '../../components/StackHeader';
 import { LikedSongList } from '../../components/taste/LikedSongList';
@@ -14,7 +14,7 @@ import { LikedArtistList } from './LikedArtistList';
 
 type ListName = 'artists' | 'songs' | 'blocked';
 
-const LIST_OPTIONS: SegmentOption<ListName>[] = [
+const LIST_OPTIONS: SegmentedOption<ListName>[] = [
   { value: 'artists', label: 'Artists' },
   { value: 'songs', label: 'Songs' },
   { value: 'blocked', label: 'Blocked' },

@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { NumberField } from '../../components/NumberField';
-import { SectionSheet } from '../../components/section/SectionSheet';
+import { SectionEditorSheet } from '../../components/section/SectionEditorSheet';
 import {
   SegmentedControl,
-  type SegmentOption,
+  type SegmentedOption,
 } from '../../components/SegmentedControl';
 import { EFFORT_STYLES } from '../../components/segmentStyles';
 import { TextField } from '../../components/TextField';
@@ -32,7 +32,7 @@ import { Row } from '../../theme/layout';
 import { Caption } from '../../theme/text';
 import { useSectionFields } from './useSectionFields';
 
-const LENGTH_OPTIONS: SegmentOption<SectionLength['type']>[] = [
+const LENGTH_OPTIONS: SegmentedOption<SectionLength['type']>[] = [
   { value: 'time', label: 'By time' },
   { value: 'distance', label: 'By distance' },
   { value: 'open', label: 'Open end' },
@@ -85,7 +85,7 @@ export function WorkoutSectionSheet({
   }
 
   return (
-    <SectionSheet
+    <SectionEditorSheet
       title={row?.section.name ?? 'New section'}
       effort={section.effort}
       color={EFFORT_STYLES[section.effort].color}
@@ -162,7 +162,7 @@ export function WorkoutSectionSheet({
         returnKeyType="done"
         onChangeText={cueNote => editSection({ cueNote })}
       />
-    </SectionSheet>
+    </SectionEditorSheet>
   );
 }
 

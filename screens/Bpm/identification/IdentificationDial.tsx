@@ -9,7 +9,7 @@ import {
   DialLabel,
   DialNumeral,
 } from '../Dial';
-import { ActivityRings } from '../DialRings';
+import { PulsingRings } from '../DialRings';
 import { LevelRing } from './LevelRing';
 
 interface IdentificationDialProps {
@@ -29,7 +29,7 @@ export function IdentificationDial({
   const isSending = step.status === 'sending';
   const layers = (
     <>
-      <ActivityRings isActive={isSending} />
+      <PulsingRings isActive={isSending} />
       <DialFace>
         <DialIcon
           name={isSending ? 'waveform' : 'microphone-outline'}

@@ -11,7 +11,7 @@ import { MAX_AUDIO_FILE_BYTES } from '../../../model/bpm';
 import type { Navigation } from '../../../navigation/routes';
 import { useStores } from '../../../stores/StoresContext';
 import { Dial, DialFace, DialIcon } from '../Dial';
-import { ActivityRings } from '../DialRings';
+import { PulsingRings } from '../DialRings';
 import { AnalysisFailure } from './AnalysisFailure';
 import { AnalysisResult } from './AnalysisResult';
 
@@ -47,7 +47,7 @@ export function UploadPanel({
         <Dial>
           {diameter => (
             <>
-              <ActivityRings isActive />
+              <PulsingRings isActive />
               <DialFace>
                 <DialIcon name="waveform" diameter={diameter} />
               </DialFace>

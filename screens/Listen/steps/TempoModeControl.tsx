@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import {
   SegmentedControl,
-  type SegmentOption,
+  type SegmentedOption,
 } from '../../../components/SegmentedControl';
 import { useStores } from '../../../stores/StoresContext';
 
-const OPTIONS: SegmentOption<'hold' | 'follow'>[] = [
+const OPTIONS: SegmentedOption<'hold' | 'follow'>[] = [
   { value: 'hold', label: 'Hold target' },
   { value: 'follow', label: 'Follow my steps', icon: 'run' },
 ];

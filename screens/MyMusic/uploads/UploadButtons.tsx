@@ -10,7 +10,7 @@ import { selectIsSignedIn } from '../../../stores/sessionStore';
 import { useStores } from '../../../stores/StoresContext';
 import { useLayoutSize } from '../../../theme/useLayoutSize';
 import { BuildFromButton } from '../BuildFromButton';
-import { QueueCard } from './QueueCard';
+import { UploadQueueCard } from './UploadQueueCard';
 
 /** The footer of the uploads, below the file that is being sent. */
 export function UploadButtons(): ReactElement {
@@ -57,7 +57,7 @@ export function UploadButtons(): ReactElement {
   );
   return (
     <>
-      {!hasLargeText && <QueueCard />}
+      {!hasLargeText && <UploadQueueCard />}
       {buttons}
     </>
   );

@@ -15,7 +15,7 @@ const EFFORT_OPTIONS = effortSchema.options.map(value => ({
   label: EFFORT_NAMES[value],
 }));
 
-interface SectionSheetProps extends SheetProps {
+interface SectionEditorSheetProps extends SheetProps {
   /** A route's section has no effort. */
   effort?: Effort;
   bpm: number;
@@ -30,7 +30,7 @@ interface SectionSheetProps extends SheetProps {
 }
 
 /** The editor of one section of a workout, a route or a playlist. The caller holds the draft. */
-export function SectionSheet({
+export function SectionEditorSheet({
   effort,
   bpm,
   bpmCaption = 'BPM',
@@ -41,7 +41,7 @@ export function SectionSheet({
   onChangeBpm,
   children,
   ...sheetProps
-}: SectionSheetProps): ReactElement {
+}: SectionEditorSheetProps): ReactElement {
   return (
     <Sheet {...sheetProps}>
       {effort && (

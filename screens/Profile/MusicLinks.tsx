@@ -7,7 +7,7 @@ import { listLikedArtists } from '../../domain/taste/UserTaste';
 import type { Navigation } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
 
-export function TasteList(): ReactElement {
+export function MusicLinks(): ReactElement {
   const navigation = useNavigation<Navigation>();
   const { taste } = useStores();
   const artistCount = useStore(taste, state => listLikedArtists(state).length);

@@ -12,16 +12,16 @@ export interface CaptureStepProps {
   onSaved(measureId: string): void;
 }
 
-interface CaptureFrameProps extends PropsWithChildren {
+interface CaptureLayoutProps extends PropsWithChildren {
   method: CaptureMethod;
   buttons: ReactNode;
 }
 
-export function CaptureFrame({
+export function CaptureLayout({
   method,
   buttons,
   children,
-}: CaptureFrameProps): ReactElement {
+}: CaptureLayoutProps): ReactElement {
   return (
     <Screen
       header={

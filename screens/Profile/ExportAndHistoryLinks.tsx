@@ -7,8 +7,7 @@ import { STREAMING_SERVICE_NAMES } from '../../model/streamingService';
 import type { Navigation } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
 
-/** The rows that open another screen. */
-export function LibraryList(): ReactElement {
+export function ExportAndHistoryLinks(): ReactElement {
   const navigation = useNavigation<Navigation>();
   const { profile, swingMeasures } = useStores();
   const defaultExport = useStore(profile, state => state.value.defaultExport);

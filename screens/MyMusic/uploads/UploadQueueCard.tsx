@@ -7,7 +7,7 @@ import { TransferProgress } from '../../../components/TransferProgress';
 import { useStores } from '../../../stores/StoresContext';
 
 /** The file that is being sent, or at which the queue is paused. */
-export function QueueCard(): ReactElement | null {
+export function UploadQueueCard(): ReactElement | null {
   const { queuedTracks, transfer, cancelQueue, resumeQueue } = useStore(
     useStores().uploadQueue,
   );

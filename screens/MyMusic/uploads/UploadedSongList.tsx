@@ -12,14 +12,14 @@ import { useUploads } from '../../../stores/bpm/uploadQueries';
 import { Gutter } from '../../../theme/layout';
 import { SPACING } from '../../../theme/themes';
 import { useLayoutSize } from '../../../theme/useLayoutSize';
-import { QueueCard } from './QueueCard';
 import { QuotaCard } from './QuotaCard';
 import { RejectedTrackList } from './RejectedTrackList';
 import { UploadActions } from './UploadActions';
+import { UploadQueueCard } from './UploadQueueCard';
 
 const MOUNTED_VIEWPORT_COUNT = 5;
 
-export function UploadList(): ReactElement {
+export function UploadedSongList(): ReactElement {
   const { data, error, isLoading, refetch } = useUploads();
   const { hasLargeText } = useLayoutSize();
   const [expandedSongId, setExpandedSongId] = useState<string | null>(null);
@@ -27,7 +27,7 @@ export function UploadList(): ReactElement {
     <>
       <ErrorNotice error={error} onRetry={refetch} />
       {/* With large text, the card would make the footer taller than the screen. */}
-      {hasLargeText && <QueueCard />}
+      {hasLargeText && <UploadQueueCard />}
       <RejectedTrackList />
     </>
   );
