@@ -11,7 +11,6 @@ interface ChipProps {
   onChange(isSelected: boolean): void;
   /** Shown while the chip is not selected; a selected chip shows a check mark. */
   icon?: IconName;
-  disabled?: boolean;
   /** Takes the free space of a row. */
   grow?: boolean;
   maxFontSizeMultiplier?: number;
@@ -23,7 +22,6 @@ export function Chip({
   isSelected,
   onChange,
   icon,
-  disabled,
   grow,
   maxFontSizeMultiplier,
 }: ChipProps): ReactElement {
@@ -34,7 +32,6 @@ export function Chip({
       role="checkbox"
       aria-label={label}
       aria-checked={isSelected}
-      disabled={disabled}
       $isSelected={isSelected}
       $grow={grow}
       onPress={() => onChange(!isSelected)}

@@ -44,7 +44,7 @@ export function EntranceSequence({
   return <ElapsedTimeContext value={elapsedMs}>{children}</ElapsedTimeContext>;
 }
 
-interface EntranceProps extends ViewProps {
+interface EntranceProps extends Pick<ViewProps, 'style' | 'children'> {
   /** Its position in the sequence, from 0. */
   order: number;
   motion?: 'rise' | 'zoom';

@@ -18,8 +18,10 @@ export interface ListRowProps {
   icon?: IconName;
   /** A second line below the label. */
   detail?: string;
-  /** The current setting, shown before a chevron. */
+  /** The current setting. */
   value?: string;
+  /** Marks a row that opens a screen or a sheet. It defaults to true with a `value`. */
+  hasChevron?: boolean;
   /** Makes the row a radio button. */
   isSelected?: boolean;
   color?: ColorName;
@@ -32,6 +34,7 @@ export function ListRow({
   icon,
   detail,
   value,
+  hasChevron = value !== undefined,
   isSelected,
   color,
   disabled,
@@ -54,9 +57,7 @@ export function ListRow({
         </LabelLine>
         {detail !== undefined && <Caption>{detail}</Caption>}
       </Column>
-      {value !== undefined && (
-        <Icon name="chevron-right" color="textSecondary" />
-      )}
+      {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
       {isRadio && (
         <Icon
           name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}

@@ -19,7 +19,6 @@ interface StepperProps {
   min: number;
   max: number;
   onChange(value: number): void;
-  step?: number;
   /** Replaces the bare number. */
   valueText?: string;
   color?: ColorName;
@@ -33,7 +32,6 @@ export function Stepper({
   min,
   max,
   onChange,
-  step = 1,
   valueText = String(value),
   color = 'accent',
   size = 'large',
@@ -51,7 +49,7 @@ export function Stepper({
         icon="minus"
         label={`Decrease ${label}`}
         disabled={value <= min}
-        onStep={() => changeValue(-step)}
+        onStep={() => changeValue(-1)}
       />
       <Value
         aria-live="polite"
@@ -67,7 +65,7 @@ export function Stepper({
         icon="plus"
         label={`Increase ${label}`}
         disabled={value >= max}
-        onStep={() => changeValue(step)}
+        onStep={() => changeValue(1)}
       />
     </Row>
   );

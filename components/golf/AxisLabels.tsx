@@ -5,16 +5,19 @@ import { Row } from '../../theme/layout';
 import { Caption, Footnote, LARGE_TEXT_MAX_SCALE } from '../../theme/text';
 
 const LABEL_WIDTH = 88;
-const ANCHOR_FRACTIONS = { left: 0, center: 0.5, right: 1 };
+
+const TEXT_PROPS = {
+  $align: 'center',
+  maxFontSizeMultiplier: LARGE_TEXT_MAX_SCALE,
+  numberOfLines: 1,
+} as const;
 
 interface AxisLabel {
   text: string;
   /** A second line, below a larger `text`. */
   detail?: string;
-  /** In points from the left edge. */
+  /** The label's centre, in points from the left edge. */
   x: number;
-  /** The side of the text that is at `x`. */
-  align?: keyof typeof ANCHOR_FRACTIONS;
   color?: ColorName;
 }
 
@@ -22,23 +25,15 @@ interface AxisLabel {
 export function AxisLabels({ labels }: { labels: AxisLabel[] }): ReactElement {
   return (
     <Row aria-hidden $align="flex-start">
-      {labels.map(({ text, detail, x, align = 'center', color }) => {
-        const textProps = {
-          $align: align,
-          maxFontSizeMultiplier: LARGE_TEXT_MAX_SCALE,
-          numberOfLines: 1,
-        };
+      {labels.map(({ text, detail, x, color }) => {
         const LabelText = detail === undefined ? Footnote : Caption;
         return (
-          <LabelFrame
-            key={text}
-            $left={x - ANCHOR_FRACTIONS[align] * LABEL_WIDTH}
-          >
-            <LabelText {...textProps} $weight="medium" $color={color}>
+          <LabelFrame key={text} $left={x - LABEL_WIDTH / 2}>
+            <LabelText {...TEXT_PROPS} $weight="medium" $color={color}>
               {text}
             </LabelText>
             {detail !== undefined && (
-              <Footnote {...textProps}>{detail}</Footnote>
+              <Footnote {...TEXT_PROPS}>{detail}</Footnote>
             )}
           </LabelFrame>
         );

@@ -5,7 +5,6 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -24,13 +23,11 @@ export const IsGeneratingContext = createContext(false);
 
 interface GenerationPulseProps extends PropsWithChildren {
   bpm: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Pulses a mode's number or chart at `bpm` while a playlist is generated. Reanimated skips it under Reduce Motion. */
 export function GenerationPulse({
   bpm,
-  style,
   children,
 }: GenerationPulseProps): ReactElement {
   const isGenerating = useContext(IsGeneratingContext);
@@ -55,7 +52,7 @@ export function GenerationPulse({
     transform: [{ scale: scale.get() }],
   }));
   return (
-    <Animated.View testID="generation-pulse" style={[style, pulseStyle]}>
+    <Animated.View testID="generation-pulse" style={pulseStyle}>
       {children}
     </Animated.View>
   );

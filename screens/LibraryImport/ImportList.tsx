@@ -37,7 +37,7 @@ export function ImportList({
             icon="file-music-outline"
             label={item.name}
             detail={describeImport(item)}
-            value=""
+            hasChevron
             onPress={() => setSelectedImport(item)}
           />
         ))}

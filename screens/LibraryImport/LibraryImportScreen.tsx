@@ -60,14 +60,14 @@ export function LibraryImportScreen(): ReactElement {
                 key={source.name}
                 icon={source.icon}
                 label={source.name}
-                value=""
+                hasChevron
                 onPress={() => setOpenSource(source)}
               />
             ))}
             <ListRow
               icon="content-copy"
               label="Paste a list"
-              value=""
+              hasChevron
               onPress={() => setIsPasting(true)}
             />
           </ListCard>

@@ -17,19 +17,21 @@ export function MusicLinks(): ReactElement {
       <ListRow
         icon="music-box-multiple-outline"
         label="My music"
-        value=""
+        hasChevron
         onPress={() => navigation.navigate('MyMusic')}
       />
       <ListRow
         icon="heart-outline"
         label="Your taste"
-        value={artistCount > 0 ? formatCount(artistCount, 'artist') : ''}
+        value={artistCount > 0 ? formatCount(artistCount, 'artist') : undefined}
+        hasChevron
         onPress={() => navigation.navigate('Taste')}
       />
       <ListRow
         icon="tray-arrow-down"
         label="Bring your library"
-        value={importCount > 0 ? formatCount(importCount, 'import') : ''}
+        value={importCount > 0 ? formatCount(importCount, 'import') : undefined}
+        hasChevron
         onPress={() => navigation.navigate('LibraryImport')}
       />
     </ListCard>

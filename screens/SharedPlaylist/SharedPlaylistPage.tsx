@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { SkeletonBlock, SkeletonRows } from '../../components/Skeleton';
-import { TwoColumns } from '../../components/TwoColumns';
 import {
   getErrorMessage,
   hasErrorCode,
@@ -15,6 +14,7 @@ import { useSharedPlaylist } from '../../stores/sync/useSharedPlaylist';
 import { Column, Gutter, Row } from '../../theme/layout';
 import { FONT_SIZES, SIZES } from '../../theme/themes';
 import { SharedPlaylistContent } from './SharedPlaylistContent';
+import { TwoColumns } from './TwoColumns';
 
 interface SharedPlaylistPageProps {
   shareId: string;

@@ -47,7 +47,7 @@ export function MeasureButtons({ kind }: { kind: SwingKind }): ReactElement {
             icon: METHOD_ICONS[method],
             label: METHOD_NAMES[method],
             detail: METHOD_DETAILS[method],
-            value: '',
+            hasChevron: true,
             onPress: () =>
               navigation.navigate('SwingCapture', { method, kind }),
           }))}

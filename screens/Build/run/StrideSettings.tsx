@@ -65,7 +65,7 @@ export function StrideSettings({
       icon: 'run',
       label: 'Measure my cadence',
       detail: 'Jog for 20 seconds',
-      value: '',
+      hasChevron: true,
       onPress: () => setOpenSheet('measurement'),
     },
   ];

@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
-import { Column } from '../theme/layout';
-import { SPACING } from '../theme/themes';
-import { useLayoutSize } from '../theme/useLayoutSize';
+import { Column } from '../../theme/layout';
+import { SPACING } from '../../theme/themes';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 
 interface TwoColumnsProps {
-  /** Omit it to align `second` with the second column of the content above. */
-  first?: ReactNode;
+  first: ReactNode;
   second: ReactNode;
 }
 
@@ -15,11 +14,9 @@ export function TwoColumns({ first, second }: TwoColumnsProps): ReactElement {
   const { isWide } = useLayoutSize();
   return (
     <Container $isWide={isWide}>
-      {(isWide || first !== undefined) && (
-        <Column $gap="md" $grow={isWide}>
-          {first}
-        </Column>
-      )}
+      <Column $gap="md" $grow={isWide}>
+        {first}
+      </Column>
       <Column $gap="md" $grow={isWide}>
         {second}
       </Column>
