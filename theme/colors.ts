@@ -71,3 +71,10 @@ export const GOOGLE_BUTTON_COLORS = {
   border: '#747775',
   text: '#1F1F1F',
 };
+
+export const GOOGLE_LOGO_COLORS = {
+  blue: '#4285F4',
+  green: '#34A853',
+  yellow: '#FBBC05',
+  red: '#EA4335',
+};
