@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import styled from 'styled-components/native';
 import type { ColorName } from '../theme/colors';
-import { SIZES } from '../theme/themes';
 import { ButtonFrame, CONTENT_COLORS, type ButtonVariant } from './Button';
 import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+import { TouchTarget } from './TouchTarget';
 
 interface IconButtonProps {
   icon: IconName;
@@ -36,10 +34,3 @@ export function IconButton({
     </TouchTarget>
   );
 }
-
-export const TouchTarget = styled(Touchable)`
-  min-width: ${SIZES.touchTarget}px;
-  min-height: ${SIZES.touchTarget}px;
-  align-items: center;
-  justify-content: center;
-`;

@@ -7,7 +7,7 @@ import { Row } from '../theme/layout';
 import { Numeral } from '../theme/text';
 import { RADII, SIZES, type NUMERAL_SIZES } from '../theme/themes';
 import { Icon } from './Icon';
-import { TouchTarget } from './IconButton';
+import { TouchTarget } from './TouchTarget';
 
 const REPEAT_DELAY_MS = 350;
 const REPEAT_INTERVAL_MS = 70;

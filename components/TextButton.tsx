@@ -5,7 +5,7 @@ import { Body } from '../theme/text';
 import { SPACING } from '../theme/themes';
 import { useLayoutSize } from '../theme/useLayoutSize';
 import { Icon, type IconName } from './Icon';
-import { TouchTarget } from './IconButton';
+import { TouchTarget } from './TouchTarget';
 
 export interface TextButtonProps {
   label: string;

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,15 +6,14 @@ import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { useServices } from '../services/ServicesContext';
-import { useStores } from '../stores/StoresContext';
-import { STORAGE_FULL_MESSAGE } from '../stores/sync/StorageFullError';
 import { Body } from '../theme/text';
 import { DURATIONS_MS, RADII, SIZES, SPACING } from '../theme/themes';
 import { useTotalBottomBarHeight } from './BottomBar';
 import { openSheetCountStore } from './sheetState';
 import { TextButton } from './TextButton';
 import { useMountProgress } from './useMountProgress';
-import { useToasts, type ToastAction } from './useToasts';
+import { useStoreToasts } from './useStoreToasts';
+import type { ToastAction } from './useToasts';
 
 type ToastParams = ToastConfigParams<{ action?: ToastAction }>;
 
@@ -24,24 +23,8 @@ const NO_SLIDE = { type: 'timing', duration: 0 } as const;
 /** Renders toasts above the tab bar, the mini player and the screen's footer, or at the top while a sheet is open. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  const { session, sync } = useStores();
-  const { showToast } = useToasts();
-  const hasDeletionNotice = useStore(session, state => state.hasDeletionNotice);
-  useEffect(() => {
-    if (hasDeletionNotice) {
-      showToast('Your account was deleted');
-      session.getState().dismissDeletionNotice();
-    }
-  }, [hasDeletionNotice, session, showToast]);
-  const storageFailureCount = useStore(
-    sync,
-    state => state.storageFailureCount,
-  );
-  useEffect(() => {
-    if (storageFailureCount > 0) {
-      showToast(`Not saved. ${STORAGE_FULL_MESSAGE}`);
-    }
-  }, [showToast, storageFailureCount]);
+  useStoreToasts();
+
   return (
     <Toast
       type="message"

@@ -14,7 +14,7 @@ import { useStores } from '../../stores/StoresContext';
 import { Centered } from '../../theme/layout';
 import { RADII, SIZES, SPACING } from '../../theme/themes';
 import { Icon } from '../Icon';
-import { TouchTarget } from '../IconButton';
+import { TouchTarget } from '../TouchTarget';
 import { useToasts } from '../useToasts';
 
 interface PreviewButtonProps extends PropsWithChildren, RecordingRequest {

@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { Icon } from '../../components/Icon';
-import { TouchTarget } from '../../components/IconButton';
+import { TouchTarget } from '../../components/TouchTarget';
 import { useMusicSourceChoices } from '../../components/useMusicSourceChoices';
 import {
   getMusicSource,

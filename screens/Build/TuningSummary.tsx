@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { Icon } from '../../components/Icon';
-import { TouchTarget } from '../../components/IconButton';
+import { TouchTarget } from '../../components/TouchTarget';
 import { formatTuning } from '../../domain/format/tuningText';
 import { DEFAULT_TUNING } from '../../model/tuning';
 import { useStores } from '../../stores/StoresContext';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { TouchTarget } from '../../components/IconButton';
+import { TouchTarget } from '../../components/TouchTarget';
 import { useServices } from '../../services/ServicesContext';
 import { Footnote } from '../../theme/text';
 import { SPACING } from '../../theme/themes';

@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { Icon } from '../../components/Icon';
-import { TouchTarget } from '../../components/IconButton';
+import { TouchTarget } from '../../components/TouchTarget';
 import { selectIsActive } from '../../stores/player/PlaybackState';
 import { useStores } from '../../stores/StoresContext';
 import { Row } from '../../theme/layout';

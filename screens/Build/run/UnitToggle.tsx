@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { TouchTarget } from '../../../components/IconButton';
+import { TouchTarget } from '../../../components/TouchTarget';
 import type { Units } from '../../../model/user';
 import { Caption, LARGE_TEXT_MAX_SCALE } from '../../../theme/text';
 

@@ -1,22 +1,13 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { EmptyState } from '../../../components/EmptyState';
 import { ScrollPanel } from '../../../components/ScrollPanel';
-import { SearchableList } from '../../../components/SearchableList';
 import { SkeletonRows } from '../../../components/Skeleton';
-import { TempoFitCard } from '../../../components/taste/TempoFitCard';
-import { convertToSong } from '../../../domain/music/convertToSong';
-import { isReadySong } from '../../../domain/music/deviceSongStatus';
-import { getSongSearchText } from '../../../domain/music/searchDeviceSongs';
-import type { DeviceSong } from '../../../model/deviceSong';
 import { useServices } from '../../../services/ServicesContext';
 import { useStores } from '../../../stores/StoresContext';
 import { Caption } from '../../../theme/text';
-import { DeviceSongRow } from './DeviceSongRow';
-import { EditDeviceSongSheet } from './EditDeviceSongSheet';
+import { DeviceSongBrowser } from './DeviceSongBrowser';
 import { LibraryStatus } from './LibraryStatus';
-import { ProblemNotice } from './ProblemNotice';
-import { RemoveSongsSheet } from './RemoveSongsSheet';
 import { SCAN_TEXTS } from './scanText';
 import { useScanActions } from './useScanActions';
 
@@ -38,7 +29,7 @@ export function DeviceSongList(): ReactElement {
   }, [foregroundMonitor, rescanFiles]);
 
   if (songs.length > 0) {
-    return <SongBrowser songs={songs} />;
+    return <DeviceSongBrowser songs={songs} />;
   }
   return (
     <ScrollPanel>
@@ -59,75 +50,5 @@ export function DeviceSongList(): ReactElement {
         </EmptyState>
       )}
     </ScrollPanel>
-  );
-}
-
-function SongBrowser({ songs }: { songs: DeviceSong[] }): ReactElement {
-  const [isReviewRequested, setIsReviewRequested] = useState(false);
-  const [expandedSongId, setExpandedSongId] = useState<string | null>(null);
-  const [editedSong, setEditedSong] = useState<DeviceSong | null>(null);
-  const [songsToRemove, setSongsToRemove] = useState<DeviceSong[]>([]);
-  const playableSongs = useMemo(
-    () => songs.filter(song => !song.problem),
-    [songs],
-  );
-  const readySongs = useMemo(
-    () => songs.filter(isReadySong).map(convertToSong),
-    [songs],
-  );
-  const problemSongs = useMemo(
-    () => songs.filter(song => song.problem),
-    [songs],
-  );
-  const isReviewing =
-    problemSongs.length > 0 &&
-    (isReviewRequested || playableSongs.length === 0);
-
-  const header = (
-    <>
-      {!isReviewing && <TempoFitCard songs={readySongs} canLock />}
-      <LibraryStatus />
-      <ProblemNotice
-        songs={problemSongs}
-        isReviewing={isReviewing}
-        onToggle={
-          playableSongs.length > 0
-            ? () => setIsReviewRequested(!isReviewing)
-            : undefined
-        }
-        onRemove={setSongsToRemove}
-      />
-    </>
-  );
-  return (
-    <>
-      <SearchableList
-        items={isReviewing ? problemSongs : playableSongs}
-        searchLabel="Search my music"
-        getSearchText={getSongSearchText}
-        header={header}
-        renderItem={song => (
-          <DeviceSongRow
-            song={song}
-            expandedSongId={expandedSongId}
-            onExpand={setExpandedSongId}
-            onEdit={setEditedSong}
-            onRemove={setSongsToRemove}
-          />
-        )}
-      />
-      {editedSong && (
-        <EditDeviceSongSheet
-          song={editedSong}
-          onClose={() => setEditedSong(null)}
-        />
-      )}
-      {songsToRemove.length > 0 && (
-        <RemoveSongsSheet
-          songs={songsToRemove}
-          onClose={() => setSongsToRemove([])}
-        />
-      )}
-    </>
   );
 }
