@@ -45,22 +45,21 @@ export function ArtistPickerScreen({
       onPress={() => navigation.replace('LibraryImport')}
     />
   );
-  const mainButton =
-    target && pickedCount > 0 ? (
-      <Button
-        variant="primary"
-        label={`Generate with ${formatCount(pickedCount, 'artist')}`}
-        isLoading={generation.isPending}
-        onPress={() => generation.mutate(target)}
-      />
-    ) : (
-      <Button
-        variant="primary"
-        label={target ? 'Pick an artist' : 'Done'}
-        disabled={target !== null}
-        onPress={navigation.goBack}
-      />
-    );
+  const mainButton = target ? (
+    <Button
+      variant="primary"
+      label={
+        pickedCount > 0
+          ? `Generate with ${formatCount(pickedCount, 'artist')}`
+          : 'Pick an artist'
+      }
+      disabled={pickedCount === 0}
+      isLoading={generation.isPending}
+      onPress={() => generation.mutate(target)}
+    />
+  ) : (
+    <Button variant="primary" label="Done" onPress={navigation.goBack} />
+  );
 
   return (
     <Screen

@@ -88,7 +88,7 @@ export function DownloadCard({
   const buttons = listActions().map(action => (
     <TextButton key={action.label} {...action} />
   ));
-  const areButtonsBelow = buttons.length > (isNarrow ? 0 : 1);
+  const areButtonsBelow = isNarrow || buttons.length > 1;
   return (
     <Frame>
       <Row $gap="md">

@@ -39,14 +39,23 @@ export function ConnectionList({
   const { connectService, disconnectService } =
     useStores().streamingExport.getState();
   const { createSignal, abortTask } = useAbortController();
-  const [connectionToRemove, setConnectionToRemove] =
-    useState<Connection | null>(null);
-  const toggle = useMutation({
-    mutationFn: ({ service, status }: Connection): Promise<unknown> =>
-      status === 'connected'
-        ? disconnectService(service)
-        : connectService(service, createSignal()),
+  const [serviceToDisconnect, setServiceToDisconnect] =
+    useState<StreamingService | null>(null);
+  const connecting = useMutation({
+    mutationFn: (service: StreamingService) =>
+      connectService(service, createSignal()),
   });
+  const disconnecting = useMutation({ mutationFn: disconnectService });
+
+  function changeConnection({ service, status }: Connection): void {
+    connecting.reset();
+    disconnecting.reset();
+    if (status === 'connected') {
+      setServiceToDisconnect(service);
+    } else {
+      connecting.mutate(service);
+    }
+  }
 
   return (
     <>
@@ -55,22 +64,15 @@ export function ConnectionList({
           <ConnectionRow
             key={connection.service}
             {...connection}
-            disabled={toggle.isPending}
-            onPress={() =>
-              connection.status === 'connected'
-                ? setConnectionToRemove(connection)
-                : toggle.mutate(connection)
-            }
+            disabled={connecting.isPending || disconnecting.isPending}
+            onPress={() => changeConnection(connection)}
           />
         ))}
       </ListCard>
-      {toggle.isPending && toggle.variables.status !== 'connected' && (
-        <ConnectingNotice
-          service={toggle.variables.service}
-          onCancel={abortTask}
-        />
+      {connecting.isPending && (
+        <ConnectingNotice service={connecting.variables} onCancel={abortTask} />
       )}
-      <ErrorNotice error={toggle.error} />
+      <ErrorNotice error={connecting.error ?? disconnecting.error} />
       <Caption>
         Instep uses a connection only to create the private playlists that you
         export.
@@ -78,13 +80,13 @@ export function ConnectionList({
       {connections.some(({ service }) => service === 'youtubeMusic') && (
         <YoutubeTerms />
       )}
-      {connectionToRemove && (
+      {serviceToDisconnect && (
         <ConfirmSheet
-          title={`Disconnect ${STREAMING_SERVICE_NAMES[connectionToRemove.service]}?`}
+          title={`Disconnect ${STREAMING_SERVICE_NAMES[serviceToDisconnect]}?`}
           message="Playlists you have exported stay there. An unfinished export stops."
           confirmLabel="Disconnect"
-          onConfirm={() => toggle.mutate(connectionToRemove)}
-          onClose={() => setConnectionToRemove(null)}
+          onConfirm={() => disconnecting.mutate(serviceToDisconnect)}
+          onClose={() => setServiceToDisconnect(null)}
         />
       )}
     </>

@@ -27,16 +27,15 @@ export function JobDetails({
   onReplaceSongs,
   onIncludeAllSongs,
 }: JobDetailsProps): ReactElement {
-  const differences = plan ? (
-    <OmittedSongs plan={plan} mode={playlist.mode} />
-  ) : (
+  const outdatedNotice = (
     <Notice message="This export began before your latest edits, and doesn't include them." />
   );
+
   if (job.status === 'failed') {
     return (
       <>
         <JobFailure job={job} />
-        {!plan && differences}
+        {!plan && outdatedNotice}
       </>
     );
   }
@@ -44,28 +43,36 @@ export function JobDetails({
     return (
       <>
         <JobProgress job={job} />
-        {differences}
+        {plan ? (
+          <OmittedSongs plan={plan} mode={playlist.mode} />
+        ) : (
+          outdatedNotice
+        )}
       </>
     );
   }
-  return (
-    <>
-      {plan ? (
-        <JobResult
-          job={job}
-          target={playlist}
-          tracks={plan.tracks}
-          onReplaceSongs={onReplaceSongs}
-        />
-      ) : (
+  if (!plan) {
+    return (
+      <>
         <SongCountCard
           count={job.addedCount}
           totalCount={job.trackCount}
           caption="added"
         />
-      )}
-      {differences}
-      {plan && plan.omittedTracks.length > 0 && (
+        {outdatedNotice}
+      </>
+    );
+  }
+  return (
+    <>
+      <JobResult
+        job={job}
+        target={playlist}
+        tracks={plan.tracks}
+        onReplaceSongs={onReplaceSongs}
+      />
+      <OmittedSongs plan={plan} mode={playlist.mode} />
+      {plan.omittedTracks.length > 0 && (
         <TextButton
           label={`${formatAllSongsLabel(plan)} instead`}
           onPress={onIncludeAllSongs}

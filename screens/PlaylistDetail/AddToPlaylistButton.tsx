@@ -15,7 +15,9 @@ export function AddToPlaylistButton({
   const draftPlaylist = useStore(draft, state => state.playlist);
   const savedPlaylists = useStore(shelf, state => state.playlists);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const playlists = [draftPlaylist ?? [], Object.values(savedPlaylists)].flat();
+  const playlists = [draftPlaylist, ...Object.values(savedPlaylists)].filter(
+    playlist => playlist !== null,
+  );
   if (playlists.length === 0) {
     return null;
   }

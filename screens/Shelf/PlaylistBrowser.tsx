@@ -5,6 +5,7 @@ import {
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
 import {
+  useCallback,
   useDeferredValue,
   useMemo,
   useRef,
@@ -27,6 +28,7 @@ import { Card, Column, Gutter, Row } from '../../theme/layout';
 import { SPACING } from '../../theme/themes';
 import { useLayoutSize } from '../../theme/useLayoutSize';
 import { PlaylistRow } from './PlaylistRow';
+import { PlaylistSheet, type OpenPlaylistSheet } from './PlaylistSheet';
 import {
   DEFAULT_FILTERS,
   ModeFilter,
@@ -34,7 +36,6 @@ import {
   type ShelfFilters,
 } from './ShelfControls';
 import { SyncNotice } from './SyncNotice';
-import { usePlaylistMenu } from './usePlaylistMenu';
 
 /** The saved playlists, with their search, sort and filter. */
 export function PlaylistBrowser(): ReactElement {
@@ -46,7 +47,11 @@ export function PlaylistBrowser(): ReactElement {
   const listRef = useRef<FlashListRef<ShelfItem>>(null);
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const { openMenu, sheet } = usePlaylistMenu();
+  const [openSheet, setOpenSheet] = useState<OpenPlaylistSheet | null>(null);
+  const openMenu = useCallback(
+    (playlist: SavedPlaylist) => setOpenSheet({ name: 'menu', playlist }),
+    [],
+  );
   const deferredFilters = useDeferredValue(filters);
   const items = useMemo(
     () => listItems(Object.values(playlists), deferredFilters, sortOrder),
@@ -125,12 +130,18 @@ export function PlaylistBrowser(): ReactElement {
           >
             <Button
               label="Show all playlists"
-              onPress={() => changeFilters({ query: '', mode: 'all' })}
+              onPress={() => changeFilters(DEFAULT_FILTERS)}
             />
           </EmptyState>
         }
       />
-      {sheet}
+      {openSheet && (
+        <PlaylistSheet
+          {...openSheet}
+          onOpen={setOpenSheet}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
     </>
   );
 }

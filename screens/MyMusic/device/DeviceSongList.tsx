@@ -18,10 +18,9 @@ export function DeviceSongList(): ReactElement {
   const { rescanFiles } = useScanActions();
   const songs = useStore(deviceMusic, state => state.songs);
   const isLoaded = useStore(deviceMusic, state => state.isLoaded);
-  const isLoading = useStore(
-    musicScan,
-    ({ progress, hasFailed }) => progress !== null || !(isLoaded || hasFailed),
-  );
+  const isScanning = useStore(musicScan, state => state.progress !== null);
+  const hasScanFailed = useStore(musicScan, state => state.hasFailed);
+  const isLoading = isScanning || (!isLoaded && !hasScanFailed);
 
   useEffect(() => {
     rescanFiles();
