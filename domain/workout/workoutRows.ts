@@ -2,10 +2,20 @@
  * The editor's form of a workout: one flat list, in which a repeat group is the rows between its
  * `repeatStart` and `repeatEnd`. Moving a section past either row moves it into or out of the group.
  */
-import type { WorkoutBlock, WorkoutSection } from '../../model/workout';
+import type { Effort } from '../../model/segment';
+import type {
+  WorkoutBlock,
+  WorkoutSection,
+  WorkoutSport,
+} from '../../model/workout';
 import { createUuid } from '../createUuid';
+import type { Runner } from '../run/Runner';
+import { createSection } from './sections';
 
-export const DEFAULT_REPEAT_COUNT = 4;
+export const MIN_GROUP_REPEAT_COUNT = 2;
+const DEFAULT_REPEAT_COUNT = 4;
+const NEW_GROUP_EFFORTS: Effort[] = ['hard', 'easy'];
+const NEW_GROUP_SECTION_DURATION_S = 120;
 
 export interface WorkoutSectionRow {
   type: 'section';
@@ -98,6 +108,27 @@ export function moveItem(
     index + direction * distance,
     itemRows,
   );
+}
+
+/** `toIndex` is the section's index in the result. */
+export function moveSection(
+  rows: WorkoutRow[],
+  fromIndex: number,
+  toIndex: number,
+): WorkoutRow[] {
+  return insertRows(removeItem(rows, fromIndex), toIndex, [rows[fromIndex]]);
+}
+
+/** Returns the rows of a new repeat group, with a hard section and an easy one. */
+export function createRepeatGroup(
+  sport: WorkoutSport,
+  runner: Runner,
+): WorkoutRow[] {
+  const sections = NEW_GROUP_EFFORTS.map((effort): WorkoutSection => ({
+    ...createSection(sport, effort, runner),
+    length: { type: 'time', durationS: NEW_GROUP_SECTION_DURATION_S },
+  }));
+  return convertBlocksToRows([{ repeatCount: DEFAULT_REPEAT_COUNT, sections }]);
 }
 
 /** Puts the section at `index` into a new repeat group. */

@@ -1,19 +1,10 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { ActionSheet } from '../../components/ActionSheet';
-import { createSection } from '../../domain/workout/sections';
-import {
-  convertBlocksToRows,
-  DEFAULT_REPEAT_COUNT,
-} from '../../domain/workout/workoutRows';
-import type { Effort } from '../../model/segment';
-import type { WorkoutSection } from '../../model/workout';
+import { createRepeatGroup } from '../../domain/workout/workoutRows';
 import { useStores } from '../../stores/StoresContext';
 import { useRunner } from '../../stores/workout/useRunner';
 import type { SectionEdit } from './WorkoutSectionSheet';
-
-const REPEAT_EFFORTS: Effort[] = ['hard', 'easy'];
-const REPEAT_SECTION_DURATION_S = 120;
 
 interface AddItemSheetProps {
   onEditSection(edit: SectionEdit): void;
@@ -32,18 +23,7 @@ export function AddItemSheet({
   const runner = useRunner();
 
   function addRepeatGroup(): void {
-    const sections = REPEAT_EFFORTS.map((effort): WorkoutSection => ({
-      ...createSection(sport, effort, runner),
-      length: { type: 'time', durationS: REPEAT_SECTION_DURATION_S },
-    }));
-    editDraft({
-      rows: [
-        ...rows,
-        ...convertBlocksToRows([
-          { repeatCount: DEFAULT_REPEAT_COUNT, sections },
-        ]),
-      ],
-    });
+    editDraft({ rows: [...rows, ...createRepeatGroup(sport, runner)] });
   }
 
   return (

@@ -4,9 +4,8 @@ import { useStore } from 'zustand';
 import { EmptyState } from '../../components/EmptyState';
 import { SortableList } from '../../components/sortable/SortableList';
 import {
-  insertRows,
   isInGroup,
-  removeItem,
+  moveSection,
   replaceRow,
   type WorkoutRow,
 } from '../../domain/workout/workoutRows';
@@ -36,13 +35,7 @@ export function WorkoutRowList({
     editDraft,
   } = useStore(useStores().workoutEditor);
 
-  function moveSection(fromIndex: number, toIndex: number): void {
-    const otherRows = removeItem(rows, fromIndex);
-    editDraft({ rows: insertRows(otherRows, toIndex, [rows[fromIndex]]) });
-  }
-
-  function renderRow(row: WorkoutRow): ReactElement {
-    const index = rows.indexOf(row);
+  function renderRow(row: WorkoutRow, index: number): ReactElement {
     switch (row.type) {
       case 'section':
         return (
@@ -75,7 +68,9 @@ export function WorkoutRowList({
   return (
     <SortableList
       items={rows}
-      renderItem={({ item }) => <Gutter>{renderRow(item)}</Gutter>}
+      renderItem={({ item, index }) => (
+        <Gutter>{renderRow(item, index)}</Gutter>
+      )}
       ListHeaderComponent={<Header $gap="sm">{children}</Header>}
       ListEmptyComponent={
         <EmptyState
@@ -84,7 +79,9 @@ export function WorkoutRowList({
           message="Add a section, or import a .fit, .tcx, .zwo, .mrc or .erg file."
         />
       }
-      onMove={moveSection}
+      onMove={(fromIndex, toIndex) =>
+        editDraft({ rows: moveSection(rows, fromIndex, toIndex) })
+      }
     />
   );
 }

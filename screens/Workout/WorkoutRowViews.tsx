@@ -5,6 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { SortHandle } from '../../components/sortable/SortHandle';
 import { Stepper } from '../../components/Stepper';
 import { TextButton } from '../../components/TextButton';
+import { MIN_GROUP_REPEAT_COUNT } from '../../domain/workout/workoutRows';
 import { MAX_REPEAT_COUNT, type WorkoutSection } from '../../model/workout';
 import { Column, Row } from '../../theme/layout';
 import { Body } from '../../theme/text';
@@ -66,7 +67,7 @@ export function RepeatStartRow({
           label="Repeats"
           size="medium"
           value={repeatCount}
-          min={2}
+          min={MIN_GROUP_REPEAT_COUNT}
           max={MAX_REPEAT_COUNT}
           onChange={onChange}
         />
