@@ -36,7 +36,7 @@ it('returns to the suggestions with a searched artist picked', async () => {
   ).toBeOnTheScreen();
 });
 
-it('keeps the invitation hidden over a restart after Skip', async () => {
+it('keeps the invitation hidden after a restart after Skip', async () => {
   const services = await renderApp();
   await pressButton(INVITATION);
   await pressButton('Skip');
@@ -47,7 +47,7 @@ it('keeps the invitation hidden over a restart after Skip', async () => {
   expect(screen.queryByText(INVITATION)).toBeNull();
 });
 
-it('says that it needs a connection while offline', async () => {
+it('shows "Needs connection" while offline', async () => {
   await setOnline(await renderApp(), false);
 
   await pressButton(INVITATION);

@@ -117,13 +117,13 @@ describe('Listen', () => {
     expect(screen.getByLabelText('98 BPM')).toBeOnTheScreen();
   });
 
-  it('says when the octave of an unknown song is in doubt', async () => {
+  it('shows both tempos of an unknown song with an uncertain octave', async () => {
     await identifyClip({ song: null, bpm: 170, alternateBpm: 85 });
 
     expect(screen.getByText('This could be 85 or 170 BPM')).toBeOnTheScreen();
   });
 
-  it('says when it heard no beat', async () => {
+  it('reports a clip without a steady beat', async () => {
     await identifyClip({ song: null, bpm: null });
 
     expect(screen.getByText('No steady beat found')).toBeOnTheScreen();
@@ -229,7 +229,7 @@ describe('Upload', () => {
     expect(screen.getByRole('radio', { name: /Double time/ })).toBeDisabled();
   });
 
-  describe('with the octave in doubt', () => {
+  describe('with an uncertain octave', () => {
     let audioPlayer;
 
     beforeEach(async () => {

@@ -14,14 +14,15 @@ import {
 } from '../../test/phone/renderApp';
 import { storePlaylist } from '../../test/sync/serverPlaylists';
 
-const SHEET_DISMISSAL_MS = 200;
+/** A generated playlist fades in, and is not visible at first. */
+const ENTRANCE_DURATION_MS = 600;
 
 async function downloadNewPlaylist(services) {
   await renderApp(services);
   await pressButton('Generate');
   await pressButton('More actions');
   await pressButton(/^Download/);
-  await advanceTime(SHEET_DISMISSAL_MS);
+  await advanceTime(ENTRANCE_DURATION_MS);
 }
 
 describe('a downloaded playlist', () => {
@@ -92,7 +93,7 @@ describe("a playlist of the user's own files", () => {
     expect(await screen.findByText('Ready without signal')).toBeVisible();
   });
 
-  it('reports a file that has gone before it is played', async () => {
+  it('reports a deleted file before it is played', async () => {
     services.musicFiles.ownFiles.clear();
 
     await renderAppAtPath(path, services);

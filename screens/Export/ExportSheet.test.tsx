@@ -51,11 +51,6 @@ async function exportToSpotify(result = {}) {
   await pressButton('Export to Spotify');
 }
 
-async function closeSheet() {
-  await pressButton('Close');
-  await advanceTime(500);
-}
-
 function listJobIds() {
   return services.exportService.requests.map(({ jobId }) => jobId);
 }
@@ -192,7 +187,7 @@ describe('streaming export', () => {
 
   it('creates a new job from "Export to…" after a completed one', async () => {
     await exportToSpotify();
-    await closeSheet();
+    await pressButton('Close');
     await pressButton('More actions');
     await pressButton('Export to…');
 
@@ -231,7 +226,7 @@ describe('the end of a job', () => {
   ])(
     'is announced after the sheet closes: %s',
     async (expectedText, result) => {
-      await closeSheet();
+      await pressButton('Close');
 
       await endJob(result);
 
@@ -240,7 +235,7 @@ describe('the end of a job', () => {
   );
 
   it('opens from its announcement', async () => {
-    await closeSheet();
+    await pressButton('Close');
     await endJob(REFUSED_RESULT);
 
     await pressButton('View');

@@ -53,7 +53,7 @@ it('plays a song locked to the target, with the click, after a restart', async (
   expect(tones[2].timeS - tones[1].timeS).toBeCloseTo(60 / 160, 4);
 });
 
-it('plays the next song when a file has gone', async () => {
+it('plays the next song when a file was deleted', async () => {
   await buildPlaylist();
   const [firstTitle, secondTitle] = await getTrackTitles();
   services.musicFiles.ownFiles.delete(`Music/${firstTitle}.wav`);
@@ -64,7 +64,7 @@ it('plays the next song when a file has gone', async () => {
   expect(screen.getByRole('heading', { name: secondTitle })).toBeOnTheScreen();
 });
 
-it('leads to My music, not to Replace, when every file of a playlist has gone', async () => {
+it('leads to My music, not to Replace, when every file of a playlist was deleted', async () => {
   await buildPlaylist();
   services.musicFiles.ownFiles.clear();
 
@@ -87,7 +87,7 @@ it("offers the device's music when the catalogue needs a connection", async () =
   expect((await getTrackTitles()).sort()).toEqual(TITLES);
 });
 
-it('lists a file that went while the app was in the background', async () => {
+it('lists a file that was deleted while the app was in the background', async () => {
   await pressButton('Scan this phone');
   services.musicFiles.ownFiles.delete('Music/Overpass.wav');
 

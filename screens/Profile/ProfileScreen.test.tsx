@@ -24,7 +24,6 @@ it('applies the light appearance', async () => {
 
   await pressButton('Appearance');
   await pressByRole('radio', 'Light');
-  await advanceTime(200);
 
   expect(screen.getByRole('heading', { name: 'Profile' })).toHaveStyle({
     color: LIGHT_COLORS.textPrimary,

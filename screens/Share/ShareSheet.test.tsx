@@ -132,7 +132,7 @@ describe('a playlist that has a link', () => {
     expect(screen.getByText(/you deleted still works/)).toBeOnTheScreen();
   });
 
-  it('says that the link is gone when Undo follows the sync', async () => {
+  it('reports the revoked link when Undo follows the sync', async () => {
     const { foregroundMonitor } = await openSharedShelf();
     await chooseMenuAction('Delete');
     act(() => foregroundMonitor.emit(false));

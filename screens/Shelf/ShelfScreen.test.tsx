@@ -93,7 +93,7 @@ describe('editing', () => {
     expect(getPlaylistTitles()).toEqual(['Tuesday tempo']);
   });
 
-  it('says so when the storage is full', async () => {
+  it('reports a rename that the full storage rejects', async () => {
     const { keyValueStore } = await openShelf(['Tuesday tempo']);
     jest.spyOn(keyValueStore, 'setString').mockImplementation(() => {
       throw new Error('ENOSPC');
@@ -156,7 +156,6 @@ it('keeps the sort order after a restart', async () => {
   const services = await openShelf(['Beach', 'Alps', 'Canal']);
   await pressButton('Sort');
   await pressByRole('radio', 'Name');
-  await advanceTime(EDIT_DEBOUNCE_MS);
 
   screen.unmount();
   await renderAppAtPath('shelf', services);

@@ -134,7 +134,7 @@ it('loads the genres when the connection returns', async () => {
   ).toBeOnTheScreen();
 });
 
-it('deselects a genre that is then left out', async () => {
+it('deselects a genre that is then excluded', async () => {
   await openTuning();
   await pressByRole('checkbox', 'Rock');
   await pressButton(/Leave out/);

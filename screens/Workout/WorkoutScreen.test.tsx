@@ -42,7 +42,7 @@ it('generates a ride without a file', async () => {
   expect(await screen.findByText(/songs · 45 min/)).toBeOnTheScreen();
 });
 
-it('edits the own cadence at its stored pace after the goal pace changes', async () => {
+it("edits the runner's cadence at its stored pace after the goal pace changes", async () => {
   await pressByRole('radio', 'Run');
   await increaseCadence();
   await enterText('Goal time', '40:00');
@@ -102,7 +102,7 @@ describe('a run workout', () => {
     expect(screen.getByRole('radio', { name: 'Ride' })).toBeChecked();
   });
 
-  it('names the cause when a file is no workout', async () => {
+  it('names the cause when a file is not a workout', async () => {
     await importText('Dear coach');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/isn’t a workout file/);
