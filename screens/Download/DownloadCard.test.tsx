@@ -14,15 +14,11 @@ import {
 } from '../../test/phone/renderApp';
 import { storePlaylist } from '../../test/sync/serverPlaylists';
 
-/** A generated playlist fades in, and is not visible at first. */
-const ENTRANCE_DURATION_MS = 600;
-
 async function downloadNewPlaylist(services) {
   await renderApp(services);
   await pressButton('Generate');
   await pressButton('More actions');
   await pressButton(/^Download/);
-  await advanceTime(ENTRANCE_DURATION_MS);
 }
 
 describe('a downloaded playlist', () => {
@@ -57,8 +53,10 @@ describe('a downloaded playlist', () => {
 
   it('completes with Try again after the storage was full', async () => {
     const services = await signInDevice();
-    services.downloadFiles.maxFileCount = 4;
-    await downloadNewPlaylist(services);
+    const { id } = await storePlaylist(services.api, 'Trail');
+    services.downloadFiles.maxFileCount = 1;
+    await renderAppAtPath(`playlist/${id}`, services);
+    await pressButton('Download');
     await screen.findByText('Not enough space');
 
     services.downloadFiles.maxFileCount = Infinity;
