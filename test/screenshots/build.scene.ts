@@ -20,11 +20,14 @@ test('run', async ({ page, captureScreen }) => {
   await page.getByRole('radio', { name: 'Run' }).click();
   await captureScreen('build-run');
 
+  await clickButton(page, /Your stride/);
+  await captureScreen('build-run-stride');
+  await clickButton(page, 'Close');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+
   await page.getByLabel('Goal time').fill('1:45');
   await page.getByLabel('Goal time').blur();
   await clickButton(page, /Your stride/);
-  await captureScreen('build-run-stride');
-
   await clickButton(page, /^Height/);
   await page.getByLabel('Centimetres').fill('1.80');
   await clickButton(page, 'Save');

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import styled from 'styled-components/native';
+import { useWindowDimensions } from 'react-native';
 import { Stepper } from '../../../components/Stepper';
+import { clampNumber } from '../../../domain/math/clampNumber';
 import { MAX_BPM, MIN_BPM } from '../../../model/tempo';
 import { Card } from '../../../theme/layout';
 import { Caption } from '../../../theme/text';
@@ -8,7 +9,9 @@ import { useLayoutSize } from '../../../theme/useLayoutSize';
 import { GenerationPulse } from '../GenerationPulse';
 
 /** The height of a shape's card and steppers, so that the shape picker below keeps its position. */
-const TALL_HEIGHT = 302;
+const PREFERRED_HEIGHT = 302;
+/** The height of the rest of the screen. A shorter window takes the difference from the card. */
+const OTHER_CONTENT_HEIGHT = 542;
 
 const TEMPO_USES = [
   { minBpm: 180, text: 'a fast run' },
@@ -29,9 +32,15 @@ export function SteadyTempoCard({
   onChange,
 }: SteadyTempoCardProps): ReactElement {
   const { isNarrow, isShort } = useLayoutSize();
+  const { height } = useWindowDimensions();
+  const minHeight = clampNumber(
+    height - OTHER_CONTENT_HEIGHT,
+    0,
+    PREFERRED_HEIGHT,
+  );
   return (
     <GenerationPulse bpm={bpm}>
-      <TempoCard $background="accentSurface" $isTall={!isShort}>
+      <Card $background="accentSurface" $justify="center" style={{ minHeight }}>
         <Stepper
           label="BPM"
           size={isNarrow || isShort ? 'result' : 'live'}
@@ -43,12 +52,7 @@ export function SteadyTempoCard({
         <Caption $align="center">
           BPM · good for {TEMPO_USES.find(({ minBpm }) => bpm >= minBpm)?.text}
         </Caption>
-      </TempoCard>
+      </Card>
     </GenerationPulse>
   );
 }
-
-const TempoCard = styled(Card)<{ $isTall: boolean }>`
-  justify-content: center;
-  min-height: ${({ $isTall }) => ($isTall ? TALL_HEIGHT : 0)}px;
-`;
