@@ -24,6 +24,8 @@ export default defineConfig({
       testDir: 'test/e2e',
       testMatch: '*.spec.ts',
       timeout: 120_000,
+      // A target that moves between pointerdown and pointerup loses its click.
+      use: { reducedMotion: 'reduce' },
     },
     {
       name: 'screenshots',

@@ -65,7 +65,6 @@ test('a tap outside a sheet closes it', async ({ page }) => {
 });
 
 test('a drag on the header of a sheet closes it', async ({ page }) => {
-  await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.goto('/profile');
   await clickButton(page, /Units/);
   await page.getByRole('heading', { name: 'Units' }).hover();

@@ -106,6 +106,7 @@ test("a second tab shows the first tab's offline edit", async ({
   const secondPage = await context.newPage();
   await secondPage.goto('/shelf');
   await getPlaylistRows(secondPage).waitFor();
+  await page.bringToFront();
   await context.setOffline(true);
 
   await renameFirstPlaylist(page, 'Track night');

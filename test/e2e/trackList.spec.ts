@@ -15,6 +15,8 @@ function getFirstHandle(page) {
   return page.getByTestId('drag-handle').first();
 }
 
+test.use({ reducedMotion: 'no-preference' });
+
 test.beforeEach(async ({ page }) => {
   const tracks = TITLES.map(title => createTrack({ title }));
   await openDraft(page, createPlaylist({ tracks }));
