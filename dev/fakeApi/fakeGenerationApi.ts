@@ -2,6 +2,7 @@ import { countFittingSongs } from '../../domain/playlist/countFittingSongs';
 import { generatePlaylist } from '../../domain/playlist/generatePlaylist';
 import { revisePlaylist } from '../../domain/playlist/revisePlaylist';
 import type { SongSource } from '../../domain/playlist/SongSource';
+import { throwIfAborted } from '../../model/errors';
 import {
   generateRequestSchema,
   reviseRequestSchema,
@@ -15,24 +16,40 @@ export function createFakeGenerationApi(
   backend: FakeBackend,
   source: SongSource,
 ): GenerationApi {
+  async function handleRequest<Response>(
+    createResponse: () => Promise<Response>,
+    signal?: AbortSignal,
+  ): Promise<Response> {
+    backend.beginRequest();
+    const response = await createResponse();
+    throwIfAborted(signal);
+    return response;
+  }
+
   return {
-    async generatePlaylist(request) {
-      backend.beginRequest();
-      return generatePlaylist(
-        source,
-        parseRequest(generateRequestSchema, request),
-      );
-    },
-    async revisePlaylist(request) {
-      backend.beginRequest();
-      return revisePlaylist(source, parseRequest(reviseRequestSchema, request));
-    },
-    async countFittingSongs(request) {
-      backend.beginRequest();
-      return countFittingSongs(
-        source,
-        parseRequest(songCountRequestSchema, request),
-      );
-    },
+    generatePlaylist: (request, signal) =>
+      handleRequest(
+        () =>
+          generatePlaylist(
+            source,
+            parseRequest(generateRequestSchema, request),
+          ),
+        signal,
+      ),
+    revisePlaylist: (request, signal) =>
+      handleRequest(
+        () =>
+          revisePlaylist(source, parseRequest(reviseRequestSchema, request)),
+        signal,
+      ),
+    countFittingSongs: (request, signal) =>
+      handleRequest(
+        () =>
+          countFittingSongs(
+            source,
+            parseRequest(songCountRequestSchema, request),
+          ),
+        signal,
+      ),
   };
 }

@@ -32,6 +32,12 @@ describeApiContract(({ createClient }) => {
     ).rejects.toMatchObject({ code: 'invalid_request' });
   });
 
+  it('rejects an aborted request', async () => {
+    await expect(
+      createClient().generation.generatePlaylist(request, AbortSignal.abort()),
+    ).rejects.toMatchObject({ code: 'cancelled' });
+  });
+
   it('swaps the track at a position', async () => {
     const { generation } = createClient();
     const { tracks } = await generation.generatePlaylist(request);
