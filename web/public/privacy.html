@@ -44,7 +44,8 @@
         Songs in My music stay on your device unless you upload them. The title
         and artist of a song that has no tempo yet are sent to look it up, and
         are not stored. Those of a song that you like or block are part of your
-        taste.
+        taste. A playlist that you save holds its songs' titles, artists,
+        lengths and tempos.
       </p>
       <h2>Camera, motion, microphone and files</h2>
       <p>
