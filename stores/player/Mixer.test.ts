@@ -91,7 +91,7 @@ describe('a tempo override', () => {
     ]);
   });
 
-  it('takes the click along, without a missing or doubled one', () => {
+  it('keeps the click on the beat, with none missing or doubled', () => {
     const bpms = listClickBpms();
 
     expect([Math.min(...bpms), Math.max(...bpms), bpms.at(-1)]).toEqual([

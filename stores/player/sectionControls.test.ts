@@ -131,7 +131,7 @@ describe('an open section', () => {
     player.playPlaylist(200, createRideWith({ isOpenEnded: true })),
   );
 
-  it('outlasts its estimate', () => {
+  it('continues past its estimate', () => {
     expect(player.getState()).toMatchObject({
       section: { title: 'Cruise' },
       hasMusic: true,
@@ -210,7 +210,7 @@ describe('the coach', () => {
     expect(listToneTimesS(audio, 'click').slice(0, 2)).toEqual([60.4, 61.2]);
   });
 
-  it('takes the output back when the songs are chosen', () => {
+  it('reacquires the output when the songs are chosen', () => {
     player.getState().selectMode('segmentClock');
 
     expect(audio.sharing).toBe('exclusive');
