@@ -4,7 +4,7 @@ import { formatCount } from '../domain/format/numbers';
 import type { PlaylistTarget } from '../model/playlist';
 import type { Tuning } from '../model/tuning';
 import { useFittingSongCount } from '../stores/catalogQueries';
-import { Caption, Numeral } from '../theme/text';
+import { Caption, LARGE_TEXT_MAX_SCALE, Numeral } from '../theme/text';
 
 interface FittingSongCountProps {
   target: PlaylistTarget | null;
@@ -28,10 +28,14 @@ export function FittingSongCount({
               ? `${data.songCount.toLocaleString('en')}+ songs`
               : formatCount(data.songCount, 'song')}
           </Numeral>
-          <Caption>{data.songCount === 1 ? 'fits' : 'fit'} this tuning</Caption>
+          <Caption maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>
+            {data.songCount === 1 ? 'fits' : 'fit'} this tuning
+          </Caption>
         </>
       ) : (
-        <Caption>{isError ? "Can't count songs" : 'Counting songs…'}</Caption>
+        <Caption maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>
+          {isError ? "Can't count songs" : 'Counting songs…'}
+        </Caption>
       )}
     </Container>
   );

@@ -13,6 +13,7 @@ export interface TextButtonProps {
   icon?: IconName;
   disabled?: boolean;
   accessibilityLabel?: string;
+  maxFontSizeMultiplier?: number;
 }
 
 /** A secondary action without a frame. */
@@ -22,6 +23,7 @@ export function TextButton({
   icon,
   disabled,
   accessibilityLabel,
+  maxFontSizeMultiplier,
 }: TextButtonProps): ReactElement {
   const { isNarrow } = useLayoutSize();
   return (
@@ -32,7 +34,12 @@ export function TextButton({
     >
       <Content $gap="sm">
         {icon && !isNarrow && <Icon name={icon} color="accent" />}
-        <Body $color="accent" $weight="medium" $align="center">
+        <Body
+          $color="accent"
+          $weight="medium"
+          $align="center"
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+        >
           {label}
         </Body>
       </Content>

@@ -20,7 +20,7 @@ import { useArtistSearch } from '../../stores/catalogQueries';
 import { useDeviceArtistSearch } from '../../stores/music/deviceMusicQueries';
 import { useStores } from '../../stores/StoresContext';
 import { Column, Row } from '../../theme/layout';
-import { Body, Caption } from '../../theme/text';
+import { Body, Caption, LARGE_TEXT_MAX_SCALE } from '../../theme/text';
 import { SPACING } from '../../theme/themes';
 import type { TuningSectionProps } from './TuningSectionProps';
 
@@ -135,9 +135,7 @@ function ArtistCard({
     <ListPanel>
       <Row $gap="xs">
         <ArtistName $grow>
-          <Body $weight="medium" numberOfLines={2}>
-            {artist.name}
-          </Body>
+          <Body $weight="medium">{artist.name}</Body>
           {songCount !== undefined && (
             <Caption $color={songCount === 0 ? 'warning' : 'textSecondary'}>
               {isBlocked
@@ -146,7 +144,9 @@ function ArtistCard({
             </Caption>
           )}
         </ArtistName>
-        <Caption>Lean {weightPct}%</Caption>
+        <Caption maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>
+          Lean {weightPct}%
+        </Caption>
         <IconButton
           icon="close"
           color="textSecondary"

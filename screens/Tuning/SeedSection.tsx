@@ -117,9 +117,12 @@ function SeedRow({ song, onRemove }: SeedRowProps): ReactElement {
   return (
     <Row $gap="md">
       <CoverArt songId={song.id} artUrl={song.artUrl} size={SIZES.coverSmall} />
-      <Body $weight="medium" $grow numberOfLines={2}>
-        {song.title} <Caption>{song.artist}</Caption>
-      </Body>
+      <Column $grow>
+        <Body $weight="medium" numberOfLines={2}>
+          {song.title}
+        </Body>
+        <Caption numberOfLines={1}>{song.artist}</Caption>
+      </Column>
       <IconButton
         icon="close"
         color="textSecondary"

@@ -25,6 +25,7 @@ import { useStores } from '../../stores/StoresContext';
 import { useAbortController } from '../../stores/useAbortController';
 import { usePlaylist } from '../../stores/usePlaylist';
 import { Column, Row } from '../../theme/layout';
+import { LARGE_TEXT_MAX_SCALE } from '../../theme/text';
 import { ArtistSection } from './ArtistSection';
 import { FilterSwitches } from './FilterSwitches';
 import { GenreSection } from './GenreSection';
@@ -85,7 +86,11 @@ export function TuningScreen({
     <Screen
       header={
         <StackHeader title="Tuning" dismissal="close">
-          <TextButton label="Reset" onPress={resetTuning} />
+          <TextButton
+            label="Reset"
+            maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
+            onPress={resetTuning}
+          />
         </StackHeader>
       }
       footer={
