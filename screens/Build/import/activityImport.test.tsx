@@ -198,6 +198,18 @@ describe('Ride mode', () => {
     expect(screen.getByText(/^3 km · 9:00/)).toBeOnTheScreen();
   });
 
+  it('keeps the selected segment after a change of speed', async () => {
+    await importFile(createHillyRide());
+    await pressButton('Edit one section');
+    await pressButton('Next section');
+
+    await pressButton(/^Your speed/);
+    await increaseStepper('Average speed', 12);
+    await pressButton('Use this speed');
+
+    expect(screen.getByText(/^Section 2 of/)).toBeOnTheScreen();
+  });
+
   it('changes the finish time of a ride without distance', async () => {
     const fit = encodeFit([{ sport: 'cycling', points: [], totalTimeS: 1800 }]);
     await importFile(createSampleFile('trainer.fit', fit));

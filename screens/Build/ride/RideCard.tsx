@@ -5,6 +5,7 @@ import { IconButton } from '../../../components/IconButton';
 import { NameSheet } from '../../../components/NameSheet';
 import { TextButton } from '../../../components/TextButton';
 import { formatRideSummary } from '../../../domain/format/activityText';
+import { getRideDurationS } from '../../../domain/ride/createRide';
 import { setSegmentBpm } from '../../../domain/ride/terrainBpm';
 import {
   type ElevationPoint,
@@ -45,14 +46,21 @@ export function RideCard({
   const summary = <Caption>{formatRideSummary(ride, units)}</Caption>;
   const [isChoosingRide, setIsChoosingRide] = useState(false);
   const [isRenaming, setIsRenaming] = useState(false);
-  const [markerS, setMarkerS] = useState<number | null>(null);
+  // A fraction of the ride, because a change of speed scales its times.
+  const [markerFraction, setMarkerFraction] = useState<number | null>(null);
+  const durationS = getRideDurationS(ride);
+  const markerS = markerFraction === null ? null : markerFraction * durationS;
   const selectedIndex =
     markerS === null
       ? null
       : segments.filter(({ startS }) => startS <= markerS).length - 1;
 
+  function moveMarker(timeS: number): void {
+    setMarkerFraction(timeS / durationS);
+  }
+
   function selectSegment(index: number): void {
-    setMarkerS((segments[index].startS + segments[index].endS) / 2);
+    moveMarker((segments[index].startS + segments[index].endS) / 2);
   }
 
   return (
@@ -82,7 +90,7 @@ export function RideCard({
         elevation={elevation}
         units={units}
         markerS={markerS}
-        onScrub={setMarkerS}
+        onScrub={moveMarker}
       />
       <ActionRow $justify="space-around" $wrap>
         {children}
@@ -102,7 +110,7 @@ export function RideCard({
           onChangeBpm={(indexes, bpm) =>
             onEditSegments(latest => setSegmentBpm(latest, indexes, bpm))
           }
-          onClose={() => setMarkerS(null)}
+          onClose={() => setMarkerFraction(null)}
         />
       )}
       {isRenaming && (
