@@ -16,10 +16,10 @@ import { NowPlayingPanel } from './NowPlayingPanel';
 import { PlaybackNotice } from './PlaybackNotice';
 import { PreviewOptions } from './PreviewOptions';
 import { QueueSheet } from './QueueSheet';
+import { SectionPanel } from './SectionPanel';
 import { SoundSheet } from './SoundSheet';
 import { FollowPanel } from './steps/FollowPanel';
 import { TempoModeControl } from './steps/TempoModeControl';
-import { WorkoutPanel } from './WorkoutPanel';
 
 export function ListenScreen({
   navigation,
@@ -49,7 +49,7 @@ export function ListenScreen({
       );
     }
     if (item && section && section.type !== 'step') {
-      return <WorkoutPanel playlist={playlist} section={section} item={item} />;
+      return <SectionPanel playlist={playlist} section={section} item={item} />;
     }
     if (item && canFollow && isFollowOn) {
       return <FollowPanel playlist={playlist} item={item} />;

@@ -14,7 +14,7 @@ import { Centered, Column } from '../../theme/layout';
 import { Heading, Label, Numeral } from '../../theme/text';
 import { NUMERAL_SIZES, SPACING } from '../../theme/themes';
 import { useLayoutSize } from '../../theme/useLayoutSize';
-import { useSectionElapsedS } from './usePositionS';
+import { useSectionElapsedS } from './useSectionElapsedS';
 
 /** A smaller ring would cross the text. */
 const MIN_RING_SIZE = 240;

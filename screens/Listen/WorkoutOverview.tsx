@@ -13,8 +13,8 @@ import { Column, Row } from '../../theme/layout';
 import { Body } from '../../theme/text';
 import { SIZES } from '../../theme/themes';
 import { useLayoutSize } from '../../theme/useLayoutSize';
-import { SectionSheet } from './SectionSheet';
-import { useSectionElapsedS } from './usePositionS';
+import { SectionListSheet } from './SectionListSheet';
+import { useSectionElapsedS } from './useSectionElapsedS';
 
 interface WorkoutOverviewProps {
   playlist: PublicPlaylist;
@@ -51,7 +51,9 @@ export function WorkoutOverview({
           />
         </Row>
       )}
-      {isSheetOpen && <SectionSheet onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <SectionListSheet onClose={() => setIsSheetOpen(false)} />
+      )}
     </Column>
   );
 }

@@ -7,10 +7,3 @@ export function usePositionS(): number {
     Math.round(positionS),
   );
 }
-
-/** The same, for the current section. */
-export function useSectionElapsedS(): number {
-  return useStore(useStores().player.progress, ({ sectionElapsedS }) =>
-    Math.round(sectionElapsedS),
-  );
-}

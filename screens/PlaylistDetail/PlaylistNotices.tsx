@@ -25,7 +25,7 @@ export function PlaylistNotices({
   edits,
   isFilling,
 }: PlaylistNoticesProps): ReactElement {
-  const hasShortage = playlist.shortfallS > 0 && isShort(playlist);
+  const hasShortage = playlist.shortfallS > 0 && isTooShort(playlist);
   const gapText = hasShortage || isFilling ? null : describeGap(playlist);
   return (
     <>
@@ -40,10 +40,10 @@ export function PlaylistNotices({
       {gapText && (
         <Notice
           tone="warning"
-          icon={isShort(playlist) ? 'timer-sand' : 'metronome'}
+          icon={isTooShort(playlist) ? 'timer-sand' : 'metronome'}
           message={gapText}
           action={{
-            label: isShort(playlist) ? 'Add songs' : 'Refit',
+            label: isTooShort(playlist) ? 'Add songs' : 'Refit',
             onPress: () => edits.fillPlaylist([]),
           }}
         />
@@ -65,12 +65,12 @@ export function PlaylistNotices({
   );
 }
 
-function isShort(playlist: Playlist): boolean {
+function isTooShort(playlist: Playlist): boolean {
   return getShortfallS(playlist, playlist.tracks) > 0;
 }
 
 function describeGap(playlist: Playlist): string | null {
-  if (isShort(playlist)) {
+  if (isTooShort(playlist)) {
     return describeShortfall(playlist);
   }
   const count = findOffCurveTracks(playlist).length;

@@ -18,21 +18,21 @@ import { MeasureCadenceSheet } from './MeasureCadenceSheet';
 import { useRunSettings } from './useRunSettings';
 
 interface StrideSettingsProps {
-  /** Names the pace that the cadence belongs to, for a screen that has several. */
-  showsPace?: boolean;
+  /** A workout has several paces, so the row names the one that the cadence belongs to. */
+  isForWorkout?: boolean;
 }
 
 /** One row that opens the ways to refine the estimated cadence: a height, an entered cadence or a measured one. */
 export function StrideSettings({
-  showsPace = false,
+  isForWorkout = false,
 }: StrideSettingsProps): ReactElement {
   const { settings, updateSettings, units } = useRunSettings();
   const runner = useRunner();
   const { goalPaceSPerKm, heightCm, ownCadence } = runner;
   const cadenceSpm = getGoalCadence(runner);
-  // A steady run uses the own cadence at the goal pace, and a workout at the pace that it was set for.
+  // A steady run uses `ownCadence` at the goal pace, and a workout at the pace that it was set for.
   const paceSPerKm =
-    showsPace && ownCadence ? ownCadence.paceSPerKm : goalPaceSPerKm;
+    isForWorkout && ownCadence ? ownCadence.paceSPerKm : goalPaceSPerKm;
   const paceText = formatPaceWithUnit(paceSPerKm, units);
   const hasProfileHeight = useStore(
     useStores().profile,
@@ -76,7 +76,7 @@ export function StrideSettings({
         <ListRow
           icon="shoe-print"
           label="Your stride"
-          detail={showsPace && hasOwnCadence ? `At ${paceText}` : undefined}
+          detail={isForWorkout && hasOwnCadence ? `At ${paceText}` : undefined}
           value={
             hasOwnCadence ? cadenceText : (heightText ?? 'Height or cadence')
           }

@@ -53,7 +53,7 @@ export function WorkoutPanel({ sport }: { sport: WorkoutSport }): ReactElement {
           onPress={editWorkout}
         />
       </ListCard>
-      {sport === 'run' && <StrideSettings showsPace />}
+      {sport === 'run' && <StrideSettings isForWorkout />}
       {isChoosing && (
         <WorkoutListSheet sport={sport} onClose={() => setIsChoosing(false)} />
       )}

@@ -6,7 +6,11 @@ import { formatSegmentLength } from '../../domain/playback/sectionText';
 import { useStores } from '../../stores/StoresContext';
 import { ListSheet } from './ListSheet';
 
-export function SectionSheet({ onClose }: { onClose(): void }): ReactElement {
+export function SectionListSheet({
+  onClose,
+}: {
+  onClose(): void;
+}): ReactElement {
   const { sections, section, skipToSection } = useStore(
     useStores().player.listen,
   );

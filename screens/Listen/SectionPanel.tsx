@@ -13,18 +13,18 @@ import { LiveCadenceRow } from './steps/LiveCadenceRow';
 import { TransportControls } from './TransportControls';
 import { WorkoutOverview } from './WorkoutOverview';
 
-interface WorkoutPanelProps {
+interface SectionPanelProps {
   playlist: PublicPlaylist;
   section: Section;
   item: QueueItem;
 }
 
 /** Listen for a ride or a workout, readable at arm's length. */
-export function WorkoutPanel({
+export function SectionPanel({
   playlist,
   section,
   item,
-}: WorkoutPanelProps): ReactElement {
+}: SectionPanelProps): ReactElement {
   return (
     <PanelLayout picture={<SectionTimer section={section} />}>
       <LiveCadenceRow playlist={playlist} />
