@@ -55,7 +55,7 @@ export function SongRow({
   const coverSong = { ...song, ...applePreview };
   const artist = song.artist || 'Unknown artist';
   const tempo = describeSongTempo({ ...song, matchedBpm });
-  const fullTime = song.durationS !== null && formatClock(song.durationS);
+  const fullTime = song.durationS === null ? null : formatClock(song.durationS);
   const playTime =
     playDurationS === null ? fullTime : formatClock(playDurationS);
   const isCut = playTime !== fullTime;
@@ -85,7 +85,7 @@ export function SongRow({
         </Body>
         <ArtistLine
           artist={artist}
-          duration={!hasLargeText && duration}
+          duration={hasLargeText ? null : duration}
           isWrapped={isExpanded}
         />
         {hasLargeText && (
@@ -131,7 +131,7 @@ export function SongRow({
 
 interface ArtistLineProps {
   artist: string;
-  duration: string | false;
+  duration: string | null;
   isWrapped?: boolean;
 }
 
@@ -151,7 +151,7 @@ function ArtistLine({
   );
 }
 
-function joinDetails(...details: (string | false)[]): string {
+function joinDetails(...details: (string | null)[]): string {
   return details.filter(Boolean).join('\u00A0· ');
 }
 

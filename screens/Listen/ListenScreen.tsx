@@ -29,8 +29,7 @@ export function ListenScreen({
   const isFollowOn = useStore(steps, state => state.isFollowOn);
   const canFollow = selectCanFollow(listen);
   const [sheetName, setSheetName] = useState<'queue' | 'sound' | null>(null);
-  const { playlist, mode, section, selectMode } = listen;
-  const { item } = listen;
+  const { playlist, mode, section, item, selectMode } = listen;
 
   function renderContent(): ReactElement {
     if (!playlist) {

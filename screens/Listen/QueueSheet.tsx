@@ -31,7 +31,6 @@ export function QueueSheet({
       currentIndex={index}
       renderRow={(item, itemIndex) => (
         <QueueRow
-          key={itemIndex}
           playlist={playlist}
           item={item}
           isCurrent={itemIndex === index}

@@ -23,7 +23,6 @@ export function SectionListSheet({
       renderRow={({ segment, title }, index) =>
         segment && (
           <ListRow
-            key={index}
             icon={getSegmentStyle(segment).icon}
             label={title}
             detail={`${formatSegmentLength(segment)} · ${segment.bpm} BPM`}

@@ -12,7 +12,11 @@ import {
   type SwingPreset,
 } from '../../domain/golf/swingPresets';
 import { calculateSwingDuration } from '../../domain/golf/swingTempo';
-import { KIND_NAMES, PRESET_NAMES } from '../../domain/golf/swingText';
+import {
+  formatSeconds,
+  KIND_NAMES,
+  PRESET_NAMES,
+} from '../../domain/golf/swingText';
 import { hasSongs } from '../../domain/playback/playbackMode';
 import type { SwingKind, SwingTempo } from '../../model/swing';
 import { useStores } from '../../stores/StoresContext';
@@ -62,7 +66,7 @@ export function SwingRow({ ownSwing }: { ownSwing: SwingTempo }): ReactElement {
               <ListRow
                 key={getSwingName(option)}
                 label={getSwingName(option)}
-                detail={`${option.backswingS.toFixed(2)} s back, ${option.downswingS.toFixed(2)} s down`}
+                detail={`${formatSeconds(option.backswingS)} back, ${formatSeconds(option.downswingS)} down`}
                 isSelected={shallow(option, swing)}
                 onPress={() => selectSwing(option)}
               />

@@ -4,6 +4,7 @@ import { PlaylistCover } from '../../components/PlaylistCover';
 import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
 import { findAdditionError } from '../../domain/playlist/addSongs';
+import { sortPlaylists } from '../../domain/shelf/sortPlaylists';
 import { normalizeText } from '../../domain/song/normalizeText';
 import type { Playlist } from '../../model/playlist';
 import type { Song } from '../../model/song';
@@ -30,12 +31,10 @@ export function AddToPlaylistSheet({
 }: AddToPlaylistSheetProps): ReactElement {
   const [text, setText] = useState('');
   const hasSearch = playlists.length > MAX_ROW_COUNT;
-  const matches = playlists
-    .filter(({ title }) => normalizeText(title).includes(normalizeText(text)))
-    .sort(
-      (first, second) =>
-        Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
-    );
+  const matches = sortPlaylists(playlists, 'recent').filter(({ title }) =>
+    normalizeText(title).includes(normalizeText(text)),
+  );
+
   return (
     <Sheet title="Add to a playlist" isFullHeight={hasSearch} onClose={onClose}>
       {hasSearch && (

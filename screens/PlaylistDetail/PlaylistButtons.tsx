@@ -12,6 +12,7 @@ import { Caption } from '../../theme/text';
 import { useLayoutSize } from '../../theme/useLayoutSize';
 import { useStartListening } from '../Listen/useStartListening';
 import { useRequireSignIn } from '../SignIn/useRequireSignIn';
+import { useSavePlaylist } from './useSavePlaylist';
 
 export type SheetName = 'share' | 'defaultExport' | 'exportChoice';
 
@@ -25,18 +26,16 @@ export function PlaylistButtons({
   onOpenSheet,
 }: PlaylistButtonsProps): ReactElement {
   const { showToast } = useToasts();
-  const { playlistEditor, session, shelf, taste } = useStores();
+  const { playlistEditor, shelf, taste } = useStores();
   const isSaved = useStore(shelf, state => playlist.id in state.playlists);
   const requireSignIn = useRequireSignIn();
+  const savePlaylist = useSavePlaylist();
   const startListening = useStartListening();
   const { hasLargeText } = useLayoutSize();
   const isEmpty = playlist.tracks.length === 0;
 
-  async function savePlaylist(): Promise<void> {
-    // With an expired sign-in, the playlist is saved on the device and syncs later.
-    const hasAccount =
-      session.getState().user !== null || (await requireSignIn('save'));
-    if (hasAccount && playlistEditor.savePlaylist(playlist.id)) {
+  async function saveToShelf(): Promise<void> {
+    if (await savePlaylist(playlist.id)) {
       showToast('Saved to your Shelf');
     }
   }
@@ -68,12 +67,12 @@ export function PlaylistButtons({
   } as const;
   const { tracks } = playlist;
   // An export leaves out the user's own songs, so those never count for it.
+  const catalogTracks = tracks.filter(track => !track.isPrivate);
   const streamingOnlyCount = useAudioResolver(
     ({ findListenSource }) =>
-      tracks.filter(
-        track =>
-          !track.isPrivate && findListenSource(track)?.isPreview !== false,
-      ).length,
+      catalogTracks
+        .map(findListenSource)
+        .filter(source => !source || source.isPreview).length,
   );
   const isExportPrimary = streamingOnlyCount > tracks.length / 2;
 
@@ -92,7 +91,7 @@ export function PlaylistButtons({
             icon="bookmark-outline"
             label="Save"
             disabled={isEmpty}
-            onPress={savePlaylist}
+            onPress={saveToShelf}
           />
         )}
         <ButtonRow>
