@@ -38,7 +38,7 @@ export function ElevationChart({
   elevation,
   markerS = null,
   hasTempoLabels,
-  height = SIZES.listRow,
+  height = SIZES.chartSmall,
 }: ElevationChartProps): ReactElement {
   const { colors } = useTheme();
   const { width, onLayout } = useMeasuredWidth();

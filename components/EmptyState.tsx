@@ -53,7 +53,7 @@ function Illustration({
       <Icon
         name={illustration}
         color="accent"
-        size={isShort ? SIZES.coverSmall : SIZES.iconLarge}
+        size={isShort ? SIZES.iconMedium : SIZES.iconLarge}
       />
     </IconCircle>
   );

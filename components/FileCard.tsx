@@ -32,7 +32,7 @@ export function FileCard({
         <Icon
           name="file-music-outline"
           color="accent"
-          size={SIZES.coverSmall}
+          size={SIZES.iconMedium}
         />
         <Column $grow style={{ minWidth }}>
           <Body $weight="medium" numberOfLines={1} ellipsizeMode="middle">

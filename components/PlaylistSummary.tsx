@@ -31,7 +31,7 @@ export function PlaylistSummary({
   const plan = getTempoPlan(playlist);
   const { hasLargeText, isNarrow, isWide } = useLayoutSize();
   const phoneCoverSize = isNarrow ? SIZES.coverLarge : SIZES.coverHero;
-  const chartHeight = isWide ? SIZES.illustration : SIZES.listRow;
+  const chartHeight = isWide ? SIZES.illustration : SIZES.chartSmall;
   const bars = useMemo(() => getPlaylistBars(playlist), [playlist]);
   return (
     <>

@@ -24,7 +24,7 @@ interface TempoChartProps {
 export const TempoChart = memo(function TempoChartView({
   bars,
   activeIndex,
-  height = SIZES.listRow,
+  height = SIZES.chartSmall,
 }: TempoChartProps): ReactElement {
   const { colors } = useTheme();
   const { width, onLayout } = useMeasuredWidth();

@@ -12,7 +12,7 @@ import type { RecordingRequest } from '../../stores/player/AudioResolver';
 import { useIsSongPlaying } from '../../stores/player/useIsSongPlaying';
 import { useStores } from '../../stores/StoresContext';
 import { Centered } from '../../theme/layout';
-import { RADII, SIZES, SPACING } from '../../theme/themes';
+import { RADII, SIZES } from '../../theme/themes';
 import { Icon } from '../Icon';
 import { TouchTarget } from '../TouchTarget';
 import { useToasts } from '../useToasts';
@@ -97,8 +97,8 @@ export function PreviewButton({
 const Badge = styled.View`
   align-items: center;
   justify-content: center;
-  width: ${SIZES.icon + SPACING.xs}px;
-  height: ${SIZES.icon + SPACING.xs}px;
+  width: ${SIZES.badge}px;
+  height: ${SIZES.badge}px;
   border-radius: ${RADII.round}px;
   background-color: ${({ theme }) => theme.colors.scrim};
 `;

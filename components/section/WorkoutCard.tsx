@@ -51,7 +51,7 @@ export function WorkoutCard({
       </Row>
       {segments.length > 0 && (
         <>
-          <TempoChart bars={bars} height={SIZES.coverLarge} />
+          <TempoChart bars={bars} height={SIZES.chartMedium} />
           <StatisticRow
             statistics={[
               {

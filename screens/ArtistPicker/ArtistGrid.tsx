@@ -15,7 +15,6 @@ import { useLayoutSize } from '../../theme/useLayoutSize';
 
 const SKELETON_TILE_COUNT = 12;
 const PORTRAIT_SIZE = 92;
-const BADGE_SIZE = 28;
 
 interface ArtistGridProps {
   artists: Artist[];
@@ -143,8 +142,8 @@ const Badge = styled.View`
   right: 0;
   align-items: center;
   justify-content: center;
-  width: ${BADGE_SIZE}px;
-  height: ${BADGE_SIZE}px;
+  width: ${SIZES.badge}px;
+  height: ${SIZES.badge}px;
   border-radius: ${RADII.round}px;
   background-color: ${({ theme }) => theme.colors.accent};
 `;

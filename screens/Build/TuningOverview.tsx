@@ -31,7 +31,7 @@ export function TuningOverview({
           <Icon
             name="music-box-multiple-outline"
             color="accent"
-            size={SIZES.coverSmall}
+            size={SIZES.iconMedium}
           />
           <FittingSongCount target={target} tuning={tuning} />
         </Row>

@@ -7,12 +7,11 @@ import { TouchTarget } from '../../components/TouchTarget';
 import { selectIsActive } from '../../stores/player/PlaybackState';
 import { useStores } from '../../stores/StoresContext';
 import { Row } from '../../theme/layout';
-import { RADII } from '../../theme/themes';
+import { RADII, SIZES } from '../../theme/themes';
 import { LikeButton, NeverButton, useRatableTrack } from './RatingButtons';
 
 /** Larger than other controls, because they are pressed while running. */
 const BUTTON_SIZE = 72;
-const GLYPH_SIZE = 40;
 
 export function TransportControls({
   hasRatings = false,
@@ -32,7 +31,7 @@ export function TransportControls({
     <Row $justify={canRate ? 'space-between' : 'space-evenly'}>
       {canRate && <NeverButton track={track} />}
       <RoundButton aria-label="Previous" onPress={listen.skipToPrevious}>
-        <Icon name="skip-previous" size={GLYPH_SIZE} />
+        <Icon name="skip-previous" size={SIZES.iconMedium} />
       </RoundButton>
       <PlayButton
         aria-label={isActive ? 'Pause' : 'Play'}
@@ -45,7 +44,7 @@ export function TransportControls({
           <Icon
             name={isActive ? 'pause' : 'play'}
             color="onAccent"
-            size={GLYPH_SIZE}
+            size={SIZES.iconMedium}
           />
         )}
       </PlayButton>
@@ -54,7 +53,7 @@ export function TransportControls({
         disabled={itemCount === 1}
         onPress={listen.skipToNext}
       >
-        <Icon name="skip-next" size={GLYPH_SIZE} />
+        <Icon name="skip-next" size={SIZES.iconMedium} />
       </RoundButton>
       {canRate && <LikeButton track={track} />}
     </Row>

@@ -111,7 +111,7 @@ function PageSkeleton(): ReactElement {
                 <SkeletonBlock $width="45%" $height={FONT_SIZES.caption} />
               </Column>
             </Row>
-            <SkeletonBlock $height={SIZES.listRow} />
+            <SkeletonBlock $height={SIZES.chartSmall} />
           </>
         }
         second={<SkeletonRows label="Loading playlist" />}

@@ -37,7 +37,7 @@ export function ScrubbableChart({
   onScrub,
 }: ScrubbableChartProps): ReactElement {
   const { isWide } = useLayoutSize();
-  const profileHeight = isWide ? SIZES.chartTablet : SIZES.coverHero;
+  const profileHeight = isWide ? SIZES.chartTablet : SIZES.chartLarge;
   const { width, onLayout } = useMeasuredWidth();
   const durationS = segments[segments.length - 1].endS;
 
