@@ -8,6 +8,7 @@ import {
   pressByRole,
   renderAppAtPath,
 } from '../test/phone/renderApp';
+import { LARGE_TEXT_MAX_SCALE } from '../theme/text';
 
 function getNativeSheet() {
   return screen.UNSAFE_getByType(TrueSheet);
@@ -61,6 +62,13 @@ describe('a sheet with a field', () => {
     await pressButton('Discard');
 
     expect(screen.queryByLabelText('Centimetres')).toBeNull();
+  });
+
+  it('limits the font scale of its title', () => {
+    expect(screen.getByRole('heading', { name: /height/i })).toHaveProp(
+      'maxFontSizeMultiplier',
+      LARGE_TEXT_MAX_SCALE,
+    );
   });
 
   it('does not cover a toast', () => {

@@ -102,11 +102,7 @@ export function Sheet({
       onDismissed={onClose}
       header={
         <Header>
-          <SheetTitle
-            $grow
-            numberOfLines={2}
-            maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
-          >
+          <SheetTitle $grow numberOfLines={2}>
             {title}
           </SheetTitle>
           <IconButton
@@ -136,7 +132,9 @@ const Header = styled(Row)`
   padding: ${SPACING.md}px ${SPACING.xs}px ${SPACING.xs}px ${SPACING.lg}px;
 `;
 
-const SheetTitle = styled(Heading)`
+const SheetTitle = styled(Heading).attrs({
+  maxFontSizeMultiplier: LARGE_TEXT_MAX_SCALE,
+})`
   margin: ${SPACING.sm}px 0;
 `;
 
