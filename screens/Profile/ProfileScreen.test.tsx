@@ -72,12 +72,16 @@ describe('Sign out', () => {
   });
 
   it('keeps a draft that is edited during its sync', async () => {
-    const { api } = await renderAppAtPath('profile', await signInDevice());
+    const { api } = await renderApp(await signInDevice());
+    await pressButton('Generate');
+    await pressButton('Back');
+    await advanceTime(5000);
     jest.spyOn(api.sync, 'getChanges').mockReturnValue(new Promise(() => {}));
+    await pressByRole('tab', 'Profile');
     await pressButton('Sign out');
 
     await pressByRole('tab', 'Build');
-    await pressButton('Generate');
+    await pressButton(/Not saved yet/);
     await pressButton('More actions');
     await pressButton('Rename');
     await enterText('Name', 'Track night');
