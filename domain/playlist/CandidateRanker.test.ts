@@ -39,6 +39,20 @@ describe('ranking', () => {
     },
   );
 
+  it('follows a track with songs of its era and sound', async () => {
+    // Private songs are not sampled, so both groups are candidates in every slot.
+    const songs = [
+      { title: 'Old', year: 1970, acousticness: 1, energy: 0.2 },
+      { title: 'New', year: 2020, acousticness: 0, energy: 0.9 },
+    ].flatMap(fields =>
+      createSongs(30, { ...fields, bpm: 100, isPrivate: true }),
+    );
+
+    const { tracks } = await generateFromSongs(songs, { targetBpm: 100 });
+
+    expect(new Set(tracks.map(track => track.title)).size).toBe(1);
+  });
+
   it('keeps the tracks of one genre together', async () => {
     const songs = ['rock', 'dance'].flatMap(genre =>
       createSongs(20, { title: genre, genres: [genre] }),

@@ -9,11 +9,11 @@ import { getTargetPopularity, scorePopularity } from './popularity';
 import { WEIGHTS } from './rankingWeights';
 import { needsEnergy, type Slot } from './Slot';
 import {
+  createStyleTurnScorer,
   findUnderusedArtistIds,
   findUnderusedGenres,
   scoreArtistVariety,
   scoreBoundaryFit,
-  scoreStyleTurn,
   STYLE_WINDOW_LENGTH,
 } from './slotScores';
 import {
@@ -52,12 +52,23 @@ export class CandidateRanker {
     draft: PlaylistDraft,
     slot: Slot,
   ): Candidate | null {
+    const earlierSongs = draft.getEarlierSongs(
+      slot.position,
+      STYLE_WINDOW_LENGTH,
+    );
+    const previousSong = earlierSongs.at(-1);
     const scoreSlotFit = this.createSlotScorer(slot);
-    const scoreSequenceFit = this.createSequenceScorer(draft, slot.position);
+    const scoreVariety = this.createVarietyScorer(draft, earlierSongs);
     let bestCandidate = null;
     let bestScore = -Infinity;
     for (const candidate of candidates) {
-      const score = scoreSlotFit(candidate) + scoreSequenceFit(candidate.song);
+      const { song } = candidate;
+      const terms = this.getSongTerms(song);
+      let score = scoreSlotFit(candidate, terms) + scoreVariety(song, terms);
+      // The transition is the slowest term, and most candidates cannot win even with its full weight.
+      if (previousSong && score + WEIGHTS.transition > bestScore) {
+        score += WEIGHTS.transition * scoreSongSimilarity(song, previousSong);
+      }
       if (score > bestScore) {
         bestCandidate = candidate;
         bestScore = score;
@@ -77,7 +88,9 @@ export class CandidateRanker {
   }
 
   /** The returned function scores a candidate whatever the other tracks are. */
-  private createSlotScorer(slot: Slot): (candidate: Candidate) => number {
+  private createSlotScorer(
+    slot: Slot,
+  ): (candidate: Candidate, terms: SongTerms) => number {
     const { tuning } = this.request;
     const energyWeight = Number(needsEnergy(this.request, slot));
     const effort = findSegment(this.request, slot.segmentRef)?.effort;
@@ -89,9 +102,8 @@ export class CandidateRanker {
       slot.segmentRef === null
         ? WEIGHTS.boundaryFit
         : WEIGHTS.segmentBoundaryFit;
-    return candidate => {
+    return (candidate, { baseScore, energyScore }) => {
       const { song, durationS, matchedBpm } = candidate;
-      const { baseScore, energyScore } = this.getSongTerms(song);
       return (
         baseScore +
         energyWeight * energyScore +
@@ -104,33 +116,25 @@ export class CandidateRanker {
     };
   }
 
-  /** The returned function scores a song at `position` against the other tracks of `draft`. */
-  private createSequenceScorer(
+  /** The returned function scores the style, genres and artists of a song that follows `earlierSongs`. */
+  private createVarietyScorer(
     draft: PlaylistDraft,
-    position: number,
-  ): (song: Song) => number {
+    earlierSongs: Song[],
+  ): (song: Song, terms: SongTerms) => number {
     const genres = findUnderusedGenres(this.request, draft);
     const artistIds = findUnderusedArtistIds(
       this.request.tuning.artists,
       draft,
     );
-    const earlierSongs = draft.getEarlierSongs(position, STYLE_WINDOW_LENGTH);
-    const previousSong = earlierSongs.at(-1);
-    const earlierStyles = earlierSongs.map(
-      song => this.getSongTerms(song).style,
+    const scoreStyleTurn = createStyleTurnScorer(
+      earlierSongs.map(song => this.getSongTerms(song).style),
     );
-    return song => {
-      const { style } = this.getSongTerms(song);
-      return (
-        WEIGHTS.transition *
-          (previousSong ? scoreSongSimilarity(song, previousSong) : 0) +
-        WEIGHTS.styleTurn * scoreStyleTurn(style, earlierStyles) +
-        WEIGHTS.genreBalance * Number(hasOverlap(genres, song.genres)) +
-        (hasOverlap(artistIds, song.artistIds)
-          ? WEIGHTS.favouredArtist
-          : WEIGHTS.artistVariety * scoreArtistVariety(song, draft))
-      );
-    };
+    return (song, { style }) =>
+      WEIGHTS.styleTurn * scoreStyleTurn(style) +
+      WEIGHTS.genreBalance * Number(hasOverlap(genres, song.genres)) +
+      (hasOverlap(artistIds, song.artistIds)
+        ? WEIGHTS.favouredArtist
+        : WEIGHTS.artistVariety * scoreArtistVariety(song, draft));
   }
 
   private getSongTerms(song: Song): SongTerms {
@@ -190,5 +194,6 @@ function calculateEnergyScore(song: Song): number {
 }
 
 function hasOverlap(first: string[], second: string[]): boolean {
-  return first.some(value => second.includes(value));
+  // `first` is usually empty, and creating the callback takes longer than this test.
+  return first.length > 0 && first.some(value => second.includes(value));
 }

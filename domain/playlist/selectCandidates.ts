@@ -10,6 +10,7 @@ import { hasTripleMetre, isBallad } from './songScores';
 import {
   findSongMatchedBpm,
   getMatchingBuckets,
+  type BpmRange,
   type TempoRule,
 } from './tempoMatching';
 import { isRunOrRide, type TempoTarget } from './TempoTarget';
@@ -50,14 +51,17 @@ async function selectAtTolerance(
   rule: TempoRule,
 ): Promise<Candidate[]> {
   const { pool, request } = context;
-  const buckets = getMatchingBuckets([getSlotBpmRange(request, slot)], rule);
+  const slotRange = getSlotBpmRange(request, slot);
+  const buckets = getMatchingBuckets([slotRange], rule);
   let candidates: Candidate[] = [];
   for (const bucket of buckets) {
     for (const song of pool.getSongs(bucket)) {
-      const candidate = matchSong(request, slot, rule, song);
+      if (draft.hasVersionOf(song)) {
+        continue;
+      }
+      const candidate = matchSong(request, slot, slotRange, rule, song);
       if (
         candidate &&
-        !draft.hasVersionOf(song) &&
         !(request.tuning.keepArtistsApart && hasNearbyArtist(song, slot))
       ) {
         candidates.push(candidate);
@@ -117,6 +121,7 @@ function hasEnoughChoice(
 function matchSong(
   target: TempoTarget,
   slot: Slot,
+  { minBpm, maxBpm }: BpmRange,
   rule: TempoRule,
   song: Song,
 ): Candidate | null {
@@ -124,7 +129,8 @@ function matchSong(
   if (durationS === null) {
     return null;
   }
-  const bpm = getSlotBpm(target, slot, durationS);
+  // Only on a shape does the slot's tempo depend on `durationS`.
+  const bpm = minBpm === maxBpm ? minBpm : getSlotBpm(target, slot, durationS);
   const matchedBpm = findSongMatchedBpm(
     song,
     { minBpm: bpm, maxBpm: bpm },

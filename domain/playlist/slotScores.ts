@@ -3,6 +3,7 @@ import type { GenerateRequest } from '../../model/generation';
 import type { Song } from '../../model/song';
 import type { FavouredArtist } from '../../model/tuning';
 import { clampNumber } from '../math/clampNumber';
+import { countValues } from '../math/countValues';
 import { scaleToUnitRange } from '../math/scaleToUnitRange';
 import { ARTIST_SPACING, type PlaylistDraft } from './PlaylistDraft';
 import { estimateTrackCount } from './tempoDemands';
@@ -53,17 +54,20 @@ export function findUnderusedGenres(
   return genres.filter((_genre, index) => counts[index] === minCount);
 }
 
-/** Prefers the previous track's style for a turn of a few tracks, and then the least used one. */
-export function scoreStyleTurn(
-  style: string | undefined,
+/** The returned function prefers the previous track's style for a turn of a few tracks, and then the least used one. */
+export function createStyleTurnScorer(
   earlierStyles: (string | undefined)[],
-): number {
-  if (style === undefined) {
-    return 0;
-  }
-  const useCount = earlierStyles.filter(other => other === style).length;
-  const allowance = style === earlierStyles.at(-1) ? MAX_TURN_LENGTH - 1 : 0;
-  return scaleToUnitRange(useCount - allowance, STYLE_WINDOW_LENGTH, -1);
+): (style: string | undefined) => number {
+  const useCountByStyle = countValues(earlierStyles);
+  const previousStyle = earlierStyles.at(-1);
+  return style => {
+    if (style === undefined) {
+      return 0;
+    }
+    const useCount = useCountByStyle.get(style) ?? 0;
+    const allowance = style === previousStyle ? MAX_TURN_LENGTH - 1 : 0;
+    return scaleToUnitRange(useCount - allowance, STYLE_WINDOW_LENGTH, -1);
+  };
 }
 
 /** Returns the favoured artists that are below their target fraction. A weight of 1 is the most that the spacing allows. */
