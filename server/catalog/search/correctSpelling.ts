@@ -19,13 +19,26 @@ const MIN_LONG_WORD_LENGTH = 5;
 const MAX_COMPLETION_COUNT = 5;
 const MAX_SIMILAR_WORD_COUNT = 8;
 
-/** Returns true when some song has the word of `term`, or continues it. */
-export async function isKnownTerm(
+/** A term is known when some song has its word or, if the term is a prefix, continues it. */
+export async function partitionTerms(
   database: Database,
-  { word, isPrefix }: SearchTerm,
-): Promise<boolean> {
-  const [completion] = await findCompletions(database, [word], 1);
-  return isPrefix ? completion !== undefined : completion === word;
+  terms: SearchTerm[],
+): Promise<{ knownIndexes: number[]; unknownIndexes: number[] }> {
+  const words = terms.map(term => term.word);
+  const completions = await findCompletions(database, words, 1);
+  const knownIndexes: number[] = [];
+  const unknownIndexes: number[] = [];
+  for (const [index, { word, isPrefix }] of terms.entries()) {
+    const isKnown = isPrefix
+      ? completions.some(completion => completion.startsWith(word))
+      : completions.includes(word);
+    if (isKnown) {
+      knownIndexes.push(index);
+    } else {
+      unknownIndexes.push(index);
+    }
+  }
+  return { knownIndexes, unknownIndexes };
 }
 
 /** Adds the words one edit away. `privateWords` are those of the user's own songs. */

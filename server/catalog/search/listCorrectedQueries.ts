@@ -2,7 +2,7 @@ import type { Database } from '../../database/Database';
 import {
   addCloseCorrections,
   addDistantCorrections,
-  isKnownTerm,
+  partitionTerms,
 } from './correctSpelling';
 import { findKnownWords } from './searchRepository';
 import type { SearchTerm } from './SearchTerm';
@@ -48,22 +48,6 @@ export async function* listCorrectedQueries(
   if (unknownIndexes.length > 0) {
     yield await correctTerms(terms, unknownIndexes, addDistantWords);
   }
-}
-
-async function partitionTerms(
-  database: Database,
-  terms: SearchTerm[],
-): Promise<{ knownIndexes: number[]; unknownIndexes: number[] }> {
-  const knownIndexes: number[] = [];
-  const unknownIndexes: number[] = [];
-  for (const [index, term] of terms.entries()) {
-    if (await isKnownTerm(database, term)) {
-      knownIndexes.push(index);
-    } else {
-      unknownIndexes.push(index);
-    }
-  }
-  return { knownIndexes, unknownIndexes };
 }
 
 async function correctTerms(
