@@ -56,10 +56,13 @@ describe('CadenceEstimator', () => {
     );
   });
 
-  it('ignores the time before the first step', () => {
+  it.each([
+    ['stop', STANDING],
+    ['walk', WALKING],
+  ])('ignores a %s before the run', (_name, movement) => {
     const generator = new StepGenerator();
     const samples = [
-      ...generator.generateSamples(STANDING, 6),
+      ...generator.generateSamples(movement, 6),
       ...generator.generateSamples(createRun(170), 4.1),
     ];
 

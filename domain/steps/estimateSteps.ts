@@ -2,7 +2,7 @@
  * The spectral peak of the acceleration's magnitude gives the step frequency to about 3 spm. The
  * autocorrelation peak near two steps gives the stride: a phone on one side of the body receives
  * unequal left and right steps, so only the stride repeats exactly. The steps' phase then gives
- * their mean frequency, which includes the slower steps of a turn or a start that both peaks ignore.
+ * their mean frequency, which includes the slower steps of a turn that both peaks ignore.
  */
 import type { Fft } from '../signal/Fft';
 import {

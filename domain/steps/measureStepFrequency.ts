@@ -4,8 +4,9 @@
  */
 import { calculateDotProduct, calculateSum } from '../math/statistics';
 
-/** A stride below this fraction of the strongest one precedes the first step, and its phase is noise. */
-const MIN_AMPLITUDE_RATIO = 0.2;
+/** The current gait starts at the first ONSET_STRIDE_COUNT strides with this fraction of the largest amplitude. */
+const ONSET_AMPLITUDE_RATIO = 0.65;
+const ONSET_STRIDE_COUNT = 3;
 /** The weight of a step relative to the next one. Below 1, it shortens the delay of the mean. */
 const WEIGHT_DECAY = 0.97;
 
@@ -25,20 +26,31 @@ export function measureStepFrequency(
   for (let end = signal.length; end >= strideLength; end -= hopLength) {
     phasors.unshift(demodulateStride(signal, end - strideLength, end));
   }
-  const shifts = phasors.slice(1).map((phasor, index) => ({
-    amplitude: Math.min(phasor.amplitude, phasors[index].amplitude),
-    phase: wrapPhase(phasor.phase - phasors[index].phase),
-  }));
-  const maxAmplitude = Math.max(...shifts.map(({ amplitude }) => amplitude));
-  const weights = shifts.map(({ amplitude }, index) =>
-    amplitude >= MIN_AMPLITUDE_RATIO * maxAmplitude
-      ? WEIGHT_DECAY ** (shifts.length - index)
-      : 0,
+  const phases = phasors
+    .slice(findGaitOnset(phasors))
+    .map(({ phase }) => phase);
+  const phaseShifts = phases
+    .slice(1)
+    .map((phase, index) => wrapPhase(phase - phases[index]));
+  const weights = phaseShifts.map(
+    (_shift, index) => WEIGHT_DECAY ** (phaseShifts.length - index),
   );
-  const phaseShifts = shifts.map(({ phase }) => phase);
   const meanPhaseShift =
     calculateDotProduct(weights, phaseShifts) / calculateSum(weights);
   return 2 / strideLength + meanPhaseShift / hopLength;
+}
+
+/** Returns the index after the weaker strides of a preceding walk or stop, or 0 without a clear onset. */
+function findGaitOnset(phasors: Phasor[]): number {
+  const amplitudes = phasors.map(({ amplitude }) => amplitude);
+  const minAmplitude = ONSET_AMPLITUDE_RATIO * Math.max(...amplitudes);
+  for (let end = ONSET_STRIDE_COUNT; end <= amplitudes.length; end++) {
+    const start = end - ONSET_STRIDE_COUNT;
+    if (Math.min(...amplitudes.slice(start, end)) >= minAmplitude) {
+      return start;
+    }
+  }
+  return 0;
 }
 
 function demodulateStride(
