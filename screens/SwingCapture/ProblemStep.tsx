@@ -6,7 +6,7 @@ import { METHOD_ICONS } from '../../components/golf/swingOptions';
 import { TextButton } from '../../components/TextButton';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { captureMethodSchema } from '../../model/swing';
-import type { ScreenProps } from '../../navigation/routes';
+import type { Navigation } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { CaptureLayout, type CaptureStepProps } from './CaptureLayout';
 import { explainUnsupportedMethod } from './captureText';
@@ -25,7 +25,7 @@ export function ProblemStep({
   action,
   onEnterTimes,
 }: ProblemStepProps): ReactElement {
-  const navigation = useNavigation<ScreenProps<'SwingCapture'>['navigation']>();
+  const navigation = useNavigation<Navigation>();
   const services = useServices();
   const otherMethods = captureMethodSchema.options.filter(
     other =>
@@ -53,7 +53,9 @@ export function ProblemStep({
             key={other}
             icon={METHOD_ICONS[other]}
             label={`Use the ${other} instead`}
-            onPress={() => navigation.setParams({ method: other })}
+            onPress={() =>
+              navigation.replace('SwingCapture', { method: other, kind })
+            }
           />
         ))}
       </EmptyState>

@@ -187,6 +187,20 @@ describe('Swing Capture', () => {
     expect(screen.getByText('No watch found')).toBeOnTheScreen();
   });
 
+  it('asks before another method discards a captured swing', async () => {
+    const services = await renderAppAtPath('swing/measure/watch/full');
+    await pressButton('Start');
+    await performSwing(services);
+    services.watchLink.deliveryCount = 0;
+    await advanceTime(45_000);
+    await pressButton('Try again');
+    await advanceTime(45_000);
+
+    await pressButton('Use the phone instead');
+
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  });
+
   it('captures a swing whose watch batches arrive twice', async () => {
     const services = await renderAppAtPath('swing/measure/watch/full');
     services.watchLink.deliveryCount = 2;
