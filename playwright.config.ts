@@ -6,7 +6,6 @@ export default defineConfig({
   outputDir: 'build/e2e/results',
   reporter: 'list',
   forbidOnly: true,
-  fullyParallel: true,
   // On two cores, a third worker could starve the server's low-priority audio threads.
   workers: 2,
   expect: { timeout: 15_000 },
@@ -23,6 +22,7 @@ export default defineConfig({
       name: 'e2e',
       testDir: 'test/e2e',
       testMatch: '*.spec.ts',
+      fullyParallel: true,
       timeout: 120_000,
       // A target that moves between pointerdown and pointerup loses its click.
       use: { reducedMotion: 'reduce' },

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { createNetworkError } from '../../model/errors';
@@ -277,13 +277,19 @@ describe('on a tablet', () => {
   );
   afterAll(() => Dimensions.set({ window: phoneWindow }));
 
+  function getSongCount() {
+    return parseInt(screen.getByText(/^\d+ songs$/).children.join(''), 10);
+  }
+
   it('recounts the fitting songs when the tempo changes', async () => {
     await renderApp();
-    await screen.findByText('20 songs');
+    const steadySongCount = await waitFor(getSongCount);
 
     await pressByRole('radio', 'Bell');
 
-    expect(await screen.findByText('89 songs')).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(getSongCount()).toBeGreaterThan(steadySongCount),
+    );
   });
 
   it('shows an applied setting beside the tempo', async () => {

@@ -35,6 +35,7 @@ test('captures a swing from the motion events of a browser', async ({
   // The capture times out unless the clock stops between the steps.
   await page.clock.pauseAt(Date.now() + 60_000);
   await clickButton(page, 'Start');
+  await page.getByText('Connecting…').waitFor();
   await dispatchMotion(page, []);
   await page.clock.runFor(COUNTDOWN_END_MS);
   await page.getByText('Swing now').waitFor();
