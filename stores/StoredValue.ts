@@ -49,4 +49,16 @@ export class StoredValue<Value> {
   removeValue(): void {
     this.keyValueStore.removeKey(this.key);
   }
+
+  /**
+   * Reports the value after another browser tab writes or removes it. A store that derives its writes
+   * from a copy in memory must subscribe, or it overwrites that tab's changes.
+   */
+  subscribeToExternalChanges(listener: (value: Value | null) => void): void {
+    this.keyValueStore.subscribeToExternalChanges?.(key => {
+      if (key === this.key) {
+        listener(this.readValue());
+      }
+    });
+  }
 }

@@ -65,7 +65,7 @@ export function createBuildStore(keyValueStore: KeyValueStore): BuildStore {
     'build',
     buildSettingsSchema,
   );
-  return createStore<BuildState>((set, get) => ({
+  const store = createStore<BuildState>((set, get) => ({
     settings: storedSettings.readValue() ?? DEFAULT_SETTINGS,
     target: null,
 
@@ -94,4 +94,8 @@ export function createBuildStore(keyValueStore: KeyValueStore): BuildStore {
       return true;
     },
   }));
+  storedSettings.subscribeToExternalChanges(settings =>
+    store.setState({ settings: settings ?? DEFAULT_SETTINGS }),
+  );
+  return store;
 }

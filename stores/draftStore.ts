@@ -32,16 +32,36 @@ export function createDraftStore(keyValueStore: KeyValueStore): DraftStore {
     'draftIsEdited',
     z.boolean(),
   );
+
+  function readDraft(): Pick<DraftState, 'playlist' | 'isEdited'> {
+    return {
+      playlist: storedDraft.readValue(),
+      // A draft that was stored without the flag may have edits.
+      isEdited: storedIsEdited.readValue() ?? true,
+    };
+  }
+
+  let isLoading = false;
   const store = createStore<DraftState>(set => ({
-    playlist: storedDraft.readValue(),
-    // A draft that was stored without the flag may have edits.
-    isEdited: storedIsEdited.readValue() ?? true,
+    ...readDraft(),
     setPlaylist: playlist => set({ playlist, isEdited: false }),
     editPlaylist: playlist => set({ playlist, isEdited: true }),
   }));
+
+  /** Another tab's draft is not written back, because that could replace the tab's next edit. */
+  function loadExternalDraft(): void {
+    isLoading = true;
+    store.setState(readDraft());
+    isLoading = false;
+  }
+
   store.subscribe(({ playlist, isEdited }) => {
-    storedDraft.writeValueIfPossible(playlist);
-    storedIsEdited.writeValueIfPossible(isEdited);
+    if (!isLoading) {
+      storedDraft.writeValueIfPossible(playlist);
+      storedIsEdited.writeValueIfPossible(isEdited);
+    }
   });
+  storedDraft.subscribeToExternalChanges(loadExternalDraft);
+  storedIsEdited.subscribeToExternalChanges(loadExternalDraft);
   return store;
 }

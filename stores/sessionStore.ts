@@ -19,7 +19,6 @@ const storedSessionSchema = z.object({
 });
 type StoredSession = z.infer<typeof storedSessionSchema>;
 
-const STORAGE_KEY = 'session';
 const SIGNED_OUT: StoredSession = { user: null, isExpired: false };
 
 export interface SessionState extends StoredSession {
@@ -75,7 +74,7 @@ export function createSessionStore({
 }: Pick<AppServices, 'api' | 'authBrowser' | 'keyValueStore'>): SessionStore {
   const storedSession = new StoredValue(
     keyValueStore,
-    STORAGE_KEY,
+    'session',
     storedSessionSchema,
   );
   const store: SessionStore = createStore<SessionState>(() => ({
@@ -197,12 +196,7 @@ export function createSessionStore({
     }
   });
 
-  keyValueStore.subscribeToExternalChanges?.(key => {
-    if (key === STORAGE_KEY) {
-      loadSession();
-    }
-  });
-
+  storedSession.subscribeToExternalChanges(loadSession);
   loadSession();
   return store;
 }

@@ -15,7 +15,6 @@ import { UNDO_TIMEOUT_MS, type ShelfStore } from '../sync/shelfStore';
 import type { DownloadedSongs } from './DownloadedSongs';
 import { DownloadQueue, IDLE_QUEUE, type QueueState } from './DownloadQueue';
 
-const STORAGE_KEY = 'downloads';
 /** A weak signal or a stopped server interrupts the queue without any network event. */
 export const RETRY_DELAY_MS = 15_000;
 
@@ -57,7 +56,7 @@ export function createDownloadStore(
 ): DownloadStore {
   const storedIds = new StoredValue(
     keyValueStore,
-    STORAGE_KEY,
+    'downloads',
     z.array(z.string()),
   );
   let cancelCleanup: CancelTimer | undefined;
@@ -188,11 +187,9 @@ export function createDownloadStore(
     queue.runQueue();
   });
 
-  keyValueStore.subscribeToExternalChanges?.(key => {
-    if (key === STORAGE_KEY) {
-      store.setState({ playlistIds: storedIds.readValue() ?? [] });
-    }
-  });
+  storedIds.subscribeToExternalChanges(ids =>
+    store.setState({ playlistIds: ids ?? [] }),
+  );
 
   audioResolver.changes.subscribe(runQueue);
   foregroundMonitor.subscribe(isForeground => isForeground && retryDownloads());

@@ -213,6 +213,9 @@ export function createExportStore(
     return queryClient.invalidateQueries(getConnectionsQuery(exportService));
   }
 
+  storedRecords.subscribeToExternalChanges(records =>
+    store.setState({ records: records ?? [] }),
+  );
   session.subscribe(({ user }, { user: previousUser }) => {
     if (user && !previousUser) {
       // This request moves the guest's connections and jobs to the account.

@@ -44,7 +44,7 @@ export function createGolfStore(keyValueStore: KeyValueStore): GolfStore {
     'golf',
     golfSettingsSchema,
   );
-  return createStore<GolfState>((set, get) => {
+  const store = createStore<GolfState>((set, get) => {
     function updateSettings(changes: Partial<GolfSettings>): void {
       set({ settings: { ...get().settings, ...changes } });
       storedSettings.writeValueIfPossible(get().settings);
@@ -71,4 +71,8 @@ export function createGolfStore(keyValueStore: KeyValueStore): GolfStore {
       },
     };
   });
+  storedSettings.subscribeToExternalChanges(settings =>
+    store.setState({ settings: settings ?? DEFAULT_SETTINGS }),
+  );
+  return store;
 }

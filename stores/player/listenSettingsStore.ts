@@ -18,6 +18,8 @@ const listenSettingsSchema = z.object({
 });
 export type ListenSettings = z.infer<typeof listenSettingsSchema>;
 
+const DEFAULT_SETTINGS = listenSettingsSchema.parse({});
+
 export interface ListenSettingsState extends ListenSettings {
   changeSettings(changes: Partial<ListenSettings>): void;
 }
@@ -33,11 +35,15 @@ export function createListenSettingsStore(
     'listenSettings',
     listenSettingsSchema,
   );
-  return createStore<ListenSettingsState>((set, get) => ({
-    ...(storedSettings.readValue() ?? listenSettingsSchema.parse({})),
+  const store = createStore<ListenSettingsState>((set, get) => ({
+    ...(storedSettings.readValue() ?? DEFAULT_SETTINGS),
     changeSettings(changes) {
       set(changes);
       storedSettings.writeValueIfPossible(listenSettingsSchema.parse(get()));
     },
   }));
+  storedSettings.subscribeToExternalChanges(settings =>
+    store.setState(settings ?? DEFAULT_SETTINGS),
+  );
+  return store;
 }

@@ -2,15 +2,15 @@ import {
   createPlayablePlaylist,
   createRidePlaylist,
 } from '../../test/factories/playback';
-import { MemoryStore } from '../../test/fakes/MemoryStore';
 import { createTestPlayer } from '../../test/player/createTestPlayer';
+import { SharedStorage } from '../../test/sync/SharedStorage';
 
 let keyValueStore;
 let player;
 
 beforeEach(async () => {
   vi.useFakeTimers();
-  keyValueStore = new MemoryStore();
+  keyValueStore = new SharedStorage();
   player = createTestPlayer(keyValueStore);
   await player.playPlaylist(68, createRidePlaylist());
 });
@@ -61,6 +61,18 @@ describe('after a restart, a ride', () => {
       { url: '/C', offsetS: songPositionS },
     ]);
   });
+});
+
+it('restores a ride that played on after another browser tab closed it', async () => {
+  const otherTab = createTestPlayer(keyValueStore);
+  await otherTab.audio.advanceClock(0);
+  otherTab.getState().stopPlayback();
+  keyValueStore.emitStorageEvents();
+  await player.audio.advanceClock(6);
+
+  await restartApp();
+
+  expect(player.getState().section).toMatchObject({ title: 'Climb' });
 });
 
 it.each([

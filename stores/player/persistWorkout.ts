@@ -47,20 +47,28 @@ export async function persistWorkout(
     storedPositionSchema,
   );
   let tickCount = 0;
+  /** Null unless this browser tab wrote the stored workout. */
+  let savedPlaylist: ListenPlaylist | null = null;
 
-  function savePosition(): void {
+  function saveWorkout(): void {
     const { playlist, mode, item, trackChoices, getPosition } =
       listen.getState();
     const position = getPosition();
     if (playlist && isOwnWorkout(playlist) && mode && item && position) {
+      if (playlist !== savedPlaylist) {
+        storedPlaylist.writeValueIfPossible(playlist);
+        savedPlaylist = playlist;
+      }
       storedPosition.writeValueIfPossible({
         ...position,
         mode,
         trackChoices: [...trackChoices],
         savedAtMs: Date.now(),
       });
-    } else {
+    } else if (savedPlaylist) {
       storedPosition.removeValue();
+      storedPlaylist.removeValue();
+      savedPlaylist = null;
     }
   }
 
@@ -69,18 +77,14 @@ export async function persistWorkout(
     lastPosition && Date.now() - lastPosition.savedAtMs < MAX_AGE_MS;
   const lastPlaylist = isRecent && storedPlaylist.readValue();
 
-  listen.subscribe(({ playlist }, previous) => {
-    if (!playlist) {
-      storedPlaylist.removeValue();
-    } else if (playlist !== previous.playlist && isOwnWorkout(playlist)) {
-      storedPlaylist.writeValueIfPossible(playlist);
-    }
-    savePosition();
+  storedPlaylist.subscribeToExternalChanges(() => {
+    savedPlaylist = null;
   });
+  listen.subscribe(saveWorkout);
   progress.subscribe(() => {
     tickCount += 1;
     if (tickCount % SAVE_TICK_COUNT === 0) {
-      savePosition();
+      saveWorkout();
     }
   });
 

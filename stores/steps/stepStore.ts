@@ -176,6 +176,11 @@ export function createStepStore(
     }
     releaseTempo();
   });
+  storedSettings.subscribeToExternalChanges(settings => {
+    store.setState(settings ?? stepSettingsSchema.parse({}));
+    releaseTempo();
+    updateSensor();
+  });
   persistRunLog(services.keyValueStore, listen, store);
   return store;
 }
