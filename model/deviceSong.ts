@@ -42,6 +42,8 @@ export interface DeviceSong extends Pick<
   /** As in SongIdentity. */
   identityKey: string;
   file: DeviceFile;
+  /** The user's other files with this song's id. A rescan reads them only when `file` has changed. */
+  duplicateFiles?: DeviceFile[];
   problem: FileProblem | null;
   /** Null until a source gives one. */
   bpm: number | null;

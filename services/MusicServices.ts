@@ -2,6 +2,7 @@ import type { AudioMeasurement } from '../domain/music/measureAudio';
 import type { DeviceFile } from '../model/deviceSong';
 import type { ReadableFile } from '../model/readableFile';
 import type { EncodedAudio } from './EncodedAudio';
+import type { Unsubscribe } from './ListenerSet';
 
 /**
  * Where a scan finds the user's own files.
@@ -33,9 +34,14 @@ export interface MusicFiles {
 /** Separate from KeyValueStore, which launch reads whole and a browser limits to 5 MB. */
 export interface MusicStorage {
   getString(key: string): Promise<string | undefined>;
-  /** Rejects when the storage is full. */
-  setString(key: string, value: string): Promise<void>;
+  /** Stores the result of `update`, with no other write between its read and its write. Rejects when the storage is full. */
+  updateString(
+    key: string,
+    update: (value: string | undefined) => string,
+  ): Promise<void>;
   removeKey(key: string): Promise<void>;
+  /** Reports each key that another browser tab updates. Absent where the storage has one writer. */
+  subscribeToExternalChanges?(listener: (key: string) => void): Unsubscribe;
 }
 
 /** Neither method blocks the JavaScript thread. */

@@ -1,4 +1,8 @@
-import type { DeviceSong, SongMeasurement } from '../../model/deviceSong';
+import type {
+  DeviceFile,
+  DeviceSong,
+  SongMeasurement,
+} from '../../model/deviceSong';
 import type { ListedSong } from '../../model/rating';
 import type { UploadCorrection } from '../../model/upload';
 import { convertToStoredName, formatArtistCredit } from '../song/storedName';
@@ -94,4 +98,13 @@ export function applyNewTags(
   return bpm === null
     ? { ...retaggedSong, id }
     : { ...retaggedSong, id, bpm, bpmSource, measurement };
+}
+
+export function addDuplicateFile(
+  song: DeviceSong,
+  file: DeviceFile,
+): DeviceSong {
+  const { duplicateFiles = [] } = song;
+  const otherFiles = duplicateFiles.filter(({ path }) => path !== file.path);
+  return { ...song, duplicateFiles: [...otherFiles, file] };
 }

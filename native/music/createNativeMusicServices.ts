@@ -46,7 +46,8 @@ function createMusicStorage(): MusicStorage {
   const getStore = (): KeyValueStore => (store ??= createMmkvStore('music'));
   return {
     getString: async key => getStore().getString(key),
-    setString: async (key, value) => getStore().setString(key, value),
+    updateString: async (key, update) =>
+      getStore().setString(key, update(getStore().getString(key))),
     removeKey: async key => getStore().removeKey(key),
   };
 }

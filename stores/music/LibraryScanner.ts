@@ -1,10 +1,13 @@
 import { groupByKeys } from '../../domain/math/groupByKeys';
-import { applyNewTags } from '../../domain/music/deviceSongEdits';
+import {
+  addDuplicateFile,
+  applyNewTags,
+} from '../../domain/music/deviceSongEdits';
 import type { ScanResult } from '../../domain/music/ScanResult';
 import type { DeviceFile, DeviceSong } from '../../model/deviceSong';
 import type { MusicFiles, PickedMusicFile } from '../../services/MusicServices';
 import { waitForModule } from '../waitForModule';
-import type { SongTable } from './SongTable';
+import type { SongTable, SongUpdate } from './SongTable';
 
 /** Each save sorts the library and renders its screen, so new songs are saved in batches. */
 const SAVE_INTERVAL_MS = 1500;
@@ -23,7 +26,10 @@ export class LibraryScanner {
     duplicateCount: 0,
     failedCount: 0,
   };
-  private readonly unsavedSongs = new Map<string, DeviceSong>();
+  private readonly unsavedSongs: DeviceSong[] = [];
+  private readonly unsavedUpdates: SongUpdate[] = [];
+  /** The path that this pass has given to each new, restored or retagged song, by song id. */
+  private readonly assignedPaths = new Map<string, string>();
   /** The known songs whose file was not listed or is read again. */
   private readonly absentSongIds = new Set<string>();
   /** The songs before the scan. A missing song can share its path with the one that replaced it. */
@@ -46,24 +52,27 @@ export class LibraryScanner {
     return this.result;
   }
 
-  /** `files` is every music file that the app can read. */
+  /** `listFiles` returns every music file that the app can read. */
   async reconcileFiles(
-    files: DeviceFile[],
+    listFiles: () => Promise<DeviceFile[]>,
     { retriesProblems }: { retriesProblems: boolean },
   ): Promise<ScanResult> {
-    const newFiles = new Map(files.map(file => [file.path, file]));
+    // The songs are listed first, so that one that another browser tab adds meanwhile is not missing.
     const songs = this.table.listSongs();
+    const files = await listFiles();
+    const newFiles = new Map(files.map(file => [file.path, file]));
+    const isUnchanged = ({ path, sizeBytes }: DeviceFile): boolean =>
+      newFiles.get(path)?.sizeBytes === sizeBytes;
     this.songsByPath = groupByKeys(songs, song => [song.file.path]);
-    for (const song of songs) {
-      const { path, sizeBytes } = song.file;
-      const isUnchanged = newFiles.get(path)?.sizeBytes === sizeBytes;
+    for (const { id, file, duplicateFiles = [], problem } of songs) {
       const needsRetry = retriesProblems
-        ? song.problem !== null
-        : song.problem === 'missing';
-      if (isUnchanged && !needsRetry) {
-        newFiles.delete(path);
+        ? problem !== null
+        : problem === 'missing';
+      if (isUnchanged(file) && !needsRetry) {
+        const knownFiles = [file, ...duplicateFiles.filter(isUnchanged)];
+        knownFiles.forEach(({ path }) => newFiles.delete(path));
       } else {
-        this.absentSongIds.add(song.id);
+        this.absentSongIds.add(id);
       }
     }
     await this.indexFiles([...newFiles.values()].map(file => async () => file));
@@ -103,15 +112,34 @@ export class LibraryScanner {
   }
 
   private async addSong(song: DeviceSong): Promise<void> {
-    const knownSong =
-      this.unsavedSongs.get(song.id) ?? this.table.getSong(song.id);
-    if (!knownSong) {
-      this.addUnknownSong(song);
-    } else if (this.isAbsent(knownSong)) {
+    const currentPath = this.findCurrentPath(song.id);
+    const knownSong = this.table.getSong(song.id);
+    if (currentPath === song.file.path) {
+      // Another browser tab has added this file meanwhile.
+      return;
+    }
+    if (currentPath !== undefined) {
+      await this.skipDuplicate(song);
+    } else if (knownSong) {
       this.restoreSong(knownSong, song);
     } else {
-      await this.discardDuplicate(song.file);
+      this.addUnknownSong(song);
     }
+  }
+
+  /** Returns undefined for a song that is unknown or has lost its file. */
+  private findCurrentPath(songId: string): string | undefined {
+    const song = this.table.getSong(songId);
+    const hasFile =
+      song && song.problem !== 'missing' && !this.absentSongIds.has(songId);
+    return (
+      this.assignedPaths.get(songId) ?? (hasFile ? song.file.path : undefined)
+    );
+  }
+
+  private assignFile(songId: string, { path }: DeviceFile): void {
+    this.assignedPaths.set(songId, path);
+    this.absentSongIds.delete(songId);
   }
 
   /** New tags change a file's id, so a retagged song is identified by its path and duration. */
@@ -123,40 +151,45 @@ export class LibraryScanner {
           this.absentSongIds.has(id) && durationS === song.durationS,
       );
     if (retaggedSong) {
-      this.absentSongIds.delete(retaggedSong.id);
-      this.unsavedSongs.set(retaggedSong.id, applyNewTags(retaggedSong, song));
+      this.assignFile(retaggedSong.id, song.file);
+      this.unsavedUpdates.push([
+        retaggedSong.id,
+        storedSong => applyNewTags(storedSong, song),
+      ]);
     } else {
-      this.unsavedSongs.set(song.id, song);
+      this.assignFile(song.id, song.file);
+      this.unsavedSongs.push(song);
       this.result.addedCount += 1;
     }
   }
 
+  /** The song's duplicates were not skipped, so they are recorded again when they are read. */
   private restoreSong(
     knownSong: DeviceSong,
     { file, problem }: DeviceSong,
   ): void {
-    this.absentSongIds.delete(knownSong.id);
-    this.unsavedSongs.set(knownSong.id, { ...knownSong, file, problem });
+    this.assignFile(knownSong.id, file);
+    this.unsavedUpdates.push([
+      knownSong.id,
+      storedSong => ({ ...storedSong, file, problem, duplicateFiles: [] }),
+    ]);
     if (knownSong.problem === 'missing' || knownSong.file.path !== file.path) {
       this.result.foundCount += 1;
     }
   }
 
-  private isAbsent({ id, problem }: DeviceSong): boolean {
-    return problem === 'missing' || this.absentSongIds.has(id);
-  }
-
-  private async discardDuplicate(file: DeviceFile): Promise<void> {
+  private async skipDuplicate({ id, file }: DeviceSong): Promise<void> {
     if (file.isCopy) {
       await this.musicFiles.deleteCopy(file);
       this.result.duplicateCount += 1;
+    } else {
+      this.unsavedUpdates.push([id, song => addDuplicateFile(song, file)]);
     }
   }
 
   private async saveSongs(): Promise<void> {
-    const songs = [...this.unsavedSongs.values()];
-    this.unsavedSongs.clear();
-    await this.table.saveSongs(songs);
+    await this.table.addSongs(this.unsavedSongs.splice(0));
+    await this.table.updateSongs(this.unsavedUpdates.splice(0));
   }
 
   /** A playable song keeps its tempo and corrections in case its file is restored. */
@@ -164,11 +197,14 @@ export class LibraryScanner {
     const songs = [...this.absentSongIds]
       .flatMap(id => this.table.getSong(id) ?? [])
       .filter(({ problem }) => problem !== 'missing');
-    const missingSongs = songs
-      .filter(({ problem }) => problem === null)
-      .map((song): DeviceSong => ({ ...song, problem: 'missing' }));
+    const missingSongs = songs.filter(({ problem }) => problem === null);
     this.result.missingCount = missingSongs.length;
-    await this.table.saveSongs(missingSongs);
+    await this.table.updateSongs(
+      missingSongs.map(({ id }) => [
+        id,
+        song => ({ ...song, problem: 'missing' }),
+      ]),
+    );
     await this.table.removeSongs(songs.filter(({ problem }) => problem));
   }
 }

@@ -45,7 +45,7 @@ export class SongAnalyzer {
   }
 
   async saveProblem(songId: string, problem: FileProblem): Promise<void> {
-    await this.updateSong(songId, song => ({ ...song, problem }));
+    await this.table.updateSong(songId, song => ({ ...song, problem }));
   }
 
   private async readOrMeasureBeats(songId: string): Promise<Beats | null> {
@@ -84,7 +84,7 @@ export class SongAnalyzer {
       return null;
     }
     const { tempo, energy } = await measureChannels(channels);
-    await this.updateSong(songId, song =>
+    await this.table.updateSong(songId, song =>
       applyMeasurement(
         { ...song, durationS },
         {
@@ -115,17 +115,6 @@ export class SongAnalyzer {
       const problem = getDecodingProblem(song.file.name, song.durationS);
       await this.saveProblem(songId, problem);
       return null;
-    }
-  }
-
-  /** Reads the song again, because the user can edit or remove it during an analysis. */
-  private async updateSong(
-    songId: string,
-    applyChange: (song: DeviceSong) => DeviceSong,
-  ): Promise<void> {
-    const song = this.table.getSong(songId);
-    if (song) {
-      await this.table.saveSongs([applyChange(song)]);
     }
   }
 }

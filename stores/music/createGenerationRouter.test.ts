@@ -22,7 +22,7 @@ function createDeviceSongs(count: number, overrides: Partial<DeviceSong> = {}) {
 /** An offline device whose library is `songs`. */
 async function createOfflineDevice(songs: DeviceSong[]) {
   const { services, deviceMusic } = createMusicDevice();
-  await new SongTable(services.musicStorage).saveSongs(songs);
+  await new SongTable(services.musicStorage).addSongs(songs);
   const { generation, networkMonitor, taste } = createEditorDevice([]);
   networkMonitor.setOnline(false);
   const generator = new PlaylistGenerator(

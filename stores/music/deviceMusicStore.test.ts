@@ -166,6 +166,20 @@ describe('readAudio', () => {
   });
 });
 
+describe('correctSong', () => {
+  it('does not show a correction that could not be stored', async () => {
+    await device.pickFiles(FILES);
+    vi.spyOn(device.services.musicStorage, 'updateString').mockRejectedValue(
+      new Error('QuotaExceededError'),
+    );
+
+    await expect(
+      getState().correctSong(device.listSongs()[0].id, { bpm: 85 }),
+    ).rejects.toThrow('QuotaExceededError');
+    expect(device.listSongs()).toMatchObject([{ bpm: 170 }]);
+  });
+});
+
 describe('removeSongs', () => {
   it("deletes the app's copy", async () => {
     await device.pickFiles(FILES);

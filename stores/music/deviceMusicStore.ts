@@ -91,10 +91,8 @@ export function createDeviceMusicStore(
 
     prepareBeats: songIds => queue.prepareBeats(songIds),
 
-    async correctSong(songId, correction) {
-      const song = table.getSong(songId);
-      await table.saveSongs(song ? [applyCorrection(song, correction)] : []);
-    },
+    correctSong: (songId, correction) =>
+      table.updateSong(songId, song => applyCorrection(song, correction)),
 
     async removeSongs(songs) {
       for (const { file } of songs.filter(song => song.file.isCopy)) {
@@ -109,6 +107,13 @@ export function createDeviceMusicStore(
     // The first songs of a long scan become usable before it ends.
     if (changes.some(({ song }) => needsAnalysis(song))) {
       queue.runQueue();
+    }
+  });
+  storedStatus.subscribeToExternalChanges(status => {
+    const wasPaused = store.getState().analysis.status === 'paused';
+    const isNowPaused = status === 'paused';
+    if (isNowPaused !== wasPaused) {
+      queue.setPaused(isNowPaused);
     }
   });
   if (initialStatus === 'running') {

@@ -2,7 +2,7 @@ import { applyCatalogMatch } from '../../domain/music/deviceSongEdits';
 import { needsAnalysis } from '../../domain/music/deviceSongStatus';
 import { MAX_MATCH_BATCH_SIZE } from '../../model/library';
 import type { TasteApi } from '../../services/api/TasteApi';
-import type { SongTable } from './SongTable';
+import type { SongTable, SongUpdate } from './SongTable';
 
 /**
  * Gives the songs that still wait for a tempo the catalogue's. Only songs with an artist tag are
@@ -20,11 +20,12 @@ export async function matchCatalogTempos(
     const matches = await api.matchSongs(
       batch.map(({ title, artist }) => ({ title, artist })),
     );
-    await table.saveSongs(
-      matches.flatMap((match, index) => {
-        const song = table.getSong(batch[index].id);
-        return song && match.song ? applyCatalogMatch(song, match.song) : [];
-      }),
+    await table.updateSongs(
+      matches.flatMap(({ song: match }, index): SongUpdate[] =>
+        match
+          ? [[batch[index].id, song => applyCatalogMatch(song, match)]]
+          : [],
+      ),
     );
   }
 }

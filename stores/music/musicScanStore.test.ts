@@ -36,9 +36,10 @@ describe('addPickedFiles', () => {
   });
 
   it('recovers a copy whose song could not be stored', async () => {
-    vi.spyOn(device.services.musicStorage, 'setString').mockRejectedValueOnce(
-      new Error('QuotaExceededError'),
-    );
+    vi.spyOn(
+      device.services.musicStorage,
+      'updateString',
+    ).mockRejectedValueOnce(new Error('QuotaExceededError'));
     await device.pickFiles({ '01.wav': OVERPASS });
 
     const restarted = createMusicDevice(device.services);
@@ -154,6 +155,44 @@ describe.each([
     });
   },
 );
+
+describe('a song with two files', () => {
+  beforeEach(async () => {
+    await device.scanFiles({
+      'Music/01.wav': OVERPASS,
+      'Download/01.wav': OVERPASS,
+    });
+  });
+
+  it('is listed once', () => {
+    expect(device.listSongs()).toHaveLength(1);
+  });
+
+  it('has neither file read by a rescan after a restart', async () => {
+    const openFile = vi.spyOn(device.services.musicFiles, 'openFile');
+
+    await createMusicDevice(device.services).musicScan.getState().rescanFiles();
+
+    expect(openFile).not.toHaveBeenCalled();
+  });
+
+  it('uses the second file after the first is deleted', async () => {
+    await device.scanFiles({ 'Download/01.wav': OVERPASS });
+
+    expect(device.listSongs()).toMatchObject([
+      { problem: null, file: { path: 'Download/01.wav' } },
+    ]);
+  });
+
+  it('does not hide another recording that replaces the second file', async () => {
+    const result = await device.scanFiles({
+      'Music/01.wav': OVERPASS,
+      'Download/01.wav': TIDEWATER,
+    });
+
+    expect(result).toMatchObject({ addedCount: 1 });
+  });
+});
 
 describe('scanDevice', () => {
   it('retries a file that failed to decode', async () => {

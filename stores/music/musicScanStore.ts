@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import type { ScanResult } from '../../domain/music/ScanResult';
+import type { DeviceFile } from '../../model/deviceSong';
 import type { TasteApi } from '../../services/api/TasteApi';
 import type { AppServices } from '../../services/AppServices';
 import { StoredValue } from '../StoredValue';
@@ -68,12 +69,14 @@ export function createMusicScanStore(
         return null;
       }
       return queueScan(scanner =>
-        reconcileFiles(scanner, { retriesProblems: true }),
+        scanner.reconcileFiles(listFiles, { retriesProblems: true }),
       );
     },
 
     rescanFiles: () =>
-      queueScan(scanner => reconcileFiles(scanner, { retriesProblems: false })),
+      queueScan(scanner =>
+        scanner.reconcileFiles(listFiles, { retriesProblems: false }),
+      ),
 
     cancelScan: () => currentScanner?.cancelScan(),
   }));
@@ -87,16 +90,13 @@ export function createMusicScanStore(
   }
 
   /** Once the permission is revoked, the scanned songs cannot play, so they count as missing. */
-  async function reconcileFiles(
-    scanner: LibraryScanner,
-    options: { retriesProblems: boolean },
-  ): Promise<ScanResult> {
+  async function listFiles(): Promise<DeviceFile[]> {
     const canScan =
       musicFiles.scanLocation === 'documents' ||
       (storedIsPermitted.readValue() && (await requestPermission()));
     const copies = await musicFiles.listCopies();
     const scannedFiles = canScan ? await musicFiles.scanFiles() : [];
-    return scanner.reconcileFiles(copies.concat(scannedFiles), options);
+    return copies.concat(scannedFiles);
   }
 
   /** Scans run one after another, so that none lists a copy that another is still adding. */

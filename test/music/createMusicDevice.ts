@@ -2,13 +2,13 @@ import { vi } from 'vitest';
 import { waitForTimeout } from '../../domain/waitForTimeout';
 import { createMusicStores } from '../../stores/music/MusicStores';
 import { createFakeMusicServices } from '../fakes/createFakeMusicServices';
-import { MemoryStore } from '../fakes/MemoryStore';
+import { SharedStorage } from '../sync/SharedStorage';
 
 function createServices() {
   return {
     ...createFakeMusicServices(),
     api: { taste: { matchSongs: vi.fn().mockRejectedValue(new Error()) } },
-    keyValueStore: new MemoryStore(),
+    keyValueStore: new SharedStorage(),
     permissionService: {
       requestPermission: vi.fn().mockResolvedValue('granted'),
     },
