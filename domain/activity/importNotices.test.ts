@@ -28,7 +28,7 @@ describe('listRunNotices', () => {
   it('reports how much of a truncated file was read', async () => {
     const [run] = await parseContent(createFitRun().bytes.slice(0, 3000));
     expect(listRunNotices(run)).toEqual([
-      expect.stringMatching(/cut off .* first 32 min/),
+      expect.stringMatching(/cut off .* first 32\u00A0min/),
     ]);
   });
 });
@@ -44,7 +44,7 @@ describe('listRideNotices', () => {
       movingTimeS: 7200,
     });
     expect(listRideNotices(createRide(activity, {}), activity)).toEqual([
-      expect.stringContaining('stops 1 h 30 min early'),
+      expect.stringContaining('stops 1\u00A0h\u00A030\u00A0min early'),
     ]);
   });
 
@@ -53,7 +53,7 @@ describe('listRideNotices', () => {
       createActivityPoints([RIDING_LEG, { durationS: 900, speedMps: 0 }]),
     );
     expect(listRideNotices(createRide(activity, {}), activity)).toEqual([
-      expect.stringContaining('15 min of stops'),
+      expect.stringContaining('15\u00A0min of stops'),
     ]);
   });
 });

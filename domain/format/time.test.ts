@@ -20,9 +20,9 @@ it('formatLongClock keeps a zero hour', () => {
 });
 
 it.each([
-  [1920, '32 min'],
-  [3590, '1 h'],
-  [6500, '1 h 48 min'],
+  [1920, '32\u00A0min'],
+  [3590, '1\u00A0h'],
+  [6500, '1\u00A0h\u00A048\u00A0min'],
 ])('formatMinutes(%d) is %s', (durationS, expected) => {
   expect(formatMinutes(durationS)).toBe(expected);
 });

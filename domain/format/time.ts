@@ -12,17 +12,17 @@ export function formatLongClock(durationS: number): string {
   return `${Math.floor(totalS / 3600)}:${padDigits(Math.floor(totalS / 60) % 60)}:${padDigits(totalS % 60)}`;
 }
 
-/** Formats `durationS`, rounded to minutes, as "32 min", "2 h" or "1 h 48 min". */
+/** Formats `durationS`, rounded to minutes, as "32 min", "2 h" or "1 h 48 min", with no-break spaces. */
 export function formatMinutes(durationS: number): string {
   const totalMin = Math.round(durationS / 60);
   const hourCount = Math.floor(totalMin / 60);
   const minuteCount = totalMin % 60;
   if (hourCount === 0) {
-    return `${minuteCount} min`;
+    return `${minuteCount}\u00A0min`;
   }
   return minuteCount === 0
-    ? `${hourCount} h`
-    : `${hourCount} h ${minuteCount} min`;
+    ? `${hourCount}\u00A0h`
+    : `${hourCount}\u00A0h\u00A0${minuteCount}\u00A0min`;
 }
 
 /**

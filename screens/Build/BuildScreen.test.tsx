@@ -74,7 +74,7 @@ describe('Tempo mode', () => {
 
     expect(
       screen.getByRole('adjustable', { name: 'Length' }),
-    ).toHaveAccessibilityValue({ text: '35 min' });
+    ).toHaveAccessibilityValue({ text: '35\u00A0min' });
   });
 
   it('remembers the settings after a restart', async () => {

@@ -111,7 +111,7 @@ describe('GET /s/:shareId', () => {
     const { body } = await openSharePage('Tuesday tempo');
 
     expect(body).toContain('property="og:title" content="Tuesday tempo"');
-    expect(body).toContain('content="160 BPM · 3 songs · 10 min"');
+    expect(body).toContain('content="160 BPM · 3 songs · 10\u00A0min"');
   });
 
   it('escapes markup in the title', async () => {

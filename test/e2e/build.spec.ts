@@ -58,7 +58,7 @@ test('a slider follows the arrow keys', async ({ page }) => {
 
   await slider.press('ArrowRight');
 
-  await expect(slider).toHaveAttribute('aria-valuetext', '35 min');
+  await expect(slider).toHaveAttribute('aria-valuetext', '35\u00A0min');
 });
 
 test('a slider follows a finger', async ({ page }) => {
@@ -66,5 +66,5 @@ test('a slider follows a finger', async ({ page }) => {
 
   await dragWithTouch(page, slider, { x: 185, y: 0 });
 
-  await expect(slider).toHaveAttribute('aria-valuetext', '3 h');
+  await expect(slider).toHaveAttribute('aria-valuetext', '3\u00A0h');
 });
