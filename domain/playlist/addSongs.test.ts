@@ -33,6 +33,13 @@ describe('findPlacement', () => {
     });
   });
 
+  it('keeps the direct tempo when its double is also far from the target', () => {
+    expect(findPlacement(steady, createSong({ bpm: 106 }))).toMatchObject({
+      matchedBpm: 106,
+      offsetBpm: -54,
+    });
+  });
+
   it('does not double a beat that divides in three', () => {
     const song = createSong({ bpm: 80, beatDivision: 3 });
 

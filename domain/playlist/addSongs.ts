@@ -18,6 +18,9 @@ import {
 import { findTargetBpm, getTempoPlan } from './TempoTarget';
 import { getTotalS, groupTracksBySegment } from './trackLayout';
 
+/** Half or double time that misses the target by more than this fraction is no match, so the song keeps its own tempo. */
+const MAX_SCALED_OFFSET_FRACTION = 0.15;
+
 export interface Placement extends Pick<
   Track,
   'position' | 'segmentRef' | 'matchedBpm'
@@ -79,13 +82,12 @@ export function findPlacement(
       location => segmentRef === null || location.segmentRef === segmentRef,
     )
     .flatMap(({ targetBpm, ...location }) =>
-      factors.map(factor => ({
+      listMatchedBpms(song, targetBpm, factors).map(matchedBpm => ({
         ...location,
-        matchedBpm: song.bpm * factor,
-        offsetBpm: song.bpm * factor - targetBpm,
+        matchedBpm,
+        offsetBpm: matchedBpm - targetBpm,
       })),
-    )
-    .filter(({ matchedBpm }) => hasPulseAt(song, matchedBpm));
+    );
   return findMinBy(placements, ({ offsetBpm }) => Math.abs(offsetBpm));
 }
 
@@ -133,6 +135,19 @@ export function addSongs(playlist: Playlist, songs: Song[]): Playlist {
       isSteady ? { ...placement, position } : placement,
     );
   }, playlist);
+}
+
+/** Returns the tempo of `song`, and its products with `factors` that are near `targetBpm`. */
+function listMatchedBpms(
+  song: Song,
+  targetBpm: number,
+  factors: number[],
+): number[] {
+  const scaledBpms = factors
+    .map(factor => song.bpm * factor)
+    .filter(bpm => hasPulseAt(song, bpm))
+    .filter(bpm => Math.abs(bpm / targetBpm - 1) <= MAX_SCALED_OFFSET_FRACTION);
+  return [song.bpm, ...scaledBpms];
 }
 
 /** Removes the unpinned tracks that start after the end of the segment at `segmentRef`. */
