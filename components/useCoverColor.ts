@@ -8,7 +8,7 @@ import { findProminentColor } from './findProminentColor';
 
 /**
  * Returns the colour of the cover that CoverArt shows for `track`, and the previous colour while artwork loads.
- * Returns null without a track, and for greyscale or unreadable artwork.
+ * Returns null without a track, and for greyscale artwork.
  */
 export function useCoverColor(track?: Track | null): string | null {
   const { api, loadThumbnail } = useServices();
@@ -16,17 +16,19 @@ export function useCoverColor(track?: Track | null): string | null {
   const uri = track?.artUrl
     ? resolveUrl(api.serverUrl, track.artUrl)
     : deviceCoverUri;
-  const { data = null } = useQuery({
+  const generatedColor = track
+    ? getGeneratedCover(track.songId).palette.background
+    : null;
+  const { data = null, isError } = useQuery({
     // A data URI is too long for a key, which is hashed on every render.
     queryKey: ['coverColor', track?.songId, uri !== null],
     staleTime: Infinity,
     placeholderData: keepPreviousData,
     async queryFn() {
-      if (uri !== null) {
-        return findProminentColor(await loadThumbnail(uri));
-      }
-      return track ? getGeneratedCover(track.songId).palette.background : null;
+      return uri === null
+        ? generatedColor
+        : findProminentColor(await loadThumbnail(uri));
     },
   });
-  return data;
+  return isError ? generatedColor : data;
 }

@@ -42,12 +42,13 @@ test('the backdrop takes the colour of artwork', async ({ page }) => {
   await expectBackdrop(page, createTint(ARTWORK_COLOR, true));
 });
 
-test('the backdrop turns neutral for artwork that is not an image', async ({
+test("the backdrop takes the generated cover's colour when artwork fails to load", async ({
   page,
 }) => {
   const tracks = [ARTWORK_URL, '/health'].map(artUrl =>
     createTrack({ artUrl }),
   );
+  const { palette } = getGeneratedCover(tracks[1].songId);
   await openDraft(page, createPlaylist({ tracks }));
   await expectBackdrop(page, createTint(ARTWORK_COLOR, true));
   await getTrackRows(page).first().click();
@@ -55,5 +56,5 @@ test('the backdrop turns neutral for artwork that is not an image', async ({
 
   await clickButton(page, 'Move down');
 
-  await expectBackdrop(page, '#000000');
+  await expectBackdrop(page, createTint(palette.background, true));
 });
