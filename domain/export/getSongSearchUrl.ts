@@ -1,8 +1,8 @@
 import type { Song } from '../../model/song';
 import type { StreamingService } from '../../model/streamingService';
 
-/** For a user who has no default service. It plays songs without a subscription or an account. */
-export const FALLBACK_SEARCH_SERVICE: StreamingService = 'youtubeMusic';
+/** For a user who has no default service. The export sheet preselects the same one. */
+export const FALLBACK_SEARCH_SERVICE: StreamingService = 'spotify';
 
 const SEARCH_URL_PREFIXES: Record<StreamingService, string> = {
   spotify: 'https://open.spotify.com/search/',

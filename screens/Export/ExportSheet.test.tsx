@@ -66,6 +66,16 @@ describe('streaming export', () => {
     );
   });
 
+  it('preselects the service that the covers open', async () => {
+    const tracks = [createTrack({ previewUrl: null, audioUrl: null })];
+    await openPlaylist(createPlaylist({ tracks }));
+    await screen.findByText('Tap a cover to open Spotify.');
+
+    await pressButton('Export');
+
+    expect(await screen.findByRole('radio', { name: /Spotify/ })).toBeChecked();
+  });
+
   it('makes the first connected service the default', async () => {
     await openSheet();
     await pressByRole('radio', /Apple Music/);
