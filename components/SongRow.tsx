@@ -19,6 +19,9 @@ import { AppleMusicLink } from './export/AppleMusicLink';
 import { SongCover, type CoverSong } from './SongCover';
 import { Touchable } from './Touchable';
 
+/** With more lines of title and artist, large text would push an expanded row's buttons off the screen. */
+const EXPANDED_LINE_COUNT = 3;
+
 /** A third line of a SongRow. */
 export interface SongNote {
   text: string;
@@ -79,7 +82,7 @@ export function SongRow({
         <Body
           $weight="medium"
           $color={isPlaying ? 'accent' : 'textPrimary'}
-          numberOfLines={isExpanded ? undefined : titleLineCount}
+          numberOfLines={isExpanded ? EXPANDED_LINE_COUNT : titleLineCount}
         >
           {song.title}
         </Body>
@@ -141,7 +144,11 @@ function ArtistLine({
   isWrapped,
 }: ArtistLineProps): ReactElement {
   if (isWrapped) {
-    return <Caption>{joinDetails(artist, duration)}</Caption>;
+    return (
+      <Caption numberOfLines={EXPANDED_LINE_COUNT}>
+        {joinDetails(artist, duration)}
+      </Caption>
+    );
   }
   return (
     <Row>

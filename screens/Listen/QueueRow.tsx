@@ -9,8 +9,15 @@ import { describeItem } from '../../domain/playback/describeItem';
 import { findSegment } from '../../domain/playlist/TempoTarget';
 import type { PublicPlaylist } from '../../model/playlist';
 import { Column } from '../../theme/layout';
-import { Body, Caption, Footnote, Numeral } from '../../theme/text';
+import {
+  Body,
+  Caption,
+  Footnote,
+  LARGE_TEXT_MAX_SCALE,
+  Numeral,
+} from '../../theme/text';
 import { SIZES } from '../../theme/themes';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 
 interface QueueRowProps {
   playlist: PublicPlaylist;
@@ -25,6 +32,7 @@ export function QueueRow({
   isCurrent,
   onPress,
 }: QueueRowProps): ReactElement {
+  const { hasLargeText } = useLayoutSize();
   const { title, artist } = describeItem(item, playlist);
   const segment = findSegment(playlist, item.segmentRef);
   const segmentStyle = segment && getSegmentStyle(segment);
@@ -46,12 +54,12 @@ export function QueueRow({
       aria-label={label.filter(Boolean).join(', ')}
       onPress={onPress}
     >
-      <ItemCover item={item} size={SIZES.coverSmall} />
+      {!hasLargeText && <ItemCover item={item} size={SIZES.coverSmall} />}
       <Column $grow>
         <Body
           $weight="medium"
           $color={isCurrent ? 'accent' : 'textPrimary'}
-          numberOfLines={1}
+          numberOfLines={hasLargeText ? 2 : 1}
         >
           {title}
         </Body>
@@ -60,7 +68,10 @@ export function QueueRow({
       {isCurrent && <Icon name="volume-high" color="accent" />}
       <Column $align="flex-end">
         <Numeral $size="small">{tempo}</Numeral>
-        <Footnote $color={segmentStyle?.color}>
+        <Footnote
+          $color={segmentStyle?.color}
+          maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
+        >
           {segmentStyle?.label ?? 'BPM'}
         </Footnote>
       </Column>

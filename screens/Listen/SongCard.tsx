@@ -33,12 +33,11 @@ export function SongCard({ playlist, item }: SongCardProps): ReactElement {
         {!isNarrow && <ItemCover item={item} size={SIZES.coverMedium} />}
         <Column $grow>
           <Label numberOfLines={1}>{title}</Label>
-          <Row>
+          {item.track ? (
+            <ArtistLine item={item} artist={artist} />
+          ) : (
             <Caption numberOfLines={1}>{artist}</Caption>
-            {item.track && !(isNarrow && hasLargeText) && (
-              <SongStatus item={item} />
-            )}
-          </Row>
+          )}
         </Column>
         {track && (
           <Row>
@@ -46,18 +45,37 @@ export function SongCard({ playlist, item }: SongCardProps): ReactElement {
             <NeverButton track={track} />
           </Row>
         )}
-        {mode === 'coach' && <ClickChip />}
+        {mode === 'coach' && !hasLargeText && <ClickChip />}
       </Row>
     </Card>
   );
 }
 
-function SongStatus({ item }: { item: QueueItem }): ReactElement {
+interface ArtistLineProps {
+  item: QueueItem;
+  artist: string;
+}
+
+/** The artist and the song's status. A narrow card has no room for the remaining time. */
+function ArtistLine({ item, artist }: ArtistLineProps): ReactElement {
   const listen = useStore(useStores().player.listen);
+  const { isNarrow } = useLayoutSize();
   const remainingS = Math.max(listen.durationS - usePositionS(), 0);
-  const text =
-    describeSource(item, listen) || `${formatClock(remainingS)} left`;
-  return <Status>{`\u00a0· ${text}`}</Status>;
+  const sourceText = describeSource(item, listen);
+  if (isNarrow) {
+    return (
+      <Caption numberOfLines={1}>
+        {sourceText ? `${sourceText} · ${artist}` : artist}
+      </Caption>
+    );
+  }
+  const statusText = sourceText || `${formatClock(remainingS)} left`;
+  return (
+    <Row>
+      <Caption numberOfLines={1}>{artist}</Caption>
+      <Status>{`\u00a0· ${statusText}`}</Status>
+    </Row>
+  );
 }
 
 /** A long artist name is shortened first. */

@@ -50,7 +50,7 @@ export function describeHolding(
     return 'steps a minute · in step';
   }
   const differenceSpm = Math.round(estimate.cadenceSpm) - Math.round(musicSpm);
-  return `steps a minute · ${Math.abs(differenceSpm)} ${differenceSpm > 0 ? 'over' : 'under'}`;
+  return `steps a minute · ${Math.abs(differenceSpm)}\u00A0${differenceSpm > 0 ? 'over' : 'under'}`;
 }
 
 export function describeRun(
