@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { Button, ButtonRow } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { Sheet } from '../../../components/Sheet';
+import { Sheet, type SheetHandle } from '../../../components/Sheet';
 import { CadenceCard } from '../../../components/steps/CadenceCard';
 import { SensorNotice } from '../../../components/steps/SensorNotice';
 import { useAnnouncement } from '../../../components/useAnnouncement';
@@ -18,11 +18,17 @@ const CAPTIONS: Record<StepEstimate['gait'], string> = {
   run: 'steps a minute · keep going',
 };
 
-export function MeasureCadenceSheet({
-  onClose,
-}: {
+interface MeasureCadenceSheetProps {
+  /** The alternative when the sensor is missing or denied. Runs after `onClose`. */
+  onEnterCadence(): void;
   onClose(): void;
-}): ReactElement {
+}
+
+export function MeasureCadenceSheet({
+  onEnterCadence,
+  onClose,
+}: MeasureCadenceSheetProps): ReactElement {
+  const sheetRef = useRef<SheetHandle>(null);
   const { status, estimate, fraction, cadenceSpm, startMeasurement } =
     useCadenceMeasurement();
   const { paceText, saveCadence } = useGoalCadence();
@@ -77,8 +83,17 @@ export function MeasureCadenceSheet({
         <Button variant="primary" label="Start" onPress={startMeasurement} />
       );
     }
-    if (status !== 'complete') {
+    if (status === 'measuring') {
       return <Button label="Cancel" onPress={onClose} />;
+    }
+    if (status !== 'complete') {
+      return (
+        <Button
+          variant="primary"
+          label="Enter my cadence"
+          onPress={() => sheetRef.current?.closeSheet(onEnterCadence)}
+        />
+      );
     }
     return (
       <ButtonRow>
@@ -95,6 +110,7 @@ export function MeasureCadenceSheet({
 
   return (
     <Sheet
+      ref={sheetRef}
       title="Measure my cadence"
       footer={renderFooter()}
       // A touch in a pocket must not discard the measurement.

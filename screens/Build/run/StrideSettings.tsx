@@ -117,7 +117,10 @@ export function StrideSettings({
         />
       )}
       {openSheet === 'measurement' && (
-        <MeasureCadenceSheet onClose={() => setOpenSheet(null)} />
+        <MeasureCadenceSheet
+          onEnterCadence={() => setOpenSheet('cadence')}
+          onClose={() => setOpenSheet(null)}
+        />
       )}
     </>
   );

@@ -57,6 +57,18 @@ describe('Measure my cadence', () => {
 
     expect(screen.getByText('No motion sensor')).toBeOnTheScreen();
   });
+
+  it('offers manual entry without a sensor', async () => {
+    await startMeasurement();
+    await act(async () =>
+      services.accelerometer.events.emit({ type: 'no_sensor' }),
+    );
+
+    await pressButton('Enter my cadence');
+    await pressButton('Save');
+
+    expect(screen.getByText('170 · set by you')).toBeOnTheScreen();
+  });
 });
 
 describe('steps in Listen', () => {
