@@ -49,11 +49,11 @@ export function FollowPanel({
       cadenceSpm={estimate?.cadenceSpm ?? null}
       caption={describeFollowing(estimate, playback)}
     >
-      {canFinishRun && <FinishRunButton />}
       <CadenceChart
         cadencesSpm={log.recentCadencesSpm}
         targetSpm={item.targetBpm * getStepsPerBeat(item.targetBpm)}
       />
+      {canFinishRun && <FinishRunButton />}
     </CadenceCard>
   );
   return (
