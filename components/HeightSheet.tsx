@@ -41,6 +41,7 @@ export function HeightSheet({
   const [text, setText] = useState(initialText);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const enteredCm = parseHeightCm(text, units);
+  const hasError = hasSubmitted && enteredCm === null;
 
   function saveHeight(nextHeightCm: number | null): void {
     onSave(nextHeightCm);
@@ -78,12 +79,13 @@ export function HeightSheet({
             autoFocus={index === 0}
             label={label}
             value={text[name]}
+            hasError={hasError}
             onChangeText={value => setText({ ...text, [name]: value })}
             onSubmitEditing={submitForm}
           />
         ))}
       </Row>
-      {hasSubmitted && enteredCm === null && (
+      {hasError && (
         <FieldError
           message={`Enter a height between ${formatHeight(MIN_HEIGHT_CM, units)} and ${formatHeight(MAX_HEIGHT_CM, units)}.`}
         />

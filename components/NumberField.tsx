@@ -22,6 +22,8 @@ export const TIME_KEYBOARD = Platform.select<KeyboardTypeOptions>({
 interface NumberFieldProps extends TextInputProps {
   label: string;
   error?: string | null;
+  /** Marks the field without a message, where several fields share one FieldError. */
+  hasError?: boolean;
   /** A unit, or a control that switches units. */
   trailing?: ReactNode;
   /** Takes the free space of a wrapping row. */
@@ -32,6 +34,7 @@ interface NumberFieldProps extends TextInputProps {
 export function NumberField({
   label,
   error,
+  hasError = Boolean(error),
   grow,
   ...inputProps
 }: NumberFieldProps): ReactElement {
@@ -44,7 +47,7 @@ export function NumberField({
         keyboardType="decimal-pad"
         returnKeyType="done"
         aria-label={label}
-        hasError={Boolean(error)}
+        hasError={hasError}
         header={<FieldLabel>{label}</FieldLabel>}
         {...inputProps}
       />
