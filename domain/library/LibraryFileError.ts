@@ -14,7 +14,7 @@ const MESSAGES = {
   unknownJson:
     'This .json file isn’t a Spotify library. Choose YourLibrary.json or Playlist1.json.',
   unknownXml:
-    'This file isn’t an Apple Music library. In Music, choose File, Library, Export Library.',
+    'This file isn’t a music library. Tap your service to see which file to choose.',
   unknownText:
     'This isn’t a list of songs. It needs a title and an artist column, or one “Artist - Title” on each line.',
   linksOnly:
