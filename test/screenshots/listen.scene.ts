@@ -122,6 +122,10 @@ test('golf', async ({ page, captureScreen }) => {
 });
 
 test('missing audio', async ({ page, captureScreen }) => {
+  await page.goto('/listen');
+  await page.getByText('Nothing playing').waitFor();
+  await captureScreen('listen-empty');
+
   const previews = changeTracks(await generateIntervals(), { audioUrl: null });
   await startListening(page, previews);
   await captureScreen('listen-previews-only');
@@ -131,9 +135,6 @@ test('missing audio', async ({ page, captureScreen }) => {
 
   await clickButton(page, 'Play the click');
   await captureScreen('listen-click-only');
-
-  await page.goto('/listen');
-  await captureScreen('listen-empty');
 });
 
 test('failures', async ({ page, captureScreen }) => {
