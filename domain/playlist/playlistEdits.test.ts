@@ -82,7 +82,7 @@ describe('removeTracks', () => {
 
 describe('moveTrack', () => {
   it('reorders and renumbers the tracks', () => {
-    expect(moveTrack(run, 0, 2).tracks).toMatchObject([
+    expect(moveTrack(run, 0, run.tracks[2]).tracks).toMatchObject([
       { title: 'B', position: 0 },
       { title: 'C', position: 1 },
       { title: 'A', position: 2 },
@@ -90,28 +90,41 @@ describe('moveTrack', () => {
   });
 
   it('cuts the new last track of a segment', () => {
-    expect(moveTrack(ride, 0, 1).tracks.slice(0, 2)).toMatchObject([
-      { title: 'B', playDurationS: 180 },
-      { title: 'A', playDurationS: 120 },
-    ]);
+    expect(moveTrack(ride, 0, ride.tracks[1]).tracks.slice(0, 2)).toMatchObject(
+      [
+        { title: 'B', playDurationS: 180 },
+        { title: 'A', playDurationS: 120 },
+      ],
+    );
   });
 
   it('shortens every track of a segment rather than lose one', () => {
-    expect(moveTrack(ride, 3, 2).tracks.slice(2, 4)).toMatchObject([
-      { title: 'D', playDurationS: 240 },
-      { title: 'C', playDurationS: 60 },
-    ]);
+    expect(moveTrack(ride, 3, ride.tracks[2]).tracks.slice(2, 4)).toMatchObject(
+      [
+        { title: 'D', playDurationS: 240 },
+        { title: 'C', playDurationS: 60 },
+      ],
+    );
   });
 
   it('moves a track into another segment of the same tempo', () => {
-    expect(moveTrack(ride, 0, 4).tracks[4]).toMatchObject({
+    expect(moveTrack(ride, 0, ride.tracks[4]).tracks[4]).toMatchObject({
       title: 'A',
       segmentRef: 2,
     });
   });
 
+  it('moves a track to the start of a later segment', () => {
+    const destination = { position: 3, segmentRef: 2 };
+
+    expect(moveTrack(ride, 0, destination).tracks.slice(3)).toMatchObject([
+      { title: 'A', segmentRef: 2 },
+      { title: 'E', segmentRef: 2 },
+    ]);
+  });
+
   it('rejects a segment of another tempo', () => {
-    expect(moveTrack(ride, 0, 2)).toBe(ride);
+    expect(moveTrack(ride, 0, ride.tracks[2])).toBe(ride);
   });
 });
 

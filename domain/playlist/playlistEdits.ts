@@ -14,6 +14,9 @@ export interface EditablePlaylist extends TempoTarget {
   totalS: number;
 }
 
+/** A position at the boundary of two segments can be in either, so `segmentRef` says which. */
+export type TrackLocation = Pick<Track, 'position' | 'segmentRef'>;
+
 export function removeTracks<T extends EditablePlaylist>(
   playlist: T,
   songIds: string[],
@@ -28,31 +31,29 @@ export function removeTracks<T extends EditablePlaylist>(
 export function canMoveTrack(
   playlist: EditablePlaylist,
   fromPosition: number,
-  toPosition: number,
+  destination: TrackLocation,
 ): boolean {
   const track = playlist.tracks[fromPosition];
-  const destination = playlist.tracks[toPosition];
   return (
     track !== undefined &&
-    destination !== undefined &&
     findSegment(playlist, track.segmentRef)?.bpm ===
       findSegment(playlist, destination.segmentRef)?.bpm
   );
 }
 
-/** The track is pinned, and joins the segment at `toPosition`. Returns `playlist` itself unless `canMoveTrack`. */
+/** Pins the track. Returns `playlist` itself unless `canMoveTrack`. */
 export function moveTrack<T extends EditablePlaylist>(
   playlist: T,
   fromPosition: number,
-  toPosition: number,
+  destination: TrackLocation,
 ): T {
-  if (!canMoveTrack(playlist, fromPosition, toPosition)) {
+  if (!canMoveTrack(playlist, fromPosition, destination)) {
     return playlist;
   }
+  const { position, segmentRef } = destination;
   const tracks = [...playlist.tracks];
-  const { segmentRef } = tracks[toPosition];
   const [track] = tracks.splice(fromPosition, 1);
-  tracks.splice(toPosition, 0, { ...track, segmentRef, isPinned: true });
+  tracks.splice(position, 0, { ...track, segmentRef, isPinned: true });
   return replaceTracks(playlist, tracks);
 }
 

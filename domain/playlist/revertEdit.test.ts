@@ -48,9 +48,11 @@ it('returns null for a swap whose new track was swapped again', () => {
 });
 
 it('returns null for a move after another change of the order', () => {
-  const after = moveTrack(before, 0, 1);
+  const after = moveTrack(before, 0, before.tracks[1]);
 
-  expect(revertEdit({ before, after }, moveTrack(after, 1, 2))).toBeNull();
+  expect(
+    revertEdit({ before, after }, moveTrack(after, 1, after.tracks[2])),
+  ).toBeNull();
 });
 
 it('keeps a later tuning', () => {

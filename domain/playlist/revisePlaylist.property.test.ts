@@ -99,6 +99,7 @@ function applyStep(
 ) {
   const position = index % playlist.tracks.length;
   const songIds = [playlist.tracks[position].songId];
+  const nextTrack = playlist.tracks[position + 1] ?? playlist.tracks[position];
   const song = songs
     .slice(index)
     .concat(songs)
@@ -109,7 +110,7 @@ function applyStep(
     case 'add':
       return applyChange(addSong(playlist, song), { type: 'fill' });
     case 'move':
-      return applyChange(moveTrack(playlist, position, position + 1), {
+      return applyChange(moveTrack(playlist, position, nextTrack), {
         type: 'fill',
       });
     case 'replace':

@@ -77,14 +77,14 @@ export function TrackActions({
             icon="arrow-up"
             label="Move up"
             disabled={position === 0}
-            onPress={() => edits.moveTrack(position, position - 1)}
+            onPress={() => edits.shiftTrack(track, -1)}
           />
           <IconButton
             variant="outlined"
             icon="arrow-down"
             label="Move down"
             disabled={isLast}
-            onPress={() => edits.moveTrack(position, position + 1)}
+            onPress={() => edits.shiftTrack(track, 1)}
           />
           <IconButton
             variant="danger"

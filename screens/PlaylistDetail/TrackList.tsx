@@ -17,7 +17,7 @@ import { EditableTrackRow } from './EditableTrackRow';
 import { SegmentHeading } from './SegmentHeading';
 import {
   createTrackListItems,
-  getTrackMove,
+  getDropLocation,
   type TrackListItem,
 } from './trackListItems';
 import { useRowInView } from './useRowInView';
@@ -59,9 +59,9 @@ export function TrackList({
   }
 
   function moveRow(fromIndex: number, toIndex: number): void {
-    const move = getTrackMove(items, fromIndex, toIndex);
-    if (move) {
-      edits.moveTrack(move.fromPosition, move.toPosition);
+    const item = items[fromIndex];
+    if (item.type === 'track') {
+      edits.moveTrack(item.track, getDropLocation(items, fromIndex, toIndex));
     }
   }
 

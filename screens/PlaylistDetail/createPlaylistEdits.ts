@@ -21,6 +21,7 @@ import {
   canMoveTrack,
   hasSameLayout,
   moveTrack,
+  type TrackLocation,
 } from '../../domain/playlist/playlistEdits';
 import { removeSongs } from '../../domain/playlist/removeSongs';
 import { findOffCurveTracks } from '../../domain/playlist/tempoOffsets';
@@ -42,7 +43,9 @@ export interface PlaylistEdits {
   addSong(song: Song, segmentRef: number | null): void;
   addSongs(songs: Song[]): void;
   removeTrack(track: Track): void;
-  moveTrack(fromPosition: number, toPosition: number): void;
+  moveTrack(track: Track, destination: TrackLocation): void;
+  /** Moves `track` past the track before or after it. */
+  shiftTrack(track: Track, offset: -1 | 1): void;
   swapTrack(track: Track): Promise<boolean>;
   addSimilarTracks(track: Track): Promise<boolean>;
   regenerateTracks(): Promise<boolean>;
@@ -133,6 +136,20 @@ export function createPlaylistEdits(
     }
   }
 
+  function applyMove(track: Track, destination: TrackLocation): void {
+    const { position, segmentRef } = track;
+    if (!canMoveTrack(editor.getPlaylist(playlistId), position, destination)) {
+      showToast('That section has another tempo');
+      return;
+    }
+    const edit = runLocalEdit(playlist =>
+      moveTrack(playlist, position, destination),
+    );
+    if (edit && destination.segmentRef !== segmentRef) {
+      reportAndRefill(`Moved ${formatTracks([track])}`, edit);
+    }
+  }
+
   return {
     addSong: (song, segmentRef) =>
       changeSongs(describeAddition, playlist =>
@@ -145,21 +162,12 @@ export function createPlaylistEdits(
         removeSongs(playlist, [track.songId]),
       ),
 
-    moveTrack(fromPosition, toPosition) {
-      if (
-        !canMoveTrack(editor.getPlaylist(playlistId), fromPosition, toPosition)
-      ) {
-        showToast('That section has another tempo');
-        return;
-      }
-      const edit = runLocalEdit(playlist =>
-        moveTrack(playlist, fromPosition, toPosition),
-      );
-      if (edit && hasUnfilledSegment(edit.after)) {
-        const track = edit.before.tracks[fromPosition];
-        reportAndRefill(`Moved ${formatTracks([track])}`, edit);
-      }
-    },
+    moveTrack: applyMove,
+    shiftTrack: (track, offset) =>
+      applyMove(
+        track,
+        editor.getPlaylist(playlistId).tracks[track.position + offset],
+      ),
 
     swapTrack: ({ songId }) =>
       runRequest('swap', editor.swapSong(playlistId, songId), edit =>

@@ -1,4 +1,5 @@
 import type { SongNote } from '../../components/SongRow';
+import type { TrackLocation } from '../../domain/playlist/playlistEdits';
 import { groupWindowsBySegment } from '../../domain/playlist/segmentWindows';
 import {
   getAppliedToleranceBpm,
@@ -44,20 +45,22 @@ export function createTrackListItems(playlist: Playlist): TrackListItem[] {
   });
 }
 
-/** Converts a drag between item indexes to track positions. Returns null if it passed no other track. */
-export function getTrackMove(
+/** Returns where a drag between two item indexes puts a track: in the segment of the row above it. */
+export function getDropLocation(
   items: TrackListItem[],
   fromIndex: number,
   toIndex: number,
-): { fromPosition: number; toPosition: number } | null {
-  const countTracksBefore = (index: number): number =>
-    items.slice(0, index).filter(({ type }) => type === 'track').length;
-  const fromPosition = countTracksBefore(fromIndex);
-  const toPosition =
-    toIndex > fromIndex
-      ? countTracksBefore(toIndex + 1) - 1
-      : countTracksBefore(toIndex);
-  return fromPosition === toPosition ? null : { fromPosition, toPosition };
+): TrackLocation {
+  const otherItems = items.filter((_, index) => index !== fromIndex);
+  const itemsAbove = otherItems.slice(0, toIndex);
+  const adjacentItem = itemsAbove.at(-1) ?? otherItems[0];
+  return {
+    position: itemsAbove.filter(({ type }) => type === 'track').length,
+    segmentRef:
+      adjacentItem.type === 'segment'
+        ? adjacentItem.segmentRef
+        : adjacentItem.track.segmentRef,
+  };
 }
 
 /** The stored score holds only for the time at which the track was first placed. */

@@ -221,7 +221,9 @@ describe('edits', () => {
   it('does not interrupt the current song when it moves', async () => {
     const playlist = await player.playPlaylist(10);
 
-    player.getState().updatePlaylist(moveTrack(playlist, 0, 1));
+    player
+      .getState()
+      .updatePlaylist(moveTrack(playlist, 0, playlist.tracks[1]));
     await audio.advanceClock(60);
 
     expect(audio.clips.map(({ url }) => url)).toEqual(['/A', '/C']);
