@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/Button';
 import { DividedList, ListRow } from '../../../components/ListRow';
@@ -8,6 +8,7 @@ import { Sheet } from '../../../components/Sheet';
 import { formatActivitySummary } from '../../../domain/format/activityText';
 import type { Sport } from '../../../model/activity';
 import type { ReadableFile } from '../../../model/readableFile';
+import { DEFAULT_AVERAGE_SPEED_KMH } from '../../../model/ride';
 import type { Navigation } from '../../../navigation/routes';
 import { useStores } from '../../../stores/StoresContext';
 import { Body } from '../../../theme/text';
@@ -29,6 +30,7 @@ export function ImportQuestionSheet(): ReactElement | null {
   );
   const units = useStore(stores.profile, state => state.value.units);
   const navigation = useNavigation<Navigation>();
+  const [draftSpeedKmh, setDraftSpeedKmh] = useState(DEFAULT_AVERAGE_SPEED_KMH);
 
   function openWorkout(file: ReadableFile): void {
     const { openEmptyWorkout, importFile } = stores.workoutEditor.getState();
@@ -93,7 +95,9 @@ export function ImportQuestionSheet(): ReactElement | null {
         <Sheet title="How fast will you ride?" onClose={resetImport}>
           <AverageSpeedForm
             distanceM={step.activity.distanceM ?? 0}
+            speedKmh={draftSpeedKmh}
             units={units}
+            onChange={setDraftSpeedKmh}
             onSubmit={speedKmh =>
               applyActivity(step.activity, 'ride', speedKmh)
             }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Stepper } from '../../../components/Stepper';
 import {
@@ -10,7 +10,6 @@ import { formatMinutes } from '../../../domain/format/time';
 import { clampNumber } from '../../../domain/math/clampNumber';
 import { estimateDurationS } from '../../../domain/ride/createRide';
 import {
-  DEFAULT_AVERAGE_SPEED_KMH,
   MAX_AVERAGE_SPEED_KMH,
   MIN_AVERAGE_SPEED_KMH,
 } from '../../../model/ride';
@@ -19,28 +18,29 @@ import { Body, Caption } from '../../../theme/text';
 
 interface AverageSpeedFormProps {
   distanceM: number;
-  initialSpeedKmh?: number;
+  speedKmh: number;
   units: Units;
+  onChange(speedKmh: number): void;
+  /** Receives the speed as shown, which is a whole number in `units`. */
   onSubmit(speedKmh: number): void;
 }
 
 export function AverageSpeedForm({
   distanceM,
-  initialSpeedKmh = DEFAULT_AVERAGE_SPEED_KMH,
+  speedKmh,
   units,
+  onChange,
   onSubmit,
 }: AverageSpeedFormProps): ReactElement {
   const kilometresPerUnit = getKilometresPerUnit(units);
   const minSpeed = Math.ceil(MIN_AVERAGE_SPEED_KMH / kilometresPerUnit);
   const maxSpeed = Math.floor(MAX_AVERAGE_SPEED_KMH / kilometresPerUnit);
-  const [speed, setSpeed] = useState(
-    clampNumber(
-      Math.round(initialSpeedKmh / kilometresPerUnit),
-      minSpeed,
-      maxSpeed,
-    ),
+  const speed = clampNumber(
+    Math.round(speedKmh / kilometresPerUnit),
+    minSpeed,
+    maxSpeed,
   );
-  const speedKmh = speed * kilometresPerUnit;
+  const roundedSpeedKmh = speed * kilometresPerUnit;
   return (
     <>
       <Body $color="textSecondary">
@@ -52,16 +52,16 @@ export function AverageSpeedForm({
         value={speed}
         min={minSpeed}
         max={maxSpeed}
-        onChange={setSpeed}
+        onChange={nextSpeed => onChange(nextSpeed * kilometresPerUnit)}
       />
       <Caption $align="center">
         {DISTANCE_UNITS[units].speedSymbol} · {formatDistance(distanceM, units)}{' '}
-        in {formatMinutes(estimateDurationS(distanceM, speedKmh))}
+        in {formatMinutes(estimateDurationS(distanceM, roundedSpeedKmh))}
       </Caption>
       <Button
         variant="primary"
         label="Use this speed"
-        onPress={() => onSubmit(speedKmh)}
+        onPress={() => onSubmit(roundedSpeedKmh)}
       />
     </>
   );

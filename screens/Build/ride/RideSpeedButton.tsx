@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { Sheet } from '../../../components/Sheet';
 import { TextButton } from '../../../components/TextButton';
 import { formatSpeed } from '../../../domain/format/activityText';
 import { formatClock } from '../../../domain/format/time';
@@ -10,8 +9,8 @@ import {
 } from '../../../domain/ride/createRide';
 import type { Ride } from '../../../model/ride';
 import type { Units } from '../../../model/user';
-import { AverageSpeedForm } from './AverageSpeedForm';
-import { FinishTimeForm } from './FinishTimeForm';
+import { AverageSpeedSheet } from './AverageSpeedSheet';
+import { FinishTimeSheet } from './FinishTimeSheet';
 
 interface RideSpeedButtonProps {
   /** As stored, without its finish time applied. */
@@ -42,6 +41,36 @@ export function RideSpeedButton({
     onChange(timeS);
   }
 
+  function renderSheet(): ReactElement {
+    const resetButton = finishTimeS !== importedTimeS && (
+      <TextButton
+        label={`Reset to ${formatValue(importedTimeS)}`}
+        onPress={() => submitTime(null)}
+      />
+    );
+    return distanceM ? (
+      <AverageSpeedSheet
+        distanceM={distanceM}
+        initialSpeedKmh={calculateSpeedKmh(distanceM, finishTimeS)}
+        units={units}
+        onSubmit={speedKmh =>
+          submitTime(estimateDurationS(distanceM, speedKmh))
+        }
+        onClose={() => setIsEditing(false)}
+      >
+        {resetButton}
+      </AverageSpeedSheet>
+    ) : (
+      <FinishTimeSheet
+        initialTimeS={finishTimeS}
+        onSubmit={submitTime}
+        onClose={() => setIsEditing(false)}
+      >
+        {resetButton}
+      </FinishTimeSheet>
+    );
+  }
+
   return (
     <>
       <TextButton
@@ -50,33 +79,7 @@ export function RideSpeedButton({
         accessibilityLabel={`${distanceM ? 'Your speed' : 'Finish time'}: ${formatValue(finishTimeS)}`}
         onPress={() => setIsEditing(true)}
       />
-      {isEditing && (
-        <Sheet
-          title={
-            distanceM ? 'How fast will you ride?' : 'How long will you ride?'
-          }
-          onClose={() => setIsEditing(false)}
-        >
-          {distanceM ? (
-            <AverageSpeedForm
-              distanceM={distanceM}
-              initialSpeedKmh={calculateSpeedKmh(distanceM, finishTimeS)}
-              units={units}
-              onSubmit={speedKmh =>
-                submitTime(estimateDurationS(distanceM, speedKmh))
-              }
-            />
-          ) : (
-            <FinishTimeForm initialTimeS={finishTimeS} onSubmit={submitTime} />
-          )}
-          {finishTimeS !== importedTimeS && (
-            <TextButton
-              label={`Reset to ${formatValue(importedTimeS)}`}
-              onPress={() => submitTime(null)}
-            />
-          )}
-        </Sheet>
-      )}
+      {isEditing && renderSheet()}
     </>
   );
 }

@@ -1,24 +1,31 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
+import { Sheet } from '../../../components/Sheet';
 import { Stepper } from '../../../components/Stepper';
 import { Caption } from '../../../theme/text';
 
 const MAX_FINISH_TIME_MIN = 24 * 60;
 
-interface FinishTimeFormProps {
+interface FinishTimeSheetProps extends PropsWithChildren {
   initialTimeS: number;
   onSubmit(finishTimeS: number): void;
+  onClose(): void;
 }
 
-export function FinishTimeForm({
+export function FinishTimeSheet({
   initialTimeS,
   onSubmit,
-}: FinishTimeFormProps): ReactElement {
-  const [timeMin, setTimeMin] = useState(
-    Math.max(1, Math.round(initialTimeS / 60)),
-  );
+  onClose,
+  children,
+}: FinishTimeSheetProps): ReactElement {
+  const initialTimeMin = Math.max(1, Math.round(initialTimeS / 60));
+  const [timeMin, setTimeMin] = useState(initialTimeMin);
   return (
-    <>
+    <Sheet
+      title="How long will you ride?"
+      hasUnsavedInput={timeMin !== initialTimeMin}
+      onClose={onClose}
+    >
       <Stepper
         label="Finish time"
         size="result"
@@ -33,6 +40,7 @@ export function FinishTimeForm({
         label="Use this time"
         onPress={() => onSubmit(timeMin * 60)}
       />
-    </>
+      {children}
+    </Sheet>
   );
 }
