@@ -4,6 +4,7 @@ import {
   listRunNotices,
 } from '../domain/activity/importNotices';
 import { createUuid } from '../domain/createUuid';
+import { formatRideTitle } from '../domain/format/formatRideTitle';
 import { createRide, getRideDurationS } from '../domain/ride/createRide';
 import type { Activity } from '../model/activity';
 import type { Ride } from '../model/ride';
@@ -11,7 +12,10 @@ import type { BuildStore } from './buildStore';
 import { StorageFullError } from './sync/StorageFullError';
 import type { SyncedStores } from './sync/SyncedStores';
 
-export type ImportTargets = Pick<SyncedStores, 'rides' | 'runSettings'> & {
+export type ImportTargets = Pick<
+  SyncedStores,
+  'profile' | 'rides' | 'runSettings'
+> & {
   build: BuildStore;
 };
 
@@ -38,16 +42,20 @@ export function saveRun(
 
 /** A ride that is already stored is selected, with its edited tempos. Throws StorageFullError. */
 export function saveRide(
-  { build, rides }: ImportTargets,
+  { build, profile, rides }: ImportTargets,
   activity: Activity,
   averageSpeedKmh?: number,
 ): ImportResult {
   const { items, saveItem } = rides.getState();
-  const ride = createRide(activity, {
-    id: createUuid(),
-    createdAt: new Date().toISOString(),
-    averageSpeedKmh,
-  });
+  const name = formatRideTitle(activity, profile.getState().value.units);
+  const ride = createRide(
+    { ...activity, name },
+    {
+      id: createUuid(),
+      createdAt: new Date().toISOString(),
+      averageSpeedKmh,
+    },
+  );
   const storedRide = items.find(item => isSameRide(item, ride));
   if (!storedRide && !saveItem(ride)) {
     throw new StorageFullError();

@@ -7,7 +7,7 @@ const GENERATED_NAME_PATTERN = /^\S*[\d_]\S*$/;
 /** A shorter name with a digit, such as "A66", is probably the rider's own. */
 const MIN_GENERATED_NAME_LENGTH = 8;
 
-/** Returns the title of a ride's playlist: the ride's name, unless a device generated that name. */
+/** Returns the ride's name, or "42.6 km ride" if a device generated that name. */
 export function formatRideTitle(
   ride: Pick<Ride, 'name' | 'distanceM'>,
   units: Units,

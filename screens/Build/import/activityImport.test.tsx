@@ -198,6 +198,16 @@ describe('Ride mode', () => {
     expect(screen.getByText(/^3 km · 9:00/)).toBeOnTheScreen();
   });
 
+  it('asks before it discards a changed speed', async () => {
+    await importFile(createSampleFile('flat.gpx', encodeGpx([RIDE_POINTS])));
+    await pressButton(/^Your speed/);
+    await increaseStepper('Average speed', 1);
+
+    await pressButton('Close');
+
+    expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  });
+
   it('keeps the selected segment after a change of speed', async () => {
     await importFile(createHillyRide());
     await pressButton('Edit one section');
@@ -219,6 +229,19 @@ describe('Ride mode', () => {
     await pressButton('Use this time');
 
     expect(screen.getByRole('button', { name: '32:00' })).toBeOnTheScreen();
+  });
+
+  it('names a ride by its distance when a device named its file', async () => {
+    await importFile(
+      createSampleFile(
+        '18234567890_ACTIVITY.fit',
+        encodeFit([{ sport: 'cycling', points: RIDE_POINTS }]),
+      ),
+    );
+
+    expect(
+      screen.getByRole('heading', { name: '3 km ride' }),
+    ).toBeOnTheScreen();
   });
 
   it('lists a renamed ride with its date', async () => {
