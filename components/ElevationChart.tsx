@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { formatCount } from '../domain/format/numbers';
+import { clampNumber } from '../domain/math/clampNumber';
 import { summarizeTerrain } from '../domain/ride/terrainBpm';
 import type { ElevationPoint } from '../model/ride';
 import type { Segment } from '../model/segment';
@@ -46,6 +47,12 @@ export function ElevationChart({
     () => createElevationGeometry(segments, elevation, width, height),
     [segments, elevation, width, height],
   );
+  // At either end of the ride, the whole marker stays inside the chart.
+  const markerX = clampNumber(
+    geometry.getX(markerS ?? 0),
+    MARKER_RADIUS,
+    width - MARKER_RADIUS,
+  );
 
   return (
     <View
@@ -77,12 +84,9 @@ export function ElevationChart({
         ))}
         {markerS !== null && (
           <>
-            <Path
-              d={`M${geometry.getX(markerS)} 0V${height}`}
-              stroke={colors.textSecondary}
-            />
+            <Path d={`M${markerX} 0V${height}`} stroke={colors.textSecondary} />
             <Circle
-              cx={geometry.getX(markerS)}
+              cx={markerX}
               cy={geometry.getY(markerS)}
               r={MARKER_RADIUS}
               fill={colors.textPrimary}

@@ -184,6 +184,16 @@ describe('missing audio', () => {
     });
   });
 
+  it('shows the hint to start the music for the first 30 s of coaching', async () => {
+    await openPlaylist(createRidePlaylist({ audioUrl: null }));
+    await pressButton('Coach me');
+    const hint = screen.getByText('Now play your music in its own app.');
+
+    await advanceClock(32);
+
+    expect(hint).not.toBeOnTheScreen();
+  });
+
   it('offers Export when every song fails', async () => {
     audio.failingUrls.add('/A');
     await startListening(createPlayablePlaylist(['A']));

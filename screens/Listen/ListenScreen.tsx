@@ -11,6 +11,7 @@ import { hasSongs } from '../../domain/playback/playbackMode';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectCanFollow } from '../../stores/steps/stepStore';
 import { useStores } from '../../stores/StoresContext';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 import { NoAudioOptions } from './NoAudioOptions';
 import { NowPlayingPanel } from './NowPlayingPanel';
 import { PlaybackNotice } from './PlaybackNotice';
@@ -20,6 +21,7 @@ import { SectionPanel } from './SectionPanel';
 import { SoundSheet } from './SoundSheet';
 import { FollowPanel } from './steps/FollowPanel';
 import { TempoModeControl } from './steps/TempoModeControl';
+import { TransportControls } from './TransportControls';
 
 export function ListenScreen({
   navigation,
@@ -30,6 +32,8 @@ export function ListenScreen({
   const canFollow = selectCanFollow(listen);
   const [sheetName, setSheetName] = useState<'queue' | 'sound' | null>(null);
   const { playlist, mode, section, item, selectMode } = listen;
+  const hasSectionPanel = item && section && section.type !== 'step';
+  const { isWide } = useLayoutSize();
 
   function renderContent(): ReactElement {
     if (!playlist) {
@@ -47,7 +51,7 @@ export function ListenScreen({
         </EmptyState>
       );
     }
-    if (item && section && section.type !== 'step') {
+    if (hasSectionPanel) {
       return <SectionPanel playlist={playlist} section={section} item={item} />;
     }
     if (item && canFollow && isFollowOn) {
@@ -102,6 +106,7 @@ export function ListenScreen({
           )}
         </StackHeader>
       }
+      footer={hasSectionPanel && !isWide && <TransportControls />}
     >
       {item && canFollow && <TempoModeControl />}
       {renderContent()}

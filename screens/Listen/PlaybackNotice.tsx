@@ -10,6 +10,9 @@ import type { ListenSettings } from '../../stores/player/listenSettingsStore';
 import type { ListenState } from '../../stores/player/ListenState';
 import { useStores } from '../../stores/StoresContext';
 
+/** Long enough to read after a switch to the music app and back. */
+const COACH_HINT_DURATION_S = 30;
+
 /** Explains the most important reason why playback differs from the playlist, if there is one. */
 export function PlaybackNotice({
   playlist,
@@ -19,9 +22,20 @@ export function PlaybackNotice({
   const { player } = useStores();
   const listen = useStore(player.listen);
   const settings = useStore(player.settings);
+  const isSectionStart = useStore(
+    player.progress,
+    ({ sectionElapsedS }) => sectionElapsedS < COACH_HINT_DURATION_S,
+  );
   const warning = getWarning(listen);
   if (warning) {
     return <Notice tone="warning" message={warning} />;
+  }
+  if (
+    listen.mode === 'coach' &&
+    listen.section?.startS === 0 &&
+    isSectionStart
+  ) {
+    return <Notice message="Now play your music in its own app." />;
   }
   const hint = getHint(playlist, listen, settings);
   return hint ? <Notice message={hint} /> : null;
@@ -54,9 +68,6 @@ function getHint(
   listen: ListenState,
   { isLocked, isClickOn, areCuesOn }: ListenSettings,
 ): string | null {
-  if (listen.mode === 'coach' && listen.section?.startS === 0) {
-    return 'Now play your music in its own app.';
-  }
   const omittedCount = playlist.tracks.length - listen.queue.length;
   if (hasSongs(listen.mode) && listen.index === 0 && omittedCount > 0) {
     const hasOwnSongs = playlist.tracks.some(track => track.isPrivate);

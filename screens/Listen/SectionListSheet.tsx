@@ -24,6 +24,7 @@ export function SectionListSheet({
         segment && (
           <ListRow
             icon={getSegmentStyle(segment).icon}
+            color={getSegmentStyle(segment).color}
             label={title}
             detail={`${formatSegmentLength(segment)} · ${segment.bpm} BPM`}
             isSelected={index === currentIndex}

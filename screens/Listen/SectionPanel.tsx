@@ -5,6 +5,7 @@ import type { QueueItem } from '../../domain/playback/createQueue';
 import type { Section } from '../../domain/playback/listSections';
 import type { PublicPlaylist } from '../../model/playlist';
 import { useStores } from '../../stores/StoresContext';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 import { PanelLayout } from './PanelLayout';
 import { PlaybackNotice } from './PlaybackNotice';
 import { SectionTimer } from './SectionTimer';
@@ -19,20 +20,23 @@ interface SectionPanelProps {
   item: QueueItem;
 }
 
-/** Listen for a ride or a workout, readable at arm's length. */
+/** Listen for a ride or a workout, readable at arm's length. In one column, ListenScreen's footer has the transport controls. */
 export function SectionPanel({
   playlist,
   section,
   item,
 }: SectionPanelProps): ReactElement {
+  const { hasLargeText, isWide } = useLayoutSize();
   return (
     <PanelLayout picture={<SectionTimer section={section} />}>
+      {/* With large text, the overview would push the buttons off the screen. */}
+      {hasLargeText && <SectionButtons section={section} />}
       <LiveCadenceRow playlist={playlist} />
       <WorkoutOverview playlist={playlist} section={section} />
-      <SectionButtons section={section} />
+      {!hasLargeText && <SectionButtons section={section} />}
       <PlaybackNotice playlist={playlist} />
       <SongCard playlist={playlist} item={item} />
-      <TransportControls />
+      {isWide && <TransportControls />}
     </PanelLayout>
   );
 }

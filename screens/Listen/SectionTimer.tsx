@@ -45,7 +45,7 @@ export function SectionTimer({ section }: { section: Section }): ReactElement {
     ? (size * TIME_SIZE_RATIO * SHORTEST_TIME_LENGTH) / timeText.length
     : NUMERAL_SIZES.result;
   const details = [
-    isSectionHeld ? 'Staying here' : describeEnd(section),
+    isSectionHeld ? 'Staying here' : describeTimer(section),
     `${Math.round(bpm)}\u00a0BPM`,
   ];
   return (
@@ -95,12 +95,15 @@ export function SectionTimer({ section }: { section: Section }): ReactElement {
   );
 }
 
-/** Returns null for a section that ends at its time. */
-function describeEnd({ segment }: Section): string | null {
-  if (segment?.isOpenEnded) {
+/** Returns null for a segment that ends at its time. */
+function describeTimer({ segment }: Section): string | null {
+  if (!segment) {
+    return 'Wind down';
+  }
+  if (segment.isOpenEnded) {
     return 'Until you move on';
   }
-  return segment?.distanceM
+  return segment.distanceM
     ? `About ${formatSegmentDistance(segment.distanceM)}`
     : null;
 }
