@@ -1,4 +1,5 @@
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { convertDistance, DISTANCE_UNITS } from '../../domain/format/distance';
 import { formatBpmRange } from '../../domain/format/playlistText';
 import { formatClock } from '../../domain/format/time';
@@ -10,9 +11,7 @@ import type { Segment } from '../../model/segment';
 import type { Units } from '../../model/user';
 import type { WorkoutPlan } from '../../model/workout';
 import { Card, Row } from '../../theme/layout';
-import { Heading } from '../../theme/text';
-import { SIZES } from '../../theme/themes';
-import { useLayoutSize } from '../../theme/useLayoutSize';
+import { Heading, LARGE_TEXT_MAX_SCALE } from '../../theme/text';
 import { StatisticRow } from '../StatisticRow';
 import { getSegmentBars } from '../tempoBars';
 import { TempoChart } from '../TempoChart';
@@ -22,6 +21,7 @@ interface WorkoutCardProps extends PropsWithChildren {
   /** Those of `plan`. Without any, the card shows only the name. */
   segments: Segment[];
   units: Units;
+  chartHeight: number;
 }
 
 /** A workout's name, chart and totals. `children` appear beside the name. */
@@ -29,9 +29,9 @@ export function WorkoutCard({
   plan: { name, sport, blocks },
   segments,
   units,
+  chartHeight,
   children,
 }: WorkoutCardProps): ReactElement {
-  const { hasLargeText } = useLayoutSize();
   const bars = useMemo(() => getSegmentBars(segments), [segments]);
   const sizeStatistic =
     sport === 'run'
@@ -45,13 +45,15 @@ export function WorkoutCard({
         };
   return (
     <Card $background="accentSurface" $padding="md" $gap="sm">
-      <Row $gap="sm" $justify="space-between" $wrap={hasLargeText}>
-        <Heading numberOfLines={2}>{name}</Heading>
+      <Row $gap="sm">
+        <Name $grow numberOfLines={2}>
+          {name}
+        </Name>
         {children}
       </Row>
       {segments.length > 0 && (
         <>
-          <TempoChart bars={bars} height={SIZES.chartMedium} />
+          <TempoChart bars={bars} height={chartHeight} />
           <StatisticRow
             statistics={[
               {
@@ -70,3 +72,7 @@ export function WorkoutCard({
     </Card>
   );
 }
+
+const Name = styled(Heading).attrs({
+  maxFontSizeMultiplier: LARGE_TEXT_MAX_SCALE,
+})``;

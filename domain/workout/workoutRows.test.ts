@@ -4,6 +4,7 @@ import {
   convertRowsToBlocks,
   duplicateItem,
   groupSection,
+  hasAppendedRows,
   moveItem,
   removeItem,
   ungroupSections,
@@ -51,5 +52,19 @@ describe('an edit of the rows', () => {
 
   it('cannot move the first item up', () => {
     expect(moveItem(ROWS, 0, -1)).toBeNull();
+  });
+});
+
+describe('hasAppendedRows', () => {
+  it('is true for a new last row', () => {
+    expect(hasAppendedRows(ROWS, duplicateItem(ROWS, 5))).toBe(true);
+  });
+
+  it.each([
+    ['unchanged rows', ROWS, ROWS],
+    ['a new row before the last', ROWS, duplicateItem(ROWS, 0)],
+    ['the first rows of a draft', [], ROWS],
+  ])('is false for %s', (_name, previousRows, rows) => {
+    expect(hasAppendedRows(previousRows, rows)).toBe(false);
   });
 });

@@ -59,6 +59,18 @@ export function isInGroup(rows: WorkoutRow[], index: number): boolean {
   return markers.at(-1)?.type === 'repeatStart';
 }
 
+/** Returns whether `rows` start with all of `previousRows` and have more. An import into an empty draft does not count. */
+export function hasAppendedRows(
+  previousRows: WorkoutRow[],
+  rows: WorkoutRow[],
+): boolean {
+  return (
+    previousRows.length > 0 &&
+    rows.length > previousRows.length &&
+    previousRows.every(({ key }, index) => rows[index].key === key)
+  );
+}
+
 export function insertRows(
   rows: WorkoutRow[],
   index: number,

@@ -31,7 +31,7 @@ export function PlaylistButtons({
   const requireSignIn = useRequireSignIn();
   const savePlaylist = useSavePlaylist();
   const startListening = useStartListening();
-  const { hasLargeText } = useLayoutSize();
+  const { isNarrow } = useLayoutSize();
   const isEmpty = playlist.tracks.length === 0;
 
   async function saveToShelf(): Promise<void> {
@@ -65,6 +65,10 @@ export function PlaylistButtons({
       taste.getState().rememberPlaylist(playlist);
     },
   } as const;
+  const coachAction = {
+    label: 'Coach me',
+    onPress: () => startListening(playlist, 'coach'),
+  };
   const { tracks } = playlist;
   // An export leaves out the user's own songs, so those never count for it.
   const catalogTracks = tracks.filter(track => !track.isPrivate);
@@ -108,16 +112,14 @@ export function PlaylistButtons({
             {...(isExportPrimary ? listenAction : exportAction)}
           />
         </ButtonRow>
+        {isExportPrimary && isNarrow && <Button grow {...coachAction} />}
       </ButtonRow>
       {isExportPrimary && (
-        <Row $gap="sm" $wrap>
-          <Caption $grow={!hasLargeText}>
+        <Row $gap="md">
+          <Caption $grow>
             {`${streamingOnlyCount === tracks.length ? 'These songs' : 'Most songs'} play in full only in your streaming service.`}
           </Caption>
-          <TextButton
-            label="Coach me"
-            onPress={() => startListening(playlist, 'coach')}
-          />
+          {!isNarrow && <TextButton {...coachAction} />}
         </Row>
       )}
     </Column>

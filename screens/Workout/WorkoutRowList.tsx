@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, type PropsWithChildren, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { EmptyState } from '../../components/EmptyState';
@@ -12,6 +13,7 @@ import {
 import { useStores } from '../../stores/StoresContext';
 import { Gutter } from '../../theme/layout';
 import { SPACING } from '../../theme/themes';
+import { useScrollToAppendedRows } from './useScrollToAppendedRows';
 import {
   RepeatEndRow,
   RepeatStartRow,
@@ -34,6 +36,8 @@ export function WorkoutRowList({
     draft: { rows },
     editDraft,
   } = useStore(useStores().workoutEditor);
+  const listRef = useRef<FlashListRef<WorkoutRow>>(null);
+  useScrollToAppendedRows(listRef, rows);
 
   function renderRow(row: WorkoutRow, index: number): ReactElement {
     switch (row.type) {
@@ -67,6 +71,7 @@ export function WorkoutRowList({
 
   return (
     <SortableList
+      ref={listRef}
       items={rows}
       renderItem={({ item, index }) => (
         <Gutter>{renderRow(item, index)}</Gutter>

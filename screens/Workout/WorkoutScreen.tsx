@@ -16,6 +16,9 @@ import { workoutSchema } from '../../model/workout';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
 import { useRunner } from '../../stores/workout/useRunner';
+import { LARGE_TEXT_MAX_SCALE } from '../../theme/text';
+import { SIZES } from '../../theme/themes';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 import { AddItemSheet } from './AddItemSheet';
 import { RowMenuSheet } from './RowMenuSheet';
 import { WorkoutImportStatus } from './WorkoutImportStatus';
@@ -43,6 +46,7 @@ export function WorkoutScreen({
   } = useStore(workoutEditor);
   const units = useStore(profile, state => state.value.units);
   const runner = useRunner();
+  const { isNarrow } = useLayoutSize();
   const blocks = useMemo(() => convertRowsToBlocks(draft.rows), [draft.rows]);
   const errorMessage = findWorkoutError(blocks);
   const segments = useMemo(
@@ -73,7 +77,11 @@ export function WorkoutScreen({
           title={draft.sport === 'run' ? 'Run workout' : 'Ride workout'}
           dismissal="close"
         >
-          <TextButton label="Import" onPress={() => importFile()} />
+          <TextButton
+            label="Import"
+            maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
+            onPress={() => importFile()}
+          />
         </StackHeader>
       }
       footer={
@@ -98,7 +106,8 @@ export function WorkoutScreen({
             <Button
               grow
               variant="primary"
-              label="Use this workout"
+              label={isNarrow ? 'Use' : 'Use this workout'}
+              accessibilityLabel="Use this workout"
               disabled={segments.length === 0 || isSaved}
               onPress={() => setIsSaved(saveDraft())}
             />
@@ -114,6 +123,7 @@ export function WorkoutScreen({
           plan={{ ...draft, blocks }}
           segments={segments}
           units={units}
+          chartHeight={SIZES.chartMedium}
         >
           <IconButton
             icon="pencil-outline"

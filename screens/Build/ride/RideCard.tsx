@@ -14,10 +14,9 @@ import {
 } from '../../../model/ride';
 import { useStores } from '../../../stores/StoresContext';
 import { Card, Column, Row } from '../../../theme/layout';
-import { Body, Caption } from '../../../theme/text';
-import { SIZES, SPACING } from '../../../theme/themes';
+import { Body, Caption, LARGE_TEXT_MAX_SCALE } from '../../../theme/text';
+import { SPACING } from '../../../theme/themes';
 import { useLayoutSize } from '../../../theme/useLayoutSize';
-import { useScaledWidth } from '../../../theme/useScaledWidth';
 import { RecentRidesSheet } from './RecentRidesSheet';
 import { ScrubbableChart } from './ScrubbableChart';
 import { SelectedSegment } from './SelectedSegment';
@@ -42,8 +41,11 @@ export function RideCard({
   const { segments } = ride;
   const units = useStore(useStores().profile, state => state.value.units);
   const { isNarrow } = useLayoutSize();
-  const minWidth = useScaledWidth(SIZES.fieldMinWidth);
-  const summary = <Caption>{formatRideSummary(ride, units)}</Caption>;
+  const summary = (
+    <Caption $align={isNarrow ? 'center' : undefined}>
+      {formatRideSummary(ride, units)}
+    </Caption>
+  );
   const [isChoosingRide, setIsChoosingRide] = useState(false);
   const [isRenaming, setIsRenaming] = useState(false);
   // A fraction of the ride, because a change of speed scales its times.
@@ -65,9 +67,14 @@ export function RideCard({
 
   return (
     <Card $padding="md" $gap="xs">
-      <Row $gap="xs" $wrap>
-        <Column $grow style={{ minWidth }}>
-          <Body role="heading" $weight="medium" numberOfLines={2}>
+      <Row $gap="xs">
+        <Column $grow>
+          <Body
+            role="heading"
+            $weight="medium"
+            numberOfLines={2}
+            maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
+          >
             {ride.name}
           </Body>
           {!isNarrow && summary}
@@ -81,10 +88,10 @@ export function RideCard({
         <TextButton
           label="Replace"
           accessibilityLabel="Replace ride"
+          maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
           onPress={() => setIsChoosingRide(true)}
         />
       </Row>
-      {isNarrow && summary}
       <ScrubbableChart
         segments={segments}
         elevation={elevation}
@@ -92,6 +99,7 @@ export function RideCard({
         markerS={markerS}
         onScrub={moveMarker}
       />
+      {isNarrow && summary}
       <ActionRow $justify="space-around" $wrap>
         {children}
         {selectedIndex === null && segments.length > 1 && (

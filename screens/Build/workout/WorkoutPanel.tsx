@@ -11,6 +11,9 @@ import type { Navigation } from '../../../navigation/routes';
 import { useStores } from '../../../stores/StoresContext';
 import { useRunner } from '../../../stores/workout/useRunner';
 import { useWorkoutOptions } from '../../../stores/workout/useWorkoutOptions';
+import { LARGE_TEXT_MAX_SCALE } from '../../../theme/text';
+import { SIZES } from '../../../theme/themes';
+import { useLayoutSize } from '../../../theme/useLayoutSize';
 import { BuildLayout } from '../BuildLayout';
 import { GenerationPulse } from '../GenerationPulse';
 import { StrideSettings } from '../run/StrideSettings';
@@ -21,6 +24,7 @@ export function WorkoutPanel({ sport }: { sport: WorkoutSport }): ReactElement {
   const { profile, workoutEditor } = useStores();
   const units = useStore(profile, state => state.value.units);
   const runner = useRunner();
+  const { isShort } = useLayoutSize();
   const { selectedWorkout: workout } = useWorkoutOptions(sport);
   const segments = useMemo(
     () => createWorkoutSegments(workout.blocks, runner),
@@ -36,10 +40,16 @@ export function WorkoutPanel({ sport }: { sport: WorkoutSport }): ReactElement {
   return (
     <BuildLayout target={{ mode: sport, segments }} title={workout.name}>
       <GenerationPulse bpm={segments[0].bpm}>
-        <WorkoutCard plan={workout} segments={segments} units={units}>
+        <WorkoutCard
+          plan={workout}
+          segments={segments}
+          units={units}
+          chartHeight={isShort ? SIZES.chartMedium : SIZES.illustration}
+        >
           <TextButton
             label="Change"
             accessibilityLabel="Change workout"
+            maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
             onPress={() => setIsChoosing(true)}
           />
         </WorkoutCard>
@@ -49,7 +59,6 @@ export function WorkoutPanel({ sport }: { sport: WorkoutSport }): ReactElement {
           icon="pencil-outline"
           label="Sections"
           detail={formatWorkoutOutline(workout)}
-          value="Edit"
           onPress={editWorkout}
         />
       </ListCard>
