@@ -203,11 +203,31 @@ describe('permissionService', () => {
 });
 
 describe('playHaptic', () => {
-  it('passes no option that overrides the system settings', () => {
+  afterEach(() => jest.spyOn(Platform, 'Version', 'get').mockRestore());
+
+  it("plays the system's selection haptic with no override of its settings", () => {
     playHaptic('selection');
 
-    expect(trigger).toHaveBeenCalledWith('clockTick');
+    expect(trigger).toHaveBeenCalledWith(
+      Platform.select({ ios: 'selection', android: 'clockTick' }),
+    );
   });
+
+  it.each([
+    [29, 'longPress'],
+    [30, 'confirm'],
+  ])(
+    'plays a system haptic for success at API level %i',
+    (apiLevel, androidType) => {
+      jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+
+      playHaptic('success');
+
+      expect(trigger).toHaveBeenCalledWith(
+        Platform.select({ ios: 'notificationSuccess', android: androidType }),
+      );
+    },
+  );
 });
 
 describe('shareService', () => {

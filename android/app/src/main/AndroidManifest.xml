@@ -13,7 +13,7 @@
     <!-- Playback in the background. A media notification does not need POST_NOTIFICATIONS. -->
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK" />
-    <!-- Haptics. Before Android 11, the success haptic uses the vibrator. -->
+    <!-- react-native-haptic-feedback uses the vibrator when there is no activity. -->
     <uses-permission android:name="android.permission.VIBRATE" />
 
     <!-- react-native-fs, NetInfo, react-native-keychain and react-native-wear-connectivity merge these in for features that the app does not use. -->
