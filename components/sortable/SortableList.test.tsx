@@ -1,5 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { useContext } from 'react';
+import { createRef, useContext } from 'react';
 import { ThemeProvider } from 'styled-components/native';
 import { ServicesContext } from '../../services/ServicesContext';
 import { DARK_THEME } from '../../theme/themes';
@@ -8,9 +8,11 @@ import { SortableList } from './SortableList';
 
 /** In FlashList's Jest set-up, every row has this height. */
 const ROW_HEIGHT = 100;
+const FRAME_DURATION_MS = 16;
 
 const playHaptic = jest.fn();
 const onMove = jest.fn();
+const listRef = createRef();
 let dragState;
 
 /** Exposes the calls that a SortHandle's gesture makes. */
@@ -24,6 +26,7 @@ function createList(keys) {
     <ServicesContext value={{ playHaptic }}>
       <ThemeProvider theme={DARK_THEME}>
         <SortableList
+          ref={listRef}
           items={keys.map(key => ({ key, type: 'row' }))}
           renderItem={() => <TestRow />}
           onMove={onMove}
@@ -77,5 +80,37 @@ describe('a drag of the first row past two others', () => {
     await dropRow();
 
     expect(onMove).not.toHaveBeenCalled();
+  });
+});
+
+describe('auto-scroll before the next scroll event arrives', () => {
+  const OUTSIDE_VIEWPORT_DISTANCE = 5000;
+  let scrollToOffset;
+
+  async function getOffsetAfterFrame() {
+    await act(() => jest.advanceTimersByTimeAsync(FRAME_DURATION_MS));
+    return scrollToOffset.mock.lastCall[0].offset;
+  }
+
+  beforeEach(async () => {
+    render(createList(['a', 'b', 'c', 'd']));
+    await finishAnimations();
+    act(() => dragState.startDrag(0));
+    dragState.translationY.set(OUTSIDE_VIEWPORT_DISTANCE);
+    scrollToOffset = jest.spyOn(listRef.current, 'scrollToOffset');
+  });
+
+  it('advances in every frame', async () => {
+    const firstOffset = await getOffsetAfterFrame();
+
+    expect(await getOffsetAfterFrame()).toBeGreaterThan(firstOffset);
+  });
+
+  it('reverses from the reported offset', async () => {
+    const firstOffset = await getOffsetAfterFrame();
+
+    dragState.translationY.set(-OUTSIDE_VIEWPORT_DISTANCE);
+
+    expect(await getOffsetAfterFrame()).toBe(-firstOffset);
   });
 });

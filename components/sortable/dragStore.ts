@@ -46,6 +46,8 @@ export function createDragStore<Item>(
     cancelDrag,
   }));
   let frameRequest = 0;
+  // A phone reports each scroll a frame or two late, so auto-scroll continues from the offset that it requested.
+  let autoScroll: { direction: number; offset: number } | null = null;
 
   function startDrag(index: number): void {
     const list = listRef.current;
@@ -58,6 +60,7 @@ export function createDragStore<Item>(
       drag: { fromIndex: index, toIndex: index, height: layout.height, startY },
     });
     listenersRef.current.onDragStart?.(index);
+    autoScroll = null;
     requestFrame();
   }
 
@@ -92,16 +95,28 @@ export function createDragStore<Item>(
       distance,
       list.getWindowSize().height,
     );
-    if (velocity !== 0) {
-      list.scrollToOffset({
-        offset: list.getAbsoluteLastScrollOffset() + velocity * frameDurationMs,
-        animated: false,
-      });
+    scrollList(list, velocity, frameDurationMs);
+  }
+
+  function scrollList(
+    list: FlashListRef<Item>,
+    velocity: number,
+    durationMs: number,
+  ): void {
+    const direction = Math.sign(velocity);
+    if (autoScroll?.direction !== direction) {
+      autoScroll = { direction, offset: list.getAbsoluteLastScrollOffset() };
+    }
+    if (direction !== 0) {
+      autoScroll.offset += velocity * durationMs;
+      list.scrollToOffset({ offset: autoScroll.offset, animated: false });
     }
   }
 
   function dropRow(): void {
     cancelAnimationFrame(frameRequest);
+    // Ends auto-scroll at the reported offset, from which the gap's position is calculated.
+    autoScroll = null;
     updateDrag(0);
     const { drag } = store.getState();
     const list = listRef.current;
