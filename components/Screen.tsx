@@ -13,6 +13,7 @@ import {
 import styled from 'styled-components/native';
 import { SIZES, SPACING } from '../theme/themes';
 import { BottomBar } from './BottomBar';
+import { useIsSheetOpen } from './sheetState';
 
 interface ScreenProps extends PropsWithChildren {
   /** Drawn behind the whole screen, the status bar included. */
@@ -37,13 +38,15 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  // A sheet avoids its own keyboard, and the screen behind it keeps its layout.
+  const avoidsKeyboard = !useIsSheetOpen();
   const maxWidth = hasTwoColumns
     ? SIZES.twoColumnMaxWidth
     : SIZES.oneColumnMaxWidth;
   return (
     <SafeArea $insets={hasTabBar ? { ...insets, bottom: 0 } : insets}>
       {backdrop}
-      <KeyboardArea behavior="padding">
+      <KeyboardArea behavior="padding" enabled={avoidsKeyboard}>
         <Bounded $maxWidth={maxWidth}>{header}</Bounded>
         {isScrollable ? (
           <ScrollView

@@ -1,6 +1,6 @@
 import { TrueSheet, TrueSheetOverlay } from '@lodev09/react-native-true-sheet';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { KeyboardAvoidingView, Linking, TextInput } from 'react-native';
 import Toast from 'react-native-toast-message';
 import {
   enterText,
@@ -12,6 +12,26 @@ import { LARGE_TEXT_MAX_SCALE } from '../theme/text';
 
 function getNativeSheet() {
   return screen.UNSAFE_getByType(TrueSheet);
+}
+
+function isKeyboardAvoidanceEnabled() {
+  return screen.UNSAFE_getAllByType(KeyboardAvoidingView).at(-1).props.enabled;
+}
+
+async function openLink(path) {
+  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall;
+  await act(async () => listener({ url: `app.instep://${path}` }));
+}
+
+/** Returns the function that ends the open sheet's next dismissal. */
+function deferDismissal() {
+  let resolveDismissal;
+  getNativeSheet().instance.dismiss.mockReturnValue(
+    new Promise(resolve => {
+      resolveDismissal = resolve;
+    }),
+  );
+  return () => act(async () => resolveDismissal());
 }
 
 beforeEach(() => renderAppAtPath('profile'));
@@ -77,18 +97,42 @@ describe('a sheet with a field', () => {
     const overlay = within(screen.UNSAFE_getByType(TrueSheetOverlay));
     expect(overlay.getByText('Exported')).toBeOnTheScreen();
   });
+
+  it('disables the keyboard avoidance of the screen behind it', () => {
+    expect(isKeyboardAvoidanceEnabled()).toBe(false);
+  });
+
+  it('does not disable it on a screen that a link opens', async () => {
+    await openLink('sign-in');
+
+    expect(screen.getByLabelText('Email')).toBeOnTheScreen();
+    expect(isKeyboardAvoidanceEnabled()).toBe(true);
+  });
+});
+
+describe('a sheet that opens while another is being dismissed', () => {
+  it('stays open when that dismissal ends', async () => {
+    await pressByRole('tab', 'Build');
+    await pressByRole('radio', 'Golf');
+    await pressButton('Measure');
+    const endDismissal = deferDismissal();
+    await pressButton('Close');
+    await pressButton('Enter times');
+
+    await endDismissal();
+
+    expect(
+      screen.getByRole('button', { name: 'See result' }),
+    ).toBeOnTheScreen();
+  });
 });
 
 describe('a menu that is being dismissed', () => {
-  let endDismissal: () => void;
+  let endDismissal;
 
   beforeEach(async () => {
     await pressButton(/Units/);
-    getNativeSheet().instance.dismiss.mockReturnValue(
-      new Promise<void>(resolve => {
-        endDismissal = resolve;
-      }),
-    );
+    endDismissal = deferDismissal();
     await pressByRole('radio', /Imperial/);
   });
 
@@ -96,10 +140,20 @@ describe('a menu that is being dismissed', () => {
     expect(screen.getByRole('radio', { name: /Metric/ })).toBeChecked();
   });
 
+  it('runs the action when didDismiss precedes the promise', async () => {
+    fireEvent(getNativeSheet(), 'didDismiss');
+
+    await endDismissal();
+
+    expect(screen.getByRole('button', { name: /Units/ })).toHaveTextContent(
+      /Imperial/,
+    );
+  });
+
   it('runs only the first chosen action after the dismissal', async () => {
     await pressByRole('radio', /Metric/);
 
-    await act(async () => endDismissal());
+    await endDismissal();
 
     expect(screen.getByRole('button', { name: /Units/ })).toHaveTextContent(
       /Imperial/,

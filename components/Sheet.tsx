@@ -18,6 +18,7 @@ import { SPACING } from '../theme/themes';
 import { DiscardInputPrompt } from './DiscardInputPrompt';
 import { IconButton } from './IconButton';
 import { openSheetCountStore, SheetOpeningContext } from './sheetState';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 export interface SheetHandle {
   /**
@@ -41,7 +42,7 @@ export interface SheetProps extends PropsWithChildren {
   hasUnsavedInput?: boolean;
 }
 
-/** A modal panel at the bottom of a phone, or in the centre of a tablet. It is open while it is mounted. */
+/** A modal panel at the bottom of a phone, or in the centre of an iPad. It is open while it is mounted and its screen is focused. */
 export function Sheet({
   ref,
   title,
@@ -53,6 +54,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const { SheetView } = useServices();
+  const isScreenFocused = useIsScreenFocused();
   const viewRef = useRef<SheetViewHandle>(null);
   const scrollRef = useRef<ScrollView>(null);
   const isClosing = useRef(false);
@@ -61,9 +63,11 @@ export function Sheet({
 
   useImperativeHandle(ref, () => ({ closeSheet }));
   useEffect(() => {
-    openSheetCountStore.setState(count => count + 1);
-    return () => openSheetCountStore.setState(count => count - 1);
-  }, []);
+    if (isScreenFocused) {
+      openSheetCountStore.setState(count => count + 1);
+      return () => openSheetCountStore.setState(count => count - 1);
+    }
+  }, [isScreenFocused]);
 
   async function closeSheet(nextAction?: () => void): Promise<void> {
     if (isClosing.current) {
@@ -71,7 +75,10 @@ export function Sheet({
     }
     isClosing.current = true;
     await viewRef.current?.dismiss();
-    onClose();
+    // If another sheet has replaced this one during the dismissal, `onClose` would close that sheet.
+    if (viewRef.current) {
+      onClose();
+    }
     nextAction?.();
   }
 
@@ -96,6 +103,7 @@ export function Sheet({
       scrollRef={listRef ?? scrollRef}
       title={title}
       isFullHeight={isFullHeight || listRef !== undefined}
+      isScreenFocused={isScreenFocused}
       isDismissible={!hasUnsavedInput}
       onPresented={() => setIsOpening(false)}
       onDismissAttempt={togglePrompt}

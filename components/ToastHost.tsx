@@ -4,12 +4,11 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import styled from 'styled-components/native';
-import { useStore } from 'zustand';
 import { useServices } from '../services/ServicesContext';
-import { Body } from '../theme/text';
+import { Body, LARGE_TEXT_MAX_SCALE } from '../theme/text';
 import { DURATIONS_MS, RADII, SIZES, SPACING } from '../theme/themes';
 import { useTotalBottomBarHeight } from './BottomBar';
-import { openSheetCountStore } from './sheetState';
+import { useIsSheetOpen } from './sheetState';
 import { TextButton } from './TextButton';
 import { useMountProgress } from './useMountProgress';
 import { useStoreToasts } from './useStoreToasts';
@@ -43,7 +42,7 @@ function renderToast(params: ToastParams): ReactElement | null {
 function ToastLayer(params: ToastParams): ReactElement {
   const { OverlayView } = useServices();
   const insets = useSafeAreaInsets();
-  const isSheetOpen = useStore(openSheetCountStore, count => count > 0);
+  const isSheetOpen = useIsSheetOpen();
   if (!isSheetOpen) {
     return <ToastPanel {...params} />;
   }
@@ -102,6 +101,8 @@ const Panel = styled.View`
   background-color: ${({ theme }) => theme.colors.surfaceRaised};
 `;
 
-const Message = styled(Body)`
+const Message = styled(Body).attrs({
+  maxFontSizeMultiplier: LARGE_TEXT_MAX_SCALE,
+})`
   margin: ${SPACING.lg}px 0;
 `;

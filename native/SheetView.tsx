@@ -76,7 +76,7 @@ export function SheetView({
       footer={footer}
       // Only an absolute footer rises above the keyboard.
       footerOptions={{ position: 'absolute' }}
-      footerStyle={{ backgroundColor: colors.surface }}
+      footerStyle={[styles.footer, { backgroundColor: colors.surface }]}
       onDidPresent={() => onPresented()}
       onDismissAttempt={() => onDismissAttempt()}
       onDidDismiss={reportUserDismissal}
@@ -88,4 +88,6 @@ export function SheetView({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, flexShrink: 1 },
+  // By default, a tap beside the footer's buttons reaches the row below it.
+  footer: { pointerEvents: 'auto' },
 });

@@ -18,6 +18,8 @@ export interface SheetViewProps extends PropsWithChildren {
   header: ReactElement;
   footer?: ReactElement;
   isFullHeight?: boolean;
+  /** The sheet is hidden while this is false. A phone's sheet observes its native screen instead. */
+  isScreenFocused: boolean;
   /** When false, the sheet stays open and the user's attempts call `onDismissAttempt`. */
   isDismissible: boolean;
   onPresented(): void;

@@ -22,6 +22,7 @@ export function SheetView({
   header,
   footer,
   isFullHeight,
+  isScreenFocused,
   isDismissible,
   onPresented,
   onDismissAttempt,
@@ -73,6 +74,7 @@ export function SheetView({
   return (
     <Modal
       transparent
+      visible={isScreenFocused}
       aria-label={title}
       onShow={() => onPresented()}
       onRequestClose={requestDismissal}

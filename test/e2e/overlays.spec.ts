@@ -85,3 +85,14 @@ test('a tap outside a sheet asks about unsaved input', async ({ page }) => {
 
   await expect(page.getByText('Close without saving?')).toBeVisible();
 });
+
+test("the browser's Back hides a sheet with its tab", async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await clickButton(page, /Units/);
+  await page.getByRole('dialog').waitFor();
+
+  await page.goBack();
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
