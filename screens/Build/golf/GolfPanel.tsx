@@ -5,21 +5,11 @@ import { KIND_OPTIONS } from '../../../components/golf/swingOptions';
 import { IconButton } from '../../../components/IconButton';
 import { ResultCard } from '../../../components/ResultCard';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { TileGroup } from '../../../components/TileGroup';
 import { createGolfTarget } from '../../../domain/golf/createGolfTarget';
 import { calculateMeanSwing } from '../../../domain/golf/swingMeasure';
-import {
-  getPresetSwing,
-  SWING_PRESETS,
-} from '../../../domain/golf/swingPresets';
+import { getPresetSwing } from '../../../domain/golf/swingPresets';
 import { calculateSwingRhythm } from '../../../domain/golf/swingTempo';
-import {
-  describeRhythm,
-  formatSwingTimes,
-  KIND_NOUNS,
-  METHOD_NAMES,
-  PRESET_NAMES,
-} from '../../../domain/golf/swingText';
+import { describeRhythm } from '../../../domain/golf/swingText';
 import { useStores } from '../../../stores/StoresContext';
 import { Column } from '../../../theme/layout';
 import { Caption } from '../../../theme/text';
@@ -30,6 +20,7 @@ import { GenerationPulse } from '../GenerationPulse';
 import { LengthSlider } from '../LengthSlider';
 import { BeatDiagram } from './BeatDiagram';
 import { MeasureButtons } from './MeasureButtons';
+import { SwingTiles } from './SwingTiles';
 
 export function GolfPanel(): ReactElement {
   const { build, golf, swingMeasures } = useStores();
@@ -37,12 +28,10 @@ export function GolfPanel(): ReactElement {
   const durationS = useStore(build, state => state.settings.durationS);
   const { kind, preset, measureIds } = useStore(golf, state => state.settings);
   const measures = useStore(swingMeasures, state => state.items);
-  const { selectKind, selectPreset, selectMeasure } = golf.getState();
+  const { selectKind } = golf.getState();
 
   const selectedMeasure = measures.find(({ id }) => id === measureIds[kind]);
   const selectedPreset = selectedMeasure ? null : preset;
-  const offeredMeasure =
-    selectedMeasure ?? measures.find(measure => measure.kind === kind);
   const swing = selectedMeasure
     ? calculateMeanSwing(selectedMeasure)
     : getPresetSwing(preset, kind);
@@ -77,31 +66,7 @@ export function GolfPanel(): ReactElement {
         value={kind}
         onChange={selectKind}
       />
-
-      <TileGroup
-        label="Preset"
-        options={SWING_PRESETS.map(value => ({
-          value,
-          label: PRESET_NAMES[value],
-          detail: formatSwingTimes(getPresetSwing(value, kind)),
-        }))}
-        value={selectedPreset}
-        onChange={selectPreset}
-      />
-      {offeredMeasure && (
-        <TileGroup
-          label="Measured tempo"
-          options={[
-            {
-              value: offeredMeasure.id,
-              label: `Your ${KIND_NOUNS[kind]}`,
-              detail: `${formatSwingTimes(calculateMeanSwing(offeredMeasure))} · ${METHOD_NAMES[offeredMeasure.method]}`,
-            },
-          ]}
-          value={measureIds[kind]}
-          onChange={() => selectMeasure(offeredMeasure)}
-        />
-      )}
+      <SwingTiles selectedMeasure={selectedMeasure} />
       <MeasureButtons kind={kind} />
       <LengthSlider />
     </BuildLayout>
