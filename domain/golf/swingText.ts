@@ -47,9 +47,9 @@ export function formatSwingTimes({
   return `${backswingS.toFixed(2)} + ${formatSeconds(downswingS)}`;
 }
 
-/** Returns "3.0 : 1". */
+/** Returns "3.0 : 1", with no-break spaces. */
 export function formatSwingRatio(swing: SwingSample): string {
-  return `${calculateSwingRatio(swing).toFixed(1)} : 1`;
+  return `${calculateSwingRatio(swing).toFixed(1)}\u00A0:\u00A01`;
 }
 
 /** Returns "0.03 s slower" or "0.03 s quicker", or null for a difference that rounds to 0. */

@@ -112,7 +112,7 @@ export function getInstruction(
     return `Prop the phone up and fill the outline.\n${action}`;
   }
   return name === 'connecting'
-    ? 'Open Instep on your watch\nand tap Start.'
+    ? 'Open Instep on your watch.\nThen tap Start there.'
     : `Put the phone where you can hear it.\n${action}`;
 }
 

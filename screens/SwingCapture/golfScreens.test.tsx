@@ -92,6 +92,27 @@ describe('Golf mode', () => {
     expect(screen.getByLabelText('168 BPM')).toBeOnTheScreen();
   });
 
+  it('offers the latest measure beside the presets', async () => {
+    await openGolfMode();
+    await enterTimes('0.75', '0.25');
+    await pressButton('Back');
+
+    await pressByRole('radio', /Mine/);
+
+    expect(screen.getByLabelText('120 BPM')).toBeOnTheScreen();
+  });
+
+  it('disables the camera for a putt', async () => {
+    await openGolfMode();
+    await pressByRole('radio', 'Putt');
+
+    await pressButton('Measure');
+
+    expect(
+      screen.getByRole('button', { name: /The camera can't time a putt/ }),
+    ).toBeDisabled();
+  });
+
   it('rejects a downswing that is longer than the backswing', async () => {
     await openGolfMode();
 
@@ -281,6 +302,16 @@ describe('Swing history', () => {
     expect(
       await screen.findByText('Your latest is 0.10 s quicker than usual.'),
     ).toBeOnTheScreen();
+  });
+
+  it('starts a capture of the selected kind', async () => {
+    await renderAppAtPath('swing/history');
+    await pressByRole('radio', 'Putt');
+
+    await pressButton('Measure a putt');
+    await pressButton(/^Phone/);
+
+    expect(screen.getByText('Putt 1 of 3')).toBeOnTheScreen();
   });
 
   it('restores a deleted measure with Undo', async () => {

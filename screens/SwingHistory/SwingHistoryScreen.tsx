@@ -13,23 +13,19 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
 import { Divider, Gutter } from '../../theme/layout';
 import { SPACING } from '../../theme/themes';
+import { CaptureMethodSheet } from '../SwingCapture/CaptureMethodSheet';
 import { MeasureRow } from './MeasureRow';
 import { TrendCard } from './TrendCard';
 
 export function SwingHistoryScreen({
   navigation,
 }: ScreenProps<'SwingHistory'>): ReactElement {
-  const { build, golf, swingMeasures } = useStores();
+  const { swingMeasures } = useStores();
   const allMeasures = useStore(swingMeasures, state => state.items);
   const [kind, setKind] = useState(allMeasures.at(0)?.kind ?? 'full');
+  const [isChoosingMethod, setIsChoosingMethod] = useState(false);
   const measures = allMeasures.filter(measure => measure.kind === kind);
   const noun = KIND_NOUNS[kind];
-
-  function openGolfMode(): void {
-    golf.getState().selectKind(kind);
-    build.getState().updateSettings({ mode: 'golf' });
-    navigation.popTo('Tabs', { screen: 'Build' });
-  }
 
   return (
     <Screen
@@ -51,7 +47,7 @@ export function SwingHistoryScreen({
         <Button
           variant="primary"
           label={`Measure a ${noun}`}
-          onPress={openGolfMode}
+          onPress={() => setIsChoosingMethod(true)}
         />
       }
     >
@@ -78,6 +74,12 @@ export function SwingHistoryScreen({
               }
             />
           )}
+        />
+      )}
+      {isChoosingMethod && (
+        <CaptureMethodSheet
+          kind={kind}
+          onClose={() => setIsChoosingMethod(false)}
         />
       )}
     </Screen>

@@ -42,6 +42,10 @@ test('golf mode, manual entry and history', async ({ page, captureScreen }) => {
 
   await page.goto('/swing/history');
   await captureScreen('swing-history');
+
+  await page.getByRole('radio', { name: 'Putt' }).click();
+  await clickButton(page, 'Measure a putt');
+  await captureScreen('swing-methods-putt');
 });
 
 test('golf capture with the phone', async ({ page, captureScreen }) => {

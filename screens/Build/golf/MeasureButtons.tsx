@@ -1,24 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { ActionSheet } from '../../../components/ActionSheet';
 import { Button, ButtonRow } from '../../../components/Button';
 import { EnterTimesSheet } from '../../../components/golf/EnterTimesSheet';
 import { METHOD_ICONS } from '../../../components/golf/swingOptions';
-import { formatCount } from '../../../domain/format/numbers';
-import { KIND_NOUNS, METHOD_NAMES } from '../../../domain/golf/swingText';
-import {
-  captureMethodSchema,
-  SWING_COUNT,
-  type CaptureMethod,
-  type SwingKind,
-} from '../../../model/swing';
+import type { SwingKind } from '../../../model/swing';
 import type { Navigation } from '../../../navigation/routes';
-
-const METHOD_DETAILS: Record<CaptureMethod, string> = {
-  phone: 'Hold it like a club',
-  camera: 'Prop your phone up and film yourself',
-  watch: 'Wear a paired watch',
-};
+import { CaptureMethodSheet } from '../../SwingCapture/CaptureMethodSheet';
 
 /** Measure, which offers the capture methods in a sheet, and Enter times. */
 export function MeasureButtons({ kind }: { kind: SwingKind }): ReactElement {
@@ -41,18 +28,7 @@ export function MeasureButtons({ kind }: { kind: SwingKind }): ReactElement {
         />
       </ButtonRow>
       {openSheet === 'methods' && (
-        <ActionSheet
-          title={`Measure ${formatCount(SWING_COUNT, KIND_NOUNS[kind])}, no club`}
-          actions={captureMethodSchema.options.map(method => ({
-            icon: METHOD_ICONS[method],
-            label: METHOD_NAMES[method],
-            detail: METHOD_DETAILS[method],
-            hasChevron: true,
-            onPress: () =>
-              navigation.navigate('SwingCapture', { method, kind }),
-          }))}
-          onClose={() => setOpenSheet(null)}
-        />
+        <CaptureMethodSheet kind={kind} onClose={() => setOpenSheet(null)} />
       )}
       {openSheet === 'times' && (
         <EnterTimesSheet
