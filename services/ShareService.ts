@@ -12,4 +12,6 @@ export interface ShareService {
   /** `file.name` must be a plain file name. */
   saveFile(file: TextFile): Promise<void>;
   openUrl(url: string): Promise<void>;
+  /** Opens the deep link `path` in the installed app. Present only in the browser of a phone or tablet. */
+  openInApp?(path: string): Promise<void>;
 }

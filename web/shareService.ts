@@ -1,3 +1,4 @@
+import { APP_SCHEME } from '../model/browserFlow';
 import type { ShareService } from '../services/ShareService';
 
 async function shareLink(link: ShareData): Promise<void> {
@@ -12,6 +13,16 @@ async function shareLink(link: ShareData): Promise<void> {
   }
 }
 
+async function openUrl(url: string): Promise<void> {
+  window.open(url, '_blank', 'noopener');
+}
+
+function openInApp(path: string): Promise<void> {
+  return openUrl(`${APP_SCHEME}://${path}`);
+}
+
+const isTouchDevice = window.matchMedia('(pointer: coarse)').matches;
+
 export const shareService: ShareService = {
   shareLink: 'share' in navigator ? shareLink : undefined,
   copyText: text => navigator.clipboard.writeText(text),
@@ -22,7 +33,6 @@ export const shareService: ShareService = {
     anchor.click();
     URL.revokeObjectURL(anchor.href);
   },
-  async openUrl(url) {
-    window.open(url, '_blank', 'noopener');
-  },
+  openUrl,
+  openInApp: isTouchDevice ? openInApp : undefined,
 };

@@ -184,6 +184,30 @@ describe('opening a share link', () => {
     ).toBeOnTheScreen();
   });
 
+  it('pauses the previews with the button that started them', async () => {
+    await openLinkSignedOut();
+    await pressButton('Play previews');
+
+    await pressButton('Pause previews');
+
+    expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+  });
+
+  it('resumes the previews at the paused track', async () => {
+    const { tracks } = await openLinkSignedOut();
+    await pressButton('Play previews');
+    await pressButton(/^Open player/);
+    await pressButton('Next');
+    await pressButton('Minimise');
+    await pressButton('Pause previews');
+
+    await pressButton('Play previews');
+
+    expect(
+      screen.getByRole('button', { name: `Open player: ${tracks[1].title}` }),
+    ).toBeOnTheScreen();
+  });
+
   it('shows "Not available" for an unknown link', async () => {
     await renderAppAtPath('s/unknown');
 

@@ -86,8 +86,7 @@ export function ShareSheet({
         </Row>
       </Card>
       <Caption>
-        Anyone with the link can see the songs and play previews, with no
-        account.
+        Anyone with the link can open and export this playlist, with no account.
         {playlist.tracks.some(({ isPrivate }) => isPrivate) &&
           ` Your own music appears as “${PRIVATE_TRACK_TITLE}”.`}
       </Caption>

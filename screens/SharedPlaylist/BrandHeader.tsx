@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import { Logo } from '../../components/Logo';
 import { TextButton } from '../../components/TextButton';
 import { Row } from '../../theme/layout';
-import { Heading } from '../../theme/text';
+import { Heading, LARGE_TEXT_MAX_SCALE } from '../../theme/text';
 import { SIZES, SPACING } from '../../theme/themes';
 
 /** Introduces the app to a visitor who arrives from a link. */
@@ -12,9 +12,13 @@ export function BrandHeader({ onBuild }: { onBuild(): void }): ReactElement {
     <Container $wrap $gap="md" $justify="space-between">
       <Row $gap="sm">
         <Logo size={SIZES.icon + SPACING.sm} />
-        <Heading>Instep</Heading>
+        <Heading maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>Instep</Heading>
       </Row>
-      <TextButton label="Build your own" onPress={onBuild} />
+      <TextButton
+        label="Build your own"
+        maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
+        onPress={onBuild}
+      />
     </Container>
   );
 }

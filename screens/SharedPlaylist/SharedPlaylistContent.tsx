@@ -1,25 +1,22 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Platform, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
-import { BottomBar } from '../../components/BottomBar';
 import { Button, ButtonRow } from '../../components/Button';
 import { PlaylistSummary } from '../../components/PlaylistSummary';
-import { TextButton } from '../../components/TextButton';
 import { TrackLegend } from '../../components/TrackLegend';
 import { TrackRow } from '../../components/TrackRow';
-import { APP_SCHEME } from '../../model/browserFlow';
 import type { PublicPlaylist } from '../../model/playlist';
 import type { Track } from '../../model/track';
-import { useServices } from '../../services/ServicesContext';
 import { useAudioResolver } from '../../stores/player/useAudioResolver';
 import { useStores } from '../../stores/StoresContext';
 import { Column, Gutter, Row } from '../../theme/layout';
-import { Caption } from '../../theme/text';
-import { SIZES, SPACING } from '../../theme/themes';
+import { SPACING } from '../../theme/themes';
 import { useLayoutSize } from '../../theme/useLayoutSize';
+import { AppBanner } from './AppBanner';
+import { PlayPreviewsButton } from './PlayPreviewsButton';
 import { findSavedPlaylistId } from './useSaveSharedPlaylist';
 
 interface SharedPlaylistContentProps {
@@ -37,8 +34,7 @@ export function SharedPlaylistContent({
   onSave,
   onOpenSaved,
 }: SharedPlaylistContentProps): ReactElement {
-  const { shareService } = useServices();
-  const { player, shelf } = useStores();
+  const { shelf } = useStores();
   const savedPlaylistId = useStore(shelf, state =>
     findSavedPlaylistId(state, playlist),
   );
@@ -53,17 +49,7 @@ export function SharedPlaylistContent({
     <Summary $gap="md">
       <PlaylistSummary playlist={playlist} />
       <ButtonRow>
-        {hasPreviews && (
-          <Button
-            grow
-            variant="primary"
-            icon="play"
-            label="Play previews"
-            onPress={() =>
-              player.listen.getState().startPlaylist(playlist, 'sequence')
-            }
-          />
-        )}
+        {hasPreviews && <PlayPreviewsButton playlist={playlist} />}
         <Button
           grow
           variant={hasPreviews ? 'outlined' : 'primary'}
@@ -112,20 +98,7 @@ export function SharedPlaylistContent({
           />
         </Column>
       </Row>
-      {Platform.OS === 'web' && (
-        <AppBanner>
-          <Caption>Have Instep?</Caption>
-          <TextButton
-            icon="cellphone"
-            label="Open in the app"
-            onPress={() =>
-              shareService.openUrl(
-                `${APP_SCHEME}://s/${encodeURIComponent(shareId)}`,
-              )
-            }
-          />
-        </AppBanner>
-      )}
+      <AppBanner shareId={shareId} />
     </>
   );
 }
@@ -144,14 +117,4 @@ const Summary = styled(Gutter)`
 
 const ListEnd = styled(Gutter)`
   margin: ${SPACING.md}px 0;
-`;
-
-const AppBanner = styled(BottomBar)`
-  flex-flow: row wrap;
-  align-items: center;
-  justify-content: space-between;
-  column-gap: ${SPACING.sm}px;
-  padding: ${SPACING.xs}px ${SPACING.lg}px;
-  border-top-width: ${SIZES.hairline}px;
-  border-top-color: ${({ theme }) => theme.colors.surfaceRaised};
 `;
