@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { SkeletonRows } from '../../components/Skeleton';
 import { TextButton } from '../../components/TextButton';
+import { getErrorMessage } from '../../model/errors';
 import type { Navigation } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
 import { ShelfDrawing } from './ShelfDrawing';
@@ -15,19 +16,19 @@ export function EmptyShelf(): ReactElement {
   const { session, shelf, sync } = useStores();
   const isGuest = useStore(session, state => state.user === null);
   const unsupportedCount = useStore(shelf, state => state.unsupportedCount);
-  const { status, lastSuccessAt, errorMessage, syncNow } = useStore(sync);
+  const { status, lastSuccessAt, error, syncNow } = useStore(sync);
 
   // Until a sync succeeds, the account may have playlists that this device has not fetched.
   const isAwaitingSync =
     lastSuccessAt === null && (status === 'syncing' || status === 'failed');
   if (isAwaitingSync) {
-    return errorMessage === null ? (
+    return error === null ? (
       <SkeletonRows label="Loading playlists" />
     ) : (
       <EmptyState
         illustration="cloud-off-outline"
         title="Couldn't load your playlists"
-        message={errorMessage}
+        message={getErrorMessage(error)}
       >
         <Button
           variant="primary"

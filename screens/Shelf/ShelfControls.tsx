@@ -9,7 +9,7 @@ import { SelectableFrame } from '../../components/SelectableFrame';
 import type { SortOrder } from '../../domain/shelf/sortPlaylists';
 import type { Mode } from '../../model/playlist';
 import { Column, Row } from '../../theme/layout';
-import { Body } from '../../theme/text';
+import { Body, LARGE_TEXT_MAX_SCALE } from '../../theme/text';
 import { useLayoutSize } from '../../theme/useLayoutSize';
 
 export interface ShelfFilters {
@@ -109,6 +109,7 @@ export function ModeFilter({
             <Body
               $weight="medium"
               $color={isSelected ? 'accent' : 'textPrimary'}
+              maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
             >
               {label}
             </Body>

@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { ApiError } from '../../model/errors';
+import { ApiError, createNetworkError } from '../../model/errors';
 import { EDIT_DEBOUNCE_MS } from '../../stores/sync/syncStore';
 import { getTrackTempos } from '../../test/phone/playlistSteps';
 import {
@@ -134,6 +134,21 @@ describe('browsing', () => {
     await pressByRole('radio', 'Golf playlists');
 
     expect(screen.getByText('No playlists match')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [/^Can't reach Instep/, createNetworkError()],
+    [
+      "Couldn't sync. Try later.",
+      new ApiError('service_unavailable', 'Try later.'),
+    ],
+  ])('shows %s after a failed sync', async (expectedText, error) => {
+    const { api } = await openShelf(['Tuesday tempo']);
+    jest.spyOn(api.sync, 'putPlaylist').mockRejectedValue(error);
+
+    await renameFirstPlaylist('Track night');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   it('does not report an empty Shelf when the first sync fails', async () => {

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { Notice } from '../../components/Notice';
 import { formatCount } from '../../domain/format/numbers';
 import { listConflicts } from '../../domain/shelf/conflicts';
-import { NEEDS_CONNECTION_MESSAGE } from '../../model/errors';
+import { getErrorMessage, hasErrorCode } from '../../model/errors';
 import type { Navigation } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
 import { ExpiredSignInNotice } from '../SignIn/ExpiredSignInNotice';
@@ -14,7 +14,7 @@ export function SyncNotice(): ReactElement | null {
   const navigation = useNavigation<Navigation>();
   const { session, shelf, sync } = useStores();
   const isExpired = useStore(session, state => state.isExpired);
-  const { status, errorMessage, syncNow } = useStore(sync);
+  const { status, error, syncNow } = useStore(sync);
   const conflictedId = useStore(
     shelf,
     state => listConflicts(state.playlists)[0]?.latest.id,
@@ -33,15 +33,15 @@ export function SyncNotice(): ReactElement | null {
       />
     );
   }
-  if (errorMessage !== null) {
+  if (error !== null) {
     return (
       <Notice
         tone="warning"
         icon="cloud-alert-outline"
         message={
-          errorMessage === NEEDS_CONNECTION_MESSAGE
+          hasErrorCode(error, 'network_unavailable')
             ? "Can't reach Instep. Your changes are safe on this device."
-            : `Couldn't sync. ${errorMessage}`
+            : `Couldn't sync. ${getErrorMessage(error)}`
         }
         action={{
           label: 'Try again',

@@ -153,7 +153,7 @@ describe('failures', () => {
     await phone.syncNow();
 
     expect(phone.sync.getState()).toMatchObject({
-      errorMessage: 'Full.',
+      error: { message: 'Full.' },
       pendingCount: 1,
     });
   });
@@ -205,7 +205,7 @@ describe('a full storage', () => {
   it('fails a download with its own message', async () => {
     expect((await failDownload()).sync.getState()).toMatchObject({
       status: 'failed',
-      errorMessage: STORAGE_FULL_MESSAGE,
+      error: { message: STORAGE_FULL_MESSAGE },
     });
   });
 

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getLocalValue } from '../../domain/sync/SyncEntry';
-import { ApiError, getErrorMessage } from '../../model/errors';
+import { ApiError } from '../../model/errors';
 import type { AppServices } from '../../services/AppServices';
 import { selectIsSignedIn, type SessionStore } from '../sessionStore';
 import type { CancelTimer, Clock } from './Clock';
@@ -24,8 +24,8 @@ export interface SyncStoreState {
   hasPendingLinkDeletion: boolean;
   /** The time of the last complete sync since launch or sign-in, in ISO 8601 format. */
   lastSuccessAt: string | null;
-  /** Why the last sync failed or a record was rejected. A rejected playlist has its own message. */
-  errorMessage: string | null;
+  /** Why the last sync failed or a record was rejected, or null. A rejected playlist has its own message. */
+  error: unknown;
   /** Increases each time that an edit is rejected because the storage is full. */
   storageFailureCount: number;
   /** Sends every pending edit and fetches the changes. It never rejects: read `status` afterwards. */
@@ -60,7 +60,7 @@ export function createSyncStore({
     status: getBlockedStatus() ?? 'syncing',
     ...getPendingState(),
     lastSuccessAt: null,
-    errorMessage: null,
+    error: null,
     storageFailureCount: 0,
     syncNow() {
       undoablePlaylistIds.clear();
@@ -89,11 +89,12 @@ export function createSyncStore({
     };
   }
 
-  function findRecordRejection(): string | null {
+  function findRecordRejection(): ApiError | null {
     const entries = [...replica.records.cache.getState().values()];
-    return (
-      entries.find(entry => entry.rejectionMessage)?.rejectionMessage ?? null
-    );
+    const message = entries.find(
+      entry => entry.rejectionMessage,
+    )?.rejectionMessage;
+    return message ? new ApiError('invalid_request', message) : null;
   }
 
   function scheduleRun(delayMs: number): void {
@@ -135,15 +136,12 @@ export function createSyncStore({
       store.setState({
         status: getBlockedStatus() ?? 'idle',
         lastSuccessAt: clock.getTimestamp(),
-        errorMessage: findRecordRejection(),
+        error: findRecordRejection(),
       });
     } catch (error) {
       if (!signal.aborted) {
         failureCount += 1;
-        store.setState({
-          status: 'failed',
-          errorMessage: getErrorMessage(error),
-        });
+        store.setState({ status: 'failed', error });
         scheduleRun(getRetryDelayMs(failureCount, error));
       }
     }
@@ -171,7 +169,7 @@ export function createSyncStore({
     store.setState({
       status: getBlockedStatus() ?? 'syncing',
       lastSuccessAt: null,
-      errorMessage: null,
+      error: null,
     });
     scheduleRun(0);
   });

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { ApiError, NEEDS_CONNECTION_MESSAGE } from '../../model/errors';
+import { ApiError, createNetworkError } from '../../model/errors';
 import { getShareUrl } from '../../model/share';
 import { useServices } from '../../services/ServicesContext';
 import { useStores } from '../StoresContext';
@@ -68,9 +68,6 @@ async function uploadPlaylist(
     throw new ApiError('invalid_request', playlist.rejectionMessage);
   }
   if (playlist?.syncState === 'local' || playlist?.syncState === 'pending') {
-    throw new ApiError(
-      'network_unavailable',
-      sync.getState().errorMessage ?? NEEDS_CONNECTION_MESSAGE,
-    );
+    throw sync.getState().error ?? createNetworkError();
   }
 }
