@@ -42,6 +42,10 @@ export function AttemptStep({
   useEffect(keepScreenAwake, [keepScreenAwake]);
 
   const attemptIndex = getAttemptIndex({ swings, redoIndex });
+  const titleIndex =
+    phase.name === 'captured' && lastSwingIndex !== null
+      ? lastSwingIndex
+      : attemptIndex;
   const isCamera = method === 'camera';
   const isRunning = isCaptureRunning(phase);
   const lastSwing = lastSwingIndex === null ? null : swings[lastSwingIndex];
@@ -107,7 +111,7 @@ export function AttemptStep({
       <Centered $gap={isCamera ? 'md' : 'xl'}>
         <Column $gap="xs">
           <Title $align="center">
-            {SWING_TITLES[kind]} {attemptIndex + 1} of {swings.length}
+            {SWING_TITLES[kind]} {titleIndex + 1} of {swings.length}
           </Title>
           {!hasLargeText && instruction}
         </Column>

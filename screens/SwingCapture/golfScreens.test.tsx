@@ -150,6 +150,16 @@ describe('Swing Capture', () => {
     },
   );
 
+  it('keeps the number of a swing while it confirms that swing', async () => {
+    const services = await renderAppAtPath('swing/measure/phone/full');
+    await pressButton('Start');
+
+    await performSwing(services);
+
+    expect(screen.getByLabelText('Got it')).toBeOnTheScreen();
+    expect(screen.getByText('Swing 1 of 3')).toBeOnTheScreen();
+  });
+
   it('moves the impact of a filmed swing by a frame', async () => {
     await captureSwings('camera');
     const card = within(screen.getByLabelText('Swing 1'));
