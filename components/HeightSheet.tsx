@@ -24,7 +24,8 @@ const FIELDS: Record<Units, { name: keyof HeightText; label: string }[]> = {
 interface HeightSheetProps {
   heightCm: number | null;
   units: Units;
-  onSave(heightCm: number | null): void;
+  /** Returns false when the value was not stored. The sheet then stays open. */
+  onSave(heightCm: number | null): boolean;
   /** Offers a button with this label that saves null. */
   clearLabel?: string;
   onClose(): void;
@@ -44,8 +45,9 @@ export function HeightSheet({
   const hasError = hasSubmitted && enteredCm === null;
 
   function saveHeight(nextHeightCm: number | null): void {
-    onSave(nextHeightCm);
-    onClose();
+    if (onSave(nextHeightCm)) {
+      onClose();
+    }
   }
 
   function submitForm(): void {

@@ -9,7 +9,8 @@ interface NameSheetProps {
   initialName: string;
   /** Its error messages are written for the user. */
   schema: z.ZodType<string>;
-  onSave(text: string): void;
+  /** Returns false when the value was not stored. The sheet then stays open. */
+  onSave(text: string): boolean;
   onClose(): void;
 }
 
@@ -27,8 +28,7 @@ export function NameSheet({
 
   function submitText(): void {
     setHasSubmitted(true);
-    if (result.success) {
-      onSave(result.data);
+    if (result.success && onSave(result.data)) {
       onClose();
     }
   }

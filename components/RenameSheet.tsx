@@ -13,12 +13,19 @@ export function RenameSheet({
   onClose,
 }: RenameSheetProps): ReactElement {
   const { playlistEditor } = useStores();
+
+  /** The sheet also closes when another device has deleted the playlist. */
+  function saveTitle(title: string): boolean {
+    const isDeleted = !playlistEditor.findPlaylist(playlist.id);
+    return isDeleted || playlistEditor.renamePlaylist(playlist.id, title);
+  }
+
   return (
     <NameSheet
       title="Rename playlist"
       initialName={playlist.title}
       schema={playlistTitleSchema}
-      onSave={title => playlistEditor.renamePlaylist(playlist.id, title)}
+      onSave={saveTitle}
       onClose={onClose}
     />
   );

@@ -62,6 +62,33 @@ it("shows an edited name on the user's other device", async () => {
   ).toBeOnTheScreen();
 });
 
+describe('with a full storage', () => {
+  beforeEach(async () => {
+    const { keyValueStore } = await renderAppAtPath(
+      'profile',
+      await signInDevice(),
+    );
+    jest.spyOn(keyValueStore, 'setString').mockImplementation(() => {
+      throw new Error('ENOSPC');
+    });
+  });
+
+  it('keeps the typed name', async () => {
+    await renameUser('Trail runner');
+
+    expect(screen.getByDisplayValue('Trail runner')).toBeOnTheScreen();
+  });
+
+  it('keeps the typed height', async () => {
+    await pressButton('Height');
+    await enterText('Centimetres', '180');
+
+    await pressButton('Save');
+
+    expect(screen.getByDisplayValue('180')).toBeOnTheScreen();
+  });
+});
+
 describe('Sign out', () => {
   it('does not ask when everything is synced', async () => {
     await renderAppAtPath('profile', await signInDevice());

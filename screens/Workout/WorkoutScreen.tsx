@@ -141,7 +141,10 @@ export function WorkoutScreen({
           title="Rename workout"
           initialName={draft.name}
           schema={workoutSchema.shape.name}
-          onSave={name => editDraft({ name })}
+          onSave={name => {
+            editDraft({ name });
+            return true;
+          }}
           onClose={closeSheet}
         />
       )}

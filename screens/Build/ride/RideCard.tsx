@@ -25,7 +25,8 @@ import type { SegmentsEdit } from './TerrainTempoList';
 interface RideCardProps extends PropsWithChildren {
   ride: Ride;
   elevation: ElevationPoint[];
-  onRename(name: string): void;
+  /** Returns false when the name was not stored. */
+  onRename(name: string): boolean;
   /** Returns false when the edit was not stored. */
   onEditSegments(edit: SegmentsEdit): boolean;
 }

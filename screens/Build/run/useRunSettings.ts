@@ -5,7 +5,8 @@ import { useStores } from '../../../stores/StoresContext';
 
 interface RunSettingsView {
   settings: RunSettings;
-  updateSettings(changes: Partial<RunSettings>): void;
+  /** Returns false when the storage is full. */
+  updateSettings(changes: Partial<RunSettings>): boolean;
   units: Units;
 }
 
