@@ -11,7 +11,6 @@ interface BuildFooterProps {
   onTune(): void;
   /** Null disables Generate. */
   onGenerate: (() => void) | null;
-  onClearError(): void;
 }
 
 /** Tune and Generate, below the outcome of an import or a failed generation. */
@@ -20,21 +19,15 @@ export function BuildFooter({
   isGenerating,
   onTune,
   onGenerate,
-  onClearError,
 }: BuildFooterProps): ReactElement {
   const selectDeviceMusic = useSelectDeviceMusic();
-
-  function switchToDeviceMusic(): void {
-    onClearError();
-    selectDeviceMusic();
-  }
 
   return (
     <>
       <ImportStatus />
       <ErrorNotice
         error={error}
-        offlineAction={{ label: 'Use my music', onPress: switchToDeviceMusic }}
+        offlineAction={{ label: 'Use my music', onPress: selectDeviceMusic }}
       />
       <ButtonRow>
         <Button icon="tune-variant" label="Tune" onPress={onTune} />

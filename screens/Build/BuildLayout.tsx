@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { ScrollPanel } from '../../components/ScrollPanel';
 import type { PlaylistTarget } from '../../model/playlist';
 import type { Navigation } from '../../navigation/routes';
@@ -45,6 +45,18 @@ export function BuildLayout({
   const { isWide } = useLayoutSize();
   const fullTarget = target && { ...UNUSED_TARGET_FIELDS, ...target, title };
 
+  // An error such as "Needs connection" may not hold for another tuning or music source.
+  const { isError, reset: clearError } = generation;
+  useEffect(
+    () =>
+      build.subscribe(({ settings }, previous) => {
+        if (isError && settings.tuning !== previous.settings.tuning) {
+          clearError();
+        }
+      }),
+    [build, isError, clearError],
+  );
+
   function openArtistPicker(): void {
     build.setState({ target: fullTarget });
     navigation.navigate('ArtistPicker', { from: 'build' });
@@ -56,7 +68,6 @@ export function BuildLayout({
       isGenerating={generation.isPending}
       onTune={() => openTuning(fullTarget)}
       onGenerate={fullTarget && (() => generation.mutate(fullTarget))}
-      onClearError={generation.reset}
     />
   );
 

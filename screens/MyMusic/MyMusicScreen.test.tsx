@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { Sheet } from '../../components/Sheet';
 import { createSongFile } from '../../test/audio/songFile';
 import { createTestServices } from '../../test/phone/createTestServices';
@@ -74,17 +74,31 @@ it('leads to My music, not to Replace, when every file of a playlist was deleted
   expect(screen.getByRole('heading', { name: 'My music' })).toBeOnTheScreen();
 });
 
-it("offers the device's music when the catalogue needs a connection", async () => {
-  await pressButton('Scan this phone');
-  await screen.findByText('Overpass');
-  screen.unmount();
-  await renderApp(services);
-  await pressButton('Generate');
+describe('"Needs connection" on Build', () => {
+  beforeEach(async () => {
+    await pressButton('Scan this phone');
+    await screen.findByText('Overpass');
+    screen.unmount();
+    await renderApp(services);
+    await pressButton('Generate');
+    await screen.findByText('Needs connection');
+  });
 
-  await pressButton('Use my music');
-  await pressButton('Generate');
+  it("offers the device's music", async () => {
+    await pressButton('Use my music');
+    await pressButton('Generate');
 
-  expect((await getTrackTitles()).sort()).toEqual(TITLES);
+    expect((await getTrackTitles()).sort()).toEqual(TITLES);
+  });
+
+  it('is cleared when the music source changes', async () => {
+    await pressButton('Music from the catalogue');
+    await pressByRole('radio', /^This device/);
+
+    await waitFor(() =>
+      expect(screen.queryByText('Needs connection')).toBeNull(),
+    );
+  });
 });
 
 it('lists a file that was deleted while the app was in the background', async () => {
