@@ -6,6 +6,9 @@ import { RADII, SIZES, SPACING } from '../../theme/themes';
 import { useLayoutSize } from '../../theme/useLayoutSize';
 import { CoverArt } from '../CoverArt';
 
+/** `detail` can be a sentence, such as the reason why a file cannot be played. */
+const MAX_DETAIL_LINE_COUNT = 3;
+
 interface TasteRowProps extends PropsWithChildren {
   kind: 'song' | 'artist';
   id: string;
@@ -35,7 +38,7 @@ export function TasteRow({
           {name}
         </Body>
         {detail !== undefined && (
-          <Caption numberOfLines={maxLineCount}>{detail}</Caption>
+          <Caption numberOfLines={MAX_DETAIL_LINE_COUNT}>{detail}</Caption>
         )}
       </Column>
       {children}

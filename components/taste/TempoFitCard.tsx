@@ -12,9 +12,13 @@ import { MAX_BPM, MIN_BPM } from '../../model/tempo';
 import { useStores } from '../../stores/StoresContext';
 import { useCadenceBpm } from '../../stores/taste/useCadenceBpm';
 import { Card, Column, Row } from '../../theme/layout';
-import { Caption, Footnote, Numeral } from '../../theme/text';
+import {
+  Caption,
+  Footnote,
+  LARGE_TEXT_MAX_SCALE,
+  Numeral,
+} from '../../theme/text';
 import { RADII, SIZES, SPACING } from '../../theme/themes';
-import { useLayoutSize } from '../../theme/useLayoutSize';
 
 const CHART_HEIGHT = 72;
 const AXIS_BPMS = [MIN_BPM, (MIN_BPM + MAX_BPM) / 2, MAX_BPM];
@@ -28,7 +32,6 @@ export function TempoFitCard({
   /** True when the songs play in full, so that Lock to target can change their tempo. */
   canLock?: boolean;
 }): ReactElement {
-  const { hasLargeText } = useLayoutSize();
   const targetBpm = useCadenceBpm();
   const tuning = useStore(useStores().build, state => state.settings.tuning);
   const { bins, fittingSongCount, fittingDurationS } = useMemo(
@@ -55,11 +58,15 @@ export function TempoFitCard({
           <Numeral $size="display" $color="accent">
             {songs.length.toLocaleString('en')}
           </Numeral>
-          <Caption>{songs.length === 1 ? 'song' : 'songs'}</Caption>
+          <Caption maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>
+            {songs.length === 1 ? 'song' : 'songs'}
+          </Caption>
         </Column>
-        <Column $align={hasLargeText ? 'flex-start' : 'flex-end'}>
+        <Column $align="flex-end">
           <Numeral $color="highlight">{fittingTime}</Numeral>
-          <Caption>fits your run at {targetBpm}</Caption>
+          <Caption maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>
+            fits your run at {targetBpm}
+          </Caption>
         </Column>
       </Figures>
       <Chart $align="flex-end">
@@ -73,7 +80,9 @@ export function TempoFitCard({
       </Chart>
       <Row $justify="space-between">
         {AXIS_BPMS.map(bpm => (
-          <Footnote key={bpm}>{bpm}</Footnote>
+          <Footnote key={bpm} maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>
+            {bpm}
+          </Footnote>
         ))}
       </Row>
     </Card>

@@ -4,6 +4,7 @@ import { MAX_BPM, MIN_BPM, targetBpmSchema } from '../../model/tempo';
 import { uploadBpmSchema } from '../../model/upload';
 import { Column } from '../../theme/layout';
 import { Caption, Numeral } from '../../theme/text';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 
 interface OctavePickerProps {
   /** Null until there is a measurement. */
@@ -22,6 +23,7 @@ export function OctavePicker({
   factor,
   onChange,
 }: OctavePickerProps): ReactElement {
+  const { hasLargeText } = useLayoutSize();
   const isOutOfRange =
     measuredBpm !== null &&
     !targetBpmSchema.safeParse(Math.round(measuredBpm * factor)).success;
@@ -45,9 +47,9 @@ export function OctavePicker({
       <TileGroup
         label="Tempo"
         options={[
-          createOption(0.5, 'Half time'),
+          createOption(0.5, hasLargeText ? 'Half' : 'Half time'),
           createOption(1, measuredLabel),
-          createOption(2, 'Double time'),
+          createOption(2, hasLargeText ? 'Double' : 'Double time'),
         ]}
         value={factor}
         onChange={onChange}

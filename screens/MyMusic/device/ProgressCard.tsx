@@ -29,12 +29,14 @@ export function ProgressCard({
   const countText = `${doneCount.toLocaleString('en')} of ${formatCount(totalCount, 'song')}`;
   return (
     <Card $padding="md" $gap="sm">
-      <TitleRow $justify="space-between" $gap="sm">
+      <Row $justify="space-between" $gap="sm">
         <Body $weight="medium" $grow>
           {title}
         </Body>
-        <TextButton {...action} />
-      </TitleRow>
+        <ActionArea>
+          <TextButton {...action} />
+        </ActionArea>
+      </Row>
       <ProgressBar label={title} fraction={doneCount / totalCount} />
       <Footnote>{detail ? `${countText} · ${detail}` : countText}</Footnote>
     </Card>
@@ -42,6 +44,6 @@ export function ProgressCard({
 }
 
 /** The button's touch target is taller than its label. */
-const TitleRow = styled(Row)`
+const ActionArea = styled.View`
   margin: -${SPACING.sm}px 0;
 `;
