@@ -9,7 +9,8 @@ const MAX_RESULT_COUNT = 30;
 
 /** `workKey` repeats the names without accents. */
 export function getSongSearchText(song: DeviceSong): string {
-  return `${song.title} ${song.artist} ${song.workKey}`;
+  const bpmText = song.bpm?.toFixed(0) ?? '';
+  return `${song.title} ${song.artist} ${song.workKey} ${bpmText}`;
 }
 
 /** Returns the first matches that can be added to a playlist. */
