@@ -28,7 +28,7 @@ export function PlaylistDetailScreen({
       <EmptyState
         illustration="playlist-remove"
         title="This playlist isn't here"
-        message="It was deleted, or it belongs to another account."
+        message="It was deleted or replaced, or it belongs to another account."
       >
         <Button
           variant="primary"
