@@ -8,9 +8,11 @@ import { ScrollPanel } from '../../components/ScrollPanel';
 import { SearchField } from '../../components/SearchField';
 import { SearchResults } from '../../components/SearchResults';
 import { SeedChip } from '../../components/SeedChip';
+import { hasErrorCode } from '../../model/errors';
 import type { Song } from '../../model/song';
 import { useSongSearch } from '../../stores/catalogQueries';
-import { Gutter } from '../../theme/layout';
+import { useDeviceSongSearch } from '../../stores/music/deviceMusicQueries';
+import { Column, Gutter } from '../../theme/layout';
 import { SPACING } from '../../theme/themes';
 import { AddToPlaylistButton } from '../PlaylistDetail/AddToPlaylistButton';
 import { BuildButton } from './BuildButton';
@@ -26,11 +28,26 @@ export function SearchPanel({
   onChangeText,
 }: SearchPanelProps): ReactElement {
   const search = useSongSearch(text);
+  const needsConnection = hasErrorCode(search.error, 'network_unavailable');
+  const deviceSearch = useDeviceSongSearch(needsConnection ? text : '');
   const [expandedSongId, setExpandedSongId] = useState<string | null>(null);
 
   function expandSong(songId: string | null): void {
     Keyboard.dismiss();
     setExpandedSongId(songId);
+  }
+
+  function renderSong(song: Song): ReactElement {
+    return (
+      <ExpandableSongRow
+        key={song.id}
+        song={song}
+        expandedSongId={expandedSongId}
+        onExpand={expandSong}
+      >
+        <SongActions song={song} />
+      </ExpandableSongRow>
+    );
   }
 
   return (
@@ -50,19 +67,12 @@ export function SearchPanel({
             message="Type a title, an artist or both. The spelling doesn't have to be perfect."
           />
         ) : (
-          <SearchResults
-            search={search}
-            renderResult={song => (
-              <ExpandableSongRow
-                key={song.id}
-                song={song}
-                expandedSongId={expandedSongId}
-                onExpand={expandSong}
-              >
-                <SongActions song={song} />
-              </ExpandableSongRow>
+          <>
+            <SearchResults search={search} renderResult={renderSong} />
+            {needsConnection && (
+              <Column>{deviceSearch.data?.map(renderSong)}</Column>
             )}
-          />
+          </>
         )}
       </ScrollPanel>
     </>

@@ -22,7 +22,7 @@ export function IdentificationPanel(toolLinks: ToolLinks): ReactElement {
     return <IdentificationProblem problem={step.problem} {...toolLinks} />;
   }
   if (step.status !== 'done') {
-    return <IdentificationStage step={step} />;
+    return <IdentificationStage step={step} onOpenTap={toolLinks.onOpenTap} />;
   }
   const { song, bpm, alternateBpm } = step.result;
   return bpm === null ? (

@@ -14,8 +14,10 @@ import { IdentificationDial } from './IdentificationDial';
 /** The steps before a result: ready, recording and sending. */
 export function IdentificationStage({
   step,
+  onOpenTap,
 }: {
   step: IdentificationStep;
+  onOpenTap(): void;
 }): ReactElement {
   const { startIdentification, resetIdentification } =
     useStores().identification.getState();
@@ -37,7 +39,12 @@ export function IdentificationStage({
     <ScrollPanel
       footer={
         <>
-          {step.status === 'failed' && <ErrorNotice error={step.error} />}
+          {step.status === 'failed' && (
+            <ErrorNotice
+              error={step.error}
+              offlineAction={{ label: 'Tap instead', onPress: onOpenTap }}
+            />
+          )}
           {button}
         </>
       }

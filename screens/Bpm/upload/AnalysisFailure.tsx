@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button, ButtonRow } from '../../../components/Button';
 import { EmptyState, type Explanation } from '../../../components/EmptyState';
@@ -5,6 +6,7 @@ import { FileCard } from '../../../components/FileCard';
 import { ScrollPanel } from '../../../components/ScrollPanel';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { getErrorMessage, hasErrorCode } from '../../../model/errors';
+import type { Navigation } from '../../../navigation/routes';
 import type { UploadableFile } from '../../../services/api/postAudioFile';
 import { isRetryableError } from '../../../stores/bpm/runTransfer';
 import { useStores } from '../../../stores/StoresContext';
@@ -20,6 +22,7 @@ export function AnalysisFailure({
   error,
   onOpenTap,
 }: AnalysisFailureProps): ReactElement {
+  const navigation = useNavigation<Navigation>();
   const { analyzeTrack, pickTrack } = useStores().trackAnalysis.getState();
   const explanation = explainError(error);
   useAnnouncement(getErrorMessage(error));
@@ -43,7 +46,14 @@ export function AnalysisFailure({
       }
     >
       <FileCard file={file} />
-      <EmptyState {...explanation} />
+      <EmptyState {...explanation}>
+        {hasErrorCode(error, 'network_unavailable') && (
+          <Button
+            label="Open My music"
+            onPress={() => navigation.navigate('MyMusic')}
+          />
+        )}
+      </EmptyState>
     </ScrollPanel>
   );
 }
@@ -61,7 +71,8 @@ function explainError(error: unknown): Explanation {
     return {
       illustration: 'cloud-off-outline',
       title: errorMessage,
-      message: "Try again when you're back online.",
+      message:
+        "Try again when you're back online. My music can find a song's tempo without signal.",
     };
   }
   return {
