@@ -3,8 +3,13 @@ import type {
   Restriction,
   ShortageDiagnosis,
 } from '../playlist/diagnoseShortage';
-import { getRequiredDurationS, RUN_MARGIN_S } from '../playlist/TempoTarget';
-import { getShortfallS } from '../playlist/trackLayout';
+import {
+  getRequiredDurationS,
+  getTargetBpm,
+  getTempoPlan,
+  RUN_MARGIN_S,
+} from '../playlist/TempoTarget';
+import { getShortfallS, getTotalS } from '../playlist/trackLayout';
 import { formatMinutes } from './time';
 
 const RESTRICTION_TEXTS: Record<
@@ -45,11 +50,24 @@ export function describeShortfall(playlist: Playlist): string {
   return `${formatShortfall(getShortfallS(playlist, playlist.tracks))} short of ${describeRequiredLength(playlist)}.`;
 }
 
+/** A shaped playlist ends at the first tempo for which no song is left. */
+function describeUnfilledTempo(playlist: Playlist): string {
+  switch (getTempoPlan(playlist).type) {
+    case 'steady':
+      return 'at this tempo';
+    case 'shape':
+      return `near ${Math.round(getTargetBpm(playlist, getTotalS(playlist.tracks)))} BPM`;
+    case 'segments':
+      return 'at these tempos';
+  }
+}
+
 export function describeShortageCause(
+  playlist: Playlist,
   diagnosis: ShortageDiagnosis | null,
 ): string {
   if (!diagnosis) {
-    return 'No tuning finds more songs at this tempo.';
+    return `No tuning finds more songs ${describeUnfilledTempo(playlist)}.`;
   }
   const causes = diagnosis.isCausedByBlocks
     ? ['the songs and artists you blocked']

@@ -80,7 +80,7 @@ export function ShortageNotice({
       detail={
         diagnosis === undefined
           ? shortfallText
-          : `${shortfallText} ${describeShortageCause(diagnosis)}`
+          : `${shortfallText} ${describeShortageCause(playlist, diagnosis)}`
       }
       action={createAction()}
     />
