@@ -13,8 +13,8 @@ const METRES_PER_FOOT = 0.3048;
 
 export function formatElevation(elevationM: number, units: Units): string {
   return units === 'metric'
-    ? `${Math.round(elevationM)} m`
-    : `${Math.round(elevationM / METRES_PER_FOOT)} ft`;
+    ? `${Math.round(elevationM)}\u00a0m`
+    : `${Math.round(elevationM / METRES_PER_FOOT)}\u00a0ft`;
 }
 
 /** Returns "23.6 km/h" or "14.7 mph". */
@@ -43,7 +43,7 @@ export function formatRideSummary(ride: Ride, units: Units): string {
   return [
     ride.distanceM !== null && formatDistance(ride.distanceM, units),
     formatClock(ride.finishTimeS ?? getRideDurationS(ride)),
-    ride.ascentM !== null && `${formatElevation(ride.ascentM, units)} up`,
+    ride.ascentM !== null && `${formatElevation(ride.ascentM, units)}\u00a0up`,
   ]
     .filter(Boolean)
     .join(' · ');

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/Button';
+import { Button, ButtonRow } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ScrollPanel } from '../../../components/ScrollPanel';
 import { useStores } from '../../../stores/StoresContext';
@@ -30,19 +30,23 @@ export function RideEmptyState(): ReactElement {
       footer={
         <>
           <ImportStatus />
-          <Button
-            icon="square-wave"
-            label="Plan a workout"
-            onPress={() =>
-              build.getState().updateSettings({ rideKind: 'workout' })
-            }
-          />
-          <Button
-            variant="primary"
-            icon="tray-arrow-down"
-            label="Import ride"
-            onPress={() => startImport('ride')}
-          />
+          <ButtonRow>
+            <Button
+              grow
+              icon="square-wave"
+              label="Plan a workout"
+              onPress={() =>
+                build.getState().updateSettings({ rideKind: 'workout' })
+              }
+            />
+            <Button
+              grow
+              variant="primary"
+              icon="tray-arrow-down"
+              label="Import ride"
+              onPress={() => startImport('ride')}
+            />
+          </ButtonRow>
         </>
       }
     >

@@ -6,6 +6,7 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import styled from 'styled-components/native';
 import { ElevationChart } from '../../../components/ElevationChart';
 import { useMeasuredWidth } from '../../../components/useMeasuredWidth';
 import { formatElevation } from '../../../domain/format/activityText';
@@ -16,7 +17,7 @@ import type { ElevationPoint } from '../../../model/ride';
 import type { Segment } from '../../../model/segment';
 import type { Units } from '../../../model/user';
 import { Column, Row } from '../../../theme/layout';
-import { Footnote } from '../../../theme/text';
+import { Footnote, LARGE_TEXT_MAX_SCALE } from '../../../theme/text';
 import { SIZES, SPACING } from '../../../theme/themes';
 import { useLayoutSize } from '../../../theme/useLayoutSize';
 
@@ -79,16 +80,21 @@ export function ScrubbableChart({
         </View>
       </GestureDetector>
       <Row aria-hidden>
-        <Footnote $grow>0</Footnote>
+        <AxisLabel $grow>0</AxisLabel>
         {markerS === null ? (
-          <Footnote>{formatClock(durationS / 2)}</Footnote>
+          <AxisLabel>{formatClock(durationS / 2)}</AxisLabel>
         ) : (
-          <Footnote $color="textPrimary">{describeMarker(markerS)}</Footnote>
+          <AxisLabel $color="textPrimary">{describeMarker(markerS)}</AxisLabel>
         )}
-        <Footnote $grow $align="right">
+        <AxisLabel $grow $align="right">
           {formatClock(durationS)}
-        </Footnote>
+        </AxisLabel>
       </Row>
     </Column>
   );
 }
+
+/** At a larger font scale, the three labels of a long ride would touch. */
+const AxisLabel = styled(Footnote).attrs({
+  maxFontSizeMultiplier: LARGE_TEXT_MAX_SCALE,
+})``;

@@ -76,6 +76,7 @@ export function WorkoutListSheet({
       footer={
         <ButtonRow>
           <Button
+            grow
             icon="tray-arrow-down"
             label="Import"
             onPress={() => sheetRef.current?.closeSheet(importWorkout)}

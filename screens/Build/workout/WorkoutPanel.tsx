@@ -56,6 +56,7 @@ export function WorkoutPanel({ sport }: { sport: WorkoutSport }): ReactElement {
       </GenerationPulse>
       <ListCard>
         <ListRow
+          hasChevron
           icon="pencil-outline"
           label="Sections"
           detail={formatWorkoutOutline(workout)}
