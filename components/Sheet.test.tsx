@@ -1,7 +1,12 @@
 import { TrueSheet, TrueSheetOverlay } from '@lodev09/react-native-true-sheet';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  renderHook,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import { KeyboardAvoidingView, Linking, TextInput } from 'react-native';
-import Toast from 'react-native-toast-message';
 import {
   enterText,
   pressButton,
@@ -9,6 +14,7 @@ import {
   renderAppAtPath,
 } from '../test/phone/renderApp';
 import { LARGE_TEXT_MAX_SCALE } from '../theme/text';
+import { useToasts } from './useToasts';
 
 function getNativeSheet() {
   return screen.UNSAFE_getByType(TrueSheet);
@@ -34,7 +40,12 @@ function deferDismissal() {
   return () => act(async () => resolveDismissal());
 }
 
-beforeEach(() => renderAppAtPath('profile'));
+let toasts;
+
+beforeEach(async () => {
+  toasts = renderHook(useToasts).result.current;
+  await renderAppAtPath('profile');
+});
 
 describe('a sheet with a field', () => {
   beforeEach(async () => {
@@ -92,7 +103,7 @@ describe('a sheet with a field', () => {
   });
 
   it('does not cover a toast', () => {
-    act(() => Toast.show({ text1: 'Exported' }));
+    act(() => toasts.showToast('Exported'));
 
     const overlay = within(screen.UNSAFE_getByType(TrueSheetOverlay));
     expect(overlay.getByText('Exported')).toBeOnTheScreen();
@@ -107,6 +118,16 @@ describe('a sheet with a field', () => {
 
     expect(screen.getByLabelText('Email')).toBeOnTheScreen();
     expect(isKeyboardAvoidanceEnabled()).toBe(true);
+  });
+});
+
+describe('a sheet that opens after a toast', () => {
+  it('does not move the toast over its header', async () => {
+    act(() => toasts.showToast('Exported'));
+
+    await pressButton('Height');
+
+    expect(screen.UNSAFE_queryByType(TrueSheetOverlay)).toBeNull();
   });
 });
 

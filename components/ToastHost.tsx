@@ -12,14 +12,14 @@ import { useIsSheetOpen } from './sheetState';
 import { TextButton } from './TextButton';
 import { useMountProgress } from './useMountProgress';
 import { useStoreToasts } from './useStoreToasts';
-import type { ToastAction } from './useToasts';
+import type { ToastProps } from './useToasts';
 
-type ToastParams = ToastConfigParams<{ action?: ToastAction }>;
+type ToastParams = ToastConfigParams<ToastProps>;
 
 /** The library slides a toast across the bottom bars, where it would receive the taps on their buttons. */
 const NO_SLIDE = { type: 'timing', duration: 0 } as const;
 
-/** Renders toasts above the tab bar, the mini player and the screen's footer, or at the top while a sheet is open. */
+/** Renders toasts above the tab bar, the mini player and the screen's footer, or at the top over an open sheet. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   useStoreToasts();
@@ -43,7 +43,7 @@ function ToastLayer(params: ToastParams): ReactElement {
   const { OverlayView } = useServices();
   const insets = useSafeAreaInsets();
   const isSheetOpen = useIsSheetOpen();
-  if (!isSheetOpen) {
+  if (!isSheetOpen || !params.props.wasSheetOpen) {
     return <ToastPanel {...params} />;
   }
   return (

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { getErrorMessage } from '../model/errors';
 import { ScopeSignalContext } from '../stores/StoresContext';
+import { openSheetCountStore } from './sheetState';
 
 const MESSAGE_DURATION_MS = 3000;
 const ACTION_DURATION_MS = 7000;
@@ -10,6 +11,12 @@ const ACTION_DURATION_MS = 7000;
 export interface ToastAction {
   label: string;
   onPress(): void;
+}
+
+export interface ToastProps {
+  action?: ToastAction;
+  /** False when a sheet opens later. That sheet covers the toast, which would otherwise cover its header. */
+  wasSheetOpen: boolean;
 }
 
 export interface Toasts {
@@ -37,7 +44,7 @@ function createToasts(signal: AbortSignal | null): Toasts {
     AccessibilityInfo.announceForAccessibility(message);
     Toast.show({
       text1: message,
-      props: { action },
+      props: { action, wasSheetOpen: openSheetCountStore.getState() > 0 },
       visibilityTime: action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
     });
   }
