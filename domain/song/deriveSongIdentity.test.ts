@@ -51,6 +51,14 @@ describe('deriveSongIdentity', () => {
     });
   });
 
+  it.each([
+    'Harbour - 2019 Digital Master',
+    'Harbour (Alternate Take)',
+    'Harbour - En Directe',
+  ])('treats %j as the same work', title => {
+    expect(deriveIdentity(title).workKey).toBe(ORIGINAL.workKey);
+  });
+
   it('keeps two remixes apart', () => {
     expect(deriveIdentity('Harbour (Gull Remix)').identityKey).not.toBe(
       deriveIdentity('Harbour (Tern Remix)').identityKey,

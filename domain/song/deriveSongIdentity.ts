@@ -10,6 +10,9 @@ const MAX_ARTIST_ID_LENGTH = 200;
 const PLACEHOLDER_ARTIST_IDS = ['unknown', 'unknown artist', 'various artists'];
 /** What can join two artists, or two parts of one name: "Nova y Jory", "Earth, Wind & Fire". */
 const NAME_CONJUNCTION = /,|\s(?:[&+exy]|and|with|presents|et|und)\s/i;
+/** Qualifiers that name a version, but stay in `baseTitle`, because an import finds a stored song by its `identityKey`. */
+const VERSION_SUFFIX =
+  / (?:(?:\d{4} )?digital master|alternat(?:e|ive) take|en directe)$/;
 
 export interface SongIdentity {
   /** Every artist in the credit and the title, the main one first. */
@@ -45,7 +48,7 @@ export function deriveSongIdentity({
     artistIds,
     baseTitle,
     version,
-    workKey: `${deriveArtistId(leadName)}|${baseTitle}`,
+    workKey: `${deriveArtistId(leadName)}|${baseTitle.replace(VERSION_SUFFIX, '')}`,
     identityKey: `${artistIds[0] ?? ''}|${baseTitle}|${versionLabel}`,
     filmTitle,
   };
