@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Chip } from '../../components/Chip';
 import { hasSongs } from '../../domain/playback/playbackMode';
+import { isRunningPlaylist } from '../../domain/steps/stepTempo';
 import type { PublicPlaylist } from '../../model/playlist';
 import { useStores } from '../../stores/StoresContext';
 import { Row } from '../../theme/layout';
@@ -29,8 +30,25 @@ export function SoundChips({
           onChange={value => changeSettings({ isLocked: value })}
         />
       )}
+      {mode === 'coach' && isRunningPlaylist(playlist) && <StepsChip />}
       <ClickChip grow />
     </Row>
+  );
+}
+
+function StepsChip(): ReactElement {
+  const { steps } = useStores();
+  const isCadenceOn = useStore(steps, state => state.isCadenceOn);
+  return (
+    <Chip
+      grow
+      label="Steps"
+      icon="run"
+      isSelected={isCadenceOn}
+      onChange={value =>
+        steps.getState().changeSettings({ isCadenceOn: value })
+      }
+    />
   );
 }
 

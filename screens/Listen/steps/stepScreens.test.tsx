@@ -92,6 +92,18 @@ describe('steps in Listen', () => {
     expect(screen.getByText('steps a minute · 5 over')).toBeOnTheScreen();
   });
 
+  it("offers the live cadence over another app's music", async () => {
+    await startListening();
+    await pressButton('Sound');
+    await pressByRole('radio', /^Coach/);
+    await pressButton('Close');
+
+    await pressByRole('checkbox', 'Steps');
+    await emitMovement(createRun(160), 8);
+
+    expect(screen.getByText('steps a minute · in step')).toBeOnTheScreen();
+  });
+
   it('keeps the cadence of a finished run', async () => {
     await startListening();
     await pressByRole('radio', 'Follow my steps');
