@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { playlistSchema } from '../../model/playlist';
 import { StoredValue } from '../../stores/StoredValue';
 import { createSegments } from '../../test/factories/generation';
@@ -139,6 +139,26 @@ describe('editing', () => {
 
     await screen.findByText(/^Song blocked. Replaced/);
     expect(await getTrackTitles()).not.toContain(titles[0]);
+  });
+
+  it('keeps a regeneration pending when an earlier swap finishes', async () => {
+    let rejectSwap;
+    jest.spyOn(services.api.generation, 'revisePlaylist').mockReturnValue(
+      new Promise((_resolve, reject) => {
+        rejectSwap = reject;
+      }),
+    );
+    jest
+      .spyOn(services.api.generation, 'generatePlaylist')
+      .mockReturnValue(new Promise(() => {}));
+    await expandFirstTrack();
+    await pressButton('Swap');
+    await pressButton('More actions');
+    await pressButton('Regenerate');
+
+    await act(async () => rejectSwap(new Error('revisePlaylist failed')));
+
+    expect(screen.getByLabelText('Picking songs')).toBeOnTheScreen();
   });
 
   it('offers Undo after regenerating', async () => {

@@ -37,6 +37,12 @@ import type { AppStores } from '../../stores/AppStores';
 export type PendingEdit =
   'regenerate' | 'fill' | 'swap' | 'moreLikeThis' | 'segmentMusic';
 
+/** Reports `name` as pending until `request` settles, and passes on its result. */
+export type RequestTracker = (
+  name: PendingEdit,
+  request: Promise<PlaylistEdit>,
+) => Promise<PlaylistEdit>;
+
 /** The edits that return a promise resolve to false after a failure. */
 export interface PlaylistEdits {
   /** With a null `segmentRef`, the song goes where it fits best. */
@@ -62,23 +68,20 @@ export function createPlaylistEdits(
   { playlistEditor: editor }: AppStores,
   { showToast, showUndoToast }: Toasts,
   playlistId: string,
-  setPendingEdit: (edit: PendingEdit | null) => void,
+  trackRequest: RequestTracker,
 ): PlaylistEdits {
   async function runRequest(
     name: PendingEdit,
     request: Promise<PlaylistEdit>,
     describeEdit: (edit: PlaylistEdit) => string,
   ): Promise<boolean> {
-    setPendingEdit(name);
     try {
-      const edit = await request;
+      const edit = await trackRequest(name, request);
       showUndoToast(describeEdit(edit), () => editor.undoEdits([edit]));
       return true;
     } catch (error) {
       showToast(getErrorMessage(error));
       return false;
-    } finally {
-      setPendingEdit(null);
     }
   }
 
@@ -113,9 +116,11 @@ export function createPlaylistEdits(
     ) {
       return;
     }
-    setPendingEdit('fill');
     try {
-      const fill = await editor.fillPlaylist(playlistId, [], controller.signal);
+      const fill = await trackRequest(
+        'fill',
+        editor.fillPlaylist(playlistId, [], controller.signal),
+      );
       edits.push(fill);
       if (!hasSameLayout(fill.before, fill.after)) {
         showUndoToast(describeRefill(message, fill), undoEdits);
@@ -123,7 +128,6 @@ export function createPlaylistEdits(
     } catch {
       // An error toast would replace the Undo. PlaylistNotices offers the fill again.
     }
-    setPendingEdit(null);
   }
 
   function changeSongs(
