@@ -19,6 +19,8 @@ export const SIZES = {
   /** A circle behind a small icon. */
   badge: 28,
   illustration: 132,
+  /** A toast of three lines with its margins. */
+  toastClearance: 112,
   coverSmall: 40,
   coverMedium: 52,
   coverLarge: 76,

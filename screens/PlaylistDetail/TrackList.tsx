@@ -144,7 +144,6 @@ export function TrackList({
   );
 }
 
-/** Leaves room for a toast below the last row. */
 const ListEnd = styled(Gutter)`
-  margin: ${SPACING.md}px 0 ${SIZES.illustration}px;
+  margin: ${SPACING.md}px 0 ${SIZES.toastClearance}px;
 `;

@@ -1,9 +1,11 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type RefObject } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { SIZES } from '../../theme/themes';
 
 /**
- * Scrolls the row with `key` fully into view when it is partly visible. A row taller than the list shows its top.
+ * Scrolls the row with `key` into view, above the area of a toast, when it is partly visible.
+ * A row taller than that shows its top.
  * The list follows a change of `index` without animation, so that the row stays under the finger.
  */
 export function useRowInView<Item>(
@@ -27,7 +29,8 @@ export function useRowInView<Item>(
       const currentOffset = list.getAbsoluteLastScrollOffset();
       const topY = list.getFirstItemOffset() + layout.y;
       const bottomY = topY + layout.height;
-      const offset = Math.min(topY, Math.max(currentOffset, bottomY - height));
+      const minOffset = bottomY + SIZES.toastClearance - height;
+      const offset = Math.min(topY, Math.max(currentOffset, minOffset));
       const isVisible =
         bottomY > currentOffset && topY < currentOffset + height;
       if (isVisible && offset !== currentOffset) {

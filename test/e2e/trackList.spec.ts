@@ -75,6 +75,13 @@ test('a swiped row is closed after Undo', async ({ page }) => {
   await expect(getRow(page, TITLES[0])).toBeInViewport({ ratio: 1 });
 });
 
+test('an expanded row leaves room for a toast below it', async ({ page }) => {
+  await getRow(page, TITLES[8]).click();
+
+  await expect(page.getByRole('button', { name: 'Swap' })).toBeInViewport();
+  await expect(getRow(page, TITLES[9])).toBeInViewport({ ratio: 1 });
+});
+
 test('the list follows a row that Move down takes past its edge', async ({
   page,
 }) => {
