@@ -28,7 +28,7 @@ export const PROBLEM_EXPLANATIONS: Record<
       illustration: 'cellphone-off',
       title: 'Motion access is off',
       message:
-        'Instep reads the motion sensors during three practice swings to time the top and impact.',
+        'Instep reads the motion sensors during three practice swings to time the top and impact. Allow it in your settings.',
     },
     no_sensor: {
       illustration: 'cellphone-off',
@@ -48,7 +48,7 @@ export const PROBLEM_EXPLANATIONS: Record<
       illustration: 'video-off-outline',
       title: 'Camera access is off',
       message:
-        'Instep films three practice swings to time the top and impact. The video never leaves your phone.',
+        'Instep films three practice swings to time the top and impact. The video never leaves your phone. Allow the camera in your settings.',
     },
     no_sensor: {
       illustration: 'video-off-outline',
