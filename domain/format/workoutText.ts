@@ -1,13 +1,10 @@
 import type { Units } from '../../model/user';
 import type { WorkoutPlan, WorkoutSection } from '../../model/workout';
-import { findEstimateLimit, METRES_PER_KILOMETRE } from '../run/cadence';
+import { findEstimateLimit } from '../run/cadence';
 import { countSections, getWorkoutDurationS } from '../workout/sections';
-import {
-  convertDistance,
-  DISTANCE_UNITS,
-  formatPaceWithUnit,
-} from './distance';
+import { formatPaceWithUnit } from './distance';
 import { formatCount } from './numbers';
+import { formatSegmentDistance } from './segmentDistance';
 import { formatClock, formatMinutes } from './time';
 
 const MAX_OUTLINE_PART_COUNT = 6;
@@ -39,19 +36,17 @@ export function formatSectionSummary(
     cadenceRpm === null
       ? formatPaceWithUnit(paceSPerKm, units)
       : `${cadenceRpm}\u00a0rpm`;
-  return `${formatSectionLength(section, units)} at ${targetText}`;
+  return `${formatSectionLength(section)} at ${targetText}`;
 }
 
-function formatSectionLength({ length }: WorkoutSection, units: Units): string {
+function formatSectionLength({ length }: WorkoutSection): string {
   switch (length.type) {
     case 'time':
       return formatClock(length.durationS);
     case 'open':
       return `About ${formatClock(length.durationS)}`;
     case 'distance':
-      return units === 'metric' && length.distanceM < METRES_PER_KILOMETRE
-        ? `${Math.round(length.distanceM)} m`
-        : `${convertDistance(length.distanceM, units)} ${DISTANCE_UNITS[units].symbol}`;
+      return formatSegmentDistance(length.distanceM);
   }
 }
 

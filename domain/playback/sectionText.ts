@@ -1,11 +1,14 @@
 import type { Segment } from '../../model/segment';
 import { formatCount } from '../format/numbers';
+import {
+  formatSegmentDistance,
+  selectDistanceUnit,
+} from '../format/segmentDistance';
 import { getSegmentName } from '../format/segmentText';
 import { formatClock } from '../format/time';
 import type { Section } from './listSections';
 
 const SECONDS_PER_MINUTE = 60;
-const METRES_PER_QUARTER_MILE = 402.336;
 
 /** Returns "Fast 2 of 6. 3 minutes 30 seconds. Relax your shoulders". */
 export function formatSpokenCue({ title, segment }: Section): string {
@@ -39,11 +42,6 @@ export function formatSegmentLength({
     : formatClock(endS - startS);
 }
 
-export function formatSegmentDistance(distanceM: number): string {
-  const { value, symbol } = selectDistanceUnit(distanceM);
-  return `${value}\u00a0${symbol}`;
-}
-
 function formatSpokenLength({
   isOpenEnded,
   distanceM,
@@ -65,23 +63,4 @@ function formatSpokenLength({
   ]
     .filter(Boolean)
     .join(' ');
-}
-
-/** Selects the unit in which the section was written: 400 m repeats keep that name for a runner who counts miles. */
-function selectDistanceUnit(distanceM: number): {
-  value: number;
-  symbol: string;
-  name: string;
-} {
-  const quarterCount = Math.round(distanceM / METRES_PER_QUARTER_MILE);
-  if (Math.abs(quarterCount * METRES_PER_QUARTER_MILE - distanceM) < 1) {
-    return { value: quarterCount / 4, symbol: 'mi', name: 'mile' };
-  }
-  return distanceM < 1000
-    ? { value: Math.round(distanceM), symbol: 'm', name: 'metre' }
-    : {
-        value: Math.round(distanceM / 10) / 100,
-        symbol: 'km',
-        name: 'kilometre',
-      };
 }

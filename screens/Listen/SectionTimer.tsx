@@ -7,7 +7,7 @@ import { getSegmentStyle } from '../../components/segmentStyles';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatClock } from '../../domain/format/time';
 import type { Section } from '../../domain/playback/listSections';
-import { formatSegmentDistance } from '../../domain/playback/sectionText';
+import { formatSegmentDistance } from '../../domain/format/segmentDistance';
 import { useStores } from '../../stores/StoresContext';
 import type { ColorName } from '../../theme/colors';
 import { Centered, Column } from '../../theme/layout';
