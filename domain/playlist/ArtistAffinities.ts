@@ -3,7 +3,9 @@ import { NO_TASTE, type GenerateRequest } from '../../model/generation';
 import type { Song } from '../../model/song';
 import type { Random } from '../math/createRandom';
 import { drawWeightedSample } from '../math/drawWeightedSample';
-import { drawLikedIds, findReferences, type Reference } from './findReferences';
+import type { ArtistChart } from '../neighbours/ArtistGraph';
+import { drawLikedIds, findReferences } from './findReferences';
+import { planGenreSample } from './planGenreSample';
 import { rankSimilarArtists, type SimilarArtist } from './rankSimilarArtists';
 import { selectCharts } from './selectCharts';
 import type { SongSource } from './SongSource';
@@ -25,6 +27,8 @@ export interface ArtistAffinities {
   chartScores: Map<string, number>;
   /** The artists whose songs are read, in order of precedence. */
   sampledArtistIds: string[];
+  /** The genres whose songs are read whatever their artist. */
+  smallGenres: string[];
 }
 
 export async function findArtistAffinities(
@@ -36,7 +40,15 @@ export async function findArtistAffinities(
   const { tuning, taste = NO_TASTE } = request;
   const references = await findReferences(source, request, seedSongs, random);
   const similarArtists = rankSimilarArtists(references);
-  const chartScores = await findChartScores(source, request, references);
+  const chartKeys = selectCharts(request, references);
+  const chartLength = planChartLength(request, chartKeys.length);
+  const charts = await source.findCharts(chartKeys, chartLength);
+  const chartScores = scoreChartArtists(charts);
+  const { weightByArtistId, smallGenres } = planGenreSample(
+    tuning.genres,
+    charts,
+    chartLength,
+  );
 
   const artistCount = planArtistCount(request);
   const personalIds = [
@@ -54,12 +66,13 @@ export async function findArtistAffinities(
     random,
     [...chartScores],
     chartArtistCount,
-    ([, score]) => 1 + score * topBias,
+    ([id, score]) => (1 + score * topBias) * (weightByArtistId.get(id) ?? 1),
   ).map(([id]) => id);
   return {
     similarArtists,
     chartScores,
     sampledArtistIds: [...new Set([...personalIds, ...chartIds])],
+    smallGenres,
   };
 }
 
@@ -79,20 +92,15 @@ function planArtistCount(request: GenerateRequest): number {
   return Math.min(Math.round(factor * baseCount), MAX_ARTIST_COUNT);
 }
 
-async function findChartScores(
-  source: SongSource,
-  request: GenerateRequest,
-  references: Reference[],
-): Promise<Map<string, number>> {
-  const keys = selectCharts(request, references);
+function planChartLength(request: GenerateRequest, chartCount: number): number {
   // At the popular end of the slider, the sample includes every artist of the charts.
   const lengthFactor =
     CHART_LENGTH_FACTOR ** Math.min(1 - request.tuning.popularity / 100, 1);
   const totalLength = lengthFactor * planArtistCount(request);
-  const charts = await source.findCharts(
-    keys,
-    Math.ceil(totalLength / Math.max(keys.length, 1)),
-  );
+  return Math.ceil(totalLength / Math.max(chartCount, 1));
+}
+
+function scoreChartArtists(charts: ArtistChart[]): Map<string, number> {
   const scores = new Map<string, number>();
   for (const { artistIds } of charts) {
     artistIds.forEach((id, index) =>

@@ -5,7 +5,7 @@ import {
   type SongFilter,
   type SongFilterOptions,
 } from './createSongFilter';
-import type { FirstSample, Stratum } from './samplePlan';
+import { MAX_COMMON_BPM, type FirstSample, type Stratum } from './samplePlan';
 import {
   compareIds,
   getBpmBucket,
@@ -15,6 +15,8 @@ import {
 
 const MIN_EXPANDED_SAMPLE_SIZE = 16;
 const EXPANSION_FACTOR = 4;
+/** A genre that runs out in a blend rarely has more songs than this in one bucket. */
+const GENRE_SAMPLE_LIMIT = 32;
 /**
  * A query with this limit counts as reading the whole bucket. It is four times the longest playlist,
  * and bounds the cost of a large bucket whose songs all lie just outside the tolerance.
@@ -34,6 +36,7 @@ interface Bucket<Item> {
   sampleSize: number;
   hasAllSongs: boolean;
   hasAllPersonalSongs: boolean;
+  expandedGenres: Set<string>;
 }
 
 /**
@@ -71,6 +74,20 @@ export class CandidatePool<Item extends SongSummary = Song> {
     return this.loadBuckets(new Map(entries));
   }
 
+  canExpandGenres(genres: string[], bpmBuckets: number[]): boolean {
+    return genres.some(
+      genre => this.findExpandableBuckets(genre, bpmBuckets).length > 0,
+    );
+  }
+
+  /** Samples only `genres`, once for each bucket. `expandBuckets` would read the larger genres too. */
+  async expandGenres(genres: string[], bpmBuckets: number[]): Promise<void> {
+    const samples = await Promise.all(
+      genres.map(genre => this.sampleGenre(genre, bpmBuckets)),
+    );
+    this.addSongs(samples.flat());
+  }
+
   async loadBuckets(
     sampleSizeByBucket: Map<number, number>,
     firstSample: FirstSample | null = null,
@@ -83,11 +100,13 @@ export class CandidatePool<Item extends SongSummary = Song> {
         bucket.sampleSize = sampleSize;
       }
     }
+    const smallGenres = firstSample?.smallGenres ?? [];
     const songLists = await Promise.all([
       this.findPersonalSongs(incompleteBuckets, firstSample),
       firstSample
         ? this.options.source.findArtistSongs(firstSample.artistQuery)
         : this.sampleCatalog(incompleteBuckets),
+      ...smallGenres.map(genre => this.sampleGenre(genre, incompleteBuckets)),
     ]);
     this.addSongs(songLists.flat());
   }
@@ -140,6 +159,34 @@ export class CandidatePool<Item extends SongSummary = Song> {
     return samples.flat();
   }
 
+  private async sampleGenre(
+    genre: string,
+    bpmBuckets: number[],
+  ): Promise<Item[]> {
+    const { source, strata } = this.options;
+    const buckets = this.findExpandableBuckets(genre, bpmBuckets).map(
+      bpmBucket => ({ bpmBucket, limit: GENRE_SAMPLE_LIMIT }),
+    );
+    for (const { bpmBucket } of buckets) {
+      this.getBucket(bpmBucket).expandedGenres.add(genre);
+    }
+    const genreStratum = strata.find(stratum => stratum.genre === genre);
+    return genreStratum && buckets.length > 0
+      ? source.sampleSongs({ ...genreStratum, buckets })
+      : [];
+  }
+
+  private findExpandableBuckets(genre: string, bpmBuckets: number[]): number[] {
+    return bpmBuckets.filter(bpmBucket => {
+      const { hasAllSongs, expandedGenres } = this.getBucket(bpmBucket);
+      return (
+        bpmBucket <= MAX_COMMON_BPM &&
+        !hasAllSongs &&
+        !expandedGenres.has(genre)
+      );
+    });
+  }
+
   private addSongs(songs: Item[]): void {
     // Sorting makes the playlist independent of the order in which the source returns rows.
     songs.sort(compareIds);
@@ -159,6 +206,7 @@ export class CandidatePool<Item extends SongSummary = Song> {
         sampleSize: 0,
         hasAllSongs: false,
         hasAllPersonalSongs: false,
+        expandedGenres: new Set(),
       };
       this.buckets.set(bpmBucket, bucket);
     }

@@ -11,7 +11,6 @@ import { needsEnergy, type Slot } from './Slot';
 import {
   createStyleTurnScorer,
   findUnderusedArtistIds,
-  findUnderusedGenres,
   scoreArtistVariety,
   scoreBoundaryFit,
   STYLE_WINDOW_LENGTH,
@@ -29,10 +28,14 @@ import {
 import { scoreTempoFit } from './tempoOffsets';
 import { findSegment } from './TempoTarget';
 
+/** Admits every energetic song, but no ballad, waltz or novelty, and none at the wrong effort. */
+const MAX_SUITABILITY_LOSS = 8;
+
 /** The parts of a song's score that are the same in every slot. */
 interface SongTerms {
   baseScore: number;
   energyScore: number;
+  noveltyScore: number;
   style: string | undefined;
 }
 
@@ -77,6 +80,21 @@ export class CandidateRanker {
     return bestCandidate;
   }
 
+  /** Returns the candidates whose energy, content and duration suit `slot` about as well as any. */
+  findSuitableCandidates(candidates: Candidate[], slot: Slot): Candidate[] {
+    const scoreSuitability = this.createSuitabilityScorer(slot);
+    const scores = candidates.map(candidate =>
+      scoreSuitability(candidate, this.getSongTerms(candidate.song)),
+    );
+    const bestScore = scores.reduce(
+      (best, score) => Math.max(best, score),
+      -Infinity,
+    );
+    return candidates.filter(
+      (_candidate, index) => bestScore - scores[index] <= MAX_SUITABILITY_LOSS,
+    );
+  }
+
   getTrackScores(candidate: Candidate): TrackScores {
     const { song } = candidate;
     return {
@@ -92,36 +110,45 @@ export class CandidateRanker {
     slot: Slot,
   ): (candidate: Candidate, terms: SongTerms) => number {
     const { tuning } = this.request;
-    const energyWeight = Number(needsEnergy(this.request, slot));
-    const effort = findSegment(this.request, slot.segmentRef)?.effort;
+    const scoreSuitability = this.createSuitabilityScorer(slot);
     const targetPopularity = getTargetPopularity(tuning, slot.position);
     const popularityWeight =
       WEIGHTS.popularity +
       (WEIGHTS.popularitySlider * Math.abs(tuning.popularity)) / 100;
-    const boundaryWeight =
-      slot.segmentRef === null
-        ? WEIGHTS.boundaryFit
-        : WEIGHTS.segmentBoundaryFit;
-    return (candidate, { baseScore, energyScore }) => {
-      const { song, durationS, matchedBpm } = candidate;
+    return (candidate, terms) => {
+      const { song, matchedBpm } = candidate;
       return (
-        baseScore +
-        energyWeight * energyScore +
-        (effort ? WEIGHTS.effortFit * scoreEffortFit(song, effort) : 0) +
+        terms.baseScore +
+        scoreSuitability(candidate, terms) +
         WEIGHTS.tempoFit * scoreTempoFit(candidate.distanceBpm) +
         WEIGHTS.directTempo * Number(matchedBpm === song.bpm) +
-        popularityWeight * scorePopularity(song, targetPopularity) +
-        boundaryWeight * scoreBoundaryFit(durationS, slot.remainingS)
+        popularityWeight * scorePopularity(song, targetPopularity)
       );
     };
   }
 
-  /** The returned function scores the style, genres and artists of a song that follows `earlierSongs`. */
+  /** The returned function sums the terms that take precedence over the blend of genres. */
+  private createSuitabilityScorer(
+    slot: Slot,
+  ): (candidate: Candidate, terms: SongTerms) => number {
+    const energyWeight = Number(needsEnergy(this.request, slot));
+    const effort = findSegment(this.request, slot.segmentRef)?.effort;
+    const boundaryWeight =
+      slot.segmentRef === null
+        ? WEIGHTS.boundaryFit
+        : WEIGHTS.segmentBoundaryFit;
+    return ({ song, durationS }, { energyScore, noveltyScore }) =>
+      noveltyScore +
+      energyWeight * energyScore +
+      (effort ? WEIGHTS.effortFit * scoreEffortFit(song, effort) : 0) +
+      boundaryWeight * scoreBoundaryFit(durationS, slot.remainingS);
+  }
+
+  /** The returned function scores the style and artists of a song that follows `earlierSongs`. */
   private createVarietyScorer(
     draft: PlaylistDraft,
     earlierSongs: Song[],
   ): (song: Song, terms: SongTerms) => number {
-    const genres = findUnderusedGenres(this.request, draft);
     const artistIds = findUnderusedArtistIds(
       this.request.tuning.artists,
       draft,
@@ -131,7 +158,6 @@ export class CandidateRanker {
     );
     return (song, { style }) =>
       WEIGHTS.styleTurn * scoreStyleTurn(style) +
-      WEIGHTS.genreBalance * Number(hasOverlap(genres, song.genres)) +
       (hasOverlap(artistIds, song.artistIds)
         ? WEIGHTS.favouredArtist
         : WEIGHTS.artistVariety * scoreArtistVariety(song, draft));
@@ -146,6 +172,7 @@ export class CandidateRanker {
           calculateQualityScore(song) +
           WEIGHTS.jitter * this.random(),
         energyScore: calculateEnergyScore(song),
+        noveltyScore: WEIGHTS.novelty * Number(isNovelty(song)),
         style: this.listenerFit.getStyle(song),
       };
       this.termsBySong.set(song, terms);
@@ -169,6 +196,7 @@ export class CandidateRanker {
       WEIGHTS.likedSong * listenerFit.scoreLikedSong(song) +
       chartArtistWeight * Number(chartScore !== undefined || song.isPrivate) +
       chartRankWeight * ((chartScore ?? 0.5) - 0.5) +
+      WEIGHTS.selectedGenre * Number(hasOverlap(genres, song.genres)) +
       WEIGHTS.mainGenre * Number(genres.includes(song.genres[0]))
     );
   }
@@ -176,7 +204,6 @@ export class CandidateRanker {
 
 function calculateQualityScore(song: Song): number {
   return (
-    WEIGHTS.novelty * Number(isNovelty(song)) +
     WEIGHTS.alternateVersion * Number(isAlternateVersion(song)) +
     WEIGHTS.beatClarity * scoreBeatClarity(song) +
     WEIGHTS.verified * Number(song.verified) +

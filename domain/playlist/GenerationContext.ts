@@ -62,7 +62,7 @@ export async function createGenerationContext(
   });
   await pool.loadBuckets(
     planSampleSizes(getTempoDemands(request), tempoRule),
-    planFirstSample(request, tempoRule, affinities.sampledArtistIds, random),
+    planFirstSample(request, tempoRule, affinities, random),
   );
   const listenerFit = new ListenerFit(request, seedSongs, affinities);
   return {

@@ -11,7 +11,6 @@ export class PlaylistDraft {
   private readonly songsByPosition: (Song | undefined)[] = [];
   private readonly workKeys = new Set<string>();
   private readonly trackCountByArtistId = new Map<string, number>();
-  private readonly trackCountByGenre = new Map<string, number>();
 
   /** `songs` are those of `tracks`. A track whose song has left the catalogue constrains nothing. */
   constructor(tracks: Track[], songs: Song[]) {
@@ -27,7 +26,6 @@ export class PlaylistDraft {
     if (song) {
       this.workKeys.add(song.workKey);
       countValues(song.artistIds, this.trackCountByArtistId);
-      countValues(song.genres, this.trackCountByGenre);
     }
   }
 
@@ -58,9 +56,5 @@ export class PlaylistDraft {
 
   countArtistTracks(artistId: string): number {
     return this.trackCountByArtistId.get(artistId) ?? 0;
-  }
-
-  countGenreTracks(genre: string): number {
-    return this.trackCountByGenre.get(genre) ?? 0;
   }
 }

@@ -3,6 +3,7 @@ import { MAX_TRACK_COUNT } from '../../model/playlist';
 import type { Song } from '../../model/song';
 import type { Track } from '../../model/track';
 import { TimeSlicer } from '../TimeSlicer';
+import { blendGenres } from './blendGenres';
 import type { Candidate } from './Candidate';
 import { createTrack } from './createTrack';
 import { findEmptiestSlot } from './findEmptiestSlot';
@@ -51,11 +52,10 @@ export class TrackScheduler {
       startS: getTotalS(draft.tracks.slice(0, location.position)),
       nearbyArtistIds: draft.getNearbyArtistIds(location.position),
     };
-    const candidate = context.ranker.findBestCandidate(
+    const candidates = await blendGenres(context, draft, slot, async () =>
       this.filterCandidates(await selectCandidates(context, draft, slot)),
-      draft,
-      slot,
     );
+    const candidate = context.ranker.findBestCandidate(candidates, draft, slot);
     if (!candidate) {
       await this.recordBlockedSongs(slot);
       return null;

@@ -12,6 +12,8 @@ export const WEIGHTS = {
   chartRank: 1.5,
   /** Added to `chartRank` at the popular end of the slider, and subtracted at the obscure end. */
   chartRankSlider: 7,
+  /** For a song with a selected genre, which only a favoured artist's song can lack. */
+  selectedGenre: 8,
   /** For a song whose strongest genre is a selected one. */
   mainGenre: 2,
   popularity: 5,
@@ -45,7 +47,6 @@ export const WEIGHTS = {
   // The other tracks
   transition: 6,
   styleTurn: 14,
-  genreBalance: 8,
   artistVariety: 14,
   /** Replaces `artistVariety` for a favoured artist below its target fraction. */
   favouredArtist: 26,

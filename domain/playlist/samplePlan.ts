@@ -7,6 +7,7 @@ import { countValues } from '../math/countValues';
 import { drawInteger, type Random } from '../math/createRandom';
 import { drawWeightedSample } from '../math/drawWeightedSample';
 import { calculateSum } from '../math/statistics';
+import type { ArtistAffinities } from './ArtistAffinities';
 import { getPopularityBandOrders } from './popularity';
 import { MIN_WORKOUT_ENERGY } from './songScores';
 import type { ArtistQuery, SampleQuery } from './SongSource';
@@ -26,7 +27,7 @@ const MAX_SEED_GENRE_COUNT = 4;
 /** The artists' songs are read only once, so their limit is above a bucket's sample size. */
 const ARTIST_SAMPLE_FACTOR = 2;
 /** Hardly any song is faster, so the first sample skips most double-time ranges. */
-const MAX_COMMON_BPM = 220;
+export const MAX_COMMON_BPM = 220;
 const LIKED_SONGS_PER_TRACK = 6;
 
 /** A part of the catalogue that gets an equal fraction of every bucket's sample. */
@@ -35,6 +36,8 @@ export type Stratum = Omit<SampleQuery, 'buckets'>;
 /** The songs that are read instead of the strata until a bucket expands. */
 export interface FirstSample {
   artistQuery: ArtistQuery;
+  /** Read in parallel with `artistQuery`, because a blend nearly always needs more of their songs. */
+  smallGenres: string[];
   /** In random order. */
   likedSongIds: string[];
   likedSongLimit: number;
@@ -76,15 +79,15 @@ export function addShortSongStrata(strata: Stratum[]): Stratum[] {
   ]);
 }
 
-/** Returns null when the playlist cannot start from the songs of `artistIds`. */
+/** Returns null when the playlist cannot start from the songs of `sampledArtistIds`. */
 export function planFirstSample(
   request: GenerateRequest,
   rule: TempoRule,
-  artistIds: string[],
+  { sampledArtistIds, smallGenres }: ArtistAffinities,
   random: Random,
 ): FirstSample | null {
   const { tuning, taste = NO_TASTE } = request;
-  if (artistIds.length === 0 || !usesWholeCatalog(tuning)) {
+  if (sampledArtistIds.length === 0 || !usesWholeCatalog(tuning)) {
     return null;
   }
   const likedCount = taste.likedSongIds.length;
@@ -94,7 +97,8 @@ export function planFirstSample(
   // Too few songs of a sample would pass these filters.
   const isNarrow = tuning.genres.length + tuning.decades.length > 0;
   return {
-    artistQuery: planArtistQuery(request, rule, artistIds),
+    artistQuery: planArtistQuery(request, rule, sampledArtistIds),
+    smallGenres,
     likedSongIds: drawWeightedSample(
       random,
       taste.likedSongIds,

@@ -1,13 +1,9 @@
 /** Scores from 0 to 1 that depend on a song's slot or on the other tracks. */
-import type { GenerateRequest } from '../../model/generation';
 import type { Song } from '../../model/song';
 import type { FavouredArtist } from '../../model/tuning';
-import { clampNumber } from '../math/clampNumber';
 import { countValues } from '../math/countValues';
 import { scaleToUnitRange } from '../math/scaleToUnitRange';
 import { ARTIST_SPACING, type PlaylistDraft } from './PlaylistDraft';
-import { estimateTrackCount } from './tempoDemands';
-import { getRequiredDurationS } from './TempoTarget';
 
 /** A song that overshoots its boundary by this much scores 0. */
 const MAX_OVERSHOOT_S = 180;
@@ -33,25 +29,6 @@ export function scoreBoundaryFit(
     FRAGMENT_DURATION_S,
     REGULAR_DURATION_S,
   );
-}
-
-/** Returns the selected genres that have had the fewest turns. A turn is a few tracks, so that styles do not jump. */
-export function findUnderusedGenres(
-  request: GenerateRequest,
-  draft: PlaylistDraft,
-): string[] {
-  const { genres } = request.tuning;
-  const trackCount = estimateTrackCount(getRequiredDurationS(request));
-  const turnLength = clampNumber(
-    Math.floor(trackCount / genres.length),
-    1,
-    MAX_TURN_LENGTH,
-  );
-  const counts = genres.map(genre =>
-    Math.floor(draft.countGenreTracks(genre) / turnLength),
-  );
-  const minCount = Math.min(...counts);
-  return genres.filter((_genre, index) => counts[index] === minCount);
 }
 
 /** The returned function prefers the previous track's style for a turn of a few tracks, and then the least used one. */
