@@ -3,6 +3,7 @@ import type { Song } from '../../model/song';
 import type { TrackScores } from '../../model/track';
 import type { Random } from '../math/createRandom';
 import type { Candidate } from './Candidate';
+import { hasFavouredArtist } from './createSongFilter';
 import type { ListenerFit } from './ListenerFit';
 import type { PlaylistDraft } from './PlaylistDraft';
 import { getTargetPopularity, scorePopularity } from './popularity';
@@ -188,15 +189,18 @@ export class CandidateRanker {
     const chartRankWeight =
       WEIGHTS.chartRank + (WEIGHTS.chartRankSlider * popularity) / 100;
     const chartScore = listenerFit.getChartScore(song);
+    const isInStyle =
+      chartScore !== undefined ||
+      song.isPrivate ||
+      hasFavouredArtist(this.request.tuning, song);
     return (
       WEIGHTS.artistFit * listenerFit.scoreArtist(song) +
       WEIGHTS.seedSimilarity *
         (tastePct / 100) *
         (listenerFit.scoreSeedSimilarity(song) ?? 0) +
       WEIGHTS.likedSong * listenerFit.scoreLikedSong(song) +
-      chartArtistWeight * Number(chartScore !== undefined || song.isPrivate) +
+      chartArtistWeight * Number(isInStyle) +
       chartRankWeight * ((chartScore ?? 0.5) - 0.5) +
-      WEIGHTS.selectedGenre * Number(hasOverlap(genres, song.genres)) +
       WEIGHTS.mainGenre * Number(genres.includes(song.genres[0]))
     );
   }

@@ -160,25 +160,28 @@ describe("a genre's turn", () => {
     ).toBe(0);
   });
 
-  it('leaves a favoured artist of weight 1 every fourth track', async () => {
-    const favoured = createSongs(9, {
-      artistIds: ['favoured'],
-      genres: ['jazz'],
-    });
-    const artists = [{ id: 'favoured', weight: 1 }];
+  it.each([{ genres: ['pop'] }, tuning])(
+    'leaves a favoured artist of weight 1 every fourth track with $genres',
+    async ({ genres }) => {
+      const favoured = createSongs(9, {
+        artistIds: ['favoured'],
+        genres: ['jazz'],
+      });
+      const artists = [{ id: 'favoured', weight: 1 }];
 
-    const fraction = await measureFraction(
-      favoured,
-      [...pop, ...createFolkSongs(9)],
-      { ...RUN, tuning: { ...tuning, artists } },
-      {
-        ...graph,
-        neighbours: [createNeighbours('Favoured', pop.slice(0, 20))],
-      },
-    );
+      const fraction = await measureFraction(
+        favoured,
+        [...pop, ...createFolkSongs(9)],
+        { ...RUN, tuning: { genres, artists } },
+        {
+          ...graph,
+          neighbours: [createNeighbours('Favoured', pop.slice(0, 20))],
+        },
+      );
 
-    expect(fraction).toBe(1 / 4);
-  });
+      expect(fraction).toBe(1 / 4);
+    },
+  );
 
   it("adds no favoured artist's ballad to a run", async () => {
     const ballads = createSongs(9, { artistIds: ['favoured'], energy: 0.3 });

@@ -60,6 +60,9 @@ function passesGenres(
   );
 }
 
-function hasFavouredArtist({ artists }: Tuning, song: SongSummary): boolean {
+export function hasFavouredArtist(
+  { artists }: Tuning,
+  song: SongSummary,
+): boolean {
   return artists.some(({ id }) => song.artistIds.includes(id));
 }

@@ -5,15 +5,13 @@ export const WEIGHTS = {
   /** At a taste of 100 %. */
   seedSimilarity: 8,
   likedSong: 16,
-  /** For an artist of the playlist's styles, and for the user's own songs. */
+  /** For an artist of the playlist's styles, a favoured artist and the user's own songs. */
   chartArtist: 3,
   /** Replaces `chartArtist` when genres are selected, because other artists often have one by mistake. */
   genreChartArtist: 16,
   chartRank: 1.5,
   /** Added to `chartRank` at the popular end of the slider, and subtracted at the obscure end. */
   chartRankSlider: 7,
-  /** For a song with a selected genre, which only a favoured artist's song can lack. */
-  selectedGenre: 8,
   /** For a song whose strongest genre is a selected one. */
   mainGenre: 2,
   popularity: 5,
