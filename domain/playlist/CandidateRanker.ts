@@ -3,7 +3,6 @@ import type { Song } from '../../model/song';
 import type { TrackScores } from '../../model/track';
 import type { Random } from '../math/createRandom';
 import type { Candidate } from './Candidate';
-import { hasFavouredArtist } from './createSongFilter';
 import type { ListenerFit } from './ListenerFit';
 import type { PlaylistDraft } from './PlaylistDraft';
 import { getTargetPopularity, scorePopularity } from './popularity';
@@ -37,6 +36,7 @@ interface SongTerms {
   baseScore: number;
   energyScore: number;
   noveltyScore: number;
+  genreScore: number;
   style: string | undefined;
 }
 
@@ -145,7 +145,7 @@ export class CandidateRanker {
       boundaryWeight * scoreBoundaryFit(durationS, slot.remainingS);
   }
 
-  /** The returned function scores the style and artists of a song that follows `earlierSongs`. */
+  /** The returned function scores the style, genres and artists of a song that follows `earlierSongs`. */
   private createVarietyScorer(
     draft: PlaylistDraft,
     earlierSongs: Song[],
@@ -157,11 +157,11 @@ export class CandidateRanker {
     const scoreStyleTurn = createStyleTurnScorer(
       earlierSongs.map(song => this.getSongTerms(song).style),
     );
-    return (song, { style }) =>
+    return (song, { style, genreScore }) =>
       WEIGHTS.styleTurn * scoreStyleTurn(style) +
       (hasOverlap(artistIds, song.artistIds)
         ? WEIGHTS.favouredArtist
-        : WEIGHTS.artistVariety * scoreArtistVariety(song, draft));
+        : genreScore + WEIGHTS.artistVariety * scoreArtistVariety(song, draft));
   }
 
   private getSongTerms(song: Song): SongTerms {
@@ -174,6 +174,7 @@ export class CandidateRanker {
           WEIGHTS.jitter * this.random(),
         energyScore: calculateEnergyScore(song),
         noveltyScore: WEIGHTS.novelty * Number(isNovelty(song)),
+        genreScore: this.calculateGenreScore(song),
         style: this.listenerFit.getStyle(song),
       };
       this.termsBySong.set(song, terms);
@@ -181,25 +182,30 @@ export class CandidateRanker {
     return terms;
   }
 
+  private calculateGenreScore(song: Song): number {
+    const { genres } = this.request.tuning;
+    if (genres.length === 0) {
+      return 0;
+    }
+    return (
+      WEIGHTS.outsideGenres * Number(!hasOverlap(genres, song.genres)) +
+      WEIGHTS.outsideGenreCharts * Number(!this.listenerFit.isInStyle(song))
+    );
+  }
+
   private calculateListenerScore(song: Song): number {
     const { listenerFit } = this;
     const { genres, tastePct, popularity } = this.request.tuning;
-    const chartArtistWeight =
-      genres.length > 0 ? WEIGHTS.genreChartArtist : WEIGHTS.chartArtist;
     const chartRankWeight =
       WEIGHTS.chartRank + (WEIGHTS.chartRankSlider * popularity) / 100;
     const chartScore = listenerFit.getChartScore(song);
-    const isInStyle =
-      chartScore !== undefined ||
-      song.isPrivate ||
-      hasFavouredArtist(this.request.tuning, song);
     return (
       WEIGHTS.artistFit * listenerFit.scoreArtist(song) +
       WEIGHTS.seedSimilarity *
         (tastePct / 100) *
         (listenerFit.scoreSeedSimilarity(song) ?? 0) +
       WEIGHTS.likedSong * listenerFit.scoreLikedSong(song) +
-      chartArtistWeight * Number(isInStyle) +
+      WEIGHTS.chartArtist * Number(listenerFit.isInStyle(song)) +
       chartRankWeight * ((chartScore ?? 0.5) - 0.5) +
       WEIGHTS.mainGenre * Number(genres.includes(song.genres[0]))
     );

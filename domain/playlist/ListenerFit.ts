@@ -54,6 +54,10 @@ export class ListenerFit {
     return this.affinities.chartScores.get(song.artistIds[0]);
   }
 
+  isInStyle(song: Song): boolean {
+    return song.isPrivate || this.getChartScore(song) !== undefined;
+  }
+
   /** Returns the group that takes turns with the others: the song's reference, or its genre in an untuned playlist. */
   getStyle(song: Song): string | undefined {
     const isUntuned =

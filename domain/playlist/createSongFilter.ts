@@ -60,9 +60,6 @@ function passesGenres(
   );
 }
 
-export function hasFavouredArtist(
-  { artists }: Tuning,
-  song: SongSummary,
-): boolean {
+function hasFavouredArtist({ artists }: Tuning, song: SongSummary): boolean {
   return artists.some(({ id }) => song.artistIds.includes(id));
 }

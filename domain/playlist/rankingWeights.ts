@@ -5,10 +5,8 @@ export const WEIGHTS = {
   /** At a taste of 100 %. */
   seedSimilarity: 8,
   likedSong: 16,
-  /** For an artist of the playlist's styles, a favoured artist and the user's own songs. */
+  /** For an artist of the playlist's styles, and for the user's own songs. */
   chartArtist: 3,
-  /** Replaces `chartArtist` when genres are selected, because other artists often have one by mistake. */
-  genreChartArtist: 16,
   chartRank: 1.5,
   /** Added to `chartRank` at the popular end of the slider, and subtracted at the obscure end. */
   chartRankSlider: 7,
@@ -46,6 +44,10 @@ export const WEIGHTS = {
   transition: 6,
   styleTurn: 14,
   artistVariety: 14,
-  /** Replaces `artistVariety` for a favoured artist below its target fraction. */
+  /** For a song without a selected genre, which only a favoured artist's song can be. */
+  outsideGenres: -8,
+  /** For an artist outside the selected genres' charts, who often has the genre by mistake. */
+  outsideGenreCharts: -13,
+  /** Replaces the three terms above for a favoured artist below its target fraction. */
   favouredArtist: 26,
 };
