@@ -1,15 +1,7 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useContext, useEffect, useState, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { createStore, useStore } from 'zustand';
-
-/** False in a screen that is mounted behind another screen or tab. */
-export const ScreenFocusContext = createContext(true);
+import { ScreenFocusContext } from './ScreenFocusContext';
 
 const totalHeightStore = createStore(() => 0);
 

@@ -1,4 +1,5 @@
 import {
+  useContext,
   useEffect,
   useImperativeHandle,
   useRef,
@@ -17,8 +18,8 @@ import { Heading, LARGE_TEXT_MAX_SCALE } from '../theme/text';
 import { SPACING } from '../theme/themes';
 import { DiscardInputPrompt } from './DiscardInputPrompt';
 import { IconButton } from './IconButton';
+import { ScreenFocusContext } from './ScreenFocusContext';
 import { openSheetCountStore, SheetOpeningContext } from './sheetState';
-import { useIsScreenFocused } from './useIsScreenFocused';
 
 export interface SheetHandle {
   /**
@@ -54,7 +55,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const { SheetView } = useServices();
-  const isScreenFocused = useIsScreenFocused();
+  const isScreenFocused = useContext(ScreenFocusContext);
   const viewRef = useRef<SheetViewHandle>(null);
   const scrollRef = useRef<ScrollView>(null);
   const isClosing = useRef(false);

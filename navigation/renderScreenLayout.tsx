@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ScreenFocusContext } from '../components/BottomBar';
+import { ScreenFocusContext } from '../components/ScreenFocusContext';
 import { Column } from '../theme/layout';
 
 /** The `screenLayout` of both navigators. */
